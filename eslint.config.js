@@ -1,0 +1,102 @@
+import js from '@eslint/js';
+import expoConfig from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import typescript from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'app/tests/**'];
+const CONFIG_FILES = ['**/*.config.{js,ts}', '**/*.{js,cjs}'];
+
+/** Forbids the source of `directory` to import the named top-level directories. */
+function restrictImports(directory, forbiddenDirectories, patterns = []) {
+  const names = forbiddenDirectories.join('|');
+  return {
+    files: [`${directory}/**`],
+    ignores: [...TEST_FILES, ...CONFIG_FILES],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: `^(@sagitta/|(\\.\\./)+)(${names})(/|$)`,
+              message: `${directory} must not import ${forbiddenDirectories.join(', ')}.`,
+            },
+            ...patterns,
+          ],
+        },
+      ],
+    },
+  };
+}
+
+export default defineConfig(
+  globalIgnores([
+    'app/{dist,.expo,android,ios}',
+    '.data',
+    'test-results',
+    'playwright-report',
+  ]),
+  { files: ['app/**'], extends: [expoConfig] },
+  js.configs.recommended,
+  typescript.configs.recommendedTypeChecked,
+  {
+    languageOptions: {
+      parserOptions: {
+        projectService: true,
+        tsconfigRootDir: import.meta.dirname,
+      },
+    },
+    rules: {
+      eqeqeq: 'error',
+      '@typescript-eslint/array-type': 'error',
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true },
+      ],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {
+          argsIgnorePattern: '^_',
+          ignoreUsingDeclarations: true,
+          ignoreRestSiblings: true,
+        },
+      ],
+      // The type checker covers these, and they parse every dependency.
+      'import/default': 'off',
+      'import/export': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/no-unresolved': 'off',
+    },
+  },
+  restrictImports(
+    'core',
+    ['app', 'server', 'gateway', 'dev', 'tests', 'bench'],
+    [{ regex: '^node:', message: 'core also runs in browsers and on Hermes.' }],
+  ),
+  restrictImports('server', ['app', 'gateway', 'dev', 'tests', 'bench']),
+  restrictImports(
+    'app',
+    ['server', 'gateway', 'dev', 'tests', 'bench'],
+    [
+      {
+        regex: '^lucide-react-native$',
+        allowTypeImports: true,
+        message:
+          'Import lucide-react-native/icons/<name>: the index is 2.3 MB.',
+      },
+    ],
+  ),
+  restrictImports('dev', ['app', 'tests', 'bench']),
+  {
+    files: [...TEST_FILES, ...CONFIG_FILES],
+    extends: [typescript.configs.disableTypeChecked],
+    rules: {
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      'no-undef': 'off',
+      '@typescript-eslint/explicit-function-return-type': 'off',
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+);
