@@ -1,0 +1,54 @@
+import type { z } from 'zod';
+import type { Permission } from '../tenants/permissions.ts';
+
+/**
+ * Who may call a route: anyone, any signed-in user, or a member of the tenant
+ * in `X-Tenant-Id` who holds the permission.
+ */
+export type RouteAccess = 'public' | 'session' | Permission;
+
+export interface RouteDefinition {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  /** Express syntax, such as `/cases/:id`. */
+  path: string;
+  summary: string;
+  access: RouteAccess;
+  /** Whether a locked session may call it. Its response must then carry no patient data. */
+  allowsLockedSession?: boolean;
+  params?: z.ZodObject;
+  /** Never patient data or search text: URLs reach proxy logs. */
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** Limit of a JSON body; `DEFAULT_MAX_BODY_BYTES` if absent. */
+  maxBodyBytes?: number;
+  /** Set instead of `body` when the handler reads the request as a stream. */
+  bodyContentType?: string;
+  /** Without `response` and `responseContentType` the route answers 204. */
+  response?: z.ZodType;
+  /** Set instead of `response` when the response is not JSON. */
+  responseContentType?: string;
+}
+
+export const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
+export const TENANT_HEADER = 'X-Tenant-Id';
+
+export function defineRoute<const Route extends RouteDefinition>(
+  route: Route,
+): Route {
+  return route;
+}
+
+type InputKey = 'params' | 'query' | 'body';
+
+/** What a caller sends. */
+export type RouteInput<Route extends RouteDefinition> = {
+  [Key in InputKey & keyof Route]: z.input<Route[Key]>;
+};
+
+/** What a handler receives after validation. */
+export type ParsedRouteInput<Route extends RouteDefinition> = {
+  [Key in InputKey & keyof Route]: z.output<Route[Key]>;
+};
+
+export type RouteOutput<Route extends RouteDefinition> =
+  Route['response'] extends z.ZodType ? z.output<Route['response']> : void;

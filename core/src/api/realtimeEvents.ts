@@ -1,0 +1,18 @@
+/** Socket.IO events. They carry only ids; the client refetches over REST. */
+export interface ServerEventPayloads {
+  'case:updated': { caseId: string };
+  'notification:new': { notificationId: string };
+  /** The user's memberships, invitations or profile changed. */
+  'account:updated': Record<string, never>;
+}
+
+export type ServerEventName = keyof ServerEventPayloads;
+
+export type ServerEvents = {
+  [Name in ServerEventName]: (payload: ServerEventPayloads[Name]) => void;
+};
+
+export interface ClientEvents {
+  join: (caseId: string, acknowledge?: (isJoined: boolean) => void) => void;
+  leave: (caseId: string) => void;
+}

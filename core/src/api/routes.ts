@@ -1,0 +1,45 @@
+import { appointmentRoutes } from '../appointments/routes.ts';
+import { attachmentRoutes } from '../attachments/routes.ts';
+import { auditRoutes } from '../audit/routes.ts';
+import { authRoutes } from '../auth/routes.ts';
+import { billingRoutes } from '../billing/routes.ts';
+import { caseRoutes } from '../cases/routes.ts';
+import { dashboardRoutes } from '../dashboard/routes.ts';
+import { doctorRoutes } from '../doctors/routes.ts';
+import { imagingRoutes } from '../imaging/routes.ts';
+import { insightRoutes } from '../insights/routes.ts';
+import { measurementRoutes } from '../measurements/routes.ts';
+import { notificationRoutes } from '../notifications/routes.ts';
+import { patientRoutes } from '../patients/routes.ts';
+import { reportRoutes } from '../reports/routes.ts';
+import { searchRoutes } from '../search/routes.ts';
+import { systemRoutes } from '../system/routes.ts';
+import { tenantRoutes } from '../tenants/routes.ts';
+import { uploadRoutes } from '../uploads/routes.ts';
+import { visitRoutes } from '../visits/routes.ts';
+import { worklistRoutes } from '../worklist/routes.ts';
+import type { RouteDefinition } from './defineRoute.ts';
+
+/** Every route by its operation id. */
+export const allRoutes: Record<string, RouteDefinition> = {
+  ...appointmentRoutes,
+  ...attachmentRoutes,
+  ...auditRoutes,
+  ...authRoutes,
+  ...billingRoutes,
+  ...caseRoutes,
+  ...dashboardRoutes,
+  ...doctorRoutes,
+  ...imagingRoutes,
+  ...insightRoutes,
+  ...measurementRoutes,
+  ...notificationRoutes,
+  ...patientRoutes,
+  ...reportRoutes,
+  ...searchRoutes,
+  ...systemRoutes,
+  ...tenantRoutes,
+  ...uploadRoutes,
+  ...visitRoutes,
+  ...worklistRoutes,
+};

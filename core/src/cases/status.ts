@@ -1,0 +1,41 @@
+export const CASE_STATUSES = [
+  'uploading',
+  'unassigned',
+  'assigned',
+  'in_progress',
+  'preliminary',
+  'final',
+  'cancelled',
+] as const;
+export type CaseStatus = (typeof CASE_STATUSES)[number];
+
+const NEXT_STATUSES: Record<CaseStatus, readonly CaseStatus[]> = {
+  uploading: ['unassigned', 'cancelled'],
+  unassigned: ['assigned', 'cancelled'],
+  assigned: ['unassigned', 'assigned', 'in_progress', 'cancelled'],
+  in_progress: ['unassigned', 'assigned', 'preliminary', 'final', 'cancelled'],
+  preliminary: ['preliminary', 'final', 'cancelled'],
+  final: [],
+  cancelled: [],
+};
+
+export function canTransitionCase(from: CaseStatus, to: CaseStatus): boolean {
+  return NEXT_STATUSES[from].includes(to);
+}
+
+export function isCaseOpen(status: CaseStatus): boolean {
+  return NEXT_STATUSES[status].length > 0;
+}
+
+export const OPEN_CASE_STATUSES = CASE_STATUSES.filter(isCaseOpen);
+
+/** A preliminary case whose assignee left has no assignee, and keeps its status when claimed. */
+export function isCaseClaimable(caseState: {
+  status: CaseStatus;
+  assigneeId: string | null;
+}): boolean {
+  return (
+    caseState.assigneeId === null &&
+    (caseState.status === 'unassigned' || caseState.status === 'preliminary')
+  );
+}

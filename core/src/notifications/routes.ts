@@ -1,0 +1,30 @@
+import { z } from 'zod';
+import { defineRoute } from '../api/defineRoute.ts';
+import { idSchema } from '../api/fields.ts';
+import { createPageSchema, pageRequestShape } from '../api/pagination.ts';
+import { notificationSchema } from './schemas.ts';
+
+export const notificationRoutes = {
+  listNotifications: defineRoute({
+    method: 'GET',
+    path: '/notifications',
+    summary: "List the caller's notifications, newest first",
+    access: 'cases:read',
+    query: z.object(pageRequestShape),
+    response: createPageSchema(notificationSchema),
+  }),
+  countUnreadNotifications: defineRoute({
+    method: 'GET',
+    path: '/notifications/unread-count',
+    summary: "Count the caller's unread notifications, up to 100",
+    access: 'cases:read',
+    response: z.object({ unreadCount: z.int() }),
+  }),
+  markNotificationsRead: defineRoute({
+    method: 'POST',
+    path: '/notifications/read',
+    summary: "Mark one of the caller's notifications as read, or all of them",
+    access: 'cases:read',
+    body: z.object({ id: idSchema.optional() }),
+  }),
+};

@@ -1,0 +1,3 @@
+export const patientErrorStatuses = {
+  mrn_exists: 409,
+} as const;

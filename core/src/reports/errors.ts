@@ -1,0 +1,1 @@
+export const reportErrorStatuses = {} as const;

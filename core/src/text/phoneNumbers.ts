@@ -1,0 +1,37 @@
+import {
+  isSupportedCountry,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/min';
+import { createTextSchema } from '../api/fields.ts';
+
+/** A phone number as typed. It becomes E.164 once the location's country is known. */
+export const phoneInputSchema = createTextSchema(40).nullish();
+
+/**
+ * Returns the E.164 form of `text`, or null if it is not a valid number.
+ * A number with an extension is invalid, because E.164 would drop it.
+ */
+export function parsePhoneNumber(
+  text: string,
+  country: string | null,
+): string | null {
+  const phoneNumber = parsePhoneNumberFromString(
+    // Contact apps wrap copied numbers in invisible direction marks.
+    text
+      .normalize('NFKC')
+      .replace(/\p{Cf}/gu, '')
+      .replace(/^\(\+/, '+('),
+    {
+      defaultCountry:
+        country !== null && isSupportedCountry(country) ? country : undefined,
+      extract: false,
+    },
+  );
+  return phoneNumber?.isValid() && !phoneNumber.ext ? phoneNumber.number : null;
+}
+
+export function formatPhoneNumber(e164Number: string): string {
+  return (
+    parsePhoneNumberFromString(e164Number)?.formatInternational() ?? e164Number
+  );
+}

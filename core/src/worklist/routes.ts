@@ -1,0 +1,23 @@
+import { defineRoute } from '../api/defineRoute.ts';
+import { z } from 'zod';
+import { createPageSchema, pageRequestShape } from '../api/pagination.ts';
+import { caseSummarySchema, worklistFilterSchema } from '../cases/schemas.ts';
+
+export const worklistRoutes = {
+  listCases: defineRoute({
+    method: 'GET',
+    path: '/cases',
+    summary: "List the caller's open cases by priority, then age",
+    access: 'cases:read',
+    query: z.object(pageRequestShape),
+    response: createPageSchema(caseSummarySchema),
+  }),
+  searchCases: defineRoute({
+    method: 'POST',
+    path: '/cases/search',
+    summary: "Filter the caller's worklist",
+    access: 'cases:read',
+    body: worklistFilterSchema.extend(pageRequestShape),
+    response: createPageSchema(caseSummarySchema),
+  }),
+};

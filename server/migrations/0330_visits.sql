@@ -1,0 +1,25 @@
+-- Up Migration
+
+CREATE TABLE visits (
+  tenant_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  patient_id uuid NOT NULL,
+  doctor_id uuid NOT NULL,
+  location_id uuid NOT NULL,
+  date timestamptz(3) NOT NULL,
+  reason text NOT NULL,
+  notes text NOT NULL DEFAULT '',
+  revision int NOT NULL DEFAULT 1,
+  PRIMARY KEY (tenant_id, id),
+  UNIQUE (tenant_id, patient_id, location_id, id),
+  FOREIGN KEY (tenant_id, patient_id) REFERENCES patients,
+  FOREIGN KEY (tenant_id, doctor_id) REFERENCES doctors,
+  FOREIGN KEY (tenant_id, location_id) REFERENCES locations
+);
+
+CALL enable_tenant_isolation('visits');
+
+GRANT SELECT ON visits TO sagitta_member;
+CREATE POLICY member_read ON visits FOR SELECT TO sagitta_member
+  USING (tenant_id = (SELECT get_member_tenant_id())
+    AND location_id = ANY ((SELECT get_record_location_ids())::uuid[]));

@@ -1,0 +1,23 @@
+-- Up Migration
+
+CREATE TABLE notifications (
+  tenant_id uuid NOT NULL,
+  id uuid NOT NULL DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL,
+  kind text NOT NULL CHECK (kind IN ('new', 'urgent', 'pending', 'images_added')),
+  case_id uuid NOT NULL,
+  read boolean NOT NULL DEFAULT false,
+  created_at timestamptz(3) NOT NULL,
+  PRIMARY KEY (tenant_id, id),
+  FOREIGN KEY (tenant_id, case_id) REFERENCES cases,
+  FOREIGN KEY (tenant_id, user_id) REFERENCES memberships (tenant_id, user_id)
+);
+COMMENT ON COLUMN notifications.kind IS '@type NotificationKind from notifications/schemas.ts';
+CREATE INDEX ON notifications (tenant_id, user_id, created_at, id);
+CREATE UNIQUE INDEX ON notifications (tenant_id, user_id, case_id, kind) WHERE NOT read;
+
+CALL enable_tenant_isolation('notifications');
+
+GRANT SELECT, UPDATE (read) ON notifications TO sagitta_member;
+CREATE POLICY recipient_access ON notifications TO sagitta_member
+  USING (tenant_id = (SELECT get_member_tenant_id()) AND user_id = (SELECT get_current_user_id()));

@@ -1,0 +1,80 @@
+import type { Case, CaseSummary } from '@sagitta/core/cases/schemas.ts';
+import type { SelectQueryBuilder } from 'kysely';
+import { listSeries } from '../imaging/listSeries.ts';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import type { DB } from '../infrastructure/database/schema.generated.ts';
+import { requireRow } from '../infrastructure/http/ApiError.ts';
+import { patientSummaryColumn } from '../patients/patientSummaryColumn.ts';
+
+export function selectCaseSummaries({
+  db,
+  tenantId,
+}: TenantContext): SelectQueryBuilder<
+  DB,
+  'cases' | 'patients' | 'locations',
+  CaseSummary
+> {
+  return db
+    .selectFrom('cases')
+    .innerJoin('patients', 'patients.id', 'cases.patientId')
+    .innerJoin('locations', 'locations.id', 'cases.locationId')
+    .where('cases.tenantId', '=', tenantId)
+    .where('patients.tenantId', '=', tenantId)
+    .where('locations.tenantId', '=', tenantId)
+    .select((eb) => [
+      'cases.id',
+      'cases.patientId',
+      'cases.locationId',
+      'cases.modality',
+      'cases.bodyPart',
+      'cases.priority',
+      'cases.status',
+      'cases.accessionNumber',
+      'cases.assigneeId',
+      'cases.studyRevision',
+      'cases.acknowledgedStudyRevision',
+      'cases.createdAt',
+      'cases.uploadedAt',
+      'cases.assignedAt',
+      'cases.finalizedAt',
+      'locations.name as locationName',
+      'locations.timezone as locationTimezone',
+      patientSummaryColumn,
+      eb
+        .selectFrom('users')
+        .select('displayName')
+        .whereRef('users.id', '=', 'cases.assigneeId')
+        .as('assigneeName'),
+      eb
+        .exists(
+          eb
+            .selectFrom('series')
+            .where('series.tenantId', '=', tenantId)
+            .whereRef('series.caseId', '=', 'cases.id')
+            .where('series.frameCount', '>', 0),
+        )
+        .$castTo<boolean>()
+        .as('hasImages'),
+    ]);
+}
+
+export async function getCase(
+  context: TenantContext,
+  caseId: string,
+): Promise<Case> {
+  const row = await selectCaseSummaries(context)
+    .select([
+      'cases.visitId',
+      'cases.history',
+      'cases.referrerName',
+      'cases.referrerPhone',
+      'cases.studyInstanceUid',
+      'cases.revision',
+    ])
+    .where('cases.id', '=', caseId)
+    .executeTakeFirst();
+  return {
+    ...requireRow(row, 'case'),
+    series: await listSeries(context, caseId),
+  };
+}

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import type { Case, NewCase } from '@sagitta/core/cases/schemas.ts';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import {
+  createFieldError,
+  requireRow,
+} from '../infrastructure/http/ApiError.ts';
+import { notifyOfUrgentCase } from '../notifications/createNotifications.ts';
+import { getLocation } from '../tenants/locations.ts';
+import { normalizePhoneField } from '../tenants/normalizePhoneField.ts';
+import { getCase } from './caseQueries.ts';
+import { publishCaseUpdate } from './caseUpdates.ts';
+
+export async function createCase(
+  context: TenantContext,
+  { id = randomUUID(), ...fields }: NewCase,
+): Promise<Case> {
+  const { db, tenantId, now } = context;
+  const { country } = await getLocation(context, fields.locationId);
+  await checkReferences(context, fields);
+  const referrerPhone = normalizePhoneField(
+    'referrerPhone',
+    fields.referrerPhone,
+    country,
+  );
+  const insertedCase = await db
+    .insertInto('cases')
+    .values({ ...fields, id, tenantId, referrerPhone, createdAt: now })
+    .onConflict((conflict) => conflict.columns(['tenantId', 'id']).doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (insertedCase) {
+    await recordAuditEvent(context, 'case_created', {
+      entityId: id,
+      patientId: fields.patientId,
+    });
+    await notifyOfUrgentCase(context, insertedCase);
+    await publishCaseUpdate(context, insertedCase);
+  }
+  return getCase(context, id);
+}
+
+async function checkReferences(
+  { db, tenantId }: TenantContext,
+  { patientId, locationId, visitId }: NewCase,
+): Promise<void> {
+  const patient = await db
+    .selectFrom('patients')
+    .select('locationIds')
+    .where('tenantId', '=', tenantId)
+    .where('id', '=', patientId)
+    .executeTakeFirst();
+  if (!requireRow(patient, 'patient').locationIds.includes(locationId)) {
+    throw createFieldError('locationId', 'patient_not_at_location');
+  }
+  if (!visitId) return;
+  const visit = await db
+    .selectFrom('visits')
+    .select('id')
+    .where((eb) => eb.and({ tenantId, patientId, locationId, id: visitId }))
+    .executeTakeFirst();
+  requireRow(visit, 'visit');
+}

@@ -1,0 +1,59 @@
+import { z } from 'zod';
+
+const listSchema = z
+  .string()
+  .default('')
+  .transform((text) =>
+    text
+      .toLowerCase()
+      .split(/[\s,;]+/)
+      .filter(Boolean),
+  );
+
+const configSchema = z.object({
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected a postgresql:// URL'),
+  HOST: z.string().default('127.0.0.1'),
+  PORT: z.coerce.number().int().min(0).max(65_535),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/ })
+    .transform((url) => new URL(url).origin),
+  TRUSTED_PROXIES: listSchema,
+  STORAGE_DIRECTORY: z.string(),
+  STORAGE_ENCRYPTION_KEY: z
+    .base64()
+    .transform((text) => Buffer.from(text, 'base64'))
+    .refine((key) => key.length === 32, 'expected 32 bytes in base64'),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string(),
+  SIGNUP_ALLOWLIST: listSchema,
+  LOG_LEVEL: z
+    .enum(['silent', 'error', 'warn', 'info', 'debug'])
+    .default('info'),
+});
+
+export type Config = z.infer<typeof configSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** A failure that the operator fixes in the settings. Entry points print only its message. */
+export class StartupError extends Error {}
+
+/** An empty variable counts as unset. */
+export function parseConfig(
+  environment: Environment,
+  defaults: Environment = {},
+): Config {
+  const settings = Object.entries(environment)
+    .map(([name, value]) => [name, value?.trim()] as const)
+    .filter(([, value]) => value);
+  const result = configSchema.safeParse(
+    { ...defaults, ...Object.fromEntries(settings) },
+    { error: (issue) => (issue.input === undefined ? 'not set' : undefined) },
+  );
+  if (result.success) return result.data;
+  const problems = result.error.issues.map(
+    (issue) => `${issue.path.join('.')}: ${issue.message}`,
+  );
+  throw new StartupError(`Invalid settings. ${problems.join('; ')}`);
+}

@@ -1,0 +1,44 @@
+import { appointmentModule } from './appointments/module.ts';
+import { attachmentModule } from './attachments/module.ts';
+import { auditModule } from './audit/module.ts';
+import { authModule } from './auth/module.ts';
+import { billingModule } from './billing/module.ts';
+import { caseModule } from './cases/module.ts';
+import { dashboardModule } from './dashboard/module.ts';
+import { doctorModule } from './doctors/module.ts';
+import { imagingModule } from './imaging/module.ts';
+import { insightModule } from './insights/module.ts';
+import { measurementModule } from './measurements/module.ts';
+import { notificationModule } from './notifications/module.ts';
+import { patientModule } from './patients/module.ts';
+import { reportModule } from './reports/module.ts';
+import { searchModule } from './search/module.ts';
+import { systemModule } from './system/module.ts';
+import { tenantModule } from './tenants/module.ts';
+import { uploadModule } from './uploads/module.ts';
+import { visitModule } from './visits/module.ts';
+import { worklistModule } from './worklist/module.ts';
+import type { DomainModule } from './services.ts';
+
+export const domainModules: DomainModule[] = [
+  appointmentModule,
+  attachmentModule,
+  auditModule,
+  authModule,
+  billingModule,
+  caseModule,
+  dashboardModule,
+  doctorModule,
+  imagingModule,
+  insightModule,
+  measurementModule,
+  notificationModule,
+  patientModule,
+  reportModule,
+  searchModule,
+  systemModule,
+  tenantModule,
+  uploadModule,
+  visitModule,
+  worklistModule,
+];

@@ -1,0 +1,3 @@
+import type { DomainModule } from '../services.ts';
+
+export const imagingModule: DomainModule = { routes: [] };

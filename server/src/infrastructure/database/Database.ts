@@ -1,0 +1,102 @@
+import { sql } from 'kysely';
+import type pg from 'pg';
+import type { Logger } from 'pino';
+import type { Clock } from '../clock.ts';
+import {
+  buildIdentityStatements,
+  type AccountContext,
+  type DatabaseIdentity,
+  type Member,
+  type MemberContext,
+  type TenantContext,
+  type TransactionContext,
+} from './contexts.ts';
+import {
+  createPool,
+  createQueryBuilder,
+  type QueryBuilder,
+} from './createPool.ts';
+
+/**
+ * Opens transactions under the row policies. Never open one inside another:
+ * under load, the outer ones hold every connection and the pool deadlocks.
+ */
+export class Database {
+  /** Connections as `sagitta_account`. */
+  readonly pool: pg.Pool;
+  /** For queries outside a transaction. They see no tenant data. */
+  readonly db: QueryBuilder;
+  readonly #clock: Clock;
+
+  constructor(
+    databaseUrl: string,
+    clock: Clock,
+    logger: Logger,
+    maxConnections = 16,
+  ) {
+    this.pool = createPool(databaseUrl, logger, {
+      role: 'sagitta_account',
+      maxConnections,
+    });
+    this.db = createQueryBuilder(this.pool);
+    this.#clock = clock;
+  }
+
+  /** Sees accounts, sessions and the user's own memberships. */
+  runInAccountTransaction<Result>(
+    userId: string,
+    work: (context: AccountContext) => Promise<Result>,
+  ): Promise<Result> {
+    return this.runInTransaction(
+      { databaseRole: 'sagitta_account', tenantId: null, userId },
+      work,
+    );
+  }
+
+  /** Sees what the member's role and locations allow. */
+  runInTenantTransaction<Result>(
+    member: Member,
+    work: (context: MemberContext) => Promise<Result>,
+  ): Promise<Result> {
+    const { tenantId, userId } = member;
+    return this.runInTransaction(
+      { databaseRole: 'sagitta_member', tenantId, userId, member },
+      work,
+    );
+  }
+
+  /** Sees one whole tenant. For jobs. */
+  runInSystemTransaction<Result>(
+    tenantId: string,
+    work: (context: TenantContext) => Promise<Result>,
+  ): Promise<Result> {
+    return this.runInTransaction(
+      { databaseRole: 'sagitta_system', tenantId, userId: null },
+      work,
+    );
+  }
+
+  runInTransaction<Identity extends DatabaseIdentity, Result>(
+    identity: Identity,
+    work: (context: Identity & TransactionContext) => Promise<Result>,
+  ): Promise<Result> {
+    return this.db.connection().execute(async (db) => {
+      try {
+        await sql`BEGIN; ${buildIdentityStatements(identity)}`.execute(db);
+        const now = this.#clock.now().toISOString();
+        const result = await work({ ...identity, db, now });
+        // COMMIT alone would roll an aborted transaction back without an error.
+        await sql`SELECT; COMMIT`.execute(db);
+        return result;
+      } catch (error) {
+        // ROLLBACK fails only on a broken connection, which the pool discards.
+        await sql`ROLLBACK`.execute(db).catch(() => undefined);
+        throw error;
+      }
+    });
+  }
+
+  close(): Promise<void> {
+    return this.pool.end();
+  }
+}

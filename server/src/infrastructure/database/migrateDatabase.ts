@@ -1,0 +1,59 @@
+import path from 'node:path';
+import { runMigrations } from 'graphile-worker';
+import { runner } from 'node-pg-migrate';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { StartupError } from '../../config.ts';
+import { silentWorkerLogger } from '../jobs/silentWorkerLogger.ts';
+
+const MIGRATIONS_DIRECTORY = path.join(
+  import.meta.dirname,
+  '../../../migrations',
+);
+
+export async function connectToDatabase(
+  databaseUrl: string,
+): Promise<pg.Client> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 15_000,
+    keepAlive: true,
+  });
+  try {
+    await client.connect();
+    return client;
+  } catch (cause) {
+    const { message, code } = cause as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL at DATABASE_URL (${client.host}:${client.port}): ${message || code}`,
+      { cause },
+    );
+  }
+}
+
+/** Safe when several processes start together: they take turns under an advisory lock. */
+export async function migrateDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): Promise<void> {
+  const client = await connectToDatabase(databaseUrl);
+  try {
+    await client.query("SELECT pg_advisory_lock(hashtext('sagitta.migrate'))");
+    await runMigrations({
+      connectionString: databaseUrl,
+      logger: silentWorkerLogger,
+    });
+    const applied = await runner({
+      dbClient: client,
+      dir: MIGRATIONS_DIRECTORY,
+      migrationsTable: 'migrations',
+      direction: 'up',
+      singleTransaction: true,
+      noLock: true,
+      log: () => undefined,
+    });
+    for (const { name } of applied) logger.info({ name }, 'migration applied');
+  } finally {
+    await client.end();
+  }
+}

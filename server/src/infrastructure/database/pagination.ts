@@ -1,0 +1,66 @@
+import type { Page, PageRequest } from '@sagitta/core/api/pagination.ts';
+import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
+import { z } from 'zod';
+import { ApiError } from '../http/ApiError.ts';
+
+export function encodeCursor(values: unknown[]): string {
+  return Buffer.from(JSON.stringify(values)).toString('base64url');
+}
+
+export function decodeCursor(
+  cursor: string,
+  valueCount: number,
+): (string | number | boolean)[] {
+  try {
+    return z
+      .array(z.union([z.string(), z.number(), z.boolean()]))
+      .length(valueCount)
+      .parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
+  } catch {
+    throw new ApiError(
+      'malformed_request',
+      'cursor is not valid for this list',
+    );
+  }
+}
+
+/**
+ * Executes `query` as one keyset page. `columns` must be NOT NULL and unique
+ * together. The cursor holds their values, so a list that is ordered by patient
+ * data takes its cursor in a body.
+ */
+export async function fetchPage<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  order: {
+    columns: StringReference<Schema, Table>[];
+    direction: 'asc' | 'desc';
+  },
+  { cursor, limit }: PageRequest,
+): Promise<Page<Row>> {
+  const columns = order.columns.map((column) => sql.ref(column));
+  let pageQuery = columns.reduce(
+    (builder, column) => builder.orderBy(column, order.direction),
+    query,
+  );
+  if (cursor !== undefined) {
+    const values = decodeCursor(cursor, columns.length);
+    const operator = order.direction === 'asc' ? sql`>` : sql`<`;
+    pageQuery = pageQuery.where(
+      sql<boolean>`(${sql.join(columns)}) ${operator} (${sql.join(values)})`,
+    );
+  }
+  const rows = (await pageQuery
+    .select(sql`json_build_array(${sql.join(columns)})`.as('cursorValues'))
+    .limit(limit + 1)
+    .execute()) as (Row & { cursorValues: unknown[] })[];
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: lastRow ? encodeCursor(lastRow.cursorValues) : null,
+  };
+}
+
+/** For a list that is small by nature and is always returned whole. */
+export function createSinglePage<Item>(items: Item[]): Page<Item> {
+  return { items, nextCursor: null };
+}

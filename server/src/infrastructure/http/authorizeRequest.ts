@@ -1,0 +1,46 @@
+import {
+  TENANT_HEADER,
+  type RouteDefinition,
+} from '@sagitta/core/api/defineRoute.ts';
+import { hasPermission } from '@sagitta/core/tenants/permissions.ts';
+import type { Request } from 'express';
+import { recordAuditEvent } from '../../audit/recordAuditEvent.ts';
+import type { Services } from '../../services.ts';
+import { ApiError } from './ApiError.ts';
+import { authenticateCaller, type Caller } from './authenticate.ts';
+
+/** Enforces `route.access` and the idle lock. Returns null for a public route. */
+export async function authorizeRequest(
+  services: Services,
+  route: RouteDefinition,
+  request: Request,
+): Promise<Caller | null> {
+  const { access } = route;
+  if (access === 'public') return null;
+
+  const caller = await authenticateCaller(
+    services,
+    /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1],
+    request.get(TENANT_HEADER),
+  );
+  if (caller.session.isLocked && !route.allowsLockedSession) {
+    throw new ApiError('session_locked', 'session is locked');
+  }
+  if (access === 'session') return caller;
+
+  if (!caller.member) {
+    throw new ApiError(
+      'not_a_member',
+      `caller has no active membership of the tenant in ${TENANT_HEADER}`,
+    );
+  }
+  if (!hasPermission(caller.member, access)) {
+    await services.database.runInTenantTransaction(caller.member, (context) =>
+      recordAuditEvent(context, 'access_refused', {
+        details: { route: `${route.method} ${route.path}` },
+      }),
+    );
+    throw new ApiError('forbidden', `permission ${access} is required`);
+  }
+  return caller;
+}

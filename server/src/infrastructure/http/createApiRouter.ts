@@ -1,0 +1,92 @@
+import { promisify } from 'node:util';
+import {
+  DEFAULT_MAX_BODY_BYTES,
+  type RouteDefinition,
+} from '@sagitta/core/api/defineRoute.ts';
+import { getValidationCode } from '@sagitta/core/api/getValidationCode.ts';
+import compression from 'compression';
+import express, { type RequestHandler, type Router } from 'express';
+import type { z } from 'zod';
+import type { Services } from '../../services.ts';
+import { ApiError } from './ApiError.ts';
+import { authorizeRequest } from './authorizeRequest.ts';
+import type { RouteHandler } from './implementRoute.ts';
+
+export function createApiRouter(
+  services: Services,
+  handlers: RouteHandler[],
+): Router {
+  const router = express.Router();
+  const compressJson = compression();
+  for (const handler of handlers.toSorted(compareParameterCounts)) {
+    const { method, path, response } = handler.route;
+    router[method.toLowerCase() as Lowercase<typeof method>](
+      path,
+      ...(response ? [compressJson] : []),
+      createRequestHandler(services, handler),
+    );
+  }
+  return router;
+}
+
+/** `/patients/next-mrn` has to be mounted before `/patients/:id`. */
+function compareParameterCounts(a: RouteHandler, b: RouteHandler): number {
+  return a.route.path.split(':').length - b.route.path.split(':').length;
+}
+
+function createRequestHandler(
+  services: Services,
+  { route, handle }: RouteHandler,
+): RequestHandler {
+  const readJsonBody = promisify(
+    express.json({
+      limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES,
+      type: () => true,
+    }),
+  );
+  return async (request, response) => {
+    response.locals.route = route;
+    response.set('Cache-Control', 'no-store');
+    const caller = await authorizeRequest(services, route, request);
+    if (route.body) await readJsonBody(request, response);
+    const call = {
+      ...caller,
+      services,
+      request,
+      response,
+      params: parseParams(route, request.params),
+      query: route.query && parseInput(route.query, request.query),
+      body: route.body && parseInput(route.body, request.body ?? {}),
+    };
+    if (route.responseContentType) response.type(route.responseContentType);
+
+    const result = await handle(call as never);
+    if (route.response) {
+      // Parsing strips every column that the route doesn't declare.
+      response.json(route.response.parse(result));
+    } else if (!route.responseContentType) {
+      response.status(204).end();
+    }
+  };
+}
+
+function parseParams(route: RouteDefinition, params: unknown): unknown {
+  const result = route.params?.safeParse(params);
+  if (result?.error) {
+    throw new ApiError('not_found', `path does not match ${route.path}`);
+  }
+  return result?.data;
+}
+
+function parseInput(schema: z.ZodType, input: unknown): unknown {
+  const result = schema.safeParse(input, { error: getValidationCode });
+  if (result.success) return result.data;
+  const fields: Record<string, string> = {};
+  for (const issue of result.error.issues) {
+    fields[issue.path.join('.')] ??= issue.message;
+  }
+  const problems = Object.entries(fields).map(
+    ([fieldPath, code]) => `${fieldPath || 'body'}: ${code}`,
+  );
+  throw new ApiError('validation_failed', problems.join('; '), { fields });
+}

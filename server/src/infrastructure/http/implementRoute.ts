@@ -1,0 +1,63 @@
+import type {
+  ParsedRouteInput,
+  RouteDefinition,
+  RouteOutput,
+} from '@sagitta/core/api/defineRoute.ts';
+import type { Permission } from '@sagitta/core/tenants/permissions.ts';
+import type { Request, Response } from 'express';
+import type { Services } from '../../services.ts';
+import type { Member, MemberContext } from '../database/contexts.ts';
+import type { Session } from './authenticate.ts';
+
+type RouteCaller<Route extends RouteDefinition> =
+  Route['access'] extends 'public'
+    ? unknown
+    : Route['access'] extends 'session'
+      ? { session: Session }
+      : { session: Session; member: Member };
+
+/** An authorized request with validated input. */
+export type RouteCall<Route extends RouteDefinition> = ParsedRouteInput<Route> &
+  RouteCaller<Route> & {
+    services: Services;
+    request: Request;
+    response: Response;
+  };
+
+export interface RouteHandler {
+  route: RouteDefinition;
+  handle: (call: never) => unknown;
+}
+
+/**
+ * Binds a handler that opens its own transactions, so that it holds no
+ * connection while it streams, hashes or sends mail. For a route with
+ * `responseContentType`, the handler writes to `call.response`.
+ */
+export function implementRoute<Route extends RouteDefinition>(
+  route: Route,
+  handle: (
+    call: RouteCall<Route>,
+  ) => RouteOutput<Route> | Promise<RouteOutput<Route>>,
+): RouteHandler {
+  return { route, handle };
+}
+
+/** Binds a handler that runs in one tenant transaction, committed before the response. */
+export function implementTenantRoute<
+  Route extends RouteDefinition & { access: Permission },
+>(
+  route: Route,
+  handle: (
+    context: MemberContext,
+    call: RouteCall<Route>,
+  ) => Promise<RouteOutput<Route>>,
+): RouteHandler {
+  return {
+    route,
+    handle: (call: RouteCall<Route> & { member: Member }) =>
+      call.services.database.runInTenantTransaction(call.member, (context) =>
+        handle(context, call),
+      ),
+  };
+}

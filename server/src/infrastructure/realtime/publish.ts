@@ -1,0 +1,41 @@
+import type {
+  ServerEventName,
+  ServerEventPayloads,
+} from '@sagitta/core/api/realtimeEvents.ts';
+import { sql } from 'kysely';
+import type { QueryBuilder } from '../database/createPool.ts';
+
+export const REALTIME_CHANNEL = 'sagitta_realtime';
+
+export type RealtimeCommand = { roomNames: string[] } & (
+  | { type: 'emit'; eventName: ServerEventName; payload: unknown }
+  | { type: 'disconnect' }
+);
+
+/** Emits the event on every server process once the transaction commits. */
+export function publishEvent<Name extends ServerEventName>(
+  { db }: { db: QueryBuilder },
+  roomNames: string[],
+  eventName: Name,
+  payload: ServerEventPayloads[Name],
+): Promise<void> {
+  return publishCommand(db, { type: 'emit', roomNames, eventName, payload });
+}
+
+/** Closes sockets after an access change. Their clients reconnect and are authorized anew. */
+export function disconnectSockets(
+  { db }: { db: QueryBuilder },
+  roomNames: string[],
+): Promise<void> {
+  return publishCommand(db, { type: 'disconnect', roomNames });
+}
+
+async function publishCommand(
+  db: QueryBuilder,
+  command: RealtimeCommand,
+): Promise<void> {
+  // Socket.IO reads an empty room list as "every socket".
+  if (command.roomNames.length === 0) return;
+  const message = JSON.stringify(command);
+  await sql`SELECT pg_notify(${REALTIME_CHANNEL}, ${message})`.execute(db);
+}

@@ -1,0 +1,77 @@
+import {
+  access,
+  constants,
+  mkdir,
+  open,
+  rm,
+  writeFile,
+} from 'node:fs/promises';
+import path from 'node:path';
+import type { BlobStore, ByteRange, ByteSource } from './BlobStore.ts';
+
+const READ_CHUNK_BYTES = 1024 * 1024;
+
+export class DiskBlobStore implements BlobStore {
+  readonly #rootDirectory: string;
+
+  constructor(rootDirectory: string) {
+    this.#rootDirectory = path.resolve(rootDirectory);
+  }
+
+  // No temporary name is needed: no row refers to a key until this resolves.
+  async writeBlob(key: string, source: ByteSource): Promise<void> {
+    const filePath = path.join(this.#rootDirectory, key);
+    const directory = path.dirname(filePath);
+    await createDurableDirectory(directory);
+    await using file = await open(filePath, 'wx', 0o600);
+    try {
+      await writeFile(file, source);
+      await Promise.all([file.datasync(), syncDirectory(directory)]);
+    } catch (error) {
+      await this.deleteBlob(key);
+      throw error;
+    }
+  }
+
+  async *readBlob(key: string, range: ByteRange): AsyncIterable<Uint8Array> {
+    await using file = await open(path.join(this.#rootDirectory, key));
+    for (let position = range.start; position < range.end;) {
+      const buffer = Buffer.allocUnsafe(
+        Math.min(READ_CHUNK_BYTES, range.end - position),
+      );
+      const { bytesRead } = await file.read({ buffer, position });
+      if (bytesRead === 0) return;
+      position += bytesRead;
+      yield buffer.subarray(0, bytesRead);
+    }
+  }
+
+  deleteBlob(key: string): Promise<void> {
+    return rm(path.join(this.#rootDirectory, key), { force: true });
+  }
+
+  async checkHealth(): Promise<void> {
+    await createDurableDirectory(this.#rootDirectory);
+    await access(this.#rootDirectory, constants.W_OK);
+  }
+}
+
+/** A new directory survives a power failure only once its parent is synced. */
+async function createDurableDirectory(directory: string): Promise<void> {
+  const firstCreated = await mkdir(directory, { recursive: true, mode: 0o700 });
+  if (firstCreated === undefined) return;
+  for (
+    let created = directory;
+    created.length >= firstCreated.length;
+    created = path.dirname(created)
+  ) {
+    await syncDirectory(path.dirname(created));
+  }
+}
+
+async function syncDirectory(directory: string): Promise<void> {
+  // Windows can't sync a directory handle.
+  if (process.platform === 'win32') return;
+  await using handle = await open(directory);
+  await handle.sync();
+}

@@ -1,0 +1,77 @@
+import { hkdfSync, randomBytes } from 'node:crypto';
+import type { BlobStore, ByteRange, ByteSource } from './BlobStore.ts';
+import { decryptRange, encryptStream } from './streamCipher.ts';
+
+/** What a row has to store to read an object back. */
+export interface StoredObject {
+  objectKey: string;
+  /** Size of the plaintext. */
+  byteCount: number;
+}
+
+/** Part of each object key, so that a later encryption format can coexist. */
+const FORMAT_VERSION = 1;
+
+/** A tenant's files, encrypted under a key derived from the tenant's key and the object key. */
+export class EncryptedStore {
+  readonly #blobStore: BlobStore;
+  readonly #loadTenantKey: (tenantId: string) => Promise<Buffer>;
+
+  constructor(
+    blobStore: BlobStore,
+    loadTenantKey: (tenantId: string) => Promise<Buffer>,
+  ) {
+    this.#blobStore = blobStore;
+    this.#loadTenantKey = loadTenantKey;
+  }
+
+  /** Resolves once the object is durable. */
+  async writeObject(
+    tenantId: string,
+    source: ByteSource,
+  ): Promise<StoredObject> {
+    const name = randomBytes(16).toString('hex');
+    const objectKey = `${name.slice(0, 2)}/${name}.v${FORMAT_VERSION}`;
+    const key = await this.#deriveKey(tenantId, objectKey);
+    let byteCount = 0;
+    async function* countBytes(): AsyncGenerator<Uint8Array> {
+      for await (const chunk of source) {
+        byteCount += chunk.length;
+        yield chunk;
+      }
+    }
+    const ciphertext = encryptStream(key, countBytes());
+    await this.#blobStore.writeBlob(objectKey, ciphertext);
+    return { objectKey, byteCount };
+  }
+
+  async *streamObject(
+    tenantId: string,
+    { objectKey, byteCount }: StoredObject,
+    range: ByteRange = { start: 0, end: byteCount },
+  ): AsyncGenerator<Buffer> {
+    const key = await this.#deriveKey(tenantId, objectKey);
+    yield* decryptRange(key, byteCount, range, (ciphertextRange) =>
+      this.#blobStore.readBlob(objectKey, ciphertextRange),
+    );
+  }
+
+  async readObject(
+    tenantId: string,
+    object: StoredObject,
+    range?: ByteRange,
+  ): Promise<Buffer> {
+    return Buffer.concat(
+      await Array.fromAsync(this.streamObject(tenantId, object, range)),
+    );
+  }
+
+  deleteObject({ objectKey }: Pick<StoredObject, 'objectKey'>): Promise<void> {
+    return this.#blobStore.deleteBlob(objectKey);
+  }
+
+  async #deriveKey(tenantId: string, objectKey: string): Promise<Buffer> {
+    const tenantKey = await this.#loadTenantKey(tenantId);
+    return Buffer.from(hkdfSync('sha256', tenantKey, '', objectKey, 32));
+  }
+}

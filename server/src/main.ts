@@ -1,0 +1,24 @@
+import { parseConfig } from './config.ts';
+import { createServer } from './createServer.ts';
+import { systemClock } from './infrastructure/clock.ts';
+import { createWebAppHandler } from './infrastructure/http/createWebAppHandler.ts';
+import { createLogger } from './infrastructure/logger.ts';
+import { SmtpMailer } from './infrastructure/mail/SmtpMailer.ts';
+import { runProcess } from './infrastructure/runProcess.ts';
+import { DiskBlobStore } from './infrastructure/storage/DiskBlobStore.ts';
+
+await runProcess(async (resources) => {
+  const config = parseConfig(process.env);
+  const server = await createServer(
+    config,
+    {
+      mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+      blobStore: new DiskBlobStore(config.STORAGE_DIRECTORY),
+      clock: systemClock,
+      logger: createLogger(config.LOG_LEVEL),
+    },
+    createWebAppHandler(),
+  );
+  resources.defer(server.close);
+  server.services.logger.info({ url: server.url }, 'server started');
+});

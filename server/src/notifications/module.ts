@@ -1,0 +1,25 @@
+import { notificationRoutes } from '@sagitta/core/notifications/routes.ts';
+import { implementTenantRoute } from '../infrastructure/http/implementRoute.ts';
+import type { DomainModule } from '../services.ts';
+import {
+  countUnreadNotifications,
+  listNotifications,
+  markNotificationsRead,
+} from './notificationInbox.ts';
+
+export const notificationModule: DomainModule = {
+  routes: [
+    implementTenantRoute(
+      notificationRoutes.listNotifications,
+      (context, { query }) => listNotifications(context, query),
+    ),
+    implementTenantRoute(
+      notificationRoutes.countUnreadNotifications,
+      countUnreadNotifications,
+    ),
+    implementTenantRoute(
+      notificationRoutes.markNotificationsRead,
+      (context, { body }) => markNotificationsRead(context, body.id),
+    ),
+  ],
+};

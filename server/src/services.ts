@@ -1,0 +1,30 @@
+import type { Logger } from 'pino';
+import type { Config } from './config.ts';
+import type { Clock } from './infrastructure/clock.ts';
+import type { Database } from './infrastructure/database/Database.ts';
+import type { JobHandler } from './infrastructure/jobs/defineJob.ts';
+import type { RouteHandler } from './infrastructure/http/implementRoute.ts';
+import type { Mailer } from './infrastructure/mail/Mailer.ts';
+import type { BlobStore } from './infrastructure/storage/BlobStore.ts';
+import type { EncryptedStore } from './infrastructure/storage/EncryptedStore.ts';
+
+/** The outside world, which an entry point hands to `createServer`. */
+export interface Adapters {
+  mailer: Mailer;
+  blobStore: BlobStore;
+  clock: Clock;
+  logger: Logger;
+}
+
+/** What route handlers and jobs work with. */
+export interface Services extends Adapters {
+  config: Config;
+  database: Database;
+  encryptedStore: EncryptedStore;
+}
+
+/** What one domain directory contributes to the server. */
+export interface DomainModule {
+  routes: RouteHandler[];
+  jobs?: JobHandler[];
+}

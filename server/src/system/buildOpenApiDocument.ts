@@ -1,0 +1,70 @@
+import {
+  TENANT_HEADER,
+  type RouteDefinition,
+} from '@sagitta/core/api/defineRoute.ts';
+import { errorResponseSchema } from '@sagitta/core/api/errors.ts';
+import { allRoutes } from '@sagitta/core/api/routes.ts';
+import { z } from 'zod';
+import {
+  createDocument,
+  type ZodOpenApiContentObject,
+  type ZodOpenApiOperationObject,
+  type ZodOpenApiPathsObject,
+} from 'zod-openapi';
+import packageJson from '../../package.json' with { type: 'json' };
+
+export function buildOpenApiDocument(): { openapi: string } {
+  const paths: ZodOpenApiPathsObject = {};
+  for (const [operationId, route] of Object.entries(allRoutes)) {
+    const path = route.path.replace(/:(\w+)/g, '{$1}');
+    paths[path] = {
+      ...paths[path],
+      [route.method.toLowerCase()]: { operationId, ...buildOperation(route) },
+    };
+  }
+  return createDocument(
+    {
+      openapi: '3.1.0',
+      info: { title: 'Sagitta', version: packageJson.version },
+      components: {
+        schemas: { Error: errorResponseSchema },
+        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+      },
+      paths,
+    },
+    { allowEmptySchema: { custom: true } },
+  );
+}
+
+function buildOperation(route: RouteDefinition): ZodOpenApiOperationObject {
+  const isPublic = route.access === 'public';
+  const needsTenant = !isPublic && route.access !== 'session';
+  const request = buildContent(route.body, route.bodyContentType);
+  const response = buildContent(route.response, route.responseContentType);
+  return {
+    summary: route.summary,
+    description: needsTenant ? `Permission: \`${route.access}\`` : undefined,
+    security: isPublic ? [] : [{ session: [] }],
+    requestParams: {
+      ...(route.params && { path: route.params }),
+      ...(route.query && { query: route.query }),
+      ...(needsTenant && { header: z.object({ [TENANT_HEADER]: z.uuid() }) }),
+    },
+    requestBody: request && { content: request },
+    responses: {
+      [response ? '200' : '204']: { description: 'Success', content: response },
+      default: {
+        description: 'Error',
+        content: buildContent(errorResponseSchema),
+      },
+    },
+  };
+}
+
+function buildContent(
+  schema?: z.ZodType,
+  contentType?: string,
+): ZodOpenApiContentObject | undefined {
+  if (schema) return { 'application/json': { schema } };
+  return contentType ? { [contentType]: {} } : undefined;
+}
