@@ -1,0 +1,24 @@
+import type { Config } from '@sagitta/server/config.ts';
+import type { Adapters } from '@sagitta/server/services.ts';
+import { createTestTenant } from '../fixtures/tenants.ts';
+import { startFixtureServer } from '../startFixtureServer.ts';
+import { DEMO_ACCOUNTS } from './accounts.ts';
+
+/** Seeds through the API of a temporary server, whose clock can be set into the past. */
+export async function seedDemoOnce(
+  config: Config,
+  adapters: Adapters,
+): Promise<void> {
+  await using server = await startFixtureServer(
+    { ...config, HOST: '127.0.0.1', PORT: 0 },
+    adapters,
+  );
+  const demoAdmin = await server.ownerDb
+    .selectFrom('users')
+    .select('id')
+    .where('email', '=', DEMO_ACCOUNTS.admin.email)
+    .executeTakeFirst();
+  if (demoAdmin) return;
+  console.log('Seeding the demo…');
+  await createTestTenant(server, { users: DEMO_ACCOUNTS });
+}

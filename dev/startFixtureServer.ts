@@ -1,0 +1,58 @@
+import type { Config } from '@sagitta/server/config.ts';
+import { createServer } from '@sagitta/server/createServer.ts';
+import {
+  createPool,
+  createQueryBuilder,
+  type QueryBuilder,
+} from '@sagitta/server/infrastructure/database/createPool.ts';
+import { createWebAppHandler } from '@sagitta/server/infrastructure/http/createWebAppHandler.ts';
+import type { Adapters, Services } from '@sagitta/server/services.ts';
+import { AdjustableClock } from './standIns/AdjustableClock.ts';
+
+/** What the functions in fixtures/ need of a server, in this process or another. */
+export interface FixtureTarget {
+  url: string;
+  clock: AdjustableClock;
+  /** Connections as the database owner, who sees every row. */
+  ownerDb: QueryBuilder;
+}
+
+export interface FixtureServer extends FixtureTarget, AsyncDisposable {
+  services: Services;
+  /** Stops the server, awaits `whileStopped`, and starts it again on the same port and data. */
+  restartServer: (whileStopped?: () => Promise<void>) => Promise<void>;
+}
+
+/** Starts the server with an adjustable clock. */
+export async function startFixtureServer(
+  config: Config,
+  adapters: Omit<Adapters, 'clock'>,
+): Promise<FixtureServer> {
+  const clock = new AdjustableClock();
+  const startServer = (): ReturnType<typeof createServer> =>
+    createServer(config, { ...adapters, clock }, createWebAppHandler());
+  let server = await startServer();
+  // With PORT 0, the address is known only now.
+  config.PORT = Number(new URL(server.url).port);
+  config.PUBLIC_URL = server.url;
+  const ownerPool = createPool(config.DATABASE_URL, adapters.logger, {
+    maxConnections: 2,
+  });
+  return {
+    url: server.url,
+    clock,
+    ownerDb: createQueryBuilder(ownerPool),
+    get services() {
+      return server.services;
+    },
+    async restartServer(whileStopped) {
+      await server.close();
+      await whileStopped?.();
+      server = await startServer();
+    },
+    async [Symbol.asyncDispose]() {
+      await server.close();
+      await ownerPool.end();
+    },
+  };
+}

@@ -1,0 +1,59 @@
+import type { Environment } from '@sagitta/server/config.ts';
+import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
+import type { Adapters } from '@sagitta/server/services.ts';
+import { parseDevConfig } from './config.ts';
+import { createTemporaryDatabase } from './database/databases.ts';
+import { MemoryBlobStore } from './standIns/MemoryBlobStore.ts';
+import { MemoryMailer } from './standIns/MemoryMailer.ts';
+import {
+  startFixtureServer,
+  type FixtureServer,
+} from './startFixtureServer.ts';
+
+export interface TestServer extends FixtureServer {
+  mailer: MemoryMailer;
+  blobStore: MemoryBlobStore;
+  close: () => Promise<void>;
+}
+
+export interface TestServerOptions {
+  /** A `DATABASE_URL` here names the PostgreSQL server and user, not the database. */
+  settings?: Environment;
+  /** Replace the in-memory adapters. */
+  adapters?: Partial<Omit<Adapters, 'clock'>>;
+}
+
+/** Runs the real routes in this process, with in-memory adapters, on a temporary database. */
+export async function startTestServer({
+  settings,
+  adapters,
+}: TestServerOptions = {}): Promise<TestServer> {
+  await using resources = new AsyncDisposableStack();
+  const database = resources.use(
+    await createTemporaryDatabase(settings?.DATABASE_URL),
+  );
+  const config = parseDevConfig({
+    HOST: '127.0.0.1',
+    PORT: '0',
+    SIGNUP_ALLOWLIST: '*',
+    ...settings,
+    DATABASE_URL: database.url,
+  });
+  const standIns = {
+    mailer: new MemoryMailer(),
+    blobStore: new MemoryBlobStore(),
+  };
+  const server = await startFixtureServer(config, {
+    ...standIns,
+    logger: createLogger(config.LOG_LEVEL),
+    ...adapters,
+  });
+  resources.use(server);
+
+  const ownedResources = resources.move();
+  const close = (): Promise<void> => ownedResources.disposeAsync();
+  return Object.assign(server, standIns, {
+    close,
+    [Symbol.asyncDispose]: close,
+  });
+}

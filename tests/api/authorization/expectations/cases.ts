@@ -1,0 +1,38 @@
+import {
+  createTestCase,
+  setCaseColumns,
+} from '../../../../dev/fixtures/cases.ts';
+import { createTestPatient } from '../../../../dev/fixtures/patients.ts';
+import {
+  LOCATION_MEMBERS,
+  NOT_RADIOLOGISTS,
+  ONLY_SIGNERS,
+} from '../outcomes.ts';
+
+export default {
+  createCase: {
+    expected: { ...LOCATION_MEMBERS, ...NOT_RADIOLOGISTS },
+    buildInput: async ({ tenant }) => ({
+      body: {
+        patientId: (await createTestPatient(tenant)).id,
+        locationId: tenant.location.id,
+        modality: 'CT',
+        bodyPart: 'Head',
+      },
+    }),
+  },
+  getCase: {
+    expected: LOCATION_MEMBERS,
+    buildInput: async ({ tenant }) => ({
+      params: await createTestCase(tenant),
+    }),
+  },
+  claimCase: {
+    expected: { ...LOCATION_MEMBERS, ...ONLY_SIGNERS },
+    async buildInput({ server, tenant }) {
+      const { id } = await createTestCase(tenant);
+      await setCaseColumns(server, id, { status: 'unassigned' });
+      return { params: { id } };
+    },
+  },
+};

@@ -1,0 +1,95 @@
+// Calls every defined route as every kind of caller. Each file in expectations/
+// exports, by operation id, `expected` statuses and an optional
+// `buildInput({ server, tenant })` that creates real records at the first location.
+import { allRoutes } from '@sagitta/core/api/routes.ts';
+import { hashToken } from '@sagitta/server/infrastructure/tokens.ts';
+import { ApiClient } from '../../../dev/ApiClient.ts';
+import { TEST_PATIENT } from '../../../dev/fixtures/patients.ts';
+import { createTestTenant } from '../../../dev/fixtures/tenants.ts';
+import { renewSession } from '../../../dev/fixtures/users.ts';
+import { expect, test } from '../../support/apiTest.ts';
+import { ANY_MEMBER } from './outcomes.ts';
+
+const LOCATION_MEMBER_NAMES = ['admin', 'radiologist', 'staff'];
+
+const expectations = Object.assign(
+  {},
+  ...Object.values(
+    import.meta.glob('./expectations/*.ts', { eager: true, import: 'default' }),
+  ),
+);
+
+/** Returns a client with its own session, and a function that undoes its set-up. */
+async function createCaller(callerName, expected, fixtures) {
+  const { server, tenant, foreignTenant } = fixtures;
+  if (callerName === 'anonymous') return { api: new ApiClient(server.url) };
+
+  const isForeign = ['foreignAdmin', 'nonMember'].includes(callerName);
+  const allowedName =
+    LOCATION_MEMBER_NAMES.findLast((name) => expected[name] === 200) ?? 'staff';
+  const { userId } = isForeign
+    ? foreignTenant.admin
+    : (tenant[callerName] ?? tenant[allowedName]);
+  const { tenantId } = callerName === 'foreignAdmin' ? foreignTenant : tenant;
+  const api = new ApiClient(server.url, undefined, tenantId);
+  await renewSession(server, { userId, api });
+
+  if (callerName === 'locked') {
+    await server.ownerDb
+      .updateTable('sessions')
+      .set({ locksAt: new Date(0) })
+      .where('tokenHash', '=', hashToken(api.token))
+      .execute();
+  }
+  if (callerName !== 'deactivated') return { api };
+  const setActive = (active) =>
+    server.ownerDb
+      .updateTable('memberships')
+      .set({ active })
+      .where('userId', '=', userId)
+      .execute();
+  await setActive(false);
+  return { api, restoreState: () => setActive(true) };
+}
+
+test('has an expectation for every route, and no other', () => {
+  expect(Object.keys(expectations).toSorted()).toEqual(
+    Object.keys(allRoutes).toSorted(),
+  );
+});
+
+test.for(Object.keys(allRoutes))(
+  '%s answers each caller as the access rules say',
+  async (operationId, { server, tenant }) => {
+    const { expected, buildInput } = expectations[operationId];
+    const fixtures = {
+      server,
+      tenant,
+      foreignTenant: await createTestTenant(server),
+    };
+    // Refused callers go first and share one input with the first allowed
+    // caller, whose success shows that they changed nothing.
+    const callerNames = Object.keys(ANY_MEMBER).toSorted(
+      (a, b) => expected[b] - expected[a],
+    );
+    const statuses = {};
+    let input;
+    for (const callerName of callerNames) {
+      input ??= await buildInput?.(fixtures);
+      const caller = await createCaller(callerName, expected, fixtures);
+      const response = await caller.api.fetchRoute(
+        allRoutes[operationId],
+        input,
+      );
+      const text = await response.text();
+      await caller.restoreState?.();
+      statuses[callerName] = response.ok ? 200 : response.status;
+      if (!LOCATION_MEMBER_NAMES.includes(callerName)) {
+        expect(text, callerName).not.toContain(TEST_PATIENT.lastName);
+      }
+      if (response.ok && allRoutes[operationId].method !== 'GET')
+        input = undefined;
+    }
+    expect(statuses).toEqual(expected);
+  },
+);
