@@ -17,9 +17,17 @@ export const AUDIT_ACTIONS = [
   'case_created',
   'case_claimed',
   'study_opened',
+  'study_prefetched',
 
   // Uploads and attachments
   'upload_completed',
+  'patient_mismatch_confirmed',
+  'withheld_files_discarded',
+  'case_moved',
+  'images_added',
+  'images_acknowledged',
+  'no_change_recorded',
+  'document_opened',
 
   // Reports
   'report_opened',

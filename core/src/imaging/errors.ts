@@ -1,1 +1,3 @@
-export const imagingErrorStatuses = {} as const;
+export const imagingErrorStatuses = {
+  frame_undisplayable: 422,
+} as const;

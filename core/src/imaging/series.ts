@@ -1,6 +1,10 @@
 import { z } from 'zod';
 import { idSchema } from '../api/fields.ts';
 
+/** A viewer opens on the first `diagnostic` series. */
+const SERIES_KINDS = ['diagnostic', 'localizer', 'dose_screen'] as const;
+export type SeriesKind = (typeof SERIES_KINDS)[number];
+
 /** Spacing and window are the first stored frame's; the manifest has every frame's. */
 export const seriesSchema = z.object({
   id: idSchema,
@@ -9,6 +13,7 @@ export const seriesSchema = z.object({
   description: z.string(),
   /** DICOM Modality (0008,0060), which may differ from the case's. */
   modality: z.string(),
+  kind: z.enum(SERIES_KINDS),
   frameCount: z.int(),
   /** [row, column]: index 0 scales y (PS3.3 10.7.1.3). */
   pixelSpacingMm: z.array(z.number()).length(2).nullable(),
