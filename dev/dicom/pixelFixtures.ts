@@ -179,10 +179,10 @@ async function encodePixelData(
     return { encapsulatedFrames: frames.map((frame) => [frame]) };
   }
   return {
-    encapsulatedFrames: frames.map((frame) => [
-      frame.subarray(0, 128),
-      frame.subarray(128),
-    ]),
+    encapsulatedFrames: frames.map((frame) => {
+      const evenOffset = 2 * Math.floor(frame.length / 4);
+      return [frame.subarray(0, evenOffset), frame.subarray(evenOffset)];
+    }),
     hasOffsetTable,
   };
 }
