@@ -23,6 +23,7 @@ export function createWebAppHandler(): Router {
     );
   }
   router.use('/app', express.static(WEB_DIRECTORY));
+  router.get('/favicon.ico', express.static(WEB_DIRECTORY));
   router.get('/app/*page', (_request, response) => {
     response.sendFile('index.html', { root: WEB_DIRECTORY });
   });

@@ -1,0 +1,24 @@
+import './src/localization/i18next.ts';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ThemeProvider } from './src/components/ThemeProvider.tsx';
+import { ToastHost } from './src/components/ToastHost.tsx';
+import { Navigation } from './src/navigation/Navigation.tsx';
+import { queryClient } from './src/services/api/queryClient.ts';
+
+export function App(): ReactNode {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <ThemeProvider>
+            <Navigation />
+            <ToastHost />
+          </ThemeProvider>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,5 @@
+import './src/utils/configureZod.ts';
+import { registerRootComponent } from 'expo';
+import { App } from './App.tsx';
+
+registerRootComponent(App);

@@ -1,0 +1,31 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@formatjs',
+  '@gorhom',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => {
+    const { transform } = require(`jest-expo/${platform}/jest-preset`);
+    return {
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
+      resolver: 'react-native-reanimated/jest/resolver',
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/mockNativeModules.ts'],
+      transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+      transformIgnorePatterns: [
+        `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      ],
+      // The presets have no XMLHttpRequest, so axios uses Node's HTTP client.
+      moduleNameMapper: { '^axios$': require.resolve('axios') },
+    };
+  }),
+};

@@ -1,0 +1,107 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { useTheme } from '../constants/theme.ts';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../constants/tokens.ts';
+import { Text } from './Text.tsx';
+import { Touchable, type TouchableProps } from './Touchable.tsx';
+
+const LABEL_COLORS = {
+  primary: 'onAccent',
+  secondary: 'primary',
+  tinted: 'accent',
+  destructive: 'onDestructive',
+  text: 'accent',
+} as const;
+
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
+  label: string;
+  variant?: keyof typeof LABEL_COLORS;
+  icon?: LucideIcon;
+  /** 44 high instead of 55. */
+  isCompact?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  icon: Icon,
+  isCompact,
+  isBusy,
+  onPress,
+  style,
+  ...props
+}: ButtonProps): ReactNode {
+  const theme = useTheme();
+  const color = LABEL_COLORS[variant];
+  const borderRadius = isCompact ? radii.md : radii.lg;
+  const surfaceStyle = {
+    primary: {
+      backgroundColor: theme.fills.accent,
+      boxShadow: theme.accentGlow,
+    },
+    secondary: {
+      backgroundColor: theme.card,
+      borderColor: theme.borderStrong,
+      borderWidth: 1,
+    },
+    tinted: { backgroundColor: theme.tints.accent },
+    destructive: { backgroundColor: theme.destructiveFill },
+    text: null,
+  }[variant];
+  const isFilled = variant !== 'secondary' && variant !== 'text';
+
+  return (
+    <Touchable
+      aria-busy={isBusy}
+      onPress={isBusy ? undefined : onPress}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        { borderRadius },
+        surfaceStyle,
+        style,
+      ]}
+      hoverStyle={isFilled ? styles.filledHover : undefined}
+      {...props}>
+      {variant === 'primary' && (
+        <LinearGradient
+          colors={theme.accentGradient}
+          start={[0, 0]}
+          end={[1, 0]}
+          style={[StyleSheet.absoluteFill, styles.gradient, { borderRadius }]}
+        />
+      )}
+      {isBusy ? (
+        <ActivityIndicator aria-hidden size={18} color={theme.text[color]} />
+      ) : (
+        Icon && <Icon size={18} color={theme.text[color]} />
+      )}
+      <Text
+        variant={isCompact ? 'bodyStrong' : 'heading'}
+        color={color}
+        align="center">
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    minHeight: 55,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xs,
+  },
+  compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
+  gradient: { zIndex: -1 },
+  filledHover: { opacity: 0.9 },
+});

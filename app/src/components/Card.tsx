@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { useTheme } from '../constants/theme.ts';
+import { radii, spacing } from '../constants/tokens.ts';
+import { Row } from './Layout.tsx';
+import { Text } from './Text.tsx';
+
+/** The surface of a card, for components that are pressable cards. */
+export function useCardStyle(): ViewStyle {
+  const theme = useTheme();
+  return {
+    backgroundColor: theme.card,
+    borderColor: theme.border,
+    borderWidth: 1,
+    borderRadius: radii.lg,
+    boxShadow: theme.cardShadow,
+  };
+}
+
+interface CardProps extends ViewProps {
+  title?: string;
+  /** Shown at the end of the title's row. */
+  action?: ReactNode;
+}
+
+export function Card({
+  title,
+  action,
+  style,
+  children,
+  ...props
+}: CardProps): ReactNode {
+  const cardStyle = useCardStyle();
+  return (
+    <View style={[cardStyle, styles.card, style]} {...props}>
+      {title !== undefined && <SectionTitle title={title} action={action} />}
+      {children}
+    </View>
+  );
+}
+
+export function SectionTitle({
+  title,
+  action,
+}: Pick<CardProps, 'title' | 'action'>): ReactNode {
+  return (
+    <Row justify="space-between">
+      <Text role="heading" aria-level={2} variant="overline" color="secondary">
+        {title}
+      </Text>
+      {action}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, padding: spacing.lg },
+});

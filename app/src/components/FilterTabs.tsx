@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from '../constants/theme.ts';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../constants/tokens.ts';
+import type { Option } from './OptionSheet.tsx';
+import { Text } from './Text.tsx';
+import { Touchable } from './Touchable.tsx';
+
+export interface FilterTabsProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value | undefined;
+  onChange: (value: Value) => void;
+  /** Wraps onto more lines instead of scrolling. */
+  wraps?: boolean;
+}
+
+/** A choice of one among a few options, all in view. */
+export function FilterTabs<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  wraps,
+}: FilterTabsProps<Value>): ReactNode {
+  const theme = useTheme();
+  const tabs = (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.tabs, wraps && styles.wraps]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        const tone = option.tone ?? 'accent';
+        return (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={isSelected}
+            haptic="selection"
+            onPress={() => onChange(option.value)}
+            style={styles.target}
+            hoverStyle={styles.hover}>
+            <View
+              style={[
+                styles.tab,
+                isSelected
+                  ? {
+                      backgroundColor: theme.tints[tone],
+                      borderColor: theme.fills[tone],
+                    }
+                  : { backgroundColor: theme.card, borderColor: theme.border },
+              ]}>
+              <Text
+                variant="label"
+                color={isSelected ? tone : 'secondary'}
+                align="center">
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+  if (wraps) return tabs;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}>
+      {tabs}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0, maxWidth: '100%' },
+  tabs: { flexDirection: 'row', columnGap: spacing.sm },
+  wraps: { flexWrap: 'wrap' },
+  target: {
+    justifyContent: 'center',
+    minWidth: MIN_TOUCH_SIZE,
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: radii.md,
+    outlineOffset: -2,
+  },
+  hover: { opacity: 0.85 },
+  tab: {
+    justifyContent: 'center',
+    minHeight: 37,
+    paddingHorizontal: 14,
+    borderRadius: radii.control,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,87 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useTheme, type Tone } from '../constants/theme.ts';
+import { radii, spacing } from '../constants/tokens.ts';
+import { useCardStyle } from './Card.tsx';
+import { IconTile } from './IconTile.tsx';
+import { Column, Row } from './Layout.tsx';
+import { Text } from './Text.tsx';
+import { Touchable, type TouchableProps } from './Touchable.tsx';
+
+export interface ListRowProps extends TouchableProps {
+  title: string;
+  caption?: string;
+  icon?: LucideIcon;
+  iconTone?: Tone;
+  /** Not interactive. A pressable row with an icon defaults to a chevron. */
+  trailing?: ReactNode;
+  /** A control of its own, beside the pressable area. */
+  action?: ReactNode;
+}
+
+/** A rounded row with a title over a caption. `children` go below the caption. */
+export function ListRow({
+  title,
+  caption,
+  icon,
+  iconTone,
+  trailing,
+  action,
+  children,
+  style,
+  ...props
+}: ListRowProps): ReactNode {
+  const theme = useTheme();
+  const cardStyle = useCardStyle();
+  const content = (
+    <Row gap="md" style={styles.content}>
+      {icon && <IconTile icon={icon} tone={iconTone} />}
+      <Column grows style={styles.texts}>
+        <Text variant="rowTitle" numberOfLines={2}>
+          {title}
+        </Text>
+        {Boolean(caption) && (
+          <Text variant="caption" color="secondary" numberOfLines={3}>
+            {caption}
+          </Text>
+        )}
+        {children}
+      </Column>
+      {trailing ??
+        (icon && props.onPress && (
+          <ChevronRight size={20} color={theme.text.muted} />
+        ))}
+    </Row>
+  );
+  return (
+    <Row style={[cardStyle, styles.row, style]}>
+      {props.onPress ? (
+        <Touchable style={styles.main} {...props}>
+          {content}
+        </Touchable>
+      ) : (
+        <Column grows>{content}</Column>
+      )}
+      {Boolean(action) && <Row style={styles.action}>{action}</Row>}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 0, borderRadius: radii.md },
+  main: {
+    flex: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+  },
+  content: {
+    minHeight: 62,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+  texts: { gap: 2 },
+  action: { paddingRight: spacing.md },
+});

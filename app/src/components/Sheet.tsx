@@ -1,0 +1,85 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '../constants/theme.ts';
+import { durations, radii, spacing } from '../constants/tokens.ts';
+import { useIsDesktop } from '../utils/useLayout.ts';
+import { Dialog, type DialogProps } from './Dialog.tsx';
+import { IsInSheetContext } from './fields/BaseTextInput.tsx';
+import { Column } from './Layout.tsx';
+import { Overlay } from './overlay/Overlay.tsx';
+import { OverlayHeader } from './overlay/OverlayHeader.tsx';
+
+const ANIMATION = { duration: durations.fast };
+
+/** A bottom sheet on a phone and a dialog on a desktop. It is open while it is mounted. */
+export function Sheet({
+  maxWidth = 480,
+  children,
+  ...header
+}: DialogProps & { onDismiss: () => void }): ReactNode {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  if (useIsDesktop()) {
+    return (
+      <Dialog maxWidth={maxWidth} {...header}>
+        {children}
+      </Dialog>
+    );
+  }
+  return (
+    <Overlay label={header.title} onDismiss={header.onDismiss}>
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        onClose={header.onDismiss}
+        animationConfigs={ANIMATION}
+        topInset={insets.top + spacing.xl}
+        keyboardBlurBehavior="restore"
+        backgroundComponent={null}
+        handleComponent={SheetHandle}
+        style={[
+          styles.sheet,
+          { backgroundColor: theme.canvas, borderColor: theme.borderStrong },
+        ]}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <Column
+            gap="md"
+            style={[
+              styles.content,
+              { paddingBottom: insets.bottom + spacing.lg },
+            ]}>
+            <OverlayHeader {...header} />
+            <IsInSheetContext value>{children}</IsInSheetContext>
+          </Column>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+function SheetHandle(): ReactNode {
+  const theme = useTheme();
+  return (
+    <Column style={[styles.handle, { backgroundColor: theme.borderStrong }]} />
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    borderTopWidth: 1,
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginVertical: spacing.sm,
+    borderRadius: radii.full,
+  },
+  content: { paddingHorizontal: spacing.lg },
+});

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import {
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+} from 'react-native';
+import { useTheme, type TextColor } from '../constants/theme.ts';
+import { typography } from '../constants/tokens.ts';
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof typography;
+  color?: TextColor;
+  align?: 'center' | 'right';
+}
+
+export function Text({
+  variant = 'body',
+  color = 'primary',
+  align,
+  style,
+  ...props
+}: TextProps): ReactNode {
+  const theme = useTheme();
+  return (
+    <NativeText
+      style={[
+        typography[variant],
+        { color: theme.text[color], textAlign: align ?? 'left', flexShrink: 1 },
+        style,
+      ]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+import { useTheme, type Tone } from '../constants/theme.ts';
+import { radii, spacing } from '../constants/tokens.ts';
+import type { ToastProps } from '../utils/toasts.ts';
+import { Button } from './Button.tsx';
+import { Text } from './Text.tsx';
+
+type ToastParams = ToastConfigParams<ToastProps>;
+
+function ToastCard({
+  type,
+  text1,
+  props,
+  isVisible,
+  hide,
+}: ToastParams): ReactNode {
+  const theme = useTheme();
+  const { t } = useTranslation();
+  if (!isVisible) return null;
+  return (
+    <View
+      role="alert"
+      style={[
+        styles.card,
+        { backgroundColor: theme.hover, borderColor: theme.borderStrong },
+      ]}>
+      <View
+        style={[styles.bar, { backgroundColor: theme.fills[type as Tone] }]}
+      />
+      <Text style={styles.message}>{text1}</Text>
+      {props.onRetry && (
+        <Button
+          variant="text"
+          isCompact
+          label={t('common.retry')}
+          onPress={() => {
+            hide();
+            props.onRetry?.();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const renderToast = (params: ToastParams): ReactNode => (
+  <ToastCard {...params} />
+);
+
+const TOAST_CONFIG: ToastConfig = {
+  success: renderToast,
+  info: renderToast,
+  error: renderToast,
+};
+
+export function ToastHost(): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={top + spacing.sm} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: 440,
+    minHeight: 48,
+    marginHorizontal: spacing.lg,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    overflow: 'hidden',
+  },
+  bar: { width: 4, alignSelf: 'stretch' },
+  message: {
+    flexShrink: 1,
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.lg,
+  },
+});

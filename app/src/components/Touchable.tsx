@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useTheme } from '../constants/theme.ts';
+import { playHaptic, type HapticEffect } from '../services/platform/haptics.ts';
+
+export interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress' | 'children'
+> {
+  children?: ReactNode;
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+  /** Replaces the default background under the mouse. */
+  hoverStyle?: StyleProp<ViewStyle>;
+  haptic?: HapticEffect;
+}
+
+/** The base of every control: a role, and hover, pressed, disabled and haptic feedback. */
+export function Touchable({
+  onPress,
+  style,
+  hoverStyle,
+  haptic = 'press',
+  ...props
+}: TouchableProps): ReactNode {
+  const theme = useTheme();
+  const [isHovered, setIsHovered] = useState(false);
+  return (
+    <Pressable
+      role="button"
+      onHoverIn={() => setIsHovered(true)}
+      onHoverOut={() => setIsHovered(false)}
+      onPress={() => {
+        playHaptic(haptic);
+        onPress?.();
+      }}
+      style={({ pressed }) => [
+        style,
+        isHovered &&
+          !props.disabled &&
+          (hoverStyle ?? { backgroundColor: theme.hover }),
+        pressed && styles.pressed,
+        props.disabled && styles.disabled,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.7 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,45 @@
+import {
+  createContext,
+  use,
+  type ComponentPropsWithRef,
+  type ReactNode,
+} from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { useTheme } from '../../constants/theme.ts';
+import { SheetTextInput } from './SheetTextInput';
+
+export const IsInSheetContext = createContext(false);
+
+export type BaseTextInputProps = ComponentPropsWithRef<typeof TextInput>;
+
+/** A themed input without a frame. Inside a bottom sheet, it lifts the sheet above the keyboard. */
+export function BaseTextInput({
+  style,
+  ...props
+}: BaseTextInputProps): ReactNode {
+  const theme = useTheme();
+  const Input = (
+    use(IsInSheetContext) ? SheetTextInput : TextInput
+  ) as typeof TextInput;
+  return (
+    <Input
+      placeholderTextColor={theme.text.muted}
+      cursorColor={theme.fills.accent}
+      keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+      autoComplete="off"
+      style={[styles.input, { color: theme.text.primary }, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Below 16, Safari on iOS zooms the page when the field takes the focus.
+  input: {
+    flex: 1,
+    alignSelf: 'stretch',
+    minWidth: 0,
+    padding: 0,
+    fontSize: 16,
+  },
+});

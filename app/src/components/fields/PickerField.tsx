@@ -1,0 +1,60 @@
+import type { LucideIcon } from 'lucide-react-native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { useTheme } from '../../constants/theme.ts';
+import { Text } from '../Text.tsx';
+import { Touchable } from '../Touchable.tsx';
+import { Field, useFieldFrameStyle, type FieldProps } from './Field.tsx';
+
+export interface PickerFieldProps extends FieldProps {
+  icon?: LucideIcon;
+  placeholder?: string;
+  disabled?: boolean;
+  /** The current choice in words. */
+  valueText: string | undefined;
+  renderPicker: (closePicker: () => void) => ReactNode;
+}
+
+/** A field that opens a sheet to change its value. */
+export function PickerField({
+  icon: Icon,
+  placeholder,
+  disabled,
+  valueText,
+  renderPicker,
+  ...field
+}: PickerFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const [isOpen, setIsOpen] = useState(false);
+  const frameStyle = useFieldFrameStyle(Boolean(field.error), isOpen);
+  return (
+    <Field {...field}>
+      <Touchable
+        aria-label={valueText ? `${field.label}: ${valueText}` : field.label}
+        aria-expanded={isOpen}
+        disabled={disabled}
+        style={frameStyle}
+        onPress={() => {
+          if (Platform.OS !== 'web') Keyboard.dismiss();
+          setIsOpen(true);
+        }}>
+        {Icon && <Icon size={20} color={theme.text.muted} />}
+        <Text
+          color={valueText ? 'primary' : 'muted'}
+          numberOfLines={1}
+          style={styles.value}>
+          {valueText ?? placeholder ?? t('common.choose')}
+        </Text>
+        <ChevronDown size={18} color={theme.text.muted} />
+      </Touchable>
+      {isOpen && renderPicker(() => setIsOpen(false))}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { flex: 1, fontSize: 16 },
+});

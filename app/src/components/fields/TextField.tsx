@@ -1,0 +1,81 @@
+import type { LucideIcon } from 'lucide-react-native';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../constants/theme.ts';
+import { spacing } from '../../constants/tokens.ts';
+import { IconButton } from '../IconButton.tsx';
+import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput.tsx';
+import { Field, useFieldFrameStyle, type FieldProps } from './Field.tsx';
+
+export interface TextFieldProps extends FieldProps, BaseTextInputProps {
+  icon?: LucideIcon;
+  /** Hides the text, with a button that shows it. */
+  isPassword?: boolean;
+  trailing?: ReactNode;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  icon: Icon,
+  isPassword,
+  trailing,
+  onFocus,
+  onBlur,
+  style,
+  ...props
+}: TextFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const frameStyle = useFieldFrameStyle(Boolean(error), isFocused);
+  return (
+    <Field label={label} hint={hint} error={error}>
+      <View style={[frameStyle, isPassword && styles.passwordFrame]}>
+        {Icon && (
+          <Icon size={20} color={theme.text[isFocused ? 'accent' : 'muted']} />
+        )}
+        <BaseTextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          {...(isPassword && {
+            secureTextEntry: !isRevealed,
+            autoCapitalize: 'none',
+            autoCorrect: false,
+          })}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[props.multiline && styles.multiline, style]}
+          {...props}
+        />
+        {isPassword && (
+          <IconButton
+            isPlain
+            icon={isRevealed ? EyeOff : Eye}
+            label={t(
+              isRevealed ? 'common.hideCharacters' : 'common.showCharacters',
+            )}
+            onPress={() => setIsRevealed(!isRevealed)}
+          />
+        )}
+        {trailing}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  passwordFrame: { paddingRight: spacing.xs },
+  multiline: { minHeight: 96, paddingVertical: 14, verticalAlign: 'top' },
+});

@@ -1,0 +1,34 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import i18next from 'i18next';
+import { useEffect, useRef } from 'react';
+import { blockPageUnload } from '../../services/platform/blockPageUnload';
+import { requestConfirmation } from '../../store/confirmationStore.ts';
+
+export function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: i18next.t('unsavedChanges.title'),
+    message: i18next.t('unsavedChanges.message'),
+    confirmLabel: i18next.t('unsavedChanges.discard'),
+    cancelLabel: i18next.t('unsavedChanges.keepEditing'),
+    isDestructive: true,
+  });
+}
+
+/**
+ * Asks before the screen is left with unsaved changes. Returns a function that
+ * turns the guard off, to be called between a successful save and navigating.
+ */
+export function useUnsavedChangesGuard(hasChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const isReleasedRef = useRef(false);
+  usePreventRemove(hasChanges, ({ data }) => {
+    if (isReleasedRef.current) return navigation.dispatch(data.action);
+    void confirmDiscard().then((isConfirmed) => {
+      if (isConfirmed) navigation.dispatch(data.action);
+    });
+  });
+  useEffect(() => (hasChanges ? blockPageUnload() : undefined), [hasChanges]);
+  return () => {
+    isReleasedRef.current = true;
+  };
+}

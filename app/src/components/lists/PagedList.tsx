@@ -1,0 +1,109 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/tokens.ts';
+import type { PagedQuery } from '../../services/api/hooks.ts';
+import { useIsDesktop } from '../../utils/useLayout.ts';
+import { useScreenGutter } from '../screen/useScreenGutter.ts';
+import { ErrorState } from '../states/ErrorState.tsx';
+import { getVisibleData, QueryContent } from '../states/QueryContent.tsx';
+import { CardSkeletons } from '../states/Skeleton.tsx';
+import { TableHeader, TableRow, type TableDefinition } from './Table.tsx';
+
+/** Lets the last row scroll clear of the floating button. */
+const BOTTOM_PADDING = 88;
+
+interface PagedListProps<Item> {
+  /** The accessible name. */
+  label: string;
+  query: PagedQuery<Item>;
+  renderRow: (item: Item) => ReactNode;
+  /** Replaces `renderRow` on a desktop. */
+  table?: TableDefinition<Item>;
+  emptyState: ReactNode;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+}
+
+/** A virtualized list with its loading, empty and error states. It brings its own gutters. */
+export function PagedList<Item extends { id: string }>({
+  label,
+  query,
+  renderRow,
+  table,
+  emptyState,
+  header,
+}: PagedListProps<Item>): ReactNode {
+  const activeTable = useIsDesktop() ? table : undefined;
+  const gutter = useScreenGutter();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = getVisibleData(query) ?? [];
+
+  function renderFooter(): ReactElement | undefined {
+    if (query.isFetchingNextPage) return <CardSkeletons count={1} />;
+    return query.isFetchNextPageError ? (
+      <ErrorState error={query.error} onRetry={query.fetchNextPage} />
+    ) : undefined;
+  }
+
+  return (
+    <FlatList
+      role="group"
+      aria-label={label}
+      data={items}
+      keyExtractor={(item) => item.id}
+      renderItem={({ item }) => (
+        <View
+          role="article"
+          style={activeTable ? styles.tableItem : styles.item}>
+          {activeTable ? (
+            <TableRow table={activeTable} item={item} />
+          ) : (
+            renderRow(item)
+          )}
+        </View>
+      )}
+      ListHeaderComponent={
+        <>
+          {header}
+          {activeTable && items.length > 0 && (
+            <TableHeader table={activeTable} />
+          )}
+        </>
+      }
+      ListEmptyComponent={
+        <QueryContent query={query} skeleton={<CardSkeletons />}>
+          {() => emptyState}
+        </QueryContent>
+      }
+      ListFooterComponent={renderFooter()}
+      onEndReached={() => {
+        if (
+          query.hasNextPage &&
+          !query.isFetchingNextPage &&
+          !query.isFetchNextPageError
+        ) {
+          void query.fetchNextPage();
+        }
+      }}
+      refreshing={isRefreshing}
+      onRefresh={() => {
+        setIsRefreshing(true);
+        void query.refetch().finally(() => setIsRefreshing(false));
+      }}
+      initialNumToRender={20}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    paddingTop: spacing.xs,
+    paddingBottom: BOTTOM_PADDING,
+  },
+  item: { marginBottom: spacing.sm },
+  tableItem: { marginBottom: spacing.xs },
+});

@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { useTheme } from '../../constants/theme.ts';
+import { radii, spacing } from '../../constants/tokens.ts';
+import { Row } from '../Layout.tsx';
+import { Text } from '../Text.tsx';
+import { Touchable } from '../Touchable.tsx';
+
+export interface TableColumn<Item> {
+  title: string;
+  /** A fixed width. Without it, the column shares the remaining width by `flex`. */
+  width?: number;
+  flex?: number;
+  isNumeric?: boolean;
+  /** A string becomes one line of text. Not interactive; see `renderAction`. */
+  renderCell: (item: Item) => ReactNode;
+}
+
+export interface TableDefinition<Item> {
+  columns: TableColumn<Item>[];
+  onRowPress?: (item: Item) => void;
+  isRowSelected?: (item: Item) => boolean;
+  /** Controls at the end of a row, in a column of `actionWidth`. */
+  renderAction?: (item: Item) => ReactNode;
+  actionWidth?: number;
+}
+
+function getCellStyle<Item>({
+  width,
+  flex = 1,
+  isNumeric,
+}: TableColumn<Item>): ViewStyle {
+  return {
+    ...(width === undefined ? { flex } : { width }),
+    justifyContent: isNumeric ? 'flex-end' : 'flex-start',
+  };
+}
+
+export function TableHeader<Item>({
+  table,
+}: {
+  table: TableDefinition<Item>;
+}): ReactNode {
+  return (
+    <Row gap="lg" style={[styles.header, { marginRight: table.actionWidth }]}>
+      {table.columns.map((column) => (
+        <Row key={column.title} style={getCellStyle(column)}>
+          <Text variant="overline" color="secondary" numberOfLines={1}>
+            {column.title}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+export function TableRow<Item>({
+  table,
+  item,
+}: {
+  table: TableDefinition<Item>;
+  item: Item;
+}): ReactNode {
+  const theme = useTheme();
+  const { columns, onRowPress, isRowSelected, renderAction, actionWidth } =
+    table;
+  const borderColor = isRowSelected?.(item) ? theme.fills.accent : theme.border;
+  const cells = columns.map((column) => {
+    const content = column.renderCell(item);
+    return (
+      <Row key={column.title} style={getCellStyle(column)}>
+        {typeof content === 'string' ? (
+          <Text numberOfLines={1} style={styles.cellText}>
+            {content}
+          </Text>
+        ) : (
+          content
+        )}
+      </Row>
+    );
+  });
+  return (
+    <Row style={[styles.row, { backgroundColor: theme.card, borderColor }]}>
+      {onRowPress ? (
+        <Touchable style={styles.cells} onPress={() => onRowPress(item)}>
+          {cells}
+        </Touchable>
+      ) : (
+        <Row gap="lg" style={styles.cells}>
+          {cells}
+        </Row>
+      )}
+      {renderAction && (
+        <Row justify="flex-end" style={{ width: actionWidth }}>
+          {renderAction(item)}
+        </Row>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: spacing.sm, paddingHorizontal: spacing.lg + 1 },
+  row: { gap: 0, borderWidth: 1, borderRadius: radii.sm },
+  cells: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.lg,
+    minHeight: 44,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.sm,
+  },
+  cellText: { fontSize: 14 },
+});

@@ -1,0 +1,58 @@
+import { useRef, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useTheme } from '../../constants/theme.ts';
+import { useOverlayFocus } from './useOverlayFocus';
+
+interface OverlayProps {
+  /** The accessible name. */
+  label: string;
+  /** Without it, the backdrop, Escape and the back button do nothing. */
+  onDismiss?: () => void;
+  children: ReactNode;
+}
+
+/**
+ * A modal layer. It renders at the nearest Portal.Host and not in a native
+ * window, so that the idle lock can cover it without unmounting it. Its
+ * children therefore see the host's React contexts, not the screen's.
+ */
+export function Overlay(props: OverlayProps): ReactNode {
+  return (
+    <Portal>
+      <OverlayLayer {...props} />
+    </Portal>
+  );
+}
+
+function OverlayLayer({ label, onDismiss, children }: OverlayProps): ReactNode {
+  const theme = useTheme();
+  const containerRef = useRef(null);
+  useOverlayFocus(containerRef, onDismiss);
+  return (
+    <View
+      ref={containerRef}
+      role="dialog"
+      aria-modal
+      aria-label={label}
+      tabIndex={-1}
+      style={[StyleSheet.absoluteFill, styles.layer]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={onDismiss}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.backdrop,
+          { backgroundColor: theme.backdrop },
+        ]}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { overflow: 'hidden' },
+  backdrop: { cursor: 'auto' },
+});

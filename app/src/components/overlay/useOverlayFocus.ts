@@ -1,0 +1,20 @@
+import { useEffect, useEffectEvent, type RefObject } from 'react';
+import { BackHandler } from 'react-native';
+
+/** Gives an overlay the platform's dismiss key: Android's back button. */
+export function useOverlayFocus(
+  _containerRef: RefObject<unknown>,
+  onDismiss: (() => void) | undefined,
+): void {
+  const dismissOverlay = useEffectEvent(() => onDismiss?.());
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        dismissOverlay();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+}

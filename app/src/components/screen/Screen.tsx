@@ -1,0 +1,121 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { use, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useTheme } from '../../constants/theme.ts';
+import { contentWidths, spacing } from '../../constants/tokens.ts';
+import { useIsDesktop } from '../../utils/useLayout.ts';
+import { Button } from '../Button.tsx';
+import { Column } from '../Layout.tsx';
+import { OfflineBanner } from '../states/OfflineBanner.tsx';
+import { FloatingButton, type ScreenAction } from './FloatingButton.tsx';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader.tsx';
+import { useScreenGutter } from './useScreenGutter.ts';
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** The content's greatest width. */
+  width?: keyof typeof contentWidths;
+  /** False for content that scrolls and pads itself, such as PagedList. */
+  scrolls?: boolean;
+  /** A floating button on a phone, and a header button on a desktop. */
+  primaryAction?: ScreenAction | false;
+  /** Search and filters, fixed below the header. */
+  toolbar?: ReactNode;
+  /** A sticky action bar that stays above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a signed-in screen: safe area, header, offline banner and content. */
+export function Screen({
+  width = 'page',
+  scrolls = true,
+  primaryAction,
+  toolbar,
+  footer,
+  actions,
+  children,
+  ...header
+}: ScreenProps): ReactNode {
+  const theme = useTheme();
+  const isDesktop = useIsDesktop();
+  const isAboveTabBar =
+    use(BottomTabBarHeightContext) !== undefined && !isDesktop;
+  const widthStyle = [styles.centered, { maxWidth: contentWidths[width] }];
+  const columnStyle = [widthStyle, { paddingHorizontal: useScreenGutter() }];
+  const floatingAction = !isDesktop && primaryAction;
+
+  return (
+    <SafeAreaView
+      edges={isAboveTabBar ? ['top', 'left', 'right'] : undefined}
+      style={[styles.fill, { backgroundColor: theme.groupedCanvas }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <OfflineBanner />
+        <View style={widthStyle}>
+          <ScreenHeader
+            {...header}
+            actions={
+              <>
+                {actions}
+                {isDesktop && primaryAction && (
+                  <Button isCompact {...primaryAction} />
+                )}
+              </>
+            }
+          />
+        </View>
+        {Boolean(toolbar) && (
+          <View style={[columnStyle, styles.toolbar]}>{toolbar}</View>
+        )}
+        <Column grows>
+          {scrolls ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                columnStyle,
+                styles.scrollContent,
+                floatingAction && styles.floatingButtonInset,
+              ]}>
+              {children}
+            </ScrollView>
+          ) : (
+            <Column grows style={widthStyle}>
+              {children}
+            </Column>
+          )}
+          {floatingAction && <FloatingButton {...floatingAction} />}
+        </Column>
+        {Boolean(footer) && (
+          <View
+            style={[
+              styles.footer,
+              { backgroundColor: theme.canvas, borderColor: theme.border },
+            ]}>
+            <Column gap="sm" style={columnStyle}>
+              {footer}
+            </Column>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  centered: { alignSelf: 'center', width: '100%' },
+  toolbar: { gap: spacing.xs, paddingBottom: spacing.xs },
+  scrollContent: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+  floatingButtonInset: { paddingBottom: 88 },
+  footer: { paddingVertical: spacing.md, borderTopWidth: 1 },
+});

@@ -1,0 +1,49 @@
+import adminEn from './languages/en/admin.json';
+import appointmentsEn from './languages/en/appointments.json';
+import authEn from './languages/en/auth.json';
+import billingEn from './languages/en/billing.json';
+import caseEn from './languages/en/case.json';
+import commonEn from './languages/en/common.json';
+import imagingEn from './languages/en/imaging.json';
+import patientsEn from './languages/en/patients.json';
+import reportEn from './languages/en/report.json';
+import uploadEn from './languages/en/upload.json';
+import viewerEn from './languages/en/viewer.json';
+import worklistEn from './languages/en/worklist.json';
+import adminPl from './languages/pl/admin.json';
+import appointmentsPl from './languages/pl/appointments.json';
+import authPl from './languages/pl/auth.json';
+import billingPl from './languages/pl/billing.json';
+import casePl from './languages/pl/case.json';
+import commonPl from './languages/pl/common.json';
+import imagingPl from './languages/pl/imaging.json';
+import patientsPl from './languages/pl/patients.json';
+import reportPl from './languages/pl/report.json';
+import uploadPl from './languages/pl/upload.json';
+import viewerPl from './languages/pl/viewer.json';
+import worklistPl from './languages/pl/worklist.json';
+
+/** One pair of files per area. They are merged deeply, so each may add to `errors` and `validation`. */
+export const catalogues = [
+  { en: adminEn, pl: adminPl },
+  { en: appointmentsEn, pl: appointmentsPl },
+  { en: authEn, pl: authPl },
+  { en: billingEn, pl: billingPl },
+  { en: caseEn, pl: casePl },
+  { en: commonEn, pl: commonPl },
+  { en: imagingEn, pl: imagingPl },
+  { en: patientsEn, pl: patientsPl },
+  { en: reportEn, pl: reportPl },
+  { en: uploadEn, pl: uploadPl },
+  { en: viewerEn, pl: viewerPl },
+  { en: worklistEn, pl: worklistPl },
+] as const;
+
+type MergeEnglish<Catalogues> = Catalogues extends readonly [
+  { en: infer Texts },
+  ...infer Rest,
+]
+  ? Texts & MergeEnglish<Rest>
+  : unknown;
+
+export type Translations = MergeEnglish<typeof catalogues>;

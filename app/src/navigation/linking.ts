@@ -1,0 +1,21 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+import { getServerUrl } from '../services/platform/serverUrl';
+import { sectionScreens, stackScreens } from './screenRegistry.ts';
+import type { ScreenDefinition, StackParamList } from './types.ts';
+
+function mapPaths(screens: ScreenDefinition[]): Record<string, string> {
+  return Object.fromEntries(screens.map(({ name, path }) => [name, path]));
+}
+
+export const linking: LinkingOptions<StackParamList> = {
+  prefixes: [createURL('/'), getServerUrl()],
+  config: {
+    path: 'app',
+    initialRouteName: 'Sections',
+    screens: {
+      Sections: { screens: mapPaths(sectionScreens) },
+      ...mapPaths(stackScreens),
+    },
+  },
+};

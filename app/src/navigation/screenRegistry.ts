@@ -1,0 +1,41 @@
+import { adminScreens } from '../screens/admin/screens.ts';
+import { appointmentScreens } from '../screens/appointments/screens.ts';
+import { billingScreens } from '../screens/billing/screens.ts';
+import { caseScreens } from '../screens/case/screens.ts';
+import { doctorScreens } from '../screens/doctors/screens.ts';
+import { patientScreens } from '../screens/patients/screens.ts';
+import { profileScreens } from '../screens/profile/screens.ts';
+import { reportScreens } from '../screens/report/screens.ts';
+import { uploadScreens } from '../screens/upload/screens.ts';
+import { viewerScreens } from '../screens/viewer/screens.ts';
+import { visitScreens } from '../screens/visits/screens.ts';
+import { worklistScreens } from '../screens/worklist/screens.ts';
+import { SECTION_ICONS } from './sections.ts';
+import type { ScreenDefinition, SectionName } from './types.ts';
+
+const screens: ScreenDefinition[] = [
+  ...adminScreens,
+  ...appointmentScreens,
+  ...billingScreens,
+  ...caseScreens,
+  ...doctorScreens,
+  ...patientScreens,
+  ...profileScreens,
+  ...reportScreens,
+  ...uploadScreens,
+  ...viewerScreens,
+  ...visitScreens,
+  ...worklistScreens,
+];
+
+export const sectionScreens = (
+  Object.keys(SECTION_ICONS) as SectionName[]
+).flatMap((name) =>
+  screens
+    .filter((screen) => screen.name === name)
+    .map((screen) => ({ ...screen, name })),
+);
+
+export const stackScreens = screens.filter(
+  ({ name }) => !(name in SECTION_ICONS),
+);

@@ -1,0 +1,78 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Permission } from '@sagitta/core/tenants/permissions.ts';
+import type { ComponentType } from 'react';
+
+// Params appear in the URL, so they hold ids and never patient data.
+
+/** The destinations of the tab bar and the side rail. */
+export type SectionParamList = {
+  Dashboard: undefined;
+  Worklist: undefined;
+  Notifications: undefined;
+  Patients: undefined;
+  Appointments: { date?: string; locationId?: string } | undefined;
+  Visits: undefined;
+  Billing: undefined;
+  Admin: undefined;
+  Settings: undefined;
+  More: undefined;
+};
+
+export type SectionName = keyof SectionParamList;
+
+/** The screens that open over a section. */
+export type StackParamList = {
+  Sections: NavigatorScreenParams<SectionParamList>;
+
+  // Reading
+  Case: { caseId: string };
+  Report: { caseId: string };
+
+  // Images
+  Viewer: { caseId: string; seriesId?: string };
+
+  // Uploads
+  Upload: { caseId?: string; patientId?: string } | undefined;
+
+  // Patients and visits
+  Patient: { patientId: string };
+  PatientForm: { patientId?: string } | undefined;
+  Visit: { visitId: string };
+  VisitForm:
+    | { visitId?: string; patientId?: string; appointmentId?: string }
+    | undefined;
+  OrderForm: { visitId?: string; caseId?: string };
+
+  // Appointments, doctors and billing
+  AppointmentForm: { appointmentId?: string; patientId?: string } | undefined;
+  Doctors: undefined;
+  Invoice: { invoiceId: string };
+  InvoiceForm: { invoiceId?: string; visitId?: string };
+
+  // Administration
+  Team: undefined;
+
+  // Account
+  ChangePassword: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParamList> =
+  NativeStackScreenProps<StackParamList, Name>;
+
+export interface ScreenDefinition {
+  name: SectionName | Exclude<keyof StackParamList, 'Sections'>;
+  /** The URL below /app, such as `cases/:caseId`. */
+  path: string;
+  component: ComponentType<never>;
+  /** Without it, the screen shows a permission message and its section is hidden. */
+  permission?: Permission;
+}
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's extension point.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging.
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -1,0 +1,3 @@
+import type { ScreenDefinition } from '../../navigation/types.ts';
+
+export const uploadScreens: ScreenDefinition[] = [];

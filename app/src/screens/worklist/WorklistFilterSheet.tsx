@@ -1,0 +1,110 @@
+import { MODALITIES, PRIORITIES } from '@sagitta/core/cases/schemas.ts';
+import { CASE_STATUSES } from '@sagitta/core/cases/status.ts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.tsx';
+import { Checkbox } from '../../components/Checkbox.tsx';
+import { SelectField } from '../../components/fields/SelectField.tsx';
+import { Sheet } from '../../components/Sheet.tsx';
+import { useLocationsQuery } from '../../services/tenantService.ts';
+import { usePermission } from '../../store/memberContext.ts';
+import {
+  replaceWorklistFilter,
+  useWorklistFilterStore,
+} from '../../store/worklistFilterStore.ts';
+
+const { setState: updateFilter } = useWorklistFilterStore;
+
+export function WorklistFilterSheet({
+  onDismiss,
+}: {
+  onDismiss: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  const filter = useWorklistFilterStore();
+  const canClaim = usePermission('cases:claim');
+  const locations = useLocationsQuery().data?.items ?? [];
+  const anyOption = { value: undefined, label: t('common.all') };
+  return (
+    <Sheet title={t('worklist.filters')} onDismiss={onDismiss}>
+      <SelectField
+        label={t('caseFields.status')}
+        value={filter.statuses?.join()}
+        placeholder={filter.statuses
+          ?.map((status) => t(`caseStatus.${status}`))
+          .join(', ')}
+        options={[
+          { value: undefined, label: t('worklist.allOpen') },
+          ...CASE_STATUSES.map((value) => ({
+            value,
+            label: t(`caseStatus.${value}`),
+          })),
+        ]}
+        onChange={(value) =>
+          updateFilter({
+            statuses: value
+              ? CASE_STATUSES.filter((status) => status === value)
+              : undefined,
+            finalizedSince: undefined,
+          })
+        }
+      />
+      <SelectField
+        label={t('caseFields.priority')}
+        value={filter.priorities?.join()}
+        placeholder={filter.priorities
+          ?.map((priority) => t(`priority.${priority}`))
+          .join(', ')}
+        options={[
+          anyOption,
+          ...PRIORITIES.map((value) => ({
+            value,
+            label: t(`priority.${value}`),
+          })),
+        ]}
+        onChange={(value) =>
+          updateFilter({
+            priorities: value
+              ? PRIORITIES.filter((priority) => priority === value)
+              : undefined,
+          })
+        }
+      />
+      <SelectField
+        label={t('caseFields.modality')}
+        value={filter.modality}
+        options={[
+          anyOption,
+          ...MODALITIES.map((value) => ({
+            value,
+            label: t(`modality.${value}`),
+          })),
+        ]}
+        onChange={(modality) => updateFilter({ modality })}
+      />
+      <SelectField
+        label={t('caseFields.location')}
+        value={filter.locationId}
+        options={[
+          anyOption,
+          ...locations.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+        onChange={(locationId) => updateFilter({ locationId })}
+      />
+      {canClaim && (
+        <Checkbox
+          label={t('worklist.onlyMine')}
+          value={Boolean(filter.isMine)}
+          onChange={(isMine) => updateFilter({ isMine: isMine || undefined })}
+        />
+      )}
+      <Button label={t('worklist.showCases')} onPress={onDismiss} />
+      <Button
+        isCompact
+        variant="text"
+        label={t('common.clearFilters')}
+        onPress={() => replaceWorklistFilter({})}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,16 @@
+import type { ScreenDefinition } from '../../navigation/types.ts';
+import { DashboardScreen } from '../dashboard/DashboardScreen.tsx';
+import { MoreScreen } from '../more/MoreScreen.tsx';
+import { NotificationsScreen } from '../notifications/NotificationsScreen.tsx';
+import { WorklistScreen } from './WorklistScreen.tsx';
+
+export const worklistScreens: ScreenDefinition[] = [
+  { name: 'Dashboard', path: '', component: DashboardScreen },
+  { name: 'Worklist', path: 'worklist', component: WorklistScreen },
+  {
+    name: 'Notifications',
+    path: 'notifications',
+    component: NotificationsScreen,
+  },
+  { name: 'More', path: 'more', component: MoreScreen },
+];

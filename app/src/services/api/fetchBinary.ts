@@ -1,0 +1,95 @@
+import { buildRoutePath } from '@sagitta/core/api/buildRoutePath.ts';
+import type {
+  RouteDefinition,
+  RouteInput,
+} from '@sagitta/core/api/defineRoute.ts';
+import { fetch } from 'expo/fetch';
+import { getServerUrl } from '../platform/serverUrl';
+import { ApiError } from './ApiError.ts';
+import {
+  getSessionHeaders,
+  handleErrorResponse,
+  REQUEST_TIMEOUT_MS,
+} from './client.ts';
+
+type Bytes = Uint8Array<ArrayBuffer>;
+
+/**
+ * Passes a binary response to `onChunk` as it arrives. It times out on a stall,
+ * not on the total duration. axios would move the bytes as base64 on a phone.
+ */
+export async function streamBinary<Route extends RouteDefinition>(
+  route: Route,
+  input: RouteInput<Route>,
+  onChunk: (chunk: Bytes) => void,
+  signal?: AbortSignal,
+): Promise<void> {
+  const { body, ...urlInput } = input as RouteInput<RouteDefinition>;
+  const headers = getSessionHeaders();
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  if (signal?.aborted) abortRequest();
+  signal?.addEventListener('abort', abortRequest);
+
+  async function awaitNetwork<Result>(step: Promise<Result>): Promise<Result> {
+    const stallTimer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+    try {
+      return await step;
+    } catch (error) {
+      if (signal?.aborted) throw error;
+      throw new ApiError(
+        controller.signal.aborted ? 'timeout' : 'network_error',
+      );
+    } finally {
+      clearTimeout(stallTimer);
+    }
+  }
+
+  try {
+    const response = await awaitNetwork(
+      fetch(getServerUrl() + buildRoutePath(route, urlInput), {
+        method: route.method,
+        headers: body
+          ? { ...headers, 'Content-Type': 'application/json' }
+          : headers,
+        body: body ? JSON.stringify(body) : undefined,
+        signal: controller.signal,
+      }),
+    );
+    if (!response.ok || !response.body) {
+      const errorBody: unknown = await awaitNetwork(response.json()).catch(
+        () => null,
+      );
+      throw handleErrorResponse(errorBody, headers);
+    }
+    const reader = response.body.getReader();
+    for (;;) {
+      const { done, value } = await awaitNetwork(reader.read());
+      if (done) return;
+      onChunk(value);
+    }
+  } catch (error) {
+    abortRequest();
+    throw error;
+  } finally {
+    signal?.removeEventListener('abort', abortRequest);
+  }
+}
+
+export async function fetchBinary<Route extends RouteDefinition>(
+  route: Route,
+  input: RouteInput<Route>,
+  signal?: AbortSignal,
+): Promise<Bytes> {
+  const chunks: Bytes[] = [];
+  await streamBinary(route, input, (chunk) => chunks.push(chunk), signal);
+  const bytes = new Uint8Array(
+    chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0),
+  );
+  let offset = 0;
+  for (const chunk of chunks) {
+    bytes.set(chunk, offset);
+    offset += chunk.length;
+  }
+  return bytes;
+}

@@ -1,0 +1,3 @@
+export function getServerUrl(): string {
+  return window.location.origin;
+}

@@ -1,0 +1,3 @@
+export function setTooltip(view: unknown, text: string): void {
+  if (view instanceof HTMLElement) view.title = text;
+}

@@ -1,0 +1,100 @@
+import type {
+  ClientEvents,
+  ServerEventName,
+  ServerEvents,
+} from '@sagitta/core/api/realtimeEvents.ts';
+import type { Query } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { io, type Socket } from 'socket.io-client';
+import { useSessionStore } from '../store/sessionStore.ts';
+import { queryClient } from './api/queryClient.ts';
+import { recheckConnectivity } from './connectivityService.ts';
+import { getServerUrl } from './platform/serverUrl';
+
+/** Events within this time share one refetch. */
+const REFETCH_DELAY_MS = 200;
+const RECONNECT_DELAY_MS = 500;
+const MAX_RECONNECT_DELAY_MS = 30_000;
+
+const outdatedQueries = new Set<Query>();
+let refetchTimer: ReturnType<typeof setTimeout> | undefined;
+
+function scheduleRefetch(predicate: (query: Query) => boolean): void {
+  for (const query of queryClient.getQueryCache().findAll({ predicate })) {
+    outdatedQueries.add(query);
+  }
+  if (outdatedQueries.size === 0) return;
+  refetchTimer ??= setTimeout(() => {
+    refetchTimer = undefined;
+    const queries = new Set(outdatedQueries);
+    outdatedQueries.clear();
+    // A response in flight may predate the event, so its query waits its turn.
+    scheduleRefetch(
+      (query) => query.state.fetchStatus !== 'idle' && queries.delete(query),
+    );
+    void queryClient.invalidateQueries({
+      predicate: (query) => queries.has(query),
+    });
+  }, REFETCH_DELAY_MS);
+}
+
+function handleServerEvent(
+  eventName: ServerEventName,
+  { caseId }: { caseId?: string },
+): void {
+  scheduleRefetch(
+    ({ meta }) =>
+      Boolean(meta?.refetchOn?.includes(eventName)) &&
+      (!meta?.caseId || meta.caseId === caseId),
+  );
+}
+
+/** Returns a function that closes the connection. */
+function openConnection(token: string, tenantId: string | null): () => void {
+  const socket: Socket<ServerEvents, ClientEvents> = io(getServerUrl(), {
+    transports: ['websocket'],
+    auth: { token, tenantId },
+    forceNew: true,
+    reconnectionDelay: RECONNECT_DELAY_MS,
+    reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,
+  });
+  let refusalCount = 0;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function handleConnectionEnd(): void {
+    recheckConnectivity();
+    if (socket.active) return;
+    // The server closed or refused the socket, which Socket.IO doesn't retry.
+    // The refetch reveals an ended session or a changed membership.
+    handleServerEvent('account:updated', {});
+    reconnectTimer = setTimeout(
+      () => socket.connect(),
+      Math.min(
+        RECONNECT_DELAY_MS * 2 ** refusalCount++,
+        MAX_RECONNECT_DELAY_MS,
+      ),
+    );
+  }
+
+  socket.onAny(handleServerEvent);
+  socket.on('connect', () => {
+    refusalCount = 0;
+    recheckConnectivity();
+    scheduleRefetch(({ meta }) => meta?.refetchOn !== undefined);
+  });
+  socket.on('disconnect', handleConnectionEnd);
+  socket.on('connect_error', handleConnectionEnd);
+  return () => {
+    clearTimeout(reconnectTimer);
+    socket.off().close();
+  };
+}
+
+/** While the session is unlocked, refetches the queries whose `meta.refetchOn` names an event. */
+export function useRealtimeUpdates(): void {
+  const { token, tenantId, isLocked } = useSessionStore();
+  useEffect(
+    () => (token && !isLocked ? openConnection(token, tenantId) : undefined),
+    [token, tenantId, isLocked],
+  );
+}

@@ -1,0 +1,66 @@
+import { getLocales } from 'expo-localization';
+import i18next from 'i18next';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+/** The app's language, in the device's regional variant if it has one. */
+export function getLocale(): string {
+  const { language } = i18next;
+  const match = getLocales().find((locale) => locale.languageCode === language);
+  // Some systems report tags such as en-US@posix, which Intl refuses.
+  const deviceTag = /^[a-z]{2}-[A-Z]{2}/.exec(match?.languageTag ?? '')?.[0];
+  return deviceTag ?? (language === 'pl' ? 'pl-PL' : 'en-GB');
+}
+
+/** Without `options.timeZone`, the device's zone applies. */
+export function formatTimestamp(
+  timestamp: string | number,
+  options: Intl.DateTimeFormatOptions,
+): string {
+  const key = i18next.language + JSON.stringify(options);
+  const formatter =
+    formatters.get(key) ?? new Intl.DateTimeFormat(getLocale(), options);
+  formatters.set(key, formatter);
+  return formatter.format(new Date(timestamp));
+}
+
+const DATE_FIELDS = {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+} as const;
+const TIME_FIELDS = { hour: 'numeric', minute: '2-digit' } as const;
+
+/** Formats `YYYY-MM-DD` as the same day in every time zone. */
+export function formatCalendarDate(date: string): string {
+  return formatDate(date, 'UTC');
+}
+
+export function formatDate(timestamp: string, timeZone?: string): string {
+  return formatTimestamp(timestamp, { ...DATE_FIELDS, timeZone });
+}
+
+export function formatTime(timestamp: string, timeZone?: string): string {
+  return formatTimestamp(timestamp, { ...TIME_FIELDS, timeZone });
+}
+
+export function formatDateTime(timestamp: string, timeZone?: string): string {
+  return formatTimestamp(timestamp, {
+    ...DATE_FIELDS,
+    ...TIME_FIELDS,
+    timeZone,
+  });
+}
+
+/** Such as "12 min", "3 h 5 min" or "2 d 4 h". */
+export function formatDuration(durationMinutes: number): string {
+  const total = Math.max(0, Math.floor(durationMinutes));
+  const days = Math.floor(total / MINUTES_PER_DAY);
+  const hours = Math.floor((total % MINUTES_PER_DAY) / 60);
+  const minutes = total % 60;
+  if (days > 0) return i18next.t('duration.days', { days, hours });
+  if (hours > 0) return i18next.t('duration.hours', { hours, minutes });
+  return i18next.t('duration.minutes', { minutes });
+}

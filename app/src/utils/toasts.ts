@@ -1,0 +1,38 @@
+import Toast from 'react-native-toast-message';
+import { hasErrorCode, isTransientError } from '../services/api/ApiError.ts';
+import { playHaptic } from '../services/platform/haptics.ts';
+import { subscribeToScopeChange } from '../store/sessionStore.ts';
+import { getErrorMessage } from './errorMessages.ts';
+
+const RETRY_VISIBILITY_MS = 10_000;
+
+export interface ToastProps {
+  onRetry?: () => void;
+}
+
+subscribeToScopeChange(() => Toast.hide());
+
+export function showSuccessToast(message: string): void {
+  playHaptic('success');
+  Toast.show({ type: 'success', text1: message });
+}
+
+export function showInfoToast(message: string): void {
+  Toast.show({ type: 'info', text1: message });
+}
+
+export function showErrorToast(error: unknown, onRetry?: () => void): void {
+  // The sign-in and lock screens answer these two.
+  if (hasErrorCode(error, 'unauthenticated', 'session_locked')) return;
+  const text1 = getErrorMessage(error);
+  Toast.show(
+    onRetry && isTransientError(error)
+      ? {
+          type: 'error',
+          text1,
+          props: { onRetry },
+          visibilityTime: RETRY_VISIBILITY_MS,
+        }
+      : { type: 'error', text1 },
+  );
+}

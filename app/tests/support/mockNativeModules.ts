@@ -1,0 +1,43 @@
+// Replaces the native halves of libraries, which exist only on a device.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-worklets', () => ({
+  ...require('react-native-worklets/src/mock'),
+  getUIRuntimeHolder: () => ({}),
+}));
+jest.mock('expo-secure-store', () => {
+  const items = new Map();
+  return {
+    getItemAsync: async (key) => items.get(key) ?? null,
+    setItemAsync: async (key, value) => void items.set(key, value),
+    deleteItemAsync: async (key) => void items.delete(key),
+  };
+});
+jest.mock('expo-crypto', () => ({
+  ...jest.requireActual('expo-crypto'),
+  randomUUID: require('node:crypto').randomUUID,
+}));
+jest.mock('expo-linking', () => ({ createURL: () => 'sagitta://' }));
+jest.mock('expo/fetch', () => ({
+  fetch: require('node:vm').runInThisContext('fetch'),
+}));
+
+// renderApp points this at the test server.
+jest.mock('../../src/services/platform/serverUrl', () => ({
+  getServerUrl: jest.fn(() => 'http://127.0.0.1'),
+}));
+
+// @gorhom/bottom-sheet passes dependency arrays, which Reanimated warns about on every hook.
+const reanimated = require('react-native-reanimated');
+reanimated.configureReanimatedLogger({
+  level: reanimated.ReanimatedLogLevel.error,
+});

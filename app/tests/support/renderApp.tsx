@@ -1,0 +1,49 @@
+import { cleanup, configure, render } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '../../App.tsx';
+import { queryClient } from '../../src/services/api/queryClient.ts';
+import { getServerUrl } from '../../src/services/platform/serverUrl';
+import { useSessionStore } from '../../src/store/sessionStore.ts';
+
+const requireOutsideJest = process
+  .getBuiltinModule('node:module')
+  .createRequire(__filename);
+
+/** Loads a file of dev/ with Node's own loader, so that the real server runs untransformed. */
+export function requireDevModule(relativePath) {
+  return requireOutsideJest(`../../../dev/${relativePath}`);
+}
+
+/** `server` is shared by the tests of one file; `tenant` is new for each test. */
+export const fixtures = { server: undefined, tenant: undefined };
+
+configure({ asyncUtilTimeout: 20_000 });
+
+beforeAll(async () => {
+  const { startTestServer } = requireDevModule('startTestServer.ts');
+  fixtures.server = await startTestServer();
+  getServerUrl.mockReturnValue(fixtures.server.url);
+  // Responses and socket events arrive on their own, outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+beforeEach(async () => {
+  const { createTestTenant } = requireDevModule('fixtures/tenants.ts');
+  fixtures.tenant = await createTestTenant(fixtures.server);
+});
+
+afterEach(async () => {
+  await cleanup();
+  useSessionStore.setState({ token: null, tenantId: null, isLocked: false });
+  queryClient.clear();
+});
+
+afterAll(() => fixtures.server.close());
+
+/** Renders the whole app as `user`, or signed out, opened by a deep link to `path`. */
+export function renderApp(user, path = '') {
+  const { token = null, tenantId = null } = user?.api ?? {};
+  useSessionStore.setState({ token, tenantId });
+  Linking.getInitialURL.mockResolvedValue(`sagitta://app/${path}`);
+  return render(<App />);
+}
