@@ -32,3 +32,10 @@ export const SIGNED_16_BIT_ATTRIBUTES = {
   HighBit: 15,
   PixelRepresentation: 1,
 } satisfies DicomAttributes;
+
+export function formatFileName(
+  seriesNumber: number,
+  instanceNumber: number,
+): string {
+  return `S${seriesNumber}-IM${String(instanceNumber).padStart(4, '0')}.dcm`;
+}

@@ -1,6 +1,7 @@
 import { TEST_PATIENT } from '../fixtures/patients.ts';
 import {
   type DicomPatient,
+  formatFileName,
   getPatientAttributes,
   SIGNED_16_BIT_ATTRIBUTES,
 } from './attributes.ts';
@@ -108,7 +109,7 @@ function buildTestSeries(
       getPixelValue(index % columns, Math.floor(index / columns), sliceIndex),
     );
     return {
-      name: `S${seriesNumber}-IM${String(sliceIndex + 1).padStart(4, '0')}.dcm`,
+      name: formatFileName(seriesNumber, sliceIndex + 1),
       bytes: buildDicomFile({
         attributes: instanceAttributes,
         pixelData,
