@@ -24,8 +24,12 @@ module.exports = {
       transformIgnorePatterns: [
         `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       ],
-      // The presets have no XMLHttpRequest, so axios uses Node's HTTP client.
-      moduleNameMapper: { '^axios$': require.resolve('axios') },
+      moduleNameMapper: {
+        // The presets have no XMLHttpRequest, so axios uses Node's HTTP client.
+        '^axios$': require.resolve('axios'),
+        // The entry that Metro picks; worklets can't be built from the CommonJS one.
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      },
     };
   }),
 };
