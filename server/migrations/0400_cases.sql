@@ -20,6 +20,8 @@ CREATE TABLE cases (
   study_instance_uid text,
   study_revision int NOT NULL DEFAULT 1,
   acknowledged_study_revision int NOT NULL DEFAULT 1,
+  -- Set by an addendum that says the study is another patient's.
+  is_entered_in_error boolean NOT NULL DEFAULT false,
   revision int NOT NULL DEFAULT 1,
   created_at timestamptz(3) NOT NULL,
   uploaded_at timestamptz(3),

@@ -19,6 +19,16 @@ export function useCaseQuery(caseId: string): ApiQuery<Routes['getCase']> {
   );
 }
 
+export function usePriorCasesQuery(
+  caseId: string,
+): ApiQuery<Routes['listPriorCases']> {
+  return useApiQuery(
+    caseRoutes.listPriorCases,
+    { params: { id: caseId } },
+    { meta: { refetchOn: ['case:updated'] } },
+  );
+}
+
 export function cacheCase(caseDetail: Case): void {
   const params = { id: caseDetail.id };
   setRouteData(caseRoutes.getCase, { params }, caseDetail);

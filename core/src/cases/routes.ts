@@ -1,6 +1,7 @@
 import { defineRoute } from '../api/defineRoute.ts';
 import { idParamsSchema } from '../api/fields.ts';
-import { caseSchema, newCaseSchema } from './schemas.ts';
+import { createPageSchema } from '../api/pagination.ts';
+import { caseSchema, caseSummarySchema, newCaseSchema } from './schemas.ts';
 
 export const caseRoutes = {
   createCase: defineRoute({
@@ -18,6 +19,14 @@ export const caseRoutes = {
     access: 'cases:read',
     params: idParamsSchema,
     response: caseSchema,
+  }),
+  listPriorCases: defineRoute({
+    method: 'GET',
+    path: '/cases/:id/priors',
+    summary: "List the patient's other studies with images, newest first",
+    access: 'cases:read',
+    params: idParamsSchema,
+    response: createPageSchema(caseSummarySchema),
   }),
   claimCase: defineRoute({
     method: 'POST',

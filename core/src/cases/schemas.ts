@@ -46,6 +46,7 @@ export const caseSummarySchema = z.object({
   assigneeId: idSchema.nullable(),
   assigneeName: z.string().nullable(),
   hasImages: z.boolean(),
+  isEnteredInError: z.boolean(),
   /** Raised when images arrive after the upload completed. */
   studyRevision: z.int(),
   /** The latest `studyRevision` that a reader has acknowledged. */

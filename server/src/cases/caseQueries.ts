@@ -33,6 +33,7 @@ export function selectCaseSummaries({
       'cases.assigneeId',
       'cases.studyRevision',
       'cases.acknowledgedStudyRevision',
+      'cases.isEnteredInError',
       'cases.createdAt',
       'cases.uploadedAt',
       'cases.assignedAt',

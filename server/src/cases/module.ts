@@ -1,9 +1,11 @@
 import { caseRoutes } from '@sagitta/core/cases/routes.ts';
+import { createSinglePage } from '../infrastructure/database/pagination.ts';
 import { implementTenantRoute } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
 import { getCase } from './caseQueries.ts';
 import { claimCase } from './claimCase.ts';
 import { createCase } from './createCase.ts';
+import { listPriorCases } from './listPriorCases.ts';
 
 export const caseModule: DomainModule = {
   routes: [
@@ -12,6 +14,9 @@ export const caseModule: DomainModule = {
     ),
     implementTenantRoute(caseRoutes.getCase, (context, { params }) =>
       getCase(context, params.id),
+    ),
+    implementTenantRoute(caseRoutes.listPriorCases, (context, { params }) =>
+      listPriorCases(context, params.id).then(createSinglePage),
     ),
     implementTenantRoute(caseRoutes.claimCase, (context, { params }) =>
       claimCase(context, params.id),

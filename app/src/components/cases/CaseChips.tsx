@@ -30,7 +30,11 @@ export function PriorityChip({ priority }: { priority: Priority }): ReactNode {
 
 type CaseState = Pick<
   CaseSummary,
-  'status' | 'hasImages' | 'studyRevision' | 'acknowledgedStudyRevision'
+  | 'status'
+  | 'isEnteredInError'
+  | 'hasImages'
+  | 'studyRevision'
+  | 'acknowledgedStudyRevision'
 >;
 
 export function CaseStatusChip({
@@ -41,6 +45,9 @@ export function CaseStatusChip({
   const { t } = useTranslation();
   const { status, hasImages, studyRevision, acknowledgedStudyRevision } =
     caseState;
+  if (caseState.isEnteredInError) {
+    return <Chip label={t('caseStatus.enteredInError')} tone="error" />;
+  }
   if (status === 'uploading' && !hasImages) {
     return <Chip label={t('caseStatus.awaitingImages')} />;
   }

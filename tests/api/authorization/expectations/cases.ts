@@ -9,6 +9,11 @@ import {
   ONLY_SIGNERS,
 } from '../outcomes.ts';
 
+const CASE_READERS = {
+  expected: LOCATION_MEMBERS,
+  buildInput: async ({ tenant }) => ({ params: await createTestCase(tenant) }),
+};
+
 export default {
   createCase: {
     expected: { ...LOCATION_MEMBERS, ...NOT_RADIOLOGISTS },
@@ -21,12 +26,8 @@ export default {
       },
     }),
   },
-  getCase: {
-    expected: LOCATION_MEMBERS,
-    buildInput: async ({ tenant }) => ({
-      params: await createTestCase(tenant),
-    }),
-  },
+  getCase: CASE_READERS,
+  listPriorCases: CASE_READERS,
   claimCase: {
     expected: { ...LOCATION_MEMBERS, ...ONLY_SIGNERS },
     async buildInput({ server, tenant }) {
