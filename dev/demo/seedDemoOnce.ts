@@ -1,8 +1,9 @@
 import type { Config } from '@sagitta/server/config.ts';
 import type { Adapters } from '@sagitta/server/services.ts';
-import { createTestTenant } from '../fixtures/tenants.ts';
+import type { TestMemberName } from '../fixtures/tenants.ts';
 import { startFixtureServer } from '../startFixtureServer.ts';
 import { DEMO_ACCOUNTS } from './accounts.ts';
+import { seedDemo } from './seedDemo.ts';
 
 /** Seeds through the API of a temporary server, whose clock can be set into the past. */
 export async function seedDemoOnce(
@@ -20,5 +21,16 @@ export async function seedDemoOnce(
     .executeTakeFirst();
   if (demoAdmin) return;
   console.log('Seeding the demo…');
-  await createTestTenant(server, { users: DEMO_ACCOUNTS });
+  const { tenant } = await seedDemo(server);
+
+  // The logins get their addresses last, so that an interrupted run starts over.
+  await server.ownerDb.transaction().execute(async (db) => {
+    for (const [memberName, { email }] of Object.entries(DEMO_ACCOUNTS)) {
+      await db
+        .updateTable('users')
+        .set({ email })
+        .where('id', '=', tenant[memberName as TestMemberName].userId)
+        .execute();
+    }
+  });
 }

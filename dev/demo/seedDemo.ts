@@ -1,0 +1,21 @@
+import { createTestTenant } from '../fixtures/tenants.ts';
+import type { FixtureTarget } from '../startFixtureServer.ts';
+import { backdateClock, type Demo } from './Demo.ts';
+import { seedCases } from './seedCases.ts';
+import { seedPatients } from './seedPatients.ts';
+
+/** Creates a provider with two centres and their records, through the API. */
+export async function seedDemo(server: FixtureTarget): Promise<Demo> {
+  const tenant = await createTestTenant(server);
+  await server.ownerDb
+    .updateTable('memberships')
+    .set({ locationIds: [tenant.location.id, tenant.otherLocation.id] })
+    .where('userId', '=', tenant.radiologist.userId)
+    .execute();
+  const patients = await seedPatients({ server, tenant });
+  const cases = await seedCases({ server, tenant, patients });
+  const demo = { server, tenant, patients, cases };
+
+  backdateClock(server, 0);
+  return demo;
+}
