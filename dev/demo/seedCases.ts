@@ -2,16 +2,25 @@ import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import { setCaseColumns } from '../fixtures/cases.ts';
 import { DEMO_CASES, type DemoCaseFields, type DemoCaseName } from './cases.ts';
-import { backdateClock, seedRecords, type Demo, type DemoCase } from './Demo.ts';
+import {
+  backdateClock,
+  seedRecords,
+  type Demo,
+  type DemoCase,
+} from './Demo.ts';
 
 const CLAIM_DELAY_MINUTES = 10;
 
-export async function seedCases(demo: Omit<Demo, 'cases'>): Promise<Demo['cases']> {
+export async function seedCases(
+  demo: Omit<Demo, 'cases'>,
+): Promise<Demo['cases']> {
   const cases = await seedRecords<DemoCaseName, DemoCaseFields, DemoCase>(
     DEMO_CASES,
     (fields, index) => seedCase(demo, fields, `A${270_101 + index}`),
   );
-  await setCaseColumns(demo.server, cases.cancelledOrder.id, { status: 'cancelled' });
+  await setCaseColumns(demo.server, cases.cancelledOrder.id, {
+    status: 'cancelled',
+  });
   return cases;
 }
 
@@ -28,20 +37,35 @@ async function seedCase(
 
   backdateClock(server, ageMinutes);
   const params = await staff.api.callRoute(caseRoutes.createCase, {
-    body: { ...order, ...referrer, accessionNumber, patientId: patient.id, locationId: location.id },
+    body: {
+      ...order,
+      ...referrer,
+      accessionNumber,
+      patientId: patient.id,
+      locationId: location.id,
+    },
   });
 
   // Swedish formats a time as ISO 8601 does: "2027-01-07 09:30:00".
-  const [date, time] = server.clock.now().toLocaleString('sv', { timeZone: location.timezone }).split(' ');
+  const [date, time] = server.clock
+    .now()
+    .toLocaleString('sv', { timeZone: location.timezone })
+    .split(' ');
   const study = buildStudy?.({
     patient: { ...patient, patientId: patient.mrn },
     study: { date, time, accessionNumber, institution: location.name },
   });
   if (study) {
     for (const file of study.files) {
-      await staff.api.callRoute(uploadRoutes.uploadFile, { params, rawBody: file.buildBytes() });
+      await staff.api.callRoute(uploadRoutes.uploadFile, {
+        params,
+        rawBody: file.buildBytes(),
+      });
     }
-    await staff.api.callRoute(uploadRoutes.completeUpload, { params, body: {} });
+    await staff.api.callRoute(uploadRoutes.completeUpload, {
+      params,
+      body: {},
+    });
   }
 
   const reader = readerName && tenant[readerName];

@@ -15,7 +15,8 @@ export function seedPatients({
       ...fields,
       locationId: location.id,
     });
-    const staff = locationName === 'location' ? tenant.staff : tenant.otherStaff;
+    const staff =
+      locationName === 'location' ? tenant.staff : tenant.otherStaff;
     return { ...patient, location, staff };
   });
 }
