@@ -30,6 +30,7 @@ export interface RouteDefinition {
 }
 
 export const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
+export const CSV_CONTENT_TYPE = 'text/csv';
 export const TENANT_HEADER = 'X-Tenant-Id';
 
 export function defineRoute<const Route extends RouteDefinition>(

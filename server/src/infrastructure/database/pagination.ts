@@ -3,6 +3,8 @@ import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
 import { z } from 'zod';
 import { ApiError } from '../http/ApiError.ts';
 
+const EXPORT_PAGE_SIZE = 2000;
+
 export function encodeCursor(values: unknown[]): string {
   return Buffer.from(JSON.stringify(values)).toString('base64url');
 }
@@ -63,4 +65,16 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row>(
 /** For a list that is small by nature and is always returned whole. */
 export function createSinglePage<Item>(items: Item[]): Page<Item> {
   return { items, nextCursor: null };
+}
+
+/** Yields every item of a list. With a transaction per page, a slow reader holds no connection. */
+export async function* iteratePages<Item>(
+  loadPage: (request: PageRequest) => Promise<Page<Item>>,
+): AsyncGenerator<Item> {
+  let cursor: string | undefined;
+  do {
+    const page = await loadPage({ cursor, limit: EXPORT_PAGE_SIZE });
+    yield* page.items;
+    cursor = page.nextCursor ?? undefined;
+  } while (cursor !== undefined);
 }

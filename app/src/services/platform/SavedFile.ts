@@ -1,0 +1,6 @@
+export interface SavedFile {
+  bytes: Uint8Array<ArrayBuffer>;
+  /** With its extension. */
+  name: string;
+  contentType: string;
+}
