@@ -13,6 +13,7 @@ CREATE TABLE studies (
   description text,
   -- Each distinct patient that the stored files state, in order of arrival.
   accepted_patients jsonb NOT NULL DEFAULT '[]',
+  last_viewed_at timestamptz(3),
   PRIMARY KEY (tenant_id, case_id),
   FOREIGN KEY (tenant_id, case_id) REFERENCES cases
 );
@@ -35,7 +36,6 @@ CREATE TABLE series (
   pack_revision int NOT NULL DEFAULT 1,
   -- The instance_revision whose frames are all in packs, or 0.
   packed_instance_revision int NOT NULL DEFAULT 0,
-  last_used_at timestamptz(3),
   PRIMARY KEY (tenant_id, id),
   UNIQUE (tenant_id, case_id, series_uid),
   FOREIGN KEY (tenant_id, case_id) REFERENCES cases
@@ -65,7 +65,8 @@ CREATE TABLE instances (
   sha256 text NOT NULL,
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (tenant_id, id),
-  UNIQUE (tenant_id, case_id, sop_instance_uid),
+  -- A UID repeats only where a readable copy followed an undisplayable one.
+  UNIQUE (tenant_id, case_id, sop_instance_uid, sha256),
   FOREIGN KEY (tenant_id, case_id) REFERENCES cases,
   FOREIGN KEY (tenant_id, series_id) REFERENCES series
 );
@@ -110,6 +111,7 @@ CREATE TABLE frame_packs (
   object_key text NOT NULL,
   byte_count bigint NOT NULL,
   entries json NOT NULL,
+  created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (tenant_id, series_id, object_key),
   FOREIGN KEY (tenant_id, series_id) REFERENCES series
 );

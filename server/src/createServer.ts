@@ -4,6 +4,7 @@ import type { AddressInfo } from 'node:net';
 import type { RequestHandler } from 'express';
 import { StartupError, type Config } from './config.ts';
 import { domainModules } from './domainModules.ts';
+import { Transcoder } from './imaging/transcoding/Transcoder.ts';
 import { Database } from './infrastructure/database/Database.ts';
 import { migrateDatabase } from './infrastructure/database/migrateDatabase.ts';
 import { createExpressApp } from './infrastructure/http/createExpressApp.ts';
@@ -47,6 +48,7 @@ export async function createServer(
     config,
     database,
     encryptedStore,
+    transcoder: resources.use(new Transcoder()),
   };
 
   const jobs = domainModules.flatMap((module) => module.jobs ?? []);

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Config } from './config.ts';
+import type { Transcoder } from './imaging/transcoding/Transcoder.ts';
 import type { Clock } from './infrastructure/clock.ts';
 import type { Database } from './infrastructure/database/Database.ts';
 import type { JobHandler } from './infrastructure/jobs/defineJob.ts';
@@ -21,6 +22,7 @@ export interface Services extends Adapters {
   config: Config;
   database: Database;
   encryptedStore: EncryptedStore;
+  transcoder: Transcoder;
 }
 
 /** What one domain directory contributes to the server. */

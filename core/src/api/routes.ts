@@ -6,6 +6,7 @@ import { billingRoutes } from '../billing/routes.ts';
 import { caseRoutes } from '../cases/routes.ts';
 import { dashboardRoutes } from '../dashboard/routes.ts';
 import { doctorRoutes } from '../doctors/routes.ts';
+import { imagingRoutes } from '../imaging/routes.ts';
 import { insightRoutes } from '../insights/routes.ts';
 import { measurementRoutes } from '../measurements/routes.ts';
 import { notificationRoutes } from '../notifications/routes.ts';
@@ -14,6 +15,7 @@ import { reportRoutes } from '../reports/routes.ts';
 import { searchRoutes } from '../search/routes.ts';
 import { systemRoutes } from '../system/routes.ts';
 import { tenantRoutes } from '../tenants/routes.ts';
+import { uploadRoutes } from '../uploads/routes.ts';
 import { visitRoutes } from '../visits/routes.ts';
 import { worklistRoutes } from '../worklist/routes.ts';
 import type { RouteDefinition } from './defineRoute.ts';
@@ -28,6 +30,7 @@ export const allRoutes: Record<string, RouteDefinition> = {
   ...caseRoutes,
   ...dashboardRoutes,
   ...doctorRoutes,
+  ...imagingRoutes,
   ...insightRoutes,
   ...measurementRoutes,
   ...notificationRoutes,
@@ -36,6 +39,7 @@ export const allRoutes: Record<string, RouteDefinition> = {
   ...searchRoutes,
   ...systemRoutes,
   ...tenantRoutes,
+  ...uploadRoutes,
   ...visitRoutes,
   ...worklistRoutes,
 };

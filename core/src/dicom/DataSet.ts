@@ -8,10 +8,13 @@ import {
   type Encoding,
   type WalkResult,
 } from './elements.ts';
-import { TAGS, type Keyword } from './tags.ts';
+import { KNOWN_TAGS, TAGS, type Keyword } from './tags.ts';
 
 /** The longest value of VR LT. It also bounds the cost of a hostile value. */
 const MAX_TEXT_BYTES = 10_240;
+
+/** Of the items of a sequence or the numbers of an element: twice the largest LUT. */
+const MAX_VALUE_COUNT = 0x20000;
 
 const BINARY_READERS = {
   US: { byteCount: 2, method: 'getUint16' },
@@ -31,7 +34,7 @@ export class DataSet {
     this.#parent = parent;
   }
 
-  /** Adds the complete elements at the start of `bytes`. Private ones are dropped. */
+  /** Adds the complete elements at the start of `bytes`. Only those of `TAGS` are kept. */
   readElements(
     bytes: Uint8Array,
     shouldStop?: (header: ElementHeader) => boolean,
@@ -39,7 +42,7 @@ export class DataSet {
     return walkElements(bytes, this.encoding, {
       shouldStop,
       visitElement: (tag, element) =>
-        (tag & 0x10000) === 0 && this.#elements.set(tag, element),
+        KNOWN_TAGS.has(tag) && this.#elements.set(tag, element),
     });
   }
 
@@ -86,7 +89,9 @@ export class DataSet {
     const view = createDataView(bytes);
     const { byteCount, method } = BINARY_READERS[vr];
     return Array.from(
-      { length: Math.floor(bytes.length / byteCount) },
+      {
+        length: Math.min(Math.floor(bytes.length / byteCount), MAX_VALUE_COUNT),
+      },
       (_, index) =>
         view[method](index * byteCount, this.encoding.isLittleEndian),
     );
@@ -100,22 +105,30 @@ export class DataSet {
   }
 
   getItems(keyword: Keyword): DataSet[] {
-    const element = this.#elements.get(TAGS[keyword]);
-    if (!element) return [];
-    const cachedItems = this.#sequences.get(keyword);
-    if (cachedItems) return cachedItems;
-    const encoding = getItemEncoding(element, this.encoding);
-    const items: DataSet[] = [];
-    walkElements(element.value, encoding, {
-      shouldStop: ({ tag }) => tag !== TAGS.Item,
-      visitElement: (_tag, { value }) => {
-        const item = new DataSet(encoding, this);
-        item.readElements(value);
-        items.push(item);
-      },
-    });
+    if (!this.#elements.has(TAGS[keyword])) return [];
+    const items = this.#sequences.get(keyword) ?? [
+      ...this.iterateItems(keyword),
+    ];
     this.#sequences.set(keyword, items);
     return items;
+  }
+
+  /** Parses one item at a time and keeps none, for a sequence with an item per frame. */
+  *iterateItems(keyword: Keyword): Generator<DataSet, undefined> {
+    const element = this.#elements.get(TAGS[keyword]);
+    if (!element) return;
+    const encoding = getItemEncoding(element, this.encoding);
+    const itemValues: Uint8Array[] = [];
+    walkElements(element.value, encoding, {
+      shouldStop: ({ tag }) =>
+        tag !== TAGS.Item || itemValues.length >= MAX_VALUE_COUNT,
+      visitElement: (_tag, { value }) => itemValues.push(value),
+    });
+    for (const value of itemValues) {
+      const item = new DataSet(encoding, this);
+      item.readElements(value);
+      yield item;
+    }
   }
 
   #getCharacterSetTerms(): string[] {

@@ -24,8 +24,6 @@ export const TAGS = {
   BodyPartExamined: 0x00180015,
   CineRate: 0x00180040,
   SliceThickness: 0x00180050,
-  EchoNumbers: 0x00180086,
-  SpacingBetweenSlices: 0x00180088,
   FrameTime: 0x00181063,
   FrameTimeVector: 0x00181065,
   ImagerPixelSpacing: 0x00181164,
@@ -66,7 +64,6 @@ export const TAGS = {
   HighBit: 0x00280102,
   PixelRepresentation: 0x00280103,
   PixelSpacingCalibrationType: 0x00280a02,
-  PixelIntensityRelationship: 0x00281040,
   WindowCenter: 0x00281050,
   WindowWidth: 0x00281051,
   RescaleIntercept: 0x00281052,
@@ -98,13 +95,9 @@ export const TAGS = {
   RequestedProcedurePriority: 0x00401003,
   DocumentTitle: 0x00420010,
   EncapsulatedDocument: 0x00420011,
-  EncapsulatedDocumentLength: 0x00420015,
-  DetectorInformationSequence: 0x00540022,
-  SliceVector: 0x00540080,
   ViewCodeSequence: 0x00540220,
   Units: 0x00541001,
   PresentationLUTShape: 0x20500020,
-  DoseGridScaling: 0x3004000e,
   SharedFunctionalGroupsSequence: 0x52009229,
   PerFrameFunctionalGroupsSequence: 0x52009230,
   FloatPixelData: 0x7fe00008,
@@ -116,3 +109,5 @@ export const TAGS = {
 } as const;
 
 export type Keyword = keyof typeof TAGS;
+
+export const KNOWN_TAGS = new Set<number>(Object.values(TAGS));

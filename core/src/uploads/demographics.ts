@@ -1,6 +1,7 @@
 import type { DicomPatient } from '../dicom/header.ts';
 import { parsePersonNames, type PersonName } from '../dicom/personNames.ts';
 import type { PatientSummary } from '../patients/schemas.ts';
+import { foldText } from '../text/foldText.ts';
 
 export const DEMOGRAPHIC_FIELDS = [
   'name',
@@ -18,28 +19,8 @@ export interface PatientRecord extends Pick<
   externalIds: string[];
 }
 
-/** Letters that Unicode doesn't decompose into a base letter and an accent. */
-const BASE_LETTERS: Record<string, string> = {
-  ß: 'ss',
-  æ: 'ae',
-  ð: 'd',
-  ø: 'o',
-  þ: 'th',
-  đ: 'd',
-  ħ: 'h',
-  ı: 'i',
-  ł: 'l',
-  œ: 'oe',
-  ς: 'σ',
-};
-
 function splitIntoFoldedWords(text: string): string[] {
-  const folded = text
-    .replace(/['’ʼ`´]/g, '')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .replace(/[^a-z]/g, (letter) => BASE_LETTERS[letter] ?? letter);
+  const folded = foldText(text.replace(/['’ʼ`´]/g, ''));
   return folded.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 

@@ -1,0 +1,138 @@
+import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
+import type { PixelFormat, PixelLayout } from '../dicom/pixelFormat.ts';
+import { readCodestreamInfo, verifyCodestreamSize } from './codestreamInfo.ts';
+import { decodeLosslessJpeg } from './decodeLosslessJpeg.ts';
+import { decodeRle } from './decodeRle.ts';
+import { decodeWithWasm } from './decodeWithWasm.ts';
+import { hasColorTransform, verifyTileParts } from './jpeg2000Markers.ts';
+import { labelJpegAsRgb } from './jpegSegments.ts';
+
+type Cells = Uint8Array | Uint16Array | Uint32Array;
+export type Samples =
+  Cells | Int16Array | Int32Array | Float32Array | Float64Array;
+
+/** A frame's stored values, with the colour model that the codec left them in. */
+export interface DecodedSamples {
+  samples: Samples;
+  photometric: string;
+  isPlanar: boolean;
+}
+
+/** Takes `bitCount` bits from `highBit` down, which drops overlays kept in the other bits. */
+function extractBits(
+  cells: Cells,
+  bitCount: number,
+  highBit: number,
+  isSigned: boolean,
+): Samples {
+  if (!isSigned && bitCount >= cells.BYTES_PER_ELEMENT * 8) return cells;
+  const SignedArray = cells instanceof Uint32Array ? Int32Array : Int16Array;
+  const values = isSigned ? new SignedArray(cells.length) : cells;
+  const leftShift = 31 - highBit;
+  const rightShift = 32 - bitCount;
+  for (let index = 0; index < cells.length; index++) {
+    const aligned = cells[index]! << leftShift;
+    values[index] = isSigned ? aligned >> rightShift : aligned >>> rightShift;
+  }
+  return values;
+}
+
+function readNativeSamples(
+  bytes: Uint8Array,
+  bitOffset: number,
+  layout: PixelLayout,
+): Samples {
+  const { bitsAllocated, frameBitCount } = layout;
+  if (bitsAllocated === 1) {
+    return new Uint8Array(frameBitCount).map((_, index) => {
+      const bitIndex = bitOffset + index;
+      return (bytes[bitIndex >>> 3]! >> (bitIndex & 7)) & 1;
+    });
+  }
+  // The copy is aligned for any sample size.
+  const { buffer } = new Uint8Array(
+    bytes.subarray(bitOffset / 8, (bitOffset + frameBitCount) / 8),
+  );
+  if (layout.isFloat) {
+    return bitsAllocated === 32
+      ? new Float32Array(buffer)
+      : new Float64Array(buffer);
+  }
+  const WideArray = bitsAllocated === 16 ? Uint16Array : Uint32Array;
+  const cells =
+    bitsAllocated === 8 ? new Uint8Array(buffer) : new WideArray(buffer);
+  return extractBits(cells, layout.bitsStored, layout.highBit, layout.isSigned);
+}
+
+async function decodeCodestream(
+  bytes: Uint8Array,
+  format: PixelFormat,
+): Promise<DecodedSamples> {
+  const info = readCodestreamInfo(bytes);
+  if (!info || info.precision > 16) {
+    throw new DicomError('dicom_invalid', 'codestream has no supported header');
+  }
+  verifyCodestreamSize(info, format);
+  const { codec, precision } = info;
+  let { photometric } = format;
+  let codestream = bytes.subarray(info.offset);
+  if (codec === 'jpeg2000' || codec === 'htj2k') {
+    verifyTileParts(codestream);
+    if (info.samplesPerPixel === 3 && hasColorTransform(codestream)) {
+      photometric = 'RGB';
+    }
+  } else if (
+    (codec === 'jpeg' || codec === 'jpeg12Bit') &&
+    info.samplesPerPixel === 3
+  ) {
+    if (photometric === 'RGB') codestream = labelJpegAsRgb(codestream);
+    photometric = 'RGB';
+  }
+
+  let cells: Cells;
+  let isPlanar = false;
+  if (codec === 'jpegLossless') {
+    cells = decodeLosslessJpeg(codestream, info);
+  } else {
+    const decoded = await decodeWithWasm(codec, codestream);
+    cells =
+      precision > 8 ? new Uint16Array(decoded.bytes.buffer) : decoded.bytes;
+    isPlanar = decoded.isPlanar;
+  }
+  if (cells.length !== info.rows * info.columns * info.samplesPerPixel) {
+    throw new DicomError(
+      'dicom_invalid',
+      `${codec} gave ${cells.length} samples`,
+    );
+  }
+  // Unsigned data isn't masked: a lossy codec can overshoot BitsStored.
+  const bitCount = info.isSigned ? precision : format.bitsStored;
+  const samples =
+    format.isSigned || info.isSigned
+      ? extractBits(cells, bitCount, bitCount - 1, format.isSigned)
+      : cells;
+  return { samples, photometric, isPlanar };
+}
+
+/** `bitOffset` is where an uncompressed frame starts in `bytes`, which may be overwritten. */
+export async function decodeSamples(
+  bytes: Uint8Array,
+  bitOffset: number,
+  layout: PixelLayout,
+): Promise<DecodedSamples> {
+  const { compression, photometric, isPlanar, swapBytes } = layout;
+  if (compression === 'codestream') return decodeCodestream(bytes, layout);
+  if (compression === 'rle') {
+    const samples = readNativeSamples(decodeRle(bytes, layout), 0, layout);
+    return { samples, photometric, isPlanar: true };
+  }
+  const words = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+  if (swapBytes === 2) words.swap16();
+  if (swapBytes === 4) words.swap32();
+  if (swapBytes === 8) words.swap64();
+  return {
+    samples: readNativeSamples(words, bitOffset, layout),
+    photometric,
+    isPlanar,
+  };
+}

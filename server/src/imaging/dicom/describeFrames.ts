@@ -1,0 +1,168 @@
+import type { DataSet } from '@sagitta/core/dicom/DataSet.ts';
+import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
+import type { Keyword } from '@sagitta/core/dicom/tags.ts';
+import { isLossyCompression } from '@sagitta/core/dicom/transferSyntaxes.ts';
+import {
+  VOI_FUNCTIONS,
+  type FrameInfo,
+  type Lut,
+  type VoiWindow,
+} from '@sagitta/core/imaging/frameInfo.ts';
+import {
+  readFrameGeometry,
+  readUltrasoundRegions,
+  type GetGroup,
+} from './frameGeometry.ts';
+import type { PixelFormat } from './pixelFormat.ts';
+import { readLut } from './readLuts.ts';
+
+type ValueScale = Pick<
+  FrameInfo,
+  | 'isMinimumWhite'
+  | 'rescale'
+  | 'modalityLut'
+  | 'valueUnit'
+  | 'windows'
+  | 'voiLuts'
+>;
+
+/** Windows and rescales apply to grayscale only (PS3.3 C.11.2.1.2.2). */
+const COLOR_SCALE: ValueScale = {
+  isMinimumWhite: false,
+  rescale: { slope: 1, intercept: 0 },
+  modalityLut: null,
+  valueUnit: null,
+  windows: [],
+  voiLuts: [],
+};
+
+/** All frames of a file can share one large LUT. */
+const lutsByItem = new WeakMap<DataSet, Lut | null>();
+
+function readLuts(
+  dataSet: DataSet,
+  sequence: Keyword,
+  isSigned: boolean,
+): Lut[] {
+  return dataSet.getItems(sequence).flatMap((item) => {
+    if (!lutsByItem.has(item)) lutsByItem.set(item, readLut(item, isSigned));
+    return lutsByItem.get(item) ?? [];
+  });
+}
+
+function readWindows(dataSet: DataSet): VoiWindow[] {
+  const widths = dataSet.getNumbers('WindowWidth');
+  const labels = dataSet.getTexts('WindowCenterWidthExplanation');
+  const functionName = dataSet.getText('VOILUTFunction');
+  return dataSet
+    .getNumbers('WindowCenter')
+    .map((center, index) => ({
+      center,
+      width: widths[index] ?? 0,
+      function: VOI_FUNCTIONS.find((name) => name === functionName) ?? 'LINEAR',
+      label: labels[index] || undefined,
+    }))
+    .filter(({ width }) => width > 0);
+}
+
+function readValueUnit(root: DataSet, transform: DataSet): string | null {
+  const [lutItem] = root.getItems('ModalityLUTSequence');
+  // A CT image states its RescaleType only if that isn't HU (PS3.3 C.8.2.1).
+  const isHounsfield =
+    root.getText('Modality') === 'CT' &&
+    transform.getNumber('RescaleIntercept') !== null &&
+    !root.getTexts('ImageType').includes('LOCALIZER');
+  const unit =
+    lutItem?.getText('ModalityLUTType') ||
+    root.getText('Units') ||
+    transform.getText('RescaleType') ||
+    (isHounsfield ? 'HU' : '');
+  // US stands for "unspecified".
+  return ['', 'US', 'NONE'].includes(unit) ? null : unit;
+}
+
+function readValueScale(
+  root: DataSet,
+  getGroup: GetGroup,
+  { isSigned, photometric }: PixelFormat,
+): ValueScale {
+  const transform = getGroup('PixelValueTransformationSequence');
+  const voi = getGroup('FrameVOILUTSequence');
+  const slope = transform.getNumber('RescaleSlope') || 1;
+  const intercept = transform.getNumber('RescaleIntercept') ?? 0;
+  const [modalityLut = null] = readLuts(root, 'ModalityLUTSequence', isSigned);
+  const canBeNegative =
+    !modalityLut && (isSigned || slope < 0 || intercept < 0);
+  return {
+    isMinimumWhite:
+      photometric === 'MONOCHROME1' ||
+      root.getText('PresentationLUTShape') === 'INVERSE',
+    rescale: { slope, intercept },
+    modalityLut,
+    valueUnit: readValueUnit(root, transform),
+    windows: readWindows(voi),
+    voiLuts: readLuts(voi, 'VOILUTSequence', canBeNegative),
+  };
+}
+
+function readFrameTime(root: DataSet): number | null {
+  const intervals = root.getNumbers('FrameTimeVector').slice(1);
+  const frameTimes = [
+    root.getNumber('FrameTime') ?? 0,
+    intervals.reduce((sum, interval) => sum + interval, 0) / intervals.length,
+    1000 / (root.getNumber('CineRate') ?? 0),
+    1000 / (root.getNumber('RecommendedDisplayFrameRate') ?? 0),
+  ];
+  return frameTimes.find((time) => time > 0 && time < Infinity) ?? null;
+}
+
+/** Yields the frames of an image in stored order. */
+export function* describeFrames(
+  instanceId: string,
+  header: DicomHeader,
+  root: DataSet,
+  format: PixelFormat,
+): Generator<FrameInfo> {
+  const [right, bottom] = root.getTexts('PatientOrientation');
+  const instanceFields = {
+    instanceId,
+    instanceNumber: root.getNumber('InstanceNumber'),
+    rows: format.rows,
+    columns: format.columns,
+    isColor: !format.photometric.startsWith('MONOCHROME'),
+    ultrasoundRegions: readUltrasoundRegions(root),
+    patientOrientation: right && bottom ? [right, bottom] : null,
+    frameOfReferenceUid: root.getText('FrameOfReferenceUID') || null,
+    view:
+      root.getText('ViewPosition') ||
+      root.getItems('ViewCodeSequence')[0]?.getText('CodeMeaning') ||
+      null,
+    isLossy: isLossyCompression(
+      header.transferSyntaxUid,
+      root.getText('LossyImageCompression'),
+    ),
+    frameTimeMs: readFrameTime(root),
+  } satisfies Partial<FrameInfo>;
+  const [sharedGroups] = root.getItems('SharedFunctionalGroupsSequence');
+  const frameGroups = root.iterateItems('PerFrameFunctionalGroupsSequence');
+  for (let frameNumber = 1; frameNumber <= format.frameCount; frameNumber++) {
+    const ownGroups = frameGroups.next().value;
+    const getGroup: GetGroup = (sequence) =>
+      ownGroups?.getItems(sequence)[0] ??
+      sharedGroups?.getItems(sequence)[0] ??
+      root;
+    yield {
+      ...instanceFields,
+      frameNumber,
+      ...readFrameGeometry(root, getGroup, instanceFields.ultrasoundRegions),
+      ...(instanceFields.isColor
+        ? COLOR_SCALE
+        : readValueScale(root, getGroup, format)),
+      laterality:
+        getGroup('FrameAnatomySequence').getText('FrameLaterality') ||
+        root.getText('ImageLaterality') ||
+        root.getText('Laterality') ||
+        null,
+    };
+  }
+}

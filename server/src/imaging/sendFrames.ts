@@ -1,0 +1,59 @@
+import { pipeline } from 'node:stream/promises';
+import type { FrameReference } from '@sagitta/core/imaging/frameInfo.ts';
+import { getFrameKey } from '@sagitta/core/imaging/frameList.ts';
+import type { FrameQuality } from '@sagitta/core/imaging/routes.ts';
+import type { Response } from 'express';
+import type { Services } from '../services.ts';
+import { findFrame } from './findFrames.ts';
+import { readFrame, readFrames } from './readFrames.ts';
+import { getSeriesFrames, type SeriesVersion } from './seriesFrames.ts';
+import {
+  GzipMemberWriter,
+  inflateFrame,
+} from './transcoding/deflatedFrames.ts';
+
+/** Returns null for a client that doesn't accept gzip. */
+function startGzipBody(response: Response): GzipMemberWriter | null {
+  if (!response.req.acceptsEncodings('gzip')) return null;
+  response.set('Content-Encoding', 'gzip');
+  return new GzipMemberWriter();
+}
+
+export async function sendFrame(
+  services: Services,
+  response: Response,
+  series: SeriesVersion,
+  frameIndex: number,
+  quality: FrameQuality,
+): Promise<void> {
+  const source = await findFrame(services, series, frameIndex);
+  const frame = await readFrame(services, series, source, quality);
+  const writer = startGzipBody(response);
+  const chunks = writer
+    ? [...writer.appendFrame(frame), ...writer.finishMember()]
+    : [await inflateFrame(frame)];
+  const byteCount = chunks.reduce((sum, chunk) => sum + chunk.length, 0);
+  response.setHeader('Content-Length', byteCount);
+  for (const chunk of chunks) response.write(chunk);
+  response.end();
+}
+
+export async function sendFrameBatch(
+  services: Services,
+  response: Response,
+  series: SeriesVersion,
+  references: FrameReference[],
+  quality: FrameQuality,
+): Promise<void> {
+  const { framesByKey } = await getSeriesFrames(services.database, series);
+  const sources = references.flatMap(
+    (reference) => framesByKey.get(getFrameKey(reference)) ?? [],
+  );
+  const writer = startGzipBody(response);
+  await pipeline(async function* () {
+    for await (const frame of readFrames(services, series, sources, quality)) {
+      yield* writer?.appendFrame(frame) ?? [await inflateFrame(frame)];
+    }
+    yield* writer?.finishMember() ?? [];
+  }, response);
+}

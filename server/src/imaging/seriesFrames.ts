@@ -1,0 +1,136 @@
+import type { FrameInfo } from '@sagitta/core/imaging/frameInfo.ts';
+import {
+  compactFrames,
+  expandFrames,
+  getFrameKey,
+  type CompactFrames,
+} from '@sagitta/core/imaging/frameList.ts';
+import type { SelectQueryBuilder } from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import type { Database } from '../infrastructure/database/Database.ts';
+import type { DB } from '../infrastructure/database/schema.generated.ts';
+import { requireRow } from '../infrastructure/http/ApiError.ts';
+import { orderFrames } from './orderFrames.ts';
+import type {
+  FrameSource,
+  ImageInstance,
+} from './transcoding/OriginalReader.ts';
+
+const MAX_CACHED_FRAMES = 60_000;
+
+/** Reading it under the caller's row policies is the access check for all of a series' pixels. */
+export interface SeriesVersion {
+  tenantId: string;
+  id: string;
+  caseId: string;
+  instanceRevision: number;
+  packRevision: number;
+}
+
+export interface SeriesFrame extends FrameSource {
+  key: string;
+  info: FrameInfo;
+}
+
+export interface SeriesFrames {
+  /** In display order. */
+  frames: SeriesFrame[];
+  framesByKey: Map<string, SeriesFrame>;
+  manifestFrames: CompactFrames;
+}
+
+export function selectSeriesVersions({
+  db,
+  tenantId,
+}: TenantContext): SelectQueryBuilder<DB, 'series', SeriesVersion> {
+  return db
+    .selectFrom('series')
+    .select(['tenantId', 'id', 'caseId', 'instanceRevision', 'packRevision'])
+    .where('tenantId', '=', tenantId);
+}
+
+export async function getSeriesVersion(
+  context: TenantContext,
+  seriesId: string,
+): Promise<SeriesVersion> {
+  const query = selectSeriesVersions(context).where('id', '=', seriesId);
+  return requireRow(await query.executeTakeFirst(), 'series');
+}
+
+/**
+ * Caches what `loadValue` reads until the series' revision changes. The result
+ * opens a transaction on a miss, so call it outside one.
+ */
+export function createSeriesCache<Value extends object>(
+  revisionName: 'instanceRevision' | 'packRevision',
+  loadValue: (context: TenantContext, seriesId: string) => Promise<Value>,
+  countFrames: (value: Value) => number,
+): (database: Database, series: SeriesVersion) => Promise<Value> {
+  const cache = new LRUCache<string, Value, () => Promise<Value>>({
+    max: 500,
+    maxSize: MAX_CACHED_FRAMES,
+    sizeCalculation: (value) =>
+      Math.min(countFrames(value) + 1, MAX_CACHED_FRAMES),
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _staleValue, { context: load }) => load(),
+  });
+  return (database, series) =>
+    cache.forceFetch(
+      `${series.tenantId}:${series.id}:${series[revisionName]}`,
+      {
+        context: () =>
+          database.runInSystemTransaction(series.tenantId, (context) =>
+            loadValue(context, series.id),
+          ),
+      },
+    );
+}
+
+/** Reads under the policies of `context`, without the cache. */
+export async function querySeriesFrames(
+  { db, tenantId }: TenantContext,
+  seriesId: string,
+): Promise<SeriesFrames> {
+  const rows = await db
+    .selectFrom('instances')
+    .select([
+      'id',
+      'objectKey',
+      'byteCount',
+      'content',
+      'pixelLayout',
+      'frames',
+    ])
+    .where((eb) => eb.and({ tenantId, seriesId }))
+    .where('undisplayableReason', 'is', null)
+    // Breaks ties of InstanceNumber: a scanner's UIDs count upwards.
+    .orderBy((eb) => eb.fn('length', ['sopInstanceUid']))
+    .orderBy('sopInstanceUid')
+    .$castTo<ImageInstance & { frames: CompactFrames }>()
+    .execute();
+  const instances = new Map(
+    rows.map(({ frames, ...instance }) => [instance.id, instance]),
+  );
+  const manifestFrames = compactFrames(
+    orderFrames(rows.flatMap((row) => expandFrames(row.frames))),
+  );
+  // Expanded anew, so that the frames share their equal values.
+  const frames = expandFrames(manifestFrames).map((info) => ({
+    key: getFrameKey(info),
+    info,
+    instance: instances.get(info.instanceId)!,
+    frameNumber: info.frameNumber,
+  }));
+  return {
+    frames,
+    framesByKey: new Map(frames.map((frame) => [frame.key, frame])),
+    manifestFrames,
+  };
+}
+
+export const getSeriesFrames = createSeriesCache(
+  'instanceRevision',
+  querySeriesFrames,
+  ({ frames }) => frames.length,
+);

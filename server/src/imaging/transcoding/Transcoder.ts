@@ -1,0 +1,60 @@
+import { availableParallelism } from 'node:os';
+import PQueue from 'p-queue';
+import { Piscina } from 'piscina';
+import type { TranscodedFrame, TranscodeTask } from './transcodeWorker.ts';
+
+export const TRANSCODER_THREAD_COUNT = Math.min(4, availableParallelism());
+
+const PRIORITIES = { background: 0, interactive: 1 };
+export type TranscodePriority = keyof typeof PRIORITIES;
+
+/** Runs the codecs on worker threads, so that a crash or a hang ends only a thread. */
+export class Transcoder {
+  readonly #pool: Piscina<TranscodeTask | null, TranscodedFrame | null>;
+  // Tasks wait here and not in the pool, so that waiting doesn't count towards the timeout.
+  readonly #queue = new PQueue({ concurrency: TRANSCODER_THREAD_COUNT });
+  readonly #timeoutMs: number;
+  #isClosed = false;
+
+  constructor({
+    workerUrl = new URL('transcodeWorker.ts', import.meta.url),
+    timeoutMs = 60_000,
+  } = {}) {
+    this.#timeoutMs = timeoutMs;
+    this.#pool = new Piscina({
+      filename: workerUrl.href,
+      minThreads: 0,
+      maxThreads: TRANSCODER_THREAD_COUNT,
+      idleTimeout: 300_000,
+    });
+    // Emitted when an idle thread fails. The pool replaces it.
+    this.#pool.on('error', () => undefined);
+  }
+
+  /** Returns null if the frame is at fault, and rejects if the pool is. */
+  transcodeFrame(
+    task: TranscodeTask,
+    priority: TranscodePriority,
+  ): Promise<TranscodedFrame | null> {
+    return this.#queue.add(
+      () =>
+        this.#runTask(task)
+          .catch(() => this.#runTask(task))
+          // Two failures are the frame's fault, provided that the pool still runs a null task.
+          .catch(() => this.#runTask(null)),
+      { priority: PRIORITIES[priority] },
+    );
+  }
+
+  async [Symbol.asyncDispose](): Promise<void> {
+    this.#isClosed = true;
+    await this.#pool.destroy();
+  }
+
+  async #runTask(task: TranscodeTask | null): Promise<TranscodedFrame | null> {
+    if (this.#isClosed) throw new Error('transcoder is closed');
+    const controller = new AbortController();
+    using _timer = setTimeout(() => controller.abort(), this.#timeoutMs);
+    return await this.#pool.run(task, { signal: controller.signal });
+  }
+}

@@ -1,0 +1,47 @@
+import type { Services } from '../../services.ts';
+import { OriginalReader, type FrameSource } from './OriginalReader.ts';
+import {
+  TRANSCODER_THREAD_COUNT,
+  type TranscodePriority,
+} from './Transcoder.ts';
+import type { TranscodedFrame } from './transcodeWorker.ts';
+
+/** Of decoded data. Each frame in progress takes several times its size. */
+const MAX_BYTES_IN_PROGRESS = 32 * 1024 * 1024;
+
+export interface TranscodeResult<Source> {
+  source: Source;
+  /** Null if this frame, or an earlier one of its file, can't be decoded. */
+  frame: TranscodedFrame | null;
+}
+
+/** Yields a result per source, in order, with several frames in progress. */
+export async function* transcodeFrames<Source extends FrameSource>(
+  { encryptedStore, transcoder }: Services,
+  tenantId: string,
+  sources: Source[],
+  priority: TranscodePriority,
+): AsyncGenerator<TranscodeResult<Source>> {
+  await using reader = new OriginalReader(encryptedStore, tenantId);
+  const failedInstanceIds = new Set<string>();
+  const results: Promise<TranscodeResult<Source>>[] = [];
+  for (const source of sources) {
+    const { id, pixelLayout } = source.instance;
+    const pendingFrame = failedInstanceIds.has(id)
+      ? Promise.resolve(null)
+      : transcoder.transcodeFrame(await reader.readFrame(source), priority);
+    const result = pendingFrame.then((frame) => {
+      if (!frame) failedInstanceIds.add(id);
+      return { source, frame };
+    });
+    // A rejection is raised when its turn comes, or never if the consumer stops first.
+    result.catch(() => undefined);
+    results.push(result);
+    const maxCount = Math.min(
+      TRANSCODER_THREAD_COUNT + 1,
+      MAX_BYTES_IN_PROGRESS / (pixelLayout.frameBitCount / 8),
+    );
+    while (results.length >= maxCount) yield await results.shift()!;
+  }
+  for (const result of results) yield await result;
+}

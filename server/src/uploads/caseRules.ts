@@ -1,0 +1,51 @@
+import type { CaseStatus } from '@sagitta/core/cases/status.ts';
+import {
+  MAX_CASE_BYTES,
+  MAX_CASE_FILES,
+} from '@sagitta/core/uploads/limits.ts';
+import { lockCase, type CaseRow } from '../cases/caseUpdates.ts';
+import {
+  runAsSystem,
+  type TenantContext,
+} from '../infrastructure/database/contexts.ts';
+import { ApiError } from '../infrastructure/http/ApiError.ts';
+
+export function checkCaseAcceptsFiles(status: CaseStatus): void {
+  if (status !== 'cancelled') return;
+  throw new ApiError('invalid_case_status', 'case is cancelled');
+}
+
+export function checkCaseSize(byteCount: number, fileCount = 1): void {
+  if (byteCount <= MAX_CASE_BYTES && fileCount <= MAX_CASE_FILES) return;
+  throw new ApiError(
+    'case_too_large',
+    `case would exceed ${MAX_CASE_BYTES} bytes or ${MAX_CASE_FILES} files`,
+  );
+}
+
+export function checkSameStudy(
+  caseStudyUid: string | null,
+  fileStudyUid: string,
+): void {
+  if (caseStudyUid === null || caseStudyUid === fileStudyUid) return;
+  throw new ApiError(
+    'study_mismatch',
+    "StudyInstanceUID differs from the case's",
+  );
+}
+
+/**
+ * Locks a case that the caller may change, then runs `work` with write access to
+ * the imaging tables. Every change of a case's files goes through this lock.
+ */
+export async function runWithLockedCase<Result>(
+  context: TenantContext,
+  caseId: string,
+  work: (systemContext: TenantContext, lockedCase: CaseRow) => Promise<Result>,
+): Promise<Result> {
+  const lockedCase = await lockCase(context, caseId);
+  checkCaseAcceptsFiles(lockedCase.status);
+  return runAsSystem(context, context.tenantId, (systemContext) =>
+    work(systemContext, lockedCase),
+  );
+}

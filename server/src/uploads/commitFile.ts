@@ -1,0 +1,97 @@
+import type { UploadResult } from '@sagitta/core/uploads/schemas.ts';
+import type { DatabaseIdentity } from '../infrastructure/database/contexts.ts';
+import type { Database } from '../infrastructure/database/Database.ts';
+import { ApiError } from '../infrastructure/http/ApiError.ts';
+import type { Services } from '../services.ts';
+import { addFiles } from './addFiles.ts';
+import { runWithLockedCase } from './caseRules.ts';
+import { isRecodedDuplicate } from './isRecodedDuplicate.ts';
+import type { ReceivedFile } from './receiveFile.ts';
+
+/** Whose row policies apply: a member's, or `sagitta_system` for a caller that has checked access itself. */
+export interface Sender extends DatabaseIdentity {
+  tenantId: string;
+}
+
+type PendingCommit = PromiseWithResolvers<UploadResult> & {
+  file: ReceivedFile;
+};
+
+const queuesByKey = new Map<string, PendingCommit[]>();
+
+async function commitBatch(
+  database: Database,
+  sender: Sender,
+  caseId: string,
+  batch: PendingCommit[],
+): Promise<void> {
+  const files = batch.map(({ file }) => file);
+  try {
+    const results = await database.runInTransaction(sender, (context) =>
+      runWithLockedCase(context, caseId, (systemContext, lockedCase) =>
+        addFiles(systemContext, lockedCase, files),
+      ),
+    );
+    for (const [index, result] of results.entries()) {
+      if (result instanceof ApiError) batch[index]?.reject(result);
+      else batch[index]?.resolve(result);
+    }
+  } catch (error) {
+    for (const { reject } of batch) reject(error);
+  }
+}
+
+/**
+ * Group commit. A case's files take turns on its row lock anyway, so those that
+ * arrive during one transaction share the next, and one connection serves all.
+ */
+function enqueueCommit(
+  database: Database,
+  sender: Sender,
+  caseId: string,
+  file: ReceivedFile,
+): Promise<UploadResult> {
+  const key = `${sender.tenantId}:${sender.userId}:${caseId}`;
+  const commit = { ...Promise.withResolvers<UploadResult>(), file };
+  const queue = queuesByKey.get(key) ?? [];
+  queue.push(commit);
+  const drainQueue = async (): Promise<void> => {
+    queuesByKey.set(key, queue);
+    while (queue.length > 0) {
+      await commitBatch(database, sender, caseId, queue.splice(0));
+    }
+    queuesByKey.delete(key);
+  };
+  if (!queuesByKey.has(key)) void drainQueue();
+  return commit.promise;
+}
+
+/** Makes a received file part of a case, or deletes its object. */
+export async function commitFile(
+  services: Services,
+  sender: Sender,
+  caseId: string,
+  file: ReceivedFile,
+): Promise<UploadResult> {
+  let result = await enqueueCommit(
+    services.database,
+    sender,
+    caseId,
+    file,
+  ).catch((error: unknown) => {
+    if (error instanceof ApiError) return error;
+    // After a lost connection the commit may have succeeded, so the object stays.
+    throw error;
+  });
+  if (!(result instanceof ApiError)) {
+    if (result.uploadStatus === 'stored') return result;
+  } else if (
+    result.code === 'instance_conflict' &&
+    (await isRecodedDuplicate(services, sender.tenantId, caseId, file))
+  ) {
+    result = { uploadStatus: 'duplicate', reason: null, isWithheld: false };
+  }
+  await services.encryptedStore.deleteObject(file);
+  if (result instanceof ApiError) throw result;
+  return result;
+}

@@ -1,0 +1,96 @@
+import { parsePersonNames } from '@sagitta/core/dicom/personNames.ts';
+import { findMismatchedFields } from '@sagitta/core/uploads/demographics.ts';
+import type {
+  StudyLookup,
+  StudyMatches,
+} from '@sagitta/core/uploads/schemas.ts';
+import { sql } from 'kysely';
+import { selectCaseSummaries } from '../cases/caseQueries.ts';
+import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import { patientSummaryColumn } from '../patients/patientSummaryColumn.ts';
+import { getLocation } from '../tenants/locations.ts';
+
+const MAX_MATCHES = 10;
+
+/** Offers those who have the file's PatientID, as their own or as their MRN, or its name. */
+async function findPatients(
+  { db, tenantId }: MemberContext,
+  { locationId, patient: filePatient }: StudyLookup,
+): Promise<StudyMatches['patients']> {
+  const { externalId, birthDate } = filePatient;
+  const [name] = parsePersonNames(filePatient.name);
+  const nameQuery = name
+    ? `${name.familyName} ${name.givenName.split(' ')[0]}`
+    : '';
+  const candidates = await db
+    .selectFrom('patients')
+    .select([
+      patientSummaryColumn,
+      sql<string[]>`ARRAY(SELECT external_id FROM patient_identifiers
+        WHERE tenant_id = ${tenantId} AND location_id = ${locationId} AND patient_id = patients.id)`.as(
+        'externalIds',
+      ),
+    ])
+    .where('tenantId', '=', tenantId)
+    .where(
+      sql<boolean>`id = ANY (ARRAY(
+        SELECT find_patient_candidates(${locationId}, ${externalId}, ${nameQuery}, ${birthDate})))`,
+    )
+    .orderBy('createdAt', 'desc')
+    .execute();
+  return candidates
+    .map(({ patient, externalIds }) => ({
+      patient,
+      mismatchedFields: findMismatchedFields(filePatient, {
+        ...patient,
+        externalIds,
+      }),
+      hasSameId: [patient.mrn, ...externalIds].some(
+        (id) => id.toLowerCase() === externalId.toLowerCase(),
+      ),
+    }))
+    .filter(
+      ({ hasSameId, mismatchedFields }) =>
+        hasSameId || (name && !mismatchedFields.includes('name')),
+    )
+    .sort(
+      (a, b) =>
+        a.mismatchedFields.length - b.mismatchedFields.length ||
+        Number(b.hasSameId) - Number(a.hasSameId),
+    )
+    .slice(0, MAX_MATCHES);
+}
+
+export async function findStudyMatches(
+  context: MemberContext,
+  lookup: StudyLookup,
+): Promise<StudyMatches> {
+  const { locationId, studyInstanceUid, accessionNumber } = lookup;
+  await getLocation(context, locationId);
+  const localCases = selectCaseSummaries(context).where(
+    'cases.locationId',
+    '=',
+    locationId,
+  );
+  const existingCase = await localCases
+    .where('cases.studyInstanceUid', '=', studyInstanceUid)
+    .where('cases.status', '<>', 'cancelled')
+    .orderBy('cases.createdAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  const patients = await findPatients(context, lookup);
+  const patientIds = patients.map(({ patient }) => patient.id);
+  const hasAccessionNumber = sql<boolean>`(cases.accession_number <> ''
+    AND lower(cases.accession_number) = lower(${accessionNumber}))`;
+  const openOrders = await localCases
+    .where('cases.status', '=', 'uploading')
+    .where('cases.studyInstanceUid', 'is', null)
+    .where(
+      sql<boolean>`(${hasAccessionNumber} OR cases.patient_id = ANY (${patientIds}))`,
+    )
+    .orderBy(hasAccessionNumber, 'desc')
+    .orderBy('cases.createdAt', 'desc')
+    .limit(MAX_MATCHES)
+    .execute();
+  return { existingCase: existingCase ?? null, patients, openOrders };
+}

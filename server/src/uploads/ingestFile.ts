@@ -1,0 +1,110 @@
+import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
+import { hasDicomPreamble } from '@sagitta/core/dicom/fileMeta.ts';
+import {
+  DROP_REASONS,
+  type OmittedFile,
+  type SkipReason,
+  type UploadResult,
+} from '@sagitta/core/uploads/schemas.ts';
+import { sql } from 'kysely';
+import { ByteReader } from '../imaging/dicom/ByteReader.ts';
+import { peekFileMeta } from '../imaging/dicom/scanDicomFile.ts';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
+import type { Services } from '../services.ts';
+import {
+  checkCaseAcceptsFiles,
+  checkCaseSize,
+  checkSameStudy,
+} from './caseRules.ts';
+import { commitFile, type Sender } from './commitFile.ts';
+import { recordOmittedFiles } from './omittedFiles.ts';
+import { receiveFile, type IncomingFile } from './receiveFile.ts';
+
+/** Read without a lock, to refuse early. `addFiles` checks again under the lock. */
+async function getUploadTarget(
+  { db, tenantId }: TenantContext,
+  caseId: string,
+  sopInstanceUid: string,
+): Promise<{ studyInstanceUid: string | null; otherByteCount: number }> {
+  const isOfCase = sql`tenant_id = ${tenantId} AND case_id = ${caseId}`;
+  const row = await db
+    .selectFrom('cases')
+    .select([
+      'status',
+      'studyInstanceUid',
+      // A file that is sent again must not be counted twice.
+      sql<number>`coalesce((SELECT byte_count FROM studies WHERE ${isOfCase}), 0) - coalesce((
+        SELECT max(byte_count) FROM instances
+        WHERE ${isOfCase} AND sop_instance_uid = ${sopInstanceUid}), 0)`.as(
+        'otherByteCount',
+      ),
+    ])
+    .where((eb) => eb.and({ tenantId, id: caseId }))
+    .executeTakeFirst();
+  const target = requireRow(row, 'case');
+  checkCaseAcceptsFiles(target.status);
+  return target;
+}
+
+/**
+ * Takes one file into a case. When it resolves, the file and its rows are
+ * durable. A refusal is an ApiError. Call it outside a transaction.
+ */
+export async function ingestFile(
+  services: Services,
+  sender: Sender,
+  caseId: string,
+  file: IncomingFile,
+): Promise<UploadResult> {
+  const { database, encryptedStore } = services;
+  const { fileName } = file;
+  let sopInstanceUid = '';
+  const recordOmission = (reason: OmittedFile['reason']): Promise<void> =>
+    database.runInTransaction(sender, (context) =>
+      recordOmittedFiles(context, caseId, [
+        { fileName, reason, sopInstanceUid },
+      ]),
+    );
+  const skipFile = async (reason: SkipReason): Promise<UploadResult> => {
+    await recordOmission(reason);
+    return { uploadStatus: 'skipped', reason, isWithheld: false };
+  };
+
+  await using reader = new ByteReader(file.chunks);
+  try {
+    if (!hasDicomPreamble(await reader.peekBytes(1024))) {
+      return await skipFile('not_dicom');
+    }
+    const meta = await peekFileMeta(reader);
+    if (meta.isMediaDirectory) return await skipFile('media_directory');
+    sopInstanceUid = meta.sopInstanceUid;
+
+    const target = await database.runInTransaction(sender, (context) =>
+      getUploadTarget(context, caseId, sopInstanceUid),
+    );
+    const checkByteCount = (byteCount: number): void =>
+      checkCaseSize(target.otherByteCount + byteCount);
+    checkByteCount(file.byteCount ?? 0);
+    const receivedFile = await receiveFile(
+      encryptedStore,
+      sender.tenantId,
+      { ...file, chunks: reader.streamRemainder() },
+      meta,
+      {
+        checkByteCount,
+        checkHeader(header) {
+          sopInstanceUid = header.sopInstanceUid;
+          checkSameStudy(target.studyInstanceUid, header.studyInstanceUid);
+        },
+      },
+    );
+    return await commitFile(services, sender, caseId, receivedFile);
+  } catch (error) {
+    if (!(error instanceof DicomError || error instanceof ApiError))
+      throw error;
+    const reason = DROP_REASONS.find((code) => code === error.code);
+    if (reason) await recordOmission(reason);
+    throw new ApiError(error.code, error.message, { details: { fileName } });
+  }
+}

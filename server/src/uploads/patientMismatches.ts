@@ -1,0 +1,177 @@
+import type { DicomPatient } from '@sagitta/core/dicom/header.ts';
+import type {
+  MismatchResolution,
+  PatientMismatches,
+} from '@sagitta/core/uploads/schemas.ts';
+import { sql } from 'kysely';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import {
+  publishCaseUpdate,
+  updateCase,
+  type CaseRow,
+} from '../cases/caseUpdates.ts';
+import { enqueueObjectDeletion } from '../imaging/deleteObjectsJob.ts';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import { ApiError } from '../infrastructure/http/ApiError.ts';
+import { addFiles } from './addFiles.ts';
+import { insertOmissions } from './omittedFiles.ts';
+import type { ReceivedFile } from './receiveFile.ts';
+import { StudyRecord } from './StudyRecord.ts';
+
+// These functions run inside runWithLockedCase.
+
+type Mismatch = PatientMismatches['mismatches'][number];
+
+const RELEASE_BATCH_SIZE = 200;
+
+export async function getPatientMismatches(
+  context: TenantContext,
+  lockedCase: CaseRow,
+): Promise<PatientMismatches> {
+  const { db, tenantId } = context;
+  const groups = await db
+    .selectFrom('withheldFiles')
+    .select((eb) => [
+      'mismatchId',
+      sql<DicomPatient>`min(patient::text)::json`.as('filePatient'),
+      eb.fn.countAll<number>().as('fileCount'),
+    ])
+    .where((eb) => eb.and({ tenantId, caseId: lockedCase.id }))
+    .groupBy('mismatchId')
+    .orderBy('fileCount', 'desc')
+    .orderBy('mismatchId')
+    .execute();
+  const patients = groups.map(({ filePatient }) => filePatient);
+  const study = await StudyRecord.loadRecord(context, lockedCase, patients);
+  return {
+    record: study.patientRecord,
+    mismatches: groups.map((group) => ({
+      ...group,
+      mismatchedFields: study.findMismatchedFields(group.filePatient),
+    })),
+  };
+}
+
+/** Removes a group's files from `withheld_files` and from the case's totals, batch by batch. */
+async function* takeWithheldFiles(
+  context: TenantContext,
+  lockedCase: CaseRow,
+  mismatchId: string,
+): AsyncGenerator<ReceivedFile[]> {
+  const { db, tenantId } = context;
+  const isOfGroup = { tenantId, caseId: lockedCase.id, mismatchId };
+  for (;;) {
+    const batch = db
+      .selectFrom('withheldFiles')
+      .select('sha256')
+      .where((eb) => eb.and(isOfGroup))
+      .orderBy('createdAt')
+      .limit(RELEASE_BATCH_SIZE);
+    const rows = await db
+      .deleteFrom('withheldFiles')
+      .where((eb) => eb.and(isOfGroup))
+      .where(sql<boolean>`sha256 = ANY (ARRAY${batch})`)
+      .returning(['receivedFile', 'createdAt'])
+      .$castTo<{ receivedFile: ReceivedFile; createdAt: string }>()
+      .execute();
+    if (rows.length === 0) return;
+    const files = rows
+      .sort((a, b) => a.createdAt.localeCompare(b.createdAt))
+      .map(({ receivedFile }) => receivedFile);
+    const study = await StudyRecord.loadRecord(context, lockedCase, []);
+    study.fileCount -= files.length;
+    study.byteCount -= files.reduce((sum, file) => sum + file.byteCount, 0);
+    await study.saveRecord(context);
+    yield files;
+  }
+}
+
+/** Adds a group's files to the case, as if they arrived now. */
+export async function confirmMismatch(
+  context: TenantContext,
+  lockedCase: CaseRow,
+  { mismatchId, filePatient, mismatchedFields, fileCount }: Mismatch,
+): Promise<void> {
+  const study = await StudyRecord.loadRecord(context, lockedCase, []);
+  study.setConfirmation(filePatient, true);
+  await study.saveRecord(context);
+  for await (const files of takeWithheldFiles(
+    context,
+    lockedCase,
+    mismatchId,
+  )) {
+    const results = await addFiles(context, lockedCase, files);
+    const conflicts = files.filter(
+      (_, index) => results[index] instanceof ApiError,
+    );
+    await insertOmissions(
+      context,
+      lockedCase.id,
+      conflicts.map(({ fileName, header: { sopInstanceUid } }) => ({
+        fileName,
+        sopInstanceUid,
+        reason: 'instance_conflict',
+      })),
+    );
+    const unusedFiles = files.filter((_, index) => {
+      const result = results[index];
+      return result instanceof ApiError || result?.uploadStatus !== 'stored';
+    });
+    await enqueueObjectDeletion(context, unusedFiles);
+  }
+  await recordAuditEvent(context, 'patient_mismatch_confirmed', {
+    entityId: lockedCase.id,
+    patientId: lockedCase.patientId,
+    details: { mismatchedFields, fileCount },
+  });
+}
+
+async function discardMismatch(
+  context: TenantContext,
+  lockedCase: CaseRow,
+  { mismatchId, mismatchedFields, fileCount }: Mismatch,
+): Promise<void> {
+  const study = await StudyRecord.loadRecord(context, lockedCase, []);
+  // With nothing left, they were the wrong study, and the case lacks none of its own files.
+  const isWholeStudy = study.fileCount === fileCount;
+  for await (const files of takeWithheldFiles(
+    context,
+    lockedCase,
+    mismatchId,
+  )) {
+    await enqueueObjectDeletion(context, files);
+    if (isWholeStudy) continue;
+    await insertOmissions(
+      context,
+      lockedCase.id,
+      // No file name: it may identify the other patient.
+      files.map(({ header: { sopInstanceUid } }) => ({
+        fileName: '',
+        sopInstanceUid,
+        reason: 'patient_mismatch',
+      })),
+    );
+  }
+  if (isWholeStudy)
+    await updateCase(context, lockedCase, { studyInstanceUid: null });
+  await recordAuditEvent(context, 'withheld_files_discarded', {
+    entityId: lockedCase.id,
+    patientId: lockedCase.patientId,
+    details: { mismatchedFields, fileCount },
+  });
+}
+
+/** Does nothing for a group that is already resolved, so a retry is harmless. */
+export async function resolvePatientMismatch(
+  context: TenantContext,
+  lockedCase: CaseRow,
+  { mismatchId, resolution }: MismatchResolution,
+): Promise<void> {
+  const { mismatches } = await getPatientMismatches(context, lockedCase);
+  const mismatch = mismatches.find((group) => group.mismatchId === mismatchId);
+  if (!mismatch) return;
+  const resolveMismatch =
+    resolution === 'confirm' ? confirmMismatch : discardMismatch;
+  await resolveMismatch(context, lockedCase, mismatch);
+  await publishCaseUpdate(context, lockedCase);
+}

@@ -1,0 +1,280 @@
+import { readDicomHeader } from '@sagitta/core/dicom/readDicomHeader.ts';
+import {
+  buildLookupTable,
+  convertToModalityValue,
+} from '@sagitta/core/imaging/lookupTable.ts';
+import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
+import { describe, expect } from 'vitest';
+import { createTestCase } from '../../../dev/fixtures/cases.ts';
+import { uploadFile, uploadTestStudy } from '../../../dev/fixtures/studies.ts';
+import {
+  corpusManifest,
+  getCorpusFile,
+  hasCorpus,
+  listCorpusFiles,
+} from '../../support/corpus.ts';
+import {
+  fetchFrame,
+  fetchRenderedFrame,
+  fetchSeries,
+  uploadSeries,
+} from './frameRequests.ts';
+import { test } from './sharedTenantTest.ts';
+
+const { instances, studies } = corpusManifest;
+
+const listEntries = (outcome) =>
+  instances
+    .filter(({ expectedOutcome }) => expectedOutcome === outcome)
+    .map((entry) => [entry.path, entry]);
+
+function expectClose(actual, expected, tolerance, label) {
+  const expectedValues = [expected].flat(2);
+  const snappedValues = [actual].flat(2).map((value, index) => {
+    const expectedValue = expectedValues[index];
+    const limit = tolerance + 1e-6 * (1 + Math.abs(expectedValue));
+    return Math.abs(value - expectedValue) <= limit ? expectedValue : value;
+  });
+  expect(snappedValues, label).toEqual(expectedValues);
+}
+
+function expectPixelValues(frame, info, expected, tolerance) {
+  const channels = info.isColor ? [0, 1, 2] : [0];
+  const getValue = (pixelIndex, channel) =>
+    convertToModalityValue(
+      info,
+      frame.pixels[pixelIndex * channels.length + channel],
+    );
+  expectClose(
+    expected.probes.map(([x, y]) =>
+      channels.map((channel) => getValue(y * frame.columns + x, channel)),
+    ),
+    expected.probes.map(([, , value]) => value),
+    tolerance,
+    'probes',
+  );
+  const statistics = channels.map((channel) => {
+    const { pixels, minValue, maxValue } = frame;
+    const histogram = new Uint32Array(maxValue - minValue + 1);
+    for (let index = channel; index < pixels.length; index += channels.length) {
+      histogram[pixels[index] - minValue]++;
+    }
+    const result = { min: Infinity, max: -Infinity, mean: 0 };
+    histogram.forEach((count, index) => {
+      if (count === 0) return;
+      const value = convertToModalityValue(info, minValue + index);
+      result.min = Math.min(result.min, value);
+      result.max = Math.max(result.max, value);
+      result.mean += (value * count) / (frame.rows * frame.columns);
+    });
+    return result;
+  });
+  for (const name of ['min', 'max', 'mean']) {
+    expectClose(
+      statistics.map((result) => result[name]),
+      expected[name],
+      tolerance,
+      name,
+    );
+  }
+}
+
+/** `firstIndex` is where the instance's frames start in the series. */
+async function expectImage(api, series, firstIndex, entry) {
+  const { instanceId } = series.frames[firstIndex];
+  const findIndex = (frameNumber) =>
+    series.frames.findIndex(
+      (info) =>
+        info.instanceId === instanceId && info.frameNumber === frameNumber,
+    );
+  const firstInfo = series.frames[findIndex(1)];
+  const { rows, columns, pixelSpacing, pixelAspectRatio } = entry;
+  expect(firstInfo).toMatchObject({ rows, columns });
+  const listSpacing = (spacing) =>
+    spacing ? [spacing.row, spacing.column] : [];
+  expectClose(
+    listSpacing(firstInfo.spacing),
+    listSpacing(pixelSpacing),
+    0,
+    'spacing',
+  );
+  if (pixelAspectRatio && !pixelSpacing) {
+    expect(firstInfo.pixelAspectRatio).toBeCloseTo(
+      pixelAspectRatio[0] / pixelAspectRatio[1],
+    );
+  }
+  if (!firstInfo.isColor)
+    expect(firstInfo.windows).toMatchObject(entry.windows);
+
+  for (const expected of entry.frames) {
+    const n = findIndex(expected.index + 1);
+    const info = series.frames[n];
+    const frame = await fetchFrame(api, series.id, n);
+    expect([frame.instanceId, frame.frameNumber]).toEqual([
+      instanceId,
+      expected.index + 1,
+    ]);
+    expectPixelValues(frame, info, expected, entry.tolerance);
+    const probeIndexes = expected.probes.map(([x, y]) => y * columns + x);
+    if (expected.displayValues) {
+      const { samples } = await fetchRenderedFrame(api, series.id, n);
+      expect(samples.length).toBe(rows * columns);
+      expectClose(
+        probeIndexes.map((index) => samples[index]),
+        expected.displayValues,
+        expected.displayTolerance,
+        'displayValues',
+      );
+    }
+    if (expected.voiLutDisplayValues) {
+      const { values, firstValue } = buildLookupTable(
+        frame,
+        info,
+        info.voiLuts[0],
+      );
+      expectClose(
+        probeIndexes.map((index) => values[frame.pixels[index] - firstValue]),
+        expected.voiLutDisplayValues,
+        expected.displayTolerance,
+        'voiLutDisplayValues',
+      );
+    }
+  }
+}
+
+const getCaseFiles = (api, id) =>
+  api.callRoute(uploadRoutes.getCaseFiles, { params: { id } });
+
+describe.skipIf(!hasCorpus)('the corpus', () => {
+  test('gives the client the UIDs and the patient name of every file', async () => {
+    for (const entry of instances.filter((file) => file.studyInstanceUid)) {
+      const bytes = await getCorpusFile(entry).buildBytes();
+      const { studyInstanceUid, sopInstanceUid, patientName } = entry;
+      expect(
+        readDicomHeader(bytes.subarray(0, 2 ** 20), bytes.length).header,
+        entry.path,
+      ).toMatchObject({
+        studyInstanceUid,
+        sopInstanceUid,
+        patient: { name: patientName ?? '' },
+      });
+    }
+  });
+
+  test.for(listEntries('image'))(
+    'decodes %s',
+    async ([, entry], { tenant, api }) => {
+      const series = await uploadSeries(tenant, [getCorpusFile(entry)]);
+      expect(series.frames).toHaveLength(entry.frameCount);
+      const { filePatient } = await getCaseFiles(api, series.caseId);
+      expect(filePatient.name).toBe(entry.patientName ?? '');
+      await expectImage(api, series, 0, entry);
+    },
+  );
+
+  test.for(listEntries('non_image'))(
+    'lists %s',
+    async ([, entry], { tenant }) => {
+      const { api } = tenant.staff;
+      const params = await createTestCase(tenant);
+      await uploadFile(api, params.id, getCorpusFile(entry));
+      const { mismatches } = await api.callRoute(
+        uploadRoutes.getPatientMismatches,
+        { params },
+      );
+      for (const { mismatchId } of mismatches) {
+        const body = { mismatchId, resolution: 'confirm' };
+        await api.callRoute(uploadRoutes.resolvePatientMismatch, {
+          params,
+          body,
+        });
+      }
+      expect(await getCaseFiles(api, params.id)).toMatchObject(
+        entry.studyInstanceUid
+          ? {
+              documents: [{ fileName: entry.path }],
+              filePatient: { name: entry.patientName ?? '' },
+            }
+          : { problems: [{ outcome: 'skipped', reason: 'media_directory' }] },
+      );
+    },
+  );
+
+  test.for(listEntries('skipped_no_preamble'))(
+    'skips %s',
+    async ([, entry], { tenant }) => {
+      const { id } = await createTestCase(tenant);
+      expect(
+        await uploadFile(tenant.staff.api, id, getCorpusFile(entry)),
+      ).toMatchObject({
+        uploadStatus: 'skipped',
+        reason: 'not_dicom',
+      });
+    },
+  );
+
+  test.for(listEntries('rejected_truncated'))(
+    'refuses %s',
+    async ([, entry], { tenant }) => {
+      const { id } = await createTestCase(tenant);
+      await expect(
+        uploadFile(tenant.staff.api, id, getCorpusFile(entry)),
+      ).rejects.toMatchObject({
+        status: 422,
+        code: 'dicom_truncated',
+      });
+    },
+  );
+
+  test.for(studies.map((study) => [study.path, study]))(
+    'orders and decodes %s',
+    async ([, study], { server, tenant, api }) => {
+      const { id } = await uploadTestStudy(
+        tenant,
+        listCorpusFiles(study.series),
+      );
+      const allSeries = await fetchSeries(api, id);
+      expect(allSeries).toHaveLength(study.series.length);
+      const rows = await server.ownerDb
+        .selectFrom('instances')
+        .select(['id', 'sopInstanceUid'])
+        .where('caseId', '=', id)
+        .execute();
+      const uidsById = new Map(rows.map((row) => [row.id, row.sopInstanceUid]));
+
+      for (const expected of study.series) {
+        const series = allSeries.find(
+          ({ seriesUid }) => seriesUid === expected.uid,
+        );
+        expect(series.frameCount).toBe(expected.frameCount);
+        expect(series.kind).toBe(
+          /scout|topogram/i.test(series.description)
+            ? 'localizer'
+            : 'diagnostic',
+        );
+        const uids = series.frames.map(({ instanceId }) =>
+          uidsById.get(instanceId),
+        );
+        // InstanceNumber runs volume by volume in the series with repeated positions.
+        const expectedOrder = {
+          same: expected.displayOrder,
+          reversed: expected.displayOrder.toReversed(),
+          different: expected.displayOrder.toSorted(
+            (a, b) => a.instanceNumber - b.instanceNumber,
+          ),
+        }[expected.instanceNumberOrder];
+        expect([...new Set(uids)]).toEqual(
+          expectedOrder.map((file) => file.sopInstanceUid),
+        );
+        for (const sample of expected.samples) {
+          await expectImage(
+            api,
+            series,
+            uids.indexOf(sample.sopInstanceUid),
+            sample,
+          );
+        }
+      }
+    },
+  );
+});
