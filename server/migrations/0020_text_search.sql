@@ -8,15 +8,33 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 -- alike. The ICU collation makes lower() independent of the database's locale.
 CREATE FUNCTION fold_search_text(source text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN lower(
-  unaccent('unaccent'::regdictionary, normalize(source, NFKD)) COLLATE "und-x-icu"
+RETURN translate(
+  lower(unaccent('unaccent'::regdictionary, normalize(source, NFKD)) COLLATE "und-x-icu"),
+  -- Final sigma becomes sigma. Zero-width characters and direction marks are removed.
+  U&'\03C2\00AD\200B\200C\200D\200E\200F\202A\202C\FEFF', U&'\03C3'
 ) COLLATE "default";
 
--- One LIKE pattern per word of query, with the wildcards escaped.
+CREATE FUNCTION escape_like_pattern(source text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN regexp_replace(source, '[\\%_]', '\\\&', 'g');
+
+-- The folded words of query, longest first.
+CREATE FUNCTION split_search_terms(query text) RETURNS text[]
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+BEGIN
+  RETURN ARRAY(
+    SELECT term FROM regexp_split_to_table(public.fold_search_text(query), '[\s,^]+') AS term
+    WHERE term <> '' ORDER BY char_length(term) DESC, term);
+END
+$$;
+
+-- One LIKE pattern per word of query.
 CREATE FUNCTION build_search_patterns(query text) RETURNS text[]
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
-RETURN ARRAY(
-  SELECT '%' || regexp_replace(term, '[\\%_]', '\\\&', 'g') || '%'
-  FROM regexp_split_to_table(fold_search_text(query), '[\s,^]+') AS term
-  WHERE term <> ''
-);
+RETURN ARRAY(SELECT '%' || escape_like_pattern(term) || '%' FROM unnest(split_search_terms(query)) AS term);
+
+-- A LIKE pattern for a part of a record's number, or NULL if query has no trigram.
+CREATE FUNCTION build_number_pattern(query text) RETURNS text
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN CASE WHEN fold_search_text(query) ~ '[a-z0-9]{3}'
+  THEN '%' || escape_like_pattern(fold_search_text(query)) || '%' END;

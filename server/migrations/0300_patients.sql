@@ -1,5 +1,25 @@
 -- Up Migration
 
+CREATE FUNCTION fold_mrn(mrn text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN lower(normalize(btrim(mrn), NFKC) COLLATE "und-x-icu") COLLATE "default";
+
+-- Each word follows a space. "O'Neil-Smith" is also found as "oneil smith", and an
+-- East Asian name as it is written: family name first, without a space. The
+-- length limit keeps the text within a B-tree row.
+CREATE FUNCTION build_patient_search_text(mrn text, first_name text, last_name text) RETURNS text
+LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
+DECLARE
+  full_name text := public.fold_search_text(' ' || last_name || ' ' || first_name);
+BEGIN
+  RETURN left(
+    ' ' || public.fold_search_text(mrn) || full_name || CASE
+      WHEN full_name ~ '[\u1100-\u11ff\u3040-\u9fff]' THEN ' ' || replace(full_name, ' ', '')
+      WHEN full_name ~ '[-'']' THEN translate(full_name, '-''', ' ')
+      ELSE ''
+    END, 400);
+END
+$$;
+
 CREATE TABLE patients (
   tenant_id uuid NOT NULL REFERENCES tenants,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
@@ -12,15 +32,17 @@ CREATE TABLE patients (
   phone text,
   email text,
   notes text NOT NULL DEFAULT '',
+  mrn_key text COLLATE "C" NOT NULL GENERATED ALWAYS AS (fold_mrn(mrn)) STORED,
+  sort_name text COLLATE "C" NOT NULL GENERATED ALWAYS AS (
+    left(fold_search_text(last_name || ' ' || first_name), 80)) STORED,
   search_text text NOT NULL GENERATED ALWAYS AS (
-    fold_search_text(first_name || ' ' || last_name || ' ' || mrn)) STORED,
+    build_patient_search_text(mrn, first_name, last_name)) STORED,
   revision int NOT NULL DEFAULT 1,
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (tenant_id, id)
 );
 COMMENT ON COLUMN patients.sex IS '@type Sex from patients/schemas.ts';
-CREATE UNIQUE INDEX patients_mrn_key ON patients (tenant_id, lower(mrn COLLATE "und-x-icu"));
-CREATE INDEX ON patients USING gin (tenant_id, search_text gin_trgm_ops);
+CREATE UNIQUE INDEX patients_mrn_key ON patients (tenant_id, mrn_key);
 
 -- A centre's own patient ID (DICOM PatientID). Two centres may use one value
 -- for different people.
@@ -56,16 +78,52 @@ BEGIN
 END
 $$;
 
+-- The prefix and the successor of its highest number, in six digits or more.
+CREATE FUNCTION suggest_mrn(prefix text) RETURNS text
+LANGUAGE plpgsql STABLE SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  member_tenant_id uuid := get_member_tenant_id();
+  prefix_key text := left(fold_mrn(prefix || '0'), -1);
+  digit_count int := 6;
+  highest_digits text;
+BEGIN
+  LOOP
+    SELECT right(mrn_key, digit_count) INTO highest_digits FROM patients
+    WHERE tenant_id = member_tenant_id
+      AND mrn_key BETWEEN prefix_key || repeat('0', digit_count) AND prefix_key || repeat('9', digit_count)
+      AND char_length(mrn_key) = char_length(prefix_key) + digit_count
+      AND right(mrn_key, digit_count) ~ '^[0-9]+$'
+    ORDER BY mrn_key DESC LIMIT 1;
+    EXIT WHEN highest_digits IS DISTINCT FROM repeat('9', digit_count);
+    digit_count := digit_count + 1;
+  END LOOP;
+  RETURN prefix || lpad((coalesce(highest_digits::numeric, 0) + 1)::text, digit_count, '0');
+END
+$$;
+
 CALL enable_tenant_isolation('patients');
 CALL enable_tenant_isolation('patient_identifiers');
 
-GRANT SELECT, INSERT ON patients TO sagitta_member;
+GRANT SELECT, INSERT,
+  UPDATE (location_ids, mrn, first_name, last_name, birth_date, sex, phone, email, notes, revision)
+  ON patients TO sagitta_member;
 CREATE POLICY member_read ON patients FOR SELECT TO sagitta_member
   USING (tenant_id = (SELECT get_member_tenant_id())
     AND location_ids && (SELECT get_record_location_ids()));
 CREATE POLICY member_insert ON patients FOR INSERT TO sagitta_member
   WITH CHECK (tenant_id = (SELECT get_member_tenant_id())
     AND location_ids <@ (SELECT get_record_location_ids()));
+CREATE POLICY member_update ON patients FOR UPDATE TO sagitta_member
+  USING (tenant_id = (SELECT get_member_tenant_id())
+    AND location_ids && (SELECT get_record_location_ids()));
+
+-- A policy can't compare a row with its old version. Only an admin adds a location,
+-- and no member removes one, because that location's records depend on it.
+CREATE TRIGGER admin_extends_locations BEFORE UPDATE OF location_ids ON patients FOR EACH ROW
+  WHEN (current_user = 'sagitta_member' AND NEW.location_ids <> OLD.location_ids AND NOT (
+    get_member_role() = 'admin'
+    AND NEW.location_ids @> OLD.location_ids AND NEW.location_ids <@ get_member_location_ids()))
+  EXECUTE FUNCTION reject_modification();
 
 GRANT SELECT, INSERT, DELETE ON patient_identifiers TO sagitta_member;
 CREATE POLICY member_access ON patient_identifiers TO sagitta_member

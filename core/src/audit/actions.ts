@@ -9,6 +9,12 @@ export const AUDIT_ACTIONS = [
 
   // Patients and visits
   'patient_opened',
+  'patient_created',
+  'patient_updated',
+  'patient_linked',
+  'visit_created',
+  'visit_updated',
+  'order_updated',
 
   // Appointments, doctors and billing
   'invoices_exported',

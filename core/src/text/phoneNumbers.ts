@@ -1,11 +1,17 @@
 import {
+  formatIncompletePhoneNumber,
   isSupportedCountry,
   parsePhoneNumberFromString,
+  type CountryCode,
 } from 'libphonenumber-js/min';
 import { createTextSchema } from '../api/fields.ts';
 
 /** A phone number as typed. It becomes E.164 once the location's country is known. */
 export const phoneInputSchema = createTextSchema(40).nullish();
+
+function getCountryCode(country: string | null): CountryCode | undefined {
+  return country !== null && isSupportedCountry(country) ? country : undefined;
+}
 
 /**
  * Returns the E.164 form of `text`, or null if it is not a valid number.
@@ -22,8 +28,7 @@ export function parsePhoneNumber(
       .replace(/\p{Cf}/gu, '')
       .replace(/^\(\+/, '+('),
     {
-      defaultCountry:
-        country !== null && isSupportedCountry(country) ? country : undefined,
+      defaultCountry: getCountryCode(country),
       extract: false,
     },
   );
@@ -33,5 +38,16 @@ export function parsePhoneNumber(
 export function formatPhoneNumber(e164Number: string): string {
   return (
     parsePhoneNumberFromString(e164Number)?.formatInternational() ?? e164Number
+  );
+}
+
+/** Groups the digits typed so far as `country` writes them. */
+export function formatPartialPhoneNumber(
+  text: string,
+  country: string | null,
+): string {
+  return formatIncompletePhoneNumber(
+    text.replace(/[^\d+]/g, ''),
+    getCountryCode(country),
   );
 }

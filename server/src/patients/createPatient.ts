@@ -1,46 +1,50 @@
 import { randomUUID } from 'node:crypto';
-import type {
-  NewPatient,
-  PatientSummary,
-} from '@sagitta/core/patients/schemas.ts';
+import type { NewPatient, Patient } from '@sagitta/core/patients/schemas.ts';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
-import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { getLocation } from '../tenants/locations.ts';
+import { normalizePhoneField } from '../tenants/normalizePhoneField.ts';
+import { getPatient, selectPatientListItems } from './patientQueries.ts';
+import {
+  addExternalId,
+  checkBirthDate,
+  createMrnError,
+} from './patientRules.ts';
 
+/** A repeated `id` returns the stored patient unchanged. */
 export async function createPatient(
   context: MemberContext,
   { id = randomUUID(), locationId, externalId, ...fields }: NewPatient,
-): Promise<PatientSummary> {
+): Promise<Patient> {
   const { db, tenantId, now } = context;
-  await getLocation(context, locationId);
+  const location = await getLocation(context, locationId);
+  checkBirthDate(context, fields.birthDate, location);
   const inserted = await db
     .insertInto('patients')
     .values({
       ...fields,
       id,
       tenantId,
+      phone: normalizePhoneField('phone', fields.phone, location.country),
       locationIds: [locationId],
       createdAt: now,
     })
     .onConflict((conflict) => conflict.doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (inserted && externalId) {
-    await db
-      .insertInto('patientIdentifiers')
-      .values({ tenantId, locationId, externalId, patientId: id })
-      .execute();
-  }
-  const patient = await db
-    .selectFrom('patients')
-    .selectAll()
-    .where('tenantId', '=', tenantId)
-    .where('id', '=', id)
-    .executeTakeFirst();
-  if (!patient) {
-    throw new ApiError('mrn_exists', 'MRN already exists', {
-      fields: { mrn: 'mrn_exists' },
+  if (inserted) {
+    if (externalId) {
+      await addExternalId(context, { patientId: id, locationId, externalId });
+    }
+    await recordAuditEvent(context, 'patient_created', {
+      entityId: id,
+      patientId: id,
     });
+  } else {
+    const storedPatient = await selectPatientListItems(context)
+      .where('id', '=', id)
+      .executeTakeFirst();
+    if (!storedPatient) throw await createMrnError(context, fields.mrn);
   }
-  return patient;
+  return getPatient(context, id);
 }

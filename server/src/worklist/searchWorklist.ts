@@ -8,6 +8,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { selectCaseSummaries } from '../cases/caseQueries.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { fetchPage } from '../infrastructure/database/pagination.ts';
+import { buildPatientCondition } from '../patients/searchPatients.ts';
 import { isMemberLocation } from '../tenants/locations.ts';
 
 /** SQL condition that leaves out the cases which the caller can read only as priors. */
@@ -15,7 +16,7 @@ export function isWorklistCase({ userId }: MemberContext): RawBuilder<boolean> {
   return sql`(${isMemberLocation('cases.locationId')} OR cases.assignee_id = ${userId})`;
 }
 
-export function searchWorklist(
+export async function searchWorklist(
   context: MemberContext,
   filter: WorklistFilter & PageRequest,
 ): Promise<Page<CaseSummary>> {
@@ -41,7 +42,7 @@ export function searchWorklist(
   }
   if (filter.query) {
     query = query.where(
-      sql<boolean>`patients.search_text LIKE ALL (build_search_patterns(${filter.query}))`,
+      await buildPatientCondition(context, 'cases.patientId', filter.query),
     );
   }
   return fetchPage(

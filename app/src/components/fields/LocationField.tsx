@@ -1,0 +1,60 @@
+import Building from 'lucide-react-native/icons/building';
+import { useEffect, type ReactNode } from 'react';
+import type {
+  FieldValues,
+  Path,
+  PathValue,
+  UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useLocationsQuery } from '../../services/tenantService.ts';
+import { useFormField } from '../forms/useFormField.ts';
+import { QueryContent } from '../states/QueryContent.tsx';
+import { SelectField } from './SelectField.tsx';
+
+interface LocationFieldProps<Values extends FieldValues, Output> {
+  form: UseFormReturn<Values, unknown, Output>;
+  name: Path<Values>;
+  /** Limits the choice, such as to a patient's locations. */
+  locationIds?: string[];
+}
+
+/** One of the member's locations. With only one to offer, it chooses that and shows nothing. */
+export function FormLocationField<Values extends FieldValues, Output>({
+  form: { control, resetField },
+  name,
+  locationIds,
+}: LocationFieldProps<Values, Output>): ReactNode {
+  const { t } = useTranslation();
+  const { field, error } = useFormField({ control, name });
+  const locationsQuery = useLocationsQuery();
+  const options = (locationsQuery.data?.items ?? [])
+    .filter(({ id }) => locationIds?.includes(id) ?? true)
+    .map((location) => ({ value: location.id, label: location.name }));
+  const onlyId = options.length === 1 ? options[0]?.value : undefined;
+  const value: string | undefined = field.value;
+
+  useEffect(() => {
+    if (!onlyId || value === onlyId) return;
+    // As the default value, it doesn't count as an unsaved change.
+    resetField(name, {
+      defaultValue: onlyId as PathValue<Values, Path<Values>>,
+    });
+  }, [name, onlyId, resetField, value]);
+
+  if (onlyId && !error) return null;
+  return (
+    <QueryContent query={locationsQuery} skeleton={null}>
+      {() => (
+        <SelectField
+          label={t('caseFields.location')}
+          icon={Building}
+          options={options}
+          value={value}
+          onChange={field.onChange}
+          error={error}
+        />
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,151 @@
+import { formatPatientName } from '@sagitta/core/patients/names.ts';
+import type {
+  PatientListItem,
+  PatientSummary,
+} from '@sagitta/core/patients/schemas.ts';
+import SearchX from 'lucide-react-native/icons/search-x';
+import User from 'lucide-react-native/icons/user';
+import { useState, type ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  usePatientQuery,
+  usePatientsQuery,
+} from '../../services/patientService.ts';
+import { joinLabels } from '../../utils/caseLabels.ts';
+import { useDebouncedValue } from '../../utils/useDebouncedValue.ts';
+import { useIsDesktop } from '../../utils/useLayout.ts';
+import type { FieldProps } from '../fields/Field.tsx';
+import { PickerField } from '../fields/PickerField.tsx';
+import { SearchField } from '../fields/SearchField.tsx';
+import { useFormField, type FormFieldProps } from '../forms/useFormField.ts';
+import { Column } from '../Layout.tsx';
+import { Sheet } from '../Sheet.tsx';
+import { EmptyState } from '../states/EmptyState.tsx';
+import { QueryContent } from '../states/QueryContent.tsx';
+import { CardSkeletons } from '../states/Skeleton.tsx';
+import { Text } from '../Text.tsx';
+import { PatientRow } from './PatientRow.tsx';
+
+const OPTION_COUNT = 6;
+
+interface PatientOptionsProps {
+  /** Offers only the patients of this location. */
+  locationId?: string;
+  onChange: (patient: PatientListItem) => void;
+}
+
+interface PatientFieldProps extends PatientOptionsProps, Partial<FieldProps> {
+  value: PatientSummary | undefined;
+  disabled?: boolean;
+}
+
+function PatientOptions({
+  locationId,
+  onChange,
+}: PatientOptionsProps): ReactNode {
+  const { t } = useTranslation();
+  const isDesktop = useIsDesktop();
+  const [text, setText] = useState('');
+  const query = useDebouncedValue(text);
+  const patientsQuery = usePatientsQuery(
+    { query, locationId: locationId || undefined },
+    OPTION_COUNT,
+  );
+  return (
+    <Column gap="sm" style={styles.options}>
+      <SearchField
+        label={t('patients.search')}
+        value={text}
+        onChangeText={setText}
+        autoFocus={isDesktop}
+      />
+      <QueryContent
+        query={patientsQuery}
+        skeleton={<CardSkeletons count={4} />}>
+        {(patients) =>
+          patients.length === 0 ? (
+            <EmptyState
+              icon={SearchX}
+              message={t(
+                query ? 'patients.noMatches' : 'patients.noneAtLocation',
+              )}
+            />
+          ) : (
+            patients.map((patient) => (
+              <PatientRow
+                key={patient.id}
+                patient={patient}
+                onPress={() => onChange(patient)}
+              />
+            ))
+          )
+        }
+      </QueryContent>
+      {patientsQuery.hasNextPage && (
+        <Text variant="caption" color="secondary" align="center">
+          {t('common.searchForMore')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function PatientField({
+  value,
+  onChange,
+  locationId,
+  ...props
+}: PatientFieldProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PickerField
+      label={t('caseFields.patient')}
+      icon={User}
+      valueText={value && joinLabels(formatPatientName(value), value.mrn)}
+      renderPicker={(closePicker) => (
+        <Sheet title={t('patients.choose')} onDismiss={closePicker}>
+          <PatientOptions
+            locationId={locationId}
+            onChange={(patient) => {
+              closePicker();
+              onChange(patient);
+            }}
+          />
+        </Sheet>
+      )}
+      {...props}
+    />
+  );
+}
+
+/** Holds the patient's id, and loads the name of a prefilled one. */
+export function FormPatientField<Values extends FieldValues, Output>({
+  control,
+  name,
+  onChange,
+  ...props
+}: FormFieldProps<Values, Output> &
+  Partial<Omit<PatientFieldProps, 'value'>>): ReactNode {
+  const { field, error } = useFormField({ control, name });
+  const [pickedPatient, setPickedPatient] = useState<PatientSummary>();
+  const isPicked = pickedPatient?.id === field.value;
+  const patientQuery = usePatientQuery(isPicked ? undefined : field.value);
+  return (
+    <PatientField
+      value={isPicked ? pickedPatient : patientQuery.data}
+      error={error}
+      onChange={(patient) => {
+        setPickedPatient(patient);
+        field.onChange(patient.id);
+        onChange?.(patient);
+      }}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  options: { minHeight: 420 },
+});

@@ -1,0 +1,95 @@
+import { patientRoutes } from '@sagitta/core/patients/routes.ts';
+import {
+  duplicateLookupSchema,
+  type DuplicateLookup,
+  type Patient,
+  type PatientFilter,
+  type PatientListItem,
+} from '@sagitta/core/patients/schemas.ts';
+import { callApi } from './api/client.ts';
+import {
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  type ApiMutation,
+  type ApiQuery,
+  type PagedQuery,
+} from './api/hooks.ts';
+import { setRouteData } from './api/queryClient.ts';
+
+type Routes = typeof patientRoutes;
+
+const MUTATION_OPTIONS = {
+  invalidates: [patientRoutes.searchPatients, patientRoutes.suggestMrn],
+  onSuccess(patient: Patient): void {
+    setRouteData(
+      patientRoutes.getPatient,
+      { params: { id: patient.id } },
+      patient,
+    );
+  },
+};
+
+export function usePatientsQuery(
+  filter: PatientFilter,
+  limit?: number,
+): PagedQuery<PatientListItem> {
+  return usePagedQuery(
+    patientRoutes.searchPatients,
+    { body: { ...filter, limit } },
+    { keepsPreviousRows: true },
+  );
+}
+
+/** Idle without `patientId`. Each fetch is audited, so none happens unprompted. */
+export function usePatientQuery(
+  patientId: string | undefined,
+): ApiQuery<Routes['getPatient']> {
+  return useApiQuery(
+    patientRoutes.getPatient,
+    { params: { id: patientId ?? '' } },
+    { enabled: Boolean(patientId), refetchOnWindowFocus: false },
+  );
+}
+
+export function fetchPatient(id: string): Promise<Patient> {
+  return callApi(patientRoutes.getPatient, { params: { id } });
+}
+
+export function useSuggestedMrn(
+  locationId: string | undefined,
+): string | undefined {
+  return useApiQuery(
+    patientRoutes.suggestMrn,
+    { query: { locationId: locationId ?? '' } },
+    { enabled: Boolean(locationId), gcTime: 0 },
+  ).data?.mrn;
+}
+
+/** Empty until `lookup` is complete. */
+export function useDuplicatePatients(
+  lookup: DuplicateLookup,
+): PatientListItem[] {
+  const { data } = useApiQuery(
+    patientRoutes.findDuplicatePatients,
+    { body: lookup },
+    { enabled: duplicateLookupSchema.safeParse(lookup).success, gcTime: 0 },
+  );
+  return data?.items ?? [];
+}
+
+export function useCreatePatientMutation(): ApiMutation<
+  Routes['createPatient']
+> {
+  return useApiMutation(patientRoutes.createPatient, MUTATION_OPTIONS);
+}
+
+export function useUpdatePatientMutation(): ApiMutation<
+  Routes['updatePatient']
+> {
+  return useApiMutation(patientRoutes.updatePatient, MUTATION_OPTIONS);
+}
+
+export function useLinkPatientMutation(): ApiMutation<Routes['linkPatient']> {
+  return useApiMutation(patientRoutes.linkPatient, MUTATION_OPTIONS);
+}

@@ -1,0 +1,103 @@
+import type {
+  DuplicateLookup,
+  Patient,
+  PatientListItem,
+} from '@sagitta/core/patients/schemas.ts';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import type { DB } from '../infrastructure/database/schema.generated.ts';
+import {
+  createFieldError,
+  requireRow,
+} from '../infrastructure/http/ApiError.ts';
+import { getLocation } from '../tenants/locations.ts';
+
+const MAX_DUPLICATE_COUNT = 5;
+
+/** `locationIds` holds only the caller's, so that a centre never learns of another. */
+export function selectPatientListItems({
+  db,
+  tenantId,
+}: TenantContext): SelectQueryBuilder<DB, 'patients', PatientListItem> {
+  return db
+    .selectFrom('patients')
+    .where('patients.tenantId', '=', tenantId)
+    .select([
+      'patients.id',
+      'mrn',
+      'firstName',
+      'lastName',
+      'birthDate',
+      'sex',
+      'phone',
+      sql<string[]>`ARRAY(
+        SELECT location_id FROM unnest(location_ids) AS location_id
+        WHERE location_id = ANY ((SELECT get_member_location_ids())::uuid[])
+      )`.as('locationIds'),
+    ]);
+}
+
+export async function getPatient(
+  context: TenantContext,
+  patientId: string,
+): Promise<Patient> {
+  const patient = await selectPatientListItems(context)
+    .select(['email', 'notes', 'revision'])
+    .select(
+      jsonArrayFrom(sql<Patient['identifiers'][number]>`(
+        SELECT location_id AS "locationId", external_id AS "externalId"
+        FROM patient_identifiers
+        WHERE tenant_id = patients.tenant_id AND patient_id = patients.id
+        ORDER BY external_id
+      )`).as('identifiers'),
+    )
+    .where('id', '=', patientId)
+    .executeTakeFirst();
+  return requireRow(patient, 'patient');
+}
+
+/** For a record that is about to be written at `locationId`. */
+export async function requirePatientAtLocation(
+  { db, tenantId }: TenantContext,
+  patientId: string,
+  locationId: string,
+): Promise<void> {
+  const patient = await db
+    .selectFrom('patients')
+    .select('locationIds')
+    .where('tenantId', '=', tenantId)
+    .where('id', '=', patientId)
+    .executeTakeFirst();
+  if (!requireRow(patient, 'patient').locationIds.includes(locationId)) {
+    throw createFieldError('locationId', 'patient_not_at_location');
+  }
+}
+
+/** Letter case, accents, punctuation and swapped first and last names make no difference. */
+export function findDuplicatePatients(
+  context: TenantContext,
+  { firstName, lastName, birthDate }: DuplicateLookup,
+): Promise<PatientListItem[]> {
+  const [storedName, ...typedNames] = [
+    sql`last_name || first_name`,
+    lastName + firstName,
+    firstName + lastName,
+  ].map((name) => sql`translate(fold_search_text(${name}), ' -.''', '')`);
+  return selectPatientListItems(context)
+    .where('birthDate', '=', birthDate)
+    .where(sql<boolean>`${storedName} IN (${sql.join(typedNames)})`)
+    .orderBy('createdAt')
+    .limit(MAX_DUPLICATE_COUNT)
+    .execute();
+}
+
+export async function suggestMrn(
+  context: TenantContext,
+  locationId: string,
+): Promise<{ mrn: string }> {
+  const { mrnPrefix } = await getLocation(context, locationId);
+  return context.db
+    .selectNoFrom(sql<string>`suggest_mrn(${mrnPrefix})`.as('mrn'))
+    .executeTakeFirstOrThrow();
+}

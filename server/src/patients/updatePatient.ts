@@ -1,0 +1,117 @@
+import type { Patient, PatientUpdate } from '@sagitta/core/patients/schemas.ts';
+import pg from 'pg';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import {
+  createFieldError,
+  requireRow,
+} from '../infrastructure/http/ApiError.ts';
+import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
+import { getLocation } from '../tenants/locations.ts';
+import { normalizePhoneField } from '../tenants/normalizePhoneField.ts';
+import { getPatient, selectPatientListItems } from './patientQueries.ts';
+import {
+  addExternalId,
+  checkBirthDate,
+  createMrnError,
+} from './patientRules.ts';
+
+async function lockPatient(
+  context: MemberContext,
+  patientId: string,
+): Promise<Pick<Patient, 'mrn' | 'locationIds' | 'revision'>> {
+  const patient = await selectPatientListItems(context)
+    .select('revision')
+    .where('id', '=', patientId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return requireRow(patient, 'patient');
+}
+
+export async function updatePatient(
+  context: MemberContext,
+  patientId: string,
+  update: PatientUpdate,
+): Promise<Patient> {
+  const { db, tenantId } = context;
+  const lockedPatient = await lockPatient(context, patientId);
+  const {
+    locationId = lockedPatient.locationIds[0],
+    externalId,
+    previousExternalId,
+    ...changes
+  } = update;
+  changes.revision = getNextRevision(lockedPatient, update.revision);
+  if (!locationId || !lockedPatient.locationIds.includes(locationId)) {
+    throw createFieldError('locationId', 'patient_not_at_location');
+  }
+  const location = await getLocation(context, locationId);
+  if (changes.birthDate) checkBirthDate(context, changes.birthDate, location);
+  if (changes.phone !== undefined) {
+    changes.phone = normalizePhoneField(
+      'phone',
+      changes.phone,
+      location.country,
+    );
+  }
+
+  // Built first, because a unique violation aborts the transaction.
+  const mrnError = await createMrnError(
+    context,
+    changes.mrn ?? lockedPatient.mrn,
+  );
+  await db
+    .updateTable('patients')
+    .set(changes)
+    .where('tenantId', '=', tenantId)
+    .where('id', '=', patientId)
+    .execute()
+    .catch((error: unknown) => {
+      const isMrnTaken =
+        error instanceof pg.DatabaseError &&
+        error.constraint === 'patients_mrn_key';
+      throw isMrnTaken ? mrnError : error;
+    });
+
+  if (externalId !== undefined && externalId !== previousExternalId) {
+    if (previousExternalId) {
+      await db
+        .deleteFrom('patientIdentifiers')
+        .where((eb) => eb.and({ tenantId, patientId, locationId }))
+        .where('externalId', '=', previousExternalId)
+        .execute();
+    }
+    if (externalId) {
+      await addExternalId(context, { patientId, locationId, externalId });
+    }
+  }
+  await recordAuditEvent(context, 'patient_updated', {
+    entityId: patientId,
+    patientId,
+  });
+  return getPatient(context, patientId);
+}
+
+/** For an admin, who sees all of the patient's locations. */
+export async function linkPatient(
+  context: MemberContext,
+  patientId: string,
+  locationId: string,
+): Promise<Patient> {
+  const { locationIds } = await lockPatient(context, patientId);
+  await getLocation(context, locationId);
+  if (!locationIds.includes(locationId)) {
+    await context.db
+      .updateTable('patients')
+      .set({ locationIds: [...locationIds, locationId] })
+      .where('tenantId', '=', context.tenantId)
+      .where('id', '=', patientId)
+      .execute();
+    await recordAuditEvent(context, 'patient_linked', {
+      entityId: patientId,
+      patientId,
+      details: { locationId },
+    });
+  }
+  return getPatient(context, patientId);
+}
