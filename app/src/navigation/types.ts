@@ -11,7 +11,8 @@ export type SectionParamList = {
   Worklist: undefined;
   Notifications: undefined;
   Patients: undefined;
-  Appointments: { date?: string; locationId?: string } | undefined;
+  Appointments:
+    { date?: string; locationId?: string; doctorId?: string } | undefined;
   Visits: undefined;
   Billing: undefined;
   Admin: undefined;
@@ -45,8 +46,18 @@ export type StackParamList = {
   OrderForm: { visitId?: string; caseId?: string };
 
   // Appointments, doctors and billing
-  AppointmentForm: { appointmentId?: string; patientId?: string } | undefined;
+  Appointment: { appointmentId: string };
+  AppointmentForm:
+    | {
+        appointmentId?: string;
+        patientId?: string;
+        locationId?: string;
+        doctorId?: string;
+        start?: string;
+      }
+    | undefined;
   Doctors: undefined;
+  DoctorForm: { doctorId?: string; locationId?: string } | undefined;
   Invoice: { invoiceId: string };
   InvoiceForm: { invoiceId?: string; visitId?: string };
 

@@ -1,6 +1,9 @@
 /** Socket.IO events. They carry only ids; the client refetches over REST. */
 export interface ServerEventPayloads {
   'case:updated': { caseId: string };
+  'appointment:updated': { appointmentId: string };
+  'doctor:updated': { doctorId: string };
+  'invoice:updated': { invoiceId: string };
   'notification:new': { notificationId: string };
   /** The user's memberships, invitations or profile changed. */
   'account:updated': Record<string, never>;

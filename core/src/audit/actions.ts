@@ -17,6 +17,17 @@ export const AUDIT_ACTIONS = [
   'order_updated',
 
   // Appointments, doctors and billing
+  'appointment_booked',
+  'appointment_changed',
+  'doctor_added',
+  'doctor_changed',
+  'doctor_deleted',
+  'invoice_created',
+  'invoice_changed',
+  'invoice_issued',
+  'invoice_paid',
+  'invoice_voided',
+  'invoice_pdf_exported',
   'invoices_exported',
 
   // Cases

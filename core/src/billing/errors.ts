@@ -1,1 +1,4 @@
-export const billingErrorStatuses = {} as const;
+export const billingErrorStatuses = {
+  invoice_locked: 409,
+  invoice_already_issued: 409,
+} as const;

@@ -4,6 +4,7 @@ import type {
 } from '@sagitta/core/api/realtimeEvents.ts';
 import { sql } from 'kysely';
 import type { QueryBuilder } from '../database/createPool.ts';
+import { rooms } from './rooms.ts';
 
 export const REALTIME_CHANNEL = 'sagitta_realtime';
 
@@ -20,6 +21,21 @@ export function publishEvent<Name extends ServerEventName>(
   payload: ServerEventPayloads[Name],
 ): Promise<void> {
   return publishCommand(db, { type: 'emit', roomNames, eventName, payload });
+}
+
+/** Emits the event to the tenant's admins and the members of `locationIds`. */
+export function publishLocationEvent<Name extends ServerEventName>(
+  context: { db: QueryBuilder; tenantId: string },
+  locationIds: string[],
+  eventName: Name,
+  payload: ServerEventPayloads[Name],
+): Promise<void> {
+  const { tenantId } = context;
+  const roomNames = [
+    rooms.forAdmins(tenantId),
+    ...locationIds.map((locationId) => rooms.forLocation(tenantId, locationId)),
+  ];
+  return publishEvent(context, roomNames, eventName, payload);
 }
 
 /** Closes sockets after an access change. Their clients reconnect and are authorized anew. */

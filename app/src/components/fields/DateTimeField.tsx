@@ -1,0 +1,108 @@
+import { timestampSchema } from '@sagitta/core/api/fields.ts';
+import { calendarDateSchema } from '@sagitta/core/time/calendarDates.ts';
+import {
+  getWallClock,
+  listInstants,
+  type WallClock,
+} from '@sagitta/core/time/zonedTime.ts';
+import type { ReactNode } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  describeForeignZone,
+  formatTimeWithZone,
+} from '../../utils/zoneLabels.ts';
+import { FilterTabs } from '../FilterTabs.tsx';
+import { useFormField, type FormFieldProps } from '../forms/useFormField.ts';
+import { Column, Row } from '../Layout.tsx';
+import { Text } from '../Text.tsx';
+import { Field } from './Field.tsx';
+import { WallClockField } from './WallClockField';
+
+function isComplete({ date, time }: WallClock): boolean {
+  return calendarDateSchema.safeParse(date).success && time !== '';
+}
+
+function readWallClock(value: string, timeZone: string): WallClock {
+  if (timestampSchema.safeParse(value).success) {
+    return getWallClock(value, timeZone);
+  }
+  const [date = '', time = ''] = value.split('T');
+  return { date, time };
+}
+
+/**
+ * An instant, entered as the date and time in `timeZone`. While they name no
+ * instant, the form holds `<date>T<time>`, which fails validation.
+ */
+export function FormDateTimeField<Values extends FieldValues, Output>({
+  timeZone,
+  ...binding
+}: FormFieldProps<Values, Output> & { timeZone: string }): ReactNode {
+  const { t } = useTranslation();
+  const { field, error: formError } = useFormField(binding);
+  const value: string = field.value ?? '';
+  const wallClock = readWallClock(value, timeZone);
+  const findInstants = (candidate: WallClock): string[] =>
+    isComplete(candidate) ? listInstants(candidate, timeZone) : [];
+  const instants = findInstants(wallClock);
+
+  function getError(): string | undefined {
+    if (!isComplete(wallClock)) return formError && t('dateTime.incomplete');
+    return instants.length === 0 ? t('dateTime.skipped') : formError;
+  }
+  const error = getError();
+  const note = error ?? describeForeignZone(timeZone, instants[0]);
+
+  return (
+    <Column gap="xs">
+      <Row wraps gap="md" align="flex-start">
+        {(['date', 'time'] as const).map((part) => (
+          <Column key={part} style={styles[part]}>
+            <WallClockField
+              part={part}
+              label={t(`dateTime.${part}`)}
+              value={wallClock[part]}
+              onChange={(text) => {
+                const next = { ...wallClock, [part]: text };
+                field.onChange(
+                  findInstants(next)[0] ?? `${next.date}T${next.time}`,
+                );
+              }}
+            />
+          </Column>
+        ))}
+      </Row>
+      {note !== undefined && (
+        <Text
+          role={error ? 'alert' : undefined}
+          variant="caption"
+          color={error ? 'error' : 'secondary'}>
+          {note}
+        </Text>
+      )}
+      {instants.length > 1 && (
+        <Field label={t('dateTime.repeated')}>
+          <FilterTabs
+            wraps
+            label={t('dateTime.repeated')}
+            options={instants.map((instant, index) => ({
+              value: instant,
+              label: t(index === 0 ? 'dateTime.first' : 'dateTime.second', {
+                time: formatTimeWithZone(instant, timeZone),
+              }),
+            }))}
+            value={instants.findLast((instant) => instant <= value)}
+            onChange={field.onChange}
+          />
+        </Field>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  date: { flexGrow: 1, flexBasis: 190 },
+  time: { flexGrow: 1, flexBasis: 150 },
+});

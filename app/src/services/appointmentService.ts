@@ -1,0 +1,79 @@
+import {
+  appointmentRoutes,
+  type LocationDate,
+} from '@sagitta/core/appointments/routes.ts';
+import type { Appointment } from '@sagitta/core/appointments/schemas.ts';
+import type { QueryMeta } from '@tanstack/react-query';
+import {
+  useApiMutation,
+  useApiQuery,
+  type ApiMutation,
+  type ApiQuery,
+} from './api/hooks.ts';
+import { setRouteData } from './api/queryClient.ts';
+
+type Routes = typeof appointmentRoutes;
+
+/** Appointments end, and each location's midnight passes, without an event. */
+const TODAY_REFETCH_INTERVAL_MS = 60_000;
+
+const meta: QueryMeta = { refetchOn: ['appointment:updated'] };
+
+const mutationOptions = {
+  invalidates: [
+    appointmentRoutes.getAppointment,
+    appointmentRoutes.listAppointments,
+    appointmentRoutes.listBusyDates,
+    appointmentRoutes.listTodaySummaries,
+  ],
+  onSuccess: cacheAppointment,
+};
+
+export function cacheAppointment(appointment: Appointment): void {
+  const params = { id: appointment.id };
+  setRouteData(appointmentRoutes.getAppointment, { params }, appointment);
+}
+
+export function useAppointmentQuery(
+  appointmentId: string | undefined,
+): ApiQuery<Routes['getAppointment']> {
+  return useApiQuery(
+    appointmentRoutes.getAppointment,
+    { params: { id: appointmentId ?? '' } },
+    { meta, enabled: appointmentId !== undefined },
+  );
+}
+
+export function useDayAppointmentsQuery(
+  query: LocationDate,
+): ApiQuery<Routes['listAppointments']> {
+  return useApiQuery(appointmentRoutes.listAppointments, { query }, { meta });
+}
+
+export function useBusyDatesQuery(
+  query: LocationDate,
+): ApiQuery<Routes['listBusyDates']> {
+  return useApiQuery(appointmentRoutes.listBusyDates, { query }, { meta });
+}
+
+export function useTodaySummariesQuery(): ApiQuery<
+  Routes['listTodaySummaries']
+> {
+  return useApiQuery(
+    appointmentRoutes.listTodaySummaries,
+    {},
+    { meta, refetchInterval: TODAY_REFETCH_INTERVAL_MS },
+  );
+}
+
+export function useCreateAppointmentMutation(): ApiMutation<
+  Routes['createAppointment']
+> {
+  return useApiMutation(appointmentRoutes.createAppointment, mutationOptions);
+}
+
+export function useUpdateAppointmentMutation(): ApiMutation<
+  Routes['updateAppointment']
+> {
+  return useApiMutation(appointmentRoutes.updateAppointment, mutationOptions);
+}

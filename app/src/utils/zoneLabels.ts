@@ -1,0 +1,34 @@
+import { getWallClock, listInstants } from '@sagitta/core/time/zonedTime.ts';
+import i18next from 'i18next';
+import { formatDateTime, formatTime, formatTimestamp } from './dateFormats.ts';
+
+export function formatTimeWithZone(instant: string, timeZone: string): string {
+  return formatTimestamp(instant, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZoneName: 'short',
+    timeZone,
+  });
+}
+
+/** Adds the zone's abbreviation to a time that a clock change repeats. */
+export function formatUnambiguousTime(
+  instant: string,
+  timeZone: string,
+): string {
+  return listInstants(getWallClock(instant, timeZone), timeZone).length > 1
+    ? formatTimeWithZone(instant, timeZone)
+    : formatTime(instant, timeZone);
+}
+
+/** Such as "Warsaw time", unless the device's clock shows the same at `instant`. */
+export function describeForeignZone(
+  timeZone: string,
+  instant: string = new Date().toISOString(),
+): string | undefined {
+  if (formatDateTime(instant, timeZone) === formatDateTime(instant)) {
+    return undefined;
+  }
+  const city = timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+  return i18next.t('dateTime.zone', { city });
+}

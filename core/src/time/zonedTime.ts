@@ -1,0 +1,110 @@
+// Conversions between instants and the clock of a time zone, independent of the
+// device's zone. They use Intl.DateTimeFormat alone: dayjs's timezone plugin
+// fails on Hermes, and it can't report a skipped or repeated time.
+import { addDays } from './calendarDates.ts';
+
+export const MINUTE_MS = 60_000;
+const DAY_MS = 24 * 60 * MINUTE_MS;
+
+/** ISO 8601, or ms since the epoch. */
+type Instant = string | number;
+
+export interface WallClock {
+  /** `YYYY-MM-DD` */
+  date: string;
+  /** `HH:mm` */
+  time: string;
+}
+
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  const formatter =
+    formatters.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+      hour: '2-digit',
+      minute: '2-digit',
+      second: '2-digit',
+      hourCycle: 'h23',
+    });
+  formatters.set(timeZone, formatter);
+  return formatter;
+}
+
+function getUtcOffsetMs(epochMs: number, timeZone: string): number {
+  const wholeSecondMs = Math.floor(epochMs / 1000) * 1000;
+  const [month, day, year, ...timeParts] =
+    getFormatter(timeZone).format(wholeSecondMs).match(/\d+/g) ?? [];
+  return (
+    Date.parse(`${year}-${month}-${day}T${timeParts.join(':')}Z`) -
+    wholeSecondMs
+  );
+}
+
+export function getWallClock(instant: Instant, timeZone: string): WallClock {
+  const epochMs = new Date(instant).getTime();
+  const text = new Date(
+    epochMs + getUtcOffsetMs(epochMs, timeZone),
+  ).toISOString();
+  return { date: text.slice(0, 10), time: text.slice(11, 16) };
+}
+
+export function getZonedDate(instant: Instant, timeZone: string): string {
+  return getWallClock(instant, timeZone).date;
+}
+
+/** Reads `wallClock` with the offset before, then after, any clock change near it. */
+function applyAdjacentOffsets(
+  { date, time }: WallClock,
+  timeZone: string,
+): [string, string] {
+  const wallMs = Date.parse(`${date}T${time}:00Z`);
+  const applyOffsetAt = (epochMs: number): string =>
+    new Date(wallMs - getUtcOffsetMs(epochMs, timeZone)).toISOString();
+  return [applyOffsetAt(wallMs - DAY_MS), applyOffsetAt(wallMs + DAY_MS)];
+}
+
+/**
+ * The instants at which the clocks of `timeZone` show `wallClock`, in order:
+ * none for a time that a clock change skips, and two for one that it repeats.
+ */
+export function listInstants(wallClock: WallClock, timeZone: string): string[] {
+  return [...new Set(applyAdjacentOffsets(wallClock, timeZone))].filter(
+    (instant) => {
+      const { date, time } = getWallClock(instant, timeZone);
+      return date === wallClock.date && time === wallClock.time;
+    },
+  );
+}
+
+/** Picks the first of a repeated time, and moves a skipped time forward with the clocks. */
+export function resolveWallClock(
+  wallClock: WallClock,
+  timeZone: string,
+): string {
+  return (
+    listInstants(wallClock, timeZone)[0] ??
+    applyAdjacentOffsets(wallClock, timeZone)[0]
+  );
+}
+
+/** `end` is exclusive. A day with a clock change is shorter or longer than 24 hours. */
+export function getDayBounds(
+  date: string,
+  timeZone: string,
+): { start: string; end: string } {
+  return {
+    start: resolveWallClock({ date, time: '00:00' }, timeZone),
+    end: resolveWallClock({ date: addDays(date, 1), time: '00:00' }, timeZone),
+  };
+}
+
+export function addMinutes(instant: Instant, minuteCount: number): string {
+  return new Date(
+    new Date(instant).getTime() + minuteCount * MINUTE_MS,
+  ).toISOString();
+}

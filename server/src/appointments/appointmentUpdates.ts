@@ -1,0 +1,126 @@
+import { randomUUID } from 'node:crypto';
+import {
+  isAppointmentActive,
+  type Appointment,
+  type AppointmentChanges,
+  type Booking,
+  type NewAppointment,
+} from '@sagitta/core/appointments/schemas.ts';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { requireActiveDoctor } from '../doctors/doctorQueries.ts';
+import { lockDoctor } from '../doctors/doctorUpdates.ts';
+import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import { ApiError } from '../infrastructure/http/ApiError.ts';
+import { publishLocationEvent } from '../infrastructure/realtime/publish.ts';
+import { requirePatientAtLocation } from '../patients/requirePatientAtLocation.ts';
+import { getLocation } from '../tenants/locations.ts';
+import { getAppointment } from './appointmentQueries.ts';
+import { findNextFreeStart } from './findNextFreeStart.ts';
+import { lockAppointment, requireNoVisit } from './appointmentLocks.ts';
+
+const BOOKING_KEYS = [
+  'patientId',
+  'doctorId',
+  'locationId',
+  'start',
+  'durationMin',
+] as const;
+
+export async function createAppointment(
+  context: MemberContext,
+  { id = randomUUID(), ...booking }: NewAppointment,
+): Promise<Appointment> {
+  const { db, tenantId } = context;
+  await lockAppointment(context, id);
+  await checkReferences(context, booking);
+  await requireFreeSlot(context, { ...booking, id });
+  const inserted = await db
+    .insertInto('appointments')
+    .values({ ...booking, id, tenantId })
+    .onConflict((conflict) => conflict.columns(['tenantId', 'id']).doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  // A retry, whose values may have been edited since the first attempt.
+  if (!inserted) {
+    return updateAppointment(context, id, { ...booking, revision: 1 });
+  }
+  await recordAuditEvent(context, 'appointment_booked', {
+    entityId: id,
+    patientId: booking.patientId,
+  });
+  await publishLocationEvent(
+    context,
+    [booking.locationId],
+    'appointment:updated',
+    {
+      appointmentId: id,
+    },
+  );
+  return getAppointment(context, id);
+}
+
+export async function updateAppointment(
+  context: MemberContext,
+  id: string,
+  { revision, ...changes }: AppointmentChanges,
+): Promise<Appointment> {
+  const { db, tenantId } = context;
+  await lockAppointment(context, id);
+  const current = await getAppointment(context, id);
+  if (current.revision !== revision) {
+    throw new ApiError('revision_conflict', `revision ${revision} is stale`);
+  }
+  requireNoVisit(current);
+
+  const next = { ...current, ...changes };
+  const isRebooked =
+    BOOKING_KEYS.some((key) => next[key] !== current[key]) ||
+    (isAppointmentActive(next) && !isAppointmentActive(current));
+  if (isRebooked) {
+    await checkReferences(context, next);
+    if (isAppointmentActive(next)) await requireFreeSlot(context, next);
+  }
+  await db
+    .updateTable('appointments')
+    .set({ ...changes, revision: revision + 1 })
+    .where((eb) => eb.and({ tenantId, id }))
+    .execute();
+  await recordAuditEvent(context, 'appointment_changed', {
+    entityId: id,
+    patientId: next.patientId,
+    details: { status: next.status },
+  });
+  await publishLocationEvent(
+    context,
+    [current.locationId, next.locationId],
+    'appointment:updated',
+    { appointmentId: id },
+  );
+  return getAppointment(context, id);
+}
+
+/** Also locks the doctor, so that the slot stays free until the transaction commits. */
+async function checkReferences(
+  context: MemberContext,
+  { patientId, doctorId, locationId }: Booking,
+): Promise<void> {
+  await getLocation(context, locationId);
+  await requirePatientAtLocation(context, patientId, locationId);
+  await lockDoctor(context, doctorId);
+  await requireActiveDoctor(context, doctorId, locationId);
+}
+
+/** The exclusion constraint would refuse the overlap too, but can't name a free time. */
+async function requireFreeSlot(
+  context: MemberContext,
+  appointment: Booking & { id: string },
+): Promise<void> {
+  const nextFreeStart = await findNextFreeStart(context, appointment);
+  if (nextFreeStart !== appointment.start) {
+    throw new ApiError(
+      'appointment_overlap',
+      'start and durationMin overlap another appointment of the doctor',
+      { details: { nextFreeStart } },
+    );
+  }
+}
