@@ -5,6 +5,8 @@ CREATE TABLE tenants (
   name text NOT NULL,
   pending_threshold_hours int NOT NULL DEFAULT 4 CHECK (pending_threshold_hours > 0),
   currency text NOT NULL DEFAULT 'USD' CHECK (currency ~ '^[A-Z]{3}$'),
+  is_setup_dismissed boolean NOT NULL DEFAULT false,
+  revision int NOT NULL DEFAULT 1,
   created_at timestamptz(3) NOT NULL
 );
 
@@ -23,6 +25,7 @@ CREATE TABLE locations (
   address text NOT NULL DEFAULT '',
   after_hours_phone text,
   mrn_prefix text NOT NULL DEFAULT '',
+  revision int NOT NULL DEFAULT 1,
   PRIMARY KEY (tenant_id, id)
 );
 
@@ -34,12 +37,35 @@ CREATE TABLE memberships (
   location_ids uuid[] NOT NULL DEFAULT '{}',
   can_sign_reports boolean NOT NULL,
   active boolean NOT NULL DEFAULT true,
+  revision int NOT NULL DEFAULT 1,
   PRIMARY KEY (tenant_id, id),
   UNIQUE (user_id, tenant_id),
   CHECK (role = 'admin' OR can_sign_reports = (role = 'radiologist'))
 );
 
 COMMENT ON COLUMN memberships.role IS '@type Role from tenants/permissions.ts';
+
+CREATE FUNCTION check_location_ids() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  IF NOT NEW.location_ids <@ ARRAY(SELECT id FROM locations WHERE tenant_id = NEW.tenant_id) THEN
+    RAISE EXCEPTION '%.location_ids holds an id that is not a location of tenant_id', TG_TABLE_NAME
+      USING ERRCODE = 'foreign_key_violation';
+  END IF;
+  RETURN NULL;
+END
+$$;
+
+-- The equivalent of a foreign key for the array location_ids. Locations are never deleted.
+CREATE PROCEDURE enforce_location_ids(target regclass) LANGUAGE plpgsql AS $$
+BEGIN
+  EXECUTE format(
+    'CREATE TRIGGER check_location_ids AFTER INSERT OR UPDATE OF location_ids ON %s
+     FOR EACH ROW EXECUTE FUNCTION check_location_ids()', target);
+END
+$$;
+
+CALL enforce_location_ids('memberships');
 
 -- The get_member_* functions return NULL without an active membership. Policies
 -- call them as (SELECT ...), which evaluates them once per query.
@@ -103,6 +129,16 @@ CREATE POLICY account_read ON tenants FOR SELECT TO sagitta_account
 GRANT SELECT ON tenants, locations, memberships TO sagitta_member;
 CREATE POLICY member_read ON tenants FOR SELECT TO sagitta_member
   USING (id = (SELECT get_member_tenant_id()));
+
+GRANT UPDATE ON tenants TO sagitta_member;
+CREATE POLICY admin_update ON tenants FOR UPDATE TO sagitta_member
+  USING (id = (SELECT get_member_tenant_id()) AND (SELECT get_member_role() = 'admin'));
+
+GRANT INSERT, UPDATE ON locations TO sagitta_member;
+CREATE POLICY admin_insert ON locations FOR INSERT TO sagitta_member
+  WITH CHECK (tenant_id = (SELECT get_member_tenant_id()) AND (SELECT get_member_role() = 'admin'));
+CREATE POLICY admin_update ON locations FOR UPDATE TO sagitta_member
+  USING (tenant_id = (SELECT get_member_tenant_id()) AND (SELECT get_member_role() = 'admin'));
 
 -- A radiologist can be assigned a case of any location.
 CREATE POLICY member_read ON locations FOR SELECT TO sagitta_member

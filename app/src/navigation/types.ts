@@ -63,6 +63,14 @@ export type StackParamList = {
 
   // Administration
   Team: undefined;
+  Member: { membershipId: string };
+  InvitationForm: undefined;
+  Locations: undefined;
+  LocationForm: { locationId?: string } | undefined;
+  TenantSettings: undefined;
+  AuditLog: undefined;
+  Tenants: undefined;
+  NewTenant: undefined;
 
   // Account
   ChangePassword: undefined;

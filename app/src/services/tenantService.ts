@@ -1,26 +1,68 @@
+import { invitationRoutes } from '@sagitta/core/tenants/invitationRoutes.ts';
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
-import { useApiQuery, type ApiQuery } from './api/hooks.ts';
+import type { QueryMeta } from '@tanstack/react-query';
+import { useSessionStore } from '../store/sessionStore.ts';
+import {
+  useApiMutation,
+  useApiQuery,
+  type ApiMutation,
+  type ApiQuery,
+} from './api/hooks.ts';
 
-type Routes = typeof tenantRoutes;
+type Routes = typeof tenantRoutes & typeof invitationRoutes;
+
+export const LIVE_TENANT_QUERY: { meta: QueryMeta } = {
+  meta: { refetchOn: ['account:updated', 'tenant:updated'] },
+};
+
+/** Everything that holds the previous tenant's data clears it in response. */
+export function selectTenant(tenantId: string | null): void {
+  useSessionStore.setState({ tenantId });
+}
 
 export function useOwnMembershipsQuery(): ApiQuery<
   Routes['listOwnMemberships']
 > {
-  return useApiQuery(
-    tenantRoutes.listOwnMemberships,
-    {},
-    { meta: { refetchOn: ['account:updated'] } },
-  );
+  return useApiQuery(tenantRoutes.listOwnMemberships, {}, LIVE_TENANT_QUERY);
 }
 
 export function useTenantQuery(): ApiQuery<Routes['getTenant']> {
-  return useApiQuery(tenantRoutes.getTenant, {});
+  return useApiQuery(tenantRoutes.getTenant, {}, LIVE_TENANT_QUERY);
 }
 
 export function useLocationsQuery(): ApiQuery<Routes['listLocations']> {
+  return useApiQuery(tenantRoutes.listLocations, {}, LIVE_TENANT_QUERY);
+}
+
+export function useCreateTenantMutation(): ApiMutation<Routes['createTenant']> {
+  return useApiMutation(tenantRoutes.createTenant, {
+    onSuccess: (tenant) => selectTenant(tenant.id),
+  });
+}
+
+export function useOwnInvitationsQuery(): ApiQuery<
+  Routes['listOwnInvitations']
+> {
   return useApiQuery(
-    tenantRoutes.listLocations,
+    invitationRoutes.listOwnInvitations,
     {},
     { meta: { refetchOn: ['account:updated'] } },
   );
+}
+
+export function useAcceptInvitationMutation(): ApiMutation<
+  Routes['acceptInvitation']
+> {
+  return useApiMutation(invitationRoutes.acceptInvitation, {
+    invalidates: [invitationRoutes.listOwnInvitations],
+    onSuccess: (membership) => selectTenant(membership.tenantId),
+  });
+}
+
+export function useDeclineInvitationMutation(): ApiMutation<
+  Routes['declineInvitation']
+> {
+  return useApiMutation(invitationRoutes.declineInvitation, {
+    invalidates: [invitationRoutes.listOwnInvitations],
+  });
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { auditErrorStatuses } from '../audit/errors.ts';
 import { authErrorStatuses } from '../auth/errors.ts';
 import { billingErrorStatuses } from '../billing/errors.ts';
 import { appointmentErrorStatuses } from '../appointments/errors.ts';
@@ -25,6 +26,7 @@ export const ERROR_STATUSES = {
   internal_error: 500,
   service_unavailable: 503,
   ...appointmentErrorStatuses,
+  ...auditErrorStatuses,
   ...authErrorStatuses,
   ...billingErrorStatuses,
   ...caseErrorStatuses,

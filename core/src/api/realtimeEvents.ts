@@ -7,6 +7,8 @@ export interface ServerEventPayloads {
   'notification:new': { notificationId: string };
   /** The user's memberships, invitations or profile changed. */
   'account:updated': Record<string, never>;
+  /** The tenant's settings, locations, members or invitations changed. */
+  'tenant:updated': Record<string, never>;
 }
 
 export type ServerEventName = keyof ServerEventPayloads;

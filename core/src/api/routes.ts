@@ -14,6 +14,7 @@ import { patientRoutes } from '../patients/routes.ts';
 import { reportRoutes } from '../reports/routes.ts';
 import { searchRoutes } from '../search/routes.ts';
 import { systemRoutes } from '../system/routes.ts';
+import { invitationRoutes } from '../tenants/invitationRoutes.ts';
 import { tenantRoutes } from '../tenants/routes.ts';
 import { uploadRoutes } from '../uploads/routes.ts';
 import { visitRoutes } from '../visits/routes.ts';
@@ -32,6 +33,7 @@ export const allRoutes: Record<string, RouteDefinition> = {
   ...doctorRoutes,
   ...imagingRoutes,
   ...insightRoutes,
+  ...invitationRoutes,
   ...measurementRoutes,
   ...notificationRoutes,
   ...patientRoutes,

@@ -6,6 +6,19 @@ export const AUDIT_ACTIONS = [
 
   // Tenant administration
   'tenant_created',
+  'tenant_updated',
+  'location_created',
+  'location_updated',
+  'invitation_sent',
+  'invitation_resent',
+  'invitation_revoked',
+  'invitation_accepted',
+  'invitation_declined',
+  'access_changed',
+  'member_deactivated',
+  'member_reactivated',
+  'case_released',
+  'audit_log_exported',
 
   // Patients and visits
   'patient_opened',

@@ -1,9 +1,16 @@
 import { defineRoute } from '../api/defineRoute.ts';
+import { idParamsSchema } from '../api/fields.ts';
 import { createPageSchema } from '../api/pagination.ts';
 import {
+  locationChangesSchema,
   locationSchema,
+  membershipChangesSchema,
+  membershipSchema,
+  newLocationSchema,
   newTenantSchema,
   ownMembershipSchema,
+  setupProgressSchema,
+  tenantChangesSchema,
   tenantSchema,
 } from './schemas.ts';
 
@@ -30,11 +37,59 @@ export const tenantRoutes = {
     access: 'tenant:read',
     response: tenantSchema,
   }),
+  updateTenant: defineRoute({
+    method: 'PATCH',
+    path: '/tenant',
+    summary: "Change the current tenant's settings",
+    access: 'tenant:manage',
+    body: tenantChangesSchema,
+    response: tenantSchema,
+  }),
+  getSetupProgress: defineRoute({
+    method: 'GET',
+    path: '/tenant/setup-progress',
+    summary: 'Get the state of the set-up checklist',
+    access: 'tenant:manage',
+    response: setupProgressSchema,
+  }),
   listLocations: defineRoute({
     method: 'GET',
     path: '/locations',
     summary: "List the caller's locations; an admin has all",
     access: 'tenant:read',
     response: createPageSchema(locationSchema),
+  }),
+  createLocation: defineRoute({
+    method: 'POST',
+    path: '/locations',
+    summary: 'Add a location',
+    access: 'tenant:manage',
+    body: newLocationSchema,
+    response: locationSchema,
+  }),
+  updateLocation: defineRoute({
+    method: 'PATCH',
+    path: '/locations/:id',
+    summary: 'Change a location',
+    access: 'tenant:manage',
+    params: idParamsSchema,
+    body: locationChangesSchema,
+    response: locationSchema,
+  }),
+  listMemberships: defineRoute({
+    method: 'GET',
+    path: '/memberships',
+    summary: "List the tenant's members, the deactivated ones last",
+    access: 'tenant:manage',
+    response: createPageSchema(membershipSchema),
+  }),
+  updateMembership: defineRoute({
+    method: 'PATCH',
+    path: '/memberships/:id',
+    summary: "Change a member's access, or deactivate or reactivate them",
+    access: 'tenant:manage',
+    params: idParamsSchema,
+    body: membershipChangesSchema,
+    response: membershipSchema,
   }),
 };

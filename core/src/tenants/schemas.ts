@@ -1,10 +1,29 @@
 import { z } from 'zod';
 import {
   createRequiredTextSchema,
+  createTextSchema,
+  emailSchema,
   idSchema,
+  timestampSchema,
   timezoneSchema,
 } from '../api/fields.ts';
+import { phoneInputSchema } from '../text/phoneNumbers.ts';
+import { accessSchema } from './access.ts';
+import { COUNTRY_CODES, CURRENCY_CODES } from './currencies.ts';
 import { ROLES } from './permissions.ts';
+
+export const INVITATION_LIFETIME_DAYS = 7;
+
+function createCodeSchema(codes: string[]): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .toUpperCase()
+    .refine((code) => codes.includes(code));
+}
+
+/** If given, a change is refused unless it is the record's current revision. */
+const expectedRevisionShape = { revision: z.int().optional() };
 
 export const tenantSchema = z.object({
   id: idSchema,
@@ -12,8 +31,29 @@ export const tenantSchema = z.object({
   pendingThresholdHours: z.int(),
   /** ISO 4217 code. */
   currency: z.string(),
+  isSetupDismissed: z.boolean(),
+  revision: z.int(),
 });
 export type Tenant = z.infer<typeof tenantSchema>;
+
+export const tenantSettingsSchema = z.object({
+  name: createRequiredTextSchema(120),
+  pendingThresholdHours: z.int('not_whole_hours').min(1).max(720),
+  currency: createCodeSchema(CURRENCY_CODES),
+});
+
+export const tenantChangesSchema = tenantSettingsSchema
+  .extend({ isSetupDismissed: z.boolean(), ...expectedRevisionShape })
+  .partial();
+export type TenantChanges = z.infer<typeof tenantChangesSchema>;
+
+export const setupProgressSchema = z.object({
+  hasLocationDetails: z.boolean(),
+  hasTeam: z.boolean(),
+  hasPatient: z.boolean(),
+  hasStudy: z.boolean(),
+});
+export type SetupProgress = z.infer<typeof setupProgressSchema>;
 
 export const locationSchema = z.object({
   id: idSchema,
@@ -24,26 +64,94 @@ export const locationSchema = z.object({
   address: z.string(),
   afterHoursPhone: z.string().nullable(),
   mrnPrefix: z.string(),
+  revision: z.int(),
 });
 export type Location = z.infer<typeof locationSchema>;
 
-/** A membership as its own user sees it. */
-export const ownMembershipSchema = z.object({
-  id: idSchema,
-  tenantId: idSchema,
-  tenantName: z.string(),
-  role: z.enum(ROLES),
-  locationIds: z.array(idSchema),
-  canSignReports: z.boolean(),
+export const locationFieldsSchema = z.object({
+  name: createRequiredTextSchema(120),
+  timezone: timezoneSchema,
+  country: createCodeSchema(COUNTRY_CODES),
+  address: createTextSchema(500).optional(),
+  afterHoursPhone: phoneInputSchema,
+  mrnPrefix: createTextSchema(12)
+    .regex(/^([\p{L}\p{N}][\p{L}\p{M}\p{N}./_-]*)?$/u, 'invalid_mrn_prefix')
+    .optional(),
 });
-export type OwnMembership = z.infer<typeof ownMembershipSchema>;
+
+export const newLocationSchema = locationFieldsSchema
+  .partial({ country: true })
+  .extend({ id: idSchema.optional() });
+export type NewLocation = z.infer<typeof newLocationSchema>;
+
+export const locationChangesSchema = locationFieldsSchema
+  .extend(expectedRevisionShape)
+  .partial();
+export type LocationChanges = z.infer<typeof locationChangesSchema>;
 
 export const newTenantSchema = z.object({
   id: idSchema.optional(),
-  name: createRequiredTextSchema(120),
-  location: z.object({
-    name: createRequiredTextSchema(120),
-    timezone: timezoneSchema,
+  name: tenantSettingsSchema.shape.name,
+  location: newLocationSchema.pick({
+    name: true,
+    timezone: true,
+    country: true,
   }),
+  /** Whether the creator also reads and signs. */
+  canSignReports: z.boolean().default(false),
 });
 export type NewTenant = z.infer<typeof newTenantSchema>;
+
+/** A membership as its own user sees it. */
+export const ownMembershipSchema = accessSchema.extend({
+  id: idSchema,
+  tenantId: idSchema,
+  tenantName: z.string(),
+});
+export type OwnMembership = z.infer<typeof ownMembershipSchema>;
+
+export const membershipSchema = accessSchema.extend({
+  id: idSchema,
+  userId: idSchema,
+  displayName: z.string(),
+  email: z.string(),
+  active: z.boolean(),
+  revision: z.int(),
+});
+export type Membership = z.infer<typeof membershipSchema>;
+
+export const membershipChangesSchema = accessSchema
+  .extend({ active: z.boolean(), ...expectedRevisionShape })
+  .partial();
+export type MembershipChanges = z.infer<typeof membershipChangesSchema>;
+
+export const invitationSchema = accessSchema.extend({
+  id: idSchema,
+  email: z.string(),
+  inviterName: z.string(),
+  expiresAt: timestampSchema,
+  isExpired: z.boolean(),
+});
+export type Invitation = z.infer<typeof invitationSchema>;
+
+export const newInvitationSchema = z.object({
+  id: idSchema.optional(),
+  email: emailSchema,
+  role: accessSchema.shape.role,
+  locationIds: accessSchema.shape.locationIds.default([]),
+  canSignReports: z.boolean().optional(),
+  /** The language of the e-mail. */
+  language: z.enum(['en', 'pl']).default('en'),
+});
+export type NewInvitation = z.infer<typeof newInvitationSchema>;
+export type InvitationLanguage = NewInvitation['language'];
+
+/** An invitation as its addressee sees it. */
+export const ownInvitationSchema = z.object({
+  tenantId: idSchema,
+  tenantName: z.string(),
+  role: z.enum(ROLES),
+  inviterName: z.string(),
+  inviterEmail: z.string(),
+});
+export type OwnInvitation = z.infer<typeof ownInvitationSchema>;

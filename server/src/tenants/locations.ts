@@ -1,10 +1,22 @@
-import type { Location } from '@sagitta/core/tenants/schemas.ts';
+import { randomUUID } from 'node:crypto';
+import type {
+  Location,
+  LocationChanges,
+  NewLocation,
+} from '@sagitta/core/tenants/schemas.ts';
 import { sql, type RawBuilder } from 'kysely';
+import { listFieldChanges } from '../audit/fieldChanges.ts';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import {
   createFieldError,
   requireRow,
 } from '../infrastructure/http/ApiError.ts';
+import { publishEvent } from '../infrastructure/realtime/publish.ts';
+import { rooms } from '../infrastructure/realtime/rooms.ts';
+import { lockAdministrationAsAdmin } from './administrationLock.ts';
+import { checkRevision } from './checkRevision.ts';
+import { normalizePhoneField } from './normalizePhoneField.ts';
 
 /** SQL condition: `column` holds one of the caller's locations. */
 export function isMemberLocation(column: string): RawBuilder<boolean> {
@@ -51,4 +63,89 @@ export async function requireLocations(
   if (locations.length < new Set(locationIds).size) {
     throw createFieldError('locationIds', 'invalid');
   }
+}
+
+/** A retry with the same `id` applies its values to the location that the first call made. */
+export async function createLocation(
+  context: TenantContext,
+  { id = randomUUID(), ...request }: NewLocation,
+): Promise<Location> {
+  const { db, tenantId } = context;
+  await lockAdministrationAsAdmin(context);
+  await checkNameIsUnique(context, id, request.name);
+  const afterHoursPhone = normalizePhoneField(
+    'afterHoursPhone',
+    request.afterHoursPhone,
+    request.country ?? null,
+  );
+  const location = await db
+    .insertInto('locations')
+    .values({ ...request, afterHoursPhone, tenantId, id })
+    .onConflict((conflict) => conflict.doNothing())
+    .returningAll()
+    .executeTakeFirst();
+  if (!location) return updateLocation(context, id, request);
+  await recordAuditEvent(context, 'location_created', { entityId: id });
+  await publishLocationUpdate(context, id);
+  return location;
+}
+
+export async function updateLocation(
+  context: TenantContext,
+  id: string,
+  { revision, ...fields }: LocationChanges,
+): Promise<Location> {
+  const { db, tenantId } = context;
+  await lockAdministrationAsAdmin(context);
+  const location = await getLocation(context, id);
+  if (fields.afterHoursPhone !== undefined) {
+    fields.afterHoursPhone = normalizePhoneField(
+      'afterHoursPhone',
+      fields.afterHoursPhone,
+      fields.country ?? location.country,
+    );
+  }
+  const changes = listFieldChanges(location, fields);
+  if (changes.length === 0) return location;
+  checkRevision(location, revision);
+  if (fields.name) await checkNameIsUnique(context, id, fields.name);
+  await recordAuditEvent(context, 'location_updated', {
+    entityId: id,
+    details: { changes },
+  });
+  await publishLocationUpdate(context, id);
+  return db
+    .updateTable('locations')
+    .set({ ...fields, revision: location.revision + 1 })
+    .where((eb) => eb.and({ tenantId, id }))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Access is granted by picking a location's name, so two must not look alike. */
+async function checkNameIsUnique(
+  { db, tenantId }: TenantContext,
+  locationId: string,
+  name: string,
+): Promise<void> {
+  const duplicate = await db
+    .selectFrom('locations')
+    .select('id')
+    .where('tenantId', '=', tenantId)
+    .where('id', '!=', locationId)
+    .where(sql<boolean>`fold_search_text(name) = fold_search_text(${name})`)
+    .executeTakeFirst();
+  if (duplicate) throw createFieldError('name', 'location_name_exists');
+}
+
+function publishLocationUpdate(
+  context: TenantContext,
+  locationId: string,
+): Promise<void> {
+  const { tenantId } = context;
+  const roomNames = [
+    rooms.forAdmins(tenantId),
+    rooms.forLocation(tenantId, locationId),
+  ];
+  return publishEvent(context, roomNames, 'tenant:updated', {});
 }

@@ -1,29 +1,117 @@
+import type {
+  RouteDefinition,
+  RouteOutput,
+} from '@sagitta/core/api/defineRoute.ts';
+import { invitationRoutes } from '@sagitta/core/tenants/invitationRoutes.ts';
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
+import type { AccountContext } from '../infrastructure/database/contexts.ts';
 import { createSinglePage } from '../infrastructure/database/pagination.ts';
+import type { Session } from '../infrastructure/http/authenticate.ts';
 import {
   implementRoute,
   implementTenantRoute,
+  type RouteCall,
+  type RouteHandler,
 } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
-import { listLocations } from './locations.ts';
-import { listOwnMemberships } from './memberships.ts';
-import { createTenant, getTenant } from './tenants.ts';
+import { createTenant } from './createTenant.ts';
+import {
+  createInvitation,
+  listInvitations,
+  renewInvitation,
+  revokeInvitation,
+} from './invitations.ts';
+import { createLocation, listLocations, updateLocation } from './locations.ts';
+import { listMemberships, listOwnMemberships } from './memberships.ts';
+import {
+  acceptInvitation,
+  declineInvitation,
+  listOwnInvitations,
+} from './ownInvitations.ts';
+import { sendInvitation } from './sendInvitation.ts';
+import { getSetupProgress, getTenant, updateTenant } from './tenants.ts';
+import { updateMembership } from './updateMembership.ts';
+
+/** Binds a handler that runs in one account transaction, committed before the response. */
+function implementAccountRoute<
+  Route extends RouteDefinition & { access: 'session' },
+>(
+  route: Route,
+  handle: (
+    context: AccountContext,
+    call: RouteCall<Route>,
+  ) => Promise<RouteOutput<Route>>,
+): RouteHandler {
+  return {
+    route,
+    handle: (call: RouteCall<Route> & { session: Session }) =>
+      call.services.database.runInAccountTransaction(
+        call.session.userId,
+        (context) => handle(context, call),
+      ),
+  };
+}
 
 export const tenantModule: DomainModule = {
   routes: [
-    implementRoute(tenantRoutes.listOwnMemberships, ({ services, session }) =>
-      services.database
-        .runInAccountTransaction(session.userId, listOwnMemberships)
-        .then(createSinglePage),
-    ),
-    implementRoute(tenantRoutes.createTenant, ({ services, session, body }) =>
-      services.database.runInAccountTransaction(session.userId, (context) =>
+    implementAccountRoute(
+      tenantRoutes.createTenant,
+      (context, { services, body }) =>
         createTenant(context, body, services.config.STORAGE_ENCRYPTION_KEY),
-      ),
     ),
     implementTenantRoute(tenantRoutes.getTenant, getTenant),
+    implementTenantRoute(tenantRoutes.updateTenant, (context, { body }) =>
+      updateTenant(context, body),
+    ),
+    implementTenantRoute(tenantRoutes.getSetupProgress, getSetupProgress),
+
     implementTenantRoute(tenantRoutes.listLocations, (context) =>
       listLocations(context).then(createSinglePage),
+    ),
+    implementTenantRoute(tenantRoutes.createLocation, (context, { body }) =>
+      createLocation(context, body),
+    ),
+    implementTenantRoute(
+      tenantRoutes.updateLocation,
+      (context, { params, body }) => updateLocation(context, params.id, body),
+    ),
+
+    implementAccountRoute(tenantRoutes.listOwnMemberships, (context) =>
+      listOwnMemberships(context).then(createSinglePage),
+    ),
+    implementTenantRoute(tenantRoutes.listMemberships, (context) =>
+      listMemberships(context).then(createSinglePage),
+    ),
+    implementTenantRoute(
+      tenantRoutes.updateMembership,
+      (context, { params, body }) => updateMembership(context, params.id, body),
+    ),
+
+    implementTenantRoute(invitationRoutes.listInvitations, (context) =>
+      listInvitations(context).then(createSinglePage),
+    ),
+    implementRoute(invitationRoutes.createInvitation, (call) =>
+      sendInvitation(call, (context) => createInvitation(context, call.body)),
+    ),
+    implementRoute(invitationRoutes.resendInvitation, (call) =>
+      sendInvitation(call, (context) =>
+        renewInvitation(context, call.params.id),
+      ),
+    ),
+    implementTenantRoute(
+      invitationRoutes.revokeInvitation,
+      (context, { params }) => revokeInvitation(context, params.id),
+    ),
+    implementAccountRoute(invitationRoutes.listOwnInvitations, (context) =>
+      listOwnInvitations(context).then(createSinglePage),
+    ),
+    implementAccountRoute(
+      invitationRoutes.acceptInvitation,
+      (context, { params }) => acceptInvitation(context, params.tenantId),
+    ),
+    implementAccountRoute(
+      invitationRoutes.declineInvitation,
+      (context, { params }) => declineInvitation(context, params.tenantId),
     ),
   ],
 };

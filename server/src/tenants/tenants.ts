@@ -1,13 +1,17 @@
-import { randomUUID } from 'node:crypto';
-import type { NewTenant, Tenant } from '@sagitta/core/tenants/schemas.ts';
+import type {
+  SetupProgress,
+  Tenant,
+  TenantChanges,
+} from '@sagitta/core/tenants/schemas.ts';
+import { sql } from 'kysely';
+import { listFieldChanges } from '../audit/fieldChanges.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
-import {
-  runAsSystem,
-  type AccountContext,
-  type TenantContext,
-} from '../infrastructure/database/contexts.ts';
-import { ApiError } from '../infrastructure/http/ApiError.ts';
-import { createTenantKey } from '../infrastructure/storage/tenantKeys.ts';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import { requireRow } from '../infrastructure/http/ApiError.ts';
+import { publishEvent } from '../infrastructure/realtime/publish.ts';
+import { rooms } from '../infrastructure/realtime/rooms.ts';
+import { lockAdministrationAsAdmin } from './administrationLock.ts';
+import { checkRevision } from './checkRevision.ts';
 
 export function getTenant({ db, tenantId }: TenantContext): Promise<Tenant> {
   return db
@@ -17,40 +21,45 @@ export function getTenant({ db, tenantId }: TenantContext): Promise<Tenant> {
     .executeTakeFirstOrThrow();
 }
 
-export async function createTenant(
-  context: AccountContext,
-  { id: tenantId = randomUUID(), name, location }: NewTenant,
-  masterKey: Buffer,
+export async function updateTenant(
+  context: TenantContext,
+  { revision, ...fields }: TenantChanges,
 ): Promise<Tenant> {
-  const { db, now, userId } = context;
-  await runAsSystem(context, tenantId, async (systemContext) => {
-    const inserted = await db
-      .insertInto('tenants')
-      .values({ id: tenantId, name, createdAt: now })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning('id')
-      .executeTakeFirst();
-    if (!inserted) return;
-    await createTenantKey(systemContext, masterKey);
-    await db
-      .insertInto('locations')
-      .values({ ...location, tenantId })
-      .execute();
-    await db
-      .insertInto('memberships')
-      .values({ tenantId, userId, role: 'admin', canSignReports: false })
-      .execute();
-    await recordAuditEvent(systemContext, 'tenant_created', {
-      entityId: tenantId,
-    });
+  const { db, tenantId } = context;
+  await lockAdministrationAsAdmin(context);
+  const tenant = await getTenant(context);
+  const changes = listFieldChanges(tenant, fields);
+  if (changes.length === 0) return tenant;
+  checkRevision(tenant, revision);
+  await recordAuditEvent(context, 'tenant_updated', {
+    entityId: tenantId,
+    details: { changes },
   });
-
-  // Read as the account, which sees the tenant only if it is a member.
-  const tenant = await db
-    .selectFrom('tenants')
-    .selectAll()
+  await publishEvent(
+    context,
+    [rooms.forTenant(tenantId)],
+    'tenant:updated',
+    {},
+  );
+  return db
+    .updateTable('tenants')
+    .set({ ...fields, revision: tenant.revision + 1 })
     .where('id', '=', tenantId)
-    .executeTakeFirst();
-  if (!tenant) throw new ApiError('id_conflict', 'id is already in use');
-  return tenant;
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function getSetupProgress({
+  db,
+  tenantId,
+}: TenantContext): Promise<SetupProgress> {
+  const isOwn = sql`tenant_id = ${tenantId}`;
+  const { rows } = await sql<SetupProgress>`SELECT
+    EXISTS (SELECT FROM locations WHERE ${isOwn} AND address <> '') AS has_location_details,
+    EXISTS (SELECT FROM memberships WHERE ${isOwn} OFFSET 1)
+      OR EXISTS (SELECT FROM invitations WHERE ${isOwn}) AS has_team,
+    EXISTS (SELECT FROM patients WHERE ${isOwn}) AS has_patient,
+    EXISTS (SELECT FROM cases WHERE ${isOwn} AND uploaded_at IS NOT NULL) AS has_study
+  `.execute(db);
+  return requireRow(rows[0], 'tenant');
 }

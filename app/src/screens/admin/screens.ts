@@ -1,3 +1,11 @@
 import type { ScreenDefinition } from '../../navigation/types.ts';
+import { AdminScreen } from './AdminScreen.tsx';
 
-export const adminScreens: ScreenDefinition[] = [];
+export const adminScreens: ScreenDefinition[] = [
+  {
+    name: 'Admin',
+    path: 'admin',
+    component: AdminScreen,
+    permission: 'tenant:manage',
+  },
+];

@@ -4,7 +4,11 @@ import {
 } from '@sagitta/core/api/defineRoute.ts';
 import { hasPermission } from '@sagitta/core/tenants/permissions.ts';
 import type { Request } from 'express';
-import { recordAuditEvent } from '../../audit/recordAuditEvent.ts';
+import {
+  describeOperation,
+  recordDeactivatedAccess,
+  recordMissingPermission,
+} from '../../audit/refusals.ts';
 import type { Services } from '../../services.ts';
 import { ApiError } from './ApiError.ts';
 import { authenticateCaller, type Caller } from './authenticate.ts';
@@ -29,16 +33,21 @@ export async function authorizeRequest(
   if (access === 'session') return caller;
 
   if (!caller.member) {
+    await recordDeactivatedAccess(
+      services.database,
+      { userId: caller.session.userId, tenantId: request.get(TENANT_HEADER) },
+      describeOperation(route),
+    );
     throw new ApiError(
       'not_a_member',
       `caller has no active membership of the tenant in ${TENANT_HEADER}`,
     );
   }
   if (!hasPermission(caller.member, access)) {
-    await services.database.runInTenantTransaction(caller.member, (context) =>
-      recordAuditEvent(context, 'access_refused', {
-        details: { route: `${route.method} ${route.path}` },
-      }),
+    await recordMissingPermission(
+      services.database,
+      caller.member,
+      describeOperation(route),
     );
     throw new ApiError('forbidden', `permission ${access} is required`);
   }

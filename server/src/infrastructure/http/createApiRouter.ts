@@ -7,6 +7,10 @@ import { getValidationCode } from '@sagitta/core/api/getValidationCode.ts';
 import compression from 'compression';
 import express, { type RequestHandler, type Router } from 'express';
 import type { z } from 'zod';
+import {
+  describeOperation,
+  recordHiddenRecordAccess,
+} from '../../audit/refusals.ts';
 import type { Services } from '../../services.ts';
 import { ApiError } from './ApiError.ts';
 import { authorizeRequest } from './authorizeRequest.ts';
@@ -60,7 +64,24 @@ function createRequestHandler(
     };
     if (route.responseContentType) response.type(route.responseContentType);
 
-    const result = await handle(call as never);
+    let result: unknown;
+    try {
+      result = await handle(call as never);
+    } catch (error) {
+      const isNotFound =
+        error instanceof ApiError && error.code === 'not_found';
+      if (isNotFound && caller?.member) {
+        await recordHiddenRecordAccess(
+          services.database,
+          caller.member,
+          describeOperation(route),
+          [call.params, call.query, call.body].flatMap(
+            (part) => Object.values(part ?? {}) as unknown[],
+          ),
+        );
+      }
+      throw error;
+    }
     if (route.response) {
       // Parsing strips every column that the route doesn't declare.
       response.json(route.response.parse(result));

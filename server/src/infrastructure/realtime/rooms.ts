@@ -2,6 +2,7 @@
 export const rooms = {
   forSession: (sessionId: string): string => `session:${sessionId}`,
   forAccount: (userId: string): string => `account:${userId}`,
+  forTenant: (tenantId: string): string => `${tenantId}:members`,
   forUser: (tenantId: string, userId: string): string =>
     `${tenantId}:user:${userId}`,
   forAdmins: (tenantId: string): string => `${tenantId}:admins`,

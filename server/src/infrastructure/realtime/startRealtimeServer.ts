@@ -2,6 +2,7 @@ import type { Server as HttpServer } from 'node:http';
 import { idSchema } from '@sagitta/core/api/fields.ts';
 import type { ClientEvents } from '@sagitta/core/api/realtimeEvents.ts';
 import { Server, type DefaultEventsMap, type Socket } from 'socket.io';
+import { recordHiddenRecordAccess } from '../../audit/refusals.ts';
 import type { Services } from '../../services.ts';
 import { ApiError } from '../http/ApiError.ts';
 import { authenticateCaller, type Caller } from '../http/authenticate.ts';
@@ -89,6 +90,7 @@ function listRoomNames({ session, member }: Caller): string[] {
   if (!member) return roomNames;
   const { tenantId, userId, role, locationIds } = member;
   return roomNames.concat(
+    rooms.forTenant(tenantId),
     rooms.forUser(tenantId, userId),
     role === 'admin'
       ? rooms.forAdmins(tenantId)
@@ -134,7 +136,13 @@ async function joinCaseRoom(
         .where('id', '=', idSchema.parse(caseId))
         .executeTakeFirst(),
   );
-  if (!visibleCase) return false;
+  if (!visibleCase) {
+    const operation = { route: 'socket join', permission: 'cases:read' };
+    await recordHiddenRecordAccess(services.database, member, operation, [
+      caseId,
+    ]);
+    return false;
+  }
   await socket.join(rooms.forCase(member.tenantId, visibleCase.id));
   return true;
 }

@@ -1,0 +1,41 @@
+import type { ParseKeys } from 'i18next';
+import type { LucideIcon } from 'lucide-react-native';
+import Building from 'lucide-react-native/icons/building';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Users from 'lucide-react-native/icons/users';
+import type { StackParamList } from '../../navigation/types.ts';
+
+interface AdminMenuItem {
+  screen: keyof StackParamList;
+  icon: LucideIcon;
+  title: ParseKeys;
+  description: ParseKeys;
+}
+
+export const ADMIN_MENU = [
+  {
+    screen: 'Team',
+    icon: Users,
+    title: 'admin.team.title',
+    description: 'admin.team.description',
+  },
+  {
+    screen: 'Locations',
+    icon: Building,
+    title: 'admin.locations.title',
+    description: 'admin.locations.description',
+  },
+  {
+    screen: 'TenantSettings',
+    icon: SlidersHorizontal,
+    title: 'admin.settings.title',
+    description: 'admin.settings.description',
+  },
+  {
+    screen: 'AuditLog',
+    icon: ScrollText,
+    title: 'audit.title',
+    description: 'audit.description',
+  },
+] as const satisfies AdminMenuItem[];

@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { getDefaultCurrency } from '@sagitta/core/tenants/currencies.ts';
+import type { NewTenant, Tenant } from '@sagitta/core/tenants/schemas.ts';
+import { listFieldChanges } from '../audit/fieldChanges.ts';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import {
+  runAsSystem,
+  type AccountContext,
+  type TenantContext,
+} from '../infrastructure/database/contexts.ts';
+import { ApiError } from '../infrastructure/http/ApiError.ts';
+import { createTenantKey } from '../infrastructure/storage/tenantKeys.ts';
+import { listLocations, updateLocation } from './locations.ts';
+import { listMemberships } from './memberships.ts';
+import { publishTeamUpdate } from './publishTeamUpdate.ts';
+import { updateTenant } from './tenants.ts';
+import { updateMembership } from './updateMembership.ts';
+
+export function createTenant(
+  accountContext: AccountContext,
+  { id: tenantId = randomUUID(), ...fields }: NewTenant,
+  masterKey: Buffer,
+): Promise<Tenant> {
+  const { db, now, userId } = accountContext;
+  const { name, location, canSignReports } = fields;
+  return runAsSystem(accountContext, tenantId, async (context) => {
+    const currency = getDefaultCurrency(location.country);
+    const tenant = await db
+      .insertInto('tenants')
+      .values({ id: tenantId, name, currency, createdAt: now })
+      .onConflict((conflict) => conflict.doNothing())
+      .returningAll()
+      .executeTakeFirst();
+    if (!tenant) return applyRetry(context, fields);
+
+    await createTenantKey(context, masterKey);
+    await db
+      .insertInto('locations')
+      .values({ ...location, tenantId })
+      .execute();
+    const access = { role: 'admin', canSignReports } as const;
+    await db
+      .insertInto('memberships')
+      .values({ ...access, tenantId, userId })
+      .execute();
+    await recordAuditEvent(context, 'tenant_created', {
+      entityId: tenantId,
+      details: { changes: listFieldChanges({}, { name, ...access }) },
+    });
+    await publishTeamUpdate(context, userId);
+    return tenant;
+  });
+}
+
+/** A retry may carry edited values. It applies only to a tenant that is still as the caller created it. */
+async function applyRetry(
+  context: TenantContext,
+  { name, location, canSignReports }: NewTenant,
+): Promise<Tenant> {
+  const [membership, otherMembership] = await listMemberships(context);
+  const [firstLocation, otherLocation] = await listLocations(context);
+  if (
+    membership?.userId !== context.userId ||
+    !firstLocation ||
+    otherMembership ||
+    otherLocation
+  ) {
+    throw new ApiError('id_conflict', 'id is already in use');
+  }
+  await updateLocation(context, firstLocation.id, location);
+  await updateMembership(context, membership.id, { canSignReports });
+  const currency = location.country && getDefaultCurrency(location.country);
+  return updateTenant(context, { name, currency });
+}
