@@ -16,10 +16,21 @@ CREATE TABLE visits (
   FOREIGN KEY (tenant_id, doctor_id) REFERENCES doctors,
   FOREIGN KEY (tenant_id, location_id) REFERENCES locations
 );
+CREATE INDEX ON visits (tenant_id, location_id, date, id);
+CREATE INDEX ON visits (tenant_id, doctor_id);
 
 CALL enable_tenant_isolation('visits');
 
-GRANT SELECT ON visits TO sagitta_member;
+GRANT SELECT, INSERT, UPDATE (doctor_id, date, reason, notes, revision) ON visits TO sagitta_member;
 CREATE POLICY member_read ON visits FOR SELECT TO sagitta_member
+  USING (tenant_id = (SELECT get_member_tenant_id())
+    AND location_id = ANY ((SELECT get_record_location_ids())::uuid[]));
+CREATE POLICY member_insert ON visits FOR INSERT TO sagitta_member
+  WITH CHECK (tenant_id = (SELECT get_member_tenant_id())
+    AND location_id = ANY ((SELECT get_record_location_ids())::uuid[])
+    AND is_patient_at_location(patient_id, location_id)
+    AND is_doctor_at_location(doctor_id, location_id));
+-- A visit can still be edited after its doctor has left the location.
+CREATE POLICY member_update ON visits FOR UPDATE TO sagitta_member
   USING (tenant_id = (SELECT get_member_tenant_id())
     AND location_id = ANY ((SELECT get_record_location_ids())::uuid[]));

@@ -13,7 +13,7 @@ CREATE INDEX ON patient_identifiers USING gin (tenant_id, fold_search_text(exter
 CREATE INDEX ON cases (tenant_id, assignee_id, location_id) WHERE assignee_id IS NOT NULL;
 
 -- One or two letters have a trigram only at the start of a word, so they match only there.
-CREATE FUNCTION build_patient_patterns(query text) RETURNS text[]
+CREATE FUNCTION build_name_patterns(query text) RETURNS text[]
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 BEGIN
   RETURN ARRAY(
@@ -91,7 +91,7 @@ DECLARE
   member_location_ids uuid[] := get_member_location_ids();
   scope_ids uuid[] := ARRAY(
     SELECT id FROM unnest(member_location_ids) AS id WHERE id = coalesce(given_location_id, id));
-  patterns text[] := build_patient_patterns(query);
+  patterns text[] := build_name_patterns(query);
   prefix text := (split_search_terms(query))[1];
   after_name text := coalesce((
     SELECT sort_name FROM patients

@@ -1,3 +1,4 @@
+import type { RecordEntry } from '@sagitta/core/patients/recordEntries.ts';
 import { patientRoutes } from '@sagitta/core/patients/routes.ts';
 import {
   duplicateLookupSchema,
@@ -37,7 +38,7 @@ export function usePatientsQuery(
   return usePagedQuery(
     patientRoutes.searchPatients,
     { body: { ...filter, limit } },
-    { keepsPreviousRows: true },
+    { keepsPreviousRows: true, meta: { refetchOn: ['patient:updated'] } },
   );
 }
 
@@ -49,6 +50,23 @@ export function usePatientQuery(
     patientRoutes.getPatient,
     { params: { id: patientId ?? '' } },
     { enabled: Boolean(patientId), refetchOnWindowFocus: false },
+  );
+}
+
+export function useTimelineQuery(id: string): PagedQuery<RecordEntry> {
+  return usePagedQuery(
+    patientRoutes.listTimeline,
+    { params: { id }, query: {} },
+    {
+      meta: {
+        refetchOn: [
+          'appointment:updated',
+          'case:updated',
+          'invoice:updated',
+          'visit:updated',
+        ],
+      },
+    },
   );
 }
 

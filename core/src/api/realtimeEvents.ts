@@ -2,6 +2,9 @@
 export interface ServerEventPayloads {
   'case:updated': { caseId: string };
   'appointment:updated': { appointmentId: string };
+  /** Without an id: a location's radiologists may not see the patient. */
+  'patient:updated': Record<string, never>;
+  'visit:updated': { visitId: string };
   'doctor:updated': { doctorId: string };
   'invoice:updated': { invoiceId: string };
   'notification:new': { notificationId: string };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { defineRoute } from '../api/defineRoute.ts';
 import { idParamsSchema, idSchema } from '../api/fields.ts';
 import { createPageSchema, pageRequestShape } from '../api/pagination.ts';
+import { recordEntrySchema } from './recordEntries.ts';
 import {
   duplicateLookupSchema,
   newPatientSchema,
@@ -61,6 +62,15 @@ export const patientRoutes = {
     access: 'records:read',
     params: idParamsSchema,
     response: patientSchema,
+  }),
+  listTimeline: defineRoute({
+    method: 'GET',
+    path: '/patients/:id/timeline',
+    summary: "List a patient's records of every kind, newest first",
+    access: 'records:read',
+    params: idParamsSchema,
+    query: z.object(pageRequestShape),
+    response: createPageSchema(recordEntrySchema),
   }),
   updatePatient: defineRoute({
     method: 'PATCH',

@@ -9,7 +9,7 @@ import {
 } from '../api/fields.ts';
 import { revisionSchema } from '../api/revisions.ts';
 import { phoneInputSchema } from '../text/phoneNumbers.ts';
-import { EARLIEST_DATE } from '../text/typedDates.ts';
+import { calendarDateSchema } from '../time/calendarDates.ts';
 
 export const SEXES = ['F', 'M', 'O', 'U'] as const;
 export type Sex = (typeof SEXES)[number];
@@ -60,7 +60,7 @@ const patientFieldsSchema = z.object({
   externalId: externalIdSchema.optional(),
   firstName: createTextSchema(120),
   lastName: createRequiredTextSchema(120),
-  birthDate: dateSchema.refine((date) => date >= EARLIEST_DATE, 'invalid_date'),
+  birthDate: calendarDateSchema,
   sex: z.enum(SEXES),
   phone: phoneInputSchema,
   email: z

@@ -1,4 +1,4 @@
-import { dateSchema } from '../api/fields.ts';
+import { calendarDateSchema } from '../time/calendarDates.ts';
 import { foldText } from './foldText.ts';
 
 export type DatePart = 'day' | 'month' | 'year';
@@ -10,8 +10,6 @@ export interface DateLayout {
   /** Folded abbreviations, January first: the locale's twelve, then the English ones. */
   monthPrefixes: string[];
 }
-
-export const EARLIEST_DATE = '1900-01-01';
 
 const ISO_PARTS: DatePart[] = ['year', 'month', 'day'];
 const SAMPLE_DATE = { year: '1987', month: '11', day: '23' };
@@ -44,7 +42,7 @@ export function buildDateLayout(locale: string): DateLayout {
 
 /** Writes `YYYY-MM-DD` in the layout. Any other text is returned unchanged. */
 export function formatTypedDate(date: string, layout: DateLayout): string {
-  if (!dateSchema.safeParse(date).success) return date;
+  if (!calendarDateSchema.safeParse(date).success) return date;
   const values = date.split('-');
   return layout.parts
     .map((part) => values[ISO_PARTS.indexOf(part)])
@@ -55,9 +53,7 @@ function assembleDate(values: string[], parts: DatePart[]): string | null {
   const date = ISO_PARTS.map((part) =>
     values[parts.indexOf(part)]?.padStart(2, '0'),
   ).join('-');
-  return dateSchema.safeParse(date).success && date >= EARLIEST_DATE
-    ? date
-    : null;
+  return calendarDateSchema.safeParse(date).data ?? null;
 }
 
 function parseEightDigits(digits: string, parts: DatePart[]): string | null {

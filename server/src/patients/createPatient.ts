@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import type { NewPatient, Patient } from '@sagitta/core/patients/schemas.ts';
-import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { getLocation } from '../tenants/locations.ts';
 import { normalizePhoneField } from '../tenants/normalizePhoneField.ts';
@@ -10,6 +9,7 @@ import {
   checkBirthDate,
   createMrnError,
 } from './patientRules.ts';
+import { recordPatientChange } from './recordPatientChange.ts';
 
 /** A repeated `id` returns the stored patient unchanged. */
 export async function createPatient(
@@ -30,16 +30,13 @@ export async function createPatient(
       createdAt: now,
     })
     .onConflict((conflict) => conflict.doNothing())
-    .returning('id')
+    .returning(['id', 'locationIds'])
     .executeTakeFirst();
   if (inserted) {
     if (externalId) {
       await addExternalId(context, { patientId: id, locationId, externalId });
     }
-    await recordAuditEvent(context, 'patient_created', {
-      entityId: id,
-      patientId: id,
-    });
+    await recordPatientChange(context, 'patient_created', inserted);
   } else {
     const storedPatient = await selectPatientListItems(context)
       .where('id', '=', id)

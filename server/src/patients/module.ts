@@ -9,6 +9,7 @@ import {
   getPatient,
   suggestMrn,
 } from './patientQueries.ts';
+import { listTimeline } from './recordEntries.ts';
 import { searchPatients } from './searchPatients.ts';
 import { linkPatient, updatePatient } from './updatePatient.ts';
 
@@ -50,6 +51,10 @@ export const patientModule: DomainModule = {
       patientRoutes.linkPatient,
       (context, { params, body }) =>
         linkPatient(context, params.id, body.locationId),
+    ),
+    implementTenantRoute(
+      patientRoutes.listTimeline,
+      (context, { params, query }) => listTimeline(context, params.id, query),
     ),
   ],
 };

@@ -1,4 +1,5 @@
 import type { Location } from '@sagitta/core/tenants/schemas.ts';
+import { getZonedDate } from '@sagitta/core/time/zonedTime.ts';
 import { sql } from 'kysely';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { ApiError, createFieldError } from '../infrastructure/http/ApiError.ts';
@@ -7,10 +8,9 @@ import { ApiError, createFieldError } from '../infrastructure/http/ApiError.ts';
 export function checkBirthDate(
   { now }: MemberContext,
   birthDate: string,
-  { timezone: timeZone }: Location,
+  { timezone }: Location,
 ): void {
-  // Swedish dates are ISO 8601.
-  if (birthDate > new Date(now).toLocaleDateString('sv', { timeZone })) {
+  if (birthDate > getZonedDate(now, timezone)) {
     throw createFieldError('birthDate', 'future_birth_date');
   }
 }

@@ -56,7 +56,7 @@ export async function buildPatientCondition(
   patientIdColumn: string,
   query: string,
 ): Promise<RawBuilder<boolean>> {
-  const patterns = sql`build_patient_patterns(${query})`;
+  const patterns = sql`build_name_patterns(${query})`;
   const { rows } = await sql<{ id: string }>`
     SELECT id FROM match_patients(${patterns}, NULL, ${MAX_LOOKUP_COUNT + 1})`.execute(
     db,

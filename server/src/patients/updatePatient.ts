@@ -1,6 +1,7 @@
+import { OPEN_CASE_STATUSES } from '@sagitta/core/cases/status.ts';
 import type { Patient, PatientUpdate } from '@sagitta/core/patients/schemas.ts';
 import pg from 'pg';
-import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { publishCaseUpdate } from '../cases/caseUpdates.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import {
   createFieldError,
@@ -15,6 +16,7 @@ import {
   checkBirthDate,
   createMrnError,
 } from './patientRules.ts';
+import { recordPatientChange } from './recordPatientChange.ts';
 
 async function lockPatient(
   context: MemberContext,
@@ -26,6 +28,20 @@ async function lockPatient(
     .forNoKeyUpdate()
     .executeTakeFirst();
   return requireRow(patient, 'patient');
+}
+
+/** Shows corrected demographics to whoever is reading one of the patient's cases. */
+async function publishOpenCases(
+  context: MemberContext,
+  patientId: string,
+): Promise<void> {
+  const openCases = await context.db
+    .selectFrom('cases')
+    .select(['id', 'locationId', 'assigneeId'])
+    .where((eb) => eb.and({ tenantId: context.tenantId, patientId }))
+    .where('status', 'in', OPEN_CASE_STATUSES)
+    .execute();
+  for (const openCase of openCases) await publishCaseUpdate(context, openCase);
 }
 
 export async function updatePatient(
@@ -60,12 +76,13 @@ export async function updatePatient(
     context,
     changes.mrn ?? lockedPatient.mrn,
   );
-  await db
+  const updatedPatient = await db
     .updateTable('patients')
     .set(changes)
     .where('tenantId', '=', tenantId)
     .where('id', '=', patientId)
-    .execute()
+    .returning(['id', 'locationIds'])
+    .executeTakeFirstOrThrow()
     .catch((error: unknown) => {
       const isMrnTaken =
         error instanceof pg.DatabaseError &&
@@ -85,10 +102,8 @@ export async function updatePatient(
       await addExternalId(context, { patientId, locationId, externalId });
     }
   }
-  await recordAuditEvent(context, 'patient_updated', {
-    entityId: patientId,
-    patientId,
-  });
+  await recordPatientChange(context, 'patient_updated', updatedPatient);
+  await publishOpenCases(context, patientId);
   return getPatient(context, patientId);
 }
 
@@ -107,11 +122,12 @@ export async function linkPatient(
       .where('tenantId', '=', context.tenantId)
       .where('id', '=', patientId)
       .execute();
-    await recordAuditEvent(context, 'patient_linked', {
-      entityId: patientId,
-      patientId,
-      details: { locationId },
-    });
+    await recordPatientChange(
+      context,
+      'patient_linked',
+      { id: patientId, locationIds: [locationId] },
+      { locationId },
+    );
   }
   return getPatient(context, patientId);
 }

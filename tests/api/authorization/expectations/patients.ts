@@ -46,6 +46,11 @@ export default {
     }),
   },
   getPatient: { expected: LOCATION_MEMBERS, buildInput: buildPatientInput },
+  listTimeline: { expected: LOCATION_MEMBERS, buildInput: buildPatientInput },
+  searchRecords: {
+    expected: ANY_MEMBER,
+    buildInput: addBody({ query: TEST_PATIENT.lastName }),
+  },
   updatePatient: {
     expected: { ...LOCATION_MEMBERS, ...NOT_RADIOLOGISTS },
     buildInput: addBody({ revision: 1, notes: 'Prefers mornings' }),

@@ -1,0 +1,21 @@
+import {
+  recordAuditEvent,
+  type AuditSubject,
+} from '../audit/recordAuditEvent.ts';
+import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import { publishLocationEvent } from '../infrastructure/realtime/publish.ts';
+
+/** Writes the audit event and tells the clients at the patient's locations. */
+export async function recordPatientChange(
+  context: MemberContext,
+  action: 'patient_created' | 'patient_updated' | 'patient_linked',
+  { id: patientId, locationIds }: { id: string; locationIds: string[] },
+  details?: AuditSubject['details'],
+): Promise<void> {
+  await recordAuditEvent(context, action, {
+    entityId: patientId,
+    patientId,
+    details,
+  });
+  await publishLocationEvent(context, locationIds, 'patient:updated', {});
+}

@@ -1,0 +1,90 @@
+import {
+  MAX_RESULTS_PER_KIND,
+  type SearchResult,
+} from '@sagitta/core/search/schemas.ts';
+import { sql } from 'kysely';
+import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import { patientSummaryColumn } from '../patients/patientSummaryColumn.ts';
+import {
+  flattenEntry,
+  SEARCHABLE_SOURCES,
+  selectRecordEntries,
+} from '../patients/recordEntries.ts';
+import { searchPatients } from '../patients/searchPatients.ts';
+import { buildPhonePattern } from './buildPhonePattern.ts';
+
+const RECORD_KINDS = ['case', 'appointment', 'visit', 'invoice'];
+
+async function findDoctors(
+  { db, tenantId }: MemberContext,
+  query: string,
+): Promise<SearchResult[]> {
+  const doctors = await db
+    .selectFrom('doctors')
+    .select(['id', 'name', 'specialty', 'isArchived'])
+    .where('tenantId', '=', tenantId)
+    .where(
+      sql<boolean>`(' ' || search_text LIKE ALL (build_name_patterns(${query}))
+        OR phone LIKE ${buildPhonePattern(query)})`,
+    )
+    .orderBy('isArchived')
+    .orderBy('searchText')
+    .limit(MAX_RESULTS_PER_KIND)
+    .execute();
+  return doctors.map((doctor) => ({ ...doctor, kind: 'doctor' }));
+}
+
+/** Grouped by kind, newest first. */
+async function findRecords(
+  context: MemberContext,
+  column: 'entries.id' | 'entries.patientId',
+  rowsWithIds: { id: string }[],
+): Promise<SearchResult[]> {
+  if (rowsWithIds.length === 0) return [];
+  const ids = rowsWithIds.map((row) => row.id);
+  const rows = await selectRecordEntries(context, SEARCHABLE_SOURCES)
+    .crossJoinLateral((eb) =>
+      eb
+        .selectFrom('patients')
+        .select(patientSummaryColumn)
+        .where('patients.tenantId', '=', context.tenantId)
+        .whereRef('patients.id', '=', 'entries.patientId')
+        .limit(1)
+        .as('owner'),
+    )
+    .select('owner.patient')
+    .where(column, 'in', ids)
+    .orderBy(sql`array_position(${RECORD_KINDS}, entries.kind)`)
+    .orderBy('entries.at', 'desc')
+    .execute();
+  return rows.map(flattenEntry);
+}
+
+/** Records found by their own number come first, then patients, doctors and those patients' records. */
+export async function searchRecords(
+  context: MemberContext,
+  query: string,
+): Promise<SearchResult[]> {
+  if (query === '') return [];
+  const numberMatches = await sql<{ id: string }>`
+    SELECT match_record_numbers(${query}, ${MAX_RESULTS_PER_KIND}) AS id`.execute(
+    context.db,
+  );
+  const { items: patients } = await searchPatients(context, {
+    query,
+    limit: MAX_RESULTS_PER_KIND,
+  });
+  const results: SearchResult[] = [
+    ...(await findRecords(context, 'entries.id', numberMatches.rows)),
+    ...patients.map((patient) => ({ ...patient, kind: 'patient' as const })),
+    ...(await findDoctors(context, query)),
+    ...(await findRecords(context, 'entries.patientId', patients)),
+  ];
+  const distinctResults = new Map(
+    results.map((result) => [result.kind + result.id, result]),
+  );
+  const groups = Map.groupBy(distinctResults.values(), ({ kind }) => kind);
+  return [...groups.values()].flatMap((group) =>
+    group.slice(0, MAX_RESULTS_PER_KIND),
+  );
+}
