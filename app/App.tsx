@@ -4,9 +4,11 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from './src/components/ThemeProvider.tsx';
-import { ToastHost } from './src/components/ToastHost.tsx';
 import { Navigation } from './src/navigation/Navigation.tsx';
 import { queryClient } from './src/services/api/queryClient.ts';
+import { restoreSession } from './src/services/session/sessionPersistence.ts';
+
+void restoreSession();
 
 export function App(): ReactNode {
   return (
@@ -15,7 +17,6 @@ export function App(): ReactNode {
         <QueryClientProvider client={queryClient}>
           <ThemeProvider>
             <Navigation />
-            <ToastHost />
           </ThemeProvider>
         </QueryClientProvider>
       </SafeAreaProvider>

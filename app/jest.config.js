@@ -5,6 +5,8 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   '@formatjs',
   '@gorhom',
+  '@noble',
+  '@scure',
   'lucide-react-native',
   'standard-navigation',
 ];

@@ -6,6 +6,10 @@ CREATE TABLE users (
   password_hash text NOT NULL,
   display_name text NOT NULL,
   signature_name text,
+  disclaimer_accepted_at timestamptz(3),
+  -- Encrypts drafts and cached records on the user's devices. Two UUIDs give 244 random bits.
+  storage_key bytea NOT NULL
+    DEFAULT sha256(uuid_send(gen_random_uuid()) || uuid_send(gen_random_uuid())),
   created_at timestamptz(3) NOT NULL
 );
 
@@ -13,7 +17,12 @@ CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users,
   token_hash bytea NOT NULL UNIQUE,
+  -- Of the secret that a phone presents in place of the password.
+  unlock_secret_hash bytea,
+  device_name text NOT NULL DEFAULT '',
+  is_mobile boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL,
+  last_active_at timestamptz(3) NOT NULL,
   expires_at timestamptz(3) NOT NULL,
   -- The session is locked from this moment on. User activity moves it forward.
   locks_at timestamptz(3) NOT NULL

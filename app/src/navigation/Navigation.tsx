@@ -3,9 +3,13 @@ import {
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { useTheme } from '../constants/theme.ts';
-import { useProfileQuery } from '../services/authService.ts';
+import { AccountGate } from '../screens/auth/AccountGate.tsx';
+import { AuthFlow } from '../screens/auth/AuthFlow.tsx';
+import { SessionCover } from '../screens/auth/SessionCover.tsx';
+import { trackIncomingLinks } from '../services/platform/location';
+import { useProfileQuery } from '../services/profileService.ts';
 import { useRealtimeUpdates } from '../services/realtimeService.ts';
 import { useOwnMembershipsQuery } from '../services/tenantService.ts';
 import { MemberContext } from '../store/memberContext.ts';
@@ -14,9 +18,20 @@ import { linking } from './linking.ts';
 import { MainNavigator } from './MainNavigator.tsx';
 
 export function Navigation(): ReactNode {
-  const { token, tenantId } = useSessionStore();
+  const { isRestored, token, tenantId } = useSessionStore();
   useRealtimeUpdates();
-  return token !== null && <MemberNavigation key={tenantId} />;
+  useEffect(() => trackIncomingLinks(), []);
+  return (
+    <SessionCover>
+      {token === null ? (
+        isRestored && <AuthFlow />
+      ) : (
+        <AccountGate>
+          <MemberNavigation key={tenantId} />
+        </AccountGate>
+      )}
+    </SessionCover>
+  );
 }
 
 function MemberNavigation(): ReactNode {

@@ -1,5 +1,6 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
+import { getRequestedUrl } from '../services/platform/location';
 import { getServerUrl } from '../services/platform/serverUrl';
 import { sectionScreens, stackScreens } from './screenRegistry.ts';
 import type { ScreenDefinition, StackParamList } from './types.ts';
@@ -10,6 +11,7 @@ function mapPaths(screens: ScreenDefinition[]): Record<string, string> {
 
 export const linking: LinkingOptions<StackParamList> = {
   prefixes: [createURL('/'), getServerUrl()],
+  getInitialURL: getRequestedUrl,
   config: {
     path: 'app',
     initialRouteName: 'Sections',

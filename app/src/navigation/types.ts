@@ -73,7 +73,9 @@ export type StackParamList = {
   NewTenant: undefined;
 
   // Account
+  Profile: undefined;
   ChangePassword: undefined;
+  Devices: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParamList> =

@@ -1,9 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Language } from '@sagitta/core/auth/schemas.ts';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-export type Language = 'en' | 'pl';
+/** Each in its own language. */
+export const LANGUAGE_NAMES: Record<Language, string> = {
+  en: 'English',
+  pl: 'Polski',
+};
 
 interface Preferences {
   themeName: 'dark' | 'light';

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { App } from '../../App.tsx';
 import { queryClient } from '../../src/services/api/queryClient.ts';
 import { getServerUrl } from '../../src/services/platform/serverUrl';
-import { useSessionStore } from '../../src/store/sessionStore.ts';
+import { clearSession, useSessionStore } from '../../src/store/sessionStore.ts';
 
 const requireOutsideJest = process
   .getBuiltinModule('node:module')
@@ -34,7 +34,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await cleanup();
-  useSessionStore.setState({ token: null, tenantId: null, isLocked: false });
+  clearSession();
   queryClient.clear();
 });
 
@@ -43,6 +43,7 @@ afterAll(() => fixtures.server.close());
 /** Renders the whole app as `user`, or signed out, opened by a deep link to `path`. */
 export function renderApp(user, path = '') {
   const { token = null, tenantId = null } = user?.api ?? {};
+  clearSession();
   useSessionStore.setState({ token, tenantId });
   Linking.getInitialURL.mockResolvedValue(`sagitta://app/${path}`);
   return render(<App />);

@@ -2,6 +2,14 @@
 export const AUDIT_ACTIONS = [
   // Accounts
   'signed_in',
+  'sign_in_failed',
+  'signed_out',
+  'password_refused',
+  'password_reset',
+  'password_changed',
+  'device_revoked',
+  'profile_updated',
+  'disclaimer_accepted',
   'access_refused',
 
   // Tenant administration

@@ -6,24 +6,17 @@ import { ApiError } from '../infrastructure/http/ApiError.ts';
 import type { Session } from '../infrastructure/http/authenticate.ts';
 import { generateToken, hashToken } from '../infrastructure/tokens.ts';
 import type { Services } from '../services.ts';
-import { verifyPassword } from './passwords.ts';
+import { confirmPassword } from './confirmPassword.ts';
 
 export async function createReauthToken(
-  { database: { db }, clock }: Services,
+  services: Services,
   { sessionId, userId }: Session,
   password: string,
 ): Promise<{ reauthToken: string }> {
-  const { passwordHash } = await db
-    .selectFrom('users')
-    .select('passwordHash')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  if (!(await verifyPassword(passwordHash, password))) {
-    throw new ApiError('incorrect_password', 'password is incorrect');
-  }
+  await confirmPassword(services, userId, password);
   const reauthToken = generateToken();
-  const now = clock.now().toISOString();
-  await db
+  const now = services.clock.now().toISOString();
+  await services.database.db
     .insertInto('reauthTokens')
     .values({
       tokenHash: hashToken(reauthToken),

@@ -1,27 +1,95 @@
+import type { SessionSummary } from '@sagitta/core/auth/schemas.ts';
 import {
   IDLE_LOCK_TIMEOUT_MS,
   SESSION_LIFETIME_MS,
 } from '@sagitta/core/auth/sessionLimits.ts';
 import { addMilliseconds } from '../infrastructure/clock.ts';
 import type { AccountContext } from '../infrastructure/database/contexts.ts';
+import { requireRow } from '../infrastructure/http/ApiError.ts';
+import { disconnectSockets } from '../infrastructure/realtime/publish.ts';
+import { rooms } from '../infrastructure/realtime/rooms.ts';
 import { generateToken, hashToken } from '../infrastructure/tokens.ts';
+import { recordAccountEvent } from './accountEvents.ts';
+import type { Device } from './describeDevice.ts';
+import { publishAccountUpdate } from './users.ts';
 
-/** Returns the bearer token of the new session. */
-export async function createSession({
-  db,
-  userId,
-  now,
-}: Pick<AccountContext, 'db' | 'userId' | 'now'>): Promise<string> {
+/** Returns the bearer token of the new session. Also deletes the user's expired sessions. */
+export async function createSession(
+  { db, userId, now }: Pick<AccountContext, 'db' | 'userId' | 'now'>,
+  device?: Device,
+): Promise<string> {
   const token = generateToken();
   await db
+    .with('expired', (query) =>
+      query
+        .deleteFrom('sessions')
+        .where('userId', '=', userId)
+        .where('expiresAt', '<=', now),
+    )
     .insertInto('sessions')
     .values({
       userId,
       tokenHash: hashToken(token),
+      unlockSecretHash: device?.unlockSecret
+        ? hashToken(device.unlockSecret)
+        : null,
+      deviceName: device?.name,
+      isMobile: device?.isMobile,
       createdAt: now,
+      lastActiveAt: now,
       expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
       locksAt: addMilliseconds(now, IDLE_LOCK_TIMEOUT_MS),
     })
     .execute();
   return token;
+}
+
+export function listSessions(
+  { db, userId, now }: AccountContext,
+  currentSessionId: string,
+): Promise<SessionSummary[]> {
+  return db
+    .selectFrom('sessions')
+    .select(['id', 'deviceName', 'isMobile', 'createdAt', 'lastActiveAt'])
+    .select((expression) =>
+      expression('id', '=', currentSessionId)
+        .$castTo<boolean>()
+        .as('isCurrent'),
+    )
+    .where('userId', '=', userId)
+    .where('expiresAt', '>', now)
+    .orderBy('isCurrent', 'desc')
+    .orderBy('lastActiveAt', 'desc')
+    .execute();
+}
+
+/** Ends one of the user's sessions and closes its sockets. */
+export async function endSession(
+  context: AccountContext,
+  sessionId: string,
+  action: 'signed_out' | 'device_revoked',
+): Promise<void> {
+  const session = await context.db
+    .deleteFrom('sessions')
+    .where('userId', '=', context.userId)
+    .where('id', '=', sessionId)
+    .returning('id')
+    .executeTakeFirst();
+  requireRow(session, 'session');
+  await recordAccountEvent(context, action, { entityId: sessionId });
+  await disconnectSockets(context, [rooms.forSession(sessionId)]);
+  await publishAccountUpdate(context);
+}
+
+/** Closes all of the user's sockets; those of `keptSessionId` reconnect. */
+export async function endAllSessions(
+  context: AccountContext,
+  keptSessionId: string | null,
+): Promise<void> {
+  await context.db
+    .deleteFrom('sessions')
+    .where('userId', '=', context.userId)
+    .where('id', 'is distinct from', keptSessionId)
+    .execute();
+  await disconnectSockets(context, [rooms.forAccount(context.userId)]);
 }

@@ -1,17 +1,10 @@
-import type {
-  RouteDefinition,
-  RouteOutput,
-} from '@sagitta/core/api/defineRoute.ts';
 import { invitationRoutes } from '@sagitta/core/tenants/invitationRoutes.ts';
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
-import type { AccountContext } from '../infrastructure/database/contexts.ts';
 import { createSinglePage } from '../infrastructure/database/pagination.ts';
-import type { Session } from '../infrastructure/http/authenticate.ts';
 import {
+  implementAccountRoute,
   implementRoute,
   implementTenantRoute,
-  type RouteCall,
-  type RouteHandler,
 } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
 import { createTenant } from './createTenant.ts';
@@ -31,26 +24,6 @@ import {
 import { sendInvitation } from './sendInvitation.ts';
 import { getSetupProgress, getTenant, updateTenant } from './tenants.ts';
 import { updateMembership } from './updateMembership.ts';
-
-/** Binds a handler that runs in one account transaction, committed before the response. */
-function implementAccountRoute<
-  Route extends RouteDefinition & { access: 'session' },
->(
-  route: Route,
-  handle: (
-    context: AccountContext,
-    call: RouteCall<Route>,
-  ) => Promise<RouteOutput<Route>>,
-): RouteHandler {
-  return {
-    route,
-    handle: (call: RouteCall<Route> & { session: Session }) =>
-      call.services.database.runInAccountTransaction(
-        call.session.userId,
-        (context) => handle(context, call),
-      ),
-  };
-}
 
 export const tenantModule: DomainModule = {
   routes: [

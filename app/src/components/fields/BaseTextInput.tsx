@@ -6,6 +6,7 @@ import {
 } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
+import { recordUserActivity } from '../../services/session/userActivity.ts';
 import { SheetTextInput } from './SheetTextInput';
 
 export const IsInSheetContext = createContext(false);
@@ -15,6 +16,7 @@ export type BaseTextInputProps = ComponentPropsWithRef<typeof TextInput>;
 /** A themed input without a frame. Inside a bottom sheet, it lifts the sheet above the keyboard. */
 export function BaseTextInput({
   style,
+  onChangeText,
   ...props
 }: BaseTextInputProps): ReactNode {
   const theme = useTheme();
@@ -27,6 +29,10 @@ export function BaseTextInput({
       cursorColor={theme.fills.accent}
       keyboardAppearance={theme.isDark ? 'dark' : 'light'}
       autoComplete="off"
+      onChangeText={(text) => {
+        recordUserActivity();
+        onChangeText?.(text);
+      }}
       style={[styles.input, { color: theme.text.primary }, style]}
       {...props}
     />

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, type RefObject } from 'react';
 import { BackHandler } from 'react-native';
+import { useSessionStore } from '../../store/sessionStore.ts';
 
 /** Gives an overlay the platform's dismiss key: Android's back button. */
 export function useOverlayFocus(
@@ -7,7 +8,9 @@ export function useOverlayFocus(
   onDismiss: (() => void) | undefined,
 ): void {
   const dismissOverlay = useEffectEvent(() => onDismiss?.());
+  const isLocked = useSessionStore((session) => session.isLocked);
   useEffect(() => {
+    if (isLocked) return;
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
@@ -16,5 +19,5 @@ export function useOverlayFocus(
       },
     );
     return () => subscription.remove();
-  }, []);
+  }, [isLocked]);
 }

@@ -1,5 +1,6 @@
 import { createFocusTrap } from 'focus-trap';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import { useSessionStore } from '../../store/sessionStore.ts';
 
 /** Keeps the keyboard focus inside an overlay, restores it afterwards, and dismisses on Escape. */
 export function useOverlayFocus(
@@ -9,7 +10,9 @@ export function useOverlayFocus(
   // Read during render, before a field with autoFocus takes the focus.
   const [opener] = useState(document.activeElement);
   const dismissOverlay = useEffectEvent(() => onDismiss?.());
+  const isLocked = useSessionStore((session) => session.isLocked);
   useEffect(() => {
+    if (isLocked) return;
     const container = containerRef.current;
     if (!(container instanceof HTMLElement)) return;
     const focusTrap = createFocusTrap(container, {
@@ -29,5 +32,5 @@ export function useOverlayFocus(
       },
     }).activate();
     return () => void focusTrap.deactivate();
-  }, [containerRef, opener]);
+  }, [containerRef, opener, isLocked]);
 }

@@ -44,5 +44,6 @@ export function isTransientError(error: unknown): boolean {
     'internal_error',
     'rate_limited',
     'session_locked',
+    'unauthenticated',
   );
 }

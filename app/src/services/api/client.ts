@@ -6,36 +6,53 @@ import {
   type RouteOutput,
 } from '@sagitta/core/api/defineRoute.ts';
 import axios, { isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
-import { useSessionStore } from '../../store/sessionStore.ts';
+import {
+  subscribeToUnlock,
+  updateSession,
+  useSessionStore,
+} from '../../store/sessionStore.ts';
 import { getServerUrl } from '../platform/serverUrl';
 import { ApiError, parseErrorBody } from './ApiError.ts';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
+
+/** Headers of the calls made since the last unlock. An earlier call's 423 is out of date. */
+let currentHeaders = new WeakSet<object>();
+subscribeToUnlock(() => (currentHeaders = new WeakSet()));
 
 /** Work that can outlive a tenant switch passes the `tenantId` that it started in. */
 export function getSessionHeaders(
   tenantId: string | null = useSessionStore.getState().tenantId,
 ): Record<string, string> {
   const { token } = useSessionStore.getState();
-  return {
+  const headers = {
     ...(token && { Authorization: `Bearer ${token}` }),
     ...(tenantId && { [TENANT_HEADER]: tenantId }),
   };
+  currentHeaders.add(headers);
+  return headers;
 }
 
-/** Converts an error response, and applies what it says about the session that sent it. */
+/**
+ * Converts an error response, and applies what it says about the session that sent it.
+ * `requestHeaders` is the object that getSessionHeaders returned for the call.
+ */
 export function handleErrorResponse(
   body: unknown,
   requestHeaders: Record<string, string>,
 ): ApiError {
   const error = parseErrorBody(body);
-  if (requestHeaders.Authorization !== getSessionHeaders().Authorization) {
+  const { Authorization } = getSessionHeaders();
+  if (!Authorization || requestHeaders.Authorization !== Authorization) {
     return error;
   }
   if (error.code === 'unauthenticated') {
-    useSessionStore.setState({ token: null, isLocked: false });
-  } else if (error.code === 'session_locked') {
-    useSessionStore.setState({ isLocked: true });
+    updateSession({ isLocked: true, isExpired: true });
+  } else if (
+    error.code === 'session_locked' &&
+    currentHeaders.has(requestHeaders)
+  ) {
+    updateSession({ isLocked: true });
   }
   return error;
 }

@@ -7,6 +7,7 @@ import type { ServerEventName } from '@sagitta/core/api/realtimeEvents.ts';
 import { QueryClient, type QueryKey } from '@tanstack/react-query';
 import {
   subscribeToScopeChange,
+  subscribeToUnlock,
   useSessionStore,
 } from '../../store/sessionStore.ts';
 
@@ -36,6 +37,7 @@ export const queryClient = new QueryClient({
 });
 
 subscribeToScopeChange(() => queryClient.clear());
+subscribeToUnlock(() => void queryClient.invalidateQueries());
 
 /** Without `input`, the key matches every query of the route. */
 export function buildQueryKey(

@@ -10,3 +10,12 @@ export const secureStorage: StateStorage = {
   setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
   removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
 };
+
+// A phone app has one window.
+
+export const windowStorage = secureStorage;
+
+export function subscribeToOtherWindows(
+  _key: string,
+  _listener: () => void,
+): void {}

@@ -6,7 +6,11 @@ import type {
 import type { Permission } from '@sagitta/core/tenants/permissions.ts';
 import type { Request, Response } from 'express';
 import type { Services } from '../../services.ts';
-import type { Member, MemberContext } from '../database/contexts.ts';
+import type {
+  AccountContext,
+  Member,
+  MemberContext,
+} from '../database/contexts.ts';
 import type { Session } from './authenticate.ts';
 
 type RouteCaller<Route extends RouteDefinition> =
@@ -58,6 +62,26 @@ export function implementTenantRoute<
     handle: (call: RouteCall<Route> & { member: Member }) =>
       call.services.database.runInTenantTransaction(call.member, (context) =>
         handle(context, call),
+      ),
+  };
+}
+
+/** Binds a handler that runs in one account transaction, committed before the response. */
+export function implementAccountRoute<
+  Route extends RouteDefinition & { access: 'session' },
+>(
+  route: Route,
+  handle: (
+    context: AccountContext,
+    call: RouteCall<Route>,
+  ) => Promise<RouteOutput<Route>>,
+): RouteHandler {
+  return {
+    route,
+    handle: (call: RouteCall<Route> & { session: Session }) =>
+      call.services.database.runInAccountTransaction(
+        call.session.userId,
+        (context) => handle(context, call),
       ),
   };
 }

@@ -101,6 +101,8 @@ function listRoomNames({ session, member }: Caller): string[] {
 function handleConnection(services: Services, socket: CallerSocket): void {
   const { session, member } = socket.data;
   void socket.join(listRoomNames(socket.data));
+  // Access that ended during the handshake found no socket in these rooms to close.
+  authorizeSocket(services, socket).catch(() => socket.disconnect(true));
   const expiryTimer = setTimeout(
     () => socket.disconnect(true),
     Date.parse(session.expiresAt) - services.clock.now().getTime(),

@@ -1,0 +1,52 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { getPreviousStep, type AuthStep } from './authSteps.ts';
+import { CodeScreen } from './CodeScreen.tsx';
+import { RegisterScreen } from './RegisterScreen.tsx';
+import { RequestResetScreen } from './RequestResetScreen.tsx';
+import { ResetPasswordScreen } from './ResetPasswordScreen.tsx';
+import { SignInScreen } from './SignInScreen.tsx';
+
+interface AuthFlowProps {
+  /** The address of the user whose session has ended. */
+  expiredEmail?: string;
+}
+
+/** The signed-out pages. They have no URLs, so the address keeps the page that was asked for. */
+export function AuthFlow({ expiredEmail }: AuthFlowProps): ReactNode {
+  const [step, setStep] = useState<AuthStep>({
+    name: 'signIn',
+    email: expiredEmail ?? '',
+    notice: expiredEmail ? 'sessionEnded' : undefined,
+  });
+
+  const canGoBack = step.name !== 'signIn';
+  useEffect(() => {
+    if (!canGoBack || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        setStep(getPreviousStep);
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [canGoBack]);
+
+  const actions = {
+    onStepChange: setStep,
+    onBack: () => setStep(getPreviousStep),
+  };
+  switch (step.name) {
+    case 'signIn':
+      return <SignInScreen step={step} {...actions} />;
+    case 'register':
+      return <RegisterScreen step={step} {...actions} />;
+    case 'code':
+      return <CodeScreen step={step} {...actions} />;
+    case 'requestReset':
+      return <RequestResetScreen step={step} {...actions} />;
+    case 'resetPassword':
+      return <ResetPasswordScreen step={step} {...actions} />;
+  }
+}

@@ -1,0 +1,67 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.tsx';
+import { Column } from '../../components/Layout.tsx';
+import { Text } from '../../components/Text.tsx';
+import { resendCode } from '../../services/authService.ts';
+import { useCurrentTime } from '../../utils/useCurrentTime.ts';
+import { ErrorCallout } from './ErrorCallout.tsx';
+
+/** Gives the previous e-mail time to arrive, because a new code replaces it. */
+const RESEND_DELAY_SECONDS = 30;
+
+interface ChallengeActionsProps {
+  challengeId: string;
+  onResent: () => void;
+  onBack: () => void;
+}
+
+/** The resend countdown and the way back, below a code's form. */
+export function ChallengeActions({
+  challengeId,
+  onResent,
+  onBack,
+}: ChallengeActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const currentTime = useCurrentTime(1000);
+  const [sendTime, setSendTime] = useState(currentTime);
+  const resending = useMutation({
+    mutationFn: () => resendCode(challengeId),
+    onSuccess() {
+      setSendTime(currentTime);
+      onResent();
+    },
+  });
+  const seconds =
+    RESEND_DELAY_SECONDS - Math.round((currentTime - sendTime) / 1000);
+
+  return (
+    <Column>
+      <ErrorCallout error={resending.error} />
+      {resending.isSuccess && (
+        <Text role="status" variant="caption" color="success" align="center">
+          {t('auth.code.resent')}
+        </Text>
+      )}
+      <Button
+        isCompact
+        variant="text"
+        label={
+          seconds > 0
+            ? t('auth.code.resendIn', { seconds })
+            : t('auth.code.resend')
+        }
+        disabled={seconds > 0}
+        isBusy={resending.isPending}
+        onPress={() => resending.mutate()}
+      />
+      <Button
+        isCompact
+        variant="text"
+        label={t('common.back')}
+        onPress={onBack}
+      />
+    </Column>
+  );
+}

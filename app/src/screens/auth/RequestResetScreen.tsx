@@ -1,0 +1,57 @@
+import { credentialsSchema } from '@sagitta/core/auth/schemas.ts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.tsx';
+import { useZodForm } from '../../components/forms/useZodForm.ts';
+import { startPasswordReset } from '../../services/authService.ts';
+import { EmailField } from './AccountFields.tsx';
+import { AuthLayout } from './AuthLayout.tsx';
+import type { StepProps } from './authSteps.ts';
+import { ErrorCallout } from './ErrorCallout.tsx';
+import { useAccountSubmit } from './useAccountSubmit.ts';
+
+const formSchema = credentialsSchema.pick({ email: true });
+
+export function RequestResetScreen({
+  step,
+  onStepChange,
+  onBack,
+}: StepProps<'requestReset'>): ReactNode {
+  const { t } = useTranslation();
+  const form = useZodForm(formSchema, { email: step.email });
+  const { submitForm, isSubmitting, error } = useAccountSubmit(
+    form,
+    async ({ email }) =>
+      onStepChange({
+        ...(await startPasswordReset(email)),
+        name: 'resetPassword',
+        origin: { name: 'requestReset', email },
+      }),
+  );
+  return (
+    <AuthLayout
+      isCompact
+      title={t('auth.reset.requestTitle')}
+      subtitle={t('auth.reset.requestSubtitle')}>
+      <EmailField
+        control={form.control}
+        name="email"
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={submitForm}
+      />
+      <ErrorCallout error={error} />
+      <Button
+        label={t('auth.reset.sendCode')}
+        isBusy={isSubmitting}
+        onPress={submitForm}
+      />
+      <Button
+        isCompact
+        variant="text"
+        label={t('auth.backToSignIn')}
+        onPress={onBack}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,2 @@
+/** A page has no control over the browser's tab previews. */
+export function protectAppSwitcher(): void {}

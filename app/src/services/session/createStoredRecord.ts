@@ -1,0 +1,52 @@
+import type { z } from 'zod';
+import type { StateStorage } from 'zustand/middleware';
+
+/** Null stands for an absent record. */
+export interface StoredRecord<Value> {
+  read: () => Promise<Value | null>;
+  write: (value: Value | null) => Promise<unknown>;
+  update: (
+    getValue: (stored: Value | null) => Value | null,
+  ) => Promise<unknown>;
+}
+
+/**
+ * One JSON value whose operations run in call order. They never reject: without
+ * working storage, a session lasts as long as the app stays open.
+ */
+export function createStoredRecord<Value>(
+  storage: StateStorage,
+  key: string,
+  schema: z.ZodType<Value>,
+): StoredRecord<Value> {
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function enqueueOperation<Result>(
+    operation: () => Promise<Result>,
+  ): Promise<Result | null> {
+    const result = queue.then(operation).catch(() => null);
+    queue = result;
+    return result;
+  }
+
+  async function readValue(): Promise<Value | null> {
+    try {
+      return schema.parse(JSON.parse((await storage.getItem(key)) ?? ''));
+    } catch {
+      return null;
+    }
+  }
+
+  async function writeValue(value: Value | null): Promise<void> {
+    await (value === null
+      ? storage.removeItem(key)
+      : storage.setItem(key, JSON.stringify(value)));
+  }
+
+  return {
+    read: () => enqueueOperation(readValue),
+    write: (value) => enqueueOperation(() => writeValue(value)),
+    update: (getValue) =>
+      enqueueOperation(async () => writeValue(getValue(await readValue()))),
+  };
+}

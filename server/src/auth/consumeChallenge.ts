@@ -1,0 +1,70 @@
+import { MAX_CODE_ATTEMPTS } from '@sagitta/core/auth/codeLimits.ts';
+import type { ChallengeResponse } from '@sagitta/core/auth/schemas.ts';
+import type { Selectable } from 'kysely';
+import type { Challenges } from '../infrastructure/database/schema.generated.ts';
+import { ApiError } from '../infrastructure/http/ApiError.ts';
+import {
+  limitFailures,
+  type RateCounter,
+} from '../infrastructure/http/rateLimits.ts';
+import { hashToken } from '../infrastructure/tokens.ts';
+import type { Services } from '../services.ts';
+import { recordFailedSignIn } from './accountEvents.ts';
+import { AUTH_LIMITS } from './authLimits.ts';
+import type { ChallengeKind } from './challengeMails.ts';
+import { hashCode } from './issueChallenge.ts';
+
+/**
+ * Deletes and returns the challenge if the code is right. Counting the attempt
+ * and deleting are single statements, so parallel requests share the attempts
+ * and only one of them succeeds.
+ */
+export async function consumeChallenge(
+  { database, clock }: Services,
+  response: ChallengeResponse,
+  acceptedKinds: ChallengeKind[],
+  network: string,
+): Promise<Selectable<Challenges>> {
+  const idHash = hashToken(response.challengeId);
+  const attempted = await database.db
+    .updateTable('challenges')
+    .set((expression) => ({ attemptCount: expression('attemptCount', '+', 1) }))
+    .where('idHash', '=', idHash)
+    .where('codeExpiresAt', '>', clock.now().toISOString())
+    .where('attemptCount', '<', MAX_CODE_ATTEMPTS)
+    .returning(['kind', 'email'])
+    .executeTakeFirst();
+  if (!attempted) {
+    throw new ApiError(
+      'code_expired',
+      `code is used, expired or past ${MAX_CODE_ATTEMPTS} attempts`,
+      { fields: { code: 'code_expired' } },
+    );
+  }
+
+  // These counters span challenges, so asking for new codes adds no guesses.
+  const isSignIn = attempted.kind === 'sign_in';
+  const counters: RateCounter[] = [
+    [AUTH_LIMITS.codesPerNetwork, network],
+    [
+      isSignIn
+        ? AUTH_LIMITS.signInCodesPerAccount
+        : AUTH_LIMITS.publicCodesPerAccount,
+      attempted.email,
+    ],
+  ];
+  return limitFailures(database, counters, async () => {
+    const challenge = await database.db
+      .deleteFrom('challenges')
+      .where('idHash', '=', idHash)
+      .where('codeHash', '=', hashCode(response))
+      .where('kind', 'in', acceptedKinds)
+      .returningAll()
+      .executeTakeFirst();
+    if (challenge) return challenge;
+    if (isSignIn) await recordFailedSignIn(database, attempted.email, 'code');
+    throw new ApiError('incorrect_code', 'code is incorrect', {
+      fields: { code: 'incorrect_code' },
+    });
+  });
+}

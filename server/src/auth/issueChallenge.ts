@@ -1,0 +1,148 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import {
+  CODE_LENGTH,
+  CODE_LIFETIME_MS,
+} from '@sagitta/core/auth/codeLimits.ts';
+import type {
+  Challenge,
+  ChallengeResponse,
+  Language,
+} from '@sagitta/core/auth/schemas.ts';
+import { addMilliseconds } from '../infrastructure/clock.ts';
+import { ApiError } from '../infrastructure/http/ApiError.ts';
+import {
+  consumeAttempt,
+  refundAttempt,
+  type RateCounter,
+} from '../infrastructure/http/rateLimits.ts';
+import { hashToken } from '../infrastructure/tokens.ts';
+import type { Services } from '../services.ts';
+import { AUTH_LIMITS } from './authLimits.ts';
+import {
+  buildChallengeMail,
+  DECOY_KINDS,
+  type ChallengeKind,
+} from './challengeMails.ts';
+
+/** How long a challenge's code can be resent. */
+const RESEND_WINDOW_MS = 60 * 60_000;
+
+/** The origin of a request that has no session. */
+export interface Requester {
+  /** See getClientNetwork. */
+  network: string;
+  language: Language;
+}
+
+interface NewChallenge {
+  kind: ChallengeKind;
+  email: string;
+  passwordHash?: string;
+  displayName?: string;
+}
+
+interface CodeColumns {
+  codeHash: Buffer | null;
+  codeExpiresAt: string;
+  attemptCount: number;
+}
+
+export function hashCode({ challengeId, code }: ChallengeResponse): Buffer {
+  return hashToken(`${challengeId}:${code}`);
+}
+
+/**
+ * Every kind of challenge sends exactly one e-mail, so neither the response
+ * time nor a mail failure shows whether the address has an account.
+ */
+async function sendCode(
+  { database, mailer, config, clock, logger }: Services,
+  { challengeId, kind, email }: Challenge & NewChallenge,
+  { network, language }: Requester,
+): Promise<CodeColumns> {
+  const accountCounter: RateCounter = [
+    kind === 'sign_in'
+      ? AUTH_LIMITS.signInMailsPerAccount
+      : AUTH_LIMITS.publicMailsPerAccount,
+    email,
+  ];
+  await consumeAttempt(database, [
+    [AUTH_LIMITS.mailsPerNetwork, network],
+    accountCounter,
+  ]);
+
+  const code = `${randomInt(10 ** CODE_LENGTH)}`.padStart(CODE_LENGTH, '0');
+  const appUrl = `${config.PUBLIC_URL}/app/`;
+  try {
+    await mailer.sendMail({
+      to: email,
+      ...buildChallengeMail(kind, language, { code, appUrl }),
+    });
+  } catch (error) {
+    logger.error({ error }, 'code e-mail was not sent');
+    await refundAttempt(database, [accountCounter]);
+    throw new ApiError('code_not_sent', 'SMTP server did not accept the mail');
+  }
+  const isDecoy = DECOY_KINDS.some((decoyKind) => decoyKind === kind);
+  return {
+    codeHash: isDecoy ? null : hashCode({ challengeId, code }),
+    codeExpiresAt: addMilliseconds(clock.now().toISOString(), CODE_LIFETIME_MS),
+    attemptCount: 0,
+  };
+}
+
+export async function issueChallenge(
+  services: Services,
+  challenge: NewChallenge,
+  requester: Requester,
+): Promise<Challenge> {
+  const { db } = services.database;
+  const challengeId = randomUUID();
+  const codeColumns = await sendCode(
+    services,
+    { ...challenge, challengeId },
+    requester,
+  );
+  const now = services.clock.now().toISOString();
+  const cutoff = addMilliseconds(now, -RESEND_WINDOW_MS - CODE_LIFETIME_MS);
+  await db.deleteFrom('challenges').where('createdAt', '<', cutoff).execute();
+  await db
+    .insertInto('challenges')
+    .values({
+      ...challenge,
+      ...codeColumns,
+      idHash: hashToken(challengeId),
+      createdAt: now,
+    })
+    .execute();
+  return { challengeId };
+}
+
+/** The previous code stays valid if the new one can't be sent. */
+export async function resendCode(
+  services: Services,
+  challengeId: string,
+  requester: Requester,
+): Promise<void> {
+  const { db } = services.database;
+  const idHash = hashToken(challengeId);
+  const now = services.clock.now().toISOString();
+  const challenge = await db
+    .selectFrom('challenges')
+    .select(['kind', 'email'])
+    .where('idHash', '=', idHash)
+    .where('createdAt', '>', addMilliseconds(now, -RESEND_WINDOW_MS))
+    .$narrowType<{ kind: ChallengeKind }>()
+    .executeTakeFirst();
+  if (!challenge) {
+    throw new ApiError(
+      'challenge_expired',
+      'challengeId is unknown, used or expired',
+    );
+  }
+  await db
+    .updateTable('challenges')
+    .set(await sendCode(services, { ...challenge, challengeId }, requester))
+    .where('idHash', '=', idHash)
+    .execute();
+}
