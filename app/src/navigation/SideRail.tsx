@@ -5,6 +5,7 @@ import { BrandMark } from '../components/BrandMark.tsx';
 import { Column } from '../components/Layout.tsx';
 import { useTheme } from '../constants/theme.ts';
 import { spacing } from '../constants/tokens.ts';
+import { RailSearchButton } from '../screens/search/RailSearchButton.tsx';
 import { SectionButton } from './SectionButton.tsx';
 import { useSections } from './sections.ts';
 
@@ -25,6 +26,7 @@ export function SideRail({ activeName }: { activeName?: string }): ReactNode {
         <Column align="center" justify="center" style={styles.brand}>
           <BrandMark size={40} />
         </Column>
+        <RailSearchButton />
         <Column role="tablist" gap="xs">
           {primary.map((name) => (
             <SectionButton

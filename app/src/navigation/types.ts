@@ -10,7 +10,7 @@ export type SectionParamList = {
   Dashboard: undefined;
   Worklist: undefined;
   Notifications: undefined;
-  Patients: undefined;
+  Patients: { patientId?: string } | undefined;
   Appointments:
     { date?: string; locationId?: string; doctorId?: string } | undefined;
   Visits: undefined;
@@ -38,7 +38,8 @@ export type StackParamList = {
 
   // Patients and visits
   Patient: { patientId: string };
-  PatientForm: { patientId?: string } | undefined;
+  PatientForm: { patientId?: string; locationId?: string } | undefined;
+  Search: undefined;
   Visit: { visitId: string };
   VisitForm:
     | { visitId?: string; patientId?: string; appointmentId?: string }

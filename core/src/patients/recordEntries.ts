@@ -42,7 +42,7 @@ export const recordEntrySchema = z.discriminatedUnion('kind', [
       /** StudyDate (0008,0020). `at` is the time of the upload, or of the order before it. */
       studyDate: dateSchema.nullable(),
       /** The series for the thumbnail; null without images. */
-      series: z.object({ id: idSchema, frameCount: z.int() }).nullable(),
+      seriesId: idSchema.nullable(),
     }),
   z.object({
     ...entryShape,

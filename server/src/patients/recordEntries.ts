@@ -26,8 +26,8 @@ export const SEARCHABLE_SOURCES = [
       'accessionNumber', accession_number, 'isEnteredInError', is_entered_in_error,
       'studyRevision', study_revision, 'acknowledgedStudyRevision', acknowledged_study_revision,
       'studyDate', (SELECT study_date FROM studies WHERE tenant_id = cases.tenant_id AND case_id = cases.id),
-      'series', (
-        SELECT json_build_object('id', id, 'frameCount', frame_count) FROM series
+      'seriesId', (
+        SELECT id FROM series
         WHERE tenant_id = cases.tenant_id AND case_id = cases.id AND frame_count > 0
         ORDER BY kind <> 'diagnostic', series_number, series_uid LIMIT 1)) AS details
     FROM cases`,

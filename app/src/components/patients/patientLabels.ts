@@ -1,8 +1,16 @@
+import { computeAge } from '@sagitta/core/patients/computeAge.ts';
 import type { PatientSummary } from '@sagitta/core/patients/schemas.ts';
+import i18next from 'i18next';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatCalendarDate } from '../../utils/dateFormats.ts';
 
 /** What tells two patients of one name apart. */
 export function formatPatientCaption(patient: PatientSummary): string {
   return joinLabels(patient.mrn, formatCalendarDate(patient.birthDate));
+}
+
+/** The age on `date`. Both are `YYYY-MM-DD`. */
+export function formatAge(birthDate: string, date: string): string {
+  const { unit, count } = computeAge(birthDate, date);
+  return i18next.t(`patientAge.${unit}`, { count });
 }

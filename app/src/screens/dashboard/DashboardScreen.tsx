@@ -10,6 +10,7 @@ import {
   useWorklistQuery,
 } from '../../services/worklistService.ts';
 import { useMember } from '../../store/memberContext.ts';
+import { HeaderSearchButton } from '../search/HeaderSearchButton.tsx';
 import { CaseRow } from '../worklist/CaseRow.tsx';
 import { useUploadAction } from '../worklist/useUploadAction.ts';
 import { WorklistEmptyState } from '../worklist/WorklistEmptyState.tsx';
@@ -27,6 +28,7 @@ export function DashboardScreen(): ReactNode {
     <Screen
       title={t('sections.Dashboard')}
       subtitle={tenantName}
+      actions={<HeaderSearchButton />}
       primaryAction={uploadAction}>
       <QueryContent query={dashboardQuery} skeleton={<CaseTiles />}>
         {(dashboard) => <CaseTiles dashboard={dashboard} />}

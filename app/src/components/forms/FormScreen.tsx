@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../Button.tsx';
+import { Screen } from '../screen/Screen.tsx';
+import type { ScreenHeaderProps } from '../screen/ScreenHeader.tsx';
+import { QueryContent, type QueryState } from '../states/QueryContent.tsx';
+import { FormSkeleton } from '../states/Skeleton.tsx';
+
+interface FormScreenProps extends ScreenHeaderProps {
+  submitLabel?: string;
+  isSubmitting: boolean;
+  onSubmit: () => void;
+  children: ReactNode;
+}
+
+/** A form of readable width, with its button in the sticky footer. */
+export function FormScreen({
+  submitLabel,
+  isSubmitting,
+  onSubmit,
+  ...props
+}: FormScreenProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      width="form"
+      footer={
+        <Button
+          label={submitLabel ?? t('common.save')}
+          isBusy={isSubmitting}
+          onPress={onSubmit}
+        />
+      }
+      {...props}
+    />
+  );
+}
+
+/** Shown in place of a form until the query for its initial values has data. */
+export function PendingFormScreen({
+  query,
+  ...header
+}: ScreenHeaderProps & { query: QueryState<unknown> }): ReactNode {
+  return (
+    <Screen width="form" {...header}>
+      <QueryContent query={query} skeleton={<FormSkeleton fieldCount={6} />}>
+        {() => null}
+      </QueryContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+import { formatPatientName } from '@sagitta/core/patients/names.ts';
+import User from 'lucide-react-native/icons/user';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPatientCaption } from '../../components/patients/patientLabels.ts';
+import { Screen } from '../../components/screen/Screen.tsx';
+import { getVisibleData } from '../../components/states/QueryContent.tsx';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { usePatientQuery } from '../../services/patientService.ts';
+import { EditPatientButton } from './PatientActions.tsx';
+import { PatientOverview } from './PatientOverview.tsx';
+
+export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactNode {
+  const { t } = useTranslation();
+  const { patientId } = route.params;
+  const patientQuery = usePatientQuery(patientId);
+  const patient = getVisibleData(patientQuery);
+  return (
+    <Screen
+      title={patient ? formatPatientName(patient) : t('patients.overview')}
+      subtitle={patient && formatPatientCaption(patient)}
+      icon={User}
+      scrolls={false}
+      actions={patient && <EditPatientButton patientId={patientId} />}>
+      <PatientOverview
+        key={patientId}
+        patientId={patientId}
+        patientQuery={patientQuery}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { RecordEntry } from '@sagitta/core/patients/recordEntries.ts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Column, Row } from '../../components/Layout.tsx';
+import { ListRow } from '../../components/ListRow.tsx';
+import { Text } from '../../components/Text.tsx';
+import { useTheme } from '../../constants/theme.ts';
+import { spacing } from '../../constants/tokens.ts';
+import { joinLabels } from '../../utils/caseLabels.ts';
+import { formatDateTime } from '../../utils/dateFormats.ts';
+import { describeEntry } from './describeEntry.tsx';
+
+export function TimelineRow({ entry }: { entry: RecordEntry }): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const navigation = useNavigation();
+  const {
+    icon: Icon,
+    title,
+    caption,
+    chips,
+    openAction,
+  } = describeEntry(entry);
+  return (
+    <Row gap="md" align="stretch">
+      <Column gap="sm" align="center" style={styles.iconColumn}>
+        <Icon size={18} color={theme.text.accent} />
+        <View
+          style={[styles.connector, { backgroundColor: theme.borderStrong }]}
+        />
+      </Column>
+      <Column grows gap="xs" style={styles.content}>
+        <Text variant="caption" color="secondary">
+          {joinLabels(
+            t(`timeline.kinds.${entry.kind}`),
+            formatDateTime(entry.at, entry.locationTimezone),
+          )}
+        </Text>
+        <ListRow
+          title={title}
+          caption={joinLabels(caption, entry.locationName)}
+          onPress={() => navigation.dispatch(openAction)}>
+          {Boolean(chips) && (
+            <Row wraps gap="xs" style={styles.chips}>
+              {chips}
+            </Row>
+          )}
+        </ListRow>
+      </Column>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  iconColumn: { width: 24 },
+  connector: { flex: 1, width: 1 },
+  content: { paddingBottom: spacing.sm },
+  chips: { marginTop: spacing.xs },
+});

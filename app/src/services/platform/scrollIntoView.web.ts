@@ -1,0 +1,3 @@
+export function scrollIntoView(view: unknown): void {
+  if (view instanceof HTMLElement) view.scrollIntoView({ block: 'nearest' });
+}
