@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@gorhom',
   '@noble',
   '@scure',
+  'country-to-currency',
   'lucide-react-native',
   'standard-navigation',
 ];
