@@ -2,6 +2,7 @@ import type { Case } from '@sagitta/core/cases/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
+import { lockAssignee } from '../tenants/assignees.ts';
 import { getCase } from './caseQueries.ts';
 import { lockCase, updateCase } from './caseUpdates.ts';
 
@@ -9,6 +10,7 @@ export async function claimCase(
   context: MemberContext,
   caseId: string,
 ): Promise<Case> {
+  await lockAssignee(context, context.userId);
   const lockedCase = await lockCase(context, caseId);
   if (lockedCase.assigneeId === null) {
     await updateCase(context, lockedCase, {
