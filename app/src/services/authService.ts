@@ -18,7 +18,7 @@ import {
   updateSession,
   useSessionStore,
 } from '../store/sessionStore.ts';
-import { hasErrorCode } from './api/ApiError.ts';
+import { hasErrorCode, isConnectionError } from './api/ApiError.ts';
 import { callApi } from './api/client.ts';
 import {
   getPhoneDescription,
@@ -104,7 +104,7 @@ export async function unlockWithDevice(): Promise<void> {
   await applyUnlock(
     requestUnlock({ unlockSecret }).catch(async (error: unknown) => {
       if (
-        hasErrorCode(error, 'network_error', 'timeout', 'service_unavailable')
+        isConnectionError(error)
       ) {
         return { storageKey };
       }

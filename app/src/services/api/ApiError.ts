@@ -34,13 +34,15 @@ export function hasErrorCode(
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** Whether the call failed to reach the server. */
+export function isConnectionError(error: unknown): boolean {
+  return hasErrorCode(error, 'network_error', 'timeout', 'service_unavailable');
+}
+
 /** Whether the same call may succeed later. */
 export function isTransientError(error: unknown): boolean {
-  return hasErrorCode(
+  return isConnectionError(error) || hasErrorCode(
     error,
-    'network_error',
-    'timeout',
-    'service_unavailable',
     'internal_error',
     'rate_limited',
     'session_locked',

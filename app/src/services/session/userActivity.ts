@@ -1,8 +1,10 @@
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import { IDLE_LOCK_TIMEOUT_MS } from '@sagitta/core/auth/sessionLimits.ts';
+import { onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { z } from 'zod';
 import { updateSession, useSessionStore } from '../../store/sessionStore.ts';
+import { isConnectionError } from '../api/ApiError.ts';
 import { callApi } from '../api/client.ts';
 import { secureStorage } from '../platform/secureStorage';
 import { subscribeToUserInput } from '../platform/userInput';
@@ -22,6 +24,7 @@ const activityRecord = createStoredRecord(
 let lastInputTime = 0;
 let lastReportTime = 0;
 let hasUnreportedInput = false;
+let hasUnreportedLock = false;
 
 function isUnlocked(): boolean {
   const { token, isLocked } = useSessionStore.getState();
@@ -51,11 +54,19 @@ export function resetIdlePeriod(): void {
   void activityRecord.write(lastInputTime);
 }
 
-/** Locks every window at once. If the server is unreachable, it locks at its own deadline. */
+function reportLock(): void {
+  hasUnreportedLock = false;
+  if (!useSessionStore.getState().isLocked) return;
+  callApi(authRoutes.lockSession, {}).catch((error: unknown) => {
+    hasUnreportedLock = isConnectionError(error);
+  });
+}
+
+/** Locks every window at once, and the server's session as soon as it is reachable. */
 export function lockSession(): void {
   if (!isUnlocked()) return;
   updateSession({ isLocked: true });
-  callApi(authRoutes.lockSession, {}).catch(() => undefined);
+  reportLock();
 }
 
 function reportInputIfDue(): void {
@@ -75,6 +86,7 @@ function reportInputIfDue(): void {
 }
 
 async function checkIdleTime(): Promise<void> {
+  if (hasUnreportedLock && onlineManager.isOnline()) reportLock();
   if (!isUnlocked()) return;
   if (await isIdleInEveryWindow()) lockSession();
   else reportInputIfDue();
