@@ -6,8 +6,15 @@ import * as ScreenCapture from 'expo-screen-capture';
 import { getItemAsync } from 'expo-secure-store';
 import { Platform } from 'react-native';
 import { signOut, unlockWithPassword } from '../src/services/authService.ts';
-import { cacheStorage, draftStorage } from '../src/services/session/encryptedStorage.ts';
-import { subscribeToKeyErasure, updateSession, useSessionStore } from '../src/store/sessionStore.ts';
+import {
+  cacheStorage,
+  draftStorage,
+} from '../src/services/session/encryptedStorage.ts';
+import {
+  subscribeToKeyErasure,
+  updateSession,
+  useSessionStore,
+} from '../src/store/sessionStore.ts';
 import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
 
 const { ApiClient } = requireDevModule('ApiClient.ts');
@@ -26,13 +33,20 @@ async function fillField(label, text) {
 
 async function enterMailedCode(email) {
   await screen.findByLabelText('Six-digit code');
-  await fillField('Six-digit code', findMailedCode(fixtures.server.mailer, email));
+  await fillField(
+    'Six-digit code',
+    findMailedCode(fixtures.server.mailer, email),
+  );
 }
 
 test('signs in to a deep link, and unlocks by local authentication, also offline', async () => {
   const { server, tenant } = fixtures;
   await renderApp(null, 'worklist');
-  expect(Platform.OS === 'ios' ? ScreenCapture.enableAppSwitcherProtectionAsync : ScreenCapture.preventScreenCaptureAsync).toHaveBeenCalled();
+  expect(
+    Platform.OS === 'ios'
+      ? ScreenCapture.enableAppSwitcherProtectionAsync
+      : ScreenCapture.preventScreenCaptureAsync,
+  ).toHaveBeenCalled();
   await fillField('E-mail', tenant.staff.email);
   await fillField('Password', TEST_PASSWORD);
   await pressButton('Sign in');
@@ -69,7 +83,9 @@ test('registers and accepts the disclaimer', async () => {
   await enterMailedCode(email);
   await userEvent.press(await screen.findByRole('checkbox'));
   await pressButton('Continue');
-  await waitFor(() => expect(screen.queryByText('Medical disclaimer')).not.toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByText('Medical disclaimer')).not.toBeOnTheScreen(),
+  );
 });
 
 test('resets a password', async () => {
@@ -101,7 +117,10 @@ describe('encrypted storage', () => {
   const TEXT = 'Guzek płuca <5 mm 🫁';
 
   async function openSession(user) {
-    await requireDevModule('fixtures/users.ts').renewSession(fixtures.server, user);
+    await requireDevModule('fixtures/users.ts').renewSession(
+      fixtures.server,
+      user,
+    );
     const session = await user.api.callRoute(authRoutes.getSession);
     updateSession({ ...session, token: user.api.token });
   }
@@ -110,16 +129,25 @@ describe('encrypted storage', () => {
     const { radiologist, staff } = fixtures.tenant;
     await openSession(radiologist);
     await cacheStorage.writeItem('worklist', TEXT);
-    const unsubscribe = subscribeToKeyErasure(() => draftStorage.writeItem('report', TEXT));
+    const unsubscribe = subscribeToKeyErasure(() =>
+      draftStorage.writeItem('report', TEXT),
+    );
     await signOut();
     unsubscribe();
-    await waitFor(async () => expect(await getItemAsync('sagitta.window')).toBeNull());
-    const storedText = JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+    await waitFor(async () =>
+      expect(await getItemAsync('sagitta.window')).toBeNull(),
+    );
+    const storedText = JSON.stringify(
+      await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
+    );
     expect(storedText).not.toMatch(/Guzek|sagitta\.cache/);
 
     await openSession(staff);
     expect(await draftStorage.listNames()).toEqual([]);
-    await AsyncStorage.setItem(`sagitta.drafts.${staff.userId}.report`, await AsyncStorage.getItem(`sagitta.drafts.${radiologist.userId}.report`));
+    await AsyncStorage.setItem(
+      `sagitta.drafts.${staff.userId}.report`,
+      await AsyncStorage.getItem(`sagitta.drafts.${radiologist.userId}.report`),
+    );
     expect(await draftStorage.readItem('report')).toBeNull();
 
     await openSession(radiologist);
@@ -129,7 +157,9 @@ describe('encrypted storage', () => {
 
   test('saves before a lock, and applies later writes in order after the unlock', async () => {
     await openSession(fixtures.tenant.radiologist);
-    const unsubscribe = subscribeToKeyErasure(() => draftStorage.writeItem('before', TEXT));
+    const unsubscribe = subscribeToKeyErasure(() =>
+      draftStorage.writeItem('before', TEXT),
+    );
     updateSession({ isLocked: true });
     unsubscribe();
     const writes = [

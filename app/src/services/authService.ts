@@ -9,6 +9,7 @@ import type {
   UnlockedSession,
   UnlockProof,
 } from '@sagitta/core/auth/schemas.ts';
+import { SESSION_LIFETIME_MS } from '@sagitta/core/auth/sessionLimits.ts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { usePreferencesStore } from '../store/preferencesStore.ts';
@@ -69,7 +70,11 @@ export async function completeSignIn(
   updateSession({ ...session, isLocked: false, isExpired: false });
   if (unlockSecret) {
     const { storageKey } = session;
-    await saveDeviceCredentials({ unlockSecret, storageKey });
+    await saveDeviceCredentials({
+      unlockSecret,
+      storageKey,
+      signInTime: Date.now(),
+    });
   }
 }
 
@@ -93,19 +98,18 @@ export function unlockWithPassword(password: string): Promise<void> {
   return applyUnlock(requestUnlock({ password }));
 }
 
-/** Without a connection, it unlocks what is stored on the phone. */
+/** Without a connection, it unlocks what is stored on the phone, within the session's lifetime. */
 export async function unlockWithDevice(): Promise<void> {
   const credentials = await requestDeviceCredentials({
     promptMessage: i18next.t('lock.prompt'),
     cancelLabel: i18next.t('common.cancel'),
   });
   if (!credentials) return;
-  const { unlockSecret, storageKey } = credentials;
+  const { unlockSecret, storageKey, signInTime } = credentials;
+  const hasExpired = Math.abs(Date.now() - signInTime) >= SESSION_LIFETIME_MS;
   await applyUnlock(
     requestUnlock({ unlockSecret }).catch(async (error: unknown) => {
-      if (
-        isConnectionError(error)
-      ) {
+      if (isConnectionError(error) && !hasExpired) {
         return { storageKey };
       }
       if (hasErrorCode(error, 'incorrect_unlock_secret')) {

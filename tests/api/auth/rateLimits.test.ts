@@ -25,14 +25,24 @@ beforeEach(async () => {
 afterAll(() => server.close());
 
 function signInFrom(clientAddress, email, password = 'not the password') {
-  return callAnonymously(server, 'signIn', { email, password }, { 'X-Forwarded-For': clientAddress });
+  return callAnonymously(
+    server,
+    'signIn',
+    { email, password },
+    { 'X-Forwarded-For': clientAddress },
+  );
 }
 
 test('checks 10 wrong passwords from one network, whether or not the account exists', async () => {
   for (const email of [user.email, createEmail()]) {
-    expect(await countOutcomes(12, (index) => signInFrom(`2001:db8::${index}`, email))).toEqual({ invalid_credentials: 10, rate_limited: 2 });
+    expect(
+      await countOutcomes(12, (index) =>
+        signInFrom(`2001:db8::${index}`, email),
+      ),
+    ).toEqual({ invalid_credentials: 10, rate_limited: 2 });
   }
-  const signInAsOwner = (address) => getOutcome(signInFrom(address, user.email, TEST_PASSWORD));
+  const signInAsOwner = (address) =>
+    getOutcome(signInFrom(address, user.email, TEST_PASSWORD));
   await server.restartServer();
   expect(await signInAsOwner('2001:db8::99')).toBe('rate_limited');
   expect(await signInAsOwner('2001:db8:0:1::1')).toBe('ok');
@@ -43,18 +53,32 @@ test('checks 10 wrong passwords from one network, whether or not the account exi
 
 test('limits an account across networks, without blocking its signatures or its reset', async () => {
   const { email, api } = user;
-  expect(await countOutcomes(32, (index) => signInFrom(`192.0.2.${index}`, email))).toEqual({ invalid_credentials: 30, rate_limited: 2 });
-  await api.callRoute(authRoutes.reauthenticate, { body: { password: TEST_PASSWORD } });
+  expect(
+    await countOutcomes(32, (index) => signInFrom(`192.0.2.${index}`, email)),
+  ).toEqual({ invalid_credentials: 30, rate_limited: 2 });
+  await api.callRoute(authRoutes.reauthenticate, {
+    body: { password: TEST_PASSWORD },
+  });
 
   const response = await startChallenge(server, 'requestPasswordReset', email);
-  await callAnonymously(server, 'resetPassword', { ...response, password: NEW_PASSWORD });
-  expect(await getOutcome(signInFrom('192.0.2.1', email, NEW_PASSWORD))).toBe('ok');
+  await callAnonymously(server, 'resetPassword', {
+    ...response,
+    password: NEW_PASSWORD,
+  });
+  expect(await getOutcome(signInFrom('192.0.2.1', email, NEW_PASSWORD))).toBe(
+    'ok',
+  );
 });
 
 test('counts only failures against a network, up to 500', async () => {
   await getOutcome(signInFrom('192.0.2.1', createEmail()));
-  await server.ownerDb.updateTable('rateLimits').set({ points: 499 }).where('key', 'like', 'sign_ins_per_network:%').execute();
-  const signInAsOwner = (address) => getOutcome(signInFrom(address, user.email, TEST_PASSWORD));
+  await server.ownerDb
+    .updateTable('rateLimits')
+    .set({ points: 499 })
+    .where('key', 'like', 'sign_ins_per_network:%')
+    .execute();
+  const signInAsOwner = (address) =>
+    getOutcome(signInFrom(address, user.email, TEST_PASSWORD));
   expect(await signInAsOwner('192.0.2.1')).toBe('ok');
   expect(await signInAsOwner('192.0.2.1')).toBe('ok');
 
@@ -64,22 +88,51 @@ test('counts only failures against a network, up to 500', async () => {
 });
 
 test('shares 10 wrong passwords between signing, unlocking and changing the password', async () => {
-  const routes = [authRoutes.reauthenticate, authRoutes.unlockSession, authRoutes.changePassword];
-  const body = { password: 'wrong', currentPassword: 'wrong', newPassword: NEW_PASSWORD };
-  expect(await countOutcomes(15, (index) => user.api.callRoute(routes[index % 3], { body }))).toEqual({ incorrect_password: 10, rate_limited: 5 });
+  const routes = [
+    authRoutes.reauthenticate,
+    authRoutes.unlockSession,
+    authRoutes.changePassword,
+  ];
+  const body = {
+    password: 'wrong',
+    currentPassword: 'wrong',
+    newPassword: NEW_PASSWORD,
+  };
+  expect(
+    await countOutcomes(15, (index) =>
+      user.api.callRoute(routes[index % 3], { body }),
+    ),
+  ).toEqual({ incorrect_password: 10, rate_limited: 5 });
 });
 
 test("limits e-mails that anyone can request, without blocking the owner's sign-in", async () => {
-  expect(await countOutcomes(12, () => startChallenge(server, 'requestPasswordReset', user.email))).toEqual({ ok: 10, rate_limited: 2 });
-  expect(await getOutcome(startChallenge(server, 'signIn', user.email))).toBe('ok');
+  expect(
+    await countOutcomes(12, () =>
+      startChallenge(server, 'requestPasswordReset', user.email),
+    ),
+  ).toEqual({ ok: 10, rate_limited: 2 });
+  expect(await getOutcome(startChallenge(server, 'signIn', user.email))).toBe(
+    'ok',
+  );
 });
 
 test('limits wrong codes across challenges', async () => {
   const counts = [];
   for (let index = 0; index < 6; index++) {
-    const response = await startChallenge(server, 'requestPasswordReset', user.email);
+    const response = await startChallenge(
+      server,
+      'requestPasswordReset',
+      user.email,
+    );
     const body = { ...replaceWithWrongCode(response), password: NEW_PASSWORD };
-    counts.push(await countOutcomes(5, () => callAnonymously(server, 'resetPassword', body)));
+    counts.push(
+      await countOutcomes(5, () =>
+        callAnonymously(server, 'resetPassword', body),
+      ),
+    );
   }
-  expect(counts).toEqual([...Array(5).fill({ incorrect_code: 5 }), { rate_limited: 5 }]);
+  expect(counts).toEqual([
+    ...Array(5).fill({ incorrect_code: 5 }),
+    { rate_limited: 5 },
+  ]);
 });

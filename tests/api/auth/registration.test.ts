@@ -16,9 +16,17 @@ function setAllowlist({ services: { config } }, entries) {
   onTestFinished(() => void (config.SIGNUP_ALLOWLIST = ['*']));
 }
 
-test('creates the account on verification, whatever the case and spacing of the address', async ({ server }) => {
-  const response = await startChallenge(server, 'register', ' Nora@Clinic.TEST ');
-  await expect(startChallenge(server, 'signIn', 'nora@clinic.test')).rejects.toMatchObject({ code: 'invalid_credentials' });
+test('creates the account on verification, whatever the case and spacing of the address', async ({
+  server,
+}) => {
+  const response = await startChallenge(
+    server,
+    'register',
+    ' Nora@Clinic.TEST ',
+  );
+  await expect(
+    startChallenge(server, 'signIn', 'nora@clinic.test'),
+  ).rejects.toMatchObject({ code: 'invalid_credentials' });
 
   const session = await callAnonymously(server, 'verifyCode', response);
   expect(session.profile).toMatchObject({
@@ -26,21 +34,38 @@ test('creates the account on verification, whatever the case and spacing of the 
     displayName: 'Nora Quinn',
     disclaimerAcceptedAt: null,
   });
-  expect((await startChallenge(server, 'signIn', 'NORA@clinic.test ')).code).toMatch(/^\d{6}$/);
-  const { passwordHash } = await server.ownerDb.selectFrom('users').select('passwordHash').where('id', '=', session.profile.userId).executeTakeFirst();
+  expect(
+    (await startChallenge(server, 'signIn', 'NORA@clinic.test ')).code,
+  ).toMatch(/^\d{6}$/);
+  const { passwordHash } = await server.ownerDb
+    .selectFrom('users')
+    .select('passwordHash')
+    .where('id', '=', session.profile.userId)
+    .executeTakeFirst();
   expect(passwordHash).toMatch(/^\$argon2id\$/);
 });
 
-test("gives nothing to someone who registers another person's address", async ({ server }) => {
+test("gives nothing to someone who registers another person's address", async ({
+  server,
+}) => {
   const email = createEmail();
   const strangerFields = { password: NEW_PASSWORD };
-  const earlier = await startChallenge(server, 'register', email, strangerFields);
+  const earlier = await startChallenge(
+    server,
+    'register',
+    email,
+    strangerFields,
+  );
   const owner = await startChallenge(server, 'register', email);
   await startChallenge(server, 'register', email, strangerFields);
   await callAnonymously(server, 'verifyCode', owner);
 
-  expect(await getOutcome(callAnonymously(server, 'verifyCode', earlier))).toBe('challenge_expired');
-  expect(await getOutcome(startChallenge(server, 'signIn', email, strangerFields))).toBe('invalid_credentials');
+  expect(await getOutcome(callAnonymously(server, 'verifyCode', earlier))).toBe(
+    'challenge_expired',
+  );
+  expect(
+    await getOutcome(startChallenge(server, 'signIn', email, strangerFields)),
+  ).toBe('invalid_credentials');
   expect(await getOutcome(startChallenge(server, 'signIn', email))).toBe('ok');
 });
 
@@ -51,7 +76,9 @@ test.for([
   ['abcdefgh', 'common_password'],
   ['        ', 'common_password'],
 ])('refuses the password "%s" as %s', async ([password, code], { server }) => {
-  await expect(startChallenge(server, 'register', createEmail(), { password })).rejects.toMatchObject({ fields: { password: code } });
+  await expect(
+    startChallenge(server, 'register', createEmail(), { password }),
+  ).rejects.toMatchObject({ fields: { password: code } });
 });
 
 test.for([
@@ -63,12 +90,19 @@ test.for([
   ['anyone@sub.clinic.test', false],
   ['clinic.test@elsewhere.test', false],
 ])('applies SIGNUP_ALLOWLIST to %s', async ([email, isAllowed], { server }) => {
-  setAllowlist(server, ['chief@provider.test', 'clinic.test', '@hospital.test']);
+  setAllowlist(server, [
+    'chief@provider.test',
+    'clinic.test',
+    '@hospital.test',
+  ]);
   const { code } = await startChallenge(server, 'register', email);
   expect(code !== undefined).toBe(isAllowed);
 });
 
-test('lets an address register once it is invited', async ({ server, tenant }) => {
+test('lets an address register once it is invited', async ({
+  server,
+  tenant,
+}) => {
   setAllowlist(server, []);
   const email = createEmail();
   await startChallenge(server, 'register', email);
@@ -78,7 +112,9 @@ test('lets an address register once it is invited', async ({ server, tenant }) =
     body: { email, role: 'staff', locationIds: [tenant.location.id] },
   });
   const response = await startChallenge(server, 'register', email);
-  expect(await getOutcome(callAnonymously(server, 'verifyCode', response))).toBe('ok');
+  expect(
+    await getOutcome(callAnonymously(server, 'verifyCode', response)),
+  ).toBe('ok');
 });
 
 test.for(['register', 'requestPasswordReset'])(
@@ -88,15 +124,36 @@ test.for(['register', 'requestPasswordReset'])(
       const response = await startChallenge(server, operationId, email);
       const outcomes = [];
       for (let index = 0; index < 6; index++) {
-        outcomes.push(await getOutcome(callAnonymously(server, operationId === 'register' ? 'verifyCode' : 'resetPassword', { ...replaceWithWrongCode(response), password: NEW_PASSWORD })));
+        outcomes.push(
+          await getOutcome(
+            callAnonymously(
+              server,
+              operationId === 'register' ? 'verifyCode' : 'resetPassword',
+              { ...replaceWithWrongCode(response), password: NEW_PASSWORD },
+            ),
+          ),
+        );
       }
-      outcomes.push(await getOutcome(callAnonymously(server, 'resendCode', response)));
-      vi.spyOn(server.services.logger, 'error').mockImplementationOnce(() => {});
+      outcomes.push(
+        await getOutcome(callAnonymously(server, 'resendCode', response)),
+      );
+      vi.spyOn(server.services.logger, 'error').mockImplementationOnce(
+        () => {},
+      );
       vi.spyOn(server.mailer, 'sendMail').mockRejectedValueOnce(new Error());
-      outcomes.push(await getOutcome(startChallenge(server, operationId, email)));
+      outcomes.push(
+        await getOutcome(startChallenge(server, operationId, email)),
+      );
 
-      expect(outcomes).toEqual([...Array(5).fill('incorrect_code'), 'code_expired', 'ok', 'code_not_sent']);
-      expect(server.mailer.messages.filter(({ to }) => to === email)).toHaveLength(2);
+      expect(outcomes).toEqual([
+        ...Array(5).fill('incorrect_code'),
+        'code_expired',
+        'ok',
+        'code_not_sent',
+      ]);
+      expect(
+        server.mailer.messages.filter(({ to }) => to === email),
+      ).toHaveLength(2);
     }
   },
 );
@@ -107,5 +164,9 @@ test('mails no code for an address that has an account', async ({ server }) => {
   const { subject, text } = server.mailer.messages[0];
   expect(subject).toBe('You already have a Sagitta account');
   expect(text).not.toMatch(/\d{6}/);
-  expect(await getOutcome(callAnonymously(server, 'signIn', { email, password: TEST_PASSWORD }))).toBe('ok');
+  expect(
+    await getOutcome(
+      callAnonymously(server, 'signIn', { email, password: TEST_PASSWORD }),
+    ),
+  ).toBe('ok');
 });

@@ -19,9 +19,12 @@ async function startSignIn(server, fields) {
   return { email, ...(await startChallenge(server, 'signIn', email, fields)) };
 }
 
-const verifyCode = (server, response) => callAnonymously(server, 'verifyCode', response);
+const verifyCode = (server, response) =>
+  callAnonymously(server, 'verifyCode', response);
 
-test('exchanges the password and a pasted code for a session', async ({ server }) => {
+test('exchanges the password and a pasted code for a session', async ({
+  server,
+}) => {
   const { email, challengeId, code } = await startSignIn(server);
   const { token, unlockSecret } = await verifyCode(server, {
     challengeId,
@@ -45,16 +48,24 @@ test.for([
 
 test('stores neither the challenge id nor the code', async ({ server }) => {
   const { email, challengeId, code } = await startSignIn(server);
-  const { rows } = await sql`SELECT * FROM challenges WHERE email = ${email}`.execute(server.ownerDb);
+  const { rows } =
+    await sql`SELECT * FROM challenges WHERE email = ${email}`.execute(
+      server.ownerDb,
+    );
   const values = Object.values(rows[0]).map(String);
   expect(values).not.toContain(code);
   expect(values).not.toContain(challengeId);
 });
 
-test('answers a wrong password and an unknown address alike', async ({ server }) => {
+test('answers a wrong password and an unknown address alike', async ({
+  server,
+}) => {
   const responses = [];
   for (const email of [(await createTestUser(server)).email, createEmail()]) {
-    const response = await new ApiClient(server.url).fetchRoute(authRoutes.signIn, { body: { email, password: 'not the password' } });
+    const response = await new ApiClient(server.url).fetchRoute(
+      authRoutes.signIn,
+      { body: { email, password: 'not the password' } },
+    );
     responses.push([response.status, await response.text()]);
   }
   expect(responses[0][0]).toBe(401);
@@ -70,24 +81,33 @@ test('accepts a code once among parallel requests', async ({ server }) => {
 
 test('checks 5 attempts at most, also in parallel', async ({ server }) => {
   const response = await startSignIn(server);
-  expect(await countOutcomes(12, () => verifyCode(server, replaceWithWrongCode(response)))).toEqual({ incorrect_code: 5, code_expired: 7 });
+  expect(
+    await countOutcomes(12, () =>
+      verifyCode(server, replaceWithWrongCode(response)),
+    ),
+  ).toEqual({ incorrect_code: 5, code_expired: 7 });
   expect(await getOutcome(verifyCode(server, response))).toBe('code_expired');
 });
 
 test('accepts the right code as the fifth attempt', async ({ server }) => {
   const response = await startSignIn(server);
-  await countOutcomes(4, () => verifyCode(server, replaceWithWrongCode(response)));
+  await countOutcomes(4, () =>
+    verifyCode(server, replaceWithWrongCode(response)),
+  );
   expect(await getOutcome(verifyCode(server, response))).toBe('ok');
 });
 
 test.for([
   [9, 'ok'],
   [10, 'code_expired'],
-])('answers a code after %i minutes with %s', async ([minutes, expected], { server }) => {
-  const response = await startSignIn(server);
-  server.clock.advanceClock(minutes * MINUTE_MS);
-  expect(await getOutcome(verifyCode(server, response))).toBe(expected);
-});
+])(
+  'answers a code after %i minutes with %s',
+  async ([minutes, expected], { server }) => {
+    const response = await startSignIn(server);
+    server.clock.advanceClock(minutes * MINUTE_MS);
+    expect(await getOutcome(verifyCode(server, response))).toBe(expected);
+  },
+);
 
 test('replaces an expired code on resend', async ({ server }) => {
   const first = await startSignIn(server);
@@ -101,5 +121,7 @@ test('replaces an expired code on resend', async ({ server }) => {
 test('refuses a resend after an hour', async ({ server }) => {
   const response = await startSignIn(server);
   server.clock.advanceClock(60 * MINUTE_MS);
-  expect(await getOutcome(callAnonymously(server, 'resendCode', response))).toBe('challenge_expired');
+  expect(
+    await getOutcome(callAnonymously(server, 'resendCode', response)),
+  ).toBe('challenge_expired');
 });

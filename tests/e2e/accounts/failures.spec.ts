@@ -10,7 +10,11 @@ async function endSessionInForm(page, user) {
   await expect(getField(page, 'Signature name')).toHaveCount(0);
 }
 
-test('returns to the page and its half-filled form after a 401 @phone', async ({ page, mailbox, tenant: { staff } }) => {
+test('returns to the page and its half-filled form after a 401 @phone', async ({
+  page,
+  mailbox,
+  tenant: { staff },
+}) => {
   await endSessionInForm(page, staff);
   await signInThroughUi(page, mailbox, staff.email);
   await expect(getField(page, 'Signature name')).toHaveValue('Half typed');
@@ -18,15 +22,24 @@ test('returns to the page and its half-filled form after a 401 @phone', async ({
   await expect(page.getByText('Profile saved')).toBeVisible();
 });
 
-test("gives another user nothing of the previous user's page @desktop", async ({ page, mailbox, tenant }) => {
+test("gives another user nothing of the previous user's page @desktop", async ({
+  page,
+  mailbox,
+  tenant,
+}) => {
   await endSessionInForm(page, tenant.staff);
   await signInThroughUi(page, mailbox, tenant.otherStaff.email);
-  await expect(page.getByRole('tab', { name: 'Dashboard', selected: true })).toBeVisible();
+  await expect(
+    page.getByRole('tab', { name: 'Dashboard', selected: true }),
+  ).toBeVisible();
   await expect(page).toHaveURL(/\/app\/?$/);
   expect(await page.content()).not.toMatch(/Half typed|Tom Ellery/);
 });
 
-test('offers a retry when the session cannot be loaded @phone', async ({ page, tenant }) => {
+test('offers a retry when the session cannot be loaded @phone', async ({
+  page,
+  tenant,
+}) => {
   await page.route('**/auth/session', (route) => route.abort());
   await openApp(page, tenant.staff);
   await expect(page.getByText('can’t reach the server')).toBeVisible();
@@ -35,7 +48,10 @@ test('offers a retry when the session cannot be loaded @phone', async ({ page, t
   await expect(page.getByRole('tab', { name: 'Worklist' })).toBeVisible();
 });
 
-test('offers a retry after the 15 s timeout, and explains a 403 @desktop', async ({ page, tenant }) => {
+test('offers a retry after the 15 s timeout, and explains a 403 @desktop', async ({
+  page,
+  tenant,
+}) => {
   // The page's clock doesn't drive XMLHttpRequest.timeout, so the first save's is recorded and shortened.
   await openApp(page, tenant.staff, 'settings/profile');
   await getField(page, 'Signature name').fill('T. Ellery');
@@ -56,7 +72,10 @@ test('offers a retry after the 15 s timeout, and explains a 403 @desktop', async
 
   await page.route('**/me', (route) =>
     route.request().method() === 'PUT'
-      ? route.fulfill({ status: 403, json: { error: { code: 'forbidden', message: '' } } })
+      ? route.fulfill({
+          status: 403,
+          json: { error: { code: 'forbidden', message: '' } },
+        })
       : route.continue(),
   );
   await getButton(page, 'Try again').click();

@@ -5,15 +5,25 @@ import { expect, openApp, test } from '../../support/browserTest.ts';
 import { getButton, getField, unlockThroughUi } from '../../support/signIn.ts';
 
 const getLockTitle = (page) => page.getByText('Sagitta is locked');
-const getSessionStatus = async ({ api }) => (await api.fetchRoute(authRoutes.getSession)).status;
-const readStorageKey = (page) => page.evaluate(() => JSON.parse(sessionStorage.getItem('sagitta.window')).storageKey);
+const getSessionStatus = async ({ api }) =>
+  (await api.fetchRoute(authRoutes.getSession)).status;
+const readStorageKey = (page) =>
+  page.evaluate(
+    () => JSON.parse(sessionStorage.getItem('sagitta.window')).storageKey,
+  );
 
-test('locks 15 minutes after the last input, and keeps a half-filled form', async ({ page, tenant: { staff } }) => {
+test('locks 15 minutes after the last input, and keeps a half-filled form', async ({
+  page,
+  tenant: { staff },
+}) => {
   await page.clock.install();
   await openApp(page, staff, 'settings/profile');
   await expect(getField(page, 'Signature name')).toBeVisible();
   await page.clock.fastForward('10:00');
-  await Promise.all([page.waitForResponse('**/auth/activity'), getField(page, 'Signature name').fill('Half typed')]);
+  await Promise.all([
+    page.waitForResponse('**/auth/activity'),
+    getField(page, 'Signature name').fill('Half typed'),
+  ]);
   await page.clock.fastForward('13:00');
   expect(await getSessionStatus(staff)).toBe(200);
   await expect(getLockTitle(page)).toBeHidden();
@@ -25,13 +35,18 @@ test('locks 15 minutes after the last input, and keeps a half-filled form', asyn
 
   await getField(page, 'Password').fill('not the password');
   await page.keyboard.press('Enter');
-  await expect(page.getByRole('alert')).toHaveText('That password isn’t right.');
+  await expect(page.getByRole('alert')).toHaveText(
+    'That password isn’t right.',
+  );
   await unlockThroughUi(page);
   await expect(getField(page, 'Signature name')).toHaveValue('Half typed');
   await expect(getField(page, 'Signature name')).toBeFocused();
 });
 
-test('hides the page and its dialog from sight, keyboard and screen readers, then refetches @desktop', async ({ page, tenant }) => {
+test('hides the page and its dialog from sight, keyboard and screen readers, then refetches @desktop', async ({
+  page,
+  tenant,
+}) => {
   await createTestCase(tenant);
   await openApp(page, tenant.radiologist, 'worklist');
   await expect(page.getByText('CT Chest')).toBeVisible();
@@ -42,7 +57,9 @@ test('hides the page and its dialog from sight, keyboard and screen readers, the
   await expect(getField(page, 'Password')).toBeFocused();
   await expect(page).toHaveTitle('Sagitta');
   const body = page.locator('body');
-  expect((await body.innerText()) + (await body.ariaSnapshot())).not.toMatch(/Chest|Worklist|Filters/);
+  expect((await body.innerText()) + (await body.ariaSnapshot())).not.toMatch(
+    /Chest|Worklist|Filters/,
+  );
   await page.keyboard.press('Escape');
   await page.keyboard.press('Tab');
   await page.keyboard.press('Tab');
@@ -60,10 +77,20 @@ test('hides the page and its dialog from sight, keyboard and screen readers, the
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('shares activity, lock, unlock and sign-out between windows in different tenants @desktop', async ({ page, context, tenant: { staff } }) => {
-  const { id: tenantId } = await staff.api.callRoute(tenantRoutes.createTenant, {
-    body: { name: 'Harbour Radiology', location: { name: 'Main', timezone: 'UTC' } },
-  });
+test('shares activity, lock, unlock and sign-out between windows in different tenants @desktop', async ({
+  page,
+  context,
+  tenant: { staff },
+}) => {
+  const { id: tenantId } = await staff.api.callRoute(
+    tenantRoutes.createTenant,
+    {
+      body: {
+        name: 'Harbour Radiology',
+        location: { name: 'Main', timezone: 'UTC' },
+      },
+    },
+  );
   await context.clock.install();
   await openApp(page, staff, 'settings');
   await expect(getButton(page, /^Lock now/)).toBeVisible();
@@ -74,7 +101,10 @@ test('shares activity, lock, unlock and sign-out between windows in different te
   await expect(page.getByText('Meridian Teleradiology')).toBeVisible();
 
   await context.clock.fastForward('10:00');
-  await Promise.all([page.waitForResponse('**/auth/activity'), page.keyboard.press('Shift')]);
+  await Promise.all([
+    page.waitForResponse('**/auth/activity'),
+    page.keyboard.press('Shift'),
+  ]);
   await context.clock.fastForward('10:00');
   expect(await getSessionStatus(staff)).toBe(200);
   await expect(getLockTitle(otherWindow)).toBeHidden();
@@ -93,7 +123,11 @@ test('shares activity, lock, unlock and sign-out between windows in different te
   await expect(otherWindow.getByText('Harbour Radiology')).toHaveCount(0);
 });
 
-test('locks without a connection, and says that unlocking needs one @phone', async ({ page, context, tenant }) => {
+test('locks without a connection, and says that unlocking needs one @phone', async ({
+  page,
+  context,
+  tenant,
+}) => {
   await openApp(page, tenant.staff, 'settings');
   await expect(getButton(page, /^Lock now/)).toBeVisible();
   await context.setOffline(true);

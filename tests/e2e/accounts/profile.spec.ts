@@ -3,7 +3,11 @@ import { renewSession, TEST_PASSWORD } from '../../../dev/fixtures/users.ts';
 import { expect, openApp, test } from '../../support/browserTest.ts';
 import { getButton, getField } from '../../support/signIn.ts';
 
-test('edits the names, revokes a device, and changes the password, theme and language', async ({ page, server, tenant: { radiologist } }) => {
+test('edits the names, revokes a device, and changes the password, theme and language', async ({
+  page,
+  server,
+  tenant: { radiologist },
+}) => {
   await openApp(page, radiologist, 'settings');
   await renewSession(server, radiologist);
 
@@ -12,13 +16,17 @@ test('edits the names, revokes a device, and changes the password, theme and lan
   await getField(page, 'Signature name').fill(' Dr A. Okafor-Reid, FRCR ');
   await getButton(page, 'Save').click();
   await expect(getButton(page, /^Amara Okafor-Reid/)).toBeVisible();
-  expect(await radiologist.api.callRoute(authRoutes.getProfile)).toMatchObject({ signatureName: 'Dr A. Okafor-Reid, FRCR' });
+  expect(await radiologist.api.callRoute(authRoutes.getProfile)).toMatchObject({
+    signatureName: 'Dr A. Okafor-Reid, FRCR',
+  });
 
   await getButton(page, 'Signed-in devices').click();
   await getButton(page, 'Sign out Unknown device').click();
   await getButton(page, 'Sign out device').click();
   await expect(page.getByText('Last active')).toBeHidden();
-  expect((await radiologist.api.fetchRoute(authRoutes.getProfile)).status).toBe(401);
+  expect((await radiologist.api.fetchRoute(authRoutes.getProfile)).status).toBe(
+    401,
+  );
   await getButton(page, 'Back').click();
 
   await getButton(page, 'Change password').click();

@@ -1,12 +1,25 @@
 import { expect, openApp, test } from '../../support/browserTest.ts';
-import { enterMailedCode, getButton, getField, signInThroughUi } from '../../support/signIn.ts';
+import {
+  enterMailedCode,
+  getButton,
+  getField,
+  signInThroughUi,
+} from '../../support/signIn.ts';
 
 const NEW_PASSWORD = 'coronal reformat 42';
 
-test('resets the password, which signs out another device and still needs a code @phone', async ({ page, server, mailbox, tenant: { staff }, openSecondBrowser }) => {
+test('resets the password, which signs out another device and still needs a code @phone', async ({
+  page,
+  server,
+  mailbox,
+  tenant: { staff },
+  openSecondBrowser,
+}) => {
   const otherDevice = await openSecondBrowser();
   await openApp(otherDevice, staff);
-  await expect(otherDevice.getByRole('tab', { name: 'Worklist' })).toBeVisible();
+  await expect(
+    otherDevice.getByRole('tab', { name: 'Worklist' }),
+  ).toBeVisible();
 
   await page.goto(server.url);
   await getField(page, 'E-mail').fill(staff.email);

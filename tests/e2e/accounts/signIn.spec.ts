@@ -4,12 +4,19 @@ import { TEST_PASSWORD } from '../../../dev/fixtures/users.ts';
 import { expect, openSection, test } from '../../support/browserTest.ts';
 import { enterMailedCode, getButton, getField } from '../../support/signIn.ts';
 
-test('signs in to a deep link after a wrong password and a wrong code, then signs out', async ({ page, server, mailbox, tenant: { staff } }) => {
+test('signs in to a deep link after a wrong password and a wrong code, then signs out', async ({
+  page,
+  server,
+  mailbox,
+  tenant: { staff },
+}) => {
   await page.goto(`${server.url}/app/worklist`);
   await getField(page, 'E-mail').fill(staff.email.toUpperCase());
   await getField(page, 'Password').fill('not the password');
   await getButton(page, 'Sign in').click();
-  await expect(page.getByRole('alert')).toHaveText('That e-mail and password don’t match.');
+  await expect(page.getByRole('alert')).toHaveText(
+    'That e-mail and password don’t match.',
+  );
 
   await getField(page, 'Password').fill(TEST_PASSWORD);
   await page.keyboard.press('Enter');
@@ -28,10 +35,19 @@ test('signs in to a deep link after a wrong password and a wrong code, then sign
   await getButton(page.getByRole('dialog'), 'Sign out').click();
   await expect(getButton(page, 'Sign in')).toBeVisible();
   await expect(page).toHaveURL(`${server.url}/app/`);
-  expect(await page.evaluate(() => [localStorage.getItem('sagitta.session'), sessionStorage.getItem('sagitta.window')])).toEqual([null, null]);
+  expect(
+    await page.evaluate(() => [
+      localStorage.getItem('sagitta.session'),
+      sessionStorage.getItem('sagitta.window'),
+    ]),
+  ).toEqual([null, null]);
 });
 
-test('registers with a resent code, and asks for the disclaimer until it is accepted @phone', async ({ page, server, mailbox }) => {
+test('registers with a resent code, and asks for the disclaimer until it is accepted @phone', async ({
+  page,
+  server,
+  mailbox,
+}) => {
   const email = `${randomUUID()}@sagitta.test`;
   await page.clock.install();
   await page.goto(server.url);
@@ -51,12 +67,18 @@ test('registers with a resent code, and asks for the disclaimer until it is acce
   await enterMailedCode(page, mailbox, email);
 
   const disclaimer = page.getByRole('dialog', { name: 'Medical disclaimer' });
-  await expect(disclaimer).toContainText('no medical advice, diagnosis or treatment');
+  await expect(disclaimer).toContainText(
+    'no medical advice, diagnosis or treatment',
+  );
   await page.reload();
   await expect(getButton(disclaimer, 'Continue')).toBeDisabled();
   await disclaimer.getByRole('checkbox').click();
   await getButton(disclaimer, 'Continue').click();
   await expect(disclaimer).toBeHidden();
-  const user = await server.ownerDb.selectFrom('users').select('disclaimerAcceptedAt').where('email', '=', email).executeTakeFirst();
+  const user = await server.ownerDb
+    .selectFrom('users')
+    .select('disclaimerAcceptedAt')
+    .where('email', '=', email)
+    .executeTakeFirst();
   expect(user.disclaimerAcceptedAt).not.toBeNull();
 });

@@ -41,11 +41,14 @@ export function isConnectionError(error: unknown): boolean {
 
 /** Whether the same call may succeed later. */
 export function isTransientError(error: unknown): boolean {
-  return isConnectionError(error) || hasErrorCode(
-    error,
-    'internal_error',
-    'rate_limited',
-    'session_locked',
-    'unauthenticated',
+  return (
+    isConnectionError(error) ||
+    hasErrorCode(
+      error,
+      'internal_error',
+      'rate_limited',
+      'session_locked',
+      'unauthenticated',
+    )
   );
 }

@@ -8,6 +8,8 @@ const credentialsSchema = z.object({
   unlockSecret: z.string(),
   /** For unlocking without a connection. */
   storageKey: z.string(),
+  /** On the phone's clock, in ms since the epoch. */
+  signInTime: z.number(),
 });
 export type DeviceCredentials = z.infer<typeof credentialsSchema>;
 

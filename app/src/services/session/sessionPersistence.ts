@@ -1,6 +1,5 @@
 import { userProfileSchema } from '@sagitta/core/auth/schemas.ts';
 import { z } from 'zod';
-import { shallow } from 'zustand/shallow';
 import {
   clearSession,
   hasUserChanged,
@@ -17,7 +16,9 @@ import {
 } from '../platform/secureStorage';
 import { createStoredRecord } from './createStoredRecord.ts';
 import { clearCacheStorage } from './encryptedStorage.ts';
-import { isIdleInEveryWindow } from './userActivity.ts';
+import { isIdleInEveryWindow, lockSession } from './userActivity.ts';
+
+const SHARED_RECORD_KEY = 'sagitta.session';
 
 const nullableTextSchema = z.string().nullable().default(null);
 
@@ -40,7 +41,7 @@ const windowSchema = z.object({
 
 const sharedRecord = createStoredRecord(
   secureStorage,
-  'sagitta.session',
+  SHARED_RECORD_KEY,
   sharedSchema,
 );
 const windowRecord = createStoredRecord(
@@ -52,21 +53,23 @@ const windowRecord = createStoredRecord(
 let windowUserId: string | null = null;
 let isApplyingStoredSession = false;
 
-function selectShared(
-  session: SessionState,
-): z.infer<typeof sharedSchema> | null {
-  const { token, profile, isLocked, isExpired, tenantId } = session;
-  return token ? { token, profile, isLocked, isExpired, tenantId } : null;
-}
+const SHARED_FIELDS = sharedSchema.keyof().options;
 
+/** Writes only what changed, so that a window that is behind can't undo a lock or a newer sign-in. */
 function saveSharedRecord(session: SessionState, previous: SessionState): void {
-  const shared = selectShared(session);
-  if (isApplyingStoredSession || shallow(shared, selectShared(previous)))
+  const changedFields = SHARED_FIELDS.filter(
+    (key) => session[key] !== previous[key],
+  );
+  if (isApplyingStoredSession || changedFields.length === 0) return;
+  if (changedFields.includes('token')) {
+    void sharedRecord.write(session.token ? sharedSchema.parse(session) : null);
     return;
-  const isNewToken = session.token !== previous.token;
-  // A window that has yet to see a newer session must not overwrite it.
+  }
+  const changes = Object.fromEntries(
+    changedFields.map((key) => [key, session[key]]),
+  );
   void sharedRecord.update((stored) =>
-    isNewToken || stored?.token === session.token ? shared : stored,
+    stored?.token === session.token ? { ...stored, ...changes } : stored,
   );
 }
 
@@ -124,14 +127,14 @@ export async function restoreSession(): Promise<void> {
   useSessionStore.subscribe(saveSharedRecord);
   useSessionStore.subscribe(saveWindowRecord);
   useSessionStore.subscribe(eraseEndedSession);
-  subscribeToOtherWindows('sagitta.session', () => void followOtherWindow());
+  subscribeToOtherWindows(SHARED_RECORD_KEY, () => void followOtherWindow());
   applyStoredSession(
     shared && {
       ...shared,
-      isLocked: shared.isLocked || isIdle,
       tenantId: own?.tenantId ?? shared.tenantId,
       storageKey: own?.storageKey ?? null,
     },
   );
+  if (isIdle) lockSession();
   useSessionStore.setState({ isRestored: true });
 }

@@ -42,9 +42,10 @@ function isIdleInThisWindow(): boolean {
 
 export async function isIdleInEveryWindow(): Promise<boolean> {
   if (!isIdleInThisWindow()) return false;
-  const sharedInputTime = (await activityRecord.read()) ?? 0;
+  const sharedInputTime = await activityRecord.read();
   // Without any record of input, only the server can tell.
-  lastInputTime = Math.max(lastInputTime, sharedInputTime) || Date.now();
+  if (isIdleInThisWindow())
+    lastInputTime = sharedInputTime ?? (lastInputTime || Date.now());
   return isIdleInThisWindow();
 }
 
