@@ -95,7 +95,7 @@ export function MainNavigator(): ReactNode {
           screenOptions={{ headerShown: false }}
           layout={({ state: { routes }, children }) => (
             <View style={styles.shell}>
-              {isDesktop && (
+              {isDesktop && routes.at(-1)?.name !== 'ViewerWindow' && (
                 <SideRail
                   activeName={
                     getFocusedRouteNameFromRoute(routes[0] ?? {}) ?? 'Dashboard'

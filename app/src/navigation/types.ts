@@ -32,6 +32,7 @@ export type StackParamList = {
 
   // Images
   Viewer: { caseId: string; seriesId?: string };
+  ViewerWindow: undefined;
 
   // Uploads
   Upload: { caseId?: string; patientId?: string } | undefined;

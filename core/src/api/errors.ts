@@ -5,6 +5,7 @@ import { billingErrorStatuses } from '../billing/errors.ts';
 import { appointmentErrorStatuses } from '../appointments/errors.ts';
 import { caseErrorStatuses } from '../cases/errors.ts';
 import { imagingErrorStatuses } from '../imaging/errors.ts';
+import { measurementErrorStatuses } from '../measurements/errors.ts';
 import { patientErrorStatuses } from '../patients/errors.ts';
 import { reportErrorStatuses } from '../reports/errors.ts';
 import { tenantErrorStatuses } from '../tenants/errors.ts';
@@ -31,6 +32,7 @@ export const ERROR_STATUSES = {
   ...billingErrorStatuses,
   ...caseErrorStatuses,
   ...imagingErrorStatuses,
+  ...measurementErrorStatuses,
   ...patientErrorStatuses,
   ...reportErrorStatuses,
   ...tenantErrorStatuses,

@@ -7,6 +7,7 @@ export interface ServerEventPayloads {
   'visit:updated': { visitId: string };
   'doctor:updated': { doctorId: string };
   'invoice:updated': { invoiceId: string };
+  'measurements:updated': { caseId: string };
   'notification:new': { notificationId: string };
   /** The user's memberships, invitations or profile changed. */
   'account:updated': Record<string, never>;

@@ -1,1 +1,15 @@
-export const insightRoutes = {};
+import { z } from 'zod';
+import { defineRoute } from '../api/defineRoute.ts';
+import { idParamsSchema } from '../api/fields.ts';
+import { insightSchema } from './schemas.ts';
+
+export const insightRoutes = {
+  getInsight: defineRoute({
+    method: 'GET',
+    path: '/cases/:id/insight',
+    summary: "Get a case's latest AI insight, or null if it has none",
+    access: 'insights:read',
+    params: idParamsSchema,
+    response: z.object({ insight: insightSchema.nullable() }),
+  }),
+};

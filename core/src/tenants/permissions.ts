@@ -29,6 +29,7 @@ const PERMISSION_RULES = {
   'cases:manage': isAdmin,
   'cases:claim': isSigner,
   'insights:read': isAdminOrRadiologist,
+  'measurements:read': isAdminOrRadiologist,
   'measurements:write': isSigner,
   'reports:write': isSigner,
   'templates:read': isAdminOrRadiologist,

@@ -59,6 +59,19 @@ export function selectCaseSummaries({
     ]);
 }
 
+/** Throws `not_found` unless the caller may read the case. */
+export async function requireReadableCase(
+  { db, tenantId }: TenantContext,
+  caseId: string,
+): Promise<Pick<Case, 'patientId' | 'assigneeId'>> {
+  const row = await db
+    .selectFrom('cases')
+    .select(['patientId', 'assigneeId'])
+    .where((eb) => eb.and({ tenantId, id: caseId }))
+    .executeTakeFirst();
+  return requireRow(row, 'case');
+}
+
 export async function getCase(
   context: TenantContext,
   caseId: string,

@@ -29,8 +29,6 @@ export function ScreenHeader({
   icon,
   actions,
 }: ScreenHeaderProps): ReactNode {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const isRoot = use(IsRootScreenContext);
   const gutter = useScreenGutter();
   return (
@@ -42,18 +40,7 @@ export function ScreenHeader({
           paddingRight: gutter,
         },
       ]}>
-      {!isRoot && (
-        <IconButton
-          isPlain
-          icon={ChevronLeft}
-          label={t('common.back')}
-          onPress={() =>
-            navigation.canGoBack()
-              ? navigation.goBack()
-              : navigation.navigate('Sections', { screen: 'Dashboard' })
-          }
-        />
-      )}
+      {!isRoot && <BackButton />}
       {!isRoot && icon && <IconTile icon={icon} size={32} />}
       <Column grows>
         <Text
@@ -74,6 +61,23 @@ export function ScreenHeader({
       </Column>
       <Row gap="xs">{actions}</Row>
     </Row>
+  );
+}
+
+export function BackButton(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      isPlain
+      icon={ChevronLeft}
+      label={t('common.back')}
+      onPress={() =>
+        navigation.canGoBack()
+          ? navigation.goBack()
+          : navigation.navigate('Sections', { screen: 'Dashboard' })
+      }
+    />
   );
 }
 

@@ -1,0 +1,84 @@
+import { formatPatientName } from '@sagitta/core/patients/names.ts';
+import FileText from 'lucide-react-native/icons/file-text';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/IconButton.tsx';
+import { Column } from '../../components/Layout.tsx';
+import { Screen } from '../../components/screen/Screen.tsx';
+import { BackButton } from '../../components/screen/ScreenHeader.tsx';
+import { QueryContent } from '../../components/states/QueryContent.tsx';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { useCaseQuery } from '../../services/caseService.ts';
+import { useManifestQuery } from '../../services/imagingService.ts';
+import { showSeries } from '../../store/viewerStore.ts';
+import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
+import { StudyViewer } from './StudyViewer.tsx';
+import { useViewerLayout } from './useViewerLayout.ts';
+import { ViewportSkeleton } from './viewports/ViewportSkeleton.tsx';
+
+export function ViewerScreen({
+  navigation,
+  route,
+}: ScreenProps<'Viewer'>): ReactNode {
+  const { t } = useTranslation();
+  const { caseId, seriesId } = route.params;
+  const caseQuery = useCaseQuery(caseId);
+  // Starts it beside the case instead of after it.
+  useManifestQuery(caseId);
+  useLayoutEffect(() => {
+    if (seriesId) showSeries(caseId, seriesId);
+  }, [caseId, seriesId]);
+  // iOS would take a window or pan drag to the right for its back gesture.
+  useLayoutEffect(
+    () => navigation.setOptions({ gestureEnabled: false }),
+    [navigation],
+  );
+
+  const reportButton = (
+    <IconButton
+      icon={FileText}
+      label={t('viewer.report')}
+      onPress={() => navigation.navigate('Report', { caseId }, { pop: true })}
+    />
+  );
+  const content = (
+    <QueryContent query={caseQuery} skeleton={<ViewportSkeleton />}>
+      {(caseDetail) => <StudyViewer caseDetail={caseDetail} />}
+    </QueryContent>
+  );
+  if (useViewerLayout() === 'landscape') {
+    return (
+      <SafeAreaView style={styles.landscape}>
+        <Column>
+          <BackButton />
+          {reportButton}
+        </Column>
+        <Column grows>{content}</Column>
+      </SafeAreaView>
+    );
+  }
+  const caseDetail = caseQuery.data;
+  return (
+    <Screen
+      title={
+        caseDetail ? formatPatientName(caseDetail.patient) : t('viewer.title')
+      }
+      subtitle={
+        caseDetail &&
+        joinLabels(formatStudyName(caseDetail), caseDetail.patient.mrn)
+      }
+      icon={ScanLine}
+      width="full"
+      scrolls={false}
+      actions={reportButton}>
+      {content}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  landscape: { flex: 1, flexDirection: 'row' },
+});

@@ -1,0 +1,112 @@
+import Columns from 'lucide-react-native/icons/columns-2';
+import Grid from 'lucide-react-native/icons/grid-2x2';
+import Square from 'lucide-react-native/icons/square';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { OptionSheet } from '../../../components/OptionSheet.tsx';
+import { Sheet } from '../../../components/Sheet.tsx';
+import { selectVoi } from '../../../viewer/input/commands.ts';
+import { formatVoi } from '../../../viewer/overlay/captions.ts';
+import { setViewportCount } from '../../../viewer/state/arrangement.ts';
+import {
+  getActiveViewport,
+  getCurrentFrame,
+} from '../../../viewer/state/viewerState.ts';
+import {
+  CT_PRESET_NAMES,
+  CT_PRESETS,
+  hasHounsfieldUnits,
+} from '../../../viewer/state/windows.ts';
+import type { Viewer } from '../../../viewer/Viewer.ts';
+import { MeasurementList } from '../MeasurementList.tsx';
+import { SeriesSheet } from '../series/SeriesPicker.tsx';
+import { ShortcutSheet } from './ShortcutSheet.tsx';
+
+interface SheetProps {
+  viewer: Viewer;
+  onDismiss: () => void;
+}
+
+function PresetSheet({ viewer, onDismiss }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  const viewport = getActiveViewport(viewer.store.getState());
+  const info = viewport && getCurrentFrame(viewport);
+  const [defaultVoi, ...fileVois] = info
+    ? [...info.windows, ...info.voiLuts]
+    : [];
+  const presets = [
+    { voi: null, label: t('viewer.presets.default') },
+    ...fileVois.map((voi, index) => ({
+      voi,
+      label: voi.label ?? t('viewer.presets.file', { number: index + 2 }),
+    })),
+    ...(info && hasHounsfieldUnits(info) ? CT_PRESET_NAMES : []).map(
+      (name) => ({
+        voi: CT_PRESETS[name],
+        label: t(`viewer.presets.${name}`),
+      }),
+    ),
+  ];
+  return (
+    <OptionSheet
+      title={t('viewer.actions.presets')}
+      options={presets.map(({ voi, label }, index) => {
+        const describedVoi = voi ?? defaultVoi;
+        return {
+          value: index,
+          label,
+          caption:
+            describedVoi && formatVoi(viewer.translateText, describedVoi),
+        };
+      })}
+      value={presets.findIndex(({ voi }) => voi === viewport?.voi)}
+      onSelect={(index) => selectVoi(viewer, presets[index]!.voi)}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+function LayoutSheet({ viewer: { store }, onDismiss }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <OptionSheet
+      title={t('viewer.actions.layout')}
+      options={
+        [
+          { value: 1, label: t('viewer.layouts.single'), icon: Square },
+          { value: 2, label: t('viewer.layouts.pair'), icon: Columns },
+          { value: 4, label: t('viewer.layouts.grid'), icon: Grid },
+        ] as const
+      }
+      value={store.getState().viewportCount}
+      onSelect={(viewportCount) => setViewportCount(store, viewportCount)}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+function MeasurementSheet({ viewer, onDismiss }: SheetProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('viewer.actions.measurements')} onDismiss={onDismiss}>
+      <MeasurementList
+        caseId={viewer.store.getState().caseId}
+        onJump={onDismiss}
+      />
+    </Sheet>
+  );
+}
+
+export const TOOLBAR_SHEETS = {
+  presets: PresetSheet,
+  layout: LayoutSheet,
+  series: SeriesSheet,
+  measurements: MeasurementSheet,
+  shortcuts: ShortcutSheet,
+};
+
+export type SheetName = keyof typeof TOOLBAR_SHEETS;
+
+export function isSheetName(name: string): name is SheetName {
+  return name in TOOLBAR_SHEETS;
+}

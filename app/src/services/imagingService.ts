@@ -1,0 +1,146 @@
+import type { Case } from '@sagitta/core/cases/schemas.ts';
+import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
+import type { Series } from '@sagitta/core/imaging/series.ts';
+import { measurementRoutes } from '@sagitta/core/measurements/routes.ts';
+import { base64 } from '@scure/base';
+import {
+  onlineManager,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { create } from 'zustand';
+import {
+  subscribeToScopeChange,
+  useSessionStore,
+} from '../store/sessionStore.ts';
+import { FrameCache } from '../viewer/loading/FrameCache.ts';
+import {
+  FrameLoader,
+  type FrameTransport,
+} from '../viewer/loading/FrameLoader.ts';
+import { isTransientError } from './api/ApiError.ts';
+import { callApi } from './api/client.ts';
+import { fetchBinary, streamBinary } from './api/fetchBinary.ts';
+import { useApiQuery, type ApiQuery } from './api/hooks.ts';
+import { buildQueryKey } from './api/queryClient.ts';
+import { frameDecoder, hasDesktopMemory } from './platform/frameDecoding';
+
+const FRAME_CACHE_BYTES = hasDesktopMemory ? 1e9 : 256e6;
+
+const frameTransport: FrameTransport = {
+  streamFrames: ({ seriesId: id, quality, frames }, onChunk, signal) =>
+    frames
+      ? streamBinary(
+          imagingRoutes.getFrameBatch,
+          { params: { id }, body: { quality, frames } },
+          onChunk,
+          signal,
+        )
+      : streamBinary(
+          imagingRoutes.getFrame,
+          { params: { id, n: 0 }, query: { quality } },
+          onChunk,
+          signal,
+        ),
+  isTransientError,
+};
+
+export const frameLoader = new FrameLoader(
+  new FrameCache(FRAME_CACHE_BYTES),
+  frameTransport,
+  frameDecoder,
+);
+
+/** The frame count of each series that this window has shown, whether or not the server knows yet. */
+const useShownSeriesStore = create<Record<string, number>>()(() => ({}));
+const unsentSeriesIds = new Set<string>();
+
+function sendOpenedSeries(): void {
+  const { tenantId } = useSessionStore.getState();
+  for (const [id, frameCount] of Object.entries(
+    useShownSeriesStore.getState(),
+  )) {
+    if (!unsentSeriesIds.delete(id)) continue;
+    callApi(
+      measurementRoutes.markSeriesOpened,
+      { params: { id }, body: { frameCount } },
+      { tenantId },
+    ).catch(
+      (error: unknown) => isTransientError(error) && unsentSeriesIds.add(id),
+    );
+  }
+}
+
+subscribeToScopeChange(() => {
+  frameLoader.clear();
+  unsentSeriesIds.clear();
+  useShownSeriesStore.setState({}, true);
+});
+
+onlineManager.subscribe((isOnline) => {
+  if (!isOnline) return;
+  frameLoader.retryFrames('offline');
+  sendOpenedSeries();
+});
+
+/** The server audits each fetch as an opening, so only the viewer itself refreshes a cached one. */
+export function useManifestQuery(
+  caseId: string,
+  { enabled = true, refetchOnMount = true } = {},
+): ApiQuery<typeof imagingRoutes.getManifest> {
+  return useApiQuery(
+    imagingRoutes.getManifest,
+    { params: { id: caseId }, query: {} },
+    {
+      enabled,
+      refetchOnMount,
+      refetchOnWindowFocus: false,
+      meta: { refetchOn: ['case:updated'], caseId },
+    },
+  );
+}
+
+/** A data URI, because an image loaded by URL carries no token and would be cached on disk. */
+export function useThumbnailQuery(
+  seriesId: string,
+  enabled: boolean,
+): UseQueryResult<string> {
+  const input = { params: { id: seriesId } };
+  return useQuery({
+    queryKey: buildQueryKey(imagingRoutes.getSeriesThumbnail, input),
+    queryFn: async ({ signal }) =>
+      `data:image/png;base64,${base64.encode(await fetchBinary(imagingRoutes.getSeriesThumbnail, input, signal))}`,
+    staleTime: Infinity,
+    refetchOnReconnect: true,
+    enabled,
+  });
+}
+
+export function markSeriesOpened({ id, frameCount }: Series): void {
+  if (useShownSeriesStore.getState()[id] === frameCount) return;
+  useShownSeriesStore.setState({ [id]: frameCount });
+  unsentSeriesIds.add(id);
+  sendOpenedSeries();
+}
+
+/** The diagnostic series that the user hasn't opened since they last gained images. Empty while loading. */
+export function useUnopenedSeries({
+  id,
+  series,
+}: Pick<Case, 'id' | 'series'>): Series[] {
+  const { data, isPending } = useApiQuery(measurementRoutes.listOpenedSeries, {
+    params: { id },
+  });
+  const shownFrameCounts = useShownSeriesStore();
+  if (isPending) return [];
+  return series.filter((item) => {
+    const storedFrameCount = data?.items.find(
+      ({ seriesId }) => seriesId === item.id,
+    )?.frameCount;
+    return (
+      item.kind === 'diagnostic' &&
+      Math.max(storedFrameCount ?? 0, shownFrameCounts[item.id] ?? 0) <
+        item.frameCount
+    );
+  });
+}

@@ -1,0 +1,28 @@
+import { findShortcut } from '../input/shortcuts.ts';
+import type { Viewer } from '../Viewer.ts';
+
+const TEXT_TARGETS =
+  'input, textarea, select, [contenteditable], [role="dialog"]';
+const ARROW_KEY_TARGETS = '[role="separator"], [role="radio"]';
+
+/** Handles the page's keys outside text fields and dialogs, until the returned function is called. */
+export function bindShortcuts(viewer: Viewer, onHelp: () => void): () => void {
+  function handleKeyDown(event: KeyboardEvent): void {
+    const { target, key } = event;
+    if (
+      event.defaultPrevented ||
+      event.ctrlKey ||
+      event.metaKey ||
+      event.altKey
+    )
+      return;
+    if (!(target instanceof Element) || target.closest(TEXT_TARGETS)) return;
+    if (key.length > 1 && target.closest(ARROW_KEY_TARGETS)) return;
+    const runCommand = key === '?' ? onHelp : findShortcut(key);
+    if (!runCommand) return;
+    event.preventDefault();
+    runCommand(viewer);
+  }
+  document.addEventListener('keydown', handleKeyDown);
+  return () => document.removeEventListener('keydown', handleKeyDown);
+}

@@ -1,0 +1,24 @@
+import type { Point } from '../geometry/points.ts';
+import type { Scene } from '../scene.ts';
+import type { Viewer } from '../Viewer.ts';
+import { describeAnnotations, describeReferenceLines } from './annotations.ts';
+import { describeCaptions } from './captions.ts';
+import type { OverlayItem } from './primitives.ts';
+import { describeScaleBar } from './scaleBar.ts';
+import { describeScrubber } from './scrubber.ts';
+
+export function describeOverlay(
+  viewer: Viewer,
+  scene: Scene,
+  hoverPoint: Point | null,
+): OverlayItem[] {
+  const state = viewer.store.getState();
+  const hasGuides = scene.content && state.showsDetails;
+  return [
+    ...(hasGuides ? describeReferenceLines(state, scene) : []),
+    ...(hasGuides ? describeScaleBar(viewer.translateText, scene) : []),
+    ...(scene.content ? describeAnnotations(viewer, scene, hoverPoint) : []),
+    ...describeScrubber(state, scene),
+    ...describeCaptions(viewer, scene, hoverPoint),
+  ];
+}

@@ -1,0 +1,52 @@
+import { getFrameKey } from '@sagitta/core/imaging/frameList.ts';
+import type { AiInsight, Finding } from '@sagitta/core/insights/schemas.ts';
+import { requireReadableCase } from '../cases/caseQueries.ts';
+import {
+  getSeriesFrames,
+  selectSeriesVersions,
+} from '../imaging/seriesFrames.ts';
+import type { Member } from '../infrastructure/database/contexts.ts';
+import type { Database } from '../infrastructure/database/Database.ts';
+
+/** The case's latest insight, without findings on frames that can no longer be displayed. */
+export async function getInsight(
+  database: Database,
+  member: Member,
+  caseId: string,
+): Promise<AiInsight | null> {
+  const { insight, seriesList } = await database.runInTenantTransaction(
+    member,
+    async (context) => {
+      await requireReadableCase(context, caseId);
+      return {
+        insight: await context.db
+          .selectFrom('aiInsights')
+          .selectAll()
+          .where((eb) => eb.and({ tenantId: member.tenantId, caseId }))
+          .orderBy('createdAt', 'desc')
+          .limit(1)
+          .executeTakeFirst(),
+        seriesList: await selectSeriesVersions(context)
+          .select('seriesUid')
+          .where('caseId', '=', caseId)
+          .execute(),
+      };
+    },
+  );
+  if (!insight) return null;
+
+  const positions = new Map<string, Pick<Finding, 'seriesUid' | 'frame'>>();
+  for (const series of insight.findings.length > 0 ? seriesList : []) {
+    const { frames } = await getSeriesFrames(database, series);
+    frames.forEach(({ key }, frame) =>
+      positions.set(key, { seriesUid: series.seriesUid, frame }),
+    );
+  }
+  return {
+    ...insight,
+    findings: insight.findings.flatMap((finding) => {
+      const position = positions.get(getFrameKey(finding));
+      return position ? { ...finding, ...position } : [];
+    }),
+  };
+}
