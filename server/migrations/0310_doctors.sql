@@ -37,11 +37,11 @@ END
 $$;
 
 CALL enable_tenant_isolation('doctors');
+CALL enforce_location_ids('doctors');
 
 GRANT SELECT, INSERT, UPDATE, DELETE ON doctors TO sagitta_member;
 CREATE POLICY member_read ON doctors FOR SELECT TO sagitta_member
   USING (tenant_id = (SELECT get_member_tenant_id())
     AND location_ids && (SELECT get_member_location_ids()));
 CREATE POLICY admin_access ON doctors TO sagitta_member
-  USING (tenant_id = (SELECT get_member_tenant_id()) AND (SELECT get_member_role() = 'admin')
-    AND location_ids <@ (SELECT get_member_location_ids()));
+  USING (tenant_id = (SELECT get_member_tenant_id()) AND (SELECT get_member_role() = 'admin'));

@@ -9,6 +9,7 @@ import { Database } from './infrastructure/database/Database.ts';
 import { migrateDatabase } from './infrastructure/database/migrateDatabase.ts';
 import { createExpressApp } from './infrastructure/http/createExpressApp.ts';
 import { startJobWorker } from './infrastructure/jobs/startJobWorker.ts';
+import { PdfRenderer } from './infrastructure/pdf/PdfRenderer.ts';
 import { startRealtimeServer } from './infrastructure/realtime/startRealtimeServer.ts';
 import { EncryptedStore } from './infrastructure/storage/EncryptedStore.ts';
 import { createTenantKeyLoader } from './infrastructure/storage/tenantKeys.ts';
@@ -48,6 +49,7 @@ export async function createServer(
     config,
     database,
     encryptedStore,
+    pdfRenderer: resources.use(new PdfRenderer()),
     transcoder: resources.use(new Transcoder()),
   };
 

@@ -6,6 +6,7 @@ import type { Database } from './infrastructure/database/Database.ts';
 import type { JobHandler } from './infrastructure/jobs/defineJob.ts';
 import type { RouteHandler } from './infrastructure/http/implementRoute.ts';
 import type { Mailer } from './infrastructure/mail/Mailer.ts';
+import type { PdfRenderer } from './infrastructure/pdf/PdfRenderer.ts';
 import type { BlobStore } from './infrastructure/storage/BlobStore.ts';
 import type { EncryptedStore } from './infrastructure/storage/EncryptedStore.ts';
 
@@ -22,6 +23,7 @@ export interface Services extends Adapters {
   config: Config;
   database: Database;
   encryptedStore: EncryptedStore;
+  pdfRenderer: PdfRenderer;
   transcoder: Transcoder;
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { dateSchema, idSchema, timestampSchema } from '../api/fields.ts';
+import { revisionSchema } from '../api/revisions.ts';
 import { patientSummarySchema } from '../patients/schemas.ts';
 import { createIntegerInputSchema } from '../text/numberInput.ts';
 import { instantSchema } from '../time/calendarDates.ts';
@@ -64,7 +65,7 @@ export type NewAppointment = z.infer<typeof newAppointmentSchema>;
 
 export const appointmentChangesSchema = bookingSchema.partial().extend({
   status: z.enum(APPOINTMENT_STATUSES).optional(),
-  revision: z.int32(),
+  revision: revisionSchema,
 });
 export type AppointmentChanges = z.infer<typeof appointmentChangesSchema>;
 

@@ -6,6 +6,7 @@ import {
   searchQuerySchema,
   timestampSchema,
 } from '../api/fields.ts';
+import { revisionSchema } from '../api/revisions.ts';
 import { patientSummarySchema } from '../patients/schemas.ts';
 import {
   createDecimalInputSchema,
@@ -120,7 +121,7 @@ export type NewInvoice = z.infer<typeof newInvoiceSchema>;
 
 export const invoiceChangesSchema = invoiceFieldsSchema
   .partial()
-  .extend({ revision: z.int32() });
+  .extend({ revision: revisionSchema });
 export type InvoiceChanges = z.infer<typeof invoiceChangesSchema>;
 
 export const invoiceFilterSchema = z.object({

@@ -4,6 +4,7 @@ import {
   createTextSchema,
   idSchema,
 } from '../api/fields.ts';
+import { revisionSchema } from '../api/revisions.ts';
 import { phoneInputSchema } from '../text/phoneNumbers.ts';
 
 export const doctorSchema = z.object({
@@ -35,7 +36,7 @@ export type NewDoctor = z.infer<typeof newDoctorSchema>;
 
 export const doctorChangesSchema = doctorFieldsSchema.partial().extend({
   isArchived: z.boolean().optional(),
-  revision: z.int32(),
+  revision: revisionSchema,
 });
 export type DoctorChanges = z.infer<typeof doctorChangesSchema>;
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isSameValue } from '@sagitta/core/api/revisions.ts';
 import {
   isAppointmentActive,
   type Appointment,
@@ -11,10 +12,11 @@ import { requireActiveDoctor } from '../doctors/doctorQueries.ts';
 import { lockDoctor } from '../doctors/doctorUpdates.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
+import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
 import { publishLocationEvent } from '../infrastructure/realtime/publish.ts';
-import { requirePatientAtLocation } from '../patients/requirePatientAtLocation.ts';
+import { requirePatientAtLocation } from '../patients/patientQueries.ts';
 import { getLocation } from '../tenants/locations.ts';
-import { getAppointment } from './appointmentQueries.ts';
+import { getAppointment, selectAppointments } from './appointmentQueries.ts';
 import { findNextFreeStart } from './findNextFreeStart.ts';
 import { lockAppointment, requireNoVisit } from './appointmentLocks.ts';
 
@@ -26,24 +28,28 @@ const BOOKING_KEYS = [
   'durationMin',
 ] as const;
 
+/** A repeated `id` returns the stored appointment unchanged. */
 export async function createAppointment(
   context: MemberContext,
   { id = randomUUID(), ...booking }: NewAppointment,
 ): Promise<Appointment> {
   const { db, tenantId } = context;
   await lockAppointment(context, id);
+  const stored = await selectAppointments(context)
+    .where('appointments.id', '=', id)
+    .executeTakeFirst();
+  if (stored) return stored;
+
   await checkReferences(context, booking);
   await requireFreeSlot(context, { ...booking, id });
-  const inserted = await db
+  await db
     .insertInto('appointments')
     .values({ ...booking, id, tenantId })
     .onConflict((conflict) => conflict.columns(['tenantId', 'id']).doNothing())
     .returning('id')
-    .executeTakeFirst();
-  // A retry, whose values may have been edited since the first attempt.
-  if (!inserted) {
-    return updateAppointment(context, id, { ...booking, revision: 1 });
-  }
+    .executeTakeFirstOrThrow(
+      () => new ApiError('id_conflict', 'id is already in use'),
+    );
   await recordAuditEvent(context, 'appointment_booked', {
     entityId: id,
     patientId: booking.patientId,
@@ -67,12 +73,12 @@ export async function updateAppointment(
   const { db, tenantId } = context;
   await lockAppointment(context, id);
   const current = await getAppointment(context, id);
-  if (current.revision !== revision) {
-    throw new ApiError('revision_conflict', `revision ${revision} is stale`);
-  }
+  const next = { ...current, ...changes };
+  // A retry, or a colleague made the same change first.
+  if (isSameValue(next, current)) return current;
+  const nextRevision = getNextRevision(current, revision);
   requireNoVisit(current);
 
-  const next = { ...current, ...changes };
   const isRebooked =
     BOOKING_KEYS.some((key) => next[key] !== current[key]) ||
     (isAppointmentActive(next) && !isAppointmentActive(current));
@@ -82,7 +88,7 @@ export async function updateAppointment(
   }
   await db
     .updateTable('appointments')
-    .set({ ...changes, revision: revision + 1 })
+    .set({ ...changes, revision: nextRevision })
     .where((eb) => eb.and({ tenantId, id }))
     .execute();
   await recordAuditEvent(context, 'appointment_changed', {

@@ -9,7 +9,8 @@ import { parsePhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { acquireTransactionLock } from '../infrastructure/database/acquireTransactionLock.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
-import { ApiError, createFieldError } from '../infrastructure/http/ApiError.ts';
+import { createFieldError } from '../infrastructure/http/ApiError.ts';
+import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
 import { publishLocationEvent } from '../infrastructure/realtime/publish.ts';
 import { listLocations, requireLocations } from '../tenants/locations.ts';
 import { getDoctor, getDoctorUsage } from './doctorQueries.ts';
@@ -22,6 +23,7 @@ export function lockDoctor(
   return acquireTransactionLock(context, `doctor:${doctorId}`);
 }
 
+/** A repeated `id` returns the stored doctor unchanged. */
 export async function createDoctor(
   context: MemberContext,
   { id = randomUUID(), ...fields }: NewDoctor,
@@ -36,7 +38,7 @@ export async function createDoctor(
     .onConflict((conflict) => conflict.columns(['tenantId', 'id']).doNothing())
     .returning('id')
     .executeTakeFirst();
-  if (!inserted) return updateDoctor(context, id, { ...fields, revision: 1 });
+  if (!inserted) return getDoctor(context, id);
   await recordAuditEvent(context, 'doctor_added', { entityId: id });
   await publishDoctorUpdate(context, id, fields.locationIds);
   return getDoctor(context, id);
@@ -53,12 +55,9 @@ export async function updateDoctor(
   const doctor = { ...current, ...changes };
   await checkReferences(context, id, doctor);
   const phone = await normalizeDoctorPhone(context, doctor);
-  if (current.revision !== revision) {
-    throw new ApiError('revision_conflict', `revision ${revision} is stale`);
-  }
   await db
     .updateTable('doctors')
-    .set({ ...changes, phone, revision: revision + 1 })
+    .set({ ...changes, phone, revision: getNextRevision(current, revision) })
     .where((eb) => eb.and({ tenantId, id }))
     .execute();
   await recordAuditEvent(context, 'doctor_changed', {

@@ -1,0 +1,73 @@
+import type { InvoiceLanguage } from '@sagitta/core/billing/routes.ts';
+
+const ENGLISH_TEXTS = {
+  locale: 'en-GB',
+  invoice: 'Invoice',
+  number: 'Number',
+  date: 'Date',
+  issueDate: 'Date of issue',
+  status: 'Status',
+  location: 'Location',
+  billedTo: 'Billed to',
+  patient: 'Patient',
+  mrn: 'MRN',
+  description: 'Description',
+  quantity: 'Qty',
+  unitPrice: 'Unit price',
+  amount: 'Amount',
+  currency: 'Currency',
+  subtotal: 'Subtotal',
+  tax: 'Tax',
+  total: 'Total',
+  paidOn: 'Paid on',
+  paymentMethod: 'Payment method',
+  statuses: { draft: 'Draft', issued: 'Issued', paid: 'Paid', void: 'Void' },
+  paymentMethods: {
+    card: 'Card',
+    cash: 'Cash',
+    transfer: 'Bank transfer',
+    insurance: 'Insurance',
+    other: 'Other',
+  },
+};
+export type InvoiceTexts = typeof ENGLISH_TEXTS;
+
+/** The labels of the PDF and the CSV file. */
+export const INVOICE_TEXTS: Record<InvoiceLanguage, InvoiceTexts> = {
+  en: ENGLISH_TEXTS,
+  pl: {
+    locale: 'pl-PL',
+    invoice: 'Faktura',
+    number: 'Numer',
+    date: 'Data',
+    issueDate: 'Data wystawienia',
+    status: 'Status',
+    location: 'Placówka',
+    billedTo: 'Nabywca',
+    patient: 'Pacjent',
+    mrn: 'MRN',
+    description: 'Opis',
+    quantity: 'Ilość',
+    unitPrice: 'Cena jedn.',
+    amount: 'Wartość',
+    currency: 'Waluta',
+    subtotal: 'Suma netto',
+    tax: 'Podatek',
+    total: 'Razem',
+    paidOn: 'Data zapłaty',
+    paymentMethod: 'Forma płatności',
+    statuses: {
+      draft: 'Szkic',
+      issued: 'Wystawiona',
+      paid: 'Opłacona',
+      void: 'Anulowana',
+    },
+    paymentMethods: {
+      card: 'Karta',
+      cash: 'Gotówka',
+      transfer: 'Przelew',
+      insurance: 'Ubezpieczenie',
+      other: 'Inna',
+    },
+  },
+};
