@@ -1,5 +1,5 @@
 import { createDataView } from '../imaging/ByteQueue.ts';
-import { decodeText } from './decodeText.ts';
+import { decodeText, type TextVr } from './decodeText.ts';
 import {
   getItemEncoding,
   walkElements,
@@ -10,8 +10,8 @@ import {
 } from './elements.ts';
 import { KNOWN_TAGS, TAGS, type Keyword } from './tags.ts';
 
-/** The longest value of VR LT. It also bounds the cost of a hostile value. */
-const MAX_TEXT_BYTES = 10_240;
+/** Above what the standard allows, to bound the cost of a hostile value. LO stands for every short VR. */
+const MAX_TEXT_BYTES: Record<TextVr, number> = { LO: 256, PN: 1024, LT: 10_240 };
 
 /** Of the items of a sequence or the numbers of an element: twice the largest LUT. */
 const MAX_VALUE_COUNT = 0x20000;
@@ -53,12 +53,11 @@ export class DataSet {
   }
 
   /** Empty if the element is absent. */
-  getText(keyword: Keyword, vr: 'LO' | 'PN' = 'LO'): string {
-    const bytes = this.getBytes(keyword)?.subarray(0, MAX_TEXT_BYTES);
+  getText(keyword: Keyword, vr: TextVr = 'LO'): string {
+ const bytes = this.getBytes(keyword)?.subarray(0, MAX_TEXT_BYTES[vr]);
     if (!bytes) return '';
-    const terms =
-      keyword === 'SpecificCharacterSet' ? [] : this.#getCharacterSetTerms();
-    return decodeText(bytes, terms, vr).replaceAll('\0', '').trim();
+    const getTerms = (): string[] => keyword === 'SpecificCharacterSet' ? [] : this.#getCharacterSetTerms();
+ return decodeText(bytes, getTerms, vr).replaceAll('\0', '').trim();
   }
 
   getTexts(keyword: Keyword): string[] {

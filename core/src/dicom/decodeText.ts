@@ -4,15 +4,18 @@ import { characterSets, convertBytes } from 'dicom-character-set';
 
 const ESCAPE = 0x1b;
 
-/** `terms` are the values of SpecificCharacterSet (PS3.3 C.12.1.1.2). */
+export type TextVr = 'LO' | 'PN' | 'LT';
+
+/** `getTerms` returns the values of SpecificCharacterSet (PS3.3 C.12.1.1.2). */
 export function decodeText(
   bytes: Uint8Array,
-  terms: string[],
-  vr: 'LO' | 'PN',
+  getTerms: () => string[],
+  vr: TextVr,
 ): string {
   if (bytes.every((byte) => byte < 0x80 && byte !== ESCAPE)) {
-    return String.fromCharCode(...bytes);
+    return String.fromCharCode.apply(null, bytes as unknown as number[]);
   }
+  const terms = getTerms();
   // The library predates Latin-9.
   if (terms.some((term) => term.endsWith('IR 203'))) {
     return new TextDecoder('iso-8859-15')

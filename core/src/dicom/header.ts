@@ -65,7 +65,7 @@ export function buildDicomHeader(
       .slice(0, MAX_VALUE_LENGTH)
       .replace(/[\ud800-\udbff]$/, '');
   const sopInstanceUid =
-    getText('SOPInstanceUID') || meta.sopInstanceUid.slice(0, MAX_VALUE_LENGTH);
+    getText('SOPInstanceUID') || meta.sopInstanceUid;
   const studyInstanceUid = getText('StudyInstanceUID');
   if (!sopInstanceUid || !studyInstanceUid) {
     throw new DicomError(
@@ -92,7 +92,7 @@ export function buildDicomHeader(
     accessionNumber: getText('AccessionNumber'),
     referrerName: getText('ReferringPhysicianName', 'PN'),
     history:
-      dataSet.getText('AdditionalPatientHistory') ||
+      dataSet.getText('AdditionalPatientHistory', 'LT') ||
       getText('ReasonForTheRequestedProcedure'),
     requestedPriority: getText('RequestedProcedurePriority'),
     seriesInstanceUid: getText('SeriesInstanceUID') || sopInstanceUid,

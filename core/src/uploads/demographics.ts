@@ -24,15 +24,20 @@ function splitIntoFoldedWords(text: string): string[] {
   return folded.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
 }
 
+/** A hyphenated given name is one name: Min-Jun isn't Min. */
+function splitGivenNames(text: string): string[] {
+ return splitIntoFoldedWords(text.replace(/-/g, ''));
+}
+
 /**
  * The order of the names doesn't matter, nor do spaces and hyphens. Given names
  * that only one side has, after those that both have, are no contradiction.
  */
 function isSameName(name: PersonName, record: PatientRecord): boolean {
   const family = splitIntoFoldedWords(name.familyName);
-  const given = splitIntoFoldedWords(`${name.givenName} ${name.middleName}`);
+  const given = splitGivenNames(`${name.givenName} ${name.middleName}`);
   const recordFamily = splitIntoFoldedWords(record.lastName).join('');
-  const recordGiven = splitIntoFoldedWords(record.firstName);
+  const recordGiven = splitGivenNames(record.firstName);
   const fullName = [...family, ...given].join('');
   return (
     fullName === recordFamily + recordGiven.join('') ||

@@ -71,16 +71,10 @@ export async function buildManifest(
   { database }: Services,
   study: OpenedStudy,
 ): Promise<Manifest> {
-  return {
-    ...study,
-    series: await Array.fromAsync(study.series, async (series) => ({
-      ...series,
-      frames: (await getSeriesFrames(database, series)).manifestFrames,
-    })).then((allSeries) =>
-      allSeries
-        // An image may have arrived, or proved undisplayable, since the rows were read.
-        .map((series) => ({ ...series, frameCount: series.frames.length }))
-        .filter(({ frameCount }) => frameCount > 0),
-    ),
-  };
+  const allSeries = await Array.fromAsync(study.series, async (series) => {
+    const { manifestFrames: frames } = await getSeriesFrames(database, series);
+    // An image may have arrived, or proved undisplayable, since the row was read.
+    return { ...series, frames, frameCount: frames.length };
+  });
+  return { ...study, series: allSeries.filter(({ frameCount }) => frameCount > 0) };
 }

@@ -20,7 +20,7 @@ import {
   getPatientMismatches,
   resolvePatientMismatch,
 } from './patientMismatches.ts';
-import { readUploadRequest } from './readUploadRequest.ts';
+import { discardBody, readUploadRequest } from './readUploadRequest.ts';
 
 export const uploadModule: DomainModule = {
   routes: [
@@ -35,8 +35,7 @@ export const uploadModule: DomainModule = {
         { databaseRole: 'sagitta_member', tenantId, userId },
         params.id,
         readUploadRequest(request),
-        // A browser reads an early refusal only after it has sent the whole body.
-      ).finally(() => request.resume());
+        ).finally(() => discardBody(request));
     }),
     implementTenantRoute(uploadRoutes.listStoredFiles, (context, { params }) =>
       listStoredFiles(context, params.id),

@@ -66,3 +66,9 @@ export function readUploadRequest(request: Request): IncomingFile {
       encoding === 'identity' ? Number(request.get('Content-Length') ?? 0) : 0,
   };
 }
+
+/** A browser reads an early refusal only after it has sent the whole body. */
+export function discardBody(request: Request): void {
+  // resume() alone is ignored while an inflater's last read is pending.
+  request.on('data', () => undefined).resume();
+}

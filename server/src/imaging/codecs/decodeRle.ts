@@ -26,7 +26,7 @@ function unpackSegment(
   return target >= output.length;
 }
 
-/** Returns little-endian samples, plane by plane (PS3.5 annex G). */
+/** Returns little-endian samples, plane by plane. A 1-bit sample takes a byte (PS3.5 G.2). */
 export function decodeRle(bytes: Uint8Array, format: PixelFormat): Uint8Array {
   const sampleBytes = Math.ceil(format.bitsAllocated / 8);
   const segmentCount = format.samplesPerPixel * sampleBytes;
@@ -37,9 +37,7 @@ export function decodeRle(bytes: Uint8Array, format: PixelFormat): Uint8Array {
       `RLE frame does not have the expected ${segmentCount} segments`,
     );
   }
-  const planeBytes = Math.ceil(
-    (format.rows * format.columns * format.bitsAllocated) / 8,
-  );
+  const planeBytes = format.rows * format.columns * sampleBytes;
   const output = new Uint8Array(planeBytes * format.samplesPerPixel);
   const getOffset = (index: number): number =>
     index < segmentCount ? view.getUint32(4 + 4 * index, true) : bytes.length;

@@ -1,10 +1,10 @@
 import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import type { PixelFormat, PixelLayout } from '../dicom/pixelFormat.ts';
-import { readCodestreamInfo, verifyCodestreamSize } from './codestreamInfo.ts';
+import { readCodestreamInfo, verifyCodestreamSize, type CodestreamInfo } from './codestreamInfo.ts';
 import { decodeLosslessJpeg } from './decodeLosslessJpeg.ts';
 import { decodeRle } from './decodeRle.ts';
 import { decodeWithWasm } from './decodeWithWasm.ts';
-import { hasColorTransform, verifyTileParts } from './jpeg2000Markers.ts';
+import { hasColorTransform, extractCompleteTiles } from './jpeg2000Markers.ts';
 import { labelJpegAsRgb } from './jpegSegments.ts';
 
 type Cells = Uint8Array | Uint16Array | Uint32Array;
@@ -64,6 +64,24 @@ function readNativeSamples(
   return extractBits(cells, layout.bitsStored, layout.highBit, layout.isSigned);
 }
 
+async function decodeCells(
+  codestream: Uint8Array,
+  info: CodestreamInfo,
+): Promise<{ cells: Cells; isPlanar: boolean }> {
+  const { codec, precision } = info;
+  if (codec === 'jpegLossless') {
+    return { cells: decodeLosslessJpeg(codestream, info), isPlanar: false };
+  }
+  if (info.isSigned && precision <= 8) {
+    // The JPEG 2000 decoders clamp one-byte samples at 0.
+    const { bytes } = await decodeWithWasm(codec, clearSignFlag(codestream));
+    const offset = 2 ** (precision - 1);
+    return { cells: new Uint16Array(bytes).map((value) => value - offset), isPlanar: false };
+  }
+  const { bytes, isPlanar } = await decodeWithWasm(codec, codestream);
+  return { cells: precision > 8 ? new Uint16Array(bytes.buffer) : bytes, isPlanar };
+}
+
 async function decodeCodestream(
   bytes: Uint8Array,
   format: PixelFormat,
@@ -73,44 +91,26 @@ async function decodeCodestream(
     throw new DicomError('dicom_invalid', 'codestream has no supported header');
   }
   verifyCodestreamSize(info, format);
-  const { codec, precision } = info;
+  const { codec } = info;
+  const isColor = info.samplesPerPixel === 3;
   let { photometric } = format;
   let codestream = bytes.subarray(info.offset);
   if (codec === 'jpeg2000' || codec === 'htj2k') {
-    verifyTileParts(codestream);
-    if (info.samplesPerPixel === 3 && hasColorTransform(codestream)) {
-      photometric = 'RGB';
-    }
-  } else if (
-    (codec === 'jpeg' || codec === 'jpeg12Bit') &&
-    info.samplesPerPixel === 3
-  ) {
+    codestream = extractCompleteTiles(codestream);
+    if (isColor && hasColorTransform(codestream)) photometric = 'RGB';
+  } else if (isColor && (codec === 'jpeg' || codec === 'jpeg12Bit')) {
     if (photometric === 'RGB') codestream = labelJpegAsRgb(codestream);
     photometric = 'RGB';
   }
 
-  let cells: Cells;
-  let isPlanar = false;
-  if (codec === 'jpegLossless') {
-    cells = decodeLosslessJpeg(codestream, info);
-  } else {
-    const decoded = await decodeWithWasm(codec, codestream);
-    cells =
-      precision > 8 ? new Uint16Array(decoded.bytes.buffer) : decoded.bytes;
-    isPlanar = decoded.isPlanar;
-  }
+  const { cells, isPlanar } = await decodeCells(codestream, info);
   if (cells.length !== info.rows * info.columns * info.samplesPerPixel) {
-    throw new DicomError(
-      'dicom_invalid',
-      `${codec} gave ${cells.length} samples`,
-    );
+    throw new DicomError('dicom_invalid', `${codec} gave ${cells.length} samples`);
   }
-  // Unsigned data isn't masked: a lossy codec can overshoot BitsStored.
-  const bitCount = info.isSigned ? precision : format.bitsStored;
-  const samples =
-    format.isSigned || info.isSigned
-      ? extractBits(cells, bitCount, bitCount - 1, format.isSigned)
-      : cells;
+  // Where the signs agree, no bit is dropped: a lossy codec can overshoot BitsStored.
+  const bitCount =
+    info.isSigned === format.isSigned ? cells.BYTES_PER_ELEMENT * 8 : format.bitsStored;
+  const samples = extractBits(cells, bitCount, bitCount - 1, format.isSigned);
   return { samples, photometric, isPlanar };
 }
 
@@ -123,7 +123,8 @@ export async function decodeSamples(
   const { compression, photometric, isPlanar, swapBytes } = layout;
   if (compression === 'codestream') return decodeCodestream(bytes, layout);
   if (compression === 'rle') {
-    const samples = readNativeSamples(decodeRle(bytes, layout), 0, layout);
+    const planes = decodeRle(bytes, layout);
+ const samples = layout.bitsAllocated === 1 ? planes : readNativeSamples(planes, 0, layout);
     return { samples, photometric, isPlanar: true };
   }
   const words = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);

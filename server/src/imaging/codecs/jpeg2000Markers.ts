@@ -3,6 +3,8 @@ import { createDataView } from '@sagitta/core/imaging/ByteQueue.ts';
 
 // ITU-T T.800 annex A.
 const CODING_STYLE_DEFAULT = 0xff52;
+const COMMENT = 0xff64;
+const END_OF_CODESTREAM = Buffer.of(0xff, 0xd9);
 const START_OF_TILE_PART = 0xff90;
 
 function findHeaderMarker(view: DataView, marker: number): number {
@@ -28,8 +30,11 @@ export function hasColorTransform(codestream: Uint8Array): boolean {
   return codestream[offset + 8] === 1;
 }
 
-/** JPEG 2000 decoders fill in what is missing, so the tile-part lengths are checked here (A.4.2). */
-export function verifyTileParts(codestream: Uint8Array): void {
+/**
+ * Checks the tile-part lengths and counts (A.4.2), because decoders fill in what
+ * is missing. Removes a comment that pads the end, which OpenJPEG rejects.
+ */
+export function extractCompleteTiles(codestream: Uint8Array): Uint8Array {
   const view = createDataView(codestream);
   const countTiles = (axisOffset: number): number =>
     Math.ceil(
@@ -37,19 +42,25 @@ export function verifyTileParts(codestream: Uint8Array): void {
         view.getUint32(24 + axisOffset),
     );
   let offset = findHeaderMarker(view, START_OF_TILE_PART);
-  const tileIndexes = new Set<number>();
-  while (
-    offset + 12 <= codestream.length &&
-    view.getUint16(offset) === START_OF_TILE_PART
-  ) {
-    tileIndexes.add(view.getUint16(offset + 4));
-    // A length of 0 means "to the end of the codestream".
+  const hasMarker = (marker: number, byteCount: number): boolean =>
+    offset + byteCount <= codestream.length && view.getUint16(offset) === marker;
+  const completeTiles = new Set<number>();
+  while (hasMarker(START_OF_TILE_PART, 12)) {
+    // A part count of 0 means "unstated", and a length of 0 "to the end".
+    if (view.getUint8(offset + 10) + 1 >= view.getUint8(offset + 11)) {
+      completeTiles.add(view.getUint16(offset + 4));
+    }
     offset += view.getUint32(offset + 6) || codestream.length - offset;
   }
-  if (
-    offset > codestream.length ||
-    tileIndexes.size < countTiles(0) * countTiles(4)
-  ) {
+  if (offset > codestream.length || completeTiles.size < countTiles(0) * countTiles(4)) {
     throw new DicomError('dicom_truncated', 'a JPEG 2000 tile is incomplete');
   }
+  return hasMarker(COMMENT, 2)
+    ? Buffer.concat([codestream.subarray(0, offset), END_OF_CODESTREAM])
+    : codestream;
+}
+
+/** Makes a one-component codestream decode with half its range added to each sample (G.1.2). */
+export function clearSignFlag(codestream: Uint8Array): Uint8Array {
+  return codestream.with(42, codestream[42]! & 0x7f);
 }

@@ -40,6 +40,8 @@ export function readJpegSegments(bytes: Uint8Array, offset = 2): JpegSegment[] {
   return segments;
 }
 
+/** libjpeg ignores a shorter Adobe segment. */
+const ADOBE_PAYLOAD_BYTES = 12;
 /** An Adobe segment whose colour transform is 0, "none". */
 const NO_TRANSFORM_SEGMENT = Buffer.from(
   'ffee000e41646f626500640000000000',
@@ -54,7 +56,7 @@ export function labelJpegAsRgb(bytes: Uint8Array): Uint8Array {
   const isLabelled = readJpegSegments(bytes).some(
     ({ marker, payload }) =>
       marker === JPEG_MARKERS.jfif ||
-      marker === JPEG_MARKERS.adobe ||
+      (marker === JPEG_MARKERS.adobe && payload.length >= ADOBE_PAYLOAD_BYTES) ||
       (marker <= JPEG_MARKERS.progressiveFrame && payload[7] !== payload[10]),
   );
   return isLabelled

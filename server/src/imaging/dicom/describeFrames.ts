@@ -1,4 +1,5 @@
 import type { DataSet } from '@sagitta/core/dicom/DataSet.ts';
+import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
 import type { Keyword } from '@sagitta/core/dicom/tags.ts';
 import { isLossyCompression } from '@sagitta/core/dicom/transferSyntaxes.ts';
@@ -26,6 +27,10 @@ type ValueScale = Pick<
   | 'voiLuts'
 >;
 
+const MAX_VOI_COUNT = 16;
+/** Summed over the frames whose VOI LUTs differ from the previous frame's. */
+const MAX_LUT_ENTRIES = 2 ** 23;
+
 /** Windows and rescales apply to grayscale only (PS3.3 C.11.2.1.2.2). */
 const COLOR_SCALE: ValueScale = {
   isMinimumWhite: false,
@@ -37,17 +42,13 @@ const COLOR_SCALE: ValueScale = {
 };
 
 /** All frames of a file can share one large LUT. */
-const lutsByItem = new WeakMap<DataSet, Lut | null>();
+const lutsByItems = new WeakMap<DataSet[], Lut[]>();
 
-function readLuts(
-  dataSet: DataSet,
-  sequence: Keyword,
-  isSigned: boolean,
-): Lut[] {
-  return dataSet.getItems(sequence).flatMap((item) => {
-    if (!lutsByItem.has(item)) lutsByItem.set(item, readLut(item, isSigned));
-    return lutsByItem.get(item) ?? [];
-  });
+function readLuts(dataSet: DataSet, sequence: Keyword, isSigned: boolean): Lut[] {
+  const items = dataSet.getItems(sequence);
+  const luts = lutsByItems.get(items) ?? items.slice(0, MAX_VOI_COUNT).flatMap((item) => readLut(item, isSigned) ?? []);
+  if (items.length > 0) lutsByItems.set(items, luts);
+  return luts;
 }
 
 function readWindows(dataSet: DataSet): VoiWindow[] {
@@ -55,7 +56,7 @@ function readWindows(dataSet: DataSet): VoiWindow[] {
   const labels = dataSet.getTexts('WindowCenterWidthExplanation');
   const functionName = dataSet.getText('VOILUTFunction');
   return dataSet
-    .getNumbers('WindowCenter')
+    .getNumbers('WindowCenter').slice(0, MAX_VOI_COUNT)
     .map((center, index) => ({
       center,
       width: widths[index] ?? 0,
@@ -106,7 +107,8 @@ function readValueScale(
 }
 
 function readFrameTime(root: DataSet): number | null {
-  const intervals = root.getNumbers('FrameTimeVector').slice(1);
+  // The first value is 0, and the last one that was read may be cut short.
+ const intervals = root.getNumbers('FrameTimeVector').slice(1, -1);
   const frameTimes = [
     root.getNumber('FrameTime') ?? 0,
     intervals.reduce((sum, interval) => sum + interval, 0) / intervals.length,
@@ -145,19 +147,26 @@ export function* describeFrames(
   } satisfies Partial<FrameInfo>;
   const [sharedGroups] = root.getItems('SharedFunctionalGroupsSequence');
   const frameGroups = root.iterateItems('PerFrameFunctionalGroupsSequence');
-  for (let frameNumber = 1; frameNumber <= format.frameCount; frameNumber++) {
+  let previousLuts: Lut[] = [];
+ let lutEntryCount = 0;
+ for (let frameNumber = 1; frameNumber <= format.frameCount; frameNumber++) {
     const ownGroups = frameGroups.next().value;
     const getGroup: GetGroup = (sequence) =>
       ownGroups?.getItems(sequence)[0] ??
       sharedGroups?.getItems(sequence)[0] ??
       root;
-    yield {
-      ...instanceFields,
+    const scale = instanceFields.isColor ? COLOR_SCALE : readValueScale(root, getGroup, format);
+    if (scale.voiLuts !== previousLuts) {
+      previousLuts = scale.voiLuts;
+      for (const { values } of scale.voiLuts) lutEntryCount += values.length;
+    }
+    if (lutEntryCount > MAX_LUT_ENTRIES) {
+      throw new DicomError('dicom_invalid', `VOI LUTs have more than ${MAX_LUT_ENTRIES} entries`);
+    }
+    yield { ...instanceFields,
       frameNumber,
       ...readFrameGeometry(root, getGroup, instanceFields.ultrasoundRegions),
-      ...(instanceFields.isColor
-        ? COLOR_SCALE
-        : readValueScale(root, getGroup, format)),
+      ...scale,
       laterality:
         getGroup('FrameAnatomySequence').getText('FrameLaterality') ||
         root.getText('ImageLaterality') ||

@@ -21,6 +21,7 @@ const CROSS_SECTION_MODALITIES = [
 ];
 /** A value of PhysicalUnitsXDirection (PS3.3 C.8.5.5.1.15). */
 const CENTIMETRES = 3;
+const MAX_REGION_COUNT = 64;
 
 function readPair(
   dataSet: DataSet,
@@ -31,7 +32,7 @@ function readPair(
 }
 
 export function readUltrasoundRegions(root: DataSet): UltrasoundRegion[] {
-  return root.getItems('SequenceOfUltrasoundRegions').flatMap((item) => {
+  return root.getItems('SequenceOfUltrasoundRegions').slice(0, MAX_REGION_COUNT).flatMap((item) => {
     const readMillimetres = (axis: 'X' | 'Y'): number =>
       item.getBinaryNumber(`PhysicalUnits${axis}Direction`) === CENTIMETRES
         ? Math.abs(item.getBinaryNumber(`PhysicalDelta${axis}`, 'FD') ?? 0) * 10
