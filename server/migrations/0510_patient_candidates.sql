@@ -20,7 +20,7 @@ BEGIN
     WHERE tenant_id = tenant AND location_id = given_location_id
       AND external_id IN (given_external_id, lower(given_external_id), upper(given_external_id))
     UNION SELECT id FROM local
-    WHERE lower(mrn COLLATE "und-x-icu") = lower(given_external_id COLLATE "und-x-icu")
+    WHERE mrn_key = fold_mrn(given_external_id)
     UNION (SELECT id FROM local WHERE birth_date = given_birth_date LIMIT 200)
     UNION (
       SELECT id FROM local WHERE search_text LIKE patterns[1] AND search_text LIKE ALL (patterns)

@@ -11,7 +11,11 @@ import {
 import { KNOWN_TAGS, TAGS, type Keyword } from './tags.ts';
 
 /** Above what the standard allows, to bound the cost of a hostile value. LO stands for every short VR. */
-const MAX_TEXT_BYTES: Record<TextVr, number> = { LO: 256, PN: 1024, LT: 10_240 };
+const MAX_TEXT_BYTES: Record<TextVr, number> = {
+  LO: 256,
+  PN: 1024,
+  LT: 10_240,
+};
 
 /** Of the items of a sequence or the numbers of an element: twice the largest LUT. */
 const MAX_VALUE_COUNT = 0x20000;
@@ -54,10 +58,11 @@ export class DataSet {
 
   /** Empty if the element is absent. */
   getText(keyword: Keyword, vr: TextVr = 'LO'): string {
- const bytes = this.getBytes(keyword)?.subarray(0, MAX_TEXT_BYTES[vr]);
+    const bytes = this.getBytes(keyword)?.subarray(0, MAX_TEXT_BYTES[vr]);
     if (!bytes) return '';
-    const getTerms = (): string[] => keyword === 'SpecificCharacterSet' ? [] : this.#getCharacterSetTerms();
- return decodeText(bytes, getTerms, vr).replaceAll('\0', '').trim();
+    const getTerms = (): string[] =>
+      keyword === 'SpecificCharacterSet' ? [] : this.#getCharacterSetTerms();
+    return decodeText(bytes, getTerms, vr).replaceAll('\0', '').trim();
   }
 
   getTexts(keyword: Keyword): string[] {

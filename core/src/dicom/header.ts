@@ -64,8 +64,7 @@ export function buildDicomHeader(
       .getText(keyword, vr)
       .slice(0, MAX_VALUE_LENGTH)
       .replace(/[\ud800-\udbff]$/, '');
-  const sopInstanceUid =
-    getText('SOPInstanceUID') || meta.sopInstanceUid;
+  const sopInstanceUid = getText('SOPInstanceUID') || meta.sopInstanceUid;
   const studyInstanceUid = getText('StudyInstanceUID');
   if (!sopInstanceUid || !studyInstanceUid) {
     throw new DicomError(

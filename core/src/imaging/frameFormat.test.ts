@@ -15,22 +15,35 @@ const frameArbitrary = fc
     fc.record({
       instanceId: fc.uuid(),
       frameNumber: fc.integer({ min: 1, max: 50_000 }),
-      pixelType: fc.constantFrom('uint8', 'uint16', 'int16', 'rgb8', 'quantized'),
+      pixelType: fc.constantFrom(
+        'uint8',
+        'uint16',
+        'int16',
+        'rgb8',
+        'quantized',
+      ),
       isPreview: fc.boolean(),
       rows: fc.integer({ min: 1, max: 9 }),
       columns: fc.integer({ min: 1, max: 9 }),
       minValue: fc.double(),
       maxValue: fc.double(),
     }),
-    fc.array(fc.oneof(fc.nat(0xffff), fc.constantFrom(0, 0x7fff, 0x8000, 0xffff)), {
-      minLength: 1,
-      maxLength: 50,
-    }),
+    fc.array(
+      fc.oneof(fc.nat(0xffff), fc.constantFrom(0, 0x7fff, 0x8000, 0xffff)),
+      {
+        minLength: 1,
+        maxLength: 50,
+      },
+    ),
   )
   .map(([header, values]) => {
     const frame = allocateFrame(header);
-    frame.pixels = frame.pixels.map((_, index) => values[index % values.length]);
-    frame.exactValues &&= frame.exactValues.map((_, index) => frame.pixels[index] / 7);
+    frame.pixels = frame.pixels.map(
+      (_, index) => values[index % values.length],
+    );
+    frame.exactValues &&= frame.exactValues.map(
+      (_, index) => frame.pixels[index] / 7,
+    );
     return frame;
   });
 
@@ -48,7 +61,10 @@ test('writes the documented byte layout', () => {
     exactValues: null,
   });
   expect(Buffer.from(bytes).toString('hex')).toBe(
-    '01020000 01000000 03000000 07000000 00112233445546778899aabbccddeeff 00000000000000c0 0000000000007040 020504 000002'.replaceAll(' ', ''),
+    '01020000 01000000 03000000 07000000 00112233445546778899aabbccddeeff 00000000000000c0 0000000000007040 020504 000002'.replaceAll(
+      ' ',
+      '',
+    ),
   );
 });
 
@@ -73,27 +89,33 @@ test('decodes row ranges in any order', () => {
 });
 
 test('rejects a frame that is short, or of another version', () => {
-  fc.assert(fc.property(frameArbitrary.map(encodeFrame), (bytes) => {
- expect(() => decodeFrame(bytes.subarray(0, -1))).toThrow('expected');
- expect(() => decodeFrame(bytes.with(0, 2))).toThrow('version 2');
-}));
+  fc.assert(
+    fc.property(frameArbitrary.map(encodeFrame), (bytes) => {
+      expect(() => decodeFrame(bytes.subarray(0, -1))).toThrow('expected');
+      expect(() => decodeFrame(bytes.with(0, 2))).toThrow('version 2');
+    }),
+  );
 });
 
 test('splits a batch wherever its chunks end', () => {
   fc.assert(
-    fc.property(fc.array(frameArbitrary, { minLength: 1, maxLength: 4 }), fc.integer({ min: 1, max: 300 }), (frames, chunkLength) => {
-      const body = Buffer.concat(frames.map(encodeFrame));
-      const splitter = new FrameSplitter();
-      const received = [];
-      for (let offset = 0; offset < body.length - 1; offset += chunkLength) {
-        const end = Math.min(offset + chunkLength, body.length - 1);
-        received.push(...splitter.pushChunk(body.subarray(offset, end)));
-      }
-      expect(splitter.hasPartialFrame).toBe(true);
-      received.push(...splitter.pushChunk(body.subarray(-1)));
-      expect(splitter.hasPartialFrame).toBe(false);
-      expect(received.map(decodeFrame)).toEqual(frames);
-    }),
+    fc.property(
+      fc.array(frameArbitrary, { minLength: 1, maxLength: 4 }),
+      fc.integer({ min: 1, max: 300 }),
+      (frames, chunkLength) => {
+        const body = Buffer.concat(frames.map(encodeFrame));
+        const splitter = new FrameSplitter();
+        const received = [];
+        for (let offset = 0; offset < body.length - 1; offset += chunkLength) {
+          const end = Math.min(offset + chunkLength, body.length - 1);
+          received.push(...splitter.pushChunk(body.subarray(offset, end)));
+        }
+        expect(splitter.hasPartialFrame).toBe(true);
+        received.push(...splitter.pushChunk(body.subarray(-1)));
+        expect(splitter.hasPartialFrame).toBe(false);
+        expect(received.map(decodeFrame)).toEqual(frames);
+      },
+    ),
   );
 });
 

@@ -25,9 +25,14 @@ test.each([
   ['LINEAR', 0, 100, [-50, -49, 0, 48, 49], [0, 3, 129, 252, 255]],
   ['LINEAR_EXACT', 0, 100, [-50, 0, 49, 50], [0, 128, 252, 255]],
   ['SIGMOID', 0, 100, [-2000, -50, 0, 50, 5000], [0, 30, 128, 225, 255]],
-])('applies %s with center %d and width %d', (name, center, width, inputs, expected) => {
-  expect(mapValues(inputs, { center, width, function: name })).toEqual(expected);
-});
+])(
+  'applies %s with center %d and width %d',
+  (name, center, width, inputs, expected) => {
+    expect(mapValues(inputs, { center, width, function: name })).toEqual(
+      expected,
+    );
+  },
+);
 
 test('keeps a window narrower than 1 continuous for fractional values', () => {
   const rescale = { slope: 0.001, intercept: 0 };
@@ -38,7 +43,9 @@ test('keeps a window narrower than 1 continuous for fractional values', () => {
 test('prefers a Modality LUT to the rescale', () => {
   const rescale = { slope: 2, intercept: -1000 };
   expect(mapValues([475, 500], WINDOW, { rescale })).toEqual([0, 129]);
-  expect(mapValues([-9, 500], WINDOW, { rescale, modalityLut: LUT })).toEqual([255, 129]);
+  expect(mapValues([-9, 500], WINDOW, { rescale, modalityLut: LUT })).toEqual([
+    255, 129,
+  ]);
 });
 
 test('scales a VOI LUT by its depth, and clamps its inputs', () => {
@@ -49,18 +56,37 @@ test.each([
   [true, false, [255, 0]],
   [false, true, [255, 0]],
   [true, true, [0, 255]],
-])('combines isMinimumWhite %s with isInverted %s', (isMinimumWhite, isInverted, expected) => {
-  expect(mapValues([-99, 99], WINDOW, { isMinimumWhite }, isInverted)).toEqual(expected);
-});
+])(
+  'combines isMinimumWhite %s with isInverted %s',
+  (isMinimumWhite, isInverted, expected) => {
+    expect(
+      mapValues([-99, 99], WINDOW, { isMinimumWhite }, isInverted),
+    ).toEqual(expected);
+  },
+);
 
 test.each([
   [{}, { windows: [WINDOW], voiLuts: [LUT] }, WINDOW],
   [{}, { voiLuts: [LUT] }, LUT],
   [{}, { valueUnit: 'HU' }, { center: 40, width: 400 }],
-  [{}, { rescale: { slope: -2, intercept: 0 } }, { center: -3000, width: 14_000 }],
-  [{ pixelType: 'uint8', minValue: 9, maxValue: 99 }, {}, { center: 127.5, width: 255 }],
-  [{ pixelType: 'uint8', minValue: 0, maxValue: 1 }, {}, { center: 0.5, width: 1 }],
+  [
+    {},
+    { rescale: { slope: -2, intercept: 0 } },
+    { center: -3000, width: 14_000 },
+  ],
+  [
+    { pixelType: 'uint8', minValue: 9, maxValue: 99 },
+    {},
+    { center: 127.5, width: 255 },
+  ],
+  [
+    { pixelType: 'uint8', minValue: 0, maxValue: 1 },
+    {},
+    { center: 0.5, width: 1 },
+  ],
   [{ minValue: 7, maxValue: 7 }, {}, { center: 7.5, width: 1 }],
 ])('chooses the default for frame %j and info %j', (frame, info, expected) => {
-  expect(getDefaultVoi({ ...FRAME, ...frame }, { ...INFO, ...info })).toMatchObject(expected);
+  expect(
+    getDefaultVoi({ ...FRAME, ...frame }, { ...INFO, ...info }),
+  ).toMatchObject(expected);
 });

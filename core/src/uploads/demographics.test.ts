@@ -13,7 +13,10 @@ const RECORD = {
 const UNSTATED = { name: '', externalId: '', birthDate: null, sex: null };
 
 const compareNames = (name, firstName, lastName) =>
-  findMismatchedFields({ ...UNSTATED, name }, { ...RECORD, firstName, lastName });
+  findMismatchedFields(
+    { ...UNSTATED, name },
+    { ...RECORD, firstName, lastName },
+  );
 
 test.each([
   ['LINDQVIST^ADA^^^', 'Ada', 'Lindqvist'],
@@ -27,11 +30,16 @@ test.each([
   ['Yamada^Tarou=山田^太郎', '太郎', '山田'],
   ['SUHARTO', '', 'Suharto'],
   ['^^^^', 'Ada', 'Lindqvist'],
-])('accepts %s for %s %s, and for the patient that it prefills', (name, firstName, lastName) => {
-  expect(compareNames(name, firstName, lastName)).toEqual([]);
-  const prefilled = buildPatientFields({ ...UNSTATED, name });
-  expect(compareNames(name, prefilled.firstName, prefilled.lastName)).toEqual([]);
-});
+])(
+  'accepts %s for %s %s, and for the patient that it prefills',
+  (name, firstName, lastName) => {
+    expect(compareNames(name, firstName, lastName)).toEqual([]);
+    const prefilled = buildPatientFields({ ...UNSTATED, name });
+    expect(compareNames(name, prefilled.firstName, prefilled.lastName)).toEqual(
+      [],
+    );
+  },
+);
 
 test.each([
   ['Lindqvist^Eva', 'Ada', 'Lindqvist'],
@@ -54,5 +62,7 @@ test.each([
   [{ externalId: 'AB13' }, {}, ['externalId']],
   [{ externalId: 'AB13' }, { externalIds: [] }, []],
 ])('compares file %j with record %j', (file, record, expected) => {
-  expect(findMismatchedFields({ ...UNSTATED, ...file }, { ...RECORD, ...record })).toEqual(expected);
+  expect(
+    findMismatchedFields({ ...UNSTATED, ...file }, { ...RECORD, ...record }),
+  ).toEqual(expected);
 });

@@ -26,7 +26,7 @@ function splitIntoFoldedWords(text: string): string[] {
 
 /** A hyphenated given name is one name: Min-Jun isn't Min. */
 function splitGivenNames(text: string): string[] {
- return splitIntoFoldedWords(text.replace(/-/g, ''));
+  return splitIntoFoldedWords(text.replace(/-/g, ''));
 }
 
 /**

@@ -4,12 +4,16 @@ import { decodeTransportBlock, encodeTransportBlock } from './transport.ts';
 
 test('restores any block, of any length and alignment', () => {
   fc.assert(
-    fc.property(fc.uint8Array({ maxLength: 300, size: 'max' }), fc.nat(3), (bytes, offset) => {
-      const block = bytes.subarray(offset);
-      const encoded = encodeTransportBlock(block);
-      expect(encoded).toHaveLength(block.length);
-      expect(decodeTransportBlock(encoded)).toEqual(block);
-    }),
+    fc.property(
+      fc.uint8Array({ maxLength: 300, size: 'max' }),
+      fc.nat(3),
+      (bytes, offset) => {
+        const block = bytes.subarray(offset);
+        const encoded = encodeTransportBlock(block);
+        expect(encoded).toHaveLength(block.length);
+        expect(decodeTransportBlock(encoded)).toEqual(block);
+      },
+    ),
   );
 });
 

@@ -76,5 +76,8 @@ export async function buildManifest(
     // An image may have arrived, or proved undisplayable, since the row was read.
     return { ...series, frames, frameCount: frames.length };
   });
-  return { ...study, series: allSeries.filter(({ frameCount }) => frameCount > 0) };
+  return {
+    ...study,
+    series: allSeries.filter(({ frameCount }) => frameCount > 0),
+  };
 }

@@ -35,7 +35,7 @@ export const uploadModule: DomainModule = {
         { databaseRole: 'sagitta_member', tenantId, userId },
         params.id,
         readUploadRequest(request),
-        ).finally(() => discardBody(request));
+      ).finally(() => discardBody(request));
     }),
     implementTenantRoute(uploadRoutes.listStoredFiles, (context, { params }) =>
       listStoredFiles(context, params.id),

@@ -2,11 +2,8 @@ import type { CaseMove } from '@sagitta/core/uploads/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { updateCase, type CaseRow } from '../cases/caseUpdates.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
-import {
-  ApiError,
-  createFieldError,
-  requireRow,
-} from '../infrastructure/http/ApiError.ts';
+import { ApiError } from '../infrastructure/http/ApiError.ts';
+import { requirePatientAtLocation } from '../patients/patientQueries.ts';
 import { confirmMismatch, getPatientMismatches } from './patientMismatches.ts';
 import { StudyRecord } from './StudyRecord.ts';
 
@@ -52,7 +49,6 @@ export async function moveCase(
   lockedCase: CaseRow,
   { patientId, confirmPatientMismatch }: CaseMove,
 ): Promise<void> {
-  const { db, tenantId } = context;
   if (patientId === lockedCase.patientId) return;
   if (lockedCase.status === 'preliminary' || lockedCase.status === 'final') {
     throw new ApiError(
@@ -60,16 +56,7 @@ export async function moveCase(
       `a ${lockedCase.status} case cannot be moved`,
     );
   }
-  const patient = await db
-    .selectFrom('patients')
-    .select('locationIds')
-    .where((eb) => eb.and({ tenantId, id: patientId }))
-    .executeTakeFirst();
-  if (
-    !requireRow(patient, 'patient').locationIds.includes(lockedCase.locationId)
-  ) {
-    throw createFieldError('patientId', 'patient_not_at_location');
-  }
+  await requirePatientAtLocation(context, patientId, lockedCase.locationId);
 
   // The visit is the previous patient's.
   const movedCase = await updateCase(context, lockedCase, {

@@ -1,7 +1,10 @@
 import { gunzipSync } from 'node:zlib';
 import { decodeFrame } from '@sagitta/core/imaging/frameFormat.ts';
 import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
-import { deflateFrame, GzipMemberWriter } from '@sagitta/server/imaging/transcoding/deflatedFrames.ts';
+import {
+  deflateFrame,
+  GzipMemberWriter,
+} from '@sagitta/server/imaging/transcoding/deflatedFrames.ts';
 import * as fc from 'fast-check';
 import { sql } from 'kysely';
 import { expect } from 'vitest';
@@ -11,32 +14,60 @@ import { uploadFiles, uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { renewSession } from '../../../dev/fixtures/users.ts';
 import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 import { buildSlices } from '../uploads/testFiles.ts';
-import { fetchBatch, fetchFrame, fetchPng, fetchRenderedFrame, fetchSeries, uploadSeries } from './frameRequests.ts';
+import {
+  fetchBatch,
+  fetchFrame,
+  fetchPng,
+  fetchRenderedFrame,
+  fetchSeries,
+  uploadSeries,
+} from './frameRequests.ts';
 import { test } from './sharedTenantTest.ts';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
 const buildPixels = (sliceIndex) =>
-  new Int16Array(64).map((_, index) => getTestPixelValue(index % 8, index >> 3, sliceIndex));
+  new Int16Array(64).map((_, index) =>
+    getTestPixelValue(index % 8, index >> 3, sliceIndex),
+  );
 
 const listPacks = (server, seriesId) =>
-  server.ownerDb.selectFrom('framePacks').select('objectKey').where('seriesId', '=', seriesId).execute();
+  server.ownerDb
+    .selectFrom('framePacks')
+    .select('objectKey')
+    .where('seriesId', '=', seriesId)
+    .execute();
 
 test('joins any frames into one gzip member with a valid checksum', () => {
   fc.assert(
-    fc.property(fc.array(fc.uint8Array({ maxLength: 700, size: 'max' }), { maxLength: 4 }), (frames) => {
-      const writer = new GzipMemberWriter();
-      const chunks = frames.flatMap((frame) => writer.appendFrame(deflateFrame(frame)));
-      const body = Buffer.concat([...chunks, ...writer.finishMember()]);
-      expect(gunzipSync(body).equals(Buffer.concat(frames))).toBe(true);
-    }),
+    fc.property(
+      fc.array(fc.uint8Array({ maxLength: 700, size: 'max' }), {
+        maxLength: 4,
+      }),
+      (frames) => {
+        const writer = new GzipMemberWriter();
+        const chunks = frames.flatMap((frame) =>
+          writer.appendFrame(deflateFrame(frame)),
+        );
+        const body = Buffer.concat([...chunks, ...writer.finishMember()]);
+        expect(gunzipSync(body).equals(Buffer.concat(frames))).toBe(true);
+      },
+    ),
   );
 });
 
-test('serves the same frames before the job, from a pack, and with the pack lost', async ({ server, tenant, api }) => {
+test('serves the same frames before the job, from a pack, and with the pack lost', async ({
+  server,
+  tenant,
+  api,
+}) => {
   const { id: caseId } = await createTestCase(tenant);
   await uploadFiles(tenant.staff.api, caseId, buildSlices(5));
-  const { id } = await server.ownerDb.selectFrom('series').select('id').where('caseId', '=', caseId).executeTakeFirst();
+  const { id } = await server.ownerDb
+    .selectFrom('series')
+    .select('id')
+    .where('caseId', '=', caseId)
+    .executeTakeFirst();
   expect((await fetchFrame(api, id, 3)).pixels).toEqual(buildPixels(3));
   expect(await listPacks(server, id)).toEqual([]);
 
@@ -44,7 +75,13 @@ test('serves the same frames before the job, from a pack, and with the pack lost
   await waitForJobs(server);
   const indexes = [2, 3, 1, 4, 0, 2];
   const fetchPixels = async () =>
-    (await fetchBatch(api, id, indexes.map((index) => frames[index]))).map(({ pixels }) => pixels);
+    (
+      await fetchBatch(
+        api,
+        id,
+        indexes.map((index) => frames[index]),
+      )
+    ).map(({ pixels }) => pixels);
   const packs = await listPacks(server, id);
   expect(packs).toHaveLength(1);
   expect(await fetchPixels()).toEqual(indexes.map(buildPixels));
@@ -54,28 +91,55 @@ test('serves the same frames before the job, from a pack, and with the pack lost
 
 test('serves a batch across several packs', async ({ server, tenant, api }) => {
   const { id, frames } = await uploadSeries(tenant, [
-    buildSlices(1, { series: { attributes: { Rows: 1, Columns: 1, NumberOfFrames: 300, PixelData: new Int16Array(300).map((_, index) => index + 1) } } })[0],
+    buildSlices(1, {
+      series: {
+        attributes: {
+          Rows: 1,
+          Columns: 1,
+          NumberOfFrames: 300,
+          PixelData: new Int16Array(300).map((_, index) => index + 1),
+        },
+      },
+    })[0],
   ]);
   await waitForJobs(server);
   expect(await listPacks(server, id)).toHaveLength(2);
   const received = await fetchBatch(api, id, frames.toReversed());
-  expect(received.map(({ frameNumber, pixels }) => [frameNumber, pixels[0]])).toEqual(
-    frames.map((_, index) => [300 - index, 300 - index]),
-  );
+  expect(
+    received.map(({ frameNumber, pixels }) => [frameNumber, pixels[0]]),
+  ).toEqual(frames.map((_, index) => [300 - index, 300 - index]));
 });
 
 test('averages blocks of 4x4 for a preview', async ({ tenant, api }) => {
-  const { id, frames } = await uploadSeries(tenant, buildSlices(1, { series: { rows: 4, columns: 6, getPixelValue: (x, y) => 10 * x + 2 * y } }));
+  const { id, frames } = await uploadSeries(
+    tenant,
+    buildSlices(1, {
+      series: { rows: 4, columns: 6, getPixelValue: (x, y) => 10 * x + 2 * y },
+    }),
+  );
   expect(await fetchBatch(api, id, frames, 'preview')).toMatchObject([
-    { isPreview: true, rows: 1, columns: 2, minValue: 0, maxValue: 56, pixels: Int16Array.of(18, 48) },
+    {
+      isPreview: true,
+      rows: 1,
+      columns: 2,
+      minValue: 0,
+      maxValue: 56,
+      pixels: Int16Array.of(18, 48),
+    },
   ]);
 });
 
-test("keeps each frame's identity when a late slice renumbers the series", async ({ tenant, api }) => {
+test("keeps each frame's identity when a late slice renumbers the series", async ({
+  tenant,
+  api,
+}) => {
   const [first, late, last] = buildSlices(3);
   const { id, caseId, frames } = await uploadSeries(tenant, [last, first]);
   await uploadFiles(tenant.staff.api, caseId, [late]);
-  const lastFrame = { instanceId: frames[1].instanceId, pixels: buildPixels(2) };
+  const lastFrame = {
+    instanceId: frames[1].instanceId,
+    pixels: buildPixels(2),
+  };
   expect(await fetchBatch(api, id, [frames[1]])).toMatchObject([lastFrame]);
   expect(await fetchFrame(api, id, 2)).toMatchObject(lastFrame);
   expect((await fetchFrame(api, id, 1)).pixels).toEqual(buildPixels(1));
@@ -83,13 +147,20 @@ test("keeps each frame's identity when a late slice renumbers the series", async
 
 test("returns nothing of another series' instance", async ({ tenant, api }) => {
   const own = await uploadSeries(tenant, buildSlices(1));
-  const { id } = await uploadTestStudy(tenant, buildSlices(1), { locationId: tenant.otherLocation.id });
+  const { id } = await uploadTestStudy(tenant, buildSlices(1), {
+    locationId: tenant.otherLocation.id,
+  });
   const [other] = await fetchSeries(tenant.admin.api, id);
   expect(await fetchBatch(api, own.id, other.frames)).toEqual([]);
-  await expect(api.callRoute(imagingRoutes.getFrame, { params: { id: own.id, n: 1 } })).rejects.toMatchObject({ status: 404 });
+  await expect(
+    api.callRoute(imagingRoutes.getFrame, { params: { id: own.id, n: 1 } }),
+  ).rejects.toMatchObject({ status: 404 });
 });
 
-test("sends plain bytes to a client that doesn't accept gzip", async ({ tenant, api }) => {
+test("sends plain bytes to a client that doesn't accept gzip", async ({
+  tenant,
+  api,
+}) => {
   const { id } = await uploadSeries(tenant, buildSlices(1));
   const response = await api.fetchRoute(imagingRoutes.getFrame, {
     params: { id, n: 0 },
@@ -99,22 +170,41 @@ test("sends plain bytes to a client that doesn't accept gzip", async ({ tenant, 
   expect(decodeFrame(await response.bytes()).pixels).toEqual(buildPixels(0));
 });
 
-test('renders with the given window, and with square pixels under maxSize', async ({ tenant, api }) => {
-  const series = { rows: 300, columns: 300, pixelSpacing: [1, 2], getPixelValue: () => 25 };
+test('renders with the given window, and with square pixels under maxSize', async ({
+  tenant,
+  api,
+}) => {
+  const series = {
+    rows: 300,
+    columns: 300,
+    pixelSpacing: [1, 2],
+    getPixelValue: () => 25,
+  };
   const { id } = await uploadSeries(tenant, buildSlices(1, { series }));
   const image = await fetchRenderedFrame(api, id, 0, { window: '-24.5,201' });
   expect(image).toMatchObject({ width: 300, height: 300, channels: 1 });
   expect(image.samples[0]).toBe(191);
-  expect(await fetchRenderedFrame(api, id, 0, { maxSize: 64 })).toMatchObject({ width: 64, height: 32 });
-  expect(await fetchPng(api, imagingRoutes.getSeriesThumbnail, { params: { id } })).toMatchObject({ width: 256, height: 128 });
+  expect(await fetchRenderedFrame(api, id, 0, { maxSize: 64 })).toMatchObject({
+    width: 64,
+    height: 32,
+  });
+  expect(
+    await fetchPng(api, imagingRoutes.getSeriesThumbnail, { params: { id } }),
+  ).toMatchObject({ width: 256, height: 128 });
   for (const window of ['40', '40,0', ',400', 'a,b']) {
     await expect(
-      api.callRoute(imagingRoutes.getRenderedFrame, { params: { id, n: 0 }, query: { window } }),
+      api.callRoute(imagingRoutes.getRenderedFrame, {
+        params: { id, n: 0 },
+        query: { window },
+      }),
     ).rejects.toMatchObject({ status: 400 });
   }
 });
 
-test("expires packs after 30 unused days, and rebuilds a prior's for a new case", async ({ server, tenant }) => {
+test("expires packs after 30 unused days, and rebuilds a prior's for a new case", async ({
+  server,
+  tenant,
+}) => {
   const prior = await uploadTestStudy(tenant, buildSlices(2));
   await setCaseColumns(server, prior.id, { status: 'final' });
   const seriesId = prior.series[0].id;
@@ -122,7 +212,9 @@ test("expires packs after 30 unused days, and rebuilds a prior's for a new case"
     await waitForJobs(server);
     server.clock.advanceClock(dayCount * DAY_MS);
     await renewSession(server, tenant.admin);
-    await sql`SELECT graphile_worker.add_job('expire_frame_packs', ${JSON.stringify({ tenantId: tenant.tenantId, payload: { caseId: prior.id } })})`.execute(server.ownerDb);
+    await sql`SELECT graphile_worker.add_job('expire_frame_packs', ${JSON.stringify({ tenantId: tenant.tenantId, payload: { caseId: prior.id } })})`.execute(
+      server.ownerDb,
+    );
     await waitForJobs(server);
     return listPacks(server, seriesId);
   };

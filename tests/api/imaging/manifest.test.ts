@@ -6,11 +6,22 @@ import { buildImage, buildSlices } from '../uploads/testFiles.ts';
 import { uploadSeries } from './frameRequests.ts';
 import { test } from './sharedTenantTest.ts';
 
-test('describes a study, and audits a prefetch apart from an opening', async ({ server, tenant, api }) => {
+test('describes a study, and audits a prefetch apart from an opening', async ({
+  server,
+  tenant,
+  api,
+}) => {
   const params = await uploadTestStudy(tenant);
-  await api.callRoute(imagingRoutes.getManifest, { params, query: { purpose: 'prefetch' } });
-  expect(await listAuditActions(server, params.id)).toContain('study_prefetched');
-  expect(await listAuditActions(server, params.id)).not.toContain('study_opened');
+  await api.callRoute(imagingRoutes.getManifest, {
+    params,
+    query: { purpose: 'prefetch' },
+  });
+  expect(await listAuditActions(server, params.id)).toContain(
+    'study_prefetched',
+  );
+  expect(await listAuditActions(server, params.id)).not.toContain(
+    'study_opened',
+  );
 
   const manifest = await api.callRoute(imagingRoutes.getManifest, { params });
   expect(await listAuditActions(server, params.id)).toContain('study_opened');
@@ -26,7 +37,11 @@ test('describes a study, and audits a prefetch apart from an opening', async ({ 
       defaultWindow: 400,
     })),
   });
-  expect(Object.keys(manifest.series[0].frames[1]).toSorted()).toEqual(['instanceId', 'instanceNumber', 'position']);
+  expect(Object.keys(manifest.series[0].frames[1]).toSorted()).toEqual([
+    'instanceId',
+    'instanceNumber',
+    'position',
+  ]);
 });
 
 const buildRegion = (PhysicalUnitsXDirection, RegionLocationMinX0) => ({
@@ -41,41 +56,102 @@ const buildRegion = (PhysicalUnitsXDirection, RegionLocationMinX0) => ({
 });
 
 test.for([
-  [{ Modality: 'CT', PixelSpacing: [0.5, 0.25] }, { spacing: { row: 0.5, column: 0.25, source: 'patient' }, pixelAspectRatio: 2 }],
-  [{ Modality: 'CT', PixelSpacing: [0, 0], PixelAspectRatio: [3, 4] }, { spacing: null, pixelAspectRatio: 0.75 }],
-  [{ Modality: 'DX', ImagerPixelSpacing: [0.2, 0.2] }, { spacing: { row: 0.2, source: 'detector' } }],
-  [{ Modality: 'DX', ImagerPixelSpacing: [0.2, 0.2], PixelSpacing: [0.2, 0.2] }, { spacing: { source: 'detector' } }],
-  [{ Modality: 'DX', ImagerPixelSpacing: [0.2, 0.2], PixelSpacing: [0.18, 0.18] }, { spacing: { row: 0.18, source: 'calibrated' } }],
   [
-    { Modality: 'US', SequenceOfUltrasoundRegions: [buildRegion(4, 0), buildRegion(3, 1)] },
-    { spacing: { source: 'ultrasound' }, ultrasoundRegions: [{ row: 0.5, column: 0.25, minX: 1 }] },
+    { Modality: 'CT', PixelSpacing: [0.5, 0.25] },
+    {
+      spacing: { row: 0.5, column: 0.25, source: 'patient' },
+      pixelAspectRatio: 2,
+    },
   ],
   [
-    { ImageLaterality: 'L', ViewPosition: 'MLO', PatientOrientation: ['A', 'FR'], LossyImageCompression: '01' },
-    { laterality: 'L', view: 'MLO', patientOrientation: ['A', 'FR'], isLossy: true, orientation: null },
+    { Modality: 'CT', PixelSpacing: [0, 0], PixelAspectRatio: [3, 4] },
+    { spacing: null, pixelAspectRatio: 0.75 },
   ],
-  [{ CineRate: 25, WindowCenter: 0, WindowWidth: 0 }, { frameTimeMs: 40, windows: [], isLossy: false }],
-  [{ Modality: 'CT', RescaleIntercept: -1024, RescaleSlope: 1 }, { valueUnit: 'HU' }],
+  [
+    { Modality: 'DX', ImagerPixelSpacing: [0.2, 0.2] },
+    { spacing: { row: 0.2, source: 'detector' } },
+  ],
+  [
+    {
+      Modality: 'DX',
+      ImagerPixelSpacing: [0.2, 0.2],
+      PixelSpacing: [0.2, 0.2],
+    },
+    { spacing: { source: 'detector' } },
+  ],
+  [
+    {
+      Modality: 'DX',
+      ImagerPixelSpacing: [0.2, 0.2],
+      PixelSpacing: [0.18, 0.18],
+    },
+    { spacing: { row: 0.18, source: 'calibrated' } },
+  ],
+  [
+    {
+      Modality: 'US',
+      SequenceOfUltrasoundRegions: [buildRegion(4, 0), buildRegion(3, 1)],
+    },
+    {
+      spacing: { source: 'ultrasound' },
+      ultrasoundRegions: [{ row: 0.5, column: 0.25, minX: 1 }],
+    },
+  ],
+  [
+    {
+      ImageLaterality: 'L',
+      ViewPosition: 'MLO',
+      PatientOrientation: ['A', 'FR'],
+      LossyImageCompression: '01',
+    },
+    {
+      laterality: 'L',
+      view: 'MLO',
+      patientOrientation: ['A', 'FR'],
+      isLossy: true,
+      orientation: null,
+    },
+  ],
+  [
+    { CineRate: 25, WindowCenter: 0, WindowWidth: 0 },
+    { frameTimeMs: 40, windows: [], isLossy: false },
+  ],
+  [
+    { Modality: 'CT', RescaleIntercept: -1024, RescaleSlope: 1 },
+    { valueUnit: 'HU' },
+  ],
 ])('reads %j', async ([attributes, expected], { tenant }) => {
   const { frames } = await uploadSeries(tenant, [buildImage(attributes)]);
   expect(frames).toMatchObject([expected]);
 });
 
-test('orders the frames of an enhanced object by their own positions', async ({ tenant }) => {
+test('orders the frames of an enhanced object by their own positions', async ({
+  tenant,
+}) => {
   const attributes = {
     NumberOfFrames: 3,
-    SharedFunctionalGroupsSequence: [{
-      PlaneOrientationSequence: [{ ImageOrientationPatient: [1, 0, 0, 0, 1, 0] }],
-      PixelMeasuresSequence: [{ PixelSpacing: [2, 2], SliceThickness: 5 }],
-    }],
+    SharedFunctionalGroupsSequence: [
+      {
+        PlaneOrientationSequence: [
+          { ImageOrientationPatient: [1, 0, 0, 0, 1, 0] },
+        ],
+        PixelMeasuresSequence: [{ PixelSpacing: [2, 2], SliceThickness: 5 }],
+      },
+    ],
     PerFrameFunctionalGroupsSequence: [5, 15, 10].map((z) => ({
       PlanePositionSequence: [{ ImagePositionPatient: [0, 0, z] }],
-      PixelValueTransformationSequence: [{ RescaleSlope: z, RescaleIntercept: 0 }],
+      PixelValueTransformationSequence: [
+        { RescaleSlope: z, RescaleIntercept: 0 },
+      ],
     })),
   };
   const file = buildImage(attributes, { pixelData: new Uint16Array(12) });
   expect((await uploadSeries(tenant, [file])).frames).toMatchObject(
-    [[1, 5], [3, 10], [2, 15]].map(([frameNumber, z]) => ({
+    [
+      [1, 5],
+      [3, 10],
+      [2, 15],
+    ].map(([frameNumber, z]) => ({
       frameNumber,
       position: [0, 0, z],
       rescale: { slope: z },
@@ -85,9 +161,18 @@ test('orders the frames of an enhanced object by their own positions', async ({ 
 });
 
 test.for([
-  ['localizer', () => [buildImage({ ImageType: ['ORIGINAL', 'PRIMARY', 'LOCALIZER'] })]],
-  ['dose_screen', () => [buildImage({ Modality: 'CT', SeriesDescription: 'Dose Report' })]],
-  ['diagnostic', () => buildSlices(1, { series: { description: 'Low dose chest' } })],
+  [
+    'localizer',
+    () => [buildImage({ ImageType: ['ORIGINAL', 'PRIMARY', 'LOCALIZER'] })],
+  ],
+  [
+    'dose_screen',
+    () => [buildImage({ Modality: 'CT', SeriesDescription: 'Dose Report' })],
+  ],
+  [
+    'diagnostic',
+    () => buildSlices(1, { series: { description: 'Low dose chest' } }),
+  ],
 ])('recognizes a series of kind %s', async ([kind, buildFiles], { tenant }) => {
   expect(await uploadSeries(tenant, buildFiles())).toMatchObject({ kind });
 });

@@ -2,7 +2,10 @@ import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import { readDicomHeader } from '@sagitta/core/dicom/readDicomHeader.ts';
 import { buildOrderFields } from '@sagitta/core/uploads/prefill.ts';
 import { ByteReader } from '@sagitta/server/imaging/dicom/ByteReader.ts';
-import { peekFileMeta, scanDicomFile } from '@sagitta/server/imaging/dicom/scanDicomFile.ts';
+import {
+  peekFileMeta,
+  scanDicomFile,
+} from '@sagitta/server/imaging/dicom/scanDicomFile.ts';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { PIXEL_FIXTURES } from '../../../dev/dicom/pixelFixtures.ts';
@@ -10,7 +13,8 @@ import { buildImage } from '../uploads/testFiles.ts';
 
 const files = await Array.fromAsync(
   PIXEL_FIXTURES.filter(({ name }) => name.endsWith('-multiFrame')),
-  (fixture) => fixture.buildFile({ ViewCodeSequence: [{ CodeMeaning: 'lateral' }] }),
+  (fixture) =>
+    fixture.buildFile({ ViewCodeSequence: [{ CodeMeaning: 'lateral' }] }),
 );
 const fileArbitrary = fc.nat(files.length - 1).map((index) => files[index]);
 
@@ -21,30 +25,48 @@ async function scanBytes(bytes, chunkLength = bytes.length) {
     }
   }
   const reader = new ByteReader(splitIntoChunks());
-  return scanDicomFile(reader, await peekFileMeta(reader), 'id', () => undefined);
+  return scanDicomFile(
+    reader,
+    await peekFileMeta(reader),
+    'id',
+    () => undefined,
+  );
 }
 
 const readHeader = (bytes) => readDicomHeader(bytes, bytes.length).header;
 
 const replaceBytes = (file, search, replacement) =>
-  Buffer.from(file.toString('latin1').replace(search, () => replacement), 'latin1');
+  Buffer.from(
+    file.toString('latin1').replace(search, () => replacement),
+    'latin1',
+  );
 
 test('gives one result wherever the chunks of a file end', () =>
   fc.assert(
-    fc.asyncProperty(fileArbitrary, fc.integer({ min: 1, max: 3000 }), async (file, chunkLength) => {
-      const result = await scanBytes(file, chunkLength);
-      expect(result.image.frames[0].view).toBe('lateral');
-      expect(result).toEqual(await scanBytes(file));
-    }),
+    fc.asyncProperty(
+      fileArbitrary,
+      fc.integer({ min: 1, max: 3000 }),
+      async (file, chunkLength) => {
+        const result = await scanBytes(file, chunkLength);
+        expect(result.image.frames[0].view).toBe('lateral');
+        expect(result).toEqual(await scanBytes(file));
+      },
+    ),
   ));
 
 test('refuses a file that is cut anywhere', () =>
   fc.assert(
-    fc.asyncProperty(fileArbitrary, fc.oneof(fc.nat(1000), fc.nat()), async (file, offset) => {
-      // The last byte of a deflated file may be padding.
-      const length = 132 + (offset % (file.length - 133));
-      await expect(scanBytes(file.subarray(0, length))).rejects.toMatchObject({ code: 'dicom_truncated' });
-    }),
+    fc.asyncProperty(
+      fileArbitrary,
+      fc.oneof(fc.nat(1000), fc.nat()),
+      async (file, offset) => {
+        // The last byte of a deflated file may be padding.
+        const length = 132 + (offset % (file.length - 133));
+        await expect(scanBytes(file.subarray(0, length))).rejects.toMatchObject(
+          { code: 'dicom_truncated' },
+        );
+      },
+    ),
     { numRuns: 500 },
   ));
 
@@ -52,12 +74,19 @@ test('fails only with DicomError when bytes of the header are changed', () =>
   fc.assert(
     fc.asyncProperty(
       fileArbitrary,
-      fc.array(fc.tuple(fc.integer({ min: 132, max: 1100 }), fc.nat(255)), { minLength: 1, maxLength: 4 }),
+      fc.array(fc.tuple(fc.integer({ min: 132, max: 1100 }), fc.nat(255)), {
+        minLength: 1,
+        maxLength: 4,
+      }),
       async (file, changes) => {
         const bytes = Buffer.from(file);
         for (const [offset, value] of changes) bytes[offset] = value;
-        expect(readDicomHeader(bytes, bytes.length).status).not.toBe('incomplete');
-        await scanBytes(bytes).catch((error) => expect(error).toBeInstanceOf(DicomError));
+        expect(readDicomHeader(bytes, bytes.length).status).not.toBe(
+          'incomplete',
+        );
+        await scanBytes(bytes).catch((error) =>
+          expect(error).toBeInstanceOf(DicomError),
+        );
       },
     ),
     { numRuns: 1000 },
@@ -65,31 +94,49 @@ test('fails only with DicomError when bytes of the header are changed', () =>
 
 test("reads from a file's first bytes what the server reads, or asks for more", () =>
   fc.assert(
-    fc.asyncProperty(fileArbitrary, fc.integer({ min: 132, max: 1500 }), async (file, length) => {
-      const { header } = await scanBytes(file);
-      expect(readHeader(file)).toEqual(header);
-      expect([{ status: 'incomplete' }, { status: 'parsed', header }]).toContainEqual(
-        readDicomHeader(file.subarray(0, length), file.length),
-      );
-    }),
+    fc.asyncProperty(
+      fileArbitrary,
+      fc.integer({ min: 132, max: 1500 }),
+      async (file, length) => {
+        const { header } = await scanBytes(file);
+        expect(readHeader(file)).toEqual(header);
+        expect([
+          { status: 'incomplete' },
+          { status: 'parsed', header },
+        ]).toContainEqual(
+          readDicomHeader(file.subarray(0, length), file.length),
+        );
+      },
+    ),
   ));
 
 test.each([
   ['no TransferSyntaxUID', '\x02\0\x10\0UI', '\x02\0\x11\0UI'],
-  ['the wrong VR encoding declared', '1.2.840.10008.1.2.1\0', '1.2.840.10008.1.2\0\0\0'],
+  [
+    'the wrong VR encoding declared',
+    '1.2.840.10008.1.2.1\0',
+    '1.2.840.10008.1.2\0\0\0',
+  ],
   ['no group length', /(?<=DICM).{12}/s, ''],
   ['decimal commas', '0.5\\0.5', '0,5\\0,5'],
 ])('reads a file with %s', async (_title, search, replacement) => {
   const file = buildImage({ PixelSpacing: [0.5, 0.5] });
   const changedFile = replaceBytes(file, search, replacement);
   expect(changedFile.equals(file)).toBe(false);
-  expect((await scanBytes(changedFile)).image).toEqual((await scanBytes(file)).image);
+  expect((await scanBytes(changedFile)).image).toEqual(
+    (await scanBytes(file)).image,
+  );
 });
 
 test('refuses sequences that are nested without end', async () => {
-  const nesting = '\x09\0\x01\x10SQ\0\0\xff\xff\xff\xff\xfe\xff\0\xe0\xff\xff\xff\xff'.repeat(10_000);
+  const nesting =
+    '\x09\0\x01\x10SQ\0\0\xff\xff\xff\xff\xfe\xff\0\xe0\xff\xff\xff\xff'.repeat(
+      10_000,
+    );
   const file = replaceBytes(buildImage(), '\x10\0\x10\0PN', nesting);
-  await expect(scanBytes(file)).rejects.toMatchObject({ code: 'dicom_invalid' });
+  await expect(scanBytes(file)).rejects.toMatchObject({
+    code: 'dicom_invalid',
+  });
 });
 
 test.each([
@@ -109,7 +156,8 @@ test.each([
   const file = replaceBytes(
     buildImage({ PatientName: 'NAME' }),
     '\x10\0\x10\0PN\x04\0NAME',
-    encodeElement('\x08\0\x05\0CS', term) + encodeElement('\x10\0\x10\0PN', encodedName),
+    encodeElement('\x08\0\x05\0CS', term) +
+      encodeElement('\x10\0\x10\0PN', encodedName),
   );
   expect(readHeader(file).patient.name).toBe(expected);
 });
@@ -117,8 +165,16 @@ test.each([
 test('prefills an order from the files of a study', () => {
   const headers = [
     { Modality: 'SR', AccessionNumber: 'A7' },
-    { Modality: 'CT', BodyPartExamined: 'CHEST', ReferringPhysicianName: 'Osei^Kofi' },
-    { Modality: 'PT', RequestedProcedurePriority: 'STAT', AdditionalPatientHistory: 'Cough' },
+    {
+      Modality: 'CT',
+      BodyPartExamined: 'CHEST',
+      ReferringPhysicianName: 'Osei^Kofi',
+    },
+    {
+      Modality: 'PT',
+      RequestedProcedurePriority: 'STAT',
+      AdditionalPatientHistory: 'Cough',
+    },
   ].map((attributes) => readHeader(buildImage(attributes)));
   expect(buildOrderFields(headers)).toEqual({
     modality: 'PT',

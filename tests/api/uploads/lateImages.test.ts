@@ -21,35 +21,82 @@ async function listAlertedUsers(server, caseId) {
   return rows.map(({ userId }) => userId);
 }
 
-test('raises studyRevision for each late image, and alerts the assignee once', async ({ server, tenant, upload }) => {
+test('raises studyRevision for each late image, and alerts the assignee once', async ({
+  server,
+  tenant,
+  upload,
+}) => {
   const { radiologist } = tenant;
-  await completeWithColumns(server, upload, { status: 'assigned', assigneeId: radiologist.userId });
+  await completeWithColumns(server, upload, {
+    status: 'assigned',
+    assigneeId: radiologist.userId,
+  });
   await upload.sendFiles([firstSlice, buildPdfObject()]);
   expect(await upload.callRoute('getCase')).toMatchObject({ studyRevision: 1 });
 
   for (const slice of lateSlices) await upload.sendFile(slice);
-  expect(await listAlertedUsers(server, upload.id)).toEqual([radiologist.userId]);
-  const acknowledgeRevision = (studyRevision) => upload.callRoute('acknowledgeImages', { studyRevision }, radiologist);
-  expect(await acknowledgeRevision(2)).toMatchObject({ status: 'assigned', studyRevision: 3, acknowledgedStudyRevision: 2 });
-  expect(await acknowledgeRevision(1)).toMatchObject({ acknowledgedStudyRevision: 2 });
-  await expect(acknowledgeRevision(4)).rejects.toMatchObject({ code: 'revision_conflict' });
-  expect(await listAuditActions(server, upload.id)).toEqual(expect.arrayContaining(['images_added', 'images_acknowledged']));
+  expect(await listAlertedUsers(server, upload.id)).toEqual([
+    radiologist.userId,
+  ]);
+  const acknowledgeRevision = (studyRevision) =>
+    upload.callRoute('acknowledgeImages', { studyRevision }, radiologist);
+  expect(await acknowledgeRevision(2)).toMatchObject({
+    status: 'assigned',
+    studyRevision: 3,
+    acknowledgedStudyRevision: 2,
+  });
+  expect(await acknowledgeRevision(1)).toMatchObject({
+    acknowledgedStudyRevision: 2,
+  });
+  await expect(acknowledgeRevision(4)).rejects.toMatchObject({
+    code: 'revision_conflict',
+  });
+  expect(await listAuditActions(server, upload.id)).toEqual(
+    expect.arrayContaining(['images_added', 'images_acknowledged']),
+  );
 });
 
-test('keeps a final case final, and audits that its new images change nothing', async ({ server, tenant, upload }) => {
+test('keeps a final case final, and audits that its new images change nothing', async ({
+  server,
+  tenant,
+  upload,
+}) => {
   await completeWithColumns(server, upload, { status: 'final' });
   await upload.sendFile(lateSlices[0]);
-  expect(await listAlertedUsers(server, upload.id)).toContain(tenant.radiologist.userId);
-  expect(await upload.callRoute('acknowledgeImages', { studyRevision: 2 }, tenant.radiologist)).toMatchObject({
+  expect(await listAlertedUsers(server, upload.id)).toContain(
+    tenant.radiologist.userId,
+  );
+  expect(
+    await upload.callRoute(
+      'acknowledgeImages',
+      { studyRevision: 2 },
+      tenant.radiologist,
+    ),
+  ).toMatchObject({
     status: 'final',
     acknowledgedStudyRevision: 2,
   });
-  expect(await listAuditActions(server, upload.id)).toContain('no_change_recorded');
+  expect(await listAuditActions(server, upload.id)).toContain(
+    'no_change_recorded',
+  );
 });
 
-test("doesn't let a colleague acknowledge for the assignee", async ({ server, tenant, upload }) => {
-  const colleague = await createTestMember(server, { tenantId: tenant.tenantId, role: 'radiologist', locationIds: [tenant.location.id] });
-  await completeWithColumns(server, upload, { status: 'in_progress', assigneeId: tenant.radiologist.userId });
+test("doesn't let a colleague acknowledge for the assignee", async ({
+  server,
+  tenant,
+  upload,
+}) => {
+  const colleague = await createTestMember(server, {
+    tenantId: tenant.tenantId,
+    role: 'radiologist',
+    locationIds: [tenant.location.id],
+  });
+  await completeWithColumns(server, upload, {
+    status: 'in_progress',
+    assigneeId: tenant.radiologist.userId,
+  });
   await upload.sendFile(lateSlices[0]);
-  await expect(upload.callRoute('acknowledgeImages', { studyRevision: 2 }, colleague)).rejects.toMatchObject({ status: 403 });
+  await expect(
+    upload.callRoute('acknowledgeImages', { studyRevision: 2 }, colleague),
+  ).rejects.toMatchObject({ status: 403 });
 });

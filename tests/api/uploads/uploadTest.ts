@@ -25,7 +25,11 @@ export const test = sharedTenantTest.extend({
 });
 
 export async function listAuditActions(server, entityId) {
-  const events = await server.ownerDb.selectFrom('auditEvents').select('action').where('entityId', '=', entityId).execute();
+  const events = await server.ownerDb
+    .selectFrom('auditEvents')
+    .select('action')
+    .where('entityId', '=', entityId)
+    .execute();
   return events.map(({ action }) => action);
 }
 

@@ -1,10 +1,18 @@
 import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import type { PixelFormat, PixelLayout } from '../dicom/pixelFormat.ts';
-import { readCodestreamInfo, verifyCodestreamSize, type CodestreamInfo } from './codestreamInfo.ts';
+import {
+  readCodestreamInfo,
+  verifyCodestreamSize,
+  type CodestreamInfo,
+} from './codestreamInfo.ts';
 import { decodeLosslessJpeg } from './decodeLosslessJpeg.ts';
 import { decodeRle } from './decodeRle.ts';
 import { decodeWithWasm } from './decodeWithWasm.ts';
-import { hasColorTransform, extractCompleteTiles } from './jpeg2000Markers.ts';
+import {
+  clearSignFlag,
+  extractCompleteTiles,
+  hasColorTransform,
+} from './jpeg2000Markers.ts';
 import { labelJpegAsRgb } from './jpegSegments.ts';
 
 type Cells = Uint8Array | Uint16Array | Uint32Array;
@@ -76,10 +84,16 @@ async function decodeCells(
     // The JPEG 2000 decoders clamp one-byte samples at 0.
     const { bytes } = await decodeWithWasm(codec, clearSignFlag(codestream));
     const offset = 2 ** (precision - 1);
-    return { cells: new Uint16Array(bytes).map((value) => value - offset), isPlanar: false };
+    return {
+      cells: new Uint16Array(bytes).map((value) => value - offset),
+      isPlanar: false,
+    };
   }
   const { bytes, isPlanar } = await decodeWithWasm(codec, codestream);
-  return { cells: precision > 8 ? new Uint16Array(bytes.buffer) : bytes, isPlanar };
+  return {
+    cells: precision > 8 ? new Uint16Array(bytes.buffer) : bytes,
+    isPlanar,
+  };
 }
 
 async function decodeCodestream(
@@ -105,11 +119,16 @@ async function decodeCodestream(
 
   const { cells, isPlanar } = await decodeCells(codestream, info);
   if (cells.length !== info.rows * info.columns * info.samplesPerPixel) {
-    throw new DicomError('dicom_invalid', `${codec} gave ${cells.length} samples`);
+    throw new DicomError(
+      'dicom_invalid',
+      `${codec} gave ${cells.length} samples`,
+    );
   }
   // Where the signs agree, no bit is dropped: a lossy codec can overshoot BitsStored.
   const bitCount =
-    info.isSigned === format.isSigned ? cells.BYTES_PER_ELEMENT * 8 : format.bitsStored;
+    info.isSigned === format.isSigned
+      ? cells.BYTES_PER_ELEMENT * 8
+      : format.bitsStored;
   const samples = extractBits(cells, bitCount, bitCount - 1, format.isSigned);
   return { samples, photometric, isPlanar };
 }
@@ -124,7 +143,10 @@ export async function decodeSamples(
   if (compression === 'codestream') return decodeCodestream(bytes, layout);
   if (compression === 'rle') {
     const planes = decodeRle(bytes, layout);
- const samples = layout.bitsAllocated === 1 ? planes : readNativeSamples(planes, 0, layout);
+    const samples =
+      layout.bitsAllocated === 1
+        ? planes
+        : readNativeSamples(planes, 0, layout);
     return { samples, photometric, isPlanar: true };
   }
   const words = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);

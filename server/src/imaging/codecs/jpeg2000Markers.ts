@@ -43,7 +43,8 @@ export function extractCompleteTiles(codestream: Uint8Array): Uint8Array {
     );
   let offset = findHeaderMarker(view, START_OF_TILE_PART);
   const hasMarker = (marker: number, byteCount: number): boolean =>
-    offset + byteCount <= codestream.length && view.getUint16(offset) === marker;
+    offset + byteCount <= codestream.length &&
+    view.getUint16(offset) === marker;
   const completeTiles = new Set<number>();
   while (hasMarker(START_OF_TILE_PART, 12)) {
     // A part count of 0 means "unstated", and a length of 0 "to the end".
@@ -52,7 +53,10 @@ export function extractCompleteTiles(codestream: Uint8Array): Uint8Array {
     }
     offset += view.getUint32(offset + 6) || codestream.length - offset;
   }
-  if (offset > codestream.length || completeTiles.size < countTiles(0) * countTiles(4)) {
+  if (
+    offset > codestream.length ||
+    completeTiles.size < countTiles(0) * countTiles(4)
+  ) {
     throw new DicomError('dicom_truncated', 'a JPEG 2000 tile is incomplete');
   }
   return hasMarker(COMMENT, 2)

@@ -56,7 +56,8 @@ export function labelJpegAsRgb(bytes: Uint8Array): Uint8Array {
   const isLabelled = readJpegSegments(bytes).some(
     ({ marker, payload }) =>
       marker === JPEG_MARKERS.jfif ||
-      (marker === JPEG_MARKERS.adobe && payload.length >= ADOBE_PAYLOAD_BYTES) ||
+      (marker === JPEG_MARKERS.adobe &&
+        payload.length >= ADOBE_PAYLOAD_BYTES) ||
       (marker <= JPEG_MARKERS.progressiveFrame && payload[7] !== payload[10]),
   );
   return isLabelled

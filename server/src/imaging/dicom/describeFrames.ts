@@ -44,9 +44,17 @@ const COLOR_SCALE: ValueScale = {
 /** All frames of a file can share one large LUT. */
 const lutsByItems = new WeakMap<DataSet[], Lut[]>();
 
-function readLuts(dataSet: DataSet, sequence: Keyword, isSigned: boolean): Lut[] {
+function readLuts(
+  dataSet: DataSet,
+  sequence: Keyword,
+  isSigned: boolean,
+): Lut[] {
   const items = dataSet.getItems(sequence);
-  const luts = lutsByItems.get(items) ?? items.slice(0, MAX_VOI_COUNT).flatMap((item) => readLut(item, isSigned) ?? []);
+  const luts =
+    lutsByItems.get(items) ??
+    items
+      .slice(0, MAX_VOI_COUNT)
+      .flatMap((item) => readLut(item, isSigned) ?? []);
   if (items.length > 0) lutsByItems.set(items, luts);
   return luts;
 }
@@ -56,7 +64,8 @@ function readWindows(dataSet: DataSet): VoiWindow[] {
   const labels = dataSet.getTexts('WindowCenterWidthExplanation');
   const functionName = dataSet.getText('VOILUTFunction');
   return dataSet
-    .getNumbers('WindowCenter').slice(0, MAX_VOI_COUNT)
+    .getNumbers('WindowCenter')
+    .slice(0, MAX_VOI_COUNT)
     .map((center, index) => ({
       center,
       width: widths[index] ?? 0,
@@ -108,7 +117,7 @@ function readValueScale(
 
 function readFrameTime(root: DataSet): number | null {
   // The first value is 0, and the last one that was read may be cut short.
- const intervals = root.getNumbers('FrameTimeVector').slice(1, -1);
+  const intervals = root.getNumbers('FrameTimeVector').slice(1, -1);
   const frameTimes = [
     root.getNumber('FrameTime') ?? 0,
     intervals.reduce((sum, interval) => sum + interval, 0) / intervals.length,
@@ -148,22 +157,28 @@ export function* describeFrames(
   const [sharedGroups] = root.getItems('SharedFunctionalGroupsSequence');
   const frameGroups = root.iterateItems('PerFrameFunctionalGroupsSequence');
   let previousLuts: Lut[] = [];
- let lutEntryCount = 0;
- for (let frameNumber = 1; frameNumber <= format.frameCount; frameNumber++) {
+  let lutEntryCount = 0;
+  for (let frameNumber = 1; frameNumber <= format.frameCount; frameNumber++) {
     const ownGroups = frameGroups.next().value;
     const getGroup: GetGroup = (sequence) =>
       ownGroups?.getItems(sequence)[0] ??
       sharedGroups?.getItems(sequence)[0] ??
       root;
-    const scale = instanceFields.isColor ? COLOR_SCALE : readValueScale(root, getGroup, format);
+    const scale = instanceFields.isColor
+      ? COLOR_SCALE
+      : readValueScale(root, getGroup, format);
     if (scale.voiLuts !== previousLuts) {
       previousLuts = scale.voiLuts;
       for (const { values } of scale.voiLuts) lutEntryCount += values.length;
     }
     if (lutEntryCount > MAX_LUT_ENTRIES) {
-      throw new DicomError('dicom_invalid', `VOI LUTs have more than ${MAX_LUT_ENTRIES} entries`);
+      throw new DicomError(
+        'dicom_invalid',
+        `VOI LUTs have more than ${MAX_LUT_ENTRIES} entries`,
+      );
     }
-    yield { ...instanceFields,
+    yield {
+      ...instanceFields,
       frameNumber,
       ...readFrameGeometry(root, getGroup, instanceFields.ultrasoundRegions),
       ...scale,

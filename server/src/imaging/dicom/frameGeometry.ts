@@ -32,24 +32,28 @@ function readPair(
 }
 
 export function readUltrasoundRegions(root: DataSet): UltrasoundRegion[] {
-  return root.getItems('SequenceOfUltrasoundRegions').slice(0, MAX_REGION_COUNT).flatMap((item) => {
-    const readMillimetres = (axis: 'X' | 'Y'): number =>
-      item.getBinaryNumber(`PhysicalUnits${axis}Direction`) === CENTIMETRES
-        ? Math.abs(item.getBinaryNumber(`PhysicalDelta${axis}`, 'FD') ?? 0) * 10
-        : 0;
-    const readBound = (keyword: Keyword): number =>
-      (item.getBinaryNumber(keyword, 'UL') ?? 0) | 0;
-    const region = {
-      row: readMillimetres('Y'),
-      column: readMillimetres('X'),
-      minX: readBound('RegionLocationMinX0'),
-      minY: readBound('RegionLocationMinY0'),
-      maxX: readBound('RegionLocationMaxX1'),
-      maxY: readBound('RegionLocationMaxY1'),
-    };
-    const pixelArea = region.row * region.column;
-    return pixelArea > 0 && pixelArea < Infinity ? region : [];
-  });
+  return root
+    .getItems('SequenceOfUltrasoundRegions')
+    .slice(0, MAX_REGION_COUNT)
+    .flatMap((item) => {
+      const readMillimetres = (axis: 'X' | 'Y'): number =>
+        item.getBinaryNumber(`PhysicalUnits${axis}Direction`) === CENTIMETRES
+          ? Math.abs(item.getBinaryNumber(`PhysicalDelta${axis}`, 'FD') ?? 0) *
+            10
+          : 0;
+      const readBound = (keyword: Keyword): number =>
+        (item.getBinaryNumber(keyword, 'UL') ?? 0) | 0;
+      const region = {
+        row: readMillimetres('Y'),
+        column: readMillimetres('X'),
+        minX: readBound('RegionLocationMinX0'),
+        minY: readBound('RegionLocationMinY0'),
+        maxX: readBound('RegionLocationMaxX1'),
+        maxY: readBound('RegionLocationMaxY1'),
+      };
+      const pixelArea = region.row * region.column;
+      return pixelArea > 0 && pixelArea < Infinity ? region : [];
+    });
 }
 
 /** The meaning of PixelSpacing in a projection follows PS3.3 10.7.1.1. */
