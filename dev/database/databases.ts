@@ -10,7 +10,7 @@ export interface TemporaryDatabase extends AsyncDisposable {
   url: string;
 }
 
-function replaceDatabaseName(databaseUrl: string, name: string): string {
+export function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = `/${name}`;
   return url.href;

@@ -3,6 +3,7 @@ import type { FixtureTarget } from '../startFixtureServer.ts';
 import { backdateClock, type Demo } from './Demo.ts';
 import { seedCases } from './seedCases.ts';
 import { seedPatients } from './seedPatients.ts';
+import { seedTeam } from './seedTeam.ts';
 
 /** Creates a provider with two centres and their records, through the API. */
 export async function seedDemo(server: FixtureTarget): Promise<Demo> {
@@ -12,6 +13,7 @@ export async function seedDemo(server: FixtureTarget): Promise<Demo> {
     .set({ locationIds: [tenant.location.id, tenant.otherLocation.id] })
     .where('userId', '=', tenant.radiologist.userId)
     .execute();
+  await seedTeam({ server, tenant });
   const patients = await seedPatients({ server, tenant });
   const cases = await seedCases({ server, tenant, patients });
   const demo = { server, tenant, patients, cases };

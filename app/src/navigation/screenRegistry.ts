@@ -6,6 +6,7 @@ import { doctorScreens } from '../screens/doctors/screens.ts';
 import { patientScreens } from '../screens/patients/screens.ts';
 import { profileScreens } from '../screens/profile/screens.ts';
 import { reportScreens } from '../screens/report/screens.ts';
+import { tenantScreens } from '../screens/tenants/screens.ts';
 import { uploadScreens } from '../screens/upload/screens.ts';
 import { viewerScreens } from '../screens/viewer/screens.ts';
 import { visitScreens } from '../screens/visits/screens.ts';
@@ -22,6 +23,7 @@ const screens: ScreenDefinition[] = [
   ...patientScreens,
   ...profileScreens,
   ...reportScreens,
+  ...tenantScreens,
   ...uploadScreens,
   ...viewerScreens,
   ...visitScreens,

@@ -8,6 +8,7 @@ import {
   type ApiMutation,
   type ApiQuery,
 } from './api/hooks.ts';
+import { queryClient } from './api/queryClient.ts';
 
 type Routes = typeof tenantRoutes & typeof invitationRoutes;
 
@@ -18,6 +19,14 @@ export const LIVE_TENANT_QUERY: { meta: QueryMeta } = {
 /** Everything that holds the previous tenant's data clears it in response. */
 export function selectTenant(tenantId: string | null): void {
   useSessionStore.setState({ tenantId });
+}
+
+/** Drops or refetches every cached result, because the member may no longer read it. */
+export function refreshTenantData(): void {
+  queryClient.removeQueries({
+    predicate: (query) => query.getObserversCount() === 0,
+  });
+  void queryClient.invalidateQueries();
 }
 
 export function useOwnMembershipsQuery(): ApiQuery<

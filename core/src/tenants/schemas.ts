@@ -7,6 +7,8 @@ import {
   timestampSchema,
   timezoneSchema,
 } from '../api/fields.ts';
+import { revisionSchema } from '../api/revisions.ts';
+import { createIntegerInputSchema } from '../text/numberInput.ts';
 import { phoneInputSchema } from '../text/phoneNumbers.ts';
 import { accessSchema } from './access.ts';
 import { COUNTRY_CODES, CURRENCY_CODES } from './currencies.ts';
@@ -23,7 +25,7 @@ function createCodeSchema(codes: string[]): z.ZodString {
 }
 
 /** If given, a change is refused unless it is the record's current revision. */
-const expectedRevisionShape = { revision: z.int().optional() };
+const expectedRevisionShape = { revision: revisionSchema.optional() };
 
 export const tenantSchema = z.object({
   id: idSchema,
@@ -38,7 +40,7 @@ export type Tenant = z.infer<typeof tenantSchema>;
 
 export const tenantSettingsSchema = z.object({
   name: createRequiredTextSchema(120),
-  pendingThresholdHours: z.int('not_whole_hours').min(1).max(720),
+  pendingThresholdHours: createIntegerInputSchema(1, 720),
   currency: createCodeSchema(CURRENCY_CODES),
 });
 

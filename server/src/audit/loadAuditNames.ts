@@ -3,7 +3,10 @@ import { sql, type RawBuilder } from 'kysely';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { patientSummaryColumn } from '../patients/patientSummaryColumn.ts';
 
-type EventIds = Record<'userId' | 'patientId' | 'entityId', string | null>;
+type EventIds = Record<
+  'userId' | 'patientId' | 'entityId' | 'caseId',
+  string | null
+>;
 type MapById<Value> = Map<string | null, Value>;
 
 export interface AuditNames {
@@ -33,7 +36,7 @@ export async function loadAuditNames(
     .where('tenantId', '=', tenantId)
     .where(isReferencedBy('patientId'))
     .execute();
-  const isEntity = sql`tenant_id = ${tenantId} AND ${isReferencedBy('entityId')}`;
+  const isEntity = sql`tenant_id = ${tenantId} AND ${isReferencedBy('entityId', 'caseId')}`;
   const { rows: entities } = await sql<{ id: string; name: string }>`
     SELECT id, name FROM locations WHERE tenant_id = ${tenantId}
     UNION ALL SELECT id, name FROM doctors WHERE ${isEntity}

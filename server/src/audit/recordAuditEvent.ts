@@ -1,12 +1,23 @@
 import type { AuditAction } from '@sagitta/core/audit/actions.ts';
+import type { FieldChange, Refusal } from '@sagitta/core/audit/schemas.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
+
+/** Ids, codes and counts; no patient data. The log shows the keys below, and its export all. */
+export interface AuditDetails extends Record<string, unknown> {
+  /** The case of an entity such as a report. The log names the event by its study. */
+  caseId?: string;
+  /** The name of an entity that is no case, doctor, location or user. */
+  name?: string;
+  inviteeEmail?: string;
+  changes?: FieldChange[];
+  refusal?: Refusal;
+}
 
 export interface AuditSubject {
   entityId?: string;
   /** Set whenever the action concerns a patient, so that the log can be filtered by patient. */
   patientId?: string;
-  /** Ids, codes and counts; no patient data. */
-  details?: Record<string, unknown>;
+  details?: AuditDetails;
 }
 
 export async function recordAuditEvent(

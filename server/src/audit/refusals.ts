@@ -3,6 +3,7 @@ import { idSchema } from '@sagitta/core/api/fields.ts';
 import type { Refusal, RefusalReason } from '@sagitta/core/audit/schemas.ts';
 import { sql } from 'kysely';
 import { addMilliseconds } from '../infrastructure/clock.ts';
+import { acquireTransactionLock } from '../infrastructure/database/acquireTransactionLock.ts';
 import {
   runAsSystem,
   type Member,
@@ -113,6 +114,7 @@ async function recordRefusal(
 ): Promise<void> {
   const { db, tenantId, userId, now } = context;
   const details = { refusal: { reason, ...operation } };
+  await acquireTransactionLock(context, `refusals:${userId}`);
   const recentDuplicate = await db
     .selectFrom('auditEvents')
     .select('id')

@@ -1,24 +1,21 @@
 import type { Page, PageRequest } from '@sagitta/core/api/pagination.ts';
-import {
-  fieldChangeSchema,
-  refusalSchema,
-  type AuditEvent,
-  type AuditFilter,
-  type FieldChange,
-  type FieldValue,
+import type {
+  AuditEvent,
+  AuditFilter,
+  FieldChange,
+  FieldValue,
 } from '@sagitta/core/audit/schemas.ts';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder } from 'kysely';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { fetchPage } from '../infrastructure/database/pagination.ts';
 import type { DB } from '../infrastructure/database/schema.generated.ts';
 import { loadAuditNames, type AuditNames } from './loadAuditNames.ts';
+import type { AuditDetails } from './recordAuditEvent.ts';
 
 export interface AuditEntry extends AuditEvent {
   /** What remains of the stored details besides the event's own fields. */
   otherDetails: Record<string, unknown>;
 }
-
-const changesSchema = fieldChangeSchema.array().catch([]);
 
 export function selectAuditEvents(
   { db, tenantId }: TenantContext,
@@ -37,32 +34,41 @@ export async function searchAuditEvents(
   context: TenantContext,
   request: AuditFilter & PageRequest,
 ): Promise<Page<AuditEntry>> {
-  const { items: rows, nextCursor } = await fetchPage(
+  const page = await fetchPage(
     selectAuditEvents(context, request).selectAll(),
     { columns: ['at', 'id'], direction: 'desc' },
     request,
   );
+  const rows = page.items.map((row) => {
+    const details = row.details as AuditDetails;
+    return { ...row, details, caseId: details.caseId ?? null };
+  });
   const names = await loadAuditNames(context, rows);
   const items = rows.map((row): AuditEntry => {
-    const { changes, refusal, inviteeEmail, ...otherDetails } =
-      row.details as Record<string, unknown>;
-    const invitee = typeof inviteeEmail === 'string' ? inviteeEmail : null;
+    const {
+      changes = [],
+      refusal = null,
+      inviteeEmail = null,
+      name = inviteeEmail,
+      ...otherDetails
+    } = row.details;
     // Someone who declined an invitation is not a member, and is known by address.
     const user = names.users.get(row.userId);
     return {
       ...row,
-      userName: user?.displayName ?? invitee,
-      userEmail: user?.email ?? invitee,
+      userName: user?.displayName ?? inviteeEmail,
+      userEmail: user?.email ?? inviteeEmail,
       patient: names.patients.get(row.patientId) ?? null,
-      entityName: invitee ?? names.entities.get(row.entityId) ?? null,
-      changes: changesSchema
-        .parse(changes ?? [])
-        .map((change) => replaceLocationIds(change, names)),
-      refusal: refusal ? refusalSchema.parse(refusal) : null,
+      entityName:
+        names.entities.get(row.entityId) ??
+        names.entities.get(row.caseId) ??
+        name,
+      changes: changes.map((change) => replaceLocationIds(change, names)),
+      refusal,
       otherDetails,
     };
   });
-  return { items, nextCursor };
+  return { ...page, items };
 }
 
 function replaceLocationIds(

@@ -1,16 +1,11 @@
 import { sql } from 'kysely';
+import { acquireTransactionLock } from '../infrastructure/database/acquireTransactionLock.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 
 /** Serializes the changes of a tenant's settings, locations, members and invitations. */
-export async function lockAdministration({
-  db,
-  tenantId,
-}: TenantContext): Promise<void> {
-  const lockName = `administration:${tenantId}`;
-  await sql`SELECT pg_advisory_xact_lock(hashtextextended(${lockName}, 0))`.execute(
-    db,
-  );
+export function lockAdministration(context: TenantContext): Promise<void> {
+  return acquireTransactionLock(context, 'administration');
 }
 
 /** Also refuses a caller who lost the admin role while waiting for the lock. */

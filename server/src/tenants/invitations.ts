@@ -14,7 +14,6 @@ import type {
 } from '../infrastructure/database/contexts.ts';
 import type { DB } from '../infrastructure/database/schema.generated.ts';
 import {
-  ApiError,
   createFieldError,
   requireRow,
 } from '../infrastructure/http/ApiError.ts';
@@ -22,9 +21,7 @@ import { lockAdministrationAsAdmin } from './administrationLock.ts';
 import { publishTeamUpdate } from './publishTeamUpdate.ts';
 import { validateAccess } from './validateAccess.ts';
 
-const HOUR_MS = 60 * 60_000;
-const LIFETIME_MS = INVITATION_LIFETIME_DAYS * 24 * HOUR_MS;
-const MAX_MAILS_PER_HOUR = 500;
+const LIFETIME_MS = INVITATION_LIFETIME_DAYS * 24 * 60 * 60_000;
 
 export type InvitationRow = Invitation & Pick<NewInvitation, 'language'>;
 
@@ -69,7 +66,6 @@ export async function createInvitation(
 ): Promise<InvitationRow> {
   const { db, tenantId, userId: inviterId, now } = context;
   await lockAdministrationAsAdmin(context);
-  await checkMailRate(context);
   await checkAddressIsNew(context, email);
   const access = await validateAccess(context, request);
   const replacedInvitations = await db
@@ -101,7 +97,6 @@ export async function renewInvitation(
 ): Promise<InvitationRow> {
   const { db, tenantId, userId: inviterId, now } = context;
   await lockAdministrationAsAdmin(context);
-  await checkMailRate(context);
   await db
     .updateTable('invitations')
     .set({ inviterId, expiresAt: addMilliseconds(now, LIFETIME_MS) })
@@ -163,24 +158,4 @@ async function checkAddressIsNew(
   if (!membership) return;
   const code = membership.active ? 'already_member' : 'deactivated_member';
   throw createFieldError('email', code);
-}
-
-async function checkMailRate({
-  db,
-  tenantId,
-  now,
-}: TenantContext): Promise<void> {
-  const { mailCount } = await db
-    .selectFrom('auditEvents')
-    .select((eb) => eb.fn.countAll<number>().as('mailCount'))
-    .where('tenantId', '=', tenantId)
-    .where('action', 'in', ['invitation_sent', 'invitation_resent'])
-    .where('at', '>', addMilliseconds(now, -HOUR_MS))
-    .executeTakeFirstOrThrow();
-  if (mailCount >= MAX_MAILS_PER_HOUR) {
-    throw new ApiError(
-      'rate_limited',
-      `tenant has sent ${MAX_MAILS_PER_HOUR} invitations within an hour`,
-    );
-  }
 }

@@ -12,10 +12,10 @@ import {
   createFieldError,
   requireRow,
 } from '../infrastructure/http/ApiError.ts';
+import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
 import { publishEvent } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
 import { lockAdministrationAsAdmin } from './administrationLock.ts';
-import { checkRevision } from './checkRevision.ts';
 import { normalizePhoneField } from './normalizePhoneField.ts';
 
 /** SQL condition: `column` holds one of the caller's locations. */
@@ -107,7 +107,7 @@ export async function updateLocation(
   }
   const changes = listFieldChanges(location, fields);
   if (changes.length === 0) return location;
-  checkRevision(location, revision);
+  const nextRevision = getNextRevision(location, revision ?? location.revision);
   if (fields.name) await checkNameIsUnique(context, id, fields.name);
   await recordAuditEvent(context, 'location_updated', {
     entityId: id,
@@ -116,7 +116,7 @@ export async function updateLocation(
   await publishLocationUpdate(context, id);
   return db
     .updateTable('locations')
-    .set({ ...fields, revision: location.revision + 1 })
+    .set({ ...fields, revision: nextRevision })
     .where((eb) => eb.and({ tenantId, id }))
     .returningAll()
     .executeTakeFirstOrThrow();

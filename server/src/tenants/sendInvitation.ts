@@ -7,10 +7,21 @@ import type {
   MemberContext,
 } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
+import {
+  consumeAttempt,
+  type RateLimit,
+} from '../infrastructure/http/rateLimits.ts';
 import type { MailMessage } from '../infrastructure/mail/Mailer.ts';
 import type { Services } from '../services.ts';
 import type { InvitationRow } from './invitations.ts';
 import { getTenant } from './tenants.ts';
+
+/** Per user, because one user can create any number of tenants. */
+export const INVITATION_RATE_LIMIT: RateLimit = {
+  name: 'invitations_per_user',
+  maxAttempts: 500,
+  windowSeconds: 3600,
+};
 
 /** Commits `saveInvitation`, then mails the invitation, so that the admin learns of a failed delivery. */
 export async function sendInvitation(
@@ -18,6 +29,7 @@ export async function sendInvitation(
   saveInvitation: (context: MemberContext) => Promise<InvitationRow>,
 ): Promise<Invitation> {
   const { database, mailer, config, logger } = services;
+  await consumeAttempt(database, [[INVITATION_RATE_LIMIT, member.userId]]);
   const { invitation, tenant } = await database.runInTenantTransaction(
     member,
     async (context) => ({

@@ -8,10 +8,10 @@ import { listFieldChanges } from '../audit/fieldChanges.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { requireRow } from '../infrastructure/http/ApiError.ts';
+import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
 import { publishEvent } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
 import { lockAdministrationAsAdmin } from './administrationLock.ts';
-import { checkRevision } from './checkRevision.ts';
 
 export function getTenant({ db, tenantId }: TenantContext): Promise<Tenant> {
   return db
@@ -30,7 +30,7 @@ export async function updateTenant(
   const tenant = await getTenant(context);
   const changes = listFieldChanges(tenant, fields);
   if (changes.length === 0) return tenant;
-  checkRevision(tenant, revision);
+  const nextRevision = getNextRevision(tenant, revision ?? tenant.revision);
   await recordAuditEvent(context, 'tenant_updated', {
     entityId: tenantId,
     details: { changes },
@@ -43,7 +43,7 @@ export async function updateTenant(
   );
   return db
     .updateTable('tenants')
-    .set({ ...fields, revision: tenant.revision + 1 })
+    .set({ ...fields, revision: nextRevision })
     .where('id', '=', tenantId)
     .returningAll()
     .executeTakeFirstOrThrow();

@@ -10,11 +10,11 @@ import {
   type TenantContext,
 } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
+import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
 import { disconnectSockets } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
 import { lockAdministrationAsAdmin } from './administrationLock.ts';
 import { releaseCases } from './assignees.ts';
-import { checkRevision } from './checkRevision.ts';
 import { getMembership } from './memberships.ts';
 import { publishTeamUpdate } from './publishTeamUpdate.ts';
 import { validateAccess } from './validateAccess.ts';
@@ -39,14 +39,14 @@ export async function updateMembership(
   };
   const changes = listFieldChanges(before, fields);
   if (changes.length === 0) return before;
-  checkRevision(before, request.revision);
-  const after = { ...before, ...fields, revision: before.revision + 1 };
+  const revision = getNextRevision(before, request.revision ?? before.revision);
+  const after = { ...before, ...fields, revision };
 
   // Admins who change their own membership lose their rows halfway through.
   await runAsSystem(context, tenantId, async (systemContext) => {
     await systemContext.db
       .updateTable('memberships')
-      .set({ ...fields, revision: after.revision })
+      .set({ ...fields, revision })
       .where((eb) => eb.and({ tenantId, userId }))
       .execute();
     await recordAuditEvent(systemContext, getAuditAction(before, after), {

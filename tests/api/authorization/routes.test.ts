@@ -52,6 +52,39 @@ async function createCaller(callerName, expected, fixtures) {
   return { api, restoreState: () => setActive(true) };
 }
 
+/** What no response to the caller may contain, whatever its status. */
+function listSecrets(callerName, { tenantId, location, admin, staff }) {
+  if (LOCATION_MEMBER_NAMES.includes(callerName)) return [];
+  const patientData = [TEST_PATIENT.lastName, TEST_PATIENT.birthDate];
+  const centreData = [...patientData, location.id, staff.userId, staff.email];
+  if (callerName === 'otherStaff') return centreData;
+  return ['anonymous', 'foreignAdmin', 'nonMember'].includes(callerName)
+    ? [...centreData, tenantId, admin.userId, admin.email]
+    : patientData;
+}
+
+test('lists every route of core in allRoutes', () => {
+  const definedRoutes = Object.values(
+    import.meta.glob('../../../core/src/*/{routes,*Routes}.ts', {
+      eager: true,
+    }),
+  )
+    .flatMap(Object.values)
+    .flatMap(Object.values)
+    .filter((route) => route?.method && route.path);
+  const listedRoutes = new Set(Object.values(allRoutes));
+  expect(new Set(definedRoutes).symmetricDifference(listedRoutes)).toEqual(
+    new Set(),
+  );
+});
+
+test('expects each route to succeed for some caller, which shows that its ids are real', () => {
+  const operationIds = Object.keys(expectations).filter(
+    (id) => !Object.values(expectations[id].expected).includes(200),
+  );
+  expect(operationIds).toEqual([]);
+});
+
 test('has an expectation for every route, and no other', () => {
   expect(Object.keys(expectations).toSorted()).toEqual(
     Object.keys(allRoutes).toSorted(),
@@ -84,8 +117,8 @@ test.for(Object.keys(allRoutes))(
       const text = await response.text();
       await caller.restoreState?.();
       statuses[callerName] = response.ok ? 200 : response.status;
-      if (!LOCATION_MEMBER_NAMES.includes(callerName)) {
-        expect(text, callerName).not.toContain(TEST_PATIENT.lastName);
+      for (const secret of listSecrets(callerName, tenant)) {
+        expect(text, callerName).not.toContain(secret);
       }
       if (response.ok && allRoutes[operationId].method !== 'GET')
         input = undefined;

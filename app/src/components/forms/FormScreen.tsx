@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ApiError } from '../../services/api/ApiError.ts';
 import { Button } from '../Button.tsx';
 import { Screen } from '../screen/Screen.tsx';
 import type { ScreenHeaderProps } from '../screen/ScreenHeader.tsx';
+import { ErrorState } from '../states/ErrorState.tsx';
 import { QueryContent, type QueryState } from '../states/QueryContent.tsx';
 import { FormSkeleton } from '../states/Skeleton.tsx';
 
@@ -39,12 +41,19 @@ export function FormScreen({
 /** Shown in place of a form until the query for its initial values has data. */
 export function PendingFormScreen({
   query,
+  isRecordMissing,
   ...header
-}: ScreenHeaderProps & { query: QueryState<unknown> }): ReactNode {
+}: ScreenHeaderProps & {
+  query: QueryState<unknown>;
+  /** The query has loaded a list that lacks the form's record. */
+  isRecordMissing?: boolean;
+}): ReactNode {
   return (
     <Screen width="form" {...header}>
       <QueryContent query={query} skeleton={<FormSkeleton fieldCount={6} />}>
-        {() => null}
+        {() =>
+          isRecordMissing && <ErrorState error={new ApiError('not_found')} />
+        }
       </QueryContent>
     </Screen>
   );

@@ -14,7 +14,8 @@ interface RecordSubmitOptions<Saved, Input, Output> {
   buildFormValues: (record: Saved) => Input;
   /** The label and the value in words of each editable field, for the conflict dialog. */
   describeValues: (values: Input) => Partial<Record<keyof Input, Detail>>;
-  createRecord: (values: Output, id: string) => Promise<Saved>;
+  /** Absent in a form that only edits. */
+  createRecord?: (values: Output, id: string) => Promise<Saved>;
   /** Sends `base.revision`. */
   updateRecord: (values: Output, base: Saved) => Promise<Saved>;
   /** Reads from the server, not from the cache. */
@@ -104,7 +105,7 @@ export function useRecordSubmit<
   async function createRecord(values: Output): Promise<Saved | undefined> {
     const attempts = unconfirmedCreatesRef.current;
     try {
-      const created = await options.createRecord(values, recordId);
+      const created = await options.createRecord?.(values, recordId);
       if (attempts.every((attempt) => isSameValue(attempt, values))) {
         return created;
       }

@@ -5,17 +5,31 @@ import type { PagedQuery } from '../../services/api/hooks.ts';
 import { useIsDesktop } from '../../utils/useLayout.ts';
 import { useScreenGutter } from '../screen/useScreenGutter.ts';
 import { ErrorState } from '../states/ErrorState.tsx';
-import { getVisibleData, QueryContent } from '../states/QueryContent.tsx';
+import {
+  getVisibleData,
+  QueryContent,
+  type QueryState,
+} from '../states/QueryContent.tsx';
 import { CardSkeletons } from '../states/Skeleton.tsx';
 import { TableHeader, TableRow, type TableDefinition } from './Table.tsx';
 
 /** Lets the last row scroll clear of the floating button. */
 const BOTTOM_PADDING = 88;
 
+/** A paged query, or rows derived from one. */
+export type ListQuery<Item> = Omit<QueryState<Item[]>, 'refetch'> &
+  Pick<
+    PagedQuery<unknown>,
+    | 'hasNextPage'
+    | 'fetchNextPage'
+    | 'isFetchingNextPage'
+    | 'isFetchNextPageError'
+  > & { refetch: () => Promise<unknown> };
+
 interface PagedListProps<Item> {
   /** The accessible name. */
   label: string;
-  query: PagedQuery<Item>;
+  query: ListQuery<Item>;
   renderRow: (item: Item) => ReactNode;
   /** Replaces `renderRow` on a desktop. */
   table?: TableDefinition<Item>;

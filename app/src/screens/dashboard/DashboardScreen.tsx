@@ -11,6 +11,8 @@ import {
 } from '../../services/worklistService.ts';
 import { useMember } from '../../store/memberContext.ts';
 import { HeaderSearchButton } from '../search/HeaderSearchButton.tsx';
+import { OwnInvitations } from '../tenants/OwnInvitations.tsx';
+import { SetupChecklist } from '../tenants/SetupChecklist.tsx';
 import { CaseRow } from '../worklist/CaseRow.tsx';
 import { useUploadAction } from '../worklist/useUploadAction.ts';
 import { WorklistEmptyState } from '../worklist/WorklistEmptyState.tsx';
@@ -30,6 +32,8 @@ export function DashboardScreen(): ReactNode {
       subtitle={tenantName}
       actions={<HeaderSearchButton />}
       primaryAction={uploadAction}>
+      <OwnInvitations />
+      <SetupChecklist />
       <QueryContent query={dashboardQuery} skeleton={<CaseTiles />}>
         {(dashboard) => <CaseTiles dashboard={dashboard} />}
       </QueryContent>

@@ -17,6 +17,7 @@ import { requestConfirmation } from '../../store/confirmationStore.ts';
 import { useMember } from '../../store/memberContext.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 import { DisclaimerDialog } from '../auth/DisclaimerDialog.tsx';
+import { TenantSettingsGroup } from '../tenants/TenantSettingsGroup.tsx';
 import { AppearanceGroup } from './AppearanceGroup.tsx';
 
 export function SettingsScreen(): ReactNode {
@@ -46,6 +47,7 @@ export function SettingsScreen(): ReactNode {
           {t('settings.editProfile')}
         </Text>
       </ListRow>
+      <TenantSettingsGroup />
       <AppearanceGroup />
       <SettingsGroup title={t('settings.security')}>
         <SettingsRow

@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { CURRENCY_CODES } from '@sagitta/core/tenants/currencies.ts';
+import {
+  tenantSettingsSchema,
+  type Tenant,
+} from '@sagitta/core/tenants/schemas.ts';
+import Banknote from 'lucide-react-native/icons/banknote';
+import Hospital from 'lucide-react-native/icons/hospital';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import {
+  FormSelectField,
+  FormTextField,
+} from '../../components/forms/FormFields.tsx';
+import {
+  FormScreen,
+  PendingFormScreen,
+} from '../../components/forms/FormScreen.tsx';
+import { useRecordSubmit } from '../../components/forms/useRecordSubmit.tsx';
+import { useZodForm } from '../../components/forms/useZodForm.ts';
+import type { Option } from '../../components/OptionSheet.tsx';
+import {
+  fetchTenant,
+  useUpdateTenantMutation,
+} from '../../services/adminService.ts';
+import { useTenantQuery } from '../../services/tenantService.ts';
+import { getLocale } from '../../utils/dateFormats.ts';
+import { showSuccessToast } from '../../utils/toasts.ts';
+import { describeFields } from './fieldLabels.ts';
+
+function listCurrencyOptions(): Option<string>[] {
+  const locale = getLocale();
+  return CURRENCY_CODES.map((currency) => {
+    // Hermes has no Intl.DisplayNames, so the name is cut out of "1 euro".
+    const name = new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      currencyDisplay: 'name',
+      minimumFractionDigits: 0,
+    })
+      .format(1)
+      .replace(/^1\s/, '');
+    return { value: currency, label: `${currency} – ${name}` };
+  });
+}
+
+function buildFormValues(tenant: Tenant): z.input<typeof tenantSettingsSchema> {
+  const { name, pendingThresholdHours, currency } = tenant;
+  return { name, pendingThresholdHours: `${pendingThresholdHours}`, currency };
+}
+
+export function TenantSettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const tenantQuery = useTenantQuery();
+  return tenantQuery.data ? (
+    <TenantSettingsForm tenant={tenantQuery.data} />
+  ) : (
+    <PendingFormScreen
+      title={t('admin.settings.title')}
+      icon={SlidersHorizontal}
+      query={tenantQuery}
+    />
+  );
+}
+
+function TenantSettingsForm({ tenant }: { tenant: Tenant }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [currencyOptions] = useState(listCurrencyOptions);
+  const updateMutation = useUpdateTenantMutation();
+  const form = useZodForm(tenantSettingsSchema, buildFormValues(tenant));
+  const { control } = form;
+  const { submitForm, conflictDialog } = useRecordSubmit(form, {
+    record: tenant,
+    buildFormValues,
+    describeValues: describeFields,
+    updateRecord: (values, { revision }) =>
+      updateMutation.mutateAsync({ body: { ...values, revision } }),
+    fetchRecord: fetchTenant,
+    onSaved() {
+      showSuccessToast(t('admin.saved'));
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen
+      title={t('admin.settings.title')}
+      icon={SlidersHorizontal}
+      isSubmitting={form.formState.isSubmitting}
+      onSubmit={submitForm}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('admin.settings.name')}
+        icon={Hospital}
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="pendingThresholdHours"
+        label={t('admin.fields.pendingThresholdHours')}
+        hint={t('admin.settings.thresholdHint')}
+        icon={Hourglass}
+        inputMode="numeric"
+      />
+      <FormSelectField
+        control={control}
+        name="currency"
+        label={t('admin.fields.currency')}
+        hint={t('admin.settings.currencyHint')}
+        icon={Banknote}
+        options={currencyOptions}
+      />
+      {conflictDialog}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { FieldValue } from '@sagitta/core/audit/schemas.ts';
+import i18next from 'i18next';
+import type { Detail } from '../../components/DetailList.tsx';
+import { formatCountry, formatTimezone } from '../../utils/regions.ts';
+
+export function formatFieldName(field: string): string {
+  const key: string = `admin.fields.${field}`;
+  return i18next.t(key, { defaultValue: field });
+}
+
+/** A value of a tenant's, location's or membership's field, in words. */
+export function formatFieldValue(
+  field: string,
+  value: FieldValue = null,
+): string {
+  if (typeof value === 'boolean') {
+    return i18next.t(value ? 'admin.yes' : 'admin.no');
+  }
+  const text = [value].flat().join(', ');
+  if (text === '') return i18next.t('admin.none');
+  if (field === 'country') return formatCountry(text);
+  if (field === 'timezone') return formatTimezone(text);
+  const roleKey: string = `roles.${text}`;
+  return field === 'role' ? i18next.t(roleKey, { defaultValue: text }) : text;
+}
+
+export function describeFields(
+  values: Record<string, FieldValue | undefined>,
+): Record<string, Detail> {
+  return Object.fromEntries(
+    Object.entries(values).map(([field, value]) => [
+      field,
+      { label: formatFieldName(field), value: formatFieldValue(field, value) },
+    ]),
+  );
+}

@@ -1,0 +1,139 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  locationFieldsSchema,
+  type Location,
+} from '@sagitta/core/tenants/schemas.ts';
+import { formatPhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
+import Building from 'lucide-react-native/icons/building';
+import Hash from 'lucide-react-native/icons/hash';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { FormPhoneField } from '../../../components/fields/PhoneField.tsx';
+import {
+  FormCountryField,
+  FormTimezoneField,
+} from '../../../components/fields/RegionFields.tsx';
+import { FieldPair } from '../../../components/forms/FieldPair.tsx';
+import { FormTextField } from '../../../components/forms/FormFields.tsx';
+import {
+  FormScreen,
+  PendingFormScreen,
+} from '../../../components/forms/FormScreen.tsx';
+import { useRecordSubmit } from '../../../components/forms/useRecordSubmit.tsx';
+import { useZodForm } from '../../../components/forms/useZodForm.ts';
+import type { ScreenProps } from '../../../navigation/types.ts';
+import {
+  fetchLocation,
+  useCreateLocationMutation,
+  useUpdateLocationMutation,
+} from '../../../services/adminService.ts';
+import { useLocationsQuery } from '../../../services/tenantService.ts';
+import { showSuccessToast } from '../../../utils/toasts.ts';
+import { describeFields } from '../fieldLabels.ts';
+
+function buildFormValues(
+  location?: Location,
+): z.input<typeof locationFieldsSchema> {
+  return {
+    name: location?.name ?? '',
+    country: location?.country ?? '',
+    timezone: location?.timezone ?? '',
+    address: location?.address ?? '',
+    afterHoursPhone: formatPhoneNumber(location?.afterHoursPhone ?? ''),
+    mrnPrefix: location?.mrnPrefix ?? '',
+  };
+}
+
+export function LocationFormScreen({
+  route,
+}: ScreenProps<'LocationForm'>): ReactNode {
+  const { t } = useTranslation();
+  const locationId = route.params?.locationId;
+  const locationsQuery = useLocationsQuery();
+  const location = locationsQuery.data?.items.find(
+    ({ id }) => id === locationId,
+  );
+  return locationId && !location ? (
+    <PendingFormScreen
+      title={t('caseFields.location')}
+      icon={Building}
+      query={locationsQuery}
+      isRecordMissing={locationsQuery.isSuccess}
+    />
+  ) : (
+    <LocationForm key={locationId} location={location} />
+  );
+}
+
+function LocationForm({ location }: { location?: Location }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const createMutation = useCreateLocationMutation();
+  const updateMutation = useUpdateLocationMutation();
+  const form = useZodForm(locationFieldsSchema, buildFormValues(location));
+  const { control } = form;
+  const country = useWatch({ control, name: 'country' });
+  const { submitForm, conflictDialog } = useRecordSubmit(form, {
+    record: location,
+    buildFormValues,
+    describeValues: describeFields,
+    createRecord: (values, id) =>
+      createMutation.mutateAsync({ body: { ...values, id } }),
+    updateRecord: (values, { id, revision }) =>
+      updateMutation.mutateAsync({
+        params: { id },
+        body: { ...values, revision },
+      }),
+    fetchRecord: fetchLocation,
+    onSaved() {
+      showSuccessToast(t('admin.locations.saved'));
+      navigation.goBack();
+    },
+  });
+  return (
+    <FormScreen
+      title={location?.name ?? t('admin.locations.new')}
+      icon={Building}
+      isSubmitting={form.formState.isSubmitting}
+      onSubmit={submitForm}>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('admin.locations.name')}
+        icon={Building}
+        autoCapitalize="words"
+      />
+      <FieldPair>
+        <FormCountryField control={control} />
+        <FormTimezoneField control={control} />
+      </FieldPair>
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('admin.fields.address')}
+        multiline
+      />
+      <FieldPair>
+        <FormPhoneField
+          control={control}
+          name="afterHoursPhone"
+          label={t('admin.fields.afterHoursPhone')}
+          hint={t('admin.locations.phoneHint')}
+          country={country || null}
+        />
+        <FormTextField
+          control={control}
+          name="mrnPrefix"
+          label={t('admin.fields.mrnPrefix')}
+          hint={t('admin.locations.mrnPrefixHint')}
+          icon={Hash}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      </FieldPair>
+      {conflictDialog}
+    </FormScreen>
+  );
+}

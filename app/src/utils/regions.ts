@@ -1,0 +1,74 @@
+import { COUNTRY_CODES } from '@sagitta/core/tenants/currencies.ts';
+import timezones from '@vvo/tzdb/raw-time-zones.json';
+import english from 'i18n-iso-countries/langs/en.json';
+import polish from 'i18n-iso-countries/langs/pl.json';
+import i18next from 'i18next';
+import type { Option } from '../components/OptionSheet.tsx';
+import { joinLabels } from './caseLabels.ts';
+
+// The lists come from packages, because Hermes has neither Intl.DisplayNames
+// nor Intl.supportedValuesOf.
+
+/** The usual name, then its aliases. ISO's inverted forms, such as "Moldova, Republic of", come last. */
+function listCountryNames(country: string): string[] {
+  const namesByCountry: Record<string, string | string[]> = (
+    i18next.language === 'pl' ? polish : english
+  ).countries;
+  return [namesByCountry[country] ?? []]
+    .flat()
+    .sort((a, b) => Number(a.includes(',')) - Number(b.includes(',')));
+}
+
+export function formatCountry(country: string): string {
+  return listCountryNames(country)[0] ?? country;
+}
+
+export function listCountryOptions(): Option<string>[] {
+  const collator = new Intl.Collator(i18next.language);
+  return COUNTRY_CODES.flatMap((value) => {
+    const [label, ...aliases] = listCountryNames(value);
+    return label ? { value, label, caption: joinLabels(...aliases) } : [];
+  }).sort((a, b) => collator.compare(a.label, b.label));
+}
+
+export function formatTimezone(timezone: string): string {
+  return timezone.replaceAll('_', ' ');
+}
+
+/** The zones of `country` come first. */
+export function listTimezoneOptions(country: string): Option<string>[] {
+  return [
+    ...timezones.filter((zone) => zone.countryCode === country),
+    ...timezones.filter((zone) => zone.countryCode !== country),
+  ].map((zone) => ({
+    value: zone.name,
+    label: formatTimezone(zone.name),
+    caption: joinLabels(
+      zone.alternativeName,
+      formatCountry(zone.countryCode),
+      zone.mainCities.join(', '),
+    ),
+  }));
+}
+
+export function getDeviceTimezone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
+/** The country of `timezone`, or '' for a zone such as UTC. */
+export function findTimezoneCountry(timezone: string): string {
+  const zone =
+    timezones.find(({ name }) => name === timezone) ??
+    timezones.find(({ group }) => group.includes(timezone));
+  return zone?.countryCode ?? '';
+}
+
+/** The device's zone if it is in `country`, else the country's only zone, else ''. */
+export function suggestTimezone(country: string): string {
+  const deviceTimezone = getDeviceTimezone();
+  const zones = timezones.filter((zone) => zone.countryCode === country);
+  const zone = zones.find(
+    ({ group }) => zones.length === 1 || group.includes(deviceTimezone),
+  );
+  return zone?.name ?? '';
+}
