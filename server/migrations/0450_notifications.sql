@@ -4,7 +4,9 @@ CREATE TABLE notifications (
   tenant_id uuid NOT NULL,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL,
-  kind text NOT NULL CHECK (kind IN ('new', 'urgent', 'pending', 'images_added')),
+  kind text NOT NULL CHECK (kind IN (
+    'new', 'urgent', 'pending', 'images_added',
+    'preliminary_signed', 'final_signed', 'addendum_signed', 'entered_in_error')),
   case_id uuid NOT NULL,
   read boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL,

@@ -70,6 +70,10 @@ export const AUDIT_ACTIONS = [
   // Reports
   'report_opened',
   'report_signed',
+  'addendum_signed',
+  'report_entered_in_error',
+  'template_saved',
+  'template_deleted',
 ] as const;
 
 export type AuditAction = (typeof AUDIT_ACTIONS)[number];

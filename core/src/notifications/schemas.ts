@@ -7,6 +7,10 @@ export const NOTIFICATION_KINDS = [
   'urgent',
   'pending',
   'images_added',
+  'preliminary_signed',
+  'final_signed',
+  'addendum_signed',
+  'entered_in_error',
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 

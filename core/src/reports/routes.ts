@@ -1,1 +1,131 @@
-export const reportRoutes = {};
+import { z } from 'zod';
+import { defineRoute } from '../api/defineRoute.ts';
+import { idParamsSchema, idSchema } from '../api/fields.ts';
+import { createPageSchema } from '../api/pagination.ts';
+import { MAX_REPORT_REQUEST_BYTES } from './limits.ts';
+import {
+  draftSchema,
+  draftUpdateSchema,
+  macroFieldsSchema,
+  macroSchema,
+  newAddendumSchema,
+  newSignatureSchema,
+  signedReportSchema,
+  templateFieldsSchema,
+  templateSchema,
+} from './schemas.ts';
+
+export const reportRoutes = {
+  getSignedReport: defineRoute({
+    method: 'GET',
+    path: '/cases/:id/report',
+    summary: "Get a case's signed report with its addenda, or null",
+    access: 'cases:read',
+    params: idParamsSchema,
+    response: z.object({ report: signedReportSchema.nullable() }),
+  }),
+  openDraft: defineRoute({
+    method: 'POST',
+    path: '/cases/:id/report/draft',
+    summary: 'Open the editor: create or take over the draft and start the case',
+    access: 'reports:write',
+    params: idParamsSchema,
+    response: draftSchema,
+  }),
+  getDraft: defineRoute({
+    method: 'GET',
+    path: '/cases/:id/report/draft',
+    summary: 'Get the draft that the caller has opened',
+    access: 'reports:write',
+    params: idParamsSchema,
+    response: draftSchema,
+  }),
+  saveDraft: defineRoute({
+    method: 'PUT',
+    path: '/cases/:id/report/draft',
+    summary: 'Save the draft',
+    access: 'reports:write',
+    allowsLockedSession: true,
+    params: idParamsSchema,
+    body: draftUpdateSchema,
+    maxBodyBytes: MAX_REPORT_REQUEST_BYTES,
+    response: draftSchema.pick({ draftRevision: true }),
+  }),
+  signReport: defineRoute({
+    method: 'POST',
+    path: '/cases/:id/report/sign',
+    summary: 'Sign the given text as a preliminary or final report',
+    access: 'reports:write',
+    params: idParamsSchema,
+    body: newSignatureSchema,
+    maxBodyBytes: MAX_REPORT_REQUEST_BYTES,
+    response: z.object({ report: signedReportSchema, draftRevision: z.int() }),
+  }),
+  signAddendum: defineRoute({
+    method: 'POST',
+    path: '/cases/:id/report/addenda',
+    summary: 'Sign an addendum to a final report',
+    access: 'reports:write',
+    params: idParamsSchema,
+    body: newAddendumSchema,
+    response: z.object({ report: signedReportSchema }),
+  }),
+
+  listTemplates: defineRoute({
+    method: 'GET',
+    path: '/report-templates',
+    summary: "List all of the tenant's report templates by name",
+    access: 'templates:read',
+    response: createPageSchema(templateSchema),
+  }),
+  createTemplate: defineRoute({
+    method: 'POST',
+    path: '/report-templates',
+    summary: 'Create a report template',
+    access: 'templates:manage',
+    body: templateFieldsSchema.extend({ id: idSchema.optional() }),
+    maxBodyBytes: MAX_REPORT_REQUEST_BYTES,
+    response: templateSchema,
+  }),
+  updateTemplate: defineRoute({
+    method: 'PUT',
+    path: '/report-templates/:id',
+    summary: 'Change a report template',
+    access: 'templates:manage',
+    params: idParamsSchema,
+    body: templateSchema.omit({ id: true }),
+    maxBodyBytes: MAX_REPORT_REQUEST_BYTES,
+    response: templateSchema,
+  }),
+  deleteTemplate: defineRoute({
+    method: 'DELETE',
+    path: '/report-templates/:id',
+    summary: 'Delete a report template',
+    access: 'templates:manage',
+    params: idParamsSchema,
+  }),
+
+  listMacros: defineRoute({
+    method: 'GET',
+    path: '/macros',
+    summary: "List all of the caller's macros by shortcut",
+    access: 'reports:write',
+    response: createPageSchema(macroSchema),
+  }),
+  saveMacro: defineRoute({
+    method: 'PUT',
+    path: '/macros/:id',
+    summary: "Create or change one of the caller's macros",
+    access: 'reports:write',
+    params: idParamsSchema,
+    body: macroFieldsSchema,
+    response: macroSchema,
+  }),
+  deleteMacro: defineRoute({
+    method: 'DELETE',
+    path: '/macros/:id',
+    summary: "Delete one of the caller's macros",
+    access: 'reports:write',
+    params: idParamsSchema,
+  }),
+};

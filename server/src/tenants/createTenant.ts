@@ -10,6 +10,7 @@ import {
 } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { createTenantKey } from '../infrastructure/storage/tenantKeys.ts';
+import { createDefaultTemplates } from '../reports/templates/createDefaultTemplates.ts';
 import { listLocations, updateLocation } from './locations.ts';
 import { listMemberships } from './memberships.ts';
 import { publishTeamUpdate } from './publishTeamUpdate.ts';
@@ -34,6 +35,7 @@ export function createTenant(
     if (!tenant) return applyRetry(context, fields);
 
     await createTenantKey(context, masterKey);
+    await createDefaultTemplates(context);
     await db
       .insertInto('locations')
       .values({ ...location, tenantId })

@@ -3,6 +3,10 @@ import type { NotificationKind } from '@sagitta/core/notifications/schemas.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CheckCheck from 'lucide-react-native/icons/check-check';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import FileX from 'lucide-react-native/icons/file-x';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Siren from 'lucide-react-native/icons/siren';
@@ -34,6 +38,10 @@ const KIND_ICONS: Record<NotificationKind, LucideIcon> = {
   urgent: Siren,
   pending: Hourglass,
   images_added: ImagePlus,
+  preliminary_signed: FileClock,
+  final_signed: FileCheck,
+  addendum_signed: FilePlus,
+  entered_in_error: FileX,
 };
 
 export function NotificationsScreen(): ReactNode {

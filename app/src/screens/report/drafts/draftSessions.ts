@@ -1,0 +1,70 @@
+import { onlineManager } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { blockPageUnload } from '../../../services/platform/blockPageUnload';
+import { createDraftApi } from '../../../services/reportService.ts';
+import {
+  subscribeToKeyErasure,
+  subscribeToScopeChange,
+  subscribeToUnlock,
+  useSessionStore,
+} from '../../../store/sessionStore.ts';
+import { DraftSession } from './DraftSession.ts';
+import { createLocalRecordStore } from './localRecords.ts';
+import { subscribeToForeground } from './subscribeToForeground';
+
+const sessionsByCaseId = new Map<string, DraftSession>();
+let authorId: string | undefined;
+let allowPageUnload: (() => void) | undefined;
+
+function saveAllDrafts(): Promise<unknown> {
+  return Promise.all([...sessionsByCaseId.values()].map((session) => session.saveNow()));
+}
+
+/** The browser asks before closing only while a text is stored nowhere. */
+function updateUnloadGuard(): void {
+  allowPageUnload?.();
+  const hasUnstoredText = [...sessionsByCaseId.values()].some(
+    ({ state }) => !state.isSynced && state.localCopy === 'failed',
+  );
+  allowPageUnload = hasUnstoredText ? blockPageUnload() : undefined;
+}
+
+export function findDraftSession(caseId: string): DraftSession | undefined {
+  return sessionsByCaseId.get(caseId);
+}
+
+export function getDraftSession(caseId: string): DraftSession {
+  let session = sessionsByCaseId.get(caseId);
+  if (!session) {
+    const { tenantId, profile } = useSessionStore.getState();
+    authorId = profile?.userId;
+    session = new DraftSession({
+      api: createDraftApi(tenantId, caseId),
+      localDrafts: createLocalRecordStore('report', caseId),
+      createEditorId: randomUUID,
+    });
+    session.store.subscribe(updateUnloadGuard);
+    sessionsByCaseId.set(caseId, session);
+  }
+  return session;
+}
+
+export function closeDraftSession(caseId: string): void {
+  sessionsByCaseId.get(caseId)?.disposeSession();
+  sessionsByCaseId.delete(caseId);
+  updateUnloadGuard();
+}
+
+subscribeToKeyErasure(saveAllDrafts);
+subscribeToUnlock(() => void saveAllDrafts());
+subscribeToForeground(() => void saveAllDrafts());
+onlineManager.subscribe(() => void saveAllDrafts());
+
+subscribeToScopeChange(() => {
+  // For another user, the key erasure has already saved under the author's key.
+  const isSameUser = useSessionStore.getState().profile?.userId === authorId;
+  for (const [caseId, session] of sessionsByCaseId) {
+    if (isSameUser) void session.saveLocally();
+    closeDraftSession(caseId);
+  }
+});

@@ -1,0 +1,40 @@
+import { sanitizeReportHtml } from '@sagitta/core/reports/document/sanitizeReportHtml.ts';
+import { useEffect, useState } from 'react';
+import { showErrorToast } from '../../../utils/toasts.ts';
+import { closeDraftSession, findDraftSession } from './draftSessions.ts';
+import type { LocalDraft } from './draftVersions.ts';
+import { createLocalRecordStore } from './localRecords.ts';
+
+/** The user's local drafts of a report that they can no longer edit. */
+export function useUnsentDrafts(
+  caseId: string,
+  signedHtml: string | undefined,
+): { drafts: LocalDraft[]; discardDraft: (draft: LocalDraft) => void } {
+  const [localDrafts] = useState(() => createLocalRecordStore<LocalDraft>('report', caseId));
+  const [drafts, setDrafts] = useState<LocalDraft[]>([]);
+
+  useEffect(() => {
+    async function loadDrafts(): Promise<void> {
+      await findDraftSession(caseId)?.saveLocally();
+      const unsentDrafts: LocalDraft[] = [];
+      for (const draft of await localDrafts.listRecords()) {
+        if (sanitizeReportHtml(draft.bodyHtml) === signedHtml) {
+          await localDrafts.removeRecord(draft.editorId);
+        } else {
+          unsentDrafts.push(draft);
+        }
+      }
+      setDrafts(unsentDrafts);
+    }
+    loadDrafts().catch(showErrorToast);
+  }, [caseId, localDrafts, signedHtml]);
+
+  return {
+    drafts,
+    discardDraft(draft) {
+      closeDraftSession(caseId);
+      localDrafts.removeRecord(draft.editorId).catch(showErrorToast);
+      setDrafts((current) => current.filter((other) => other !== draft));
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import FileClock from 'lucide-react-native/icons/file-clock';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button.tsx';
+import { Row } from '../../../components/Layout.tsx';
+import { Sheet } from '../../../components/Sheet.tsx';
+import { contentWidths, spacing } from '../../../constants/tokens.ts';
+import { SignedReport } from '../SignedReport.tsx';
+import { TemplateButton } from '../templates/TemplateButton.tsx';
+import type { DraftProps } from './DraftProps.ts';
+import { SaveFailureNotice, SaveStatusChip } from './SaveStatus.tsx';
+
+export function DraftHeader({ caseDetail, session }: DraftProps): ReactNode {
+  const { t } = useTranslation();
+  const [showsPreliminary, setShowsPreliminary] = useState(false);
+  return (
+    <ScrollView style={styles.header} contentContainerStyle={styles.content}>
+      <Row justify="space-between">
+        <TemplateButton caseDetail={caseDetail} session={session} />
+        <SaveStatusChip session={session} />
+      </Row>
+      <SaveFailureNotice session={session} />
+      {caseDetail.status === 'preliminary' && (
+        <Button
+          isCompact
+          variant="tinted"
+          icon={FileClock}
+          label={t('report.showPreliminary')}
+          onPress={() => setShowsPreliminary(true)}
+        />
+      )}
+      {showsPreliminary && (
+        <Sheet
+          title={t('report.title')}
+          maxWidth={contentWidths.form}
+          onDismiss={() => setShowsPreliminary(false)}>
+          <SignedReport caseId={caseDetail.id} />
+        </Sheet>
+      )}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexGrow: 0, maxHeight: '50%' },
+  content: { gap: spacing.xs, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,96 @@
+import { sanitizeReportHtml } from '@sagitta/core/reports/document/sanitizeReportHtml.ts';
+import type { EditorText } from '@sagitta/core/reports/document/textPositions.ts';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RichEditor } from 'react-native-pell-rich-editor';
+import { useTheme } from '../../../constants/theme.ts';
+import { recordUserActivity } from '../../../services/session/userActivity.ts';
+import { buildEditorCss } from './buildEditorCss.ts';
+import {
+  buildPageCommand,
+  PAGE_SCRIPT,
+  type PageCommandName,
+  type PageMessage,
+} from './pell/pageScript.ts';
+import type { RichTextEditorProps, RichTextHandle } from './types.ts';
+
+export function RichTextEditor(props: RichTextEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const editorRef = useRef<RichEditor>(null);
+  const textRef = useRef<EditorText>({ blocks: [], selection: null });
+  const detachRef = useRef<() => void>(undefined);
+  const [crashCount, setCrashCount] = useState(0);
+  const cssText = buildEditorCss('body [contenteditable]', theme, t('report.aiSuggested'));
+  const editorStyle = useMemo(
+    () => ({ backgroundColor: theme.card, color: theme.text.primary, cssText }),
+    [theme, cssText],
+  );
+
+  useEffect(() => () => detachRef.current?.(), []);
+
+  function runCommand(name: PageCommandName, ...parameters: unknown[]): void {
+    editorRef.current?.command(buildPageCommand(name, ...parameters));
+  }
+
+  function createHandle(): RichTextHandle {
+    return {
+      readText: () => textRef.current,
+      selectRange(range) {
+        editorRef.current?.focusContentEditor();
+        runCommand('selectRange', range);
+      },
+      replaceRange: (range, text) => runCommand('replaceRange', range, text),
+      insertBlocks: (blockIndex, html) => runCommand('insertBlocks', blockIndex, html),
+      toggleFormat: (format) => runCommand('toggleFormat', format),
+    };
+  }
+
+  function detachEditor(): void {
+    detachRef.current?.();
+    detachRef.current = undefined;
+  }
+
+  function loadPage(): void {
+    detachEditor();
+    editorRef.current?.command(PAGE_SCRIPT);
+    runCommand('loadHtml', sanitizeReportHtml(props.getInitialHtml()), props.label);
+  }
+
+  function handleMessage({ type, data }: PageMessage): void {
+    if (type === 'reportWordEnd') props.onWordEnd(data);
+    if (type === 'reportTab') props.onTab(data);
+    if (type !== 'reportState') return;
+    const { html, formats, ...text } = data;
+    textRef.current = text;
+    props.onFormatsChange(formats);
+    if (html !== undefined) {
+      // Keystrokes in a WebView don't reach the idle lock's touch handler.
+      recordUserActivity();
+      props.onChange(() => html);
+    }
+    detachRef.current ??= props.onAttach(createHandle());
+  }
+
+  // The system ends a WebView's process under memory pressure, as from the viewer.
+  function restartWebView(): void {
+    detachEditor();
+    setCrashCount(crashCount + 1);
+  }
+
+  return (
+    <RichEditor
+      // pell reads its style sheet only when it mounts.
+      key={`${crashCount} ${cssText}`}
+      ref={editorRef}
+      useContainer={false}
+      pasteAsPlainText
+      autoCapitalize="sentences"
+      editorStyle={editorStyle}
+      editorInitializedCallback={loadPage}
+      onMessage={(message) => handleMessage(message as PageMessage)}
+      onContentProcessDidTerminate={restartWebView}
+      onRenderProcessGone={restartWebView}
+    />
+  );
+}

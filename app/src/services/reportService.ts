@@ -1,0 +1,114 @@
+import { authRoutes } from '@sagitta/core/auth/routes.ts';
+import { caseRoutes } from '@sagitta/core/cases/routes.ts';
+import type { Case } from '@sagitta/core/cases/schemas.ts';
+import { reportRoutes } from '@sagitta/core/reports/routes.ts';
+import type {
+  Draft,
+  DraftUpdate,
+  Macro,
+  NewSignature,
+  ReportTemplate,
+  SignedReport,
+} from '@sagitta/core/reports/schemas.ts';
+import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
+import { callApi } from './api/client.ts';
+import {
+  useApiMutation,
+  useApiQuery,
+  usePagedQuery,
+  type ApiMutation,
+  type ApiQuery,
+  type PagedQuery,
+} from './api/hooks.ts';
+import { invalidateRoutes, setRouteData } from './api/queryClient.ts';
+import { cacheCase } from './caseService.ts';
+
+type Routes = typeof reportRoutes;
+
+export function useSignedReportQuery(caseId: string): ApiQuery<Routes['getSignedReport']> {
+  return useApiQuery(
+    reportRoutes.getSignedReport,
+    { params: { id: caseId } },
+    // Each fetch is an audit event, so only a change of the case repeats it.
+    { meta: { refetchOn: ['case:updated'], caseId }, refetchOnWindowFocus: false },
+  );
+}
+
+function cacheSignedReport({ report }: { report: SignedReport }): void {
+  const params = { id: report.caseId };
+  setRouteData(reportRoutes.getSignedReport, { params }, { report });
+}
+
+/** Shows a new signature without waiting for the refetch. */
+export function cacheSignature(caseDetail: Case, report: SignedReport): void {
+  cacheSignedReport({ report });
+  cacheCase({
+    ...caseDetail,
+    status: report.status === 'preliminary' ? 'preliminary' : 'final',
+  });
+  invalidateRoutes(caseRoutes.getCase, worklistRoutes.searchCases);
+}
+
+export async function requestReauthToken(password: string): Promise<string> {
+  const result = await callApi(authRoutes.reauthenticate, { body: { password } });
+  return result.reauthToken;
+}
+
+export interface DraftApi {
+  openDraft: () => Promise<Draft>;
+  getDraft: () => Promise<Draft>;
+  saveDraft: (update: DraftUpdate) => Promise<{ draftRevision: number }>;
+  signReport: (
+    signature: NewSignature,
+  ) => Promise<{ report: SignedReport; draftRevision: number }>;
+}
+
+export function createDraftApi(tenantId: string | null, caseId: string): DraftApi {
+  const params = { id: caseId };
+  const options = { tenantId };
+  return {
+    openDraft: () => callApi(reportRoutes.openDraft, { params }, options),
+    getDraft: () => callApi(reportRoutes.getDraft, { params }, options),
+    saveDraft: (body) => callApi(reportRoutes.saveDraft, { params, body }, options),
+    signReport: (body) => callApi(reportRoutes.signReport, { params, body }, options),
+  };
+}
+
+export function useSignAddendumMutation(): ApiMutation<Routes['signAddendum']> {
+  return useApiMutation(reportRoutes.signAddendum, {
+    invalidates: [caseRoutes.getCase, worklistRoutes.searchCases],
+    onSuccess: cacheSignedReport,
+  });
+}
+
+export function useTemplatesQuery(): PagedQuery<ReportTemplate> {
+  return usePagedQuery(reportRoutes.listTemplates, {});
+}
+
+const TEMPLATE_MUTATION = { invalidates: [reportRoutes.listTemplates] };
+
+export function useCreateTemplateMutation(): ApiMutation<Routes['createTemplate']> {
+  return useApiMutation(reportRoutes.createTemplate, TEMPLATE_MUTATION);
+}
+
+export function useUpdateTemplateMutation(): ApiMutation<Routes['updateTemplate']> {
+  return useApiMutation(reportRoutes.updateTemplate, TEMPLATE_MUTATION);
+}
+
+export function useDeleteTemplateMutation(): ApiMutation<Routes['deleteTemplate']> {
+  return useApiMutation(reportRoutes.deleteTemplate, TEMPLATE_MUTATION);
+}
+
+export function useMacrosQuery(): PagedQuery<Macro> {
+  return usePagedQuery(reportRoutes.listMacros, {});
+}
+
+const MACRO_MUTATION = { invalidates: [reportRoutes.listMacros] };
+
+export function useSaveMacroMutation(): ApiMutation<Routes['saveMacro']> {
+  return useApiMutation(reportRoutes.saveMacro, MACRO_MUTATION);
+}
+
+export function useDeleteMacroMutation(): ApiMutation<Routes['deleteMacro']> {
+  return useApiMutation(reportRoutes.deleteMacro, MACRO_MUTATION);
+}

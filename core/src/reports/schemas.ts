@@ -1,0 +1,130 @@
+import { z } from 'zod';
+import {
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  timestampSchema,
+} from '../api/fields.ts';
+import { MODALITIES } from '../cases/schemas.ts';
+import { patientSummarySchema } from '../patients/schemas.ts';
+import { MAX_ADDENDUM_LENGTH } from './limits.ts';
+
+export const SIGNATURE_STATUSES = ['final', 'preliminary'] as const;
+export type SignatureStatus = (typeof SIGNATURE_STATUSES)[number];
+export type ReportStatus = 'draft' | SignatureStatus | 'addended';
+
+const counterSchema = z.int32().min(0);
+
+export const draftUpdateSchema = z.object({
+  bodyHtml: z.string(),
+  templateId: idSchema.nullable().default(null),
+  /** The revision that the text was edited from. */
+  draftRevision: counterSchema,
+  /** One open editor. Its saves never conflict with each other. */
+  editorId: idSchema.nullable().default(null),
+  /** Counts that editor's edits, so that a delayed save can't replace a later one. */
+  editSequence: counterSchema.default(0),
+});
+export type DraftUpdate = z.infer<typeof draftUpdateSchema>;
+export type DraftContent = Pick<DraftUpdate, 'bodyHtml' | 'templateId'>;
+
+/** The working copy, with the `editorId` and `editSequence` of its latest save. */
+export const draftSchema = draftUpdateSchema.extend({ updatedAt: timestampSchema });
+export type Draft = z.infer<typeof draftSchema>;
+
+const signatureShape = {
+  id: idSchema.optional(),
+  /** The case's `studyRevision` as the signer saw it. */
+  studyRevision: counterSchema,
+  reauthToken: z.string().min(1).max(256),
+};
+
+export const newSignatureSchema = draftUpdateSchema.extend({
+  ...signatureShape,
+  status: z.enum(SIGNATURE_STATUSES),
+});
+export type NewSignature = z.infer<typeof newSignatureSchema>;
+
+export const addendumFieldsSchema = z.object({
+  text: createRequiredTextSchema(MAX_ADDENDUM_LENGTH),
+  /** Withdraws a report that was signed for the wrong patient. */
+  isEnteredInError: z.boolean().default(false),
+});
+export type AddendumFields = z.infer<typeof addendumFieldsSchema>;
+
+export const newAddendumSchema = addendumFieldsSchema.extend(signatureShape);
+export type NewAddendum = z.infer<typeof newAddendumSchema>;
+
+const signedRecordSchema = z.object({
+  version: z.int(),
+  authorId: idSchema,
+  signerName: z.string(),
+  studyRevision: z.int(),
+});
+
+const addendumSchema = signedRecordSchema.extend({
+  id: idSchema,
+  text: z.string(),
+  isEnteredInError: z.boolean(),
+  createdAt: timestampSchema,
+});
+export type Addendum = z.infer<typeof addendumSchema>;
+
+const reportVersionSchema = signedRecordSchema.extend({
+  status: z.enum(SIGNATURE_STATUSES),
+  bodyHtml: z.string(),
+  /** The patient's details at `signedAt`. */
+  patient: patientSummarySchema,
+  signedAt: timestampSchema,
+});
+export type ReportVersion = z.infer<typeof reportVersionSchema>;
+
+/** The latest signed text. Its `version` also counts the addenda. */
+export const signedReportSchema = reportVersionSchema.extend({
+  id: idSchema,
+  caseId: idSchema,
+  status: z.enum([...SIGNATURE_STATUSES, 'addended']),
+  isEnteredInError: z.boolean(),
+  /** The zone in which signature times are shown. */
+  locationTimezone: z.string(),
+  /** Newest first. */
+  addenda: z.array(addendumSchema),
+  /** Superseded preliminary reports, newest first. */
+  earlierVersions: z.array(reportVersionSchema),
+});
+export type SignedReport = z.infer<typeof signedReportSchema>;
+
+const templateSectionSchema = z.object({
+  title: createRequiredTextSchema(80),
+  /** Plain text, one paragraph per line. */
+  defaultText: createTextSchema(5000),
+});
+export type TemplateSection = z.infer<typeof templateSectionSchema>;
+
+export const templateFieldsSchema = z.object({
+  name: createRequiredTextSchema(120),
+  modality: z.enum(MODALITIES),
+  /** Comma-separated words that are looked for in an order's body part. */
+  bodyParts: createTextSchema(300).default(''),
+  sections: z.array(templateSectionSchema).min(1).max(20),
+});
+export type TemplateFields = z.infer<typeof templateFieldsSchema>;
+
+export const templateSchema = templateFieldsSchema.extend({
+  id: idSchema,
+  revision: counterSchema,
+});
+export type ReportTemplate = z.infer<typeof templateSchema>;
+
+export const macroFieldsSchema = z.object({
+  /** Typed after a full stop. It starts with a letter, so that ".5" stays a number. */
+  shortcut: createRequiredTextSchema(30)
+    .toLowerCase()
+    .overwrite((shortcut) => shortcut.replace(/^\./, ''))
+    .regex(/^\p{L}[\p{L}\p{N}]*$/u, 'invalid_shortcut'),
+  text: createRequiredTextSchema(5000),
+});
+export type MacroFields = z.infer<typeof macroFieldsSchema>;
+
+export const macroSchema = macroFieldsSchema.extend({ id: idSchema });
+export type Macro = z.infer<typeof macroSchema>;
