@@ -8,6 +8,9 @@ const TRANSFORMED_PACKAGES = [
   '@noble',
   '@scure',
   'country-to-currency',
+  'dom(-serializer|elementtype|handler|utils)',
+  'entities',
+  'htmlparser2',
   'lucide-react-native',
   'standard-navigation',
 ];

@@ -17,7 +17,9 @@ export async function chooseBestTemplate(page) {
 
 /** Puts the cursor at the end of the first paragraph of a section. */
 export async function focusSection(page, sectionTitle) {
-  const paragraph = getReportEditor(page).locator(`h2:text-is("${sectionTitle}") + *`);
+  const paragraph = getReportEditor(page).locator(
+    `h2:text-is("${sectionTitle}") + *`,
+  );
   const { width, height } = await paragraph.boundingBox();
   await paragraph.click({ position: { x: width - 2, y: height - 8 } });
 }
@@ -33,7 +35,9 @@ export async function openSigningDialog(page) {
 }
 
 export async function submitSigningPassword(page, password = TEST_PASSWORD) {
-  const field = page.getByRole('dialog').getByLabel('Password', { exact: true });
+  const field = page
+    .getByRole('dialog')
+    .getByLabel('Password', { exact: true });
   await field.fill(password);
   await field.press('Enter');
 }
@@ -41,7 +45,8 @@ export async function submitSigningPassword(page, password = TEST_PASSWORD) {
 /** Signs the text in the editor as 'Final' or 'Preliminary'. */
 export async function signReport(page, status = 'Final') {
   const dialog = await openSigningDialog(page);
-  if (status !== 'Final') await dialog.getByRole('radio', { name: status }).click();
+  if (status !== 'Final')
+    await dialog.getByRole('radio', { name: status }).click();
   await submitSigningPassword(page);
   await expect(dialog).toBeHidden();
   if (status === 'Final') await expect(getSignedReport(page)).toBeVisible();

@@ -29,6 +29,8 @@ export type StackParamList = {
   // Reading
   Case: { caseId: string };
   Report: { caseId: string };
+  Templates: undefined;
+  TemplateForm: { templateId?: string } | undefined;
 
   // Images
   Viewer: { caseId: string; seriesId?: string };

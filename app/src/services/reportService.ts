@@ -25,12 +25,17 @@ import { cacheCase } from './caseService.ts';
 
 type Routes = typeof reportRoutes;
 
-export function useSignedReportQuery(caseId: string): ApiQuery<Routes['getSignedReport']> {
+export function useSignedReportQuery(
+  caseId: string,
+): ApiQuery<Routes['getSignedReport']> {
   return useApiQuery(
     reportRoutes.getSignedReport,
     { params: { id: caseId } },
     // Each fetch is an audit event, so only a change of the case repeats it.
-    { meta: { refetchOn: ['case:updated'], caseId }, refetchOnWindowFocus: false },
+    {
+      meta: { refetchOn: ['case:updated'], caseId },
+      refetchOnWindowFocus: false,
+    },
   );
 }
 
@@ -50,7 +55,9 @@ export function cacheSignature(caseDetail: Case, report: SignedReport): void {
 }
 
 export async function requestReauthToken(password: string): Promise<string> {
-  const result = await callApi(authRoutes.reauthenticate, { body: { password } });
+  const result = await callApi(authRoutes.reauthenticate, {
+    body: { password },
+  });
   return result.reauthToken;
 }
 
@@ -63,14 +70,19 @@ export interface DraftApi {
   ) => Promise<{ report: SignedReport; draftRevision: number }>;
 }
 
-export function createDraftApi(tenantId: string | null, caseId: string): DraftApi {
+export function createDraftApi(
+  tenantId: string | null,
+  caseId: string,
+): DraftApi {
   const params = { id: caseId };
   const options = { tenantId };
   return {
     openDraft: () => callApi(reportRoutes.openDraft, { params }, options),
     getDraft: () => callApi(reportRoutes.getDraft, { params }, options),
-    saveDraft: (body) => callApi(reportRoutes.saveDraft, { params, body }, options),
-    signReport: (body) => callApi(reportRoutes.signReport, { params, body }, options),
+    saveDraft: (body) =>
+      callApi(reportRoutes.saveDraft, { params, body }, options),
+    signReport: (body) =>
+      callApi(reportRoutes.signReport, { params, body }, options),
   };
 }
 
@@ -85,17 +97,38 @@ export function useTemplatesQuery(): PagedQuery<ReportTemplate> {
   return usePagedQuery(reportRoutes.listTemplates, {});
 }
 
+/** Not cached, because a form takes its default values from it. */
+export function useTemplateQuery(
+  id: string | undefined,
+): ApiQuery<Routes['getTemplate']> {
+  return useApiQuery(
+    reportRoutes.getTemplate,
+    { params: { id: id ?? '' } },
+    { enabled: id !== undefined, gcTime: 0 },
+  );
+}
+
+export function fetchTemplate(id: string): Promise<ReportTemplate> {
+  return callApi(reportRoutes.getTemplate, { params: { id } });
+}
+
 const TEMPLATE_MUTATION = { invalidates: [reportRoutes.listTemplates] };
 
-export function useCreateTemplateMutation(): ApiMutation<Routes['createTemplate']> {
+export function useCreateTemplateMutation(): ApiMutation<
+  Routes['createTemplate']
+> {
   return useApiMutation(reportRoutes.createTemplate, TEMPLATE_MUTATION);
 }
 
-export function useUpdateTemplateMutation(): ApiMutation<Routes['updateTemplate']> {
+export function useUpdateTemplateMutation(): ApiMutation<
+  Routes['updateTemplate']
+> {
   return useApiMutation(reportRoutes.updateTemplate, TEMPLATE_MUTATION);
 }
 
-export function useDeleteTemplateMutation(): ApiMutation<Routes['deleteTemplate']> {
+export function useDeleteTemplateMutation(): ApiMutation<
+  Routes['deleteTemplate']
+> {
   return useApiMutation(reportRoutes.deleteTemplate, TEMPLATE_MUTATION);
 }
 

@@ -36,6 +36,17 @@ jest.mock('expo-screen-capture', () => ({
   enableAppSwitcherProtectionAsync: jest.fn(),
   preventScreenCaptureAsync: jest.fn(),
 }));
+jest.mock('react-native-webview', () => {
+  const { Component, createElement } = require('react');
+  class WebView extends Component {
+    static postMessage = jest.fn();
+    postMessage = WebView.postMessage;
+    render() {
+      return createElement('WebView', { ...this.props, testID: 'web-view' });
+    }
+  }
+  return { WebView };
+});
 jest.mock('expo-linking', () => ({ createURL: () => 'sagitta://' }));
 jest.mock('expo/fetch', () => ({
   fetch: require('node:vm').runInThisContext('fetch'),

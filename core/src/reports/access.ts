@@ -1,7 +1,11 @@
 import type { CaseStatus } from '../cases/status.ts';
 import type { PermissionSubject } from '../tenants/permissions.ts';
 
-const WRITABLE_STATUSES: CaseStatus[] = ['assigned', 'in_progress', 'preliminary'];
+const WRITABLE_STATUSES: CaseStatus[] = [
+  'assigned',
+  'in_progress',
+  'preliminary',
+];
 
 /** Whether `userId` may edit and sign the case's report now. */
 export function canWriteReport(
@@ -9,7 +13,8 @@ export function canWriteReport(
   userId: string,
 ): boolean {
   return (
-    caseState.assigneeId === userId && WRITABLE_STATUSES.includes(caseState.status)
+    caseState.assigneeId === userId &&
+    WRITABLE_STATUSES.includes(caseState.status)
   );
 }
 

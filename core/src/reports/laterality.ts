@@ -25,7 +25,8 @@ export function findOnlySide(text: string): Side | undefined {
 /** Also reads the initial in "Knee L" or "(R) wrist", but not in "L spine". */
 export function findBodyPartSide(bodyPart: string): Side | undefined {
   const text = bodyPart.replaceAll('_', ' ');
-  if (/spine|kregoslup|\bl\W?s\b/.test(foldText(text))) return findOnlySide(text);
+  if (/spine|kregoslup|\bl\W?s\b/.test(foldText(text)))
+    return findOnlySide(text);
   return findOnlySide(
     foldText(text).replace(/\bl\b/, 'left').replace(/\br\b/, 'right'),
   );

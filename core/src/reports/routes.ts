@@ -27,7 +27,8 @@ export const reportRoutes = {
   openDraft: defineRoute({
     method: 'POST',
     path: '/cases/:id/report/draft',
-    summary: 'Open the editor: create or take over the draft and start the case',
+    summary:
+      'Open the editor: create or take over the draft and start the case',
     access: 'reports:write',
     params: idParamsSchema,
     response: draftSchema,
@@ -77,6 +78,14 @@ export const reportRoutes = {
     summary: "List all of the tenant's report templates by name",
     access: 'templates:read',
     response: createPageSchema(templateSchema),
+  }),
+  getTemplate: defineRoute({
+    method: 'GET',
+    path: '/report-templates/:id',
+    summary: 'Get a report template',
+    access: 'templates:read',
+    params: idParamsSchema,
+    response: templateSchema,
   }),
   createTemplate: defineRoute({
     method: 'POST',

@@ -5,9 +5,10 @@ import {
   idSchema,
   timestampSchema,
 } from '../api/fields.ts';
+import { revisionSchema } from '../api/revisions.ts';
 import { MODALITIES } from '../cases/schemas.ts';
 import { patientSummarySchema } from '../patients/schemas.ts';
-import { MAX_ADDENDUM_LENGTH } from './limits.ts';
+import { MAX_ADDENDUM_LENGTH, MAX_TEMPLATE_SECTION_COUNT } from './limits.ts';
 
 export const SIGNATURE_STATUSES = ['final', 'preliminary'] as const;
 export type SignatureStatus = (typeof SIGNATURE_STATUSES)[number];
@@ -29,7 +30,9 @@ export type DraftUpdate = z.infer<typeof draftUpdateSchema>;
 export type DraftContent = Pick<DraftUpdate, 'bodyHtml' | 'templateId'>;
 
 /** The working copy, with the `editorId` and `editSequence` of its latest save. */
-export const draftSchema = draftUpdateSchema.extend({ updatedAt: timestampSchema });
+export const draftSchema = draftUpdateSchema.extend({
+  updatedAt: timestampSchema,
+});
 export type Draft = z.infer<typeof draftSchema>;
 
 const signatureShape = {
@@ -106,13 +109,16 @@ export const templateFieldsSchema = z.object({
   modality: z.enum(MODALITIES),
   /** Comma-separated words that are looked for in an order's body part. */
   bodyParts: createTextSchema(300).default(''),
-  sections: z.array(templateSectionSchema).min(1).max(20),
+  sections: z
+    .array(templateSectionSchema)
+    .min(1)
+    .max(MAX_TEMPLATE_SECTION_COUNT),
 });
 export type TemplateFields = z.infer<typeof templateFieldsSchema>;
 
 export const templateSchema = templateFieldsSchema.extend({
   id: idSchema,
-  revision: counterSchema,
+  revision: revisionSchema,
 });
 export type ReportTemplate = z.infer<typeof templateSchema>;
 

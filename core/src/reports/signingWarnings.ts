@@ -74,16 +74,23 @@ export function findSigningWarnings(
     ),
   );
   const fields = listFields(convertToPlainText(blocks)).map(([field]) => field);
-  const side = findContradictedSide(order, reportText, convertToPlainText(impression));
-  const conflictingWords = (reportText.toLowerCase().match(/\p{L}+/gu) ?? []).filter(
-    (word) => CONFLICTING_WORDS[order.patient.sex]?.test(word),
+  const side = findContradictedSide(
+    order,
+    reportText,
+    convertToPlainText(impression),
   );
+  const conflictingWords = (
+    reportText.toLowerCase().match(/\p{L}+/gu) ?? []
+  ).filter((word) => CONFLICTING_WORDS[order.patient.sex]?.test(word));
   const hasAiText = blocks.some(({ runs }) =>
     runs.some(({ marks }) => marks.includes('aiSuggested')),
   );
 
   const warnings: SigningWarning[] = [];
-  const addWarning = (kind: SigningWarning['kind'], items: string[] = []): void => {
+  const addWarning = (
+    kind: SigningWarning['kind'],
+    items: string[] = [],
+  ): void => {
     warnings.push({ kind, items: [...new Set(items)] });
   };
   if (!hasBodyText(impression)) addWarning('emptyImpression');
@@ -91,6 +98,7 @@ export function findSigningWarnings(
   if (side) addWarning(`${side}Ordered`);
   if (conflictingWords.length > 0) addWarning('sexConflict', conflictingWords);
   if (hasAiText) addWarning('uneditedAiText');
-  if (unopenedSeriesNames.length > 0) addWarning('unopenedSeries', unopenedSeriesNames);
+  if (unopenedSeriesNames.length > 0)
+    addWarning('unopenedSeries', unopenedSeriesNames);
   return warnings;
 }

@@ -43,9 +43,12 @@ export function rankTemplates<Template extends TemplateFields>(
         .split(/[,;]/)
         .map(normalizePhrase)
         .filter((keyword) => keyword.trim());
-      const matchCount = keywords.filter((keyword) => bodyPart.includes(keyword)).length;
+      const matchCount = keywords.filter((keyword) =>
+        bodyPart.includes(keyword),
+      ).length;
       const matchesModality =
-        getModalityGroup(template.modality) === getModalityGroup(order.modality);
+        getModalityGroup(template.modality) ===
+        getModalityGroup(order.modality);
       return {
         template,
         matchesModality,
@@ -55,7 +58,8 @@ export function rankTemplates<Template extends TemplateFields>(
     })
     .sort(
       (a, b) =>
-        Number(b.matchesModality) - Number(a.matchesModality) || b.score - a.score,
+        Number(b.matchesModality) - Number(a.matchesModality) ||
+        b.score - a.score,
     );
 }
 
@@ -111,7 +115,9 @@ export function mergeSections(
   const remaining = new Set(editedSections);
   const takeSection = (title: string): ReportSection | undefined => {
     const key = getSectionKey(title);
-    const match = [...remaining].find((other) => getSectionKey(other.title) === key);
+    const match = [...remaining].find(
+      (other) => getSectionKey(other.title) === key,
+    );
     if (match) remaining.delete(match);
     return match;
   };
@@ -122,6 +128,10 @@ export function mergeSections(
   const impressionIndex = sections.findIndex(
     ({ title }) => getSectionRole(title) === 'impression',
   );
-  sections.splice(impressionIndex < 0 ? sections.length : impressionIndex, 0, ...remaining);
+  sections.splice(
+    impressionIndex < 0 ? sections.length : impressionIndex,
+    0,
+    ...remaining,
+  );
   return [...preamble, ...joinSections(sections)];
 }

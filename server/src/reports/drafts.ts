@@ -10,7 +10,10 @@ import { parseReportBody } from './parseReportBody.ts';
 
 type ReportRow = Selectable<Reports>;
 
-export function checkReportWritable({ userId }: MemberContext, caseRow: CaseRow): void {
+export function checkReportWritable(
+  { userId }: MemberContext,
+  caseRow: CaseRow,
+): void {
   if (canWriteReport(caseRow, userId)) return;
   if (caseRow.status === 'final') {
     throw new ApiError('report_final', 'a final report takes only addenda');
@@ -21,14 +24,20 @@ export function checkReportWritable({ userId }: MemberContext, caseRow: CaseRow)
   throw new ApiError('not_assignee', 'caller is not the assignee of the case');
 }
 
-export async function startCase(context: MemberContext, lockedCase: CaseRow): Promise<CaseRow> {
+export async function startCase(
+  context: MemberContext,
+  lockedCase: CaseRow,
+): Promise<CaseRow> {
   return lockedCase.status === 'assigned'
     ? updateCase(context, lockedCase, { status: 'in_progress' })
     : lockedCase;
 }
 
 /** A new assignee takes over the text that the previous one saved. */
-export async function openDraft(context: MemberContext, caseId: string): Promise<Draft> {
+export async function openDraft(
+  context: MemberContext,
+  caseId: string,
+): Promise<Draft> {
   const { db, tenantId, userId: authorId, now } = context;
   const lockedCase = await lockCase(context, caseId);
   checkReportWritable(context, lockedCase);
@@ -110,11 +119,17 @@ export async function saveDraft(
   checkReportWritable(context, await lockCase(context, caseId));
   const draft = await getDraft(context, caseId);
   checkDraftRevision(draft, update);
-  const isDelayed = isLatestEditor(draft, update) && editSequence < draft.editSequence;
+  const isDelayed =
+    isLatestEditor(draft, update) && editSequence < draft.editSequence;
   const isRepeated =
     isLatestEditor(draft, update) &&
     editSequence === draft.editSequence &&
     bodyHtml === draft.bodyHtml;
   if (isDelayed || isRepeated) return draft;
-  return writeDraft(context, draft, { bodyHtml, templateId, editorId, editSequence });
+  return writeDraft(context, draft, {
+    bodyHtml,
+    templateId,
+    editorId,
+    editSequence,
+  });
 }

@@ -9,15 +9,19 @@ import { signReport } from './signReport.ts';
 import {
   createTemplate,
   deleteTemplate,
+  getTemplate,
   listTemplates,
   updateTemplate,
 } from './templates/templates.ts';
 
 export const reportModule: DomainModule = {
   routes: [
-    implementTenantRoute(reportRoutes.getSignedReport, async (context, { params }) => ({
-      report: await openSignedReport(context, params.id),
-    })),
+    implementTenantRoute(
+      reportRoutes.getSignedReport,
+      async (context, { params }) => ({
+        report: await openSignedReport(context, params.id),
+      }),
+    ),
     implementTenantRoute(reportRoutes.openDraft, (context, { params }) =>
       openDraft(context, params.id),
     ),
@@ -27,18 +31,28 @@ export const reportModule: DomainModule = {
     implementTenantRoute(reportRoutes.saveDraft, (context, { params, body }) =>
       saveDraft(context, params.id, body),
     ),
-    implementTenantRoute(reportRoutes.signReport, (context, { session, params, body }) =>
-      signReport(context, session, params.id, body),
+    implementTenantRoute(
+      reportRoutes.signReport,
+      (context, { session, params, body }) =>
+        signReport(context, session, params.id, body),
     ),
-    implementTenantRoute(reportRoutes.signAddendum, async (context, { session, params, body }) => ({
-      report: await signAddendum(context, session, params.id, body),
-    })),
+    implementTenantRoute(
+      reportRoutes.signAddendum,
+      async (context, { session, params, body }) => ({
+        report: await signAddendum(context, session, params.id, body),
+      }),
+    ),
     implementTenantRoute(reportRoutes.listTemplates, listTemplates),
+    implementTenantRoute(reportRoutes.getTemplate, (context, { params }) =>
+      getTemplate(context, params.id),
+    ),
     implementTenantRoute(reportRoutes.createTemplate, (context, { body }) =>
       createTemplate(context, body),
     ),
-    implementTenantRoute(reportRoutes.updateTemplate, (context, { params, body }) =>
-      updateTemplate(context, { ...body, id: params.id }),
+    implementTenantRoute(
+      reportRoutes.updateTemplate,
+      (context, { params, body }) =>
+        updateTemplate(context, { ...body, id: params.id }),
     ),
     implementTenantRoute(reportRoutes.deleteTemplate, (context, { params }) =>
       deleteTemplate(context, params.id),

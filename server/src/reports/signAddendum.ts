@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { NewAddendum, SignedReport } from '@sagitta/core/reports/schemas.ts';
+import type {
+  NewAddendum,
+  SignedReport,
+} from '@sagitta/core/reports/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { lockCase, updateCase } from '../cases/caseUpdates.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
@@ -21,12 +24,17 @@ export async function signAddendum(
   const repeated = await db
     .selectFrom('addenda')
     .select('id')
-    .where((eb) => eb.and({ ...fields, tenantId, id, caseId, authorId: userId }))
+    .where((eb) =>
+      eb.and({ ...fields, tenantId, id, caseId, authorId: userId }),
+    )
     .executeTakeFirst();
   if (repeated) return getSignedReport(context, caseId);
 
   if (studyRevision > lockedCase.studyRevision) {
-    throw createFieldError('studyRevision', `too_big:${lockedCase.studyRevision}`);
+    throw createFieldError(
+      'studyRevision',
+      `too_big:${lockedCase.studyRevision}`,
+    );
   }
   const { reportId, version } = await db
     .updateTable('reports')
@@ -34,26 +42,51 @@ export async function signAddendum(
     .where((eb) => eb.and({ tenantId, caseId }))
     .where('status', 'in', ['final', 'addended'])
     .returning(['id as reportId', 'version'])
-    .executeTakeFirstOrThrow(() => new ApiError('report_not_final', 'case has no final report'));
+    .executeTakeFirstOrThrow(
+      () => new ApiError('report_not_final', 'case has no final report'),
+    );
   const signer = await authenticateSigner(context, session, reauthToken);
   await db
     .insertInto('addenda')
-    .values({ ...fields, ...signer, tenantId, id, caseId, reportId, version, studyRevision, createdAt: now })
+    .values({
+      ...fields,
+      ...signer,
+      tenantId,
+      id,
+      caseId,
+      reportId,
+      version,
+      studyRevision,
+      createdAt: now,
+    })
     .onConflict((conflict) => conflict.columns(['tenantId', 'id']).doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow(() => new ApiError('id_conflict', 'id belongs to another addendum'));
+    .executeTakeFirstOrThrow(
+      () => new ApiError('id_conflict', 'id belongs to another addendum'),
+    );
 
   const { isEnteredInError } = fields;
   await updateCase(context, lockedCase, {
     // Images that arrived after the author last looked stay unacknowledged.
-    acknowledgedStudyRevision: Math.max(lockedCase.acknowledgedStudyRevision, studyRevision),
+    acknowledgedStudyRevision: Math.max(
+      lockedCase.acknowledgedStudyRevision,
+      studyRevision,
+    ),
     isEnteredInError: lockedCase.isEnteredInError || isEnteredInError,
   });
   await recordAuditEvent(
     context,
     isEnteredInError ? 'report_entered_in_error' : 'addendum_signed',
-    { entityId: caseId, patientId: lockedCase.patientId, details: { version, studyRevision } },
+    {
+      entityId: caseId,
+      patientId: lockedCase.patientId,
+      details: { version, studyRevision },
+    },
   );
-  await notifyCentre(context, isEnteredInError ? 'entered_in_error' : 'addendum_signed', lockedCase);
+  await notifyCentre(
+    context,
+    isEnteredInError ? 'entered_in_error' : 'addendum_signed',
+    lockedCase,
+  );
   return getSignedReport(context, caseId);
 }

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { hasBodyText } from '@sagitta/core/reports/document/sections.ts';
-import type { NewSignature, SignedReport } from '@sagitta/core/reports/schemas.ts';
+import type {
+  NewSignature,
+  SignedReport,
+} from '@sagitta/core/reports/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { selectCaseSummaries } from '../cases/caseQueries.ts';
 import { lockCase, updateCase, type CaseRow } from '../cases/caseUpdates.ts';
@@ -21,7 +24,10 @@ import { getSignedReport } from './signedReports.ts';
 
 function checkStudyRevision(lockedCase: CaseRow, seenRevision: number): void {
   const { studyRevision, acknowledgedStudyRevision } = lockedCase;
-  if (seenRevision !== studyRevision || acknowledgedStudyRevision < studyRevision) {
+  if (
+    seenRevision !== studyRevision ||
+    acknowledgedStudyRevision < studyRevision
+  ) {
     throw new ApiError(
       'images_not_acknowledged',
       `studyRevision is ${studyRevision}; given ${seenRevision}, acknowledged ${acknowledgedStudyRevision}`,
@@ -44,7 +50,9 @@ export async function signReport(
   const repeated = await db
     .selectFrom('reportVersions')
     .select('draftRevision')
-    .where((eb) => eb.and({ tenantId, id, caseId, status, bodyHtml, authorId: userId }))
+    .where((eb) =>
+      eb.and({ tenantId, id, caseId, status, bodyHtml, authorId: userId }),
+    )
     .executeTakeFirst();
   if (repeated) {
     return { ...repeated, report: await getSignedReport(context, caseId) };
@@ -57,7 +65,11 @@ export async function signReport(
   if (!hasBodyText(blocks)) {
     throw new ApiError('report_empty', 'bodyHtml has no text outside headings');
   }
-  const signer = await authenticateSigner(context, session, signature.reauthToken);
+  const signer = await authenticateSigner(
+    context,
+    session,
+    signature.reauthToken,
+  );
   const { patient } = await selectCaseSummaries(context)
     .where('cases.id', '=', caseId)
     .executeTakeFirstOrThrow();
@@ -79,7 +91,9 @@ export async function signReport(
     })
     .onConflict((conflict) => conflict.columns(['tenantId', 'id']).doNothing())
     .returning('id')
-    .executeTakeFirstOrThrow(() => new ApiError('id_conflict', 'id belongs to another signature'));
+    .executeTakeFirstOrThrow(
+      () => new ApiError('id_conflict', 'id belongs to another signature'),
+    );
   // Without an editorId, every request that predates the signature is stale.
   const { draftRevision } = await writeDraft(context, draft, {
     ...signedFields,

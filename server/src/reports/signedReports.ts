@@ -11,7 +11,9 @@ export async function findSignedReport(
 ): Promise<SignedReport | undefined> {
   const { db, tenantId } = context;
   const { locationTimezone } = requireRow(
-    await selectCaseSummaries(context).where('cases.id', '=', caseId).executeTakeFirst(),
+    await selectCaseSummaries(context)
+      .where('cases.id', '=', caseId)
+      .executeTakeFirst(),
     'case',
   );
   const [latestVersion, ...earlierVersions] = await db
@@ -38,7 +40,10 @@ export async function findSignedReport(
   };
 }
 
-export async function getSignedReport(context: TenantContext, caseId: string): Promise<SignedReport> {
+export async function getSignedReport(
+  context: TenantContext,
+  caseId: string,
+): Promise<SignedReport> {
   return requireRow(await findSignedReport(context, caseId), 'signed report');
 }
 

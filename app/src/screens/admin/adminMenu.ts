@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building';
+import FileText from 'lucide-react-native/icons/file-text';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Users from 'lucide-react-native/icons/users';
@@ -25,6 +26,12 @@ export const ADMIN_MENU = [
     icon: Building,
     title: 'admin.locations.title',
     description: 'admin.locations.description',
+  },
+  {
+    screen: 'Templates',
+    icon: FileText,
+    title: 'templates.title',
+    description: 'templates.description',
   },
   {
     screen: 'TenantSettings',

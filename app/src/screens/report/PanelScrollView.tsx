@@ -2,9 +2,15 @@ import type { ComponentProps, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/tokens.ts';
 
-export function PanelScrollView(props: ComponentProps<typeof ScrollView>): ReactNode {
+export function PanelScrollView(
+  props: ComponentProps<typeof ScrollView>,
+): ReactNode {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content} {...props} />
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...props}
+    />
   );
 }
 

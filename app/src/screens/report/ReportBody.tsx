@@ -14,7 +14,11 @@ import { Text } from '../../components/Text.tsx';
 import { spacing } from '../../constants/tokens.ts';
 
 /** Draws a report from its parsed blocks, so that no HTML reaches a page or a WebView. */
-export const ReportBody = memo(function ReportBody({ bodyHtml }: { bodyHtml: string }): ReactNode {
+export const ReportBody = memo(function ReportBody({
+  bodyHtml,
+}: {
+  bodyHtml: string;
+}): ReactNode {
   const { t } = useTranslation();
   return (
     <Column gap="xs">
@@ -40,7 +44,13 @@ function getRunStyle({ marks }: TextRun): TextStyle {
   };
 }
 
-function Block({ block, isFirst }: { block: ReportBlock; isFirst: boolean }): ReactNode {
+function Block({
+  block,
+  isFirst,
+}: {
+  block: ReportBlock;
+  isFirst: boolean;
+}): ReactNode {
   const content = block.runs.map((run, index) =>
     run.marks.length === 0 ? (
       run.text

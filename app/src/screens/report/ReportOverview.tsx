@@ -7,7 +7,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
-import { getVisibleData, QueryContent } from '../../components/states/QueryContent.tsx';
+import {
+  getVisibleData,
+  QueryContent,
+} from '../../components/states/QueryContent.tsx';
 import { useClaimCaseMutation } from '../../services/caseService.ts';
 import { useSignedReportQuery } from '../../services/reportService.ts';
 import { useMember } from '../../store/memberContext.ts';
@@ -25,7 +28,10 @@ interface ReportOverviewProps {
   onStart: () => void;
 }
 
-function describeUnsignedCase({ status, assigneeName }: Case, isWritable: boolean): string {
+function describeUnsignedCase(
+  { status, assigneeName }: Case,
+  isWritable: boolean,
+): string {
   if (isWritable) return i18next.t('report.assignedToYou');
   if (status === 'uploading') return i18next.t('report.awaitingImages');
   if (status === 'cancelled') return i18next.t('report.cancelled');
@@ -35,7 +41,11 @@ function describeUnsignedCase({ status, assigneeName }: Case, isWritable: boolea
 }
 
 /** The report outside the editor: what is signed, or why nothing is, and the next step. */
-export function ReportOverview({ caseDetail, isWritable, onStart }: ReportOverviewProps): ReactNode {
+export function ReportOverview({
+  caseDetail,
+  isWritable,
+  onStart,
+}: ReportOverviewProps): ReactNode {
   const { t } = useTranslation();
   const isSigner = canSignCase(caseDetail, useMember());
   const reportQuery = useSignedReportQuery(caseDetail.id);
@@ -51,7 +61,10 @@ export function ReportOverview({ caseDetail, isWritable, onStart }: ReportOvervi
           {report ? (
             <SignedReportContent report={report} />
           ) : (
-            <EmptyState icon={FileText} message={describeUnsignedCase(caseDetail, isWritable)} />
+            <EmptyState
+              icon={FileText}
+              message={describeUnsignedCase(caseDetail, isWritable)}
+            />
           )}
         </>
       )}
@@ -75,7 +88,8 @@ export function ReportOverview({ caseDetail, isWritable, onStart }: ReportOvervi
             isBusy={claimMutation.isPending}
             onPress={() => {
               onStart();
-              if (canClaim) claimMutation.mutate({ params: { id: caseDetail.id } });
+              if (canClaim)
+                claimMutation.mutate({ params: { id: caseDetail.id } });
             }}
           />
         </ActionBar>

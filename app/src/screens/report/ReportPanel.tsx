@@ -22,13 +22,20 @@ export function ReportPanel(props: ReportPanelProps): ReactNode {
   );
 }
 
-function PanelContent({ caseDetail, startsReport = false }: ReportPanelProps): ReactNode {
+function PanelContent({
+  caseDetail,
+  startsReport = false,
+}: ReportPanelProps): ReactNode {
   const { userId, canSignReports } = useMember();
   const [isStarted, setIsStarted] = useState(startsReport);
   const isWritable = canSignReports && canWriteReport(caseDetail, userId);
   return isWritable && (isStarted || caseDetail.status !== 'assigned') ? (
     <DraftPanel caseDetail={caseDetail} />
   ) : (
-    <ReportOverview caseDetail={caseDetail} isWritable={isWritable} onStart={() => setIsStarted(true)} />
+    <ReportOverview
+      caseDetail={caseDetail}
+      isWritable={isWritable}
+      onStart={() => setIsStarted(true)}
+    />
   );
 }

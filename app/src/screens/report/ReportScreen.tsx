@@ -5,7 +5,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
-import { getVisibleData, QueryContent } from '../../components/states/QueryContent.tsx';
+import {
+  getVisibleData,
+  QueryContent,
+} from '../../components/states/QueryContent.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
@@ -13,17 +16,26 @@ import { PanelScrollView } from './PanelScrollView.tsx';
 import { ReportPanel } from './ReportPanel.tsx';
 import { ReportSkeleton } from './ReportSkeleton.tsx';
 
-export function ReportScreen({ route, navigation }: ScreenProps<'Report'>): ReactNode {
+export function ReportScreen({
+  route,
+  navigation,
+}: ScreenProps<'Report'>): ReactNode {
   const { t } = useTranslation();
   const { caseId } = route.params;
   const caseQuery = useCaseQuery(caseId);
   const visibleCase = getVisibleData(caseQuery);
   return (
     <Screen
-      title={visibleCase ? formatPatientName(visibleCase.patient) : t('report.title')}
+      title={
+        visibleCase ? formatPatientName(visibleCase.patient) : t('report.title')
+      }
       subtitle={
         visibleCase &&
-        joinLabels(t('report.title'), formatStudyName(visibleCase), visibleCase.patient.mrn)
+        joinLabels(
+          t('report.title'),
+          formatStudyName(visibleCase),
+          visibleCase.patient.mrn,
+        )
       }
       icon={FileText}
       scrolls={false}

@@ -1,4 +1,7 @@
-import type { ReportVersion, SignedReport as Report } from '@sagitta/core/reports/schemas.ts';
+import type {
+  ReportVersion,
+  SignedReport as Report,
+} from '@sagitta/core/reports/schemas.ts';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,13 +23,19 @@ import { formatPatientIdentity } from './formatPatientIdentity.ts';
 import { ReportBody } from './ReportBody.tsx';
 import { ReportSkeleton } from './ReportSkeleton.tsx';
 
-const STATUS_TONES = { preliminary: 'warning', final: 'success', addended: 'success' } as const;
+const STATUS_TONES = {
+  preliminary: 'warning',
+  final: 'success',
+  addended: 'success',
+} as const;
 
 /** A case's signed report, read-only. It neither scrolls nor pads itself. */
 export function SignedReport({ caseId }: { caseId: string }): ReactNode {
   const { t } = useTranslation();
   return (
-    <QueryContent query={useSignedReportQuery(caseId)} skeleton={<ReportSkeleton />}>
+    <QueryContent
+      query={useSignedReportQuery(caseId)}
+      skeleton={<ReportSkeleton />}>
       {({ report }) =>
         report ? (
           <SignedReportContent key={caseId} report={report} />
@@ -41,11 +50,19 @@ export function SignedReport({ caseId }: { caseId: string }): ReactNode {
 export function SignedReportContent({ report }: { report: Report }): ReactNode {
   const { t } = useTranslation();
   const [showsEarlier, setShowsEarlier] = useState(false);
-  const { locationTimezone: timeZone, isEnteredInError, earlierVersions } = report;
+  const {
+    locationTimezone: timeZone,
+    isEnteredInError,
+    earlierVersions,
+  } = report;
   return (
     <Column gap="md">
       {isEnteredInError && (
-        <Callout tone="error" title={t('report.enteredInError')} message={t('report.enteredInErrorNotice')} />
+        <Callout
+          tone="error"
+          title={t('report.enteredInError')}
+          message={t('report.enteredInErrorNotice')}
+        />
       )}
       <VersionCard
         version={report}
@@ -60,7 +77,10 @@ export function SignedReportContent({ report }: { report: Report }): ReactNode {
           <Callout
             key={addendum.id}
             tone={addendum.isEnteredInError ? 'error' : 'info'}
-            title={joinLabels(t('report.addendum.title'), formatDateTime(addendum.createdAt, timeZone))}>
+            title={joinLabels(
+              t('report.addendum.title'),
+              formatDateTime(addendum.createdAt, timeZone),
+            )}>
             <Text selectable variant="note">
               {addendum.text}
             </Text>
@@ -80,7 +100,12 @@ export function SignedReportContent({ report }: { report: Report }): ReactNode {
       )}
       {showsEarlier &&
         earlierVersions.map((version) => (
-          <VersionCard key={version.version} version={version} tone="neutral" timeZone={timeZone} />
+          <VersionCard
+            key={version.version}
+            version={version}
+            tone="neutral"
+            timeZone={timeZone}
+          />
         ))}
     </Column>
   );
@@ -94,7 +119,12 @@ interface VersionCardProps {
   children?: ReactNode;
 }
 
-function VersionCard({ version, tone, timeZone, children }: VersionCardProps): ReactNode {
+function VersionCard({
+  version,
+  tone,
+  timeZone,
+  children,
+}: VersionCardProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const label = t(`report.status.${version.status}`);
@@ -111,14 +141,18 @@ function VersionCard({ version, tone, timeZone, children }: VersionCardProps): R
       <Row gap="md" style={[styles.signature, { borderColor: theme.border }]}>
         <IconTile icon={ShieldCheck} tone={tone} size={40} />
         <Column grows>
-          <Text variant="bodyStrong">{t('report.signedBy', { name: version.signerName })}</Text>
+          <Text variant="bodyStrong">
+            {t('report.signedBy', { name: version.signerName })}
+          </Text>
           <Text variant="caption" color="secondary">
             {formatDateTime(version.signedAt, timeZone)}
           </Text>
         </Column>
       </Row>
       <Text variant="caption" color="secondary">
-        {t('report.signedFor', { patient: formatPatientIdentity(version.patient) })}
+        {t('report.signedFor', {
+          patient: formatPatientIdentity(version.patient),
+        })}
       </Text>
     </Card>
   );

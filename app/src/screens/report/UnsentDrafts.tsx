@@ -13,18 +13,32 @@ interface UnsentDraftsProps {
 }
 
 /** Shows text that a reassignment, a cancellation or a signature elsewhere left unsent. */
-export function UnsentDrafts({ caseId, signedHtml }: UnsentDraftsProps): ReactNode {
+export function UnsentDrafts({
+  caseId,
+  signedHtml,
+}: UnsentDraftsProps): ReactNode {
   const { t } = useTranslation();
   const { drafts, discardDraft } = useUnsentDrafts(caseId, signedHtml);
   return drafts.map((draft) => (
-    <Card key={draft.editorId} role="region" aria-label={t('report.unsent.title')}>
-      <Callout tone="warning" title={t('report.unsent.title')} message={t('report.unsent.message')} />
+    <Card
+      key={draft.editorId}
+      role="region"
+      aria-label={t('report.unsent.title')}>
+      <Callout
+        tone="warning"
+        title={t('report.unsent.title')}
+        message={t('report.unsent.message')}
+      />
       <ReportBody bodyHtml={draft.bodyHtml} />
       <Button
         isCompact
         variant="secondary"
         label={t('unsavedChanges.discard')}
-        onPress={() => void confirmDiscard().then((isConfirmed) => isConfirmed && discardDraft(draft))}
+        onPress={() =>
+          void confirmDiscard().then(
+            (isConfirmed) => isConfirmed && discardDraft(draft),
+          )
+        }
       />
     </Card>
   ));

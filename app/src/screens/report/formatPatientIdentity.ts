@@ -4,5 +4,9 @@ import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatCalendarDate } from '../../utils/dateFormats.ts';
 
 export function formatPatientIdentity(patient: PatientSummary): string {
-  return joinLabels(formatPatientName(patient), formatCalendarDate(patient.birthDate), patient.mrn);
+  return joinLabels(
+    formatPatientName(patient),
+    formatCalendarDate(patient.birthDate),
+    patient.mrn,
+  );
 }

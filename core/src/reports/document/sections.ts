@@ -9,8 +9,14 @@ export interface ReportSection {
 
 /** Tried in order on the folded title, in English and Polish. */
 const SECTION_ROLE_PATTERNS = [
-  ['background', /clinical|history|indication|comparison|klinicz|wskazani|porownani/],
-  ['impression', /impression|conclusion|opinion|summary|assessment|wnios|podsumowani/],
+  [
+    'background',
+    /clinical|history|indication|comparison|klinicz|wskazani|porownani/,
+  ],
+  [
+    'impression',
+    /impression|conclusion|opinion|summary|assessment|wnios|podsumowani/,
+  ],
   ['findings', /finding|opis|wynik/],
 ] as const;
 

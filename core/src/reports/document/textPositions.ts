@@ -49,7 +49,10 @@ export function findAdjacentField(
     })),
   );
   if (!selection) return fields[0];
-  const compareToSelection = (field: TextRange, edge: 'start' | 'end'): number =>
+  const compareToSelection = (
+    field: TextRange,
+    edge: 'start' | 'end',
+  ): number =>
     field.blockIndex - selection.blockIndex || field[edge] - selection[edge];
   return direction === 'next'
     ? fields.find((field) => compareToSelection(field, 'end') > 0)
@@ -90,7 +93,8 @@ export function resolveInsertionPoint(
   let sectionTitle = '';
   let headingIndex = -1;
   const entries = blocks.map((block, blockIndex) => {
-    if (block.isHeading) [sectionTitle, headingIndex] = [block.text, blockIndex];
+    if (block.isHeading)
+      [sectionTitle, headingIndex] = [block.text, blockIndex];
     const distance = Math.abs(
       blockIndex - headingIndex - 1 - (point?.sectionBlockIndex ?? 0),
     );
@@ -104,18 +108,23 @@ export function resolveInsertionPoint(
   if (point && point.sectionBlockIndex >= 0) {
     const { precedingText, fieldText } = point;
     const [match] = section
-      .filter(({ isHeading, text }) => !isHeading && text.includes(precedingText))
+      .filter(
+        ({ isHeading, text }) => !isHeading && text.includes(precedingText),
+      )
       .sort((a, b) => a.distance - b.distance);
     if (match) {
       const { blockIndex, text } = match;
       const start = text.indexOf(precedingText) + precedingText.length;
-      const end = start + (text.startsWith(fieldText, start) ? fieldText.length : 0);
+      const end =
+        start + (text.startsWith(fieldText, start) ? fieldText.length : 0);
       return { range: { blockIndex, start, end }, isExact: true };
     }
   }
   const { blockIndex = 0, text = '' } =
     section.at(-1) ??
-    entries.findLast((entry) => getSectionRole(entry.sectionTitle) === 'findings') ??
+    entries.findLast(
+      (entry) => getSectionRole(entry.sectionTitle) === 'findings',
+    ) ??
     entries.at(-1) ??
     {};
   return {
@@ -131,7 +140,8 @@ export function padInsertedText(
   text: string,
 ): string {
   const needsLeadingSpace =
-    /[^\s([/]/.test(blockText.charAt(start - 1)) && !/^[.,;:)](?!\d)/.test(text);
+    /[^\s([/]/.test(blockText.charAt(start - 1)) &&
+    !/^[.,;:)](?!\d)/.test(text);
   const needsTrailingSpace = /[^\s.,;:)\]/]/.test(blockText.charAt(end));
   return `${needsLeadingSpace ? ' ' : ''}${text}${needsTrailingSpace ? ' ' : ''}`;
 }

@@ -21,7 +21,10 @@ const DEFAULT_TEMPLATES: TemplateFields[] = [
   ],
 }));
 
-export async function createDefaultTemplates({ db, tenantId }: TenantContext): Promise<void> {
+export async function createDefaultTemplates({
+  db,
+  tenantId,
+}: TenantContext): Promise<void> {
   await db
     .insertInto('reportTemplates')
     .values(

@@ -1,7 +1,8 @@
 import type { DefaultTemplate } from './DefaultTemplate.ts';
 
 const CHEST_BODY_PARTS = 'chest, thorax, lung, lungs, klatka, klatki';
-const ABDOMEN_BODY_PARTS = 'abdomen, abdo, pelvis, abdomenpelvis, brzuch, brzuszna, brzusznej, miednica, miednicy';
+const ABDOMEN_BODY_PARTS =
+  'abdomen, abdo, pelvis, abdomenpelvis, brzuch, brzuszna, brzusznej, miednica, miednicy';
 
 const CHEST_FINDINGS = [
   'Lungs and airways: No nodule, mass or consolidation. No interstitial abnormality. The central airways are patent.',
@@ -18,7 +19,8 @@ const ABDOMEN_FINDINGS = [
   'Peritoneum and nodes: No free gas or fluid. No enlarged abdominal or pelvic lymph nodes.',
   'Vessels: The abdominal aorta is of normal calibre.',
 ];
-const SKELETAL_FINDINGS = 'Bones and soft tissues: No fracture or destructive lesion.';
+const SKELETAL_FINDINGS =
+  'Bones and soft tissues: No fracture or destructive lesion.';
 
 export const CT_TEMPLATES: DefaultTemplate[] = [
   {
@@ -39,7 +41,8 @@ export const CT_TEMPLATES: DefaultTemplate[] = [
     name: 'CT cervical spine',
     modality: 'CT',
     bodyParts: 'cervical, c spine, cspine, szyjny, szyjnego',
-    technique: 'CT from the skull base to the upper thoracic spine, reviewed in three planes.',
+    technique:
+      'CT from the skull base to the upper thoracic spine, reviewed in three planes.',
     findings: [
       'Alignment: Normal, including the craniocervical and cervicothoracic junctions. The facet joints are congruent.',
       'Vertebrae: No fracture or destructive lesion. Vertebral body heights are maintained.',
@@ -53,14 +56,20 @@ export const CT_TEMPLATES: DefaultTemplate[] = [
     modality: 'CT',
     bodyParts: CHEST_BODY_PARTS,
     technique: 'CT of the chest from the lung apices to the upper abdomen.',
-    findings: [...CHEST_FINDINGS, 'Upper abdomen: No abnormality in the imaged portion.', SKELETAL_FINDINGS],
+    findings: [
+      ...CHEST_FINDINGS,
+      'Upper abdomen: No abnormality in the imaged portion.',
+      SKELETAL_FINDINGS,
+    ],
     impression: 'Normal CT of the chest.',
   },
   {
     name: 'CT pulmonary angiogram',
     modality: 'CT',
-    bodyParts: 'ctpa, pulmonary angiogram, pulmonary angiography, pulmonary arteries',
-    technique: 'CT of the chest with intravenous contrast, timed for the pulmonary arteries.',
+    bodyParts:
+      'ctpa, pulmonary angiogram, pulmonary angiography, pulmonary arteries',
+    technique:
+      'CT of the chest with intravenous contrast, timed for the pulmonary arteries.',
     findings: [
       'Pulmonary arteries: Opacification is diagnostic. No filling defect to the subsegmental level. No sign of right heart strain.',
       ...CHEST_FINDINGS,

@@ -8,7 +8,8 @@ export const MR_TEMPLATES: DefaultTemplate[] = [
     name: 'MR brain',
     modality: 'MR',
     bodyParts: 'brain, head, głowa, głowy, mózg, mózgu',
-    technique: 'Multiplanar, multisequence MRI of the brain, including diffusion-weighted imaging.',
+    technique:
+      'Multiplanar, multisequence MRI of the brain, including diffusion-weighted imaging.',
     findings: [
       'Brain: Normal signal and morphology. No restricted diffusion, haemorrhage or mass.',
       'Posterior fossa: The brainstem and cerebellum are normal. The cerebellar tonsils are normally positioned.',
@@ -30,13 +31,16 @@ export const MR_TEMPLATES: DefaultTemplate[] = [
       'C2/3 to C7/T1: No disc herniation. The canal and neural foramina are patent at every level.',
       'Soft tissues: The prevertebral and paraspinal tissues are normal. The vertebral artery flow voids are preserved.',
     ],
-    impression: 'Normal MRI of the cervical spine. No cord or nerve root compression.',
+    impression:
+      'Normal MRI of the cervical spine. No cord or nerve root compression.',
   },
   {
     name: 'MR lumbar spine',
     modality: 'MR',
-    bodyParts: 'lumbar, lumbosacral, l spine, lspine, ls spine, lędźwiowy, lędźwiowego',
-    technique: 'Sagittal and axial MRI of the lumbar spine. The lowest fully formed disc is taken as L5/S1.',
+    bodyParts:
+      'lumbar, lumbosacral, l spine, lspine, ls spine, lędźwiowy, lędźwiowego',
+    technique:
+      'Sagittal and axial MRI of the lumbar spine. The lowest fully formed disc is taken as L5/S1.',
     findings: [
       VERTEBRAL_FINDINGS,
       'Conus and cauda equina: The conus ends at a normal level and has normal signal. No cauda equina compression.',

@@ -1,13 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@sagitta/core/api/pagination.ts';
 import { MAX_TEMPLATE_COUNT } from '@sagitta/core/reports/limits.ts';
-import type { ReportTemplate, TemplateFields } from '@sagitta/core/reports/schemas.ts';
+import type {
+  ReportTemplate,
+  TemplateFields,
+} from '@sagitta/core/reports/schemas.ts';
 import { sql } from 'kysely';
 import { recordAuditEvent } from '../../audit/recordAuditEvent.ts';
 import type { TenantContext } from '../../infrastructure/database/contexts.ts';
 import { ApiError, requireRow } from '../../infrastructure/http/ApiError.ts';
+import { getNextRevision } from '../../infrastructure/http/getNextRevision.ts';
 
-export async function listTemplates({ db, tenantId }: TenantContext): Promise<Page<ReportTemplate>> {
+export async function listTemplates({
+  db,
+  tenantId,
+}: TenantContext): Promise<Page<ReportTemplate>> {
   const items = await db
     .selectFrom('reportTemplates')
     .selectAll()
@@ -15,6 +22,18 @@ export async function listTemplates({ db, tenantId }: TenantContext): Promise<Pa
     .orderBy(sql`name COLLATE "und-x-icu"`)
     .execute();
   return { items, nextCursor: null };
+}
+
+export async function getTemplate(
+  { db, tenantId }: TenantContext,
+  id: string,
+): Promise<ReportTemplate> {
+  const row = await db
+    .selectFrom('reportTemplates')
+    .selectAll()
+    .where((eb) => eb.and({ tenantId, id, isDeleted: false }))
+    .executeTakeFirst();
+  return requireRow(row, 'template');
 }
 
 /** A retry with the same `id` stores the retry's values. */
@@ -30,12 +49,19 @@ export async function createTemplate(
     .where('id', '<>', id)
     .executeTakeFirstOrThrow();
   if (templateCount >= MAX_TEMPLATE_COUNT) {
-    throw new ApiError('too_many_templates', `template count exceeds ${MAX_TEMPLATE_COUNT}`, {
-      details: { limit: MAX_TEMPLATE_COUNT },
-    });
+    throw new ApiError(
+      'too_many_templates',
+      `template count exceeds ${MAX_TEMPLATE_COUNT}`,
+      {
+        details: { limit: MAX_TEMPLATE_COUNT },
+      },
+    );
   }
   const columns = { ...fields, sections: JSON.stringify(fields.sections) };
-  await recordAuditEvent(context, 'template_saved', { entityId: id });
+  await recordAuditEvent(context, 'template_saved', {
+    entityId: id,
+    details: { name: fields.name },
+  });
   return db
     .insertInto('reportTemplates')
     .values({ ...columns, tenantId, id })
@@ -47,7 +73,9 @@ export async function createTemplate(
         .where('reportTemplates.isDeleted', '=', false),
     )
     .returningAll()
-    .executeTakeFirstOrThrow(() => new ApiError('id_conflict', 'id belongs to another template'));
+    .executeTakeFirstOrThrow(
+      () => new ApiError('id_conflict', 'id belongs to another template'),
+    );
 }
 
 export async function updateTemplate(
@@ -61,28 +89,35 @@ export async function updateTemplate(
     .where((eb) => eb.and({ tenantId, id, isDeleted: false }))
     .forNoKeyUpdate()
     .executeTakeFirst();
-  const currentRevision = requireRow(row, 'template').revision;
-  if (revision !== currentRevision) {
-    throw new ApiError('revision_conflict', `revision ${revision} is stale; current is ${currentRevision}`, {
-      details: { currentRevision },
-    });
-  }
-  await recordAuditEvent(context, 'template_saved', { entityId: id });
+  const nextRevision = getNextRevision(requireRow(row, 'template'), revision);
+  await recordAuditEvent(context, 'template_saved', {
+    entityId: id,
+    details: { name: fields.name },
+  });
   return db
     .updateTable('reportTemplates')
-    .set({ ...fields, sections: JSON.stringify(fields.sections), revision: revision + 1 })
+    .set({
+      ...fields,
+      sections: JSON.stringify(fields.sections),
+      revision: nextRevision,
+    })
     .where((eb) => eb.and({ tenantId, id }))
     .returningAll()
     .executeTakeFirstOrThrow();
 }
 
-export async function deleteTemplate(context: TenantContext, id: string): Promise<void> {
+export async function deleteTemplate(
+  context: TenantContext,
+  id: string,
+): Promise<void> {
   const row = await context.db
     .updateTable('reportTemplates')
     .set({ isDeleted: true })
     .where((eb) => eb.and({ tenantId: context.tenantId, id }))
-    .returning('id')
+    .returning('name')
     .executeTakeFirst();
-  requireRow(row, 'template');
-  await recordAuditEvent(context, 'template_deleted', { entityId: id });
+  await recordAuditEvent(context, 'template_deleted', {
+    entityId: id,
+    details: requireRow(row, 'template'),
+  });
 }

@@ -6,7 +6,13 @@ import {
   signTestReport,
   TEST_REPORT_HTML,
 } from '../../../../dev/fixtures/reports.ts';
-import { ANY_MEMBER, LOCATION_MEMBERS, NOT_STAFF, ONLY_ADMINS, ONLY_SIGNERS } from '../outcomes.ts';
+import {
+  ANY_MEMBER,
+  LOCATION_MEMBERS,
+  NOT_STAFF,
+  ONLY_ADMINS,
+  ONLY_SIGNERS,
+} from '../outcomes.ts';
 
 const LOCATION_SIGNERS = { ...LOCATION_MEMBERS, ...ONLY_SIGNERS };
 // A reauthToken belongs to one session, and each caller here has a new one. The
@@ -40,12 +46,17 @@ const buildSignedInput =
 const buildTemplateInput =
   (body) =>
   async ({ tenant }) => ({
-    params: await tenant.admin.api.callRoute(reportRoutes.createTemplate, { body: TEMPLATE }),
+    params: await tenant.admin.api.callRoute(reportRoutes.createTemplate, {
+      body: TEMPLATE,
+    }),
     body,
   });
 
 export default {
-  getSignedReport: { expected: LOCATION_MEMBERS, buildInput: buildSignedInput() },
+  getSignedReport: {
+    expected: LOCATION_MEMBERS,
+    buildInput: buildSignedInput(),
+  },
   openDraft: { expected: LOCATION_SIGNERS, buildInput: buildDraftInput() },
   getDraft: { expected: LOCATION_SIGNERS, buildInput: buildDraftInput() },
   saveDraft: {
@@ -54,13 +65,21 @@ export default {
   },
   signReport: {
     expected: SIGNATURE,
-    buildInput: buildDraftInput({ ...DRAFT, ...SIGNATURE_FIELDS, status: 'final' }),
+    buildInput: buildDraftInput({
+      ...DRAFT,
+      ...SIGNATURE_FIELDS,
+      status: 'final',
+    }),
   },
   signAddendum: {
     expected: SIGNATURE,
     buildInput: buildSignedInput({ ...SIGNATURE_FIELDS, text: 'No change.' }),
   },
   listTemplates: { expected: { ...ANY_MEMBER, ...NOT_STAFF } },
+  getTemplate: {
+    expected: { ...ANY_MEMBER, ...NOT_STAFF, foreignAdmin: 404 },
+    buildInput: buildTemplateInput(),
+  },
   createTemplate: {
     expected: { ...ANY_MEMBER, ...ONLY_ADMINS },
     buildInput: () => ({ body: TEMPLATE }),

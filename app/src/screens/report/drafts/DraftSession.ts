@@ -9,7 +9,11 @@ import type {
   SignedReport,
 } from '@sagitta/core/reports/schemas.ts';
 import { createStore } from 'zustand/vanilla';
-import { ApiError, hasErrorCode, isTransientError } from '../../../services/api/ApiError.ts';
+import {
+  ApiError,
+  hasErrorCode,
+  isTransientError,
+} from '../../../services/api/ApiError.ts';
 import type { DraftApi } from '../../../services/reportService.ts';
 import { INITIAL_DRAFT_STATE, type DraftState } from './draftState.ts';
 import {
@@ -88,7 +92,10 @@ export class DraftSession {
     if (isSynced || localCopy === 'current') {
       this.store.setState({ isSynced: false, localCopy: 'outdated' });
     }
-    this.localTimer ??= setTimeout(() => void this.saveLocally(), LOCAL_SAVE_DELAY_MS);
+    this.localTimer ??= setTimeout(
+      () => void this.saveLocally(),
+      LOCAL_SAVE_DELAY_MS,
+    );
     this.scheduleServerSave(SERVER_SAVE_DELAY_MS);
   }
 
@@ -179,7 +186,10 @@ export class DraftSession {
       // If the response is lost, the signed text mustn't look like another editor's.
       this.ancestorHtmls.push(update.bodyHtml);
       try {
-        const result = await this.dependencies.api.signReport({ ...fields, ...update });
+        const result = await this.dependencies.api.signReport({
+          ...fields,
+          ...update,
+        });
         this.confirmSave(update, result.draftRevision);
         return result.report;
       } catch (error) {
@@ -208,7 +218,12 @@ export class DraftSession {
   private showContent({ bodyHtml, templateId }: DraftContent): void {
     this.readHtml = () => bodyHtml;
     const contentKey = this.state.contentKey + 1;
-    this.store.setState({ isLoaded: true, isBlank: !bodyHtml, templateId, contentKey });
+    this.store.setState({
+      isLoaded: true,
+      isBlank: !bodyHtml,
+      templateId,
+      contentKey,
+    });
   }
 
   private scheduleServerSave(delayMs: number): void {
@@ -232,7 +247,8 @@ export class DraftSession {
       );
       this.store.setState({ error });
       if (!this.state.isSynced) {
-        if (!error || isTransientError(error)) this.scheduleServerSave(RETRY_DELAY_MS);
+        if (!error || isTransientError(error))
+          this.scheduleServerSave(RETRY_DELAY_MS);
       } else if (this.hasMoreLocalDrafts && !error) {
         void this.openDraft();
       }
@@ -253,7 +269,10 @@ export class DraftSession {
     }
   }
 
-  private confirmSave({ bodyHtml, editSequence }: DraftUpdate, draftRevision: number): void {
+  private confirmSave(
+    { bodyHtml, editSequence }: DraftUpdate,
+    draftRevision: number,
+  ): void {
     this.draftRevision = draftRevision;
     this.ancestorHtmls = [bodyHtml];
     if (editSequence !== this.editSequence) return;
@@ -294,7 +313,10 @@ export class DraftSession {
     const candidates: LocalDraft[] = [];
     for (const record of await this.dependencies.localDrafts.listRecords()) {
       if (record.editorId === this.editorId) continue;
-      if (includesEdit(this.history, record) || (serverDraft && isSuperseded(record, serverDraft))) {
+      if (
+        includesEdit(this.history, record) ||
+        (serverDraft && isSuperseded(record, serverDraft))
+      ) {
         this.removeLocalDraft(record.editorId);
       } else {
         candidates.push(record);
@@ -306,7 +328,10 @@ export class DraftSession {
 
     // Under the same editorId, the server would take this text as a successor of ours.
     this.editorId = this.dependencies.createEditorId();
-    this.history = { ...localDraft.history, [localDraft.editorId]: localDraft.editSequence };
+    this.history = {
+      ...localDraft.history,
+      [localDraft.editorId]: localDraft.editSequence,
+    };
     this.draftRevision = localDraft.draftRevision;
     this.ancestorHtmls = [];
     this.replaceContent(localDraft);
@@ -315,5 +340,6 @@ export class DraftSession {
 }
 
 function checkLength({ bodyHtml }: DraftContent): void {
-  if (bodyHtml.length > MAX_REPORT_LENGTH) throw new ApiError('report_too_large');
+  if (bodyHtml.length > MAX_REPORT_LENGTH)
+    throw new ApiError('report_too_large');
 }

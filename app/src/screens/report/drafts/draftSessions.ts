@@ -17,7 +17,9 @@ let authorId: string | undefined;
 let allowPageUnload: (() => void) | undefined;
 
 function saveAllDrafts(): Promise<unknown> {
-  return Promise.all([...sessionsByCaseId.values()].map((session) => session.saveNow()));
+  return Promise.all(
+    [...sessionsByCaseId.values()].map((session) => session.saveNow()),
+  );
 }
 
 /** The browser asks before closing only while a text is stored nowhere. */

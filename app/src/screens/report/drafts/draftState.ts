@@ -33,7 +33,12 @@ export const INITIAL_DRAFT_STATE: DraftState = {
 
 export type SaveStatus = 'saved' | 'saving' | 'savedLocally' | 'unsaved';
 
-export function getSaveStatus({ isSynced, localCopy, error, conflict }: DraftState): SaveStatus {
+export function getSaveStatus({
+  isSynced,
+  localCopy,
+  error,
+  conflict,
+}: DraftState): SaveStatus {
   if (isSynced) return 'saved';
   if ((!error && !conflict) || localCopy === 'outdated') return 'saving';
   return localCopy === 'current' ? 'savedLocally' : 'unsaved';

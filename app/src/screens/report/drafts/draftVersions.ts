@@ -1,5 +1,9 @@
 import { sanitizeReportHtml } from '@sagitta/core/reports/document/sanitizeReportHtml.ts';
-import type { Draft, DraftContent, DraftUpdate } from '@sagitta/core/reports/schemas.ts';
+import type {
+  Draft,
+  DraftContent,
+  DraftUpdate,
+} from '@sagitta/core/reports/schemas.ts';
 
 /** A version vector: by `editorId`, the last `editSequence` that a text includes. */
 export type EditHistory = Record<string, number>;
@@ -12,8 +16,13 @@ export interface LocalDraft extends DraftUpdate {
   storedAt: number;
 }
 
-export function hasSameText(first: DraftContent, second: DraftContent): boolean {
-  return sanitizeReportHtml(first.bodyHtml) === sanitizeReportHtml(second.bodyHtml);
+export function hasSameText(
+  first: DraftContent,
+  second: DraftContent,
+): boolean {
+  return (
+    sanitizeReportHtml(first.bodyHtml) === sanitizeReportHtml(second.bodyHtml)
+  );
 }
 
 export function includesEdit(
@@ -24,7 +33,10 @@ export function includesEdit(
 }
 
 /** Whether the server's draft makes `localDraft` redundant. */
-export function isSuperseded(localDraft: LocalDraft, serverDraft: Draft): boolean {
+export function isSuperseded(
+  localDraft: LocalDraft,
+  serverDraft: Draft,
+): boolean {
   return (
     (serverDraft.editorId === localDraft.editorId &&
       serverDraft.editSequence >= localDraft.editSequence) ||

@@ -1,7 +1,9 @@
 import { AppState } from 'react-native';
 
 /** Calls `listener` when the user leaves the app or returns to it. */
-export function subscribeToForeground(listener: (isInForeground: boolean) => void): () => void {
+export function subscribeToForeground(
+  listener: (isInForeground: boolean) => void,
+): () => void {
   const subscription = AppState.addEventListener('change', (state) => {
     listener(state === 'active');
   });

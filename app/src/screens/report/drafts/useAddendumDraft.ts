@@ -1,4 +1,7 @@
-import { addendumFieldsSchema, type Addendum } from '@sagitta/core/reports/schemas.ts';
+import {
+  addendumFieldsSchema,
+  type Addendum,
+} from '@sagitta/core/reports/schemas.ts';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { showErrorToast } from '../../../utils/toasts.ts';
@@ -20,7 +23,9 @@ export function useAddendumDraft(
   onRecover: (text: string) => string,
 ): (text: string) => void {
   const [editorId] = useState(randomUUID);
-  const [records] = useState(() => createLocalRecordStore<LocalAddendum>('addendum', caseId));
+  const [records] = useState(() =>
+    createLocalRecordStore<LocalAddendum>('addendum', caseId),
+  );
 
   function storeText(text: string): Promise<void> {
     return text
@@ -29,7 +34,9 @@ export function useAddendumDraft(
   }
 
   const recoverRecords = useEffectEvent(async (allRecords: LocalAddendum[]) => {
-    const otherRecords = allRecords.filter((record) => record.editorId !== editorId);
+    const otherRecords = allRecords.filter(
+      (record) => record.editorId !== editorId,
+    );
     const unsignedTexts = otherRecords
       .map((record) => record.text)
       .filter((text) => {
@@ -39,14 +46,17 @@ export function useAddendumDraft(
     if (unsignedTexts.length > 0) {
       await storeText(onRecover([...new Set(unsignedTexts)].join('\n\n')));
     }
-    for (const record of otherRecords) await records.removeRecord(record.editorId);
+    for (const record of otherRecords)
+      await records.removeRecord(record.editorId);
   });
 
   useEffect(() => {
     let isMounted = true;
     records
       .listRecords()
-      .then((allRecords) => (isMounted ? recoverRecords(allRecords) : undefined))
+      .then((allRecords) =>
+        isMounted ? recoverRecords(allRecords) : undefined,
+      )
       .catch(showErrorToast);
     return () => {
       isMounted = false;

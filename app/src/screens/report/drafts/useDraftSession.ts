@@ -36,6 +36,9 @@ export function useDraftSession({ id, assignedAt }: Case): {
       return () => void session.saveNow();
     }, [session, viewId]),
   );
-  const isActiveView = useStore(session.store, (state) => state.activeViewId === viewId);
+  const isActiveView = useStore(
+    session.store,
+    (state) => state.activeViewId === viewId,
+  );
   return { session, isActiveView };
 }

@@ -10,7 +10,9 @@ export function useUnsentDrafts(
   caseId: string,
   signedHtml: string | undefined,
 ): { drafts: LocalDraft[]; discardDraft: (draft: LocalDraft) => void } {
-  const [localDrafts] = useState(() => createLocalRecordStore<LocalDraft>('report', caseId));
+  const [localDrafts] = useState(() =>
+    createLocalRecordStore<LocalDraft>('report', caseId),
+  );
   const [drafts, setDrafts] = useState<LocalDraft[]>([]);
 
   useEffect(() => {

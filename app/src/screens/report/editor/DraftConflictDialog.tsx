@@ -21,7 +21,10 @@ interface DraftConflictDialogProps {
 }
 
 /** Nothing is preselected: the dialog can open in mid-sentence, and the next key must not choose. */
-export function DraftConflictDialog({ session, serverDraft }: DraftConflictDialogProps): ReactNode {
+export function DraftConflictDialog({
+  session,
+  serverDraft,
+}: DraftConflictDialogProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const isDesktop = useIsDesktop();
@@ -31,9 +34,16 @@ export function DraftConflictDialog({ session, serverDraft }: DraftConflictDialo
   );
   const Group = isDesktop ? Row : Column;
   return (
-    <Dialog title={t('report.conflict.title')} icon={GitCompareArrows} iconTone="warning" maxWidth={860}>
+    <Dialog
+      title={t('report.conflict.title')}
+      icon={GitCompareArrows}
+      iconTone="warning"
+      maxWidth={860}>
       <Text color="secondary">{t('report.conflict.message')}</Text>
-      <Group role="radiogroup" gap="md" align={isDesktop ? 'flex-start' : undefined}>
+      <Group
+        role="radiogroup"
+        gap="md"
+        align={isDesktop ? 'flex-start' : undefined}>
         {VERSIONS.map((version) => (
           <Column key={version} grows={isDesktop}>
             <SelectionCard
@@ -51,7 +61,9 @@ export function DraftConflictDialog({ session, serverDraft }: DraftConflictDialo
                     key={index}
                     variant={isDifferent ? 'bodyStrong' : 'body'}
                     color={isDifferent ? 'warning' : 'secondary'}
-                    style={isDifferent && { backgroundColor: theme.tints.warning }}>
+                    style={
+                      isDifferent && { backgroundColor: theme.tints.warning }
+                    }>
                     {text}
                   </Text>
                 ))}

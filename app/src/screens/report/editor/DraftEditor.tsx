@@ -56,7 +56,9 @@ export function DraftEditor({ caseDetail, session }: DraftProps): ReactNode {
             onChange={(readHtml) => session.recordEdit(readHtml)}
             onFormatsChange={updateFormats}
             onWordEnd={(word) => editor && expandMacro(editor, word, macros)}
-            onTab={(direction) => editor !== null && selectAdjacentField(editor, direction)}
+            onTab={(direction) =>
+              editor !== null && selectAdjacentField(editor, direction)
+            }
           />
         </Column>
       </Column>

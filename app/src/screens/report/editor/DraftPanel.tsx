@@ -15,9 +15,13 @@ export function DraftPanel({ caseDetail }: { caseDetail: Case }): ReactNode {
   const isLoaded = useStore(session.store, (state) => state.isLoaded);
   const isBlank = useStore(session.store, (state) => state.isBlank);
   const conflict = useStore(session.store, (state) => state.conflict);
-  const loadError = useStore(session.store, (state) => !state.isLoaded && state.error);
+  const loadError = useStore(
+    session.store,
+    (state) => !state.isLoaded && state.error,
+  );
 
-  if (loadError) return <ErrorState error={loadError} onRetry={() => session.openDraft()} />;
+  if (loadError)
+    return <ErrorState error={loadError} onRetry={() => session.openDraft()} />;
   if (!isLoaded || !isActiveView) {
     return (
       <PanelScrollView>
@@ -30,7 +34,11 @@ export function DraftPanel({ caseDetail }: { caseDetail: Case }): ReactNode {
     <>
       <Content caseDetail={caseDetail} session={session} />
       {conflict && (
-        <DraftConflictDialog key={conflict.draftRevision} session={session} serverDraft={conflict} />
+        <DraftConflictDialog
+          key={conflict.draftRevision}
+          session={session}
+          serverDraft={conflict}
+        />
       )}
     </>
   );

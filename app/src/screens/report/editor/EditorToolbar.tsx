@@ -14,7 +14,11 @@ import { IconButton } from '../../../components/IconButton.tsx';
 import { Column } from '../../../components/Layout.tsx';
 import { showInfoToast } from '../../../utils/toasts.ts';
 import { MacroSheet } from '../macros/MacroSheet.tsx';
-import { TEXT_FORMATS, type RichTextHandle, type TextFormat } from '../richText/types.ts';
+import {
+  TEXT_FORMATS,
+  type RichTextHandle,
+  type TextFormat,
+} from '../richText/types.ts';
 import { insertAtCursor, selectAdjacentField } from './editorCommands.ts';
 
 const FORMAT_ICONS: Record<TextFormat, LucideIcon> = {
@@ -31,7 +35,10 @@ interface EditorToolbarProps {
   activeFormats: TextFormat[];
 }
 
-export function EditorToolbar({ editor, activeFormats }: EditorToolbarProps): ReactNode {
+export function EditorToolbar({
+  editor,
+  activeFormats,
+}: EditorToolbarProps): ReactNode {
   const { t } = useTranslation();
   const [showsMacros, setShowsMacros] = useState(false);
 
@@ -61,8 +68,16 @@ export function EditorToolbar({ editor, activeFormats }: EditorToolbarProps): Re
         />
       ))}
       <Column grows />
-      <IconButton icon={Brackets} label={t('report.editor.nextField')} onPress={selectNextField} />
-      <IconButton icon={Zap} label={t('report.macros.title')} onPress={() => setShowsMacros(true)} />
+      <IconButton
+        icon={Brackets}
+        label={t('report.editor.nextField')}
+        onPress={selectNextField}
+      />
+      <IconButton
+        icon={Zap}
+        label={t('report.macros.title')}
+        onPress={() => setShowsMacros(true)}
+      />
       {showsMacros && editor && (
         <MacroSheet
           onInsert={(text) => insertAtCursor(editor, text)}

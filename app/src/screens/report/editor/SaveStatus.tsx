@@ -21,20 +21,28 @@ const STATUS_CHIPS: Record<SaveStatus, { tone: Tone; icon: LucideIcon }> = {
   unsaved: { tone: 'error', icon: TriangleAlert },
 };
 
-export function SaveStatusChip({ session }: Pick<DraftProps, 'session'>): ReactNode {
+export function SaveStatusChip({
+  session,
+}: Pick<DraftProps, 'session'>): ReactNode {
   const { t } = useTranslation();
   const status = useStore(session.store, getSaveStatus);
-  return <Chip label={t(`report.saveStatus.${status}`)} {...STATUS_CHIPS[status]} />;
+  return (
+    <Chip label={t(`report.saveStatus.${status}`)} {...STATUS_CHIPS[status]} />
+  );
 }
 
 /** Explains a failure that waiting won't cure. */
-export function SaveFailureNotice({ session }: Pick<DraftProps, 'session'>): ReactNode {
+export function SaveFailureNotice({
+  session,
+}: Pick<DraftProps, 'session'>): ReactNode {
   const { t } = useTranslation();
   const state = useStore(session.store);
   if (state.error && !isTransientError(state.error)) {
     return <Callout tone="error" message={getErrorMessage(state.error)} />;
   }
   return (
-    getSaveStatus(state) === 'unsaved' && <Callout tone="error" message={t('report.unsavedNotice')} />
+    getSaveStatus(state) === 'unsaved' && (
+      <Callout tone="error" message={t('report.unsavedNotice')} />
+    )
   );
 }

@@ -12,7 +12,11 @@ export interface TextSegment {
   isDifferent: boolean;
 }
 
-function shortenUnchangedText(text: string, isFirst: boolean, isLast: boolean): string {
+function shortenUnchangedText(
+  text: string,
+  isFirst: boolean,
+  isLast: boolean,
+): string {
   if (text.length <= 3 * CONTEXT_LENGTH || (isFirst && isLast)) return text;
   const head = isFirst ? '' : text.slice(0, CONTEXT_LENGTH).replace(/\S*$/, '');
   const tail = isLast ? '' : text.slice(-CONTEXT_LENGTH).replace(/^\S*/, '');
@@ -26,7 +30,9 @@ export function compareDrafts(
 ): Record<'local' | 'server', TextSegment[]> {
   const localText = convertToPlainText(parseReportHtml(localHtml));
   const serverText = convertToPlainText(parseReportHtml(serverHtml));
-  const changes = diffWordsWithSpace(serverText, localText, { maxEditLength: MAX_EDIT_LENGTH }) ?? [
+  const changes = diffWordsWithSpace(serverText, localText, {
+    maxEditLength: MAX_EDIT_LENGTH,
+  }) ?? [
     { value: serverText, removed: true, added: false },
     { value: localText, removed: false, added: true },
   ];
@@ -36,7 +42,11 @@ export function compareDrafts(
       const isDifferent = change.added || change.removed;
       const text = isDifferent
         ? change.value
-        : shortenUnchangedText(change.value, index === 0, index === changes.length - 1);
+        : shortenUnchangedText(
+            change.value,
+            index === 0,
+            index === changes.length - 1,
+          );
       return { text, isDifferent };
     });
   return { local: listSegments('removed'), server: listSegments('added') };

@@ -22,7 +22,10 @@ export interface TextInsertion {
 }
 
 /** Leaves the focus alone, and replaces nothing but a selected `[field]`. */
-export function insertAtPoint(editor: RichTextHandle, insertion: TextInsertion): void {
+export function insertAtPoint(
+  editor: RichTextHandle,
+  insertion: TextInsertion,
+): void {
   const text = insertion.text.replace(/\r\n?/g, '\n').trim();
   if (!text) return;
   const editorText = editor.readText();
@@ -32,7 +35,10 @@ export function insertAtPoint(editor: RichTextHandle, insertion: TextInsertion):
     const blockText = editorText.blocks[range.blockIndex]?.text ?? '';
     editor.replaceRange(range, padInsertedText(blockText, range, text));
   } else {
-    const paragraphs = createParagraphs(text, isAiSuggested ? ['aiSuggested'] : []);
+    const paragraphs = createParagraphs(
+      text,
+      isAiSuggested ? ['aiSuggested'] : [],
+    );
     editor.insertBlocks(range.blockIndex, serializeBlocks(paragraphs));
   }
 }
@@ -47,7 +53,11 @@ function replaceAndSelect(
   editor.replaceRange(range, text);
   const [field] = listFields(text);
   const start = range.start + (field?.index ?? text.length + cursorOffset);
-  editor.selectRange({ ...range, start, end: start + (field?.[0].length ?? 0) });
+  editor.selectRange({
+    ...range,
+    start,
+    end: start + (field?.[0].length ?? 0),
+  });
 }
 
 /** Inserts `text` as if it were typed. */
@@ -55,11 +65,19 @@ export function insertAtCursor(editor: RichTextHandle, text: string): void {
   const { blocks, selection } = editor.readText();
   const block = selection && blocks[selection.blockIndex];
   if (!block || block.isHeading) return insertAtPoint(editor, { text });
-  replaceAndSelect(editor, selection, padInsertedText(block.text, selection, text));
+  replaceAndSelect(
+    editor,
+    selection,
+    padInsertedText(block.text, selection, text),
+  );
 }
 
 /** Replaces `.shortcut`, typed before the space at the cursor, with the macro's text. */
-export function expandMacro(editor: RichTextHandle, word: string, macros: Macro[]): void {
+export function expandMacro(
+  editor: RichTextHandle,
+  word: string,
+  macros: Macro[],
+): void {
   const typedText = word.normalize('NFC').toLowerCase();
   const macro = macros.find(({ shortcut }) => `.${shortcut}` === typedText);
   if (!macro) return;
@@ -79,7 +97,8 @@ export function selectAdjacentField(
 ): boolean {
   const editorText = editor.readText();
   let field = findAdjacentField(editorText, direction);
-  if (wrapsAround) field ??= findAdjacentField({ ...editorText, selection: null }, direction);
+  if (wrapsAround)
+    field ??= findAdjacentField({ ...editorText, selection: null }, direction);
   if (field) editor.selectRange(field);
   return field !== undefined;
 }

@@ -32,7 +32,10 @@ function applyPendingInsertions(): void {
 }
 
 /** Returns the function that unregisters the editor. */
-export function registerEditor(caseId: string, editor: RichTextHandle): () => void {
+export function registerEditor(
+  caseId: string,
+  editor: RichTextHandle,
+): () => void {
   editorsByCaseId.set(caseId, editor);
   applyPendingInsertions();
   return () => {
@@ -50,7 +53,10 @@ export function captureInsertionPoint(caseId: string): InsertionPoint | null {
  * Inserts text into the draft of `caseId`, at once or when its editor next
  * opens. Resolves false if the user or tenant changes first.
  */
-export function insertReportText(caseId: string, insertion: TextInsertion): Promise<boolean> {
+export function insertReportText(
+  caseId: string,
+  insertion: TextInsertion,
+): Promise<boolean> {
   return new Promise((resolve) => {
     pendingInsertions.add({ caseId, insertion, resolve });
     applyPendingInsertions();

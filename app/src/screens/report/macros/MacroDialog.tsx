@@ -1,4 +1,7 @@
-import { macroFieldsSchema, type Macro } from '@sagitta/core/reports/schemas.ts';
+import {
+  macroFieldsSchema,
+  type Macro,
+} from '@sagitta/core/reports/schemas.ts';
 import Zap from 'lucide-react-native/icons/zap';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +11,10 @@ import { FormTextField } from '../../../components/forms/FormFields.tsx';
 import { useSubmit } from '../../../components/forms/useSubmit.ts';
 import { confirmDiscard } from '../../../components/forms/useUnsavedChangesGuard.ts';
 import { useZodForm } from '../../../components/forms/useZodForm.ts';
-import { useDeleteMacroMutation, useSaveMacroMutation } from '../../../services/reportService.ts';
+import {
+  useDeleteMacroMutation,
+  useSaveMacroMutation,
+} from '../../../services/reportService.ts';
 import { requestConfirmation } from '../../../store/confirmationStore.ts';
 
 interface MacroDialogProps {
@@ -17,7 +23,10 @@ interface MacroDialogProps {
   onDismiss: () => void;
 }
 
-export function MacroDialog({ macro: { id, shortcut, text }, onDismiss }: MacroDialogProps): ReactNode {
+export function MacroDialog({
+  macro: { id, shortcut, text },
+  onDismiss,
+}: MacroDialogProps): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(macroFieldsSchema, { shortcut, text });
   const { isDirty, isSubmitting } = form.formState;
@@ -38,12 +47,17 @@ export function MacroDialog({ macro: { id, shortcut, text }, onDismiss }: MacroD
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deleteMutation.mutate({ params: { id } }, { onSuccess: onDismiss });
+    if (isConfirmed)
+      deleteMutation.mutate({ params: { id } }, { onSuccess: onDismiss });
   }
 
   return (
     <Dialog
-      title={shortcut ? t('report.macros.edit', { shortcut }) : t('report.macros.new')}
+      title={
+        shortcut
+          ? t('report.macros.edit', { shortcut })
+          : t('report.macros.new')
+      }
       icon={Zap}
       maxWidth={480}
       onDismiss={() => void dismissDialog()}>
@@ -62,7 +76,12 @@ export function MacroDialog({ macro: { id, shortcut, text }, onDismiss }: MacroD
         hint={t('report.macros.textHint')}
         multiline
       />
-      <Button isCompact label={t('common.save')} isBusy={isSubmitting} onPress={submitForm} />
+      <Button
+        isCompact
+        label={t('common.save')}
+        isBusy={isSubmitting}
+        onPress={submitForm}
+      />
       {shortcut !== '' && (
         <Button
           isCompact

@@ -24,11 +24,17 @@ interface MacroSheetProps {
   onDismiss: () => void;
 }
 
-export function MacroSheet({ onInsert, onDismiss }: MacroSheetProps): ReactNode {
+export function MacroSheet({
+  onInsert,
+  onDismiss,
+}: MacroSheetProps): ReactNode {
   const { t } = useTranslation();
   const macrosQuery = useMacrosQuery();
   const [editedMacro, setEditedMacro] = useState<Macro | null>(null);
-  if (editedMacro) return <MacroDialog macro={editedMacro} onDismiss={() => setEditedMacro(null)} />;
+  if (editedMacro)
+    return (
+      <MacroDialog macro={editedMacro} onDismiss={() => setEditedMacro(null)} />
+    );
 
   function insertMacro({ text }: Macro): void {
     onDismiss();
@@ -44,10 +50,18 @@ export function MacroSheet({ onInsert, onDismiss }: MacroSheetProps): ReactNode 
         variant="tinted"
         icon={Plus}
         label={t('report.macros.new')}
-        onPress={() => setEditedMacro({ id: randomUUID(), shortcut: '', text: '' })}
+        onPress={() =>
+          setEditedMacro({ id: randomUUID(), shortcut: '', text: '' })
+        }
       />
       <QueryContent query={macrosQuery} skeleton={<CardSkeletons count={2} />}>
-        {(macros) => <MacroList macros={macros} onSelect={insertMacro} onEdit={setEditedMacro} />}
+        {(macros) => (
+          <MacroList
+            macros={macros}
+            onSelect={insertMacro}
+            onEdit={setEditedMacro}
+          />
+        )}
       </QueryContent>
     </Sheet>
   );
@@ -68,7 +82,11 @@ function MacroList({ macros, onSelect, onEdit }: MacroListProps): ReactNode {
   return (
     <>
       {macros.length > SEARCH_THRESHOLD && (
-        <SearchField label={t('common.search')} value={query} onChangeText={setQuery} />
+        <SearchField
+          label={t('common.search')}
+          value={query}
+          onChangeText={setQuery}
+        />
       )}
       {matches.map((macro) => (
         <ListRow

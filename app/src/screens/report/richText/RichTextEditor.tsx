@@ -21,7 +21,11 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
   const textRef = useRef<EditorText>({ blocks: [], selection: null });
   const detachRef = useRef<() => void>(undefined);
   const [crashCount, setCrashCount] = useState(0);
-  const cssText = buildEditorCss('body [contenteditable]', theme, t('report.aiSuggested'));
+  const cssText = buildEditorCss(
+    'body [contenteditable]',
+    theme,
+    t('report.aiSuggested'),
+  );
   const editorStyle = useMemo(
     () => ({ backgroundColor: theme.card, color: theme.text.primary, cssText }),
     [theme, cssText],
@@ -41,7 +45,8 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
         runCommand('selectRange', range);
       },
       replaceRange: (range, text) => runCommand('replaceRange', range, text),
-      insertBlocks: (blockIndex, html) => runCommand('insertBlocks', blockIndex, html),
+      insertBlocks: (blockIndex, html) =>
+        runCommand('insertBlocks', blockIndex, html),
       toggleFormat: (format) => runCommand('toggleFormat', format),
     };
   }
@@ -54,7 +59,11 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
   function loadPage(): void {
     detachEditor();
     editorRef.current?.command(PAGE_SCRIPT);
-    runCommand('loadHtml', sanitizeReportHtml(props.getInitialHtml()), props.label);
+    runCommand(
+      'loadHtml',
+      sanitizeReportHtml(props.getInitialHtml()),
+      props.label,
+    );
   }
 
   function handleMessage({ type, data }: PageMessage): void {

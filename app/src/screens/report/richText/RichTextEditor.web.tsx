@@ -3,7 +3,10 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../../constants/theme.ts';
 import { buildEditorCss } from './buildEditorCss.ts';
-import { createTipTapEditor, EDITOR_CLASS } from './tiptap/createTipTapEditor.ts';
+import {
+  createTipTapEditor,
+  EDITOR_CLASS,
+} from './tiptap/createTipTapEditor.ts';
 import { createTipTapHandle } from './tiptap/createTipTapHandle.ts';
 import type { RichTextEditorProps } from './types.ts';
 
@@ -19,7 +22,9 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
   const getProps = useEffectEvent(() => props);
 
   useEffect(() => {
-    const editor: Editor = createTipTapEditor(containerRef.current, () => getProps());
+    const editor: Editor = createTipTapEditor(containerRef.current, () =>
+      getProps(),
+    );
     const detachEditor = getProps().onAttach(createTipTapHandle(editor));
     return () => {
       detachEditor();
@@ -30,7 +35,8 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
   return (
     <>
       <style>
-        {buildEditorCss(`.${EDITOR_CLASS}`, theme, t('report.aiSuggested')) + BROWSER_CSS}
+        {buildEditorCss(`.${EDITOR_CLASS}`, theme, t('report.aiSuggested')) +
+          BROWSER_CSS}
       </style>
       <div ref={containerRef} style={containerStyle} />
     </>
@@ -38,4 +44,8 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
 }
 
 // Containment keeps a keystroke's layout inside the editor.
-const containerStyle = { flex: 1, overflowY: 'auto', contain: 'strict' } as const;
+const containerStyle = {
+  flex: 1,
+  overflowY: 'auto',
+  contain: 'strict',
+} as const;

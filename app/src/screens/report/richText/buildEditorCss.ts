@@ -5,7 +5,11 @@ import { radii, spacing, typography } from '../../../constants/tokens.ts';
 export const FIELD_CLASS = 'report-field';
 
 /** Styles the editable element `selector` as ReportBody draws a signed report. */
-export function buildEditorCss(selector: string, theme: Theme, aiLabel: string): string {
+export function buildEditorCss(
+  selector: string,
+  theme: Theme,
+  aiLabel: string,
+): string {
   const { note, label } = typography;
   const aiBlock = `${selector} :is(p, div, li):has(> [${AI_SUGGESTED_ATTRIBUTE}])`;
   return `

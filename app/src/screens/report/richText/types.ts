@@ -1,4 +1,7 @@
-import type { EditorText, TextRange } from '@sagitta/core/reports/document/textPositions.ts';
+import type {
+  EditorText,
+  TextRange,
+} from '@sagitta/core/reports/document/textPositions.ts';
 
 export const TEXT_FORMATS = [
   'bold',

@@ -13,7 +13,10 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.tsx';
 import { Callout } from '../../../components/Callout.tsx';
 import { Card } from '../../../components/Card.tsx';
-import { FormCheckbox, FormTextField } from '../../../components/forms/FormFields.tsx';
+import {
+  FormCheckbox,
+  FormTextField,
+} from '../../../components/forms/FormFields.tsx';
 import { useSubmit } from '../../../components/forms/useSubmit.ts';
 import { confirmDiscard } from '../../../components/forms/useUnsavedChangesGuard.ts';
 import { useZodForm } from '../../../components/forms/useZodForm.ts';
@@ -33,21 +36,35 @@ interface AddendumPanelProps {
 }
 
 /** A final report as a signer sees it: with a form for an addendum above it. */
-export function AddendumPanel({ caseDetail, signedAddenda, children }: AddendumPanelProps): ReactNode {
+export function AddendumPanel({
+  caseDetail,
+  signedAddenda,
+  children,
+}: AddendumPanelProps): ReactNode {
   const { t } = useTranslation();
-  const form = useZodForm(addendumFieldsSchema, { text: '', isEnteredInError: false });
+  const form = useZodForm(addendumFieldsSchema, {
+    text: '',
+    isEnteredInError: false,
+  });
   const signMutation = useSignAddendumMutation();
   const [isWriting, setIsWriting] = useState(false);
-  const [addendumToSign, setAddendumToSign] = useState<Omit<NewAddendum, 'reauthToken'> | null>(null);
+  const [addendumToSign, setAddendumToSign] = useState<Omit<
+    NewAddendum,
+    'reauthToken'
+  > | null>(null);
   // Signing the same values again is a retry, and must not make a second addendum.
   const lastAttemptRef = useRef<{ valuesKey: string; id: string }>(null);
 
-  const storeText = useAddendumDraft(caseDetail.id, signedAddenda, (recoveredText) => {
-    const text = recoveredText + form.getValues('text');
-    form.setValue('text', text);
-    setIsWriting(true);
-    return text;
-  });
+  const storeText = useAddendumDraft(
+    caseDetail.id,
+    signedAddenda,
+    (recoveredText) => {
+      const text = recoveredText + form.getValues('text');
+      form.setValue('text', text);
+      setIsWriting(true);
+      return text;
+    },
+  );
 
   const submitForm = useSubmit(form, (values) => {
     const valuesKey = JSON.stringify(values);
@@ -55,7 +72,11 @@ export function AddendumPanel({ caseDetail, signedAddenda, children }: AddendumP
       lastAttemptRef.current = { valuesKey, id: randomUUID() };
     }
     const { id } = lastAttemptRef.current;
-    setAddendumToSign({ ...values, id, studyRevision: caseDetail.studyRevision });
+    setAddendumToSign({
+      ...values,
+      id,
+      studyRevision: caseDetail.studyRevision,
+    });
     return Promise.resolve();
   });
 
@@ -86,7 +107,9 @@ export function AddendumPanel({ caseDetail, signedAddenda, children }: AddendumP
               autoFocus
               style={styles.text}
               onChangeText={(text) => {
-                form.setValue('text', text, { shouldValidate: form.formState.isSubmitted });
+                form.setValue('text', text, {
+                  shouldValidate: form.formState.isSubmitted,
+                });
                 storeText(text);
               }}
             />
@@ -103,11 +126,28 @@ export function AddendumPanel({ caseDetail, signedAddenda, children }: AddendumP
       <ActionBar>
         {isWriting ? (
           <Row>
-            <Button isCompact variant="secondary" label={t('common.cancel')} onPress={() => void cancelAddendum()} />
-            <Button isCompact icon={ShieldCheck} label={t('report.addendum.sign')} style={styles.signButton} onPress={submitForm} />
+            <Button
+              isCompact
+              variant="secondary"
+              label={t('common.cancel')}
+              onPress={() => void cancelAddendum()}
+            />
+            <Button
+              isCompact
+              icon={ShieldCheck}
+              label={t('report.addendum.sign')}
+              style={styles.signButton}
+              onPress={submitForm}
+            />
           </Row>
         ) : (
-          <Button isCompact variant="secondary" icon={FilePlus} label={t('report.addendum.add')} onPress={() => setIsWriting(true)} />
+          <Button
+            isCompact
+            variant="secondary"
+            icon={FilePlus}
+            label={t('report.addendum.add')}
+            onPress={() => setIsWriting(true)}
+          />
         )}
       </ActionBar>
       {addendumToSign && (
@@ -125,10 +165,18 @@ export function AddendumPanel({ caseDetail, signedAddenda, children }: AddendumP
             showSuccessToast(t('report.addendum.signed'));
           }}>
           {addendumToSign.isEnteredInError && (
-            <Callout tone="error" title={t('report.enteredInError')} message={t('report.addendum.enteredInErrorWarning')} />
+            <Callout
+              tone="error"
+              title={t('report.enteredInError')}
+              message={t('report.addendum.enteredInErrorWarning')}
+            />
           )}
-          {addendumToSign.studyRevision > caseDetail.acknowledgedStudyRevision && (
-            <Callout tone="warning" message={t('report.addendum.acknowledgesImages')} />
+          {addendumToSign.studyRevision >
+            caseDetail.acknowledgedStudyRevision && (
+            <Callout
+              tone="warning"
+              message={t('report.addendum.acknowledgesImages')}
+            />
           )}
         </SignatureDialog>
       )}

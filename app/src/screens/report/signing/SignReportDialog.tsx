@@ -1,5 +1,8 @@
 import { parseReportHtml } from '@sagitta/core/reports/document/parseReportHtml.ts';
-import { SIGNATURE_STATUSES, type SignatureStatus } from '@sagitta/core/reports/schemas.ts';
+import {
+  SIGNATURE_STATUSES,
+  type SignatureStatus,
+} from '@sagitta/core/reports/schemas.ts';
 import { findSigningWarnings } from '@sagitta/core/reports/signingWarnings.ts';
 import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
@@ -10,8 +13,15 @@ import { Column, Row } from '../../../components/Layout.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { hasErrorCode } from '../../../services/api/ApiError.ts';
 import { cacheSignature } from '../../../services/reportService.ts';
-import { showErrorToast, showInfoToast, showSuccessToast } from '../../../utils/toasts.ts';
-import { closeDraftSession, findDraftSession } from '../drafts/draftSessions.ts';
+import {
+  showErrorToast,
+  showInfoToast,
+  showSuccessToast,
+} from '../../../utils/toasts.ts';
+import {
+  closeDraftSession,
+  findDraftSession,
+} from '../drafts/draftSessions.ts';
 import type { DraftProps } from '../editor/DraftProps.ts';
 import { SignatureDialog } from './SignatureDialog.tsx';
 
@@ -23,10 +33,18 @@ interface SignReportDialogProps extends DraftProps {
   onDismiss: () => void;
 }
 
-export function SignReportDialog({ caseDetail, session, bodyHtml, onDismiss }: SignReportDialogProps): ReactNode {
+export function SignReportDialog({
+  caseDetail,
+  session,
+  bodyHtml,
+  onDismiss,
+}: SignReportDialogProps): ReactNode {
   const { t } = useTranslation();
   const [status, setStatus] = useState<SignatureStatus>('final');
-  const [signatureIds] = useState(() => ({ final: randomUUID(), preliminary: randomUUID() }));
+  const [signatureIds] = useState(() => ({
+    final: randomUUID(),
+    preliminary: randomUUID(),
+  }));
 
   async function signReport(reauthToken: string): Promise<void> {
     try {
@@ -40,7 +58,8 @@ export function SignReportDialog({ caseDetail, session, bodyHtml, onDismiss }: S
       if (findDraftSession(caseDetail.id) !== session) return;
       if (report) {
         cacheSignature(caseDetail, report);
-        if (status === 'final' && session.state.isSynced) closeDraftSession(caseDetail.id);
+        if (status === 'final' && session.state.isSynced)
+          closeDraftSession(caseDetail.id);
         showSuccessToast(t('report.signing.signed'));
       } else {
         showInfoToast(t('report.signing.textChanged'));
@@ -89,15 +108,23 @@ function SigningWarnings({
   bodyHtml,
 }: Pick<SignReportDialogProps, 'caseDetail' | 'bodyHtml'>): ReactNode {
   const { t } = useTranslation();
-  const warnings = findSigningWarnings(parseReportHtml(bodyHtml), caseDetail, []);
+  const warnings = findSigningWarnings(
+    parseReportHtml(bodyHtml),
+    caseDetail,
+    [],
+  );
   if (warnings.length === 0) return null;
   return (
     <Callout tone="warning" title={t('report.warnings.title')}>
       {warnings.map(({ kind, items }) => (
         <Row key={kind} align="flex-start">
-          <Text variant="caption" color="warning">•</Text>
+          <Text variant="caption" color="warning">
+            •
+          </Text>
           <Column grows>
-            <Text variant="caption">{t(`report.warnings.${kind}`, { items: formatItems(items) })}</Text>
+            <Text variant="caption">
+              {t(`report.warnings.${kind}`, { items: formatItems(items) })}
+            </Text>
           </Column>
         </Row>
       ))}

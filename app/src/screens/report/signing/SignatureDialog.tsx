@@ -52,7 +52,10 @@ export function SignatureDialog({
     }
   });
   return (
-    <Dialog title={title} icon={ShieldCheck} onDismiss={isSubmitting ? undefined : onDismiss}>
+    <Dialog
+      title={title}
+      icon={ShieldCheck}
+      onDismiss={isSubmitting ? undefined : onDismiss}>
       <Column>
         <Text variant="bodyStrong">{formatStudyName(caseDetail)}</Text>
         <Text variant="caption" color="secondary">
@@ -60,7 +63,9 @@ export function SignatureDialog({
         </Text>
       </Column>
       {children}
-      {failure !== null && <Callout tone="error" message={getErrorMessage(failure)} />}
+      {failure !== null && (
+        <Callout tone="error" message={getErrorMessage(failure)} />
+      )}
       <FormTextField
         control={form.control}
         name="password"

@@ -1,6 +1,9 @@
 import { parseReportHtml } from '@sagitta/core/reports/document/parseReportHtml.ts';
 import type { ReportSection } from '@sagitta/core/reports/document/sections.ts';
-import { findEditedSections, mergeSections } from '@sagitta/core/reports/templates.ts';
+import {
+  findEditedSections,
+  mergeSections,
+} from '@sagitta/core/reports/templates.ts';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
@@ -15,7 +18,11 @@ import { useTheme } from '../../../constants/theme.ts';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/tokens.ts';
 import type { DraftProps } from '../editor/DraftProps.ts';
 import { TemplateSheet } from './TemplateSheet.tsx';
-import { applyTemplate, useTemplateChoices, type TemplateChoice } from './useTemplateChoices.ts';
+import {
+  applyTemplate,
+  useTemplateChoices,
+  type TemplateChoice,
+} from './useTemplateChoices.ts';
 
 /** Names the draft's template and changes it, asking first if text has been typed. */
 export function TemplateButton({ caseDetail, session }: DraftProps): ReactNode {
@@ -24,8 +31,12 @@ export function TemplateButton({ caseDetail, session }: DraftProps): ReactNode {
   const { choices } = useTemplateChoices(caseDetail);
   const templateId = useStore(session.store, (state) => state.templateId);
   const [showsSheet, setShowsSheet] = useState(false);
-  const [pendingChoice, setPendingChoice] = useState<TemplateChoice | null>(null);
-  const currentChoice = choices.find((choice) => choice.templateId === templateId);
+  const [pendingChoice, setPendingChoice] = useState<TemplateChoice | null>(
+    null,
+  );
+  const currentChoice = choices.find(
+    (choice) => choice.templateId === templateId,
+  );
 
   const listEditedSections = (): ReportSection[] =>
     findEditedSections(
@@ -33,9 +44,16 @@ export function TemplateButton({ caseDetail, session }: DraftProps): ReactNode {
       currentChoice?.renderBlocks() ?? [],
     );
 
-  function changeTemplate(choice: TemplateChoice, keptSections: ReportSection[]): void {
+  function changeTemplate(
+    choice: TemplateChoice,
+    keptSections: ReportSection[],
+  ): void {
     setPendingChoice(null);
-    applyTemplate(session, choice, mergeSections(choice.renderBlocks(), keptSections));
+    applyTemplate(
+      session,
+      choice,
+      mergeSections(choice.renderBlocks(), keptSections),
+    );
   }
 
   return (
@@ -55,17 +73,24 @@ export function TemplateButton({ caseDetail, session }: DraftProps): ReactNode {
           choices={choices}
           templateId={templateId}
           onSelect={(choice) =>
-            listEditedSections().length > 0 ? setPendingChoice(choice) : changeTemplate(choice, [])
+            listEditedSections().length > 0
+              ? setPendingChoice(choice)
+              : changeTemplate(choice, [])
           }
           onDismiss={() => setShowsSheet(false)}
         />
       )}
       {pendingChoice && (
-        <Dialog title={t('report.templates.change')} icon={FileText} onDismiss={() => setPendingChoice(null)}>
+        <Dialog
+          title={t('report.templates.change')}
+          icon={FileText}
+          onDismiss={() => setPendingChoice(null)}>
           <Text color="secondary">
             {t('report.templates.editedMessage', {
               sections: listEditedSections()
-                .map(({ title }) => title || t('report.templates.untitledSection'))
+                .map(
+                  ({ title }) => title || t('report.templates.untitledSection'),
+                )
                 .join(', '),
             })}
           </Text>

@@ -17,7 +17,10 @@ import { TemplateSheet } from './TemplateSheet.tsx';
 import { applyTemplate, useTemplateChoices } from './useTemplateChoices.ts';
 
 /** The first step of an empty draft: the templates of the case's modality. */
-export function TemplateChooser({ caseDetail, session }: DraftProps): ReactNode {
+export function TemplateChooser({
+  caseDetail,
+  session,
+}: DraftProps): ReactNode {
   const { t } = useTranslation();
   const { query, choices, blankChoice } = useTemplateChoices(caseDetail);
   const [showsAll, setShowsAll] = useState(false);
@@ -29,7 +32,10 @@ export function TemplateChooser({ caseDetail, session }: DraftProps): ReactNode 
         <QueryContent query={query} skeleton={<CardSkeletons count={4} />}>
           {() =>
             suggestions.length === 0 ? (
-              <EmptyState icon={FileText} message={t('report.templates.noSuggestions')} />
+              <EmptyState
+                icon={FileText}
+                message={t('report.templates.noSuggestions')}
+              />
             ) : (
               <Column gap="sm">
                 {suggestions.map((choice) => (
@@ -40,7 +46,10 @@ export function TemplateChooser({ caseDetail, session }: DraftProps): ReactNode 
                     iconTone={choice.isBestMatch ? 'accent' : 'neutral'}
                     trailing={
                       choice.isBestMatch ? (
-                        <Chip tone="accent" label={t('report.templates.bestMatch')} />
+                        <Chip
+                          tone="accent"
+                          label={t('report.templates.bestMatch')}
+                        />
                       ) : undefined
                     }
                     onPress={() => applyTemplate(session, choice)}

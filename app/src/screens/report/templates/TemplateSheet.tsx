@@ -12,7 +12,12 @@ interface TemplateSheetProps {
   onDismiss: () => void;
 }
 
-export function TemplateSheet({ choices, templateId, onSelect, onDismiss }: TemplateSheetProps): ReactNode {
+export function TemplateSheet({
+  choices,
+  templateId,
+  onSelect,
+  onDismiss,
+}: TemplateSheetProps): ReactNode {
   const { t } = useTranslation();
   return (
     <OptionSheet
@@ -20,7 +25,10 @@ export function TemplateSheet({ choices, templateId, onSelect, onDismiss }: Temp
       options={choices.map((choice) => ({
         value: choice.templateId,
         label: choice.label,
-        caption: joinLabels(choice.isBestMatch && t('report.templates.bestMatch'), choice.caption),
+        caption: joinLabels(
+          choice.isBestMatch && t('report.templates.bestMatch'),
+          choice.caption,
+        ),
         icon: FileText,
         tone: choice.matchesModality ? 'accent' : 'neutral',
       }))}

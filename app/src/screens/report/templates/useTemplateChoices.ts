@@ -1,7 +1,10 @@
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import type { ReportBlock } from '@sagitta/core/reports/document/blocks.ts';
 import { serializeBlocks } from '@sagitta/core/reports/document/serializeBlocks.ts';
-import { rankTemplates, renderTemplate } from '@sagitta/core/reports/templates.ts';
+import {
+  rankTemplates,
+  renderTemplate,
+} from '@sagitta/core/reports/templates.ts';
 import { useTranslation } from 'react-i18next';
 import type { QueryState } from '../../../components/states/QueryContent.tsx';
 import { useTemplatesQuery } from '../../../services/reportService.ts';

@@ -12,14 +12,13 @@ export type PageMessage =
   | { type: 'reportTab'; data: 'next' | 'previous' };
 
 export type PageCommandName =
-  | 'loadHtml'
-  | 'selectRange'
-  | 'replaceRange'
-  | 'insertBlocks'
-  | 'toggleFormat';
+  'loadHtml' | 'selectRange' | 'replaceRange' | 'insertBlocks' | 'toggleFormat';
 
 /** Parameters travel as JSON, so text never becomes code. */
-export function buildPageCommand(name: PageCommandName, ...parameters: unknown[]): string {
+export function buildPageCommand(
+  name: PageCommandName,
+  ...parameters: unknown[]
+): string {
   return `window.reportEditor.${name}(...${JSON.stringify(parameters)})`;
 }
 

@@ -6,7 +6,11 @@ import { Decoration, DecorationSet } from '@tiptap/pm/view';
 import { FIELD_CLASS } from '../buildEditorCss.ts';
 
 /** Scans only the blocks within `range`, so that a keystroke costs one block. */
-function redecorateBlocks(decorations: DecorationSet, doc: Node, range: Range): DecorationSet {
+function redecorateBlocks(
+  decorations: DecorationSet,
+  doc: Node,
+  range: Range,
+): DecorationSet {
   const outdated: Decoration[] = [];
   const current: Decoration[] = [];
   doc.nodesBetween(range.from, range.to, (node, position) => {
@@ -16,7 +20,9 @@ function redecorateBlocks(decorations: DecorationSet, doc: Node, range: Range): 
     const text = node.textBetween(0, node.content.size, '', '\n');
     for (const { 0: field, index } of listFields(text)) {
       current.push(
-        Decoration.inline(start + index, start + index + field.length, { class: FIELD_CLASS }),
+        Decoration.inline(start + index, start + index + field.length, {
+          class: FIELD_CLASS,
+        }),
       );
     }
     return false;
@@ -30,10 +36,14 @@ export const FieldHighlight = Extension.create({
     new Plugin<DecorationSet>({
       state: {
         init: (_config, { doc }) =>
-          redecorateBlocks(DecorationSet.empty, doc, { from: 0, to: doc.content.size }),
+          redecorateBlocks(DecorationSet.empty, doc, {
+            from: 0,
+            to: doc.content.size,
+          }),
         apply: (transaction, decorations) =>
           getChangedRanges(transaction).reduce(
-            (result, { newRange }) => redecorateBlocks(result, transaction.doc, newRange),
+            (result, { newRange }) =>
+              redecorateBlocks(result, transaction.doc, newRange),
             decorations.map(transaction.mapping, transaction.doc),
           ),
       },

@@ -51,7 +51,12 @@ export function createTipTapEditor(
         if (!/^\s$/.test(text)) return false;
         const { parent, parentOffset } = view.state.doc.resolve(from);
         const word = parent
-          .textBetween(Math.max(0, parentOffset - MAX_WORD_LENGTH), parentOffset, '', '\n')
+          .textBetween(
+            Math.max(0, parentOffset - MAX_WORD_LENGTH),
+            parentOffset,
+            '',
+            '\n',
+          )
           .split(/\s/)
           .at(-1);
         // The space itself is inserted after this handler returns.
@@ -64,7 +69,9 @@ export function createTipTapEditor(
       getProps().onChange(() => getHTMLFromFragment(doc.content, schema));
     },
     onTransaction() {
-      getProps().onFormatsChange(TEXT_FORMATS.filter((format) => editor.isActive(format)));
+      getProps().onFormatsChange(
+        TEXT_FORMATS.filter((format) => editor.isActive(format)),
+      );
     },
   });
   return editor;

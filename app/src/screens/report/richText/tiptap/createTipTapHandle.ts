@@ -24,7 +24,10 @@ export function createTipTapHandle(editor: Editor): RichTextHandle {
     return blocks;
   }
 
-  function resolveRange({ blockIndex, start, end }: TextRange): { from: number; to: number } {
+  function resolveRange({ blockIndex, start, end }: TextRange): {
+    from: number;
+    to: number;
+  } {
     const blocks = listBlocks();
     const block = blocks[blockIndex] ?? blocks.at(-1);
     const resolveOffset = (offset: number): number =>
@@ -36,7 +39,10 @@ export function createTipTapHandle(editor: Editor): RichTextHandle {
     readText() {
       const blocks = listBlocks();
       const { from, to } = editor.state.selection;
-      const blockIndex = Math.max(0, blocks.findLastIndex(({ start }) => start <= to));
+      const blockIndex = Math.max(
+        0,
+        blocks.findLastIndex(({ start }) => start <= to),
+      );
       const { start = 0, node } = blocks[blockIndex] ?? {};
       const end = Math.max(0, Math.min(to - start, node?.content.size ?? 0));
       return {
@@ -44,7 +50,9 @@ export function createTipTapHandle(editor: Editor): RichTextHandle {
           text: block.textBetween(0, block.content.size, '', '\n'),
           isHeading: block.type.name === 'heading',
         })),
-        selection: hasCursor ? { blockIndex, start: from < start ? end : from - start, end } : null,
+        selection: hasCursor
+          ? { blockIndex, start: from < start ? end : from - start, end }
+          : null,
       };
     },
     selectRange(range) {
@@ -71,13 +79,22 @@ export function createTipTapHandle(editor: Editor): RichTextHandle {
     },
     insertBlocks(blockIndex, html) {
       const { schema, doc, tr } = editor.state;
-      const position = doc.resolve(resolveRange({ blockIndex, start: 0, end: 0 }).from);
+      const position = doc.resolve(
+        resolveRange({ blockIndex, start: 0, end: 0 }).from,
+      );
       // Depth 1 is the whole list if the block is one of its items.
       const { type, childCount } = position.node(1);
       const end = position.after(1);
-      const start = type.name === 'paragraph' && childCount === 0 ? position.before(1) : end;
+      const start =
+        type.name === 'paragraph' && childCount === 0
+          ? position.before(1)
+          : end;
       editor.view.dispatch(
-        closeHistory(tr).replaceWith(start, end, createNodeFromContent(html, schema)),
+        closeHistory(tr).replaceWith(
+          start,
+          end,
+          createNodeFromContent(html, schema),
+        ),
       );
       const element = editor.view.nodeDOM(start);
       if (!editor.isFocused && element instanceof HTMLElement) {
