@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.tsx';
 import { Column } from '../../components/Layout.tsx';
 import { Text } from '../../components/Text.tsx';
+import { MIN_TOUCH_SIZE } from '../../constants/tokens.ts';
 import { resendCode } from '../../services/authService.ts';
 import { useCurrentTime } from '../../utils/useCurrentTime.ts';
 import { ErrorCallout } from './ErrorCallout.tsx';
@@ -44,18 +46,21 @@ export function ChallengeActions({
           {t('auth.code.resent')}
         </Text>
       )}
-      <Button
-        isCompact
-        variant="text"
-        label={
-          seconds > 0
-            ? t('auth.code.resendIn', { seconds })
-            : t('auth.code.resend')
-        }
-        disabled={seconds > 0}
-        isBusy={resending.isPending}
-        onPress={() => resending.mutate()}
-      />
+      {seconds > 0 ? (
+        <Column justify="center" style={styles.countdown}>
+          <Text color="secondary" align="center">
+            {t('auth.code.resendIn', { seconds })}
+          </Text>
+        </Column>
+      ) : (
+        <Button
+          isCompact
+          variant="text"
+          label={t('auth.code.resend')}
+          isBusy={resending.isPending}
+          onPress={() => resending.mutate()}
+        />
+      )}
       <Button
         isCompact
         variant="text"
@@ -65,3 +70,5 @@ export function ChallengeActions({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { minHeight: MIN_TOUCH_SIZE } });

@@ -10,6 +10,7 @@ import {
   signOut,
   unlockWithDevice,
   unlockWithPassword,
+  useSessionExpiryPolling,
 } from '../../services/authService.ts';
 import { useIsOnline } from '../../services/connectivityService.ts';
 import { isDeviceUnlockAvailable } from '../../services/platform/deviceUnlock';
@@ -26,6 +27,8 @@ export function LockScreen(): ReactNode {
   const { t } = useTranslation();
   const profile = useSessionStore((session) => session.profile);
   const isOnline = useIsOnline();
+  const isDesktop = useIsDesktop();
+  useSessionExpiryPolling();
   const form = useZodForm(formSchema, { password: '' });
   const { submitForm, isSubmitting, error } = useAccountSubmit(
     form,
@@ -63,7 +66,7 @@ export function LockScreen(): ReactNode {
       <PasswordField
         control={form.control}
         name="password"
-        autoFocus={useIsDesktop()}
+        autoFocus={isDesktop}
         onSubmitEditing={submitForm}
       />
       <Button
