@@ -3,6 +3,7 @@ const TRANSFORMED_PACKAGES = [
   '@react-native',
   '@react-navigation',
   '@?expo',
+  '@exodus',
   '@formatjs',
   '@gorhom',
   '@noble',

@@ -6,6 +6,7 @@ import { Column } from '../components/Layout.tsx';
 import { useTheme } from '../constants/theme.ts';
 import { spacing } from '../constants/tokens.ts';
 import { RailSearchButton } from '../screens/search/RailSearchButton.tsx';
+import { UploadIndicator } from '../screens/upload/queue/UploadIndicator.tsx';
 import { SectionButton } from './SectionButton.tsx';
 import { useSections } from './sections.ts';
 
@@ -38,6 +39,7 @@ export function SideRail({ activeName }: { activeName?: string }): ReactNode {
           ))}
         </Column>
       </ScrollView>
+      <UploadIndicator placement="rail" />
     </SafeAreaView>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTheme } from '../constants/theme.ts';
 import { spacing } from '../constants/tokens.ts';
+import { UploadIndicator } from '../screens/upload/queue/UploadIndicator.tsx';
 import { SectionButton } from './SectionButton.tsx';
 import { useSections } from './sections.ts';
 
@@ -11,22 +12,25 @@ export function TabBar({ activeName }: { activeName?: string }): ReactNode {
   const { primary } = useSections();
   const activeTab = primary.find((name) => name === activeName) ?? 'More';
   return (
-    <SafeAreaView
-      role="tablist"
-      edges={['bottom', 'left', 'right']}
-      style={[
-        styles.bar,
-        { backgroundColor: theme.canvas, borderColor: theme.border },
-      ]}>
-      {primary.map((name) => (
-        <SectionButton
-          key={name}
-          name={name}
-          isActive={name === activeTab}
-          placement="tabBar"
-        />
-      ))}
-    </SafeAreaView>
+    <>
+      <UploadIndicator placement="tabBar" />
+      <SafeAreaView
+        role="tablist"
+        edges={['bottom', 'left', 'right']}
+        style={[
+          styles.bar,
+          { backgroundColor: theme.canvas, borderColor: theme.border },
+        ]}>
+        {primary.map((name) => (
+          <SectionButton
+            key={name}
+            name={name}
+            isActive={name === activeTab}
+            placement="tabBar"
+          />
+        ))}
+      </SafeAreaView>
+    </>
   );
 }
 

@@ -38,6 +38,7 @@ export type StackParamList = {
 
   // Uploads
   Upload: { caseId?: string; patientId?: string } | undefined;
+  UploadQueue: { caseId?: string } | undefined;
 
   // Patients and visits
   Patient: { patientId: string };

@@ -47,6 +47,11 @@ jest.mock('react-native-webview', () => {
   }
   return { WebView };
 });
+jest.mock('@react-native-documents/picker', () => ({
+  pick: jest.fn(),
+  releaseSecureAccess: jest.fn(),
+}));
+jest.mock('react-native-pdf-renderer', () => 'PdfRendererView');
 jest.mock('expo-linking', () => ({ createURL: () => 'sagitta://' }));
 jest.mock('expo/fetch', () => ({
   fetch: require('node:vm').runInThisContext('fetch'),

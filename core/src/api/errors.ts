@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { auditErrorStatuses } from '../audit/errors.ts';
+import { attachmentErrorStatuses } from '../attachments/errors.ts';
 import { authErrorStatuses } from '../auth/errors.ts';
 import { billingErrorStatuses } from '../billing/errors.ts';
 import { appointmentErrorStatuses } from '../appointments/errors.ts';
@@ -28,6 +29,7 @@ export const ERROR_STATUSES = {
   service_unavailable: 503,
   ...appointmentErrorStatuses,
   ...auditErrorStatuses,
+  ...attachmentErrorStatuses,
   ...authErrorStatuses,
   ...billingErrorStatuses,
   ...caseErrorStatuses,

@@ -66,6 +66,8 @@ export const AUDIT_ACTIONS = [
   'images_acknowledged',
   'no_change_recorded',
   'document_opened',
+  'attachment_added',
+  'attachment_removed',
 
   // Reports
   'report_opened',

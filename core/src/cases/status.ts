@@ -27,6 +27,11 @@ export function isCaseOpen(status: CaseStatus): boolean {
   return NEXT_STATUSES[status].length > 0;
 }
 
+/** A signed report stays with the patient whom it names. */
+export function isCaseMovable(status: CaseStatus): boolean {
+  return isCaseOpen(status) && status !== 'preliminary';
+}
+
 export const OPEN_CASE_STATUSES = CASE_STATUSES.filter(isCaseOpen);
 
 /** A preliminary case whose assignee left has no assignee, and keeps its status when claimed. */

@@ -1,3 +1,51 @@
+import { pipeline } from 'node:stream/promises';
+import { attachmentRoutes } from '@sagitta/core/attachments/routes.ts';
+import {
+  implementRoute,
+  implementTenantRoute,
+} from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
+import { readUploadRequest } from '../uploads/readUploadRequest.ts';
+import { addAttachment } from './addAttachment.ts';
+import {
+  listAttachments,
+  openAttachment,
+  removeAttachment,
+} from './attachments.ts';
 
-export const attachmentModule: DomainModule = { routes: [] };
+export const attachmentModule: DomainModule = {
+  routes: [
+    implementTenantRoute(
+      attachmentRoutes.listAttachments,
+      (context, { params }) => listAttachments(context, params.id),
+    ),
+    implementRoute(
+      attachmentRoutes.addAttachment,
+      ({ services, member, params, request }) =>
+        addAttachment(services, member, params.id, readUploadRequest(request))
+          // A browser reads an early refusal only after it has sent the whole body.
+          .finally(() => request.resume()),
+    ),
+    implementRoute(
+      attachmentRoutes.getAttachmentContent,
+      async ({ services, member, params, response }) => {
+        const attachment = await services.database.runInTenantTransaction(
+          member,
+          (context) => openAttachment(context, params.id),
+        );
+        response
+          .attachment()
+          .type(attachment.contentType)
+          .set('Content-Length', `${attachment.byteCount}`);
+        await pipeline(
+          services.encryptedStore.streamObject(member.tenantId, attachment),
+          response,
+        );
+      },
+    ),
+    implementTenantRoute(
+      attachmentRoutes.removeAttachment,
+      (context, { params }) => removeAttachment(context, params.id),
+    ),
+  ],
+};

@@ -1,3 +1,4 @@
+import { isCaseMovable } from '@sagitta/core/cases/status.ts';
 import type { CaseMove } from '@sagitta/core/uploads/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { updateCase, type CaseRow } from '../cases/caseUpdates.ts';
@@ -50,7 +51,7 @@ export async function moveCase(
   { patientId, confirmPatientMismatch }: CaseMove,
 ): Promise<void> {
   if (patientId === lockedCase.patientId) return;
-  if (lockedCase.status === 'preliminary' || lockedCase.status === 'final') {
+  if (!isCaseMovable(lockedCase.status)) {
     throw new ApiError(
       'invalid_case_status',
       `a ${lockedCase.status} case cannot be moved`,

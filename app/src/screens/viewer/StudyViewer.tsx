@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { Column } from '../../components/Layout.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
+import { CompactStudyNotices } from '../upload/notices/CompactStudyNotices.tsx';
 import { SaveFailureNotice } from './measurements/SaveFailureNotice.tsx';
 import { PriorLoader } from './PriorLoader.tsx';
 import { SeriesButton } from './series/SeriesButton.tsx';
@@ -46,6 +47,7 @@ function KeyedStudyViewer({ caseDetail }: { caseDetail: Case }): ReactNode {
   );
   return (
     <Column grows>
+      <CompactStudyNotices caseDetail={caseDetail} />
       <SaveFailureNotice />
       {priorCaseIds.map((priorCaseId) => (
         <PriorLoader

@@ -1,0 +1,140 @@
+import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
+import {
+  INITIAL_HEADER_BYTES,
+  MAX_HEADER_BYTES,
+  readDicomHeader,
+} from '@sagitta/core/dicom/readDicomHeader.ts';
+import {
+  SKIP_REASONS,
+  type OmissionReason,
+} from '@sagitta/core/uploads/schemas.ts';
+import {
+  hasZipSignature,
+  readArchive,
+  type ArchiveRefusal,
+} from '../files/readArchive.ts';
+import {
+  createMemoryFile,
+  createSourceFile,
+  type PickedFile,
+  type SourceFile,
+} from '../files/SourceFile.ts';
+import { MAX_ARCHIVE_ENTRIES, MAX_NESTED_ARCHIVE_BYTES } from '../limits.ts';
+import { yieldToInput } from '../yieldToInput.ts';
+
+export interface DicomFile extends SourceFile {
+  header: DicomHeader;
+}
+
+/** A selected file that won't be sent. */
+export interface ExcludedFile {
+  name: string;
+  byteCount: number;
+  reason: OmissionReason | ArchiveRefusal;
+}
+
+export type ScannedFile = DicomFile | ExcludedFile;
+
+export interface ScanProgress {
+  scannedCount: number;
+  /** Grows as archives are opened. */
+  fileCount: number;
+}
+
+const CONCURRENT_READS = 8;
+
+/** A skipped file is no part of a study. Any other excluded file may be. */
+export function isSkipped({ reason }: Pick<ExcludedFile, 'reason'>): boolean {
+  return SKIP_REASONS.some((skipReason) => skipReason === reason);
+}
+
+function excludeFile(
+  { name, byteCount }: PickedFile | SourceFile,
+  reason: ExcludedFile['reason'],
+): ExcludedFile {
+  return { name, byteCount, reason };
+}
+
+/** Decides by content alone. Returns null for a zip. */
+async function identifyFile(file: SourceFile): Promise<ScannedFile | null> {
+  for (let length = INITIAL_HEADER_BYTES; ; length *= 8) {
+    const requestedLength = Math.min(length, MAX_HEADER_BYTES);
+    const bytes = await file.readStart(requestedLength).catch(() => null);
+    if (!bytes || bytes.length < Math.min(requestedLength, file.byteCount)) {
+      return excludeFile(file, 'unreadable');
+    }
+    await yieldToInput();
+    const result = readDicomHeader(bytes, file.byteCount);
+    if (result.status === 'parsed') return { ...file, header: result.header };
+    if (result.status === 'incomplete') continue;
+    const isArchive = result.reason === 'not_dicom' && hasZipSignature(bytes);
+    return isArchive ? null : excludeFile(file, result.reason);
+  }
+}
+
+/** Reads the header of every picked file and of every file in a picked zip. */
+export function scanFiles(
+  pickedFiles: PickedFile[],
+  onProgress?: (progress: ScanProgress) => void,
+  signal?: AbortSignal,
+): Promise<ScannedFile[]> {
+  let scannedCount = 0;
+  let fileCount = 0;
+  let nestedByteCount = 0;
+  let nestedEntryCount = 0;
+
+  async function scanList(
+    files: SourceFile[],
+    scanArchiveAt: (index: number) => Promise<ScannedFile[]>,
+  ): Promise<ScannedFile[]> {
+    fileCount += files.length;
+    const results: ScannedFile[][] = [];
+    let nextIndex = 0;
+    async function scanRemainder(): Promise<void> {
+      while (nextIndex < files.length && !signal?.aborted) {
+        const index = nextIndex++;
+        const file = await identifyFile(files[index]!);
+        results[index] = file ? [file] : await scanArchiveAt(index);
+        onProgress?.({ scannedCount: ++scannedCount, fileCount });
+      }
+    }
+    await Promise.all(Array.from({ length: CONCURRENT_READS }, scanRemainder));
+    return results.flat();
+  }
+
+  async function scanArchive(
+    archive: PickedFile,
+    isNested: boolean,
+  ): Promise<ScannedFile[]> {
+    const entries = await readArchive(archive);
+    if (typeof entries === 'string') return [excludeFile(archive, entries)];
+    if (
+      isNested &&
+      (nestedEntryCount += entries.length) > MAX_ARCHIVE_ENTRIES
+    ) {
+      return [excludeFile(archive, 'archive_too_large')];
+    }
+    const files = await scanList(entries, async (index) => {
+      const entry = entries[index]!;
+      if (
+        isNested ||
+        nestedByteCount + entry.byteCount > MAX_NESTED_ARCHIVE_BYTES
+      ) {
+        return [excludeFile(entry, 'archive_nested')];
+      }
+      nestedByteCount += entry.byteCount;
+      const bytes = await entry.readStart(entry.byteCount).catch(() => null);
+      return bytes
+        ? scanArchive(createMemoryFile(entry.name, bytes), true)
+        : [excludeFile(entry, 'unreadable')];
+    });
+    // A viewer's .jar and a .docx are zips too; their contents are of no interest.
+    return files.every((file) => 'reason' in file && isSkipped(file))
+      ? [excludeFile(archive, 'not_dicom')]
+      : files;
+  }
+
+  return scanList(pickedFiles.map(createSourceFile), (index) =>
+    scanArchive(pickedFiles[index]!, false),
+  );
+}

@@ -1,0 +1,82 @@
+import { systemRoutes } from '@sagitta/core/system/routes.ts';
+import { MAX_OMITTED_FILES_PER_REQUEST } from '@sagitta/core/uploads/limits.ts';
+import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
+import { chooseTransportEncoding } from '@sagitta/core/uploads/transport.ts';
+import { ApiError } from '../../services/api/ApiError.ts';
+import { callApi } from '../../services/api/client.ts';
+import { useSessionStore } from '../../store/sessionStore.ts';
+import type { CaseTransport, UploadTarget } from '../queue/types.ts';
+import { prepareBody } from './prepareBody';
+import { sendBody } from './sendBody.ts';
+
+/** A list of thousands of files takes longer than an ordinary call on a saturated link. */
+const LIST_TIMEOUT_MS = 120_000;
+/** Leaves room in the request's size limit for the longest names. */
+const OMISSION_BATCH_SIZE = MAX_OMITTED_FILES_PER_REQUEST / 4;
+
+/** Every call names the tenant that the upload started in, whichever the user is in by then. */
+export function createCaseTransport({
+  tenantId,
+  caseSummary,
+}: UploadTarget): CaseTransport {
+  const params = { id: caseSummary.id };
+  const config = { tenantId, timeout: LIST_TIMEOUT_MS };
+  return {
+    async listStoredFiles() {
+      return (await callApi(uploadRoutes.listStoredFiles, { params }, config))
+        .files;
+    },
+
+    async sendFile(file, { storedHashes, ...options }) {
+      // A file whose UID the case holds is almost always a duplicate, and only needs hashing.
+      const encoding =
+        storedHashes.length > 0
+          ? 'identity'
+          : chooseTransportEncoding(file.header);
+      const body = await prepareBody(file, encoding, options.signal);
+      try {
+        return storedHashes.includes(body.sha256)
+          ? { uploadStatus: 'duplicate', reason: null, isWithheld: false }
+          : await sendBody(uploadRoutes.uploadFile, { params }, body, {
+              ...options,
+              tenantId,
+              fileName: file.name,
+            });
+      } finally {
+        body.releaseBody?.();
+      }
+    },
+
+    async recordOmittedFiles(omittedFiles) {
+      for (
+        let start = 0;
+        start < omittedFiles.length;
+        start += OMISSION_BATCH_SIZE
+      ) {
+        const files = omittedFiles.slice(start, start + OMISSION_BATCH_SIZE);
+        await callApi(
+          uploadRoutes.recordOmittedFiles,
+          { params, body: { files } },
+          config,
+        );
+      }
+    },
+
+    async completeUpload(expectedFileCount) {
+      const { id } = await callApi(
+        uploadRoutes.completeUpload,
+        { params, body: { expectedFileCount } },
+        config,
+      );
+      if (id !== params.id) throw new ApiError('service_unavailable');
+    },
+
+    async isServerReady() {
+      if (useSessionStore.getState().isExpired) return false;
+      const health = await callApi(systemRoutes.getHealth, {}).catch(
+        () => null,
+      );
+      return systemRoutes.getHealth.response.safeParse(health).success;
+    },
+  };
+}
