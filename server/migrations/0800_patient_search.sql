@@ -6,8 +6,9 @@
 -- function fixes its scan type.
 
 CREATE INDEX patients_name_index ON patients (tenant_id, sort_name, id) INCLUDE (search_text, location_ids);
-CREATE INDEX ON patients USING gin (tenant_id, location_ids, search_text gin_trgm_ops, phone gin_trgm_ops)
-  WITH (fastupdate = off);
+CREATE INDEX ON patients USING gin (tenant_id, location_ids, search_text gin_trgm_ops) WITH (fastupdate = off);
+-- Without tenant_id: few rows match a number, and a large tenant's entry is slow to intersect.
+CREATE INDEX ON patients USING gin (phone gin_trgm_ops) WITH (fastupdate = off);
 CREATE INDEX ON patient_identifiers (tenant_id, fold_search_text(external_id));
 CREATE INDEX ON patient_identifiers USING gin (tenant_id, fold_search_text(external_id) gin_trgm_ops)
   WITH (fastupdate = off);
@@ -144,7 +145,8 @@ BEGIN
 
   missing_count := max_count - cardinality(prefix_ids);
   start_name := CASE WHEN after_rank = 2 THEN after_name ELSE '' END;
-  IF missing_count > 0 THEN
+  -- A number of four digits or more is never common.
+  IF missing_count > 0 AND query !~ '[0-9]{4}' THEN
     text_ids := ARRAY(
       SELECT id FROM (
         SELECT id, sort_name, search_text, location_ids FROM patients

@@ -42,6 +42,19 @@ export const SEARCHABLE_SOURCES = [
     FROM invoices`,
 ];
 
+/** Signatures and addenda, without their text, because reading that is audited. */
+const REPORT_SOURCE = sql`
+  SELECT 'report', tenant_id, signature.id, patient_id, location_id, signature.signed_at,
+    json_build_object(
+      'caseId', cases.id, 'modality', modality, 'bodyPart', body_part, 'isEnteredInError', is_entered_in_error,
+      'status', signature.status, 'signerName', signature.signer_name)
+  FROM cases, LATERAL (
+    SELECT id, signed_at, status, signer_name FROM report_versions
+    WHERE tenant_id = cases.tenant_id AND case_id = cases.id
+    UNION ALL
+    SELECT id, created_at, 'addendum', signer_name FROM addenda
+    WHERE tenant_id = cases.tenant_id AND case_id = cases.id) signature`;
+
 export function selectRecordEntries(
   { db, tenantId }: MemberContext,
   sources: RawBuilder<unknown>[],
@@ -82,7 +95,7 @@ export async function listTimeline(
     .executeTakeFirst();
   requireRow(patient, 'patient');
   const page = await fetchPage(
-    selectRecordEntries(context, SEARCHABLE_SOURCES).where(
+    selectRecordEntries(context, [...SEARCHABLE_SOURCES, REPORT_SOURCE]).where(
       'entries.patientId',
       '=',
       patientId,

@@ -60,24 +60,40 @@ async function findRecords(
   return rows.map(flattenEntry);
 }
 
-/** Records found by their own number come first, then patients, doctors and those patients' records. */
+/** Cases and invoices, by how well their own number matches. */
+async function findRecordsByNumber(
+  context: MemberContext,
+  query: string,
+): Promise<Record<'exact' | 'partial', SearchResult[]>> {
+  const { rows: matches } = await sql<{ id: string; isExact: boolean }>`
+    SELECT record_id AS id, is_exact
+    FROM match_record_numbers(${query}, ${2 * MAX_RESULTS_PER_KIND})`.execute(
+    context.db,
+  );
+  const records = await findRecords(context, 'entries.id', matches);
+  const listRecords = (isExact: boolean): SearchResult[] =>
+    matches
+      .filter((match) => match.isExact === isExact)
+      .flatMap((match) => records.filter(({ id }) => id === match.id));
+  return { exact: listRecords(true), partial: listRecords(false) };
+}
+
+/** Grouped by kind. The first result is the best match, which the app opens on Enter. */
 export async function searchRecords(
   context: MemberContext,
   query: string,
 ): Promise<SearchResult[]> {
-  if (query === '') return [];
-  const numberMatches = await sql<{ id: string }>`
-    SELECT match_record_numbers(${query}, ${MAX_RESULTS_PER_KIND}) AS id`.execute(
-    context.db,
-  );
+  if (/^[\s,^]*$/.test(query)) return [];
+  const numberMatches = await findRecordsByNumber(context, query);
   const { items: patients } = await searchPatients(context, {
     query,
     limit: MAX_RESULTS_PER_KIND,
   });
   const results: SearchResult[] = [
-    ...(await findRecords(context, 'entries.id', numberMatches.rows)),
+    ...numberMatches.exact,
     ...patients.map((patient) => ({ ...patient, kind: 'patient' as const })),
     ...(await findDoctors(context, query)),
+    ...numberMatches.partial,
     ...(await findRecords(context, 'entries.patientId', patients)),
   ];
   const distinctResults = new Map(

@@ -10,6 +10,7 @@ import { useTheme } from '../../constants/theme.ts';
 import { spacing } from '../../constants/tokens.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
+import { SeriesThumbnail } from '../viewer/SeriesThumbnail.tsx';
 import { describeEntry } from './describeEntry.tsx';
 
 export function TimelineRow({ entry }: { entry: RecordEntry }): ReactNode {
@@ -41,6 +42,12 @@ export function TimelineRow({ entry }: { entry: RecordEntry }): ReactNode {
         <ListRow
           title={title}
           caption={joinLabels(caption, entry.locationName)}
+          trailing={
+            entry.kind === 'case' &&
+            entry.seriesId !== null && (
+              <SeriesThumbnail seriesId={entry.seriesId} />
+            )
+          }
           onPress={() => navigation.dispatch(openAction)}>
           {Boolean(chips) && (
             <Row wraps gap="xs" style={styles.chips}>
