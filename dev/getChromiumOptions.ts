@@ -2,7 +2,12 @@ import type { LaunchOptions } from '@playwright/test';
 import which from 'which';
 
 // The headless shell opens a page in a third of the time.
-const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 /** Launch options for the Chromium in `CHROMIUM_PATH` or on PATH. */
 export function getChromiumOptions(): LaunchOptions {

@@ -13,6 +13,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 interface Preferences {
   themeName: 'dark' | 'light';
   language: Language;
+  workspacePanelWidth: number;
 }
 
 /** Settings of this device. */
@@ -20,6 +21,7 @@ export const usePreferencesStore = create<Preferences>()(
   persist(
     (): Preferences => ({
       themeName: 'dark',
+      workspacePanelWidth: 440,
       language: getLocales()[0]?.languageCode === 'pl' ? 'pl' : 'en',
     }),
     {

@@ -1,7 +1,7 @@
 import { defineRoute } from '../api/defineRoute.ts';
 import { idParamsSchema } from '../api/fields.ts';
 import { createPageSchema } from '../api/pagination.ts';
-import { caseSchema, caseSummarySchema, newCaseSchema } from './schemas.ts';
+import { caseSchema, newCaseSchema, priorCaseSchema } from './schemas.ts';
 
 export const caseRoutes = {
   createCase: defineRoute({
@@ -26,7 +26,7 @@ export const caseRoutes = {
     summary: "List the patient's other studies with images, newest first",
     access: 'cases:read',
     params: idParamsSchema,
-    response: createPageSchema(caseSummarySchema),
+    response: createPageSchema(priorCaseSchema),
   }),
   claimCase: defineRoute({
     method: 'POST',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import {
   createRequiredTextSchema,
   createTextSchema,
+  dateSchema,
   idSchema,
   searchQuerySchema,
   timestampSchema,
@@ -57,6 +58,12 @@ export const caseSummarySchema = z.object({
   finalizedAt: timestampSchema.nullable(),
 });
 export type CaseSummary = z.infer<typeof caseSummarySchema>;
+
+export const priorCaseSchema = caseSummarySchema.extend({
+  /** The date of acquisition, or of the upload if the files have none. */
+  studyDate: dateSchema,
+});
+export type PriorCase = z.infer<typeof priorCaseSchema>;
 
 export const caseSchema = caseSummarySchema.extend({
   visitId: idSchema.nullable(),

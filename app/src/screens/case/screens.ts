@@ -1,3 +1,6 @@
 import type { ScreenDefinition } from '../../navigation/types.ts';
+import { CaseScreen } from './CaseScreen.tsx';
 
-export const caseScreens: ScreenDefinition[] = [];
+export const caseScreens: ScreenDefinition[] = [
+  { name: 'Case', path: 'cases/:caseId', component: CaseScreen },
+];

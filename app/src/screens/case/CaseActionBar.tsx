@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Case } from '@sagitta/core/cases/schemas.ts';
+import { isCaseClaimable } from '@sagitta/core/cases/status.ts';
+import { canSignCase, canWriteReport } from '@sagitta/core/reports/access.ts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from '../../components/Button.tsx';
+import { Row } from '../../components/Layout.tsx';
+import { spacing } from '../../constants/tokens.ts';
+import { useClaimCaseMutation } from '../../services/caseService.ts';
+import { useMember } from '../../store/memberContext.ts';
+
+/** The viewer, and the member's next step towards the report. */
+export function CaseActionBar({ caseDetail }: { caseDetail: Case }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const reportAction = useReportAction(caseDetail);
+  return (
+    <Row align="stretch">
+      <Button
+        variant={reportAction ? 'secondary' : 'primary'}
+        label={t('case.openViewer')}
+        style={styles.button}
+        onPress={() => navigation.navigate('Viewer', { caseId: caseDetail.id })}
+      />
+      {reportAction && <Button style={styles.button} {...reportAction} />}
+    </Row>
+  );
+}
+
+function useReportAction(caseDetail: Case): ButtonProps | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const member = useMember();
+  const claimMutation = useClaimCaseMutation();
+  const { id, status } = caseDetail;
+  if (!canSignCase(caseDetail, member)) return null;
+  if (isCaseClaimable(caseDetail)) {
+    return {
+      label: t('worklist.claim'),
+      isBusy: claimMutation.isPending,
+      onPress: () => claimMutation.mutate({ params: { id } }),
+    };
+  }
+  const onPress = (): void => navigation.navigate('Report', { caseId: id });
+  if (!canWriteReport(caseDetail, member.userId)) {
+    return { label: t('case.openReport'), onPress };
+  }
+  return {
+    label: t(
+      status === 'assigned' ? 'case.startReport' : 'case.continueReport',
+    ),
+    onPress,
+  };
+}
+
+const styles = StyleSheet.create({
+  button: { flex: 1, paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Case } from '@sagitta/core/cases/schemas.ts';
+import { isCaseMovable, isCaseOpen } from '@sagitta/core/cases/status.ts';
+import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../../components/IconButton.tsx';
+import { OptionSheet } from '../../components/OptionSheet.tsx';
+import { usePermission } from '../../store/memberContext.ts';
+import { MoveCaseSheet } from '../upload/patientCheck/MoveCaseSheet.tsx';
+
+/** The less frequent actions on a case. */
+export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canWrite = usePermission('cases:write');
+  const canManage = usePermission('cases:manage');
+  const [openSheet, setOpenSheet] = useState<'menu' | 'move'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const { id: caseId, status } = caseDetail;
+
+  const actions = [
+    {
+      isAvailable: canWrite && isCaseOpen(status),
+      label: t('case.editOrder'),
+      icon: Pencil,
+      onPress: () => navigation.navigate('OrderForm', { caseId }),
+    },
+    {
+      isAvailable: canWrite && status !== 'cancelled',
+      label: t('case.addImages'),
+      icon: ImagePlus,
+      onPress: () => navigation.navigate('Upload', { caseId }),
+    },
+    {
+      isAvailable: canManage && isCaseMovable(status),
+      label: t('moveCase.title'),
+      icon: ArrowRightLeft,
+      onPress: () => setOpenSheet('move'),
+    },
+  ].filter((action) => action.isAvailable);
+  if (actions.length === 0) return null;
+
+  return (
+    <>
+      <IconButton
+        icon={Ellipsis}
+        label={t('case.actions')}
+        onPress={() => setOpenSheet('menu')}
+      />
+      {openSheet === 'menu' && (
+        <OptionSheet
+          title={t('case.actions')}
+          options={actions.map((action, index) => ({
+            ...action,
+            value: index,
+          }))}
+          onSelect={(index) => actions[index]?.onPress()}
+          onDismiss={closeSheet}
+        />
+      )}
+      {openSheet === 'move' && (
+        <MoveCaseSheet caseDetail={caseDetail} onDismiss={closeSheet} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Case } from '@sagitta/core/cases/schemas.ts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, SectionTitle } from '../../components/Card.tsx';
+import { Column } from '../../components/Layout.tsx';
+import { usePriorCasesQuery } from '../../services/caseService.ts';
+import { useMeasurementSummaries } from '../../services/measurementService.ts';
+import { showSeries } from '../../store/viewerStore.ts';
+import { SignedReport } from '../report/SignedReport.tsx';
+import { CaseDocuments } from '../upload/documents/CaseDocuments.tsx';
+import { StudyNotices } from '../upload/notices/StudyNotices.tsx';
+import { MeasurementList } from '../viewer/MeasurementList.tsx';
+import { SeriesTiles } from '../viewer/SeriesTiles.tsx';
+import { HistoryCard, PatientCard, StudyCard } from './CaseCards.tsx';
+import { CaseStateChips } from './CaseStateChips.tsx';
+import { PriorList } from './PriorList.tsx';
+
+/** The case as one scrolling page, where there is no room for the workspace. */
+export function CaseOverview({ caseDetail }: { caseDetail: Case }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: caseId, status, hasImages } = caseDetail;
+  const priorsQuery = usePriorCasesQuery(caseId);
+  const hasMeasurements = useMeasurementSummaries(caseId).length > 0;
+  const openViewer = (): void => navigation.navigate('Viewer', { caseId });
+
+  return (
+    <>
+      <CaseStateChips caseDetail={caseDetail} />
+      <StudyNotices caseDetail={caseDetail} />
+      <HistoryCard caseDetail={caseDetail} />
+      {hasImages && (
+        <Card title={t('case.series')}>
+          <SeriesTiles
+            caseDetail={caseDetail}
+            onSelect={(seriesId) => {
+              showSeries(caseId, seriesId);
+              openViewer();
+            }}
+          />
+        </Card>
+      )}
+      {(status === 'preliminary' || status === 'final') && (
+        <Section title={t('case.panels.report')}>
+          <SignedReport caseId={caseId} />
+        </Section>
+      )}
+      {hasMeasurements && (
+        <Section title={t('case.panels.measurements')}>
+          <MeasurementList caseId={caseId} onJump={openViewer} />
+        </Section>
+      )}
+      {(priorsQuery.isError || Boolean(priorsQuery.data?.items.length)) && (
+        <Section title={t('case.panels.priors')}>
+          <PriorList caseDetail={caseDetail} onCompare={openViewer} />
+        </Section>
+      )}
+      <PatientCard caseDetail={caseDetail} />
+      <StudyCard caseDetail={caseDetail} />
+      <CaseDocuments caseDetail={caseDetail} />
+    </>
+  );
+}
+
+function Section({
+  title,
+  children,
+}: {
+  title: string;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Column gap="sm">
+      <SectionTitle title={title} />
+      {children}
+    </Column>
+  );
+}

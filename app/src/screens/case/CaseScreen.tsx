@@ -1,0 +1,75 @@
+import { formatPatientName } from '@sagitta/core/patients/names.ts';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatPatientCaption } from '../../components/patients/patientLabels.ts';
+import { Screen } from '../../components/screen/Screen.tsx';
+import {
+  getVisibleData,
+  QueryContent,
+} from '../../components/states/QueryContent.tsx';
+import { CardSkeletons } from '../../components/states/Skeleton.tsx';
+import type { ScreenProps } from '../../navigation/types.ts';
+import { useCaseQuery } from '../../services/caseService.ts';
+import { useManifestQuery } from '../../services/imagingService.ts';
+import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
+import { useIsWorkspace } from '../../utils/useLayout.ts';
+import { useActiveCase } from '../viewer/useActiveCase.ts';
+import { CaseActionBar } from './CaseActionBar.tsx';
+import { CaseMenu } from './CaseMenu.tsx';
+import { CaseOverview } from './CaseOverview.tsx';
+import { CaseStateChips } from './CaseStateChips.tsx';
+import { Workspace, WorkspaceSkeleton } from './workspace/Workspace.tsx';
+
+export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
+  const { t } = useTranslation();
+  const { caseId } = route.params;
+  const caseQuery = useCaseQuery(caseId);
+  // Requested beside the case, not after it.
+  useManifestQuery(caseId);
+  useActiveCase(caseId);
+  const visibleCase = getVisibleData(caseQuery);
+  const isWorkspace = useIsWorkspace() && visibleCase?.hasImages !== false;
+  const Content = isWorkspace ? Workspace : CaseOverview;
+
+  return (
+    <Screen
+      icon={ScanLine}
+      title={
+        visibleCase ? formatPatientName(visibleCase.patient) : t('case.title')
+      }
+      subtitle={
+        visibleCase &&
+        joinLabels(
+          formatStudyName(visibleCase),
+          formatPatientCaption(visibleCase.patient),
+        )
+      }
+      width={isWorkspace ? 'full' : 'page'}
+      scrolls={!isWorkspace}
+      actions={
+        visibleCase && (
+          <>
+            {isWorkspace && <CaseStateChips caseDetail={visibleCase} />}
+            <CaseMenu key={caseId} caseDetail={visibleCase} />
+          </>
+        )
+      }
+      footer={
+        !isWorkspace &&
+        visibleCase?.hasImages && <CaseActionBar caseDetail={visibleCase} />
+      }>
+      <QueryContent
+        query={caseQuery}
+        skeleton={
+          isWorkspace ? (
+            <WorkspaceSkeleton />
+          ) : (
+            <CardSkeletons count={4} minHeight={140} />
+          )
+        }>
+        {(caseDetail) => <Content key={caseId} caseDetail={caseDetail} />}
+      </QueryContent>
+    </Screen>
+  );
+}

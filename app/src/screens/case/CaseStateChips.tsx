@@ -1,0 +1,24 @@
+import type { Case } from '@sagitta/core/cases/schemas.ts';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import {
+  CaseStatusChip,
+  PriorityChip,
+} from '../../components/cases/CaseChips.tsx';
+import { Chip } from '../../components/Chip.tsx';
+import { Row } from '../../components/Layout.tsx';
+
+export function CaseStateChips({
+  caseDetail,
+}: {
+  caseDetail: Case;
+}): ReactNode {
+  const { priority, assigneeName } = caseDetail;
+  return (
+    <Row wraps>
+      <PriorityChip priority={priority} />
+      <CaseStatusChip caseState={caseDetail} />
+      {assigneeName !== null && <Chip icon={UserRound} label={assigneeName} />}
+    </Row>
+  );
+}

@@ -1,0 +1,72 @@
+import type { Case } from '@sagitta/core/cases/schemas.ts';
+import type { LucideIcon } from 'lucide-react-native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import FileText from 'lucide-react-native/icons/file-text';
+import Layers from 'lucide-react-native/icons/layers';
+import Ruler from 'lucide-react-native/icons/ruler';
+import type { ReactNode } from 'react';
+import type { Translations } from '../../../localization/catalogues.ts';
+import { usePriorCasesQuery } from '../../../services/caseService.ts';
+import { useMeasurementSummaries } from '../../../services/measurementService.ts';
+import { PanelScrollView } from '../../report/PanelScrollView.tsx';
+import { ReportPanel } from '../../report/ReportPanel.tsx';
+import { CaseDocuments } from '../../upload/documents/CaseDocuments.tsx';
+import { StudyNotices } from '../../upload/notices/StudyNotices.tsx';
+import { MeasurementList } from '../../viewer/MeasurementList.tsx';
+import { HistoryCard, PatientCard, StudyCard } from '../CaseCards.tsx';
+import { PriorList } from '../PriorList.tsx';
+
+export type PanelName = keyof Translations['case']['panels'];
+
+interface Panel {
+  name: PanelName;
+  icon: LucideIcon;
+  /** Shown on the tab. */
+  count?: number;
+  content: ReactNode;
+}
+
+export function usePanels(caseDetail: Case): Panel[] {
+  const measurements = useMeasurementSummaries(caseDetail.id);
+  const priors = usePriorCasesQuery(caseDetail.id).data?.items;
+  return [
+    {
+      name: 'report',
+      icon: FileText,
+      content: <ReportPanel caseDetail={caseDetail} />,
+    },
+    {
+      name: 'details',
+      icon: ClipboardList,
+      content: (
+        <PanelScrollView>
+          <StudyNotices caseDetail={caseDetail} />
+          <HistoryCard caseDetail={caseDetail} />
+          <CaseDocuments caseDetail={caseDetail} />
+          <PatientCard caseDetail={caseDetail} />
+          <StudyCard caseDetail={caseDetail} />
+        </PanelScrollView>
+      ),
+    },
+    {
+      name: 'measurements',
+      icon: Ruler,
+      count: measurements.length,
+      content: (
+        <PanelScrollView>
+          <MeasurementList caseId={caseDetail.id} />
+        </PanelScrollView>
+      ),
+    },
+    {
+      name: 'priors',
+      icon: Layers,
+      count: priors?.length,
+      content: (
+        <PanelScrollView>
+          <PriorList caseDetail={caseDetail} />
+        </PanelScrollView>
+      ),
+    },
+  ];
+}
