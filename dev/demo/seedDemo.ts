@@ -1,7 +1,10 @@
 import { createTestTenant } from '../fixtures/tenants.ts';
 import type { FixtureTarget } from '../startFixtureServer.ts';
 import { backdateClock, type Demo } from './Demo.ts';
+import { seedAppointments } from './seedAppointments.ts';
 import { seedCases } from './seedCases.ts';
+import { seedDoctors } from './seedDoctors.ts';
+import { seedInvoices } from './seedInvoices.ts';
 import { seedPatients } from './seedPatients.ts';
 import { seedTeam } from './seedTeam.ts';
 
@@ -17,6 +20,10 @@ export async function seedDemo(server: FixtureTarget): Promise<Demo> {
   const patients = await seedPatients({ server, tenant });
   const cases = await seedCases({ server, tenant, patients });
   const demo = { server, tenant, patients, cases };
+
+  const doctors = await seedDoctors(demo);
+  await seedInvoices(demo, doctors);
+  await seedAppointments(demo, doctors);
 
   backdateClock(server, 0);
   return demo;

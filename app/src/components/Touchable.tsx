@@ -1,9 +1,10 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import {
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from '../constants/theme.ts';
@@ -13,6 +14,7 @@ export interface TouchableProps extends Omit<
   PressableProps,
   'style' | 'onPress' | 'children'
 > {
+  ref?: Ref<ComponentRef<typeof View>>;
   children?: ReactNode;
   onPress?: () => void;
   style?: StyleProp<ViewStyle>;

@@ -12,7 +12,13 @@ export type SectionParamList = {
   Notifications: undefined;
   Patients: { patientId?: string } | undefined;
   Appointments:
-    { date?: string; locationId?: string; doctorId?: string } | undefined;
+    | {
+        date?: string;
+        locationId?: string;
+        doctorId?: string;
+        appointmentId?: string;
+      }
+    | undefined;
   Visits: undefined;
   Billing: undefined;
   Admin: undefined;
@@ -59,6 +65,7 @@ export type StackParamList = {
         locationId?: string;
         doctorId?: string;
         start?: string;
+        durationMin?: string;
       }
     | undefined;
   Doctors: undefined;

@@ -3,7 +3,10 @@ import {
   type LocationDate,
 } from '@sagitta/core/appointments/routes.ts';
 import type { Appointment } from '@sagitta/core/appointments/schemas.ts';
+import { patientRoutes } from '@sagitta/core/patients/routes.ts';
 import type { QueryMeta } from '@tanstack/react-query';
+import { hasErrorCode } from './api/ApiError.ts';
+import { callApi } from './api/client.ts';
 import {
   useApiMutation,
   useApiQuery,
@@ -17,7 +20,9 @@ type Routes = typeof appointmentRoutes;
 /** Appointments end, and each location's midnight passes, without an event. */
 const TODAY_REFETCH_INTERVAL_MS = 60_000;
 
-const meta: QueryMeta = { refetchOn: ['appointment:updated'] };
+const meta: QueryMeta = {
+  refetchOn: ['appointment:updated', 'doctor:updated', 'patient:updated'],
+};
 
 const mutationOptions = {
   invalidates: [
@@ -25,9 +30,21 @@ const mutationOptions = {
     appointmentRoutes.listAppointments,
     appointmentRoutes.listBusyDates,
     appointmentRoutes.listTodaySummaries,
+    patientRoutes.listTimeline,
   ],
   onSuccess: cacheAppointment,
 };
+
+/** The free time that an `appointment_overlap` error offers. */
+export function getNextFreeStart(error: unknown): string | undefined {
+  return hasErrorCode(error, 'appointment_overlap')
+    ? String(error.details.nextFreeStart)
+    : undefined;
+}
+
+export function fetchAppointment(id: string): Promise<Appointment> {
+  return callApi(appointmentRoutes.getAppointment, { params: { id } });
+}
 
 export function cacheAppointment(appointment: Appointment): void {
   const params = { id: appointment.id };

@@ -1,22 +1,44 @@
 import { doctorRoutes } from '@sagitta/core/doctors/routes.ts';
+import type { Doctor } from '@sagitta/core/doctors/schemas.ts';
+import type { QueryMeta } from '@tanstack/react-query';
+import { callApi } from './api/client.ts';
 import {
   useApiMutation,
   useApiQuery,
+  usePagedQuery,
   type ApiMutation,
   type ApiQuery,
+  type PagedQuery,
 } from './api/hooks.ts';
 
 type Routes = typeof doctorRoutes;
 
-const invalidates = [doctorRoutes.listDoctors];
+const meta: QueryMeta = { refetchOn: ['doctor:updated', 'account:updated'] };
+const invalidates = [doctorRoutes.listDoctors, doctorRoutes.getDoctor];
 
 /** The doctors of the member's locations, archived ones too. */
 export function useDoctorsQuery(): ApiQuery<Routes['listDoctors']> {
+  return useApiQuery(doctorRoutes.listDoctors, {}, { meta });
+}
+
+/** The same doctors, for PagedList. */
+export function useDoctorListQuery(): PagedQuery<Doctor> {
+  return usePagedQuery(doctorRoutes.listDoctors, {}, { meta });
+}
+
+/** Idle without `doctorId`. Never cached, because a form reads it only once. */
+export function useDoctorQuery(
+  doctorId: string | undefined,
+): ApiQuery<Routes['getDoctor']> {
   return useApiQuery(
-    doctorRoutes.listDoctors,
-    {},
-    { meta: { refetchOn: ['doctor:updated', 'account:updated'] } },
+    doctorRoutes.getDoctor,
+    { params: { id: doctorId ?? '' } },
+    { enabled: doctorId !== undefined, gcTime: 0 },
   );
+}
+
+export function fetchDoctor(id: string): Promise<Doctor> {
+  return callApi(doctorRoutes.getDoctor, { params: { id } });
 }
 
 export function useDoctorUsageQuery(

@@ -42,7 +42,10 @@ export function formatDate(timestamp: string, timeZone?: string): string {
   return formatTimestamp(timestamp, { ...DATE_FIELDS, timeZone });
 }
 
-export function formatTime(timestamp: string, timeZone?: string): string {
+export function formatTime(
+  timestamp: string | number,
+  timeZone?: string,
+): string {
   return formatTimestamp(timestamp, { ...TIME_FIELDS, timeZone });
 }
 

@@ -2,7 +2,10 @@ import { getWallClock, listInstants } from '@sagitta/core/time/zonedTime.ts';
 import i18next from 'i18next';
 import { formatDateTime, formatTime, formatTimestamp } from './dateFormats.ts';
 
-export function formatTimeWithZone(instant: string, timeZone: string): string {
+export function formatTimeWithZone(
+  instant: string | number,
+  timeZone: string,
+): string {
   return formatTimestamp(instant, {
     hour: 'numeric',
     minute: '2-digit',
@@ -13,7 +16,7 @@ export function formatTimeWithZone(instant: string, timeZone: string): string {
 
 /** Adds the zone's abbreviation to a time that a clock change repeats. */
 export function formatUnambiguousTime(
-  instant: string,
+  instant: string | number,
   timeZone: string,
 ): string {
   return listInstants(getWallClock(instant, timeZone), timeZone).length > 1

@@ -42,7 +42,7 @@ export const appointmentRoutes = {
     method: 'GET',
     path: '/appointments/today',
     summary: "Summarize the current day of each of the caller's locations",
-    access: 'records:read',
+    access: 'records:write',
     response: createPageSchema(daySummarySchema),
   }),
   getAppointment: defineRoute({

@@ -57,6 +57,7 @@ export const bookingSchema = z.object({
   ),
 });
 export type Booking = z.infer<typeof bookingSchema>;
+export type BookingFormValues = z.input<typeof bookingSchema>;
 
 export const newAppointmentSchema = bookingSchema.extend({
   id: idSchema.optional(),

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { CSV_CONTENT_TYPE, defineRoute } from '../api/defineRoute.ts';
-import { idParamsSchema } from '../api/fields.ts';
+import { idParamsSchema, idSchema } from '../api/fields.ts';
 import { createPageSchema, pageRequestShape } from '../api/pagination.ts';
 import {
   invoiceChangesSchema,
+  invoiceDefaultsSchema,
   invoiceFilterSchema,
   invoiceSchema,
   invoiceSummarySchema,
@@ -64,6 +65,14 @@ export const billingRoutes = {
     params: idParamsSchema,
     query: z.object({ language: languageSchema }),
     responseContentType: 'application/pdf',
+  }),
+  getInvoiceDefaults: defineRoute({
+    method: 'GET',
+    path: '/invoices/defaults',
+    summary: "Get what prefills a visit's invoice",
+    access: 'billing:manage',
+    query: z.object({ visitId: idSchema }),
+    response: invoiceDefaultsSchema,
   }),
   createInvoice: defineRoute({
     method: 'POST',

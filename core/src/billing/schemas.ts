@@ -7,13 +7,14 @@ import {
   timestampSchema,
 } from '../api/fields.ts';
 import { revisionSchema } from '../api/revisions.ts';
+import { caseSummarySchema } from '../cases/schemas.ts';
 import { patientSummarySchema } from '../patients/schemas.ts';
 import {
   createDecimalInputSchema,
   createIntegerInputSchema,
 } from '../text/numberInput.ts';
 import { calendarDateSchema } from '../time/calendarDates.ts';
-import { INVOICE_STATUSES } from './status.ts';
+import { INVOICE_STATUSES, type InvoiceStatus } from './status.ts';
 import {
   computeInvoiceTotals,
   MONEY_DECIMALS,
@@ -95,7 +96,13 @@ export const taxPctSchema = createDecimalInputSchema({
   unitPattern: /%$/,
 });
 
-export const invoiceFieldsSchema = z.object({
+export const paymentSchema = z.object({
+  paidOn: calendarDateSchema,
+  paymentMethod: z.enum(PAYMENT_METHODS),
+});
+export type Payment = z.infer<typeof paymentSchema>;
+
+const invoiceFieldsSchema = z.object({
   lines: z
     .array(linePriceSchema.extend({ desc: createRequiredTextSchema(200) }))
     .min(1)
@@ -107,11 +114,36 @@ export const invoiceFieldsSchema = z.object({
     ),
   taxPct: taxPctSchema,
   status: z.enum(INVOICE_STATUSES).optional(),
-  /** These two are required with the status `paid`, and ignored otherwise. */
-  paidOn: calendarDateSchema.optional(),
-  paymentMethod: z.enum(PAYMENT_METHODS).optional(),
+  // Required with the status `paid`, and ignored otherwise.
+  ...paymentSchema.partial().shape,
 });
 export type InvoiceFields = z.infer<typeof invoiceFieldsSchema>;
+
+/** Validates the payment fields only while the form shows them. */
+export const invoiceFormSchema = z.discriminatedUnion('status', [
+  invoiceFieldsSchema.extend({
+    ...paymentSchema.shape,
+    status: z.literal('paid'),
+  }),
+  invoiceFieldsSchema
+    .pick({ lines: true, taxPct: true })
+    .extend({ status: z.enum(INVOICE_STATUSES).exclude(['paid']) }),
+]) as z.ZodType<InvoiceFields, InvoiceFormValues>;
+
+export type InvoiceFormValues = Pick<
+  z.input<typeof invoiceFieldsSchema>,
+  'lines' | 'taxPct'
+> & { status: InvoiceStatus } & Partial<Record<keyof Payment, string>>;
+
+export const invoiceDefaultsSchema = z.object({
+  /** Those ordered at the visit. */
+  studies: z.array(caseSummarySchema.pick({ modality: true, bodyPart: true })),
+  /** The last price of each description on the location's recent invoices. */
+  prices: z.array(invoiceLineSchema.omit({ qty: true })),
+  /** That of the location's latest invoice. */
+  taxPct: z.string(),
+});
+export type InvoiceDefaults = z.infer<typeof invoiceDefaultsSchema>;
 
 export const newInvoiceSchema = invoiceFieldsSchema.extend({
   id: idSchema.optional(),

@@ -7,6 +7,7 @@ import {
   type Booking,
   type NewAppointment,
 } from '@sagitta/core/appointments/schemas.ts';
+import { getZonedDate } from '@sagitta/core/time/zonedTime.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { requireActiveDoctor } from '../doctors/doctorQueries.ts';
 import { lockDoctor } from '../doctors/doctorUpdates.ts';
@@ -79,6 +80,17 @@ export async function updateAppointment(
   const nextRevision = getNextRevision(current, revision);
   requireNoVisit(current);
 
+  const [currentDate, nextDate] = [current, next].map(({ start }) =>
+    getZonedDate(start, current.locationTimezone),
+  );
+  // A patient who is sent away until another day has yet to arrive on it.
+  if (
+    !changes.status &&
+    current.status === 'arrived' &&
+    nextDate !== currentDate
+  ) {
+    next.status = 'booked';
+  }
   const isRebooked =
     BOOKING_KEYS.some((key) => next[key] !== current[key]) ||
     (isAppointmentActive(next) && !isAppointmentActive(current));
@@ -88,7 +100,7 @@ export async function updateAppointment(
   }
   await db
     .updateTable('appointments')
-    .set({ ...changes, revision: nextRevision })
+    .set({ ...changes, status: next.status, revision: nextRevision })
     .where((eb) => eb.and({ tenantId, id }))
     .execute();
   await recordAuditEvent(context, 'appointment_changed', {
@@ -126,7 +138,7 @@ async function requireFreeSlot(
     throw new ApiError(
       'appointment_overlap',
       'start and durationMin overlap another appointment of the doctor',
-      { details: { nextFreeStart } },
+      { fields: { start: 'appointment_overlap' }, details: { nextFreeStart } },
     );
   }
 }

@@ -5,6 +5,7 @@ import {
   implementTenantRoute,
 } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
+import { getInvoiceDefaults } from './getInvoiceDefaults.ts';
 import { exportInvoicePdf, exportInvoices } from './invoiceExports.ts';
 import { getInvoice } from './invoiceQueries.ts';
 import { createInvoice, updateInvoice } from './invoiceUpdates.ts';
@@ -25,6 +26,10 @@ export const billingModule: DomainModule = {
     ),
     implementTenantRoute(billingRoutes.getInvoice, (context, { params }) =>
       getInvoice(context, params.id),
+    ),
+    implementTenantRoute(
+      billingRoutes.getInvoiceDefaults,
+      (context, { query }) => getInvoiceDefaults(context, query.visitId),
     ),
     implementTenantRoute(billingRoutes.createInvoice, (context, { body }) =>
       createInvoice(context, body),

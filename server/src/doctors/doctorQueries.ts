@@ -45,6 +45,7 @@ function selectDoctors({
 
 export function listDoctors(context: MemberContext): Promise<Doctor[]> {
   return selectDoctors(context)
+    .orderBy('isArchived')
     .orderBy('name', (order) => order.collate('und-x-icu'))
     .orderBy('id')
     .execute();

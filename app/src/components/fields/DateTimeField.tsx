@@ -5,7 +5,7 @@ import {
   listInstants,
   type WallClock,
 } from '@sagitta/core/time/zonedTime.ts';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -22,6 +22,10 @@ import { WallClockField } from './WallClockField';
 
 function isComplete({ date, time }: WallClock): boolean {
   return calendarDateSchema.safeParse(date).success && time !== '';
+}
+
+function findInstants(wallClock: WallClock, timeZone: string): string[] {
+  return isComplete(wallClock) ? listInstants(wallClock, timeZone) : [];
 }
 
 function readWallClock(value: string, timeZone: string): WallClock {
@@ -44,9 +48,21 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
   const { field, error: formError } = useFormField(binding);
   const value: string = field.value ?? '';
   const wallClock = readWallClock(value, timeZone);
-  const findInstants = (candidate: WallClock): string[] =>
-    isComplete(candidate) ? listInstants(candidate, timeZone) : [];
-  const instants = findInstants(wallClock);
+  const instants = findInstants(wallClock, timeZone);
+  const enteredRef = useRef<WallClock>(null);
+
+  function enterWallClock(entered: WallClock): void {
+    enteredRef.current = entered;
+    field.onChange(
+      findInstants(entered, timeZone)[0] ?? `${entered.date}T${entered.time}`,
+    );
+  }
+
+  // 10:00 stays 10:00 when the user then picks a location in another zone.
+  const reenterWallClock = useEffectEvent(() => {
+    if (enteredRef.current) enterWallClock(enteredRef.current);
+  });
+  useEffect(() => reenterWallClock(), [timeZone]);
 
   function getError(): string | undefined {
     if (!isComplete(wallClock)) return formError && t('dateTime.incomplete');
@@ -64,12 +80,9 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
               part={part}
               label={t(`dateTime.${part}`)}
               value={wallClock[part]}
-              onChange={(text) => {
-                const next = { ...wallClock, [part]: text };
-                field.onChange(
-                  findInstants(next)[0] ?? `${next.date}T${next.time}`,
-                );
-              }}
+              onChange={(text) =>
+                enterWallClock({ ...wallClock, [part]: text })
+              }
             />
           </Column>
         ))}

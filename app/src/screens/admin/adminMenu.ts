@@ -4,6 +4,7 @@ import Building from 'lucide-react-native/icons/building';
 import FileText from 'lucide-react-native/icons/file-text';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Users from 'lucide-react-native/icons/users';
 import type { StackParamList } from '../../navigation/types.ts';
 
@@ -32,6 +33,12 @@ export const ADMIN_MENU = [
     icon: FileText,
     title: 'templates.title',
     description: 'templates.description',
+  },
+  {
+    screen: 'Doctors',
+    icon: Stethoscope,
+    title: 'doctors.title',
+    description: 'doctors.description',
   },
   {
     screen: 'TenantSettings',

@@ -10,6 +10,7 @@ import {
   useWorklistQuery,
 } from '../../services/worklistService.ts';
 import { useMember } from '../../store/memberContext.ts';
+import { TodayAppointments } from '../appointments/TodayAppointments.tsx';
 import { HeaderSearchButton } from '../search/HeaderSearchButton.tsx';
 import { OwnInvitations } from '../tenants/OwnInvitations.tsx';
 import { SetupChecklist } from '../tenants/SetupChecklist.tsx';
@@ -51,6 +52,7 @@ export function DashboardScreen(): ReactNode {
           }
         </QueryContent>
       </Column>
+      <TodayAppointments />
     </Screen>
   );
 }

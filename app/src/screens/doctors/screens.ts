@@ -1,3 +1,15 @@
 import type { ScreenDefinition } from '../../navigation/types.ts';
+import { DoctorFormScreen } from './DoctorFormScreen.tsx';
+import { DoctorsScreen } from './DoctorsScreen.tsx';
 
-export const doctorScreens: ScreenDefinition[] = [];
+const permission = 'doctors:manage';
+
+export const doctorScreens: ScreenDefinition[] = [
+  { name: 'Doctors', path: 'doctors', component: DoctorsScreen, permission },
+  {
+    name: 'DoctorForm',
+    path: 'doctors/form',
+    component: DoctorFormScreen,
+    permission,
+  },
+];

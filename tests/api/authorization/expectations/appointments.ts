@@ -16,7 +16,7 @@ export default {
   listAppointments: { expected, buildInput: buildDayInput },
   listBusyDates: { expected, buildInput: buildDayInput },
   listTodaySummaries: {
-    expected: ANY_MEMBER,
+    expected: { ...ANY_MEMBER, ...NOT_RADIOLOGISTS },
     async buildInput({ server, tenant }) {
       const start = server.clock.now().toISOString();
       await createTestAppointment(tenant, { start });

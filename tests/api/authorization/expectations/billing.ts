@@ -21,6 +21,12 @@ export default {
   exportInvoices: listExpectation,
   getInvoice: { expected, buildInput },
   exportInvoicePdf: { expected, buildInput },
+  getInvoiceDefaults: {
+    expected,
+    buildInput: async ({ tenant }) => ({
+      query: { visitId: (await createTestInvoice(tenant)).visitId },
+    }),
+  },
   createInvoice: {
     expected,
     async buildInput({ tenant }) {

@@ -1,0 +1,169 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  isAppointmentActive,
+  type Appointment,
+  type AppointmentStatus,
+} from '@sagitta/core/appointments/schemas.ts';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import UserX from 'lucide-react-native/icons/user-x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from '../../components/Button.tsx';
+import { Column, Row } from '../../components/Layout.tsx';
+import {
+  getNextFreeStart,
+  useUpdateAppointmentMutation,
+} from '../../services/appointmentService.ts';
+import { usePermission } from '../../store/memberContext.ts';
+import { showErrorToast } from '../../utils/toasts.ts';
+import { OverlapNotice } from './OverlapNotice.tsx';
+
+interface AppointmentActionsProps {
+  appointment: Appointment;
+  onNavigate?: () => void;
+}
+
+/** The next step, above the other actions. Each change of status can be undone, so none asks first. */
+export function AppointmentActions({
+  appointment,
+  onNavigate,
+}: AppointmentActionsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const canWrite = usePermission('records:write');
+  const mutation = useUpdateAppointmentMutation();
+  const { id, revision, visitId, patientId, doctorId, locationId } =
+    appointment;
+  const nextFreeStart = getNextFreeStart(mutation.error);
+
+  function changeStatus(status: AppointmentStatus, start?: string): void {
+    if (mutation.isPending) return;
+    mutation
+      .mutateAsync({ params: { id }, body: { status, start, revision } })
+      .catch((error: unknown) => {
+        if (getNextFreeStart(error)) return;
+        showErrorToast(error, () => changeStatus(status, start));
+      });
+  }
+
+  const bindStatus = (status: AppointmentStatus): Partial<ButtonProps> => ({
+    isBusy: mutation.isPending && mutation.variables.body.status === status,
+    onPress: () => changeStatus(status),
+  });
+  const bindLink = (openScreen: () => void): Partial<ButtonProps> => ({
+    onPress() {
+      onNavigate?.();
+      openScreen();
+    },
+  });
+
+  function listActions(): ButtonProps[] {
+    if (visitId) {
+      return [
+        {
+          label: t('appointments.openVisit'),
+          icon: Stethoscope,
+          ...bindLink(() => navigation.navigate('Visit', { visitId })),
+        },
+      ];
+    }
+    if (!canWrite) return [];
+    if (!isAppointmentActive(appointment)) {
+      const params = {
+        patientId,
+        doctorId,
+        locationId,
+        durationMin: String(appointment.durationMin),
+      };
+      return [
+        {
+          label: t('appointments.bookAgain'),
+          icon: CalendarPlus,
+          ...bindLink(() => navigation.navigate('AppointmentForm', params)),
+        },
+        {
+          label: t('appointments.restore'),
+          icon: Undo2,
+          ...bindStatus('booked'),
+        },
+      ];
+    }
+    const params = { appointmentId: id };
+    const arrivalActions =
+      appointment.status === 'booked'
+        ? [
+            {
+              label: t('appointments.markArrived'),
+              icon: UserCheck,
+              ...bindStatus('arrived'),
+            },
+            {
+              label: t('appointments.markNoShow'),
+              icon: UserX,
+              ...bindStatus('no_show'),
+            },
+          ]
+        : [
+            {
+              label: t('appointments.recordVisit'),
+              icon: Stethoscope,
+              ...bindLink(() => navigation.navigate('VisitForm', params)),
+            },
+            {
+              label: t('appointments.undoArrival'),
+              icon: Undo2,
+              ...bindStatus('booked'),
+            },
+          ];
+    return [
+      ...arrivalActions,
+      {
+        label: t('appointments.reschedule'),
+        icon: CalendarClock,
+        ...bindLink(() => navigation.navigate('AppointmentForm', params)),
+      },
+      {
+        label: t('appointments.cancel'),
+        icon: CalendarX,
+        ...bindStatus('cancelled'),
+      },
+    ];
+  }
+
+  const [nextStep, ...otherActions] = listActions();
+  return (
+    <Column gap="sm">
+      {nextFreeStart !== undefined && (
+        <OverlapNotice
+          title={t('errors.appointment_overlap')}
+          start={appointment.start}
+          nextFreeStart={nextFreeStart}
+          timeZone={appointment.locationTimezone}
+          onAccept={() => changeStatus('booked', nextFreeStart)}
+        />
+      )}
+      {nextStep && <Button {...nextStep} />}
+      <Row wraps>
+        {otherActions.map((action) => (
+          <Button
+            key={action.label}
+            isCompact
+            variant="secondary"
+            style={styles.action}
+            {...action}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,111 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Invoice } from '@sagitta/core/billing/schemas.ts';
+import { isInvoiceLocked } from '@sagitta/core/billing/status.ts';
+import Ban from 'lucide-react-native/icons/ban';
+import Banknote from 'lucide-react-native/icons/banknote';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileDown from 'lucide-react-native/icons/file-down';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button, type ButtonProps } from '../../components/Button.tsx';
+import { Row } from '../../components/Layout.tsx';
+import {
+  useInvoicePdfDownload,
+  useUpdateInvoiceMutation,
+} from '../../services/billingService.ts';
+import { requestConfirmation } from '../../store/confirmationStore.ts';
+import { showSuccessToast } from '../../utils/toasts.ts';
+import { PaymentSheet } from './PaymentSheet.tsx';
+
+/** Issues a draft, or takes the payment of an issued invoice. */
+export function InvoiceNextStep({ invoice }: { invoice: Invoice }): ReactNode {
+  const { t } = useTranslation();
+  const mutation = useUpdateInvoiceMutation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { id, revision } = invoice;
+  if (invoice.status === 'draft') {
+    return (
+      <Button
+        icon={FileCheck}
+        label={t('billing.issue')}
+        isBusy={mutation.isPending}
+        onPress={() =>
+          mutation.mutate(
+            { params: { id }, body: { status: 'issued', revision } },
+            { onSuccess: () => showSuccessToast(t('billing.issuedToast')) },
+          )
+        }
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        icon={Banknote}
+        label={t('billing.markPaid')}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <PaymentSheet
+          invoice={invoice}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function ActionButton(props: ButtonProps): ReactNode {
+  return (
+    <Button isCompact variant="secondary" style={styles.action} {...props} />
+  );
+}
+
+export function InvoiceActions({ invoice }: { invoice: Invoice }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const pdfDownload = useInvoicePdfDownload(invoice);
+  const mutation = useUpdateInvoiceMutation();
+  const { id, revision, visitId } = invoice;
+
+  async function confirmVoiding(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('billing.voidTitle'),
+      message: t('billing.voidMessage'),
+      confirmLabel: t('billing.void'),
+      isDestructive: true,
+    });
+    if (isConfirmed)
+      mutation.mutate({ params: { id }, body: { status: 'void', revision } });
+  }
+
+  return (
+    <Row wraps>
+      <ActionButton
+        icon={FileDown}
+        label={t('billing.downloadPdf')}
+        isBusy={pdfDownload.isPending}
+        onPress={() => pdfDownload.mutate()}
+      />
+      <ActionButton
+        icon={Stethoscope}
+        label={t('appointments.openVisit')}
+        onPress={() => navigation.navigate('Visit', { visitId }, { pop: true })}
+      />
+      {!isInvoiceLocked(invoice.status) && (
+        <ActionButton
+          icon={Ban}
+          label={t('billing.void')}
+          isBusy={mutation.isPending}
+          onPress={() => void confirmVoiding()}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1 },
+});
