@@ -1,6 +1,14 @@
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
+import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
+import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import { expect, openApp, test } from '../../support/browserTest.ts';
 import { getButton, getField, signInThroughUi } from '../../support/signIn.ts';
+import {
+  chooseFiles,
+  startUpload,
+  waitForUploadCompletion,
+} from '../../support/uploadSteps.ts';
+import { getCaseFiles } from '../upload/support.ts';
 
 async function endSessionInForm(page, user) {
   await openApp(page, user, 'settings/profile');
@@ -20,6 +28,39 @@ test('returns to the page and its half-filled form after a 401 @phone', async ({
   await expect(getField(page, 'Signature name')).toHaveValue('Half typed');
   await getButton(page, 'Save').click();
   await expect(page.getByText('Profile saved')).toBeVisible();
+});
+
+test('finishes an upload that a 401 interrupted @desktop', async ({
+  page,
+  mailbox,
+  tenant,
+}) => {
+  const { id: caseId } = await createTestCase(tenant);
+  const sessionEnd = Promise.withResolvers();
+  await page.route(
+    ({ pathname }) => pathname.endsWith('/files'),
+    async (route) => {
+      if (route.request().method() === 'POST') await sessionEnd.promise;
+      await route.continue();
+    },
+  );
+  await openApp(page, tenant.staff, `upload?caseId=${caseId}`);
+  await chooseFiles(page, buildTestStudy().files);
+  await startUpload(page);
+
+  await tenant.staff.api.callRoute(authRoutes.signOut);
+  const refusal = page.waitForResponse(
+    (response) =>
+      response.status() === 401 && response.request().method() === 'POST',
+  );
+  sessionEnd.resolve();
+  await refusal;
+  await signInThroughUi(page, mailbox, tenant.staff.email);
+  await waitForUploadCompletion(page);
+  expect(await getCaseFiles(tenant.admin, caseId)).toMatchObject({
+    storedFileCount: 12,
+    problems: [],
+  });
 });
 
 test("gives another user nothing of the previous user's page @desktop", async ({

@@ -1,7 +1,6 @@
 import { challengeResponseSchema } from '@sagitta/core/auth/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.tsx';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
 import { hasErrorCode } from '../../services/api/ApiError.ts';
 import { completeSignIn } from '../../services/authService.ts';
@@ -9,7 +8,7 @@ import { AuthLayout } from './AuthLayout.tsx';
 import type { StepProps } from './authSteps.ts';
 import { ChallengeActions } from './ChallengeActions.tsx';
 import { CodeField } from './CodeField.tsx';
-import { ErrorCallout } from './ErrorCallout.tsx';
+import { SubmitButton } from './SubmitButton.tsx';
 import { useAccountSubmit } from './useAccountSubmit.ts';
 
 export function CodeScreen({
@@ -24,7 +23,7 @@ export function CodeScreen({
     form.setFocus('code');
   }
 
-  const { submitForm, isSubmitting, error } = useAccountSubmit(form, (values) =>
+  const submission = useAccountSubmit(form, (values) =>
     completeSignIn(values).catch((failure: unknown) => {
       if (hasErrorCode(failure, 'incorrect_code', 'code_expired')) clearCode();
       throw failure;
@@ -35,13 +34,12 @@ export function CodeScreen({
       isCompact
       title={t('auth.code.title')}
       subtitle={t('auth.code.subtitle', { email: origin.email })}>
-      <CodeField control={form.control} name="code" onComplete={submitForm} />
-      <ErrorCallout error={error} />
-      <Button
-        label={t('auth.code.submit')}
-        isBusy={isSubmitting}
-        onPress={submitForm}
+      <CodeField
+        control={form.control}
+        name="code"
+        onComplete={submission.submitForm}
       />
+      <SubmitButton label={t('auth.code.submit')} {...submission} />
       <ChallengeActions
         challengeId={challengeId}
         onResent={clearCode}

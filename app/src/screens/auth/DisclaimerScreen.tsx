@@ -2,10 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
 import { Checkbox } from '../../components/Checkbox.tsx';
-import { signOut } from '../../services/authService.ts';
 import { useAcceptDisclaimerMutation } from '../../services/profileService.ts';
 import { AuthLayout } from './AuthLayout.tsx';
 import { DisclaimerDialog } from './DisclaimerDialog.tsx';
+import { SignOutButton } from './PendingGate.tsx';
 
 /** Stands before the app until the user accepts. */
 export function DisclaimerScreen(): ReactNode {
@@ -26,12 +26,7 @@ export function DisclaimerScreen(): ReactNode {
           isBusy={acceptance.isPending}
           onPress={() => acceptance.mutate({})}
         />
-        <Button
-          isCompact
-          variant="text"
-          label={t('auth.signOut')}
-          onPress={() => void signOut()}
-        />
+        <SignOutButton />
       </DisclaimerDialog>
     </AuthLayout>
   );

@@ -9,7 +9,7 @@ import { startRegistration } from '../../services/authService.ts';
 import { EmailField, PasswordField } from './AccountFields.tsx';
 import { AuthLayout } from './AuthLayout.tsx';
 import type { StepProps } from './authSteps.ts';
-import { ErrorCallout } from './ErrorCallout.tsx';
+import { SubmitButton } from './SubmitButton.tsx';
 import { useAccountSubmit } from './useAccountSubmit.ts';
 
 export function RegisterScreen({
@@ -23,17 +23,14 @@ export function RegisterScreen({
     email: step.email,
     password: '',
   });
-  const { submitForm, isSubmitting, error } = useAccountSubmit(
-    form,
-    async (values) => {
-      const { email, displayName } = values;
-      onStepChange({
-        ...(await startRegistration(values)),
-        name: 'code',
-        origin: { name: 'register', email, displayName },
-      });
-    },
-  );
+  const submission = useAccountSubmit(form, async (values) => {
+    const { email, displayName } = values;
+    onStepChange({
+      ...(await startRegistration(values)),
+      name: 'code',
+      origin: { name: 'register', email, displayName },
+    });
+  });
   return (
     <AuthLayout
       isCompact
@@ -59,14 +56,9 @@ export function RegisterScreen({
         isNew
         control={form.control}
         name="password"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
-      <ErrorCallout error={error} />
-      <Button
-        label={t('auth.register.submit')}
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
+      <SubmitButton label={t('auth.register.submit')} {...submission} />
       <Button
         isCompact
         variant="text"

@@ -7,7 +7,7 @@ import { startPasswordReset } from '../../services/authService.ts';
 import { EmailField } from './AccountFields.tsx';
 import { AuthLayout } from './AuthLayout.tsx';
 import type { StepProps } from './authSteps.ts';
-import { ErrorCallout } from './ErrorCallout.tsx';
+import { SubmitButton } from './SubmitButton.tsx';
 import { useAccountSubmit } from './useAccountSubmit.ts';
 
 const formSchema = credentialsSchema.pick({ email: true });
@@ -19,14 +19,12 @@ export function RequestResetScreen({
 }: StepProps<'requestReset'>): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(formSchema, { email: step.email });
-  const { submitForm, isSubmitting, error } = useAccountSubmit(
-    form,
-    async ({ email }) =>
-      onStepChange({
-        ...(await startPasswordReset(email)),
-        name: 'resetPassword',
-        origin: { name: 'requestReset', email },
-      }),
+  const submission = useAccountSubmit(form, async ({ email }) =>
+    onStepChange({
+      ...(await startPasswordReset(email)),
+      name: 'resetPassword',
+      origin: { name: 'requestReset', email },
+    }),
   );
   return (
     <AuthLayout
@@ -38,14 +36,9 @@ export function RequestResetScreen({
         name="email"
         autoFocus
         enterKeyHint="send"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
-      <ErrorCallout error={error} />
-      <Button
-        label={t('auth.reset.sendCode')}
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
+      <SubmitButton label={t('auth.reset.sendCode')} {...submission} />
       <Button
         isCompact
         variant="text"

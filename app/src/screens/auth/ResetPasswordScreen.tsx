@@ -1,7 +1,6 @@
 import { passwordResetSchema } from '@sagitta/core/auth/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.tsx';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
 import { resetPassword } from '../../services/authService.ts';
 import { PasswordField } from './AccountFields.tsx';
@@ -9,7 +8,7 @@ import { AuthLayout } from './AuthLayout.tsx';
 import type { StepProps } from './authSteps.ts';
 import { ChallengeActions } from './ChallengeActions.tsx';
 import { CodeField } from './CodeField.tsx';
-import { ErrorCallout } from './ErrorCallout.tsx';
+import { SubmitButton } from './SubmitButton.tsx';
 import { useAccountSubmit } from './useAccountSubmit.ts';
 
 export function ResetPasswordScreen({
@@ -24,13 +23,10 @@ export function ResetPasswordScreen({
     code: '',
     password: '',
   });
-  const { submitForm, isSubmitting, error } = useAccountSubmit(
-    form,
-    async (values) => {
-      await resetPassword(values);
-      onStepChange({ name: 'signIn', email, notice: 'passwordReset' });
-    },
-  );
+  const submission = useAccountSubmit(form, async (values) => {
+    await resetPassword(values);
+    onStepChange({ name: 'signIn', email, notice: 'passwordReset' });
+  });
   return (
     <AuthLayout
       isCompact
@@ -46,14 +42,9 @@ export function ResetPasswordScreen({
         control={form.control}
         name="password"
         label={t('auth.newPassword')}
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
-      <ErrorCallout error={error} />
-      <Button
-        label={t('auth.reset.submit')}
-        isBusy={isSubmitting}
-        onPress={submitForm}
-      />
+      <SubmitButton label={t('auth.reset.submit')} {...submission} />
       <ChallengeActions
         challengeId={challengeId}
         onResent={() => form.resetField('code')}

@@ -3,7 +3,7 @@ import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useSubmit } from '../../components/forms/useSubmit.ts';
 import { ApiError } from '../../services/api/ApiError.ts';
 
-interface AccountSubmit {
+export interface AccountSubmit {
   submitForm: () => void;
   isSubmitting: boolean;
   /** A failure that belongs to no field, for ErrorCallout. */

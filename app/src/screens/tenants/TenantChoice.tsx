@@ -8,7 +8,7 @@ import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { useOwnInvitationsQuery } from '../../services/tenantService.ts';
 import { AuthLayout } from '../auth/AuthLayout.tsx';
-import { SignOutButton } from './PendingGate.tsx';
+import { SignOutButton } from '../auth/PendingGate.tsx';
 import { TenantList } from './TenantList.tsx';
 import { TenantSetupSteps } from './TenantSetupSteps.tsx';
 

@@ -7,7 +7,7 @@ import {
 } from '../../services/tenantService.ts';
 import { MemberContext } from '../../store/memberContext.ts';
 import { useSessionStore } from '../../store/sessionStore.ts';
-import { PendingGate } from './PendingGate.tsx';
+import { PendingGate } from '../auth/PendingGate.tsx';
 import { TenantChoice } from './TenantChoice.tsx';
 import { useAccessChanges } from './useAccessChanges.ts';
 

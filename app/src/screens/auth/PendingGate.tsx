@@ -6,8 +6,8 @@ import { Column } from '../../components/Layout.tsx';
 import { ErrorState } from '../../components/states/ErrorState.tsx';
 import { Skeleton } from '../../components/states/Skeleton.tsx';
 import { signOut } from '../../services/authService.ts';
-import { AuthLayout } from '../auth/AuthLayout.tsx';
-import { BrandHeader } from '../auth/BrandHeader.tsx';
+import { AuthLayout } from './AuthLayout.tsx';
+import { BrandHeader } from './BrandHeader.tsx';
 
 export function SignOutButton(): ReactNode {
   const { t } = useTranslation();
