@@ -1,6 +1,8 @@
 import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
+import { sql } from 'kysely';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import type { Member } from '../infrastructure/database/contexts.ts';
+import { requireRow } from '../infrastructure/http/ApiError.ts';
 import { implementRoute } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule, Services } from '../services.ts';
 import { deleteObjectsHandler } from './deleteObjectsJob.ts';
@@ -10,16 +12,22 @@ import { expirePacksHandler } from './packs/expirePacksJob.ts';
 import { transcodeSeriesHandler } from './packs/transcodeSeriesJob.ts';
 import { renderFrame, renderThumbnail } from './renderFrame.ts';
 import { sendFrame, sendFrameBatch } from './sendFrames.ts';
-import { getSeriesVersion, type SeriesVersion } from './seriesFrames.ts';
+import type { SeriesVersion } from './seriesFrames.ts';
 
-function authorizeSeries(call: {
+async function authorizeSeries({
+  services,
+  member,
+  params,
+}: {
   services: Services;
   member: Member;
   params: { id: string };
 }): Promise<SeriesVersion> {
-  return call.services.database.runInTenantTransaction(call.member, (context) =>
-    getSeriesVersion(context, call.params.id),
+  const series = await services.database.queryRow(
+    { ...member, databaseRole: 'sagitta_member' },
+    sql<SeriesVersion>`SELECT * FROM get_series_version(${sql.lit(params.id)})`,
   );
+  return requireRow(series, 'series');
 }
 
 export const imagingModule: DomainModule = {

@@ -13,7 +13,7 @@ import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { notifyOfUrgentCase } from '../notifications/createNotifications.ts';
 import { countCaseFiles } from './caseFiles.ts';
-import { confirmMismatch, getPatientMismatches } from './patientMismatches.ts';
+import { confirmMismatch, releaseMatchingFiles } from './patientMismatches.ts';
 
 const MAX_PREPARED_PRIORS = 5;
 
@@ -42,12 +42,8 @@ export async function completeUpload(
   lockedCase: CaseRow,
   { confirmPatientMismatch, expectedFileCount }: UploadCompletion,
 ): Promise<StudyState> {
-  const { mismatches } = await getPatientMismatches(context, lockedCase);
-  // A group has no mismatched field once the patient's record has been corrected.
-  if (
-    !confirmPatientMismatch &&
-    mismatches.some(({ mismatchedFields }) => mismatchedFields.length > 0)
-  ) {
+  const mismatches = await releaseMatchingFiles(context, lockedCase);
+  if (mismatches.length > 0 && !confirmPatientMismatch) {
     throw new ApiError(
       'patient_mismatch',
       "files contradict the case's patient; confirm or discard them",

@@ -7,9 +7,10 @@ import {
   type UploadResult,
 } from '@sagitta/core/uploads/schemas.ts';
 import { sql } from 'kysely';
+import type { CaseRow } from '../cases/caseUpdates.ts';
 import { ByteReader } from '../imaging/dicom/ByteReader.ts';
 import { peekFileMeta } from '../imaging/dicom/scanDicomFile.ts';
-import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import type { Database } from '../infrastructure/database/Database.ts';
 import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
 import type { Services } from '../services.ts';
 import {
@@ -21,27 +22,25 @@ import { commitFile, type Sender } from './commitFile.ts';
 import { recordOmittedFiles } from './omittedFiles.ts';
 import { receiveFile, type IncomingFile } from './receiveFile.ts';
 
+interface UploadTarget extends Pick<CaseRow, 'status' | 'studyInstanceUid'> {
+  /** What the case holds besides an earlier copy of this file. */
+  otherByteCount: number;
+}
+
 /** Read without a lock, to refuse early. `addFiles` checks again under the lock. */
 async function getUploadTarget(
-  { db, tenantId }: TenantContext,
+  database: Database,
+  sender: Sender,
   caseId: string,
   sopInstanceUid: string,
-): Promise<{ studyInstanceUid: string | null; otherByteCount: number }> {
-  const isOfCase = sql`tenant_id = ${tenantId} AND case_id = ${caseId}`;
-  const row = await db
-    .selectFrom('cases')
-    .select([
-      'status',
-      'studyInstanceUid',
-      // A file that is sent again must not be counted twice.
-      sql<number>`coalesce((SELECT byte_count FROM studies WHERE ${isOfCase}), 0) - coalesce((
-        SELECT max(byte_count) FROM instances
-        WHERE ${isOfCase} AND sop_instance_uid = ${sopInstanceUid}), 0)`.as(
-        'otherByteCount',
-      ),
-    ])
-    .where((eb) => eb.and({ tenantId, id: caseId }))
-    .executeTakeFirst();
+): Promise<UploadTarget> {
+  // In hexadecimal, so that no text of a file becomes part of a statement.
+  const encodedUid = Buffer.from(sopInstanceUid).toString('hex');
+  const row = await database.queryRow(
+    sender,
+    sql<UploadTarget>`SELECT * FROM get_upload_target(
+      ${sql.lit(caseId)}, convert_from(decode(${sql.lit(encodedUid)}, 'hex'), 'UTF8'))`,
+  );
   const target = requireRow(row, 'case');
   checkCaseAcceptsFiles(target.status);
   return target;
@@ -80,8 +79,11 @@ export async function ingestFile(
     if (meta.isMediaDirectory) return await skipFile('media_directory');
     sopInstanceUid = meta.sopInstanceUid;
 
-    const target = await database.runInTransaction(sender, (context) =>
-      getUploadTarget(context, caseId, sopInstanceUid),
+    const target = await getUploadTarget(
+      database,
+      sender,
+      caseId,
+      sopInstanceUid,
     );
     const checkByteCount = (byteCount: number): void =>
       checkCaseSize(target.otherByteCount + byteCount);

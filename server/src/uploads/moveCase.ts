@@ -5,7 +5,7 @@ import { updateCase, type CaseRow } from '../cases/caseUpdates.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { requirePatientAtLocation } from '../patients/patientQueries.ts';
-import { confirmMismatch, getPatientMismatches } from './patientMismatches.ts';
+import { releaseMatchingFiles } from './patientMismatches.ts';
 import { StudyRecord } from './StudyRecord.ts';
 
 /** Checks the stored files against the case's new patient. Earlier confirmations lapse. */
@@ -69,12 +69,7 @@ export async function moveCase(
     movedCase,
     confirmPatientMismatch,
   );
-  const { mismatches } = await getPatientMismatches(context, movedCase);
-  for (const mismatch of mismatches) {
-    if (mismatch.mismatchedFields.length === 0) {
-      await confirmMismatch(context, movedCase, mismatch);
-    }
-  }
+  await releaseMatchingFiles(context, movedCase);
   // Once for each patient, so that the log of either shows it.
   for (const affectedPatientId of [lockedCase.patientId, patientId]) {
     await recordAuditEvent(context, 'case_moved', {

@@ -175,3 +175,22 @@ export async function resolvePatientMismatch(
   await resolveMismatch(context, lockedCase, mismatch);
   await publishCaseUpdate(context, lockedCase);
 }
+
+/**
+ * Releases the groups that contradict nothing any more, since the record was
+ * corrected or the case moved. Returns the others.
+ */
+export async function releaseMatchingFiles(
+  context: TenantContext,
+  lockedCase: CaseRow,
+): Promise<Mismatch[]> {
+  // One at a time, because a released group's PatientID can contradict the next one's.
+  for (;;) {
+    const { mismatches } = await getPatientMismatches(context, lockedCase);
+    const group = mismatches.find(
+      ({ mismatchedFields }) => mismatchedFields.length === 0,
+    );
+    if (!group) return mismatches;
+    await confirmMismatch(context, lockedCase, group);
+  }
+}

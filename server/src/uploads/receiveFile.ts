@@ -89,7 +89,8 @@ export async function receiveFile(
     };
   } catch (error) {
     sink.destroy(error as Error);
-    await writeEnded;
+    // A store that fails while reading aborts the sink, and its own error names the cause.
+    await ((error as Error).name === 'AbortError' ? pendingObject : writeEnded);
     throw error;
   }
 }

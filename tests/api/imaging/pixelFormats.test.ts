@@ -181,6 +181,30 @@ test.for([
     [[254, 0, 0, 9, 9, 9]],
   ],
   [
+    'YBR_PARTIAL_422',
+    buildNative(
+      {
+        Rows: 1,
+        BitsAllocated: 8,
+        SamplesPerPixel: 3,
+        PhotometricInterpretation: 'YBR_PARTIAL_422',
+      },
+      Uint8Array.of(16, 235, 128, 128),
+    ),
+    [[0, 0, 0, 255, 255, 255]],
+  ],
+  [
+    'encapsulated uncompressed data',
+    buildImage(
+      {},
+      {
+        transferSyntaxUid: '1.2.840.10008.1.2.1.98',
+        encapsulatedFrames: [[new Uint8Array(WORDS.buffer)]],
+      },
+    ),
+    [[...WORDS]],
+  ],
+  [
     'frames after an Extended Offset Table',
     insertBeforePixelData(
       buildCompressed({}, 'jpegLsLossless', [jpegLsFrame]),

@@ -283,3 +283,38 @@ test("offers a study's case, patients and open orders from its own location", as
     openOrders: [],
   });
 });
+
+test("releases files once the patient's record is corrected", async ({
+  server,
+  upload,
+}) => {
+  await upload.sendFiles(buildOtherSlices(1));
+  await server.ownerDb
+    .updateTable('patients')
+    .set(OTHER_PATIENT)
+    .where('id', '=', upload.patientId)
+    .execute();
+  expect(await upload.callRoute('completeUpload')).toMatchObject({
+    status: 'unassigned',
+  });
+});
+
+test('lists a confirmed file that conflicts with a stored one', async ({
+  server,
+  upload,
+}) => {
+  const [stored] = buildSlices(1);
+  const series = {
+    attributes: { SOPInstanceUID: stored.sopInstanceUid },
+    getPixelValue: () => 7,
+  };
+  await upload.sendFiles(buildOtherSlices(1, { series }));
+  await upload.sendFile(stored);
+  await resolveMismatch(upload, 'confirm');
+  expect(await upload.callRoute('getCaseFiles')).toMatchObject({
+    storedFileCount: 1,
+    byteCount: stored.bytes.length,
+    problems: [{ reason: 'instance_conflict' }],
+  });
+  await expect.poll(() => listOrphanedObjects(server)).toEqual([]);
+});

@@ -296,3 +296,23 @@ test('keeps nothing of a file whose connection drops', async ({
   expect(await upload.sendFile(file)).toMatchObject({ uploadStatus: 'stored' });
   await expect.poll(() => listOrphanedObjects(server)).toEqual([]);
 });
+
+test('keeps a raw-data object with an empty PixelData as a document', async ({
+  upload,
+}) => {
+  await upload.sendFile(
+    buildImage(
+      {
+        SOPClassUID: '1.2.840.10008.5.1.4.1.1.66',
+        Rows: 0,
+        Columns: 0,
+        PixelData: null,
+      },
+      {},
+    ),
+  );
+  expect(await upload.callRoute('getCaseFiles')).toMatchObject({
+    documents: [{ kind: 'other' }],
+    problems: [],
+  });
+});

@@ -210,7 +210,15 @@ export async function scanDicomFile(
   const dataSet = createRootDataSet(meta, await reader.peekBytes(8));
   const element = await readUntilContent(reader, dataSet);
   const sopClassUid = dataSet.getText('SOPClassUID') || meta.sopClassUid;
-  if (!element && requiresPixelData(sopClassUid)) {
+  const isImage =
+    requiresPixelData(sopClassUid) ||
+    Boolean(
+      dataSet.getBinaryNumber('Rows') &&
+      dataSet.getBinaryNumber('BitsAllocated'),
+    );
+  const pixelElement =
+    element && PIXEL_DATA_TAGS.includes(element.tag) ? element : null;
+  if (isImage && !pixelElement) {
     throw createTruncationError(reader);
   }
   const header = buildDicomHeader(meta, dataSet);
@@ -218,8 +226,9 @@ export async function scanDicomFile(
 
   const start = reader.position;
   const { image, checksum } =
-    element && PIXEL_DATA_TAGS.includes(element.tag)
-      ? await scanImage(reader, dataSet, element, header, instanceId)
+    // Vendors' raw-data objects carry an empty PixelData.
+    pixelElement && (isImage || pixelElement.valueLength > 0)
+      ? await scanImage(reader, dataSet, pixelElement, header, instanceId)
       : {
           image: null,
           checksum: await skipValue(reader, element?.valueLength ?? 0),

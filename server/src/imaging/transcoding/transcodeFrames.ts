@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { Services } from '../../services.ts';
 import { OriginalReader, type FrameSource } from './OriginalReader.ts';
 import {
@@ -8,6 +9,15 @@ import type { TranscodedFrame } from './transcodeWorker.ts';
 
 /** Of decoded data. Each frame in progress takes several times its size. */
 const MAX_BYTES_IN_PROGRESS = 32 * 1024 * 1024;
+
+/**
+ * A study that is opened as soon as it arrives is asked for by the job, then as
+ * previews, then as full frames. They share one run of the codec.
+ */
+const recentFrames = new LRUCache<string, Promise<TranscodedFrame | null>>({
+  maxSize: 4 * MAX_BYTES_IN_PROGRESS,
+  max: 1000,
+});
 
 export interface TranscodeResult<Source> {
   source: Source;
@@ -26,10 +36,21 @@ export async function* transcodeFrames<Source extends FrameSource>(
   const failedInstanceIds = new Set<string>();
   const results: Promise<TranscodeResult<Source>>[] = [];
   for (const source of sources) {
-    const { id, pixelLayout } = source.instance;
-    const pendingFrame = failedInstanceIds.has(id)
+    const { id, objectKey, pixelLayout } = source.instance;
+    const key = `${objectKey}:${source.frameNumber}`;
+    const size = Math.ceil(pixelLayout.frameBitCount / 8);
+    let pendingFrame = failedInstanceIds.has(id)
       ? Promise.resolve(null)
-      : transcoder.transcodeFrame(await reader.readFrame(source), priority);
+      : recentFrames.get(key);
+    if (!pendingFrame) {
+      const pendingTask = reader.readFrame(source);
+      pendingFrame = pendingTask.then((task) =>
+        transcoder.transcodeFrame(task, priority),
+      );
+      recentFrames.set(key, pendingFrame, { size });
+      pendingFrame.catch(() => recentFrames.delete(key));
+      await pendingTask;
+    }
     const result = pendingFrame.then((frame) => {
       if (!frame) failedInstanceIds.add(id);
       return { source, frame };
@@ -39,7 +60,7 @@ export async function* transcodeFrames<Source extends FrameSource>(
     results.push(result);
     const maxCount = Math.min(
       TRANSCODER_THREAD_COUNT + 1,
-      MAX_BYTES_IN_PROGRESS / (pixelLayout.frameBitCount / 8),
+      MAX_BYTES_IN_PROGRESS / size,
     );
     while (results.length >= maxCount) yield await results.shift()!;
   }

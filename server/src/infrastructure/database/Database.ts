@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock.ts';
@@ -94,6 +94,20 @@ export class Database {
         throw error;
       }
     });
+  }
+
+  /**
+   * Runs one statement under the row policies in one round trip instead of
+   * three. It can't have parameters, and its column names aren't converted.
+   */
+  async queryRow<Row extends pg.QueryResultRow>(
+    identity: DatabaseIdentity,
+    statement: RawBuilder<Row>,
+  ): Promise<Row | undefined> {
+    const query = sql`${buildIdentityStatements(identity)}; ${statement}`;
+    // Several statements are one implicit transaction, and give a result each.
+    const results = await this.pool.query<Row>(query.compile(this.db).sql);
+    return [results].flat().at(-1)?.rows[0];
   }
 
   close(): Promise<void> {
