@@ -5,6 +5,7 @@ import { seedAppointments } from './seedAppointments.ts';
 import { seedCases } from './seedCases.ts';
 import { seedDoctors } from './seedDoctors.ts';
 import { seedInvoices } from './seedInvoices.ts';
+import { seedMeasurements } from './seedMeasurements.ts';
 import { seedPatients } from './seedPatients.ts';
 import { seedTeam } from './seedTeam.ts';
 
@@ -25,6 +26,7 @@ export async function seedDemo(server: FixtureTarget): Promise<Demo> {
   await seedInvoices(demo, doctors);
   await seedAppointments(demo, doctors);
 
+  await seedMeasurements(demo);
   backdateClock(server, 0);
   return demo;
 }

@@ -128,6 +128,9 @@ export async function readCanvasColors(page, pixels) {
 export async function readDisplayValues(page, pixels) {
   const slider = getViewport(page).getByRole('slider');
   await slider.press('o');
+  const [[left, top], [right, bottom]] = [await locateImagePixel(page, [0, 0]), await locateImagePixel(page, [1, 1])];
+  // Non-square pixels are interpolated at any zoom, but negligibly at their centres at the greatest.
+  if (Math.abs((right - left) * (bottom - top)) > 1.000001) await page.keyboard.type('+'.repeat(14));
   let colors = await readCanvasColors(page, pixels);
   const box = await getViewport(page).locator('canvas').boundingBox();
   const center = [box.x + box.width / 2, box.y + box.height / 2];

@@ -8,6 +8,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { create } from 'zustand';
 import {
   subscribeToScopeChange,
@@ -23,9 +24,11 @@ import { callApi } from './api/client.ts';
 import { fetchBinary, streamBinary } from './api/fetchBinary.ts';
 import { useApiQuery, type ApiQuery } from './api/hooks.ts';
 import { buildQueryKey } from './api/queryClient.ts';
+import { useCaseQuery } from './caseService.ts';
 import { frameDecoder, hasDesktopMemory } from './platform/frameDecoding';
 
 const FRAME_CACHE_BYTES = hasDesktopMemory ? 1e9 : 256e6;
+const MANIFEST_RETRY_MS = 5000;
 
 const frameTransport: FrameTransport = {
   streamFrames: ({ seriesId: id, quality, frames }, onChunk, signal) =>
@@ -83,21 +86,37 @@ onlineManager.subscribe((isOnline) => {
   sendOpenedSeries();
 });
 
-/** The server audits each fetch as an opening, so only the viewer itself refreshes a cached one. */
+function getStudySignature({ studyRevision, series }: Pick<Case, 'studyRevision' | 'series'>): string {
+  return `${studyRevision} ${series.map(({ id, frameCount }) => `${id}:${frameCount}`).join()}`;
+}
+
+/**
+ * The server audits each fetch as an opening of the study, so a cached manifest
+ * is refetched only when the viewer opens or the case's images have changed.
+ */
 export function useManifestQuery(
   caseId: string,
   { enabled = true, refetchOnMount = true } = {},
 ): ApiQuery<typeof imagingRoutes.getManifest> {
-  return useApiQuery(
+  const query = useApiQuery(
     imagingRoutes.getManifest,
     { params: { id: caseId }, query: {} },
     {
       enabled,
       refetchOnMount,
       refetchOnWindowFocus: false,
-      meta: { refetchOn: ['case:updated'], caseId },
+      refetchOnReconnect: ({ state }) => state.error !== null,
+      refetchInterval: ({ state }) => state.data !== undefined && isTransientError(state.error) && MANIFEST_RETRY_MS,
     },
   );
+  const { data: manifest, refetch } = query;
+  const caseDetail = useCaseQuery(caseId).data;
+  const caseSignature = caseDetail && getStudySignature(caseDetail);
+  const isOutdated = Boolean(enabled && manifest && caseSignature && getStudySignature(manifest) !== caseSignature);
+  useEffect(() => {
+    if (isOutdated) void refetch();
+  }, [isOutdated, caseSignature, refetch]);
+  return query;
 }
 
 /** A data URI, because an image loaded by URL carries no token and would be cached on disk. */

@@ -41,9 +41,10 @@ export function showFrame(
   caseId: string,
   { instanceId, frameNumber }: FrameReference,
   window?: VoiWindow | null,
+  priorCaseId?: string,
 ): void {
   showInAllWindows(caseId, {
-    caseId,
+    caseId: priorCaseId ?? caseId,
     frame: { instanceId, frameNumber },
     window,
   });

@@ -53,6 +53,7 @@ jest.mock('@react-native-documents/picker', () => ({
   releaseSecureAccess: jest.fn(),
 }));
 jest.mock('react-native-pdf-renderer', () => 'PdfRendererView');
+jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
 jest.mock('expo-linking', () => ({ createURL: () => 'sagitta://' }));
 jest.mock('expo/fetch', () => ({
   fetch: require('node:vm').runInThisContext('fetch'),

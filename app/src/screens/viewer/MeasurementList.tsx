@@ -22,6 +22,8 @@ import { ACTION_ICONS } from './toolbar/icons.ts';
 
 interface MeasurementListProps {
   caseId: string;
+  /** Lists this prior's instead of the case's own. */
+  priorCaseId?: string;
   /** Called after a row has sent the viewer to its frame. */
   onJump?: () => void;
 }
@@ -29,6 +31,7 @@ interface MeasurementListProps {
 /** A case's measurements and key images. It doesn't scroll by itself. */
 export function MeasurementList({
   caseId,
+  priorCaseId,
   onJump,
 }: MeasurementListProps): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +41,7 @@ export function MeasurementList({
     isLoading,
     error,
     refetch,
-  } = useMeasurementSummariesQuery(caseId);
+  } = useMeasurementSummariesQuery(priorCaseId ?? caseId);
   if (measurements.length === 0) {
     if (error) return <ErrorState error={error} onRetry={refetch} />;
     if (isLoading) return <CardSkeletons count={1} />;
@@ -56,7 +59,7 @@ export function MeasurementList({
           key={measurement.id}
           measurement={measurement}
           onPress={() => {
-            showFrame(caseId, measurement, measurement.window);
+            showFrame(caseId, measurement, measurement.window, priorCaseId);
             onJump?.();
           }}
         />

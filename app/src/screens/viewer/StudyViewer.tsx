@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, type ReactNode } from 'react';
@@ -38,6 +38,9 @@ function KeyedStudyViewer({ caseDetail }: { caseDetail: Case }): ReactNode {
     (state) => state.stacksByCaseId[state.caseId],
   );
   useActiveCase(caseDetail.id);
+  const navigation = useNavigation();
+  // iOS would take a window or pan drag to the right for its back gesture.
+  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
   useEffect(() => {
     if (isFocused) viewer.loader.setBackgroundStacks(stacks ?? []);
   }, [viewer, stacks, isFocused]);

@@ -31,11 +31,6 @@ export function ViewerScreen({
   useLayoutEffect(() => {
     if (seriesId) showSeries(caseId, seriesId);
   }, [caseId, seriesId]);
-  // iOS would take a window or pan drag to the right for its back gesture.
-  useLayoutEffect(
-    () => navigation.setOptions({ gestureEnabled: false }),
-    [navigation],
-  );
 
   const reportButton = (
     <IconButton

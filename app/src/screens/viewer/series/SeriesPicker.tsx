@@ -1,4 +1,4 @@
-import type { CaseSummary } from '@sagitta/core/cases/schemas.ts';
+import type { PriorCase } from '@sagitta/core/cases/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -12,7 +12,7 @@ import { useTheme } from '../../../constants/theme.ts';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/tokens.ts';
 import { usePriorCasesQuery } from '../../../services/caseService.ts';
 import { formatStudyName } from '../../../utils/caseLabels.ts';
-import { formatDate } from '../../../utils/dateFormats.ts';
+import { formatCalendarDate } from '../../../utils/dateFormats.ts';
 import { requestDisplay } from '../../../viewer/state/arrangement.ts';
 import {
   getActiveViewport,
@@ -116,16 +116,13 @@ function PriorButton({
   prior,
   onPress,
 }: {
-  prior: CaseSummary;
+  prior: PriorCase;
   onPress: () => void;
 }): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const study = formatStudyName(prior);
-  const date = formatDate(
-    prior.uploadedAt ?? prior.createdAt,
-    prior.locationTimezone,
-  );
+  const date = formatCalendarDate(prior.studyDate);
   return (
     <Touchable
       aria-label={t('viewer.prior.show', { study, date })}

@@ -1,8 +1,9 @@
 import Columns from 'lucide-react-native/icons/columns-2';
 import Grid from 'lucide-react-native/icons/grid-2x2';
 import Square from 'lucide-react-native/icons/square';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SectionTitle } from '../../../components/Card.tsx';
 import { OptionSheet } from '../../../components/OptionSheet.tsx';
 import { Sheet } from '../../../components/Sheet.tsx';
 import { selectVoi } from '../../../viewer/input/commands.ts';
@@ -87,12 +88,19 @@ function LayoutSheet({ viewer: { store }, onDismiss }: SheetProps): ReactNode {
 
 function MeasurementSheet({ viewer, onDismiss }: SheetProps): ReactNode {
   const { t } = useTranslation();
+  const { caseId, priorCaseIds, stacksByCaseId } = viewer.store.getState();
   return (
     <Sheet title={t('viewer.actions.measurements')} onDismiss={onDismiss}>
-      <MeasurementList
-        caseId={viewer.store.getState().caseId}
-        onJump={onDismiss}
-      />
+      <MeasurementList caseId={caseId} onJump={onDismiss} />
+      {priorCaseIds.map((priorCaseId) => {
+        const caption = stacksByCaseId[priorCaseId]?.[0]?.caption;
+        return caption && (
+          <Fragment key={priorCaseId}>
+            <SectionTitle title={t('viewer.prior.measurements', { date: caption.studyDate })} />
+            <MeasurementList caseId={caseId} priorCaseId={priorCaseId} onJump={onDismiss} />
+          </Fragment>
+        );
+      })}
     </Sheet>
   );
 }
