@@ -1,4 +1,9 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
 import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
 
@@ -8,11 +13,15 @@ const { uploadTestStudy } = requireDevModule('fixtures/studies.ts');
 // The library's own test helper can't send touch events, so the test calls the gesture's callbacks.
 jest.mock('react-native-gesture-handler', () => {
   const library = jest.requireActual('react-native-gesture-handler');
-  return Object.create(library, { usePanGesture: { value: jest.fn(library.usePanGesture) } });
+  return Object.create(library, {
+    usePanGesture: { value: jest.fn(library.usePanGesture) },
+  });
 });
 
 function dragFinger(from, to) {
-  const [gesture] = usePanGesture.mock.calls.findLast(([config]) => config.onTouchesMove);
+  const [gesture] = usePanGesture.mock.calls.findLast(
+    ([config]) => config.onTouchesMove,
+  );
   const createEvent = ([x, y]) => ({ changedTouches: [{ id: 0, x, y }] });
   gesture.onTouchesDown(createEvent(from));
   gesture.onTouchesMove(createEvent(to));
@@ -24,9 +33,14 @@ async function createGlContext() {
   const textures = [];
   const methods = {
     getParameter: () => 4096,
-    texImage2D: (...parameters) => parameters[2] === 'R16UI' && textures.push(Int16Array.from(parameters[8])),
+    texImage2D: (...parameters) =>
+      parameters[2] === 'R16UI' &&
+      textures.push(Int16Array.from(parameters[8])),
   };
-  const gl = new Proxy(methods, { get: (_, name) => methods[name] ?? (/^[A-Z]/.test(String(name)) ? name : () => ({})) });
+  const gl = new Proxy(methods, {
+    get: (_, name) =>
+      methods[name] ?? (/^[A-Z]/.test(String(name)) ? name : () => ({})),
+  });
   const [view] = screen.container.queryAll((node) => node.type === 'GLView');
   view.props.onContextCreate(gl);
   return textures;
@@ -35,24 +49,36 @@ async function createGlContext() {
 test('draws, scrolls and measures a CT, and redraws in a new graphics context', async () => {
   const { id } = await uploadTestStudy(fixtures.tenant);
   await renderApp(fixtures.tenant.radiologist, `cases/${id}/viewer`);
-  const surface = await screen.findByRole('adjustable', { name: 'Image number' });
-  await fireEvent(surface, 'layout', { nativeEvent: { layout: { width: 320, height: 320 } } });
+  const surface = await screen.findByRole('adjustable', {
+    name: 'Image number',
+  });
+  await fireEvent(surface, 'layout', {
+    nativeEvent: { layout: { width: 320, height: 320 } },
+  });
   const textures = await createGlContext();
-  await waitFor(() => expect(textures.at(-1)?.[3]).toBe(getTestPixelValue(3, 0, 0)));
+  await waitFor(() =>
+    expect(textures.at(-1)?.[3]).toBe(getTestPixelValue(3, 0, 0)),
+  );
 
   dragFinger([100, 100], [100, 180]);
   expect(await screen.findByText('Image 3 / 5')).toBeVisible();
   const newTextures = await createGlContext();
-  await waitFor(() => expect(newTextures.at(-1)?.[3]).toBe(getTestPixelValue(3, 0, 2)));
+  await waitFor(() =>
+    expect(newTextures.at(-1)?.[3]).toBe(getTestPixelValue(3, 0, 2)),
+  );
 
   await userEvent.press(screen.getByRole('button', { name: 'Distance' }));
   dragFinger([50, 50], [200, 250]);
   expect(await screen.findByText('25.0 mm')).toBeVisible();
   await userEvent.press(screen.getByRole('button', { name: 'Series' }));
-  await userEvent.press(await screen.findByRole('button', { name: /Axial lung.*Not opened/ }));
+  await userEvent.press(
+    await screen.findByRole('button', { name: /Axial lung.*Not opened/ }),
+  );
   expect(await screen.findByText('Image 1 / 4')).toBeVisible();
 
-  await userEvent.press(screen.getByRole('button', { name: 'Measurements and key images' }));
+  await userEvent.press(
+    screen.getByRole('button', { name: 'Measurements and key images' }),
+  );
   await userEvent.press(await screen.findByText('Series 1 · Image 3'));
   expect(await screen.findByText('Image 3 / 5')).toBeVisible();
 });

@@ -122,15 +122,12 @@ export async function readCanvasColors(page, pixels) {
 }
 
 /**
- * The exact 8-bit gray value of each image pixel. It reads them at 1:1, where nothing is
- * interpolated, pans to those outside the viewport, and fits the image afterwards.
+ * The exact 8-bit gray value of each image pixel. It reads them at 1:1 without
+ * smoothing, pans to those outside the viewport, and fits the image afterwards.
  */
 export async function readDisplayValues(page, pixels) {
   const slider = getViewport(page).getByRole('slider');
-  await slider.press('o');
-  const [[left, top], [right, bottom]] = [await locateImagePixel(page, [0, 0]), await locateImagePixel(page, [1, 1])];
-  // Non-square pixels are interpolated at any zoom, but negligibly at their centres at the greatest.
-  if (Math.abs((right - left) * (bottom - top)) > 1.000001) await page.keyboard.type('+'.repeat(14));
+  await slider.pressSequentially('on');
   let colors = await readCanvasColors(page, pixels);
   const box = await getViewport(page).locator('canvas').boundingBox();
   const center = [box.x + box.width / 2, box.y + box.height / 2];
@@ -148,6 +145,6 @@ export async function readDisplayValues(page, pixels) {
       (color, colorIndex) => color ?? visibleColors[colorIndex],
     );
   }
-  await slider.press('f');
+  await slider.pressSequentially('fn');
   return colors.map((color) => color[0]);
 }

@@ -2,7 +2,10 @@ import { randomUUID } from 'node:crypto';
 import { buildStacks } from '../../app/src/viewer/state/study.ts';
 
 /** An axial CT stack of 1 mm pixels, with one frame at each z of `positions`. */
-export function buildTestStack(positions, { caseId = 'current', ...info } = {}) {
+export function buildTestStack(
+  positions,
+  { caseId = 'current', ...info } = {},
+) {
   const frames = positions.map((z) => ({
     instanceId: randomUUID(),
     frameNumber: 1,
@@ -14,12 +17,24 @@ export function buildTestStack(positions, { caseId = 'current', ...info } = {}) 
     voiLuts: [],
     spacing: { row: 1, column: 1, source: 'patient' },
     position: [0, 0, z],
-    orientation: [[1, 0, 0], [0, 1, 0]],
+    orientation: [
+      [1, 0, 0],
+      [0, 1, 0],
+    ],
     frameOfReferenceUid: '1.2.3',
     ...info,
   }));
-  const series = { id: randomUUID(), kind: 'diagnostic', modality: 'CT', frameCount: frames.length, frames };
-  return buildStacks({ caseId, series: [series] }, { isPrior: caseId !== 'current' })[0];
+  const series = {
+    id: randomUUID(),
+    kind: 'diagnostic',
+    modality: 'CT',
+    frameCount: frames.length,
+    frames,
+  };
+  return buildStacks(
+    { caseId, series: [series] },
+    { isPrior: caseId !== 'current' },
+  )[0];
 }
 
 export function listPositions(count, step = 1, first = 0) {

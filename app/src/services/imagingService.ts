@@ -86,7 +86,10 @@ onlineManager.subscribe((isOnline) => {
   sendOpenedSeries();
 });
 
-function getStudySignature({ studyRevision, series }: Pick<Case, 'studyRevision' | 'series'>): string {
+function getStudySignature({
+  studyRevision,
+  series,
+}: Pick<Case, 'studyRevision' | 'series'>): string {
   return `${studyRevision} ${series.map(({ id, frameCount }) => `${id}:${frameCount}`).join()}`;
 }
 
@@ -106,13 +109,21 @@ export function useManifestQuery(
       refetchOnMount,
       refetchOnWindowFocus: false,
       refetchOnReconnect: ({ state }) => state.error !== null,
-      refetchInterval: ({ state }) => state.data !== undefined && isTransientError(state.error) && MANIFEST_RETRY_MS,
+      refetchInterval: ({ state }) =>
+        state.data !== undefined &&
+        isTransientError(state.error) &&
+        MANIFEST_RETRY_MS,
     },
   );
   const { data: manifest, refetch } = query;
   const caseDetail = useCaseQuery(caseId).data;
   const caseSignature = caseDetail && getStudySignature(caseDetail);
-  const isOutdated = Boolean(enabled && manifest && caseSignature && getStudySignature(manifest) !== caseSignature);
+  const isOutdated = Boolean(
+    enabled &&
+    manifest &&
+    caseSignature &&
+    getStudySignature(manifest) !== caseSignature,
+  );
   useEffect(() => {
     if (isOutdated) void refetch();
   }, [isOutdated, caseSignature, refetch]);

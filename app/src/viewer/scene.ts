@@ -17,6 +17,7 @@ export interface Scene extends Placement {
   viewport: ViewportState;
   image: StackFrame;
   matrix: Matrix;
+  isSmoothed: boolean;
   /** Null while the frame isn't loaded: the viewport is then black. */
   content: { frame: Frame; voi: Voi } | null;
   failure: FrameFailure | null;
@@ -26,7 +27,7 @@ export function buildScene(
   { store, loader }: Viewer,
   viewportIndex: number,
 ): Scene | null {
-  const { viewports, viewportSizes } = store.getState();
+  const { viewports, viewportSizes, isSmoothed } = store.getState();
   const viewport = viewports[viewportIndex];
   const size = viewportSizes[viewportIndex];
   if (!viewport || !size) return null;
@@ -37,6 +38,7 @@ export function buildScene(
     ...placement,
     viewportIndex,
     viewport,
+    isSmoothed,
     matrix: getImageMatrix(placement),
     content: frame
       ? {

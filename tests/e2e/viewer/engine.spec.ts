@@ -13,30 +13,56 @@ async function bundleModule(path, name) {
 }
 
 test('bundles for a page without React, zod or the session @desktop', async () => {
-  for (const path of ['dom/mountViewport.ts', 'dom/bindShortcuts.ts', 'loading/FrameLoader.ts']) {
+  for (const path of [
+    'dom/mountViewport.ts',
+    'dom/bindShortcuts.ts',
+    'loading/FrameLoader.ts',
+  ]) {
     const { code, moduleIds } = await bundleModule(path, 'engine');
-    expect(moduleIds.filter((id) => !/app\/src\/viewer\/|core\/src\/|zustand\/(esm\/)?vanilla|^\0/.test(id))).toEqual([]);
+    expect(
+      moduleIds.filter(
+        (id) =>
+          !/app\/src\/viewer\/|core\/src\/|zustand\/(esm\/)?vanilla|^\0/.test(
+            id,
+          ),
+      ),
+    ).toEqual([]);
     expect(gzipSync(code).length).toBeLessThan(30_000);
   }
 });
 
 // The phone's renderer, on Chromium's WebGL 2 instead of expo-gl's.
-test('draws every pixel type through its lookup table, in WebGL as in Canvas 2D @desktop', async ({ page }) => {
+test('draws every pixel type through its lookup table, in WebGL as in Canvas 2D @desktop', async ({
+  page,
+}) => {
   for (const name of ['GlRenderer', 'CanvasRenderer']) {
-    await page.addScriptTag({ content: (await bundleModule(`rendering/${name}.ts`, name)).code });
+    await page.addScriptTag({
+      content: (await bundleModule(`rendering/${name}.ts`, name)).code,
+    });
   }
   const maxErrors = await page.evaluate(() => {
     const SIZE = 260;
-    const createCanvas = () => Object.assign(document.createElement('canvas'), { width: SIZE, height: SIZE });
+    const createCanvas = () =>
+      Object.assign(document.createElement('canvas'), {
+        width: SIZE,
+        height: SIZE,
+      });
     const [glCanvas, canvas] = [createCanvas(), createCanvas()];
     const renderers = [
-      ['gl', glCanvas, new window.GlRenderer.GlRenderer(glCanvas.getContext('webgl2', { antialias: false }))],
+      [
+        'gl',
+        glCanvas,
+        new window.GlRenderer.GlRenderer(
+          glCanvas.getContext('webgl2', { antialias: false }),
+        ),
+      ],
       ['canvas', canvas, new window.CanvasRenderer.CanvasRenderer(canvas)],
     ];
     // An odd row length needs UNPACK_ALIGNMENT, and 257 x 256 pixels hold every 16-bit value.
     const [columns, rows] = [257, 256];
     const placements = {
       upright: [[1, 0, 0, 1, 2, 1], (x, y) => [x + 2, y + 1]],
+      unsmoothed: [[1, 0, 0, 1, 0.25, 0.75], (x, y) => [x, y + 1]],
       rotated: [[0, 1, -1, 0, rows, 0], (x, y) => [rows - 1 - y, x]],
       mirrored: [[-1, 0, 0, 1, columns, 0], (x, y) => [columns - 1 - x, y]],
     };
@@ -53,22 +79,63 @@ test('draws every pixel type through its lookup table, in WebGL as in Canvas 2D 
         ['uint8', Uint8Array, 0, 1],
         ['rgb8', Uint8Array, 0, 3],
       ]) {
-        const pixels = new ArrayType(rows * columns * channelCount).map((_, index) => index * 7);
-        const values = new Uint8Array(256 ** ArrayType.BYTES_PER_ELEMENT).map((_, index) => (index * 31) % 251);
-        for (const [placementName, [matrix, locatePixel]] of Object.entries(placements)) {
-          renderer.drawLayer({ frame: { pixelType, pixels, rows, columns }, lookupTable: { firstValue, values }, matrix }, SIZE, SIZE);
+        const pixels = new ArrayType(rows * columns * channelCount).map(
+          (_, index) => index * 7,
+        );
+        const values = new Uint8Array(256 ** ArrayType.BYTES_PER_ELEMENT).map(
+          (_, index) => (index * 31) % 251,
+        );
+        for (const [placementName, [matrix, locatePixel]] of Object.entries(
+          placements,
+        )) {
+          renderer.drawLayer(
+            {
+              frame: { pixelType, pixels, rows, columns },
+              lookupTable: { firstValue, values },
+              matrix,
+            },
+            SIZE,
+            SIZE,
+          );
           const output = readPixels(source);
-          errors[`${rendererName} ${pixelType} ${placementName}`] = pixels.reduce((maxError, sample, index) => {
-            const pixelIndex = Math.floor(index / channelCount);
-            const [x, y] = locatePixel(pixelIndex % columns, Math.floor(pixelIndex / columns));
-            return Math.max(maxError, Math.abs(output[(y * SIZE + x) * 4 + (index % channelCount)] - values[sample - firstValue]));
-          }, 0);
+          errors[`${rendererName} ${pixelType} ${placementName}`] =
+            pixels.reduce((maxError, sample, index) => {
+              const pixelIndex = Math.floor(index / channelCount);
+              const [x, y] = locatePixel(
+                pixelIndex % columns,
+                Math.floor(pixelIndex / columns),
+              );
+              return Math.max(
+                maxError,
+                Math.abs(
+                  output[(y * SIZE + x) * 4 + (index % channelCount)] -
+                    values[sample - firstValue],
+                ),
+              );
+            }, 0);
         }
       }
       // One bright pixel in the corner of a 4 x 4 block must still show at a quarter of the size.
-      const frame = { pixelType: 'uint8', rows: 8, columns: 8, pixels: new Uint8Array(64).fill(160, 0, 1) };
-      const lookupTable = { firstValue: 0, values: new Uint8Array(256).map((_, index) => index) };
-      renderer.drawLayer({ frame, lookupTable, matrix: [0.25, 0, 0, 0.25, 0, 0] }, SIZE, SIZE);
+      const frame = {
+        pixelType: 'uint8',
+        rows: 8,
+        columns: 8,
+        pixels: new Uint8Array(64).fill(160, 0, 1),
+      };
+      const lookupTable = {
+        firstValue: 0,
+        values: new Uint8Array(256).map((_, index) => index),
+      };
+      renderer.drawLayer(
+        {
+          frame,
+          lookupTable,
+          matrix: [0.25, 0, 0, 0.25, 0, 0],
+          isSmoothed: true,
+        },
+        SIZE,
+        SIZE,
+      );
       errors[`${rendererName} reduced`] = Math.abs(readPixels(source)[0] - 10);
     }
     return Object.entries(errors);

@@ -1,37 +1,98 @@
 import { measurementRoutes } from '@sagitta/core/measurements/routes.ts';
 import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
-import { createTestMeasurement, getFrameReference, seedInsight } from '../../../dev/fixtures/measurements.ts';
+import {
+  createTestMeasurement,
+  getFrameReference,
+  seedInsight,
+} from '../../../dev/fixtures/measurements.ts';
 import { uploadFiles, uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { expect, test } from '../../support/browserTest.ts';
 import {
-  dragOnImage, getOverlayItem, getViewport, goToImage, locateImagePixel, openSeries, runViewerCommand, waitForLosslessFrame,
+  dragOnImage,
+  getOverlayItem,
+  getViewport,
+  goToImage,
+  locateImagePixel,
+  openSeries,
+  runViewerCommand,
+  waitForLosslessFrame,
 } from '../../support/viewer.ts';
 import { openTestStudy, openViewer } from '../../support/viewerStudies.ts';
 
-const PROJECTION = { PixelSpacing: undefined, ImageOrientationPatient: undefined, ImagePositionPatient: undefined };
+const PROJECTION = {
+  PixelSpacing: undefined,
+  ImageOrientationPatient: undefined,
+  ImagePositionPatient: undefined,
+};
 
 async function listSaved({ radiologist }, id) {
-  return (await radiologist.api.callRoute(measurementRoutes.listMeasurements, { params: { id } })).items;
+  return (
+    await radiologist.api.callRoute(measurementRoutes.listMeasurements, {
+      params: { id },
+    })
+  ).items;
 }
 
-const expectLabel = (page, text) => expect(getViewport(page).getByText(text, { exact: true })).toBeVisible();
+const expectLabel = (page, text) =>
+  expect(getViewport(page).getByText(text, { exact: true })).toBeVisible();
 
-test('measures known lengths, or says why they are not millimetres in the patient', async ({ page, tenant }) => {
+test('measures known lengths, or says why they are not millimetres in the patient', async ({
+  page,
+  tenant,
+}) => {
   const region = {
-    RegionSpatialFormat: 1, RegionDataType: 1,
-    RegionLocationMinX0: 8, RegionLocationMinY0: 8, RegionLocationMaxX1: 45, RegionLocationMaxY1: 55,
-    PhysicalUnitsXDirection: 3, PhysicalUnitsYDirection: 3, PhysicalDeltaX: 0.03, PhysicalDeltaY: 0.03,
+    RegionSpatialFormat: 1,
+    RegionDataType: 1,
+    RegionLocationMinX0: 8,
+    RegionLocationMinY0: 8,
+    RegionLocationMaxX1: 45,
+    RegionLocationMaxY1: 55,
+    PhysicalUnitsXDirection: 3,
+    PhysicalUnitsYDirection: 3,
+    PhysicalDeltaX: 0.03,
+    PhysicalDeltaY: 0.03,
   };
-  const radiograph = { Modality: 'DX', ImagerPixelSpacing: [0.2, 0.2], ImageLaterality: 'L', ViewPosition: 'AP', LossyImageCompression: '01' };
+  const radiograph = {
+    Modality: 'DX',
+    ImagerPixelSpacing: [0.2, 0.2],
+    ImageLaterality: 'L',
+    ViewPosition: 'AP',
+    LossyImageCompression: '01',
+  };
   const series = [
     { description: 'Isotropic', expected: '25.0 mm' },
     // 30 columns of 0.4 mm and 40 rows of 0.125 mm are 12 and 5 mm.
-    { description: 'Oblong', pixelSpacing: [0.125, 0.4], keys: 'rh-', expected: '13.0 mm' },
-    { description: 'Uncalibrated', attributes: PROJECTION, expected: '50.0 px' },
-    { description: 'Radiograph', attributes: { ...PROJECTION, ...radiograph }, expected: '10.0 mm at detector' },
-    { description: 'Ultrasound', attributes: { ...PROJECTION, Modality: 'US', SequenceOfUltrasoundRegions: [region] }, expected: '15.0 mm' },
+    {
+      description: 'Oblong',
+      pixelSpacing: [0.125, 0.4],
+      keys: 'rh-',
+      expected: '13.0 mm',
+    },
+    {
+      description: 'Uncalibrated',
+      attributes: PROJECTION,
+      expected: '50.0 px',
+    },
+    {
+      description: 'Radiograph',
+      attributes: { ...PROJECTION, ...radiograph },
+      expected: '10.0 mm at detector',
+    },
+    {
+      description: 'Ultrasound',
+      attributes: {
+        ...PROJECTION,
+        Modality: 'US',
+        SequenceOfUltrasoundRegions: [region],
+      },
+      expected: '15.0 mm',
+    },
   ];
-  await openTestStudy(page, tenant, series.map((options) => ({ ...options, sliceCount: 1 })));
+  await openTestStudy(
+    page,
+    tenant,
+    series.map((options) => ({ ...options, sliceCount: 1 })),
+  );
   await runViewerCommand(page, 'Distance');
   for (const { description, keys = '', expected } of series) {
     await openSeries(page, description);
@@ -47,7 +108,10 @@ test('measures known lengths, or says why they are not millimetres in the patien
   await expect(getOverlayItem(page, 'leftLetter')).toBeHidden();
 });
 
-test('saves, edits, lists and jumps to measurements and key images @phone', async ({ page, tenant }) => {
+test('saves, edits, lists and jumps to measurements and key images @phone', async ({
+  page,
+  tenant,
+}) => {
   const { id } = await openTestStudy(page, tenant);
   await openSeries(page, /Axial lung.*Not opened/);
   await goToImage(page, 3);
@@ -66,7 +130,9 @@ test('saves, edits, lists and jumps to measurements and key images @phone', asyn
   await expectLabel(page, 'Area 45.4 mm²');
 
   await page.getByRole('button', { name: 'Edit label' }).click();
-  await page.getByRole('textbox', { name: 'Label' }).pressSequentially('Hilar 1');
+  await page
+    .getByRole('textbox', { name: 'Label' })
+    .pressSequentially('Hilar 1');
   await page.keyboard.press('Enter');
   await expectLabel(page, 'Hilar 1');
   await expect(getOverlayItem(page, 'leftLetter')).toHaveText('R');
@@ -74,20 +140,36 @@ test('saves, edits, lists and jumps to measurements and key images @phone', asyn
   await runViewerCommand(page, 'Window presets');
   await page.getByRole('button', { name: /^Lung/ }).click();
   await runViewerCommand(page, 'Mark key image');
-  await expect.poll(async () => (await listSaved(tenant, id)).map(({ kind, label }) => label || kind).sort()).toEqual(['Hilar 1', 'angle', 'key_image', 'probe']);
+  await expect
+    .poll(async () =>
+      (await listSaved(tenant, id))
+        .map(({ kind, label }) => label || kind)
+        .sort(),
+    )
+    .toEqual(['Hilar 1', 'angle', 'key_image', 'probe']);
 
   await page.reload();
   await waitForLosslessFrame(page);
   await runViewerCommand(page, 'Measurements and key images');
-  await page.getByRole('button', { name: 'Delete measurement' }).first().click();
+  await page
+    .getByRole('button', { name: 'Delete measurement' })
+    .first()
+    .click();
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
-  await page.getByRole('button', { name: /^Key image.*Series 2 · Image 3/ }).click();
-  await expect(getViewport(page)).toContainText(/Hilar 1.*Key image.*Axial lung.*Image 3 \/ 4.*W 1500 L -600/);
+  await page
+    .getByRole('button', { name: /^Key image.*Series 2 · Image 3/ })
+    .click();
+  await expect(getViewport(page)).toContainText(
+    /Hilar 1.*Key image.*Axial lung.*Image 3 \/ 4.*W 1500 L -600/,
+  );
   await expect.poll(() => listSaved(tenant, id)).toHaveLength(3);
   await openSeries(page, /Axial lung.*4 images$/);
 });
 
-test('shows a failed save, and completes it even after a reload @desktop', async ({ page, tenant }) => {
+test('shows a failed save, and completes it even after a reload @desktop', async ({
+  page,
+  tenant,
+}) => {
   const { id } = await openTestStudy(page, tenant);
   await page.route('**/measurements/*', (route) => route.abort());
   await runViewerCommand(page, 'Distance');
@@ -103,7 +185,10 @@ test('shows a failed save, and completes it even after a reload @desktop', async
   expect(await listSaved(tenant, id)).toHaveLength(1);
 });
 
-test("lets staff measure without saving, and hides the reader's work @phone", async ({ page, tenant }) => {
+test("lets staff measure without saving, and hides the reader's work @phone", async ({
+  page,
+  tenant,
+}) => {
   const { id } = await uploadTestStudy(tenant);
   const { api } = tenant.radiologist;
   await createTestMeasurement(api, id, await getFrameReference(api, id));
@@ -117,24 +202,47 @@ test("lets staff measure without saving, and hides the reader's work @phone", as
   expect(await listSaved(tenant, id)).toHaveLength(1);
 });
 
-test('keeps the slice, its measurement and its AI box through transforms and a late slice @desktop', async ({ page, server, tenant }) => {
+test('keeps the slice, its measurement and its AI box through transforms and a late slice @desktop', async ({
+  page,
+  server,
+  tenant,
+}) => {
   const { files } = buildTestStudy({ series: [{ pixelSpacing: [0.5, 0.25] }] });
   const { id } = await uploadTestStudy(tenant, files.slice(1));
   const { api } = tenant.radiologist;
   const frame = await getFrameReference(api, id);
   await createTestMeasurement(api, id, { ...frame, label: 'Aorta' });
-  const finding = { ...frame, text: 'Nodule', box: [20.5 / 64, 24.5 / 64, 8 / 64, 12 / 64], confidence: 0.9 };
-  await seedInsight(server, { tenantId: tenant.tenantId, caseId: id, findings: [finding] });
+  const finding = {
+    ...frame,
+    text: 'Nodule',
+    box: [20.5 / 64, 24.5 / 64, 8 / 64, 12 / 64],
+    confidence: 0.9,
+  };
+  await seedInsight(server, {
+    tenantId: tenant.tenantId,
+    caseId: id,
+    findings: [finding],
+  });
   await openViewer(page, tenant.radiologist, id);
   const findingBox = getOverlayItem(page, 'finding-0');
   await expect(findingBox).toBeHidden();
   await page.getByRole('button', { name: 'AI overlay' }).click();
 
-  for (const [key, leftLetter] of [['+', 'R'], ['h', 'L'], ['r', 'P'], ['v', 'P'], ['r', 'L']]) {
+  for (const [key, leftLetter] of [
+    ['+', 'R'],
+    ['h', 'L'],
+    ['r', 'P'],
+    ['v', 'P'],
+    ['r', 'L'],
+  ]) {
     await page.keyboard.press(key);
     const [x1, y1] = await locateImagePixel(page, [20, 24]);
     const [x2, y2] = await locateImagePixel(page, [28, 36]);
-    expect(await findingBox.evaluate((path) => path.getBoundingClientRect().toJSON())).toMatchObject({
+    expect(
+      await findingBox.evaluate((path) =>
+        path.getBoundingClientRect().toJSON(),
+      ),
+    ).toMatchObject({
       left: expect.closeTo(Math.min(x1, x2), 0),
       top: expect.closeTo(Math.min(y1, y2), 0),
       right: expect.closeTo(Math.max(x1, x2), 0),
@@ -144,7 +252,9 @@ test('keeps the slice, its measurement and its AI box through transforms and a l
   }
 
   await uploadFiles(tenant.staff.api, id, files.slice(0, 1));
-  await expect(getViewport(page)).toContainText(/Aorta.*AI 1 · 90%.*Image 2 \/ 3/);
+  await expect(getViewport(page)).toContainText(
+    /Aorta.*AI 1 · 90%.*Image 2 \/ 3/,
+  );
   await goToImage(page, 1);
   await expect(getViewport(page)).not.toContainText(/Aorta|AI 1/);
 });

@@ -1,8 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text.tsx';
 import { darkTheme } from '../../constants/theme.ts';
 import { radii, spacing } from '../../constants/tokens.ts';
 import { useThumbnailQuery } from '../../services/imagingService.ts';
@@ -21,7 +19,6 @@ export function SeriesThumbnail({
   isUnopened,
   isDeferred,
 }: SeriesThumbnailProps): ReactNode {
-  const { t } = useTranslation();
   const { data: uri, isError } = useThumbnailQuery(seriesId, !isDeferred);
   return (
     <View style={styles.frame}>
@@ -35,13 +32,7 @@ export function SeriesThumbnail({
       ) : (
         isError && <ImageOff size={20} color={darkTheme.text.muted} />
       )}
-      {isUnopened && (
-        <View style={styles.badge}>
-          <Text variant="tab" color="onAccent" numberOfLines={1}>
-            {t('viewer.series.unopened')}
-          </Text>
-        </View>
-      )}
+      {isUnopened && <View style={styles.dot} />}
     </View>
   );
 }
@@ -51,6 +42,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     width: THUMBNAIL_WIDTH,
+    maxWidth: '100%',
     height: 80,
     overflow: 'hidden',
     borderRadius: radii.sm,
@@ -58,13 +50,13 @@ const styles = StyleSheet.create({
     borderColor: darkTheme.border,
     backgroundColor: darkTheme.viewport,
   },
-  badge: {
+  dot: {
     position: 'absolute',
     top: spacing.xs,
-    left: spacing.xs,
-    paddingHorizontal: 5,
-    paddingVertical: 1,
-    borderRadius: radii.chip,
+    right: spacing.xs,
+    width: 10,
+    height: 10,
+    borderRadius: radii.full,
     backgroundColor: darkTheme.fills.accent,
   },
 });

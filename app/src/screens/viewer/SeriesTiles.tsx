@@ -16,24 +16,27 @@ import {
   type SeriesThumbnailProps,
 } from './SeriesThumbnail.tsx';
 
+const TILE_WIDTH = THUMBNAIL_WIDTH + 2 * (spacing.xs + 1);
+
 interface SeriesTilesProps extends Pick<SeriesThumbnailProps, 'isDeferred'> {
   caseDetail: Pick<Case, 'id' | 'series'>;
   selectedId?: string;
-  /** One series per row, with its name beside the thumbnail. */
-  isList?: boolean;
+  /** A `grid` has at least three tiles per row. A `list` has each name beside its thumbnail. */
+  variant?: 'grid' | 'strip' | 'list';
   onSelect: (seriesId: string) => void;
 }
 
 export function SeriesTiles({
   caseDetail,
   selectedId,
-  isList,
+  variant = 'grid',
   isDeferred,
   onSelect,
 }: SeriesTilesProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const unopenedSeries = useUnopenedSeries(caseDetail);
+  const isList = variant === 'list';
   return (
     <Row wraps gap="xs" align="flex-start">
       {caseDetail.series.map((series) => {
@@ -57,7 +60,7 @@ export function SeriesTiles({
             haptic="selection"
             style={[
               styles.tile,
-              isList && styles.listTile,
+              styles[variant],
               isSelected && {
                 borderColor: theme.fills.accent,
                 backgroundColor: theme.tints.accent,
@@ -76,6 +79,11 @@ export function SeriesTiles({
               <Text variant={isList ? 'caption' : 'tab'} color="secondary">
                 {caption}
               </Text>
+              {isUnopened && (
+                <Text variant={isList ? 'label' : 'tab'} color="accent">
+                  {t('viewer.series.unopened')}
+                </Text>
+              )}
             </Column>
           </Touchable>
         );
@@ -92,11 +100,13 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  listTile: {
+  grid: { width: '32%', maxWidth: TILE_WIDTH },
+  strip: { width: TILE_WIDTH },
+  list: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     width: '100%',
   },
-  texts: { width: THUMBNAIL_WIDTH, paddingHorizontal: 2 },
+  texts: { paddingHorizontal: 2 },
 });

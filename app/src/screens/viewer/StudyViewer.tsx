@@ -40,7 +40,10 @@ function KeyedStudyViewer({ caseDetail }: { caseDetail: Case }): ReactNode {
   useActiveCase(caseDetail.id);
   const navigation = useNavigation();
   // iOS would take a window or pan drag to the right for its back gesture.
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
+  useEffect(
+    () => navigation.setOptions({ gestureEnabled: false }),
+    [navigation],
+  );
   useEffect(() => {
     if (isFocused) viewer.loader.setBackgroundStacks(stacks ?? []);
   }, [viewer, stacks, isFocused]);

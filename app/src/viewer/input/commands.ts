@@ -41,7 +41,7 @@ function defineZoomCommand(factor: number): Command {
 }
 
 function defineToggleCommand(
-  name: 'isLinked' | 'showsDetails' | 'showsFindings',
+  name: 'isLinked' | 'isSmoothed' | 'showsDetails' | 'showsFindings',
 ): Command {
   return ({ store }) => store.setState((state) => ({ [name]: !state[name] }));
 }
@@ -76,6 +76,7 @@ export const COMMANDS = {
     isPlaying: !viewport.isPlaying && viewport.stack.frames.length > 1,
   })),
   toggleLink: defineToggleCommand('isLinked'),
+  toggleSmoothing: defineToggleCommand('isSmoothed'),
   toggleDetails: defineToggleCommand('showsDetails'),
   toggleFindings: defineToggleCommand('showsFindings'),
   /** Selects the frame's key image if it has one, so that a second press loses no label. */

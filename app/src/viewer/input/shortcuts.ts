@@ -34,6 +34,7 @@ export const COMMAND_KEYS: Record<CommandName, string> = {
   reset: 'Q',
   toggleCine: 'C',
   toggleLink: 'L',
+  toggleSmoothing: 'N',
   toggleDetails: 'T',
   toggleFindings: 'B',
   markKeyImage: 'K',

@@ -1,6 +1,13 @@
-import { allocateFrame, decodeFrame, encodeFrame } from '@sagitta/core/imaging/frameFormat.ts';
+import {
+  allocateFrame,
+  decodeFrame,
+  encodeFrame,
+} from '@sagitta/core/imaging/frameFormat.ts';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
-import { buildTestStack, listPositions } from '../../../../tests/support/viewerStacks.ts';
+import {
+  buildTestStack,
+  listPositions,
+} from '../../../../tests/support/viewerStacks.ts';
 import { createSlicedDecoder } from './createSlicedDecoder.ts';
 import { FrameCache } from './FrameCache.ts';
 import { FrameLoader } from './FrameLoader.ts';
@@ -11,46 +18,83 @@ beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 function buildFrame(reference, size, isPreview = false) {
-  return allocateFrame({ ...reference, pixelType: 'int16', isPreview, rows: size, columns: size, minValue: 0, maxValue: 0 });
+  return allocateFrame({
+    ...reference,
+    pixelType: 'int16',
+    isPreview,
+    rows: size,
+    columns: size,
+    minValue: 0,
+    maxValue: 0,
+  });
 }
 
 /** The transport shares `bytesPerMs` evenly between its open requests. */
-function createLoader({ maxBytes = 1e9, bytesPerMs = 300, frameSize = 128 } = {}) {
+function createLoader({
+  maxBytes = 1e9,
+  bytesPerMs = 300,
+  frameSize = 128,
+} = {}) {
   const server = { sent: [], isOffline: false, missingId: null, openCount: 0 };
-  const wait = (durationMs) => new Promise((resolve) => setTimeout(resolve, durationMs));
+  const wait = (durationMs) =>
+    new Promise((resolve) => setTimeout(resolve, durationMs));
   async function streamFrames({ quality, frames }, onChunk, signal) {
     await wait(40);
     if (server.isOffline) throw new Error('offline');
     server.openCount++;
-    for (const reference of frames.filter(({ instanceId }) => instanceId !== server.missingId)) {
+    for (const reference of frames.filter(
+      ({ instanceId }) => instanceId !== server.missingId,
+    )) {
       const isPreview = quality === 'preview';
-      const bytes = encodeFrame(buildFrame(reference, isPreview ? frameSize / 4 : frameSize, isPreview));
-      for (let offset = 0; offset < bytes.length && !signal.aborted; offset += 40_000) {
+      const bytes = encodeFrame(
+        buildFrame(reference, isPreview ? frameSize / 4 : frameSize, isPreview),
+      );
+      for (
+        let offset = 0;
+        offset < bytes.length && !signal.aborted;
+        offset += 40_000
+      ) {
         const chunk = bytes.subarray(offset, offset + 40_000);
         await wait((chunk.length * server.openCount) / bytesPerMs);
         onChunk(chunk);
       }
-      if (!signal.aborted) server.sent.push({ quality, key: `${reference.instanceId}:1` });
+      if (!signal.aborted)
+        server.sent.push({ quality, key: `${reference.instanceId}:1` });
     }
     server.openCount--;
   }
-  const loader = new FrameLoader(new FrameCache(maxBytes), { streamFrames, isTransientError: () => true }, decodeFrame);
+  const loader = new FrameLoader(
+    new FrameCache(maxBytes),
+    { streamFrames, isTransientError: () => true },
+    decodeFrame,
+  );
   const onChange = () => {};
-  return { loader, server, showFrame: (stack, frameIndex) => loader.setTarget(onChange, { stack, frameIndex }) };
+  return {
+    loader,
+    server,
+    showFrame: (stack, frameIndex) =>
+      loader.setTarget(onChange, { stack, frameIndex }),
+  };
 }
 
 test('loads the visible frame, its neighbours, previews, the rest, then other series, each once', async () => {
   const { loader, server, showFrame } = createLoader();
-  const [stack, otherStack] = [100, 5].map((count) => buildTestStack(listPositions(count)));
+  const [stack, otherStack] = [100, 5].map((count) =>
+    buildTestStack(listPositions(count)),
+  );
   loader.setBackgroundStacks([stack, otherStack]);
   showFrame(stack, 50);
   await vi.runAllTimersAsync();
-  const indexes = server.sent.filter(({ quality }) => quality === 'full').map(({ key }) => stack.indexesByKey.get(key));
+  const indexes = server.sent
+    .filter(({ quality }) => quality === 'full')
+    .map(({ key }) => stack.indexesByKey.get(key));
   expect(indexes).toHaveLength(105);
   expect(indexes[0]).toBe(50);
   expect(indexes.slice(1, 5).sort()).toEqual([48, 49, 51, 52]);
   expect(indexes.indexOf(undefined)).toBeGreaterThan(95);
-  expect(server.sent.findLastIndex(({ quality }) => quality === 'preview')).toBeLessThan(105);
+  expect(
+    server.sent.findLastIndex(({ quality }) => quality === 'preview'),
+  ).toBeLessThan(105);
 });
 
 test('delivers a newly visible frame within half a second while prefetching', async () => {
@@ -65,21 +109,30 @@ test('delivers a newly visible frame within half a second while prefetching', as
 
 test('scrolls 3,000 slices within the byte limit, and stops loading at rest', async () => {
   const maxBytes = 200 * FRAME_BYTES;
-  const { loader, server, showFrame } = createLoader({ maxBytes, bytesPerMs: 30_000 });
+  const { loader, server, showFrame } = createLoader({
+    maxBytes,
+    bytesPerMs: 30_000,
+  });
   const stack = buildTestStack(listPositions(3000));
   loader.setBackgroundStacks([buildTestStack(listPositions(100))]);
   for (const frameIndex of [...listPositions(30, 100), 2999]) {
     showFrame(stack, frameIndex);
     await vi.runAllTimersAsync();
-    expect(loader.cache.getFrame(stack.frames[frameIndex].key, 'full')).toBeDefined();
+    expect(
+      loader.cache.getFrame(stack.frames[frameIndex].key, 'full'),
+    ).toBeDefined();
     expect(loader.cache.byteCount).toBeLessThanOrEqual(maxBytes);
   }
-  expect(server.sent.filter(({ quality }) => quality === 'full').length).toBeLessThan(3300);
+  expect(
+    server.sent.filter(({ quality }) => quality === 'full').length,
+  ).toBeLessThan(3300);
 });
 
 test('shows a radiograph as a preview first, and drops its download for a newly visible one', async () => {
   const { server, showFrame } = createLoader({ frameSize: 1024 });
-  const [first, second] = [0, 1].map(() => buildTestStack([0], { rows: 1024, columns: 1024 }));
+  const [first, second] = [0, 1].map(() =>
+    buildTestStack([0], { rows: 1024, columns: 1024 }),
+  );
   showFrame(first, 0);
   await vi.advanceTimersByTimeAsync(2000);
   showFrame(second, 0);
@@ -116,12 +169,19 @@ test('keeps no frame that arrives after it was cleared', async () => {
 
 test('decodes in row ranges to the same pixels, visible frames first', async () => {
   const { instanceId } = buildTestStack([0]).frames[0];
-  const frames = [1, 2].map((frameNumber) => buildFrame({ instanceId, frameNumber }, 200));
+  const frames = [1, 2].map((frameNumber) =>
+    buildFrame({ instanceId, frameNumber }, 200),
+  );
   const decodeInSlices = createSlicedDecoder();
   const decodedFrames = [];
   for (const frame of frames) {
-    frame.pixels.set(frame.pixels.map((_, index) => index * 37 * frame.frameNumber));
-    decodeInSlices(encodeFrame(frame), ({ frameNumber }) => frameNumber === 2).then((result) => decodedFrames.push(result));
+    frame.pixels.set(
+      frame.pixels.map((_, index) => index * 37 * frame.frameNumber),
+    );
+    decodeInSlices(
+      encodeFrame(frame),
+      ({ frameNumber }) => frameNumber === 2,
+    ).then((result) => decodedFrames.push(result));
   }
   await vi.runAllTimersAsync();
   expect(decodedFrames).toEqual(frames.toReversed());

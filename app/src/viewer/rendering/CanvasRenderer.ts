@@ -103,6 +103,7 @@ export class CanvasRenderer {
       new Int32Array(imageData.data.buffer),
     );
     this.#sourceContext.putImageData(imageData, 0, 0);
+    context.imageSmoothingEnabled = layer.isSmoothed;
     context.setTransform(...matrix);
     context.drawImage(this.#sourceContext.canvas, region.left, region.top);
   }

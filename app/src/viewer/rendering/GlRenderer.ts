@@ -20,6 +20,7 @@ const UNIFORM_NAMES = [
   'screenHeight',
   'firstValue',
   'isColor',
+  'isSmoothed',
   'tapCount',
 ] as const;
 
@@ -111,6 +112,7 @@ export class GlRenderer {
     );
     gl.uniform1f(uniforms.screenHeight, height);
     gl.uniform1i(uniforms.firstValue, lookupTable.firstValue);
+    gl.uniform1i(uniforms.isSmoothed, Number(layer.isSmoothed));
     gl.uniform1i(uniforms.isColor, Number(frame.pixelType === 'rgb8'));
     gl.uniform1i(
       uniforms.tapCount,

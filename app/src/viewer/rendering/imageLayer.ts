@@ -4,7 +4,7 @@ import {
   type LookupTable,
 } from '@sagitta/core/imaging/lookupTable.ts';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { Matrix } from '../geometry/viewTransform.ts';
+import { getMagnification, type Matrix } from '../geometry/viewTransform.ts';
 import type { Scene } from '../scene.ts';
 
 /** All that a renderer needs. */
@@ -13,6 +13,8 @@ export interface ImageLayer {
   lookupTable: LookupTable;
   /** From the pixels of `frame`, which may be a preview, to device pixels. */
   matrix: Matrix;
+  /** Bilinear instead of nearest-neighbour interpolation. */
+  isSmoothed: boolean;
 }
 
 export function scaleMatrixInput(
@@ -42,10 +44,16 @@ export function createLayerBuilder(): (
       previous.scene.viewport.isInverted === viewport.isInverted
         ? previous
         : null;
-    if (reusable?.scene.view === scene.view && reusable.scene.size === size)
+    if (
+      reusable?.scene.view === scene.view &&
+      reusable.scene.size === size &&
+      reusable.scene.isSmoothed === scene.isSmoothed
+    )
       return reusable.layer;
     const layer = {
       frame,
+      // A reduced image would otherwise skip pixels.
+      isSmoothed: scene.isSmoothed || getMagnification(scene) < 0.999,
       lookupTable:
         reusable?.layer.lookupTable ??
         buildLookupTable(frame, image, voi, viewport.isInverted),

@@ -17,6 +17,7 @@ uniform mat3 screenToFrame;
 uniform float screenHeight;
 uniform int firstValue;
 uniform int isColor;
+uniform int isSmoothed;
 uniform int tapCount;
 out vec4 color;
 
@@ -33,6 +34,7 @@ vec3 readPixel(ivec2 position) {
 }
 
 vec3 interpolatePixels(vec2 position) {
+  if (isSmoothed == 0) return readPixel(ivec2(position));
   ivec2 first = ivec2(floor(position - 0.5));
   vec2 weight = fract(position - 0.5);
   return mix(

@@ -70,6 +70,8 @@ export interface ViewerState {
   isLinked: boolean;
   /** Per coordinate space, the point that the reader declared to be the same anatomy. */
   linkAnchors: Record<string, Vector3>;
+  /** False shows magnified pixels as blocks. */
+  isSmoothed: boolean;
   showsDetails: boolean;
   showsFindings: boolean;
   findings: StoredFinding[];
@@ -103,6 +105,7 @@ export function createViewerStore(caseId: string): ViewerStore {
     tool: 'scroll',
     isLinked: true,
     linkAnchors: {},
+    isSmoothed: true,
     showsDetails: true,
     showsFindings: false,
     findings: [],

@@ -77,7 +77,7 @@ function SeriesPicker({
       <SeriesTiles
         caseDetail={{ id, series: stacksByCaseId[id] }}
         selectedId={selectedId}
-        isList={Boolean(onDismiss)}
+        variant={onDismiss ? 'list' : 'strip'}
         isDeferred={!isFirstFrameSettled}
         onSelect={(seriesId) => selectDisplay({ caseId: id, seriesId })}
       />

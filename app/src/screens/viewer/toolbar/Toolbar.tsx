@@ -6,9 +6,11 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '../../../components/IconButton.tsx';
 import { OptionSheet } from '../../../components/OptionSheet.tsx';
+import { Text } from '../../../components/Text.tsx';
 import { spacing } from '../../../constants/tokens.ts';
 import { viewerWindow } from '../../../services/platform/viewerWindow';
 import { usePermission } from '../../../store/memberContext.ts';
+import { joinLabels } from '../../../utils/caseLabels.ts';
 import { showInfoToast } from '../../../utils/toasts.ts';
 import { COMMANDS, selectTool } from '../../../viewer/input/commands.ts';
 import {
@@ -37,6 +39,7 @@ function getToggleStates(state: ViewerState): ActionFlags {
     invert: viewport?.isInverted === true,
     toggleCine: viewport?.isPlaying === true,
     toggleLink: state.isLinked,
+    toggleSmoothing: state.isSmoothed,
     toggleDetails: state.showsDetails,
     toggleFindings: state.showsFindings,
   };
@@ -61,6 +64,7 @@ export function Toolbar({
   );
   useShortcuts(viewer, isFocused, () => setSheetName('shortcuts'));
   const toggleStates = useStore(store, useShallow(getToggleStates));
+  const tool = useStore(store, (state) => state.tool);
   const canPlay = useStore(
     store,
     (state) => (getActiveViewport(state)?.stack.frames.length ?? 0) > 1,
@@ -138,6 +142,18 @@ export function Toolbar({
           onLayout={({ nativeEvent }) =>
             setDesktopButtonCount(countFittingButtons(nativeEvent.layout.width))
           }>
+          {layout === 'portrait' && (
+            <Text
+              variant="small"
+              color="secondary"
+              align="center"
+              numberOfLines={1}>
+              {joinLabels(
+                t(`viewer.actions.${tool}`),
+                t(`viewer.hints.${tool}`),
+              )}
+            </Text>
+          )}
           {lines}
         </View>
       )}

@@ -18,11 +18,12 @@ const GROUPS: ActionName[][] = [
   ],
   ['series', 'layout', 'toggleLink', 'toggleCine'],
   ['markKeyImage', 'measurements', 'toggleFindings'],
-  ['toggleDetails', 'secondWindow', 'shortcuts', 'more'],
+  ['toggleSmoothing', 'toggleDetails', 'secondWindow', 'shortcuts', 'more'],
 ];
 
 /** The first moves under "More" first. */
 const OVERFLOW_ORDER: ActionName[] = [
+  'toggleSmoothing',
   'toggleDetails',
   'shortcuts',
   'flipVertical',

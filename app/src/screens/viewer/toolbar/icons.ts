@@ -1,4 +1,5 @@
 import AppWindow from 'lucide-react-native/icons/app-window';
+import Blend from 'lucide-react-native/icons/blend';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import Contrast from 'lucide-react-native/icons/contrast';
 import Crosshair from 'lucide-react-native/icons/crosshair';
@@ -51,6 +52,7 @@ export const ACTION_ICONS = {
   markKeyImage: Star,
   measurements: List,
   toggleFindings: Sparkles,
+  toggleSmoothing: Blend,
   toggleDetails: Type,
   secondWindow: AppWindow,
   shortcuts: Keyboard,

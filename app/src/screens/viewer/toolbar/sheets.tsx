@@ -94,11 +94,21 @@ function MeasurementSheet({ viewer, onDismiss }: SheetProps): ReactNode {
       <MeasurementList caseId={caseId} onJump={onDismiss} />
       {priorCaseIds.map((priorCaseId) => {
         const caption = stacksByCaseId[priorCaseId]?.[0]?.caption;
-        return caption && (
-          <Fragment key={priorCaseId}>
-            <SectionTitle title={t('viewer.prior.measurements', { date: caption.studyDate })} />
-            <MeasurementList caseId={caseId} priorCaseId={priorCaseId} onJump={onDismiss} />
-          </Fragment>
+        return (
+          caption && (
+            <Fragment key={priorCaseId}>
+              <SectionTitle
+                title={t('viewer.prior.measurements', {
+                  date: caption.studyDate,
+                })}
+              />
+              <MeasurementList
+                caseId={caseId}
+                priorCaseId={priorCaseId}
+                onJump={onDismiss}
+              />
+            </Fragment>
+          )
         );
       })}
     </Sheet>
