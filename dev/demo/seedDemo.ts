@@ -2,6 +2,7 @@ import { createTestTenant } from '../fixtures/tenants.ts';
 import type { FixtureTarget } from '../startFixtureServer.ts';
 import { backdateClock, type Demo } from './Demo.ts';
 import { seedAppointments } from './seedAppointments.ts';
+import { seedAttachments } from './seedAttachments.ts';
 import { seedCases } from './seedCases.ts';
 import { seedDoctors } from './seedDoctors.ts';
 import { seedInvoices } from './seedInvoices.ts';
@@ -21,6 +22,7 @@ export async function seedDemo(server: FixtureTarget): Promise<Demo> {
   const patients = await seedPatients({ server, tenant });
   const cases = await seedCases({ server, tenant, patients });
   const demo = { server, tenant, patients, cases };
+  await seedAttachments(demo);
 
   const doctors = await seedDoctors(demo);
   await seedInvoices(demo, doctors);

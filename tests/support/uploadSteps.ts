@@ -23,7 +23,7 @@ export async function chooseFiles(
 /** Submits the Upload screen's form, and returns the id of the case. */
 export async function startUpload(page): Promise<string> {
   await page.getByRole('button', { name: /^Upload [\d,]+ files?$/ }).click();
-  await page.waitForURL(/\/uploads\?caseId=/);
+  await expect(page).toHaveURL(/\/uploads\?caseId=/);
   return new URL(page.url()).searchParams.get('caseId');
 }
 

@@ -1,11 +1,16 @@
 import { caseRoutes } from '@sagitta/core/cases/routes.ts';
+import { patientRoutes } from '@sagitta/core/patients/routes.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import type {
   MismatchResolution,
   PatientMismatches,
 } from '@sagitta/core/uploads/schemas.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import {
+  useIsFetching,
+  useMutation,
+  type UseMutationResult,
+} from '@tanstack/react-query';
 import { uploadQueue } from '../store/uploadStore.ts';
 import type { SelectedStudy } from '../upload/selection/groupStudies.ts';
 import { showErrorToast } from '../utils/toasts.ts';
@@ -15,7 +20,9 @@ import {
   type ApiMutation,
   type ApiQuery,
 } from './api/hooks.ts';
+import { buildQueryKey } from './api/queryClient.ts';
 import { cacheCase } from './caseService.ts';
+import { useSuggestedMrn } from './patientService.ts';
 
 type Routes = typeof uploadRoutes;
 
@@ -37,6 +44,15 @@ export function useStudyMatchesQuery(
     // A refetch could change the preselected option under the user's finger.
     { enabled: Boolean(locationId), gcTime: 0, staleTime: 'static' },
   );
+}
+
+/** Starts loading the suggestion beside the matches, before a new patient's form asks for it. */
+export function useIsMrnPending(locationId: string): boolean {
+  const suggestedMrn = useSuggestedMrn(locationId);
+  const fetchCount = useIsFetching({
+    queryKey: buildQueryKey(patientRoutes.suggestMrn),
+  });
+  return suggestedMrn === undefined && fetchCount > 0;
 }
 
 export function useCreateCaseMutation(): ApiMutation<

@@ -42,7 +42,7 @@ export function isUploadRunning({ phase }: UploadSnapshot): boolean {
 }
 
 export function isUploadUnfinished({ phase }: UploadSnapshot): boolean {
-  return phase !== 'complete';
+  return phase !== 'complete' && phase !== 'discarded';
 }
 
 export function startUpload(target: UploadTarget, study: SelectedStudy): void {
@@ -106,7 +106,8 @@ useUploadStore.subscribe(({ uploads }, previous) => {
     const study = formatStudyName(caseSummary);
     if (phase === 'complete')
       showSuccessToast(i18next.t('upload.completeToast', { study }));
-    else showInfoToast(i18next.t('upload.attentionToast', { study }));
+    else if (isUploadUnfinished(upload))
+      showInfoToast(i18next.t('upload.attentionToast', { study }));
   }
 });
 

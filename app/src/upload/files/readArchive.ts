@@ -5,13 +5,11 @@ import { yieldToInput } from '../yieldToInput.ts';
 import { loadZipLibrary } from './loadZipLibrary';
 import type { Bytes, PickedFile, SourceFile } from './SourceFile.ts';
 
-export const ARCHIVE_REFUSALS = [
-  'archive_encrypted',
-  'archive_damaged',
-  'archive_too_large',
-  'archive_nested',
-] as const;
-export type ArchiveRefusal = (typeof ARCHIVE_REFUSALS)[number];
+export type ArchiveRefusal =
+  | 'archive_encrypted'
+  | 'archive_damaged'
+  | 'archive_too_large'
+  | 'archive_nested';
 
 /** Small, so that reading a header inflates little more than the header. */
 const CHUNK_BYTES = 32 * 1024;

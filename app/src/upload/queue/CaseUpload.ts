@@ -24,7 +24,7 @@ import {
 } from './UploadFileList.ts';
 
 /** An outage doesn't count: the upload waits for the server without a limit. */
-export const MAX_FILE_ATTEMPTS = 5;
+const MAX_FILE_ATTEMPTS = 5;
 
 /**
  * The upload of one case: lists what the case holds, sends the rest, records what
@@ -44,9 +44,10 @@ export class CaseUpload {
   #revision = 0;
   #isStepRunning = false;
   #isPaused = false;
-  #isComplete = false;
+  #outcome: 'complete' | 'discarded' | null = null;
   #error: unknown = null;
-  #announcement: Promise<void> | null = null;
+  #isAnnounced = false;
+  #announcement = Promise.resolve();
 
   constructor(
     target: UploadTarget,
@@ -59,8 +60,13 @@ export class CaseUpload {
     this.#backoff = new Backoff(transport.isServerReady, onChange);
   }
 
-  get isComplete(): boolean {
-    return this.#isComplete;
+  get isFinished(): boolean {
+    return this.#outcome !== null;
+  }
+
+  /** It is about to send files, and still asking which the case holds. */
+  get isPreparing(): boolean {
+    return !this.#isHalted && !this.#storedHashes;
   }
 
   /** The size of each file in flight. */
@@ -76,7 +82,7 @@ export class CaseUpload {
 
   get #isHalted(): boolean {
     return (
-      this.#isComplete ||
+      this.isFinished ||
       this.#isPaused ||
       this.#error !== null ||
       this.#backoff.isWaiting
@@ -91,6 +97,7 @@ export class CaseUpload {
 
   addStudy(study: Pick<SelectedStudy, 'files' | 'excludedFiles'>): void {
     this.#files.addStudy(study);
+    this.#isAnnounced = false;
     this.#storedHashes = null;
     this.#continueUpload();
   }
@@ -190,7 +197,7 @@ export class CaseUpload {
   }
 
   #getPhase(failedCount: number): UploadPhase {
-    if (this.#isComplete) return 'complete';
+    if (this.#outcome) return this.#outcome;
     if (hasErrorCode(this.#error, 'patient_mismatch'))
       return 'awaitsPatientCheck';
     if (this.#error !== null) return 'stopped';
@@ -246,7 +253,10 @@ export class CaseUpload {
   async #completeUpload(isCurrent: () => boolean): Promise<void> {
     const instanceCount = this.#files.countReceivedInstances();
     // Nothing of this selection is in the case, so nothing is recorded on it.
-    if (instanceCount === 0) throw new ApiError('upload_has_no_images');
+    if (instanceCount === 0) {
+      this.#outcome = 'discarded';
+      return;
+    }
     await this.#announcement;
     await this.#transport.recordOmittedFiles(this.#files.listOmittedFiles());
     if (!isCurrent()) return;
@@ -255,7 +265,7 @@ export class CaseUpload {
     for (const entry of this.#files.listEntries('withheld')) {
       this.#files.setStatus(entry, 'stored', entry.state.reason);
     }
-    this.#isComplete = true;
+    this.#outcome = 'complete';
   }
 
   #handleFileResult(
@@ -263,19 +273,31 @@ export class CaseUpload {
     { uploadStatus, reason, isWithheld }: UploadResult,
   ): void {
     this.#backoff.resetDelay();
+    // It had a DICOM header when it was selected, so it was misread since.
+    if (uploadStatus === 'skipped')
+      return this.#files.setStatus(entry, 'failed', 'unreadable');
     this.#files.setStatus(
       entry,
       isWithheld ? 'withheld' : uploadStatus,
       reason,
     );
-    if (entry.state.status !== 'stored' || this.#controller.signal.aborted)
-      return;
-    // The server clears each entry as its file arrives, so whatever is lost with
-    // this page or process stays listed on the case.
-    this.#announcement ??= this.#transport
-      .recordOmittedFiles(this.#files.listUnsentFiles())
+    if (entry.state.status === 'stored') this.#announceUnsentFiles();
+  }
+
+  /**
+   * The server clears each entry as its file arrives, so whatever is lost with this page
+   * or process stays listed on the case. It waits for an accepted file, because the
+   * files of a wrong patient must leave no trace.
+   */
+  #announceUnsentFiles(): void {
+    if (this.#isAnnounced || this.#controller.signal.aborted) return;
+    this.#isAnnounced = true;
+    this.#announcement = this.#announcement
+      .then(() =>
+        this.#transport.recordOmittedFiles(this.#files.listUnsentFiles()),
+      )
       .catch((error: unknown) => {
-        if (isTransientError(error)) this.#announcement = null;
+        if (isTransientError(error)) this.#isAnnounced = false;
       });
   }
 

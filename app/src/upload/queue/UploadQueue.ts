@@ -4,7 +4,7 @@ import { CaseUpload } from './CaseUpload.ts';
 import type { CaseTransport, UploadSnapshot, UploadTarget } from './types.ts';
 
 /** A browser opens six HTTP/1.1 connections to a host. Two stay free for the rest of the app. */
-export const MAX_FILES_IN_FLIGHT = 4;
+const MAX_FILES_IN_FLIGHT = 4;
 /** Large files go one at a time, so that a dropped connection costs at most one. */
 const MAX_BYTES_IN_FLIGHT = 64 * 1024 * 1024;
 
@@ -33,7 +33,7 @@ export class UploadQueue {
   ): void {
     const caseId = target.caseSummary.id;
     let upload = this.#uploads.get(caseId);
-    if (!upload || upload.isComplete) {
+    if (!upload || upload.isFinished) {
       upload = new CaseUpload(target, this.#createTransport(target), () =>
         this.#scheduleWork(),
       );
@@ -79,6 +79,7 @@ export class UploadQueue {
     // Counts only this upload and those ahead of it, so a STAT case never waits for a routine one's large file.
     let bytesInFlight = 0;
     for (const upload of uploads) {
+      if (upload.isPreparing) break;
       bytesInFlight += upload.transferSizes.reduce(
         (sum, size) => sum + size,
         0,

@@ -31,12 +31,14 @@ export interface FileState {
   readonly progress: number;
 }
 
+/** `discarded` ends an upload all of whose files the user left out. */
 export type UploadPhase =
   | 'sending'
   | 'reconnecting'
   | 'hasFailedFiles'
   | 'awaitsPatientCheck'
   | 'stopped'
+  | 'discarded'
   | 'complete';
 
 export interface UploadTarget {

@@ -101,7 +101,9 @@ export function findDefaultDestination(
     );
   if (numberedOrder) return numberedOrder;
   if (orders.length + patients.length === 0)
-    return listKind(patientId ? 'otherPatient' : 'newPatient')[0];
+    return destinations.find(
+      ({ kind }) => kind === (patientId ? 'otherPatient' : 'newPatient'),
+    );
 
   // A name alone, or an ID alone, doesn't identify a person.
   const isIdentified = Boolean(patient.name && patient.birthDate);

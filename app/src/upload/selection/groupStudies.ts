@@ -149,14 +149,32 @@ function attributeExcludedFiles({ studies, excludedFiles }: Selection): void {
   }
 }
 
-/** Groups by study and patient, so that no case receives the files of two. */
-export function groupStudies(files: ScannedFile[]): Selection {
-  const selection = {
-    studies: groupFiles(files.filter((file) => 'header' in file)).map(
-      describeGroup,
-    ),
-    excludedFiles: files.filter((file) => 'reason' in file),
+/**
+ * Groups by study and patient, so that no case receives the files of two. The studies
+ * of `startedFiles` are left out, but only after they have taken their excluded files.
+ */
+export function groupStudies(
+  files: ScannedFile[],
+  startedFiles: ReadonlySet<ScannedFile> = new Set(),
+): Selection {
+  const studies = groupFiles(files.filter((file) => 'header' in file)).map(
+    describeGroup,
+  );
+  const excludedFiles = files.filter((file) => 'reason' in file);
+  attributeExcludedFiles({ studies, excludedFiles });
+
+  const isStarted = (study: SelectedStudy): boolean =>
+    study.files.every((file) => startedFiles.has(file));
+  const startedNames = new Set(
+    studies
+      .filter(isStarted)
+      .flatMap((study) =>
+        study.excludedFiles.filter((file) => !file.isAmbiguous),
+      )
+      .map(({ name }) => name),
+  );
+  return {
+    studies: studies.filter((study) => !isStarted(study)),
+    excludedFiles: excludedFiles.filter(({ name }) => !startedNames.has(name)),
   };
-  attributeExcludedFiles(selection);
-  return selection;
 }

@@ -108,6 +108,14 @@ export function scanFiles(
   ): Promise<ScannedFile[]> {
     const entries = await readArchive(archive);
     if (typeof entries === 'string') return [excludeFile(archive, entries)];
+    // A CD's Java viewer, whose JARs may nest deeper than a study's zips are allowed to.
+    if (
+      entries.some(
+        ({ name }) => name === `${archive.name}/META-INF/MANIFEST.MF`,
+      )
+    ) {
+      return [excludeFile(archive, 'not_dicom')];
+    }
     if (
       isNested &&
       (nestedEntryCount += entries.length) > MAX_ARCHIVE_ENTRIES
@@ -128,7 +136,7 @@ export function scanFiles(
         ? scanArchive(createMemoryFile(entry.name, bytes), true)
         : [excludeFile(entry, 'unreadable')];
     });
-    // A viewer's .jar and a .docx are zips too; their contents are of no interest.
+    // An office document is a zip too, and its parts are of no interest.
     return files.every((file) => 'reason' in file && isSkipped(file))
       ? [excludeFile(archive, 'not_dicom')]
       : files;

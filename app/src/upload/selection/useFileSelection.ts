@@ -25,6 +25,9 @@ const PROGRESS_INTERVAL_MS = 150;
 /** The files on the Upload screen. Each pick or drop adds to them. */
 export function useFileSelection(): FileSelection {
   const [files, setFiles] = useState<ScannedFile[]>([]);
+  const [startedFiles, setStartedFiles] = useState(
+    () => new Set<ScannedFile>(),
+  );
   const [scanProgress, setScanProgress] = useState<ScanProgress | null>(null);
   const controllerRef = useRef<AbortController>(null);
   const lastScanRef = useRef<Promise<void>>(null);
@@ -67,7 +70,7 @@ export function useFileSelection(): FileSelection {
   }
 
   return {
-    ...useMemo(() => groupStudies(files), [files]),
+    ...useMemo(() => groupStudies(files, startedFiles), [files, startedFiles]),
     scanProgress,
     addFiles(pendingFiles) {
       const { signal } = (controllerRef.current ??= new AbortController());
@@ -77,21 +80,8 @@ export function useFileSelection(): FileSelection {
           .catch(showErrorToast);
       }, showErrorToast);
     },
-    removeStudy(study) {
-      const ownFiles = new Set<ScannedFile>(study.files);
-      const ownExcludedNames = new Set(
-        study.excludedFiles
-          .filter((file) => !file.isAmbiguous)
-          .map((file) => file.name),
-      );
-      setFiles((previous) =>
-        previous.filter((file) =>
-          'reason' in file
-            ? !ownExcludedNames.has(file.name)
-            : !ownFiles.has(file),
-        ),
-      );
-    },
+    removeStudy: (study) =>
+      setStartedFiles((previous) => new Set([...previous, ...study.files])),
     cancelScan,
     clearSelection() {
       cancelScan();

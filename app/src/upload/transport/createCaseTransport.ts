@@ -68,6 +68,7 @@ export function createCaseTransport({
         { params, body: { expectedFileCount } },
         config,
       );
+      // A captive portal answers 200 too.
       if (id !== params.id) throw new ApiError('service_unavailable');
     },
 

@@ -3,9 +3,9 @@ import type { BodyRequest } from './PreparedBody.ts';
 
 export type TransferOptions = Pick<BodyRequest, 'onProgress' | 'signal'>;
 
-export const STALL_TIMEOUT_MS = 30_000;
+const STALL_TIMEOUT_MS = 30_000;
 /** After the last byte, the system's send buffer still drains and the server syncs the file. */
-export const RESPONSE_TIMEOUT_MS = 60_000;
+const RESPONSE_TIMEOUT_MS = 60_000;
 
 /** Aborts a transfer that makes no progress, however long it takes in total. Rejects with ApiError. */
 export async function runWithStallTimeout<Result>(

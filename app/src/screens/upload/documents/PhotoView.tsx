@@ -44,20 +44,6 @@ export function PhotoView({
   const width = frameWidth * ZOOM_FACTOR ** zoomStep;
   return (
     <Column gap="xs">
-      <ScrollView nestedScrollEnabled style={[styles.frame, { maxHeight }]}>
-        <ScrollView
-          horizontal
-          onLayout={({ nativeEvent }) =>
-            setFrameWidth(nativeEvent.layout.width)
-          }>
-          <Image
-            accessible
-            aria-label={label}
-            source={{ uri }}
-            style={{ width, height: width / aspectRatio }}
-          />
-        </ScrollView>
-      </ScrollView>
       <Row gap="xs">
         <Row grows gap="xs">
           {children}
@@ -75,6 +61,20 @@ export function PhotoView({
           onPress={() => setZoomStep(zoomStep + 1)}
         />
       </Row>
+      <ScrollView nestedScrollEnabled style={[styles.frame, { maxHeight }]}>
+        <ScrollView
+          horizontal
+          onLayout={({ nativeEvent }) =>
+            setFrameWidth(nativeEvent.layout.width)
+          }>
+          <Image
+            accessible
+            aria-label={label}
+            source={{ uri }}
+            style={{ width, height: width / aspectRatio }}
+          />
+        </ScrollView>
+      </ScrollView>
     </Column>
   );
 }

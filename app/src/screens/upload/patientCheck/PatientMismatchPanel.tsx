@@ -1,5 +1,5 @@
 import type { PatientMismatches } from '@sagitta/core/uploads/schemas.ts';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.tsx';
 import { Card } from '../../../components/Card.tsx';
@@ -95,9 +95,17 @@ export function PatientMismatchPanel({
   onContinue,
 }: PatientMismatchPanelProps): ReactNode {
   const { t } = useTranslation();
+  const query = usePatientMismatchesQuery(caseId);
+  const { refetch } = query;
+  // No event announces the files that are withheld while a case is still uploading.
+  const isUploadWaiting = onContinue !== undefined;
+  useEffect(() => {
+    if (isUploadWaiting) void refetch();
+  }, [isUploadWaiting, refetch]);
+
   return (
     <QueryContent
-      query={usePatientMismatchesQuery(caseId)}
+      query={query}
       skeleton={<CardSkeletons count={1} minHeight={160} />}>
       {({ record, mismatches }) =>
         mismatches.length > 0

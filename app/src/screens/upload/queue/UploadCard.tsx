@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
@@ -18,7 +19,7 @@ import { Column, Row } from '../../../components/Layout.tsx';
 import { ProgressBar } from '../../../components/ProgressBar.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { requestConfirmation } from '../../../store/confirmationStore.ts';
-import { uploadQueue } from '../../../store/uploadStore.ts';
+import { isUploadUnfinished, uploadQueue } from '../../../store/uploadStore.ts';
 import type { UploadSnapshot } from '../../../upload/queue/types.ts';
 import { formatStudyName, joinLabels } from '../../../utils/caseLabels.ts';
 import { getErrorMessage } from '../../../utils/errorMessages.ts';
@@ -33,6 +34,7 @@ const PHASE_ICONS = {
   hasFailedFiles: CircleAlert,
   awaitsPatientCheck: ShieldAlert,
   stopped: CircleAlert,
+  discarded: CircleSlash,
   complete: CircleCheck,
 };
 
@@ -56,11 +58,9 @@ export function UploadCard({
     fileCounts.stored + fileCounts.duplicate + fileCounts.withheld;
   const fileCount =
     receivedCount + fileCounts.queued + fileCounts.sending + fileCounts.failed;
-  const isFinished = phase === 'complete' || fileCount === 0;
+  const isFinished = !isUploadUnfinished(upload);
   const canRetry =
-    fileCounts.failed > 0 ||
-    phase === 'reconnecting' ||
-    (phase === 'stopped' && !isFinished);
+    fileCounts.failed > 0 || phase === 'reconnecting' || phase === 'stopped';
   const retryUpload = (): void => uploadQueue.getUpload(caseId)?.retryFiles();
 
   async function removeUpload(): Promise<void> {
@@ -132,11 +132,9 @@ export function UploadCard({
         </Column>
         {phase !== 'awaitsPatientCheck' && phase !== 'complete' && (
           <Text variant="caption" color="secondary">
-            {fileCount === 0
-              ? t('upload.phaseHint.nothingAdded')
-              : phase === 'stopped'
-                ? getErrorMessage(upload.error)
-                : t(`upload.phaseHint.${phase}`)}
+            {phase === 'stopped'
+              ? getErrorMessage(upload.error)
+              : t(`upload.phaseHint.${phase}`)}
           </Text>
         )}
         <Row wraps>

@@ -11,6 +11,7 @@ export const PHASE_TONES: Record<UploadPhase, Tone> = {
   hasFailedFiles: 'error',
   awaitsPatientCheck: 'warning',
   stopped: 'error',
+  discarded: 'neutral',
   complete: 'success',
 };
 

@@ -21,7 +21,10 @@ import { PatientIdentityFields } from '../../../components/patients/PatientField
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import { Text } from '../../../components/Text.tsx';
-import { useStudyMatchesQuery } from '../../../services/uploadService.ts';
+import {
+  useIsMrnPending,
+  useStudyMatchesQuery,
+} from '../../../services/uploadService.ts';
 import {
   findDefaultDestination,
   listDestinations,
@@ -31,6 +34,7 @@ import { DestinationCard, DestinationNotes } from './DestinationCard.tsx';
 import { useStudyForms } from './useStudyForms.ts';
 
 export interface DestinationHandle {
+  hasEdits?: boolean;
   /** Finds or creates the study's case. Undefined if the user has something to correct first. */
   resolveCase: () => Promise<CaseSummary | undefined>;
 }
@@ -50,12 +54,14 @@ export function StudyForm({
   initialPatient,
 }: DestinationProps & { initialPatient?: Patient }): ReactNode {
   const { t } = useTranslation();
-  const { patientForm, orderForm, submitForms } = useStudyForms(study);
+  const { patientForm, orderForm, hasEdits, submitForms } =
+    useStudyForms(study);
   const locationId = useWatch({
     control: patientForm.control,
     name: 'locationId',
   });
   const matchesQuery = useStudyMatchesQuery(study, locationId);
+  const isMrnPending = useIsMrnPending(locationId);
   const [chosenKey, setChosenKey] = useState<string>();
   const [otherPatient, setOtherPatient] = useState<PatientSummary | undefined>(
     initialPatient,
@@ -68,10 +74,13 @@ export function StudyForm({
     destinations.find(({ key }) => key === chosenKey) ??
     findDefaultDestination(study, destinations, initialPatient?.id);
   const isReady =
-    destination?.kind === 'newPatient' || destination?.patient !== undefined;
+    destination?.kind === 'newPatient'
+      ? !isMrnPending
+      : destination?.patient !== undefined;
 
   useEffect(() => onReadyChange(isReady), [isReady, onReadyChange]);
   useImperativeHandle(ref, () => ({
+    hasEdits,
     resolveCase: async () =>
       destination?.caseSummary ?? submitForms(destination?.patient?.id),
   }));

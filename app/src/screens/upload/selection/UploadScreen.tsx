@@ -6,7 +6,10 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.tsx';
-import { useUnsavedChangesGuard } from '../../../components/forms/useUnsavedChangesGuard.ts';
+import {
+  confirmDiscard,
+  useUnsavedChangesGuard,
+} from '../../../components/forms/useUnsavedChangesGuard.ts';
 import { Column } from '../../../components/Layout.tsx';
 import { Screen } from '../../../components/screen/Screen.tsx';
 import {
@@ -122,6 +125,12 @@ function UploadContent({
   // The form stays open, with what was typed, when another study joins the selection.
   if (study && study.key !== chosenKey) setChosenKey(study.key);
 
+  async function chooseStudy(key: string): Promise<void> {
+    if (key === study?.key || isStarting) return;
+    if (!destinationRef.current?.hasEdits || (await confirmDiscard()))
+      setChosenKey(key);
+  }
+
   function handleCaseResolved(caseSummary: CaseSummary | undefined): void {
     // The form is gone if the user left the screen or signed out meanwhile.
     if (!caseSummary || !study || !destinationRef.current) return;
@@ -175,7 +184,7 @@ function UploadContent({
             studies={studies}
             selectedKey={study?.key}
             getObstacle={getObstacle}
-            onSelect={setChosenKey}
+            onSelect={(key) => void chooseStudy(key)}
           />
           <ExcludedFiles selection={selection} />
         </Column>

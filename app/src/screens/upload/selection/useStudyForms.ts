@@ -35,6 +35,7 @@ interface StudyForms {
   /** Its `locationId` is the case's too. */
   patientForm: PatientForm;
   orderForm: UseFormReturn<OrderFormValues, unknown, CaseOrder>;
+  hasEdits: boolean;
   /** Registers the patient first, without `patientId`. Shows any failure, and then resolves to undefined. */
   submitForms: (patientId: string | undefined) => Promise<Case | undefined>;
 }
@@ -113,5 +114,9 @@ export function useStudyForms(study: SelectedStudy): StudyForms {
     }
   }
 
-  return { patientForm, orderForm, submitForms };
+  const hasEdits = Object.keys({
+    ...patientForm.formState.dirtyFields,
+    ...orderForm.formState.dirtyFields,
+  }).some((name) => name !== 'locationId');
+  return { patientForm, orderForm, hasEdits, submitForms };
 }

@@ -1,0 +1,76 @@
+import { hash } from 'node:crypto';
+import { pick, releaseSecureAccess } from '@react-native-documents/picker';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { fetch } from 'expo/fetch';
+import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
+
+const { buildTestStudy } = requireDevModule('dicom/buildTestStudy.ts');
+const { buildTextPdf } = requireDevModule('fixtures/attachments.ts');
+const { createTestCase } = requireDevModule('fixtures/cases.ts');
+const { buildZip, encodeDeflate64 } = requireDevModule(
+  '../tests/support/archives.ts',
+);
+
+// The library's own mock keeps files in memory, but neither hashes nor sends them.
+File.prototype.digest = async function () {
+  return hash('sha256', await this.bytes());
+};
+File.prototype.upload = async function (url, { headers }) {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers,
+    body: await this.bytes(),
+  });
+  return { status: response.status, body: await response.text() };
+};
+
+async function pickFile(buttonName, name, bytes) {
+  const file = new File(Paths.document, name);
+  await file.write(new Uint8Array(bytes));
+  pick.mockResolvedValueOnce([{ uri: file.uri, name }]);
+  await userEvent.press(
+    await screen.findByRole('button', { name: buttonName }),
+  );
+  return file;
+}
+
+const listTemporaryFiles = () => new Directory(Paths.cache, 'transfers').list();
+
+test('uploads a zipped study for a new patient, and keeps no copy of it', async () => {
+  const [first, second] = buildTestStudy({
+    patient: { lastName: 'Żółkiewska' },
+    series: [{}, { getPixelValue: () => 0 }],
+  }).series;
+  await renderApp(fixtures.tenant.staff, 'upload');
+  const { uri } = await pickFile(
+    'Choose files',
+    'study.zip',
+    await buildZip([...first.files, ...second.files.map(encodeDeflate64)]),
+  );
+  expect(await screen.findByDisplayValue('Żółkiewska')).toBeVisible();
+  await screen.findByDisplayValue(/^NG-/);
+  await userEvent.press(screen.getByRole('button', { name: 'Upload 6 files' }));
+
+  expect(await screen.findByText('Upload complete')).toBeVisible();
+  expect(screen.getAllByText('Uploaded')).toHaveLength(6);
+  expect(listTemporaryFiles()).toEqual([]);
+  expect(releaseSecureAccess.mock.calls).toEqual([[[uri]]]);
+});
+
+test('attaches a PDF, gives it to the native view, and deletes the copy on closing', async () => {
+  const { id } = await createTestCase(fixtures.tenant);
+  const pdf = buildTextPdf();
+  await renderApp(fixtures.tenant.staff, `cases/${id}`);
+  await pickFile('Add a PDF or photo', 'Request.pdf', pdf);
+  await userEvent.press(await screen.findByText('Request.pdf'));
+
+  await waitFor(() => {
+    const [view] = screen.container.queryAll(
+      ({ type }) => type === 'PdfRendererView',
+    );
+    expect(new File(view.props.source).textSync()).toBe(pdf.toString());
+  });
+  await userEvent.press(screen.getByRole('button', { name: 'All documents' }));
+  await waitFor(() => expect(listTemporaryFiles()).toEqual([]));
+});
