@@ -25,11 +25,12 @@ export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
   const { t } = useTranslation();
   const { caseId } = route.params;
   const caseQuery = useCaseQuery(caseId);
+  const isWide = useIsWorkspace();
   // Requested beside the case, not after it.
-  useManifestQuery(caseId);
+  useManifestQuery(caseId, { enabled: isWide });
   useActiveCase(caseId);
   const visibleCase = getVisibleData(caseQuery);
-  const isWorkspace = useIsWorkspace() && visibleCase?.hasImages !== false;
+  const isWorkspace = isWide && visibleCase?.hasImages !== false;
   const Content = isWorkspace ? Workspace : CaseOverview;
 
   return (
