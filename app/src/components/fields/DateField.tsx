@@ -54,7 +54,11 @@ export function DateField({
   const order = layout.parts
     .map((part) => t(`dateField.${part}`))
     .join(layout.separator);
-  const isMalformed = text !== '' && !parseTypedDate(text, layout);
+
+  function getSpecificError(): string | undefined {
+    if (text === '') return t('validation.required');
+    return parseTypedDate(text, layout) ? error : t('dateField.malformed', { order });
+  }
 
   function handleChangeText(typedText: string): void {
     const nextText =
@@ -76,7 +80,7 @@ export function DateField({
       inputMode="numeric"
       maxLength={40}
       value={text}
-      error={error && isMalformed ? t('dateField.malformed', { order }) : error}
+      error={error && getSpecificError()}
       onChangeText={handleChangeText}
       onBlur={(event) => {
         setDraft(undefined);

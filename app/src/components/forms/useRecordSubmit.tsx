@@ -48,7 +48,7 @@ export function useRecordSubmit<
   const [conflictDialog, setConflictDialog] = useState<ReactNode>(null);
   // A refetch must not advance the base: the form doesn't hold the newer values.
   const baseRef = useRef(options.record);
-  const unconfirmedCreatesRef = useRef<Output[]>([]);
+  const unconfirmedCreatesRef = useRef<Input[]>([]);
   // isDirty alone is also true for an untouched field without a default value.
   const { isDirty, dirtyFields } = form.formState;
   const releaseGuard = useUnsavedChangesGuard(
@@ -69,11 +69,8 @@ export function useRecordSubmit<
     ).finally(() => setConflictDialog(null));
   }
 
-  /** Returns false if the user dismissed the dialog, which leaves the form and its base unchanged. */
-  async function mergeRecord(
-    latest: Saved,
-    baseValues: Input,
-  ): Promise<boolean> {
+  /** Dismissing the dialog saves nothing, and leaves the form and its base unchanged. */
+  async function mergeAndSave(latest: Saved, baseValues: Input): Promise<void> {
     const remote = buildFormValues(latest);
     const { merged, conflictingNames } = mergeEdits(
       baseValues,
@@ -91,50 +88,47 @@ export function useRecordSubmit<
           remote: remoteDetails[name]?.value,
         })),
       );
-      if (!remoteNames) return false;
+      if (!remoteNames) return;
       for (const name of remoteNames as (keyof Input)[]) {
         merged[name] = remote[name];
       }
     }
     baseRef.current = latest;
     form.setValues(merged, { shouldDirty: true });
-    return true;
+    await form.handleSubmit(saveValues)();
   }
 
-  /** Returns undefined if the stored record may hold an earlier attempt's values. */
-  async function createRecord(values: Output): Promise<Saved | undefined> {
+  function completeSave(record: Saved): void {
+    releaseGuard();
+    options.onSaved(record);
+  }
+
+  async function createRecord(values: Output): Promise<void> {
     const attempts = unconfirmedCreatesRef.current;
-    try {
-      const created = await options.createRecord?.(values, recordId);
-      if (attempts.every((attempt) => isSameValue(attempt, values))) {
-        return created;
-      }
-      baseRef.current = created;
-      return undefined;
-    } catch (error) {
-      if (isTransientError(error)) attempts.push(values);
+    const input = structuredClone(form.getValues());
+    const created = await options.createRecord(values, recordId).catch((error: unknown) => {
+      if (isTransientError(error)) attempts.push(input);
       throw error;
-    }
+    });
+    // The server ignores a repeated id, so it may hold an earlier attempt's values.
+    const earlierInput = attempts.find((attempt) => !isSameValue(attempt, input));
+    if (!earlierInput) return completeSave(created);
+    if (created.revision > 1) return mergeAndSave(created, earlierInput);
+    baseRef.current = created;
+    return saveValues(values);
   }
 
   async function saveValues(values: Output): Promise<void> {
-    let saved = baseRef.current ? undefined : await createRecord(values);
     const base = baseRef.current;
-    if (base) {
-      try {
-        saved = await options.updateRecord(values, base);
-      } catch (error) {
-        if (!hasErrorCode(error, 'revision_conflict')) throw error;
-        const latest = await options.fetchRecord(base.id);
-        if (latest.revision === base.revision) throw error;
-        if (await mergeRecord(latest, buildFormValues(base))) {
-          await form.handleSubmit(saveValues)();
-        }
-      }
+    if (!base) return createRecord(values);
+    try {
+      completeSave(await options.updateRecord(values, base));
+    } catch (error) {
+      if (!hasErrorCode(error, 'revision_conflict')) throw error;
+      const latest = await options.fetchRecord(base.id);
+      if (latest.revision === base.revision) throw error;
+      await mergeAndSave(latest, buildFormValues(base));
     }
-    if (!saved) return;
-    releaseGuard();
-    options.onSaved(saved);
   }
 
   return { recordId, submitForm: useSubmit(form, saveValues), conflictDialog };

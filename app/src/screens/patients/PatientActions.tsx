@@ -35,6 +35,7 @@ export function PatientActions({
         <Touchable
           key={screen}
           onPress={() => navigation.navigate(screen, { patientId })}
+          hoverStyle={styles.hover}
           style={[styles.action, { backgroundColor: theme.tints.accent }]}>
           <Icon size={20} color={theme.text.accent} />
           <Text variant="label" color="accent" align="center">
@@ -65,6 +66,7 @@ export function EditPatientButton({
 }
 
 const styles = StyleSheet.create({
+  hover: { opacity: 0.85 },
   action: {
     flexGrow: 1,
     flexShrink: 1,

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { RecordEntry } from '@sagitta/core/patients/recordEntries.ts';
+import { getZonedDate } from '@sagitta/core/time/zonedTime.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,8 +9,9 @@ import { ListRow } from '../../components/ListRow.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useTheme } from '../../constants/theme.ts';
 import { spacing } from '../../constants/tokens.ts';
+import { useLocationsQuery } from '../../services/tenantService.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
-import { formatDateTime } from '../../utils/dateFormats.ts';
+import { formatCalendarDate, formatDateTime } from '../../utils/dateFormats.ts';
 import { SeriesThumbnail } from '../viewer/SeriesThumbnail.tsx';
 import { describeEntry } from './describeEntry.tsx';
 
@@ -24,6 +26,9 @@ export function TimelineRow({ entry }: { entry: RecordEntry }): ReactNode {
     chips,
     openAction,
   } = describeEntry(entry);
+  const locations = useLocationsQuery().data?.items ?? [];
+  const isOnlyLocation = locations.length === 1 && locations[0]?.name === entry.locationName;
+  const { seriesId, studyDate } = entry.kind === 'case' ? entry : {};
   return (
     <Row gap="md" align="stretch">
       <Column gap="sm" align="center" style={styles.iconColumn}>
@@ -41,14 +46,14 @@ export function TimelineRow({ entry }: { entry: RecordEntry }): ReactNode {
         </Text>
         <ListRow
           title={title}
-          caption={joinLabels(caption, entry.locationName)}
-          trailing={
-            entry.kind === 'case' &&
-            entry.seriesId !== null && (
-              <SeriesThumbnail seriesId={entry.seriesId} />
-            )
-          }
-          onPress={() => navigation.dispatch(openAction)}>
+          caption={joinLabels(caption, !isOnlyLocation && entry.locationName)}
+          trailing={seriesId && <SeriesThumbnail seriesId={seriesId} />}
+ onPress={() => navigation.dispatch(openAction)}>
+          {studyDate && studyDate !== getZonedDate(entry.at, entry.locationTimezone) && (
+            <Text variant="caption" color="secondary">
+              {t('timeline.acquired', { date: formatCalendarDate(studyDate) })}
+            </Text>
+          )}
           {Boolean(chips) && (
             <Row wraps gap="xs" style={styles.chips}>
               {chips}

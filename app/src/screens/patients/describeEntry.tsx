@@ -1,6 +1,5 @@
 import { StackActions, type NavigationAction } from '@react-navigation/native';
 import type { RecordEntry } from '@sagitta/core/patients/recordEntries.ts';
-import { getZonedDate } from '@sagitta/core/time/zonedTime.ts';
 import i18next from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
@@ -17,8 +16,7 @@ import { Chip } from '../../components/Chip.tsx';
 import { AppointmentStatusChip } from '../../components/records/AppointmentStatusChip.tsx';
 import { InvoiceStatusChip } from '../../components/records/InvoiceStatusChip.tsx';
 import type { StackParamList } from '../../navigation/types.ts';
-import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
-import { formatCalendarDate } from '../../utils/dateFormats.ts';
+import { formatStudyName } from '../../utils/caseLabels.ts';
 import { formatMoney } from '../../utils/moneyFormats.ts';
 
 export interface EntryDescription {
@@ -34,15 +32,6 @@ export function buildPushAction<Name extends keyof StackParamList>(
   params: StackParamList[Name],
 ): NavigationAction {
   return StackActions.push(name, params);
-}
-
-function describeStudyDate(
-  entry: Extract<RecordEntry, { kind: 'case' }>,
-): string | null {
-  const { studyDate, at, locationTimezone } = entry;
-  return studyDate && studyDate !== getZonedDate(at, locationTimezone)
-    ? i18next.t('timeline.acquired', { date: formatCalendarDate(studyDate) })
-    : null;
 }
 
 /** How the timeline and search show a record, and the screen that opens it. */
@@ -67,7 +56,7 @@ export function describeEntry(entry: RecordEntry): EntryDescription {
       return {
         icon: ScanLine,
         title: formatStudyName(entry),
-        caption: joinLabels(entry.accessionNumber, describeStudyDate(entry)),
+        caption: entry.accessionNumber,
         chips: (
           <>
             {entry.priority !== 'routine' && (
