@@ -9,6 +9,7 @@ import { seedInvoices } from './seedInvoices.ts';
 import { seedMeasurements } from './seedMeasurements.ts';
 import { seedPatients } from './seedPatients.ts';
 import { seedTeam } from './seedTeam.ts';
+import { seedVisits } from './seedVisits.ts';
 
 /** Creates a provider with two centres and their records, through the API. */
 export async function seedDemo(server: FixtureTarget): Promise<Demo> {
@@ -26,6 +27,7 @@ export async function seedDemo(server: FixtureTarget): Promise<Demo> {
 
   const doctors = await seedDoctors(demo);
   await seedInvoices(demo, doctors);
+  await seedVisits(demo, doctors);
   await seedAppointments(demo, doctors);
 
   await seedMeasurements(demo);

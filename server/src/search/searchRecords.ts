@@ -2,6 +2,7 @@ import {
   MAX_RESULTS_PER_KIND,
   type SearchResult,
 } from '@sagitta/core/search/schemas.ts';
+import { hasPermission } from '@sagitta/core/tenants/permissions.ts';
 import { sql } from 'kysely';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { patientSummaryColumn } from '../patients/patientSummaryColumn.ts';
@@ -16,9 +17,11 @@ import { buildPhonePattern } from './buildPhonePattern.ts';
 const RECORD_KINDS = ['case', 'appointment', 'visit', 'invoice'];
 
 async function findDoctors(
-  { db, tenantId }: MemberContext,
+  { db, tenantId, member }: MemberContext,
   query: string,
 ): Promise<SearchResult[]> {
+  // A doctor opens the schedule, which radiologists don't have.
+  if (!hasPermission(member, 'records:write')) return [];
   const doctors = await db
     .selectFrom('doctors')
     .select(['id', 'name', 'specialty', 'isArchived'])

@@ -153,3 +153,14 @@ test('finds the matches on both sides of the 10,000 rows that it scans in name o
     expect(items).toMatchObject([{ id }]);
   }
 });
+
+test('returns 400 for a cursor whose rank is out of range', async ({
+  tenant,
+}) => {
+  const cursor = btoa(JSON.stringify([2 ** 40, tenant.tenantId]));
+  await expect(
+    tenant.staff.api.callRoute(patientRoutes.searchPatients, {
+      body: { cursor },
+    }),
+  ).rejects.toMatchObject({ status: 400, code: 'malformed_request' });
+});

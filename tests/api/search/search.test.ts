@@ -56,7 +56,7 @@ test('finds each kind of record by its patient or by its own name or number', as
   }
 });
 
-test('finds no invoice for a radiologist, and nothing for another location or tenant', async ({
+test('finds no invoice or doctor for a radiologist, and nothing for another location or tenant', async ({
   server,
   tenant,
 }) => {
@@ -68,6 +68,7 @@ test('finds no invoice for a radiologist, and nothing for another location or te
     'visit',
   ]);
   expect(await findKinds(tenant.radiologist, invoiceNumber)).toEqual([]);
+  expect(await findKinds(tenant.radiologist, 'brule')).toEqual([]);
   const foreignTenant = await createTestTenant(server);
   for (const user of [
     tenant.otherStaff,

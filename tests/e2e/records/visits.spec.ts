@@ -2,7 +2,11 @@ import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
 import { createTestDoctor } from '../../../dev/fixtures/doctors.ts';
 import { createTestPatient } from '../../../dev/fixtures/patients.ts';
 import { expect, openApp, test } from '../../support/browserTest.ts';
-import { clickButton, getTextbox } from '../../support/patientForm.ts';
+import {
+  clickButton,
+  fillPatientForm,
+  getTextbox,
+} from '../../support/patientForm.ts';
 
 test("records a walk-in visit in the location's time, edits it, and orders and edits a study", async ({
   page,
@@ -58,3 +62,22 @@ test("records a walk-in visit in the location's time, edits it, and orders and e
       .execute(),
   ).toEqual([{ date: '2026-07-01T07:30:00.000Z' }]);
 });
+
+test(
+  'registers a patient from the picker without leaving the visit',
+  { tag: '@phone' },
+  async ({ page, tenant }) => {
+    await openApp(page, tenant.staff, 'visits/form');
+    await getTextbox(page, 'Reason').fill('Knee pain');
+    await clickButton(page, 'Patient');
+    await clickButton(page, 'Add patient');
+    await fillPatientForm(page);
+    await clickButton(page, 'Close');
+    await clickButton(page, 'Keep editing');
+    await clickButton(page.getByRole('dialog'), 'Save');
+    await expect(
+      page.getByRole('button', { name: 'Patient: Zoë Wójcik · NG-000001' }),
+    ).toBeVisible();
+    await expect(getTextbox(page, 'Reason')).toHaveValue('Knee pain');
+  },
+);

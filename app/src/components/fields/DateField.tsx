@@ -57,7 +57,9 @@ export function DateField({
 
   function getSpecificError(): string | undefined {
     if (text === '') return t('validation.required');
-    return parseTypedDate(text, layout) ? error : t('dateField.malformed', { order });
+    return parseTypedDate(text, layout)
+      ? error
+      : t('dateField.malformed', { order });
   }
 
   function handleChangeText(typedText: string): void {

@@ -23,8 +23,9 @@ interface RecordSubmitOptions<Saved, Input, Output> {
   onSaved: (record: Saved) => void;
 }
 
-interface RecordSubmit {
+export interface RecordSubmit {
   recordId: string;
+  hasChanges: boolean;
   submitForm: () => void;
   /** Render it anywhere in the screen. */
   conflictDialog: ReactNode;
@@ -51,9 +52,8 @@ export function useRecordSubmit<
   const unconfirmedCreatesRef = useRef<Input[]>([]);
   // isDirty alone is also true for an untouched field without a default value.
   const { isDirty, dirtyFields } = form.formState;
-  const releaseGuard = useUnsavedChangesGuard(
-    isDirty && Object.keys(dirtyFields).length > 0,
-  );
+  const hasChanges = isDirty && Object.keys(dirtyFields).length > 0;
+  const releaseGuard = useUnsavedChangesGuard(hasChanges);
 
   function requestChoices(
     conflicts: FieldConflict[],
@@ -104,14 +104,22 @@ export function useRecordSubmit<
   }
 
   async function createRecord(values: Output): Promise<void> {
+    if (!options.createRecord)
+      throw new Error(
+        'options.createRecord is required without options.record',
+      );
     const attempts = unconfirmedCreatesRef.current;
     const input = structuredClone(form.getValues());
-    const created = await options.createRecord(values, recordId).catch((error: unknown) => {
-      if (isTransientError(error)) attempts.push(input);
-      throw error;
-    });
+    const created = await options
+      .createRecord(values, recordId)
+      .catch((error: unknown) => {
+        if (isTransientError(error)) attempts.push(input);
+        throw error;
+      });
     // The server ignores a repeated id, so it may hold an earlier attempt's values.
-    const earlierInput = attempts.find((attempt) => !isSameValue(attempt, input));
+    const earlierInput = attempts.find(
+      (attempt) => !isSameValue(attempt, input),
+    );
     if (!earlierInput) return completeSave(created);
     if (created.revision > 1) return mergeAndSave(created, earlierInput);
     baseRef.current = created;
@@ -131,5 +139,10 @@ export function useRecordSubmit<
     }
   }
 
-  return { recordId, submitForm: useSubmit(form, saveValues), conflictDialog };
+  return {
+    recordId,
+    hasChanges,
+    submitForm: useSubmit(form, saveValues),
+    conflictDialog,
+  };
 }

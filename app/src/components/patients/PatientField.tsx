@@ -3,6 +3,7 @@ import type {
   PatientListItem,
   PatientSummary,
 } from '@sagitta/core/patients/schemas.ts';
+import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
@@ -13,9 +14,11 @@ import {
   usePatientQuery,
   usePatientsQuery,
 } from '../../services/patientService.ts';
+import { usePermission } from '../../store/memberContext.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { useDebouncedValue } from '../../utils/useDebouncedValue.ts';
 import { useIsDesktop } from '../../utils/useLayout.ts';
+import { Button } from '../Button.tsx';
 import type { FieldProps } from '../fields/Field.tsx';
 import { PickerField } from '../fields/PickerField.tsx';
 import { SearchField } from '../fields/SearchField.tsx';
@@ -27,8 +30,9 @@ import { QueryContent } from '../states/QueryContent.tsx';
 import { CardSkeletons } from '../states/Skeleton.tsx';
 import { Text } from '../Text.tsx';
 import { PatientRow } from './PatientRow.tsx';
+import { RegistrationDialog } from './RegistrationDialog.tsx';
 
-const OPTION_COUNT = 6;
+const OPTION_COUNT = 5;
 
 interface PatientOptionsProps {
   /** Offers only the patients of this location. */
@@ -92,6 +96,38 @@ function PatientOptions({
   );
 }
 
+function PatientPicker({
+  onDismiss,
+  ...props
+}: PatientOptionsProps & { onDismiss: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const canRegister = usePermission('records:write');
+  const [isRegistering, setIsRegistering] = useState(false);
+  if (isRegistering) {
+    return (
+      <RegistrationDialog
+        locationId={props.locationId}
+        onSelect={props.onChange}
+        onDismiss={onDismiss}
+      />
+    );
+  }
+  return (
+    <Sheet title={t('patients.choose')} onDismiss={onDismiss}>
+      <PatientOptions {...props} />
+      {canRegister && (
+        <Button
+          isCompact
+          variant="tinted"
+          icon={Plus}
+          label={t('patients.add')}
+          onPress={() => setIsRegistering(true)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
 export function PatientField({
   value,
   onChange,
@@ -105,15 +141,14 @@ export function PatientField({
       icon={User}
       valueText={value && joinLabels(formatPatientName(value), value.mrn)}
       renderPicker={(closePicker) => (
-        <Sheet title={t('patients.choose')} onDismiss={closePicker}>
-          <PatientOptions
-            locationId={locationId}
-            onChange={(patient) => {
-              closePicker();
-              onChange(patient);
-            }}
-          />
-        </Sheet>
+        <PatientPicker
+          locationId={locationId}
+          onDismiss={closePicker}
+          onChange={(patient) => {
+            closePicker();
+            onChange(patient);
+          }}
+        />
       )}
       {...props}
     />

@@ -8,7 +8,10 @@ import { LongDetail } from '../../components/LongDetail.tsx';
 import { formatAge } from '../../components/patients/patientLabels.ts';
 import { useCurrentTime } from '../../utils/useCurrentTime.ts';
 import { useLocation } from '../../utils/useLocation.ts';
-import { buildPatientValues, describePatientValues } from './patientValues.ts';
+import {
+  buildPatientValues,
+  describePatientValues,
+} from '../../components/patients/patientValues.ts';
 
 export function DemographicsCard({ patient }: { patient: Patient }): ReactNode {
   const { t } = useTranslation();

@@ -15,7 +15,7 @@ import { useLinkPatientMutation } from '../../services/patientService.ts';
 import { useLocationsQuery } from '../../services/tenantService.ts';
 import { requestConfirmation } from '../../store/confirmationStore.ts';
 import { usePermission } from '../../store/memberContext.ts';
-import { buildPatientValues } from './patientValues.ts';
+import { buildPatientValues } from '../../components/patients/patientValues.ts';
 
 /** For a member with several locations: where the patient is registered, and under which ID. */
 export function PatientLocationsCard({

@@ -27,7 +27,8 @@ export function TimelineRow({ entry }: { entry: RecordEntry }): ReactNode {
     openAction,
   } = describeEntry(entry);
   const locations = useLocationsQuery().data?.items ?? [];
-  const isOnlyLocation = locations.length === 1 && locations[0]?.name === entry.locationName;
+  const isOnlyLocation =
+    locations.length === 1 && locations[0]?.name === entry.locationName;
   const { seriesId, studyDate } = entry.kind === 'case' ? entry : {};
   return (
     <Row gap="md" align="stretch">
@@ -48,12 +49,15 @@ export function TimelineRow({ entry }: { entry: RecordEntry }): ReactNode {
           title={title}
           caption={joinLabels(caption, !isOnlyLocation && entry.locationName)}
           trailing={seriesId && <SeriesThumbnail seriesId={seriesId} />}
- onPress={() => navigation.dispatch(openAction)}>
-          {studyDate && studyDate !== getZonedDate(entry.at, entry.locationTimezone) && (
-            <Text variant="caption" color="secondary">
-              {t('timeline.acquired', { date: formatCalendarDate(studyDate) })}
-            </Text>
-          )}
+          onPress={() => navigation.dispatch(openAction)}>
+          {studyDate &&
+            studyDate !== getZonedDate(entry.at, entry.locationTimezone) && (
+              <Text variant="caption" color="secondary">
+                {t('timeline.acquired', {
+                  date: formatCalendarDate(studyDate),
+                })}
+              </Text>
+            )}
           {Boolean(chips) && (
             <Row wraps gap="xs" style={styles.chips}>
               {chips}

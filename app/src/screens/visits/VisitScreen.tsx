@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../navigation/types.ts';
 import { useVisitQuery } from '../../services/visitService.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
+import { VisitInvoices } from '../billing/VisitInvoices.tsx';
 import { VisitStudies } from './VisitStudies.tsx';
 
 export function VisitScreen({
@@ -66,6 +67,7 @@ export function VisitScreen({
               <LongDetail label={t('visitFields.notes')} value={notes} />
             </Card>
             <VisitStudies visitId={visitId} />
+            <VisitInvoices visitId={visitId} />
           </>
         )}
       </QueryContent>

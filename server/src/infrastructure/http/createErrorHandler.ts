@@ -9,7 +9,14 @@ import { ApiError } from './ApiError.ts';
 
 // SQLSTATEs of values that PostgreSQL can't take, such as a NUL character or a
 // cursor that holds the wrong type.
-const INVALID_VALUE_STATES = ['22007', '22008', '22021', '22P02', '22P05'];
+const INVALID_VALUE_STATES = [
+  '22003',
+  '22007',
+  '22008',
+  '22021',
+  '22P02',
+  '22P05',
+];
 
 /** Returns null for an error that the request didn't cause. */
 function convertToApiError(error: unknown): ApiError | null {

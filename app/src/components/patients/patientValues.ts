@@ -4,7 +4,7 @@ import type {
 } from '@sagitta/core/patients/schemas.ts';
 import { formatPhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
 import i18next from 'i18next';
-import type { Detail } from '../../components/DetailList.tsx';
+import type { Detail } from '../DetailList.tsx';
 import { formatCalendarDate } from '../../utils/dateFormats.ts';
 
 type FieldName = Exclude<keyof PatientFormValues, 'id' | 'locationId'>;
