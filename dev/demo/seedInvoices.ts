@@ -1,6 +1,7 @@
 import type { PaymentMethod } from '@sagitta/core/billing/schemas.ts';
 import type { InvoiceStatus } from '@sagitta/core/billing/status.ts';
 import { billingRoutes } from '@sagitta/core/billing/routes.ts';
+import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
 import { addDays } from '@sagitta/core/time/calendarDates.ts';
 import {
   addMinutes,
@@ -106,6 +107,9 @@ export async function seedInvoices(
   { server, tenant, patients }: Demo,
   doctors: DemoDoctors,
 ): Promise<void> {
+  await tenant.admin.api.callRoute(tenantRoutes.updateTenant, {
+    body: { currency: 'GBP' },
+  });
   for (const {
     ageDays,
     patientName,

@@ -38,6 +38,16 @@ export function formatCalendarDate(date: string): string {
   return formatDate(date, 'UTC');
 }
 
+/** Formats `YYYY-MM-DD` with its weekday and the month's full name. */
+export function formatLongDate(date: string): string {
+  return formatTimestamp(date, {
+    ...DATE_FIELDS,
+    weekday: 'long',
+    month: 'long',
+    timeZone: 'UTC',
+  });
+}
+
 export function formatDate(timestamp: string, timeZone?: string): string {
   return formatTimestamp(timestamp, { ...DATE_FIELDS, timeZone });
 }

@@ -1,6 +1,6 @@
 // Conversions between instants and the clock of a time zone, independent of the
 // device's zone. They use Intl.DateTimeFormat alone: dayjs's timezone plugin
-// fails on Hermes, and it can't report a skipped or repeated time.
+// can't report a skipped or repeated time, and is reported to fail on Hermes.
 import { addDays } from './calendarDates.ts';
 
 export const MINUTE_MS = 60_000;

@@ -9,6 +9,8 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { joinLabels } from '../../utils/caseLabels.ts';
+import { formatLongDate } from '../../utils/dateFormats.ts';
 import {
   describeForeignZone,
   formatTimeWithZone,
@@ -69,7 +71,13 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
     return instants.length === 0 ? t('dateTime.skipped') : formError;
   }
   const error = getError();
-  const note = error ?? describeForeignZone(timeZone, instants[0]);
+  // The browser's date input has its own order of day and month, so the date is spelled out.
+  const note =
+    error ??
+    joinLabels(
+      instants[0] && formatLongDate(wallClock.date),
+      describeForeignZone(timeZone, instants[0]),
+    );
 
   return (
     <Column gap="xs">
@@ -87,7 +95,7 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
           </Column>
         ))}
       </Row>
-      {note !== undefined && (
+      {note !== '' && (
         <Text
           role={error ? 'alert' : undefined}
           variant="caption"

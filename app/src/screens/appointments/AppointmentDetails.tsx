@@ -12,9 +12,10 @@ import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useAppointmentQuery } from '../../services/appointmentService.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
+import { formatLongDate } from '../../utils/dateFormats.ts';
 import { describeForeignZone } from '../../utils/zoneLabels.ts';
 import { AppointmentActions } from './AppointmentActions.tsx';
-import { formatLongDate, formatSlotTimes } from './appointmentLabels.ts';
+import { formatSlotTimes } from './appointmentLabels.ts';
 
 interface AppointmentDetailsProps {
   appointmentId: string;

@@ -5,7 +5,7 @@ import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { useTheme, type TextColor } from '../../constants/theme.ts';
 import { radii } from '../../constants/tokens.ts';
-import { formatLongDate } from './appointmentLabels.ts';
+import { formatLongDate } from '../../utils/dateFormats.ts';
 
 interface CalendarDayProps {
   date: string;

@@ -79,7 +79,14 @@ export function DayGrid({
         onPress: () => onBlockPress(block, column),
       };
       return (
-        <View key={key} style={[styles.block, styles[lane], { top, height }]}>
+        <View
+          key={key}
+          style={[
+            styles.block,
+            styles[lane],
+            { top, height },
+            appointment && { backgroundColor: theme.card },
+          ]}>
           {appointment ? (
             <AppointmentBlock
               {...props}
@@ -139,6 +146,9 @@ export function DayGrid({
         <View
           style={[styles.columns, { height: layout.getOffset(layout.end) }]}>
           <TimeAxis layout={layout} timeZone={timezone} />
+          {isToday && (
+            <NowLine layout={layout} timeZone={timezone} time={currentTime} />
+          )}
           {columns.map((column, index) => (
             <View
               key={column.doctorId}
@@ -148,9 +158,6 @@ export function DayGrid({
               {renderBlocks(column, index)}
             </View>
           ))}
-          {isToday && (
-            <NowLine layout={layout} timeZone={timezone} time={currentTime} />
-          )}
         </View>
       </ScrollView>
     </View>
@@ -165,7 +172,7 @@ const styles = StyleSheet.create({
   column: { flex: 1, borderLeftWidth: 1 },
   content: { paddingTop: spacing.md },
   floatingButtonInset: { paddingBottom: 72 },
-  block: { position: 'absolute', paddingVertical: 1, paddingHorizontal: 3 },
+  block: { position: 'absolute', paddingBottom: 2, paddingHorizontal: 3 },
   full: { left: 0, right: 0 },
   main: { left: 0, width: '54%' },
   side: { right: 0, width: '46%', paddingLeft: 0 },

@@ -10,16 +10,6 @@ export function formatSlotTimes(slot: Slot, timeZone: string): string {
 }
 
 /** `date` is `YYYY-MM-DD`. */
-export function formatLongDate(date: string): string {
-  return formatTimestamp(date, {
-    weekday: 'long',
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-    timeZone: 'UTC',
-  });
-}
-
 export function formatShortDate(date: string): string {
   return formatTimestamp(date, {
     weekday: 'short',

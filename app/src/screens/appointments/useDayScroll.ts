@@ -12,8 +12,6 @@ import type { ScrollView } from 'react-native';
 
 /** 08:00, counted back from midnight because the clocks change before it. */
 const MORNING_TO_MIDNIGHT_MS = 16 * 60 * MINUTE_MS;
-/** Keeps the slot before the anchor in view. */
-const SCROLL_MARGIN = 52;
 
 interface DayScroll {
   anchorTime: number;
@@ -46,8 +44,10 @@ export function useDayScroll(
     layout.end - MORNING_TO_MIDNIGHT_MS;
 
   const scrollToAnchor = useEffectEvent(() => {
-    const y = Math.max(layout.getOffset(anchorTime) - SCROLL_MARGIN, 0);
-    ref.current?.scrollTo({ y, animated: false });
+    // Starts half an hour earlier, to keep the previous slot in view.
+    const topTick =
+      layout.ticks.filter((tick) => tick <= anchorTime).at(-2) ?? layout.start;
+    ref.current?.scrollTo({ y: layout.getOffset(topTick), animated: false });
   });
   // Neither the clock nor a colleague's booking moves the view afterwards.
   const anchorKey = String(requestedStart);

@@ -46,7 +46,8 @@ export function NumberField({
       name={name}
       inputMode="decimal"
       selectTextOnFocus
-      onBlur={() => {
+      onChangeText={(text) => form.setValue(name, text, { shouldDirty: true, shouldValidate: form.getFieldState(name).invalid })}
+onBlur={() => {
         if (form.getValues(name) !== '') void form.trigger(name);
       }}
       {...props}
