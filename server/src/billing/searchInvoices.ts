@@ -11,7 +11,7 @@ import {
   decodeCursor,
   fetchPage,
 } from '../infrastructure/database/pagination.ts';
-import { buildPatientCondition } from '../patients/searchPatients.ts';
+
 import { selectInvoiceSummaries } from './invoiceQueries.ts';
 
 /** With more matches, the list is quicker to filter than to look up by id. */
@@ -84,30 +84,38 @@ async function buildMatchSource(
   if (visitId) conditions.push(sql`visit_id = ${visitId}`);
   if (fromDate) conditions.push(sql`date >= ${fromDate}`);
   if (toDate) conditions.push(sql`date <= ${toDate}`);
-  if (query) {
-    conditions.push(sql`(${await buildNumberCondition(context, query)}
-      OR ${await buildPatientCondition(context, 'invoices.patientId', query)})`);
-  }
-  // The planner removes the join unless a condition reads it.
-  return sql`FROM invoices
-    LEFT JOIN patients ON patients.tenant_id = invoices.tenant_id AND patients.id = invoices.patient_id
-    WHERE ${sql.join(conditions, sql` AND `)}`;
+  if (query) conditions.push(await buildTextCondition(context, query));
+  return sql`FROM invoices WHERE ${sql.join(conditions, sql` AND `)}`;
 }
 
-async function buildNumberCondition(
+/** A join of patients would be repeated for each location and status, so this matches their ids. */
+async function buildTextCondition(
   { db }: MemberContext,
   query: string,
 ): Promise<RawBuilder<boolean>> {
-  // Too short for the trigram index.
-  if (/^\d{1,2}$/.test(query)) return sql`sequence_number = ${query}`;
-  const { ids } = await db
-    .selectNoFrom(
+  const selectPatientIds = (maxCount: number | null): RawBuilder<unknown> =>
+    sql`SELECT id FROM match_patients(build_name_patterns(${query}), NULL, ${maxCount})`;
+  const { invoiceIds, patientIds } = await db
+    .selectNoFrom([
       sql<
         string[]
-      >`match_invoice_numbers(${query}, ${MAX_LOOKUP_COUNT + 1})`.as('ids'),
-    )
+      >`match_invoice_numbers(${query}, ${MAX_LOOKUP_COUNT + 1})`.as(
+        'invoiceIds',
+      ),
+      sql<string[]>`ARRAY(${selectPatientIds(MAX_LOOKUP_COUNT + 1)})`.as(
+        'patientIds',
+      ),
+    ])
     .executeTakeFirstOrThrow();
-  return ids.length > MAX_LOOKUP_COUNT
-    ? sql`invoices.search_text LIKE build_number_pattern(${query})`
-    : sql`invoices.id = ANY (${ids}::uuid[])`;
+  const conditions = [
+    invoiceIds.length > MAX_LOOKUP_COUNT
+      ? sql`search_text LIKE build_number_pattern(${query})`
+      : sql`id = ANY (${invoiceIds}::uuid[])`,
+    patientIds.length > MAX_LOOKUP_COUNT
+      ? sql`patient_id IN (${selectPatientIds(null)})`
+      : sql`patient_id = ANY (${patientIds}::uuid[])`,
+  ];
+  // Too short for the trigram index.
+  if (/^\d{1,2}$/.test(query)) conditions.push(sql`sequence_number = ${query}`);
+  return sql`(${sql.join(conditions, sql` OR `)})`;
 }

@@ -1,7 +1,10 @@
 import { billingRoutes } from '@sagitta/core/billing/routes.ts';
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
 import { createTestInvoice } from '../../../dev/fixtures/invoices.ts';
-import { createTestPatient } from '../../../dev/fixtures/patients.ts';
+import {
+  createTestPatient,
+  TEST_PATIENT,
+} from '../../../dev/fixtures/patients.ts';
 import { createTestVisit } from '../../../dev/fixtures/visits.ts';
 import { expect, test } from '../../support/apiTest.ts';
 import { fetchAllPages } from '../../support/fetchAllPages.ts';
@@ -87,6 +90,31 @@ test('filters by text, status, visit and date', async ({ tenant }) => {
       JSON.stringify(body),
     ).toEqual(expected.map(({ id }) => id));
   }
+});
+
+test('finds the invoices of a name that hundreds of patients share', async ({
+  server,
+  tenant,
+}) => {
+  await server.ownerDb
+    .insertInto('patients')
+    .values(
+      Array.from({ length: 600 }, (_, index) => ({
+        ...TEST_PATIENT,
+        tenantId: tenant.tenantId,
+        locationIds: [tenant.location.id],
+        mrn: `B${index}`,
+        createdAt: new Date(),
+      })),
+    )
+    .execute();
+  const { id } = await issueInvoice(tenant);
+  await issueInvoice(tenant, { lastName: 'Berg' });
+  const { items } = await tenant.staff.api.callRoute(
+    billingRoutes.searchInvoices,
+    { body: { query: TEST_PATIENT.lastName } },
+  );
+  expect(items).toMatchObject([{ id }]);
 });
 
 test("sums the caller's issued invoices per currency", async ({ tenant }) => {
