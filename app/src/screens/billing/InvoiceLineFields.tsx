@@ -46,8 +46,13 @@ export function NumberField({
       name={name}
       inputMode="decimal"
       selectTextOnFocus
-      onChangeText={(text) => form.setValue(name, text, { shouldDirty: true, shouldValidate: form.getFieldState(name).invalid })}
-onBlur={() => {
+      onChangeText={(text) =>
+        form.setValue(name, text, {
+          shouldDirty: true,
+          shouldValidate: form.getFieldState(name).invalid,
+        })
+      }
+      onBlur={() => {
         if (form.getValues(name) !== '') void form.trigger(name);
       }}
       {...props}
