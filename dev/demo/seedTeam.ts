@@ -8,13 +8,14 @@ import { backdateClock, type Demo } from './Demo.ts';
 
 const MINUTES_PER_DAY = 24 * 60;
 
-/** Completes the locations, and adds an expired and a pending invitation and a former member. */
+/** Completes the settings and locations, and adds an expired and a pending invitation and a former member. */
 export async function seedTeam({
   server,
   tenant,
 }: Pick<Demo, 'server' | 'tenant'>): Promise<void> {
   const { tenantId, admin, location, otherLocation } = tenant;
   backdateClock(server, 10 * MINUTES_PER_DAY);
+  await admin.api.callRoute(tenantRoutes.updateTenant, { body: { currency: 'GBP' } });
   await admin.api.callRoute(tenantRoutes.updateLocation, {
     params: location,
     body: {

@@ -35,12 +35,18 @@ export function formatTimezone(timezone: string): string {
   return timezone.replaceAll('_', ' ');
 }
 
-/** The zones of `country` come first. */
+/** The zones of `country` come first, then the others by their time difference from it. */
 export function listTimezoneOptions(country: string): Option<string>[] {
-  return [
-    ...timezones.filter((zone) => zone.countryCode === country),
-    ...timezones.filter((zone) => zone.countryCode !== country),
-  ].map((zone) => ({
+  const localZones = timezones.filter((zone) => zone.countryCode === country);
+  const localOffset = localZones[0]?.rawOffsetInMinutes ?? 0;
+  const otherZones = timezones
+    .filter((zone) => zone.countryCode !== country)
+    .sort(
+      (a, b) =>
+        Math.abs(a.rawOffsetInMinutes - localOffset) -
+        Math.abs(b.rawOffsetInMinutes - localOffset),
+    );
+  return [...localZones, ...otherZones].map((zone) => ({
     value: zone.name,
     label: formatTimezone(zone.name),
     caption: joinLabels(

@@ -54,6 +54,7 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 jest.mock('react-native-pdf-renderer', () => 'PdfRendererView');
 jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: () => 'sagitta://' }));
 jest.mock('expo/fetch', () => ({
   fetch: require('node:vm').runInThisContext('fetch'),

@@ -37,7 +37,10 @@ export async function updateMembership(
     ...(await validateAccess(context, { role, locationIds, canSignReports })),
     active,
   };
-  const changes = listFieldChanges(before, fields);
+  const changes = listFieldChanges(
+    { ...before, locationIds: before.locationIds.toSorted() },
+    fields,
+  );
   if (changes.length === 0) return before;
   const revision = getNextRevision(before, request.revision ?? before.revision);
   const after = { ...before, ...fields, revision };

@@ -8,6 +8,7 @@ import {
 } from '../../../dev/fixtures/tenants.ts';
 import { createTestUser } from '../../../dev/fixtures/users.ts';
 import { expect, test } from '../../support/apiTest.ts';
+import { fetchAllPages } from '../../support/fetchAllPages.ts';
 import { searchEvents } from './searchEvents.ts';
 
 test('names the user, the patient and the study', async ({ tenant }) => {
@@ -108,16 +109,9 @@ test('pages through each combination of filters without gaps or duplicates', asy
 
   for (let mask = 0; mask < 2 ** filterEntries.length; mask++) {
     const entries = filterEntries.filter((_, index) => mask & (1 << index));
-    const ids = [];
-    let cursor;
-    do {
-      const body = { ...Object.fromEntries(entries), limit: 15, cursor };
-      const page = await admin.api.callRoute(auditRoutes.searchAuditEvents, {
-        body,
-      });
-      ids.push(...page.items.map(({ id }) => id));
-      cursor = page.nextCursor;
-    } while (cursor);
+    const events = await fetchAllPages((cursor) =>
+      admin.api.callRoute(auditRoutes.searchAuditEvents, { body: { ...Object.fromEntries(entries), limit: 15, cursor } }));
+    const ids = events.map(({ id }) => id);
     const expectedRows = rows.filter((row) =>
       entries.every((entry) => matchesEntry(row, entry)),
     );

@@ -42,6 +42,7 @@ interface PatientOptionsProps {
 
 interface PatientFieldProps extends PatientOptionsProps, Partial<FieldProps> {
   value: PatientSummary | undefined;
+  placeholder?: string;
   disabled?: boolean;
 }
 

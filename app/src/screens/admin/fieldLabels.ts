@@ -1,7 +1,21 @@
 import type { FieldValue } from '@sagitta/core/audit/schemas.ts';
+import type { Role } from '@sagitta/core/tenants/permissions.ts';
+import { formatPhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
 import i18next from 'i18next';
 import type { Detail } from '../../components/DetailList.tsx';
 import { formatCountry, formatTimezone } from '../../utils/regions.ts';
+
+const TEXT_FORMATTERS: Record<string, (text: string) => string> = {
+  address: formatAddressLine,
+  afterHoursPhone: formatPhoneNumber,
+  country: formatCountry,
+  role: (role) => i18next.t(`roles.${role as Role}`),
+  timezone: formatTimezone,
+};
+
+export function formatAddressLine(address: string): string {
+  return address.replace(/,?\s*\n\s*/g, ', ');
+}
 
 export function formatFieldName(field: string): string {
   const key: string = `admin.fields.${field}`;
@@ -18,10 +32,7 @@ export function formatFieldValue(
   }
   const text = [value].flat().join(', ');
   if (text === '') return i18next.t('admin.none');
-  if (field === 'country') return formatCountry(text);
-  if (field === 'timezone') return formatTimezone(text);
-  const roleKey: string = `roles.${text}`;
-  return field === 'role' ? i18next.t(roleKey, { defaultValue: text }) : text;
+  return TEXT_FORMATTERS[field]?.(text) ?? text;
 }
 
 export function describeFields(

@@ -44,12 +44,16 @@ const answersSchema = locationFieldsSchema
     canSignReports: newTenantSchema.shape.canSignReports,
   });
 
+interface TenantSetupStepsProps {
+  onCancel: () => void;
+  onDirtyChange?: (isDirty: boolean) => void;
+}
+
 /** Creates a tenant with one question per step, and switches to it. */
 export function TenantSetupSteps({
   onCancel,
-}: {
-  onCancel: () => void;
-}): ReactNode {
+  onDirtyChange,
+}: TenantSetupStepsProps): ReactNode {
   const { t } = useTranslation();
   const [id] = useState(randomUUID);
   const [deviceCountry] = useState(() =>
@@ -65,6 +69,8 @@ export function TenantSetupSteps({
     canSignReports: false,
   });
   const { control, formState } = form;
+  const { isDirty } = formState;
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
   const submitForm = useSubmit(
     form,
     ({ location: name, country, timezone, ...fields }) =>

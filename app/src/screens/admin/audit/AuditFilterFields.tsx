@@ -59,6 +59,7 @@ export function AuditFilterFields({
         <Column grows>
           <PatientField
             value={values.patient}
+            placeholder={t('audit.anyPatient')}
             onChange={(patient) => onChange({ ...values, patient })}
           />
         </Column>

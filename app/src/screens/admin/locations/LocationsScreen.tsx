@@ -18,6 +18,7 @@ import type { ScreenProps } from '../../../navigation/types.ts';
 import { useLocationsQuery } from '../../../services/tenantService.ts';
 import { joinLabels } from '../../../utils/caseLabels.ts';
 import { formatCountry, formatTimezone } from '../../../utils/regions.ts';
+import { formatAddressLine } from '../fieldLabels.ts';
 
 export function LocationsScreen({
   navigation,
@@ -54,7 +55,7 @@ export function LocationsScreen({
                   icon={Building}
                   title={name}
                   caption={joinLabels(
-                    address.replace(/,?\s*\n\s*/g, ', '),
+                    formatAddressLine(address),
                     country && formatCountry(country),
                   )}
                   onPress={() =>
