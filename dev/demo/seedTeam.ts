@@ -15,7 +15,9 @@ export async function seedTeam({
 }: Pick<Demo, 'server' | 'tenant'>): Promise<void> {
   const { tenantId, admin, location, otherLocation } = tenant;
   backdateClock(server, 10 * MINUTES_PER_DAY);
-  await admin.api.callRoute(tenantRoutes.updateTenant, { body: { currency: 'GBP' } });
+  await admin.api.callRoute(tenantRoutes.updateTenant, {
+    body: { currency: 'GBP' },
+  });
   await admin.api.callRoute(tenantRoutes.updateLocation, {
     params: location,
     body: {

@@ -15,5 +15,7 @@ export function useAuditEventsQuery(body: AuditFilter): PagedQuery<AuditEvent> {
 }
 
 export function useAuditExportMutation(body: AuditFilter): FileDownload {
-  return useFileDownload(exportAuditEvents, { body }, 'audit-log.csv', () => invalidateRoutes(searchAuditEvents));
+  return useFileDownload(exportAuditEvents, { body }, 'audit-log.csv', () =>
+    invalidateRoutes(searchAuditEvents),
+  );
 }

@@ -110,7 +110,10 @@ test('pages through each combination of filters without gaps or duplicates', asy
   for (let mask = 0; mask < 2 ** filterEntries.length; mask++) {
     const entries = filterEntries.filter((_, index) => mask & (1 << index));
     const events = await fetchAllPages((cursor) =>
-      admin.api.callRoute(auditRoutes.searchAuditEvents, { body: { ...Object.fromEntries(entries), limit: 15, cursor } }));
+      admin.api.callRoute(auditRoutes.searchAuditEvents, {
+        body: { ...Object.fromEntries(entries), limit: 15, cursor },
+      }),
+    );
     const ids = events.map(({ id }) => id);
     const expectedRows = rows.filter((row) =>
       entries.every((entry) => matchesEntry(row, entry)),

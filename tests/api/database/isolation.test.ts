@@ -134,13 +134,13 @@ beforeAll(async () => {
   foreignTenant = await createTestTenant(server);
   await uploadTestStudy(foreignTenant);
   await createTestInvitation(foreignTenant);
-      const { tenantId, admin } = tenant;
-      formerAdmin = await createTestMember(server, {
-        tenantId,
-        role: 'admin',
-        locationIds: [],
-      });
-      await changeMembership(admin, formerAdmin, { active: false });
+  const { tenantId, admin } = tenant;
+  formerAdmin = await createTestMember(server, {
+    tenantId,
+    role: 'admin',
+    locationIds: [],
+  });
+  await changeMembership(admin, formerAdmin, { active: false });
   await waitForJobs(server);
   allRows = await selectAllRows({ db: server.ownerDb });
 }, 300_000);
