@@ -47,7 +47,7 @@ export function encodeDeflate64({ name, bytes }) {
       passThrough: true,
       compressionMethod: 9,
       uncompressedSize: bytes.length,
-      crc32: crc32(bytes),
+      signature: crc32(bytes),
     },
   };
 }

@@ -1,4 +1,5 @@
-// This build inflates in JavaScript: Hermes has no WebAssembly.
+// This build inflates in JavaScript: Hermes has no WebAssembly. The version is held
+// back, because later ones contain an import() of a URL, which Hermes can't compile.
 import * as zipLibrary from '@zip.js/zip.js/index-native.js';
 
 export type ZipLibrary = typeof zipLibrary;

@@ -30,7 +30,7 @@ function openEntry(archiveName: string, entry: FileEntry): SourceFile {
         await yieldToInput();
       },
     });
-    await entry.getData(sink, { checkCrc32: true });
+    await entry.getData(sink, { checkSignature: true });
   };
   return {
     // Windows PowerShell 5 writes backslashes.
@@ -58,18 +58,14 @@ function openEntry(archiveName: string, entry: FileEntry): SourceFile {
 export async function readArchive(
   archive: PickedFile,
 ): Promise<SourceFile[] | ArchiveRefusal> {
-  const { configure, Reader, ZipReader, ERR_ENCRYPTED_CENTRAL_DIRECTORY } =
-    await loadZipLibrary();
+  const { configure, Reader, ZipReader } = await loadZipLibrary();
   configure({ useWebWorkers: false, chunkSize: CHUNK_BYTES });
 
   class RangeReader extends Reader<void> {
     override size = archive.byteCount;
     override readUint8Array = archive.readRange;
   }
-  // Entry names are only displayed, never used as paths.
-  const reader = new ZipReader(new RangeReader(), {
-    filenameValidation: 'tolerant',
-  });
+  const reader = new ZipReader(new RangeReader(undefined));
   const files: SourceFile[] = [];
   let entryCount = 0;
   let byteCount = 0;
@@ -83,11 +79,8 @@ export async function readArchive(
       if (!entry.directory) files.push(openEntry(archive.name, entry));
       await yieldToInput();
     }
-  } catch (error) {
-    return error instanceof Error &&
-      error.message === ERR_ENCRYPTED_CENTRAL_DIRECTORY
-      ? 'archive_encrypted'
-      : 'archive_damaged';
+  } catch {
+    return 'archive_damaged';
   }
   return files;
 }

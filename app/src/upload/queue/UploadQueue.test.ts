@@ -88,15 +88,17 @@ function createTestQueue() {
   return { queue, link, server, addFiles };
 }
 
-test('keeps four files in flight, and sends a later STAT case first', async () => {
+test('keeps eight files in flight, and sends a later STAT case first', async () => {
   const { server, addFiles } = createTestQueue();
-  addFiles('r', 6);
+  addFiles('r', 10);
   await vi.advanceTimersByTimeAsync(LATENCY_MS + 10);
-  expect(server.attempts).toHaveLength(4);
+  expect(server.attempts).toHaveLength(8);
   addFiles('u', 1, { priority: 'urgent' });
   addFiles('s', 5, { priority: 'stat' });
   await vi.advanceTimersByTimeAsync(MINUTE_MS);
-  expect(server.attempts.join(' ')).toBe('r0 r1 r2 r3 s0 s1 s2 s3 s4 u0 r4 r5');
+  expect(server.attempts.join(' ')).toBe(
+    'r0 r1 r2 r3 r4 r5 r6 r7 s0 s1 s2 s3 s4 u0 r8 r9',
+  );
 });
 
 test('sends large files one at a time, without making a STAT case wait for them', async () => {
@@ -111,21 +113,21 @@ test('sends large files one at a time, without making a STAT case wait for them'
 
 test('waits out an outage of any length without sending, and has announced what is missing', async () => {
   const { link, server, addFiles } = createTestQueue();
-  const upload = addFiles('a', 20);
+  const upload = addFiles('a', 28);
   await vi.advanceTimersByTimeAsync(3 * LATENCY_MS);
   link.isUp = false;
   await vi.advanceTimersByTimeAsync(120 * MINUTE_MS);
   expect(upload.getSnapshot()).toMatchObject({
     phase: 'reconnecting',
-    fileCounts: { stored: 8, queued: 12 },
+    fileCounts: { stored: 16, queued: 12 },
   });
-  expect(server.attempts).toHaveLength(12);
+  expect(server.attempts).toHaveLength(24);
   expect(server.omissions.size).toBe(12);
 
   link.isUp = true;
   await vi.advanceTimersByTimeAsync(MINUTE_MS);
   expect(server.completions).toEqual([
-    { expectedFileCount: 20, storedCount: 20 },
+    { expectedFileCount: 28, storedCount: 28 },
   ]);
   expect(server.omissions.size).toBe(0);
 });
@@ -195,7 +197,7 @@ test('stops at a refusal that concerns the whole case', async () => {
     phase: 'stopped',
     error: { code: 'invalid_case_status' },
   });
-  expect(server.attempts).toHaveLength(4);
+  expect(server.attempts).toHaveLength(8);
 });
 
 test('sends no file after a discard, not even one that was in flight', async () => {
@@ -217,11 +219,11 @@ test('sends no file after a discard, not even one that was in flight', async () 
 
 test('neither sends nor completes after its uploads are removed', async () => {
   const { queue, server, addFiles } = createTestQueue();
-  addFiles('a', 5);
+  addFiles('a', 9);
   await vi.advanceTimersByTimeAsync(LATENCY_MS);
   queue.removeAllUploads();
   await vi.advanceTimersByTimeAsync(MINUTE_MS);
-  expect(server).toMatchObject({ attempts: { length: 4 }, completions: [] });
+  expect(server).toMatchObject({ attempts: { length: 8 }, completions: [] });
 });
 
 test('loses no file, whichever calls fail and whenever more files are added', async () => {
@@ -241,7 +243,7 @@ test('loses no file, whichever calls fail and whenever more files are added', as
         const { link, server, addFiles } = createTestQueue();
         const errors = codes.map((code) => code && new ApiError(code));
         link.getError = () => errors.pop();
-        addFiles('a', 7);
+        addFiles('a', 17);
         await vi.advanceTimersByTimeAsync(delayMs);
         const upload = addFiles('a', 3, { prefix: 'late' });
         await vi.runAllTimersAsync();
@@ -250,7 +252,7 @@ test('loses no file, whichever calls fail and whenever more files are added', as
           await vi.runAllTimersAsync();
         }
         expect(upload.getSnapshot().phase).toBe('complete');
-        expect(server.completions.at(-1).storedCount).toBe(10);
+        expect(server.completions.at(-1).storedCount).toBe(20);
         expect(server.omissions.size).toBe(0);
       },
     ),

@@ -3,8 +3,8 @@ import type { SelectedStudy } from '../selection/groupStudies.ts';
 import { CaseUpload } from './CaseUpload.ts';
 import type { CaseTransport, UploadSnapshot, UploadTarget } from './types.ts';
 
-/** A browser opens six HTTP/1.1 connections to a host. Two stay free for the rest of the app. */
-const MAX_FILES_IN_FLIGHT = 4;
+/** More than the transport has connections, so that an encoded file is ready when one becomes free. */
+const MAX_FILES_IN_FLIGHT = 8;
 /** Large files go one at a time, so that a dropped connection costs at most one. */
 const MAX_BYTES_IN_FLIGHT = 64 * 1024 * 1024;
 

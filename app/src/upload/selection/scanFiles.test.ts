@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { createRequire } from 'node:module';
 import { describe, expect, test } from 'vitest';
 import { buildTestStudy } from '../../../../dev/dicom/buildTestStudy.ts';
 import {
@@ -30,6 +32,15 @@ async function readWholeFile(file) {
   await file.readChunks(async (chunk) => void chunks.push(chunk));
   return Buffer.concat(chunks);
 }
+
+test('uses a zip library without an import() that would fail the Hermes compiler', async () => {
+  const libraryPath = createRequire(import.meta.url).resolve(
+    '@zip.js/zip.js/index-native.js',
+  );
+  expect(
+    (await readFile(libraryPath, 'utf8')).match(/\bimport\(.*/g),
+  ).toBeNull();
+});
 
 describe('scanFiles', () => {
   test('decides by content, and one bad file harms no other', async () => {
@@ -82,7 +93,7 @@ describe('scanFiles', () => {
   test('reads a long header, but not the pixel data, of a zipped file', async () => {
     const slice = buildSlice('IM1', {
       series: {
-        rows: 1024,
+        rows: 2048,
         columns: 1024,
         attributes: { ICCProfile: new Uint8Array(100_000) },
       },
@@ -109,7 +120,7 @@ describe('scanFiles', () => {
     );
     bytes[400_000] ^= 1;
     const [file] = await scanBytes([{ name: 'a.zip', bytes }]);
-    await expect(readWholeFile(file)).rejects.toThrow(/CRC/);
+    await expect(readWholeFile(file)).rejects.toThrow(/signature/);
   });
 
   test('refuses an encrypted, a truncated and an oversized archive by name', async () => {
@@ -118,7 +129,7 @@ describe('scanFiles', () => {
       passThrough: true,
       compressionMethod: 8,
       uncompressedSize: 17 * 1024 ** 3,
-      crc32: 0,
+      signature: 0,
     };
     const files = await scanBytes([
       { name: 'aes', bytes: await buildZip([slice], { password: 'secret' }) },

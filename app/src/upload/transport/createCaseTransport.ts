@@ -2,6 +2,7 @@ import { systemRoutes } from '@sagitta/core/system/routes.ts';
 import { MAX_OMITTED_FILES_PER_REQUEST } from '@sagitta/core/uploads/limits.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import { chooseTransportEncoding } from '@sagitta/core/uploads/transport.ts';
+import createLimit from 'p-limit';
 import { ApiError } from '../../services/api/ApiError.ts';
 import { callApi } from '../../services/api/client.ts';
 import { useSessionStore } from '../../store/sessionStore.ts';
@@ -13,6 +14,9 @@ import { sendBody } from './sendBody.ts';
 const LIST_TIMEOUT_MS = 120_000;
 /** Leaves room in the request's size limit for the longest names. */
 const OMISSION_BATCH_SIZE = MAX_OMITTED_FILES_PER_REQUEST / 4;
+
+/** A browser opens six HTTP/1.1 connections to a host. One stays free for the rest of the app. */
+const runWithConnection = createLimit(5);
 
 /** Every call names the tenant that the upload started in, whichever the user is in by then. */
 export function createCaseTransport({
@@ -37,11 +41,13 @@ export function createCaseTransport({
       try {
         return storedHashes.includes(body.sha256)
           ? { uploadStatus: 'duplicate', reason: null, isWithheld: false }
-          : await sendBody(uploadRoutes.uploadFile, { params }, body, {
-              ...options,
-              tenantId,
-              fileName: file.name,
-            });
+          : await runWithConnection(() =>
+              sendBody(uploadRoutes.uploadFile, { params }, body, {
+                ...options,
+                tenantId,
+                fileName: file.name,
+              }),
+            );
       } finally {
         body.releaseBody?.();
       }

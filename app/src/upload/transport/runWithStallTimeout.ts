@@ -12,11 +12,11 @@ export async function runWithStallTimeout<Result>(
   transfer: (options: TransferOptions) => Promise<Result>,
   { onProgress, signal }: Partial<TransferOptions>,
 ): Promise<Result> {
+  if (signal?.aborted) throw new ApiError('timeout');
   const controller = new AbortController();
   const abortTransfer = (): void => controller.abort();
   let timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
   let isSettled = false;
-  if (signal?.aborted) abortTransfer();
   signal?.addEventListener('abort', abortTransfer);
   try {
     return await transfer({
