@@ -42,14 +42,14 @@ test.each([
 
 test.each(['en-GB', 'en-US', 'en-CA', 'pl-PL'])(
   'parses every date that it formats in %s, with or without separators',
-  (locale) => {
+  async (locale) => {
     const layout = buildDateLayout(locale);
     const instants = fc.date({
       min: new Date('1900-01-01'),
       max: new Date('2099-12-31'),
       noInvalidDate: true,
     });
-    fc.assert(
+    await fc.assert(
       fc.property(instants, (instant) => {
         const date = instant.toISOString().slice(0, 10);
         for (const text of [formatTypedDate(date, layout), date]) {

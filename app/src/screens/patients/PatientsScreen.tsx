@@ -22,7 +22,7 @@ import { usePatientColumns } from './usePatientColumns.tsx';
 
 export function PatientsScreen({
   route,
-  navigation: { setParams },
+  navigation: tabNavigation,
 }: BottomTabScreenProps<SectionParamList, 'Patients'>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -44,7 +44,7 @@ export function PatientsScreen({
   };
 
   function openPatient({ id: patientId }: { id: string }): void {
-    if (isWorkspace) setParams({ patientId });
+    if (isWorkspace) tabNavigation.setParams({ patientId });
     else navigation.navigate('Patient', { patientId });
   }
 
@@ -95,7 +95,7 @@ export function PatientsScreen({
         <PatientPane
           key={selectedId}
           patientId={selectedId}
-          onClose={() => setParams({ patientId: undefined })}
+          onClose={() => tabNavigation.setParams({ patientId: undefined })}
         />
       )}
     </Row>
