@@ -43,8 +43,8 @@ test.each([
   );
 });
 
-test('shows each appointment once, at least 44 high, and covers no block with another', () => {
-  fc.assert(
+test('shows each appointment once, at least 44 high, and covers no block with another', async () => {
+  await fc.assert(
     fc.property(fc.array(scheduleArbitrary, { maxLength: 3 }), (schedules) => {
       const { columns } = layOutDay('2026-01-15', 'Europe/London', schedules);
       columns.forEach((blocks, index) => {
@@ -66,8 +66,8 @@ test('shows each appointment once, at least 44 high, and covers no block with an
   );
 });
 
-test('finds the same free start as a search minute by minute', () => {
-  fc.assert(
+test('finds the same free start as a search minute by minute', async () => {
+  await fc.assert(
     fc.property(scheduleArbitrary, slotArbitrary, (schedule, requested) => {
       const busySlots = schedule.filter(({ status }) => status === 'booked');
       const expected = { ...requested };

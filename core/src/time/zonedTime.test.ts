@@ -52,8 +52,8 @@ describe.each([
     },
   );
 
-  test('converts any minute to its wall clock and back, within its day', () => {
-    fc.assert(
+  test('converts any minute to its wall clock and back, within its day', async () => {
+    await fc.assert(
       fc.property(
         fc.constantFrom(...Intl.supportedValuesOf('timeZone')),
         fc.integer({ min: 25_000_000, max: 35_000_000 }),
