@@ -8,6 +8,7 @@ import { seedDoctors } from './seedDoctors.ts';
 import { seedInvoices } from './seedInvoices.ts';
 import { seedMeasurements } from './seedMeasurements.ts';
 import { seedPatients } from './seedPatients.ts';
+import { seedReports } from './seedReports.ts';
 import { seedTeam } from './seedTeam.ts';
 import { seedVisits } from './seedVisits.ts';
 
@@ -29,6 +30,7 @@ export async function seedDemo(server: FixtureTarget): Promise<Demo> {
   await seedInvoices(demo, doctors);
   await seedVisits(demo, doctors);
   await seedAppointments(demo, doctors);
+  await seedReports(demo);
 
   await seedMeasurements(demo);
   backdateClock(server, 0);

@@ -69,6 +69,7 @@ CREATE TABLE report_versions (
   author_id uuid NOT NULL,
   signer_name text NOT NULL,
   patient jsonb NOT NULL,
+  key_images jsonb NOT NULL,
   draft_revision int NOT NULL,
   study_revision int NOT NULL,
   signed_at timestamptz(3) NOT NULL,
@@ -79,6 +80,7 @@ CREATE TABLE report_versions (
 );
 COMMENT ON COLUMN report_versions.status IS '@type SignatureStatus from reports/schemas.ts';
 COMMENT ON COLUMN report_versions.patient IS '@type PatientSummary from patients/schemas.ts';
+COMMENT ON COLUMN report_versions.key_images IS '@type KeyImage[] from reports/schemas.ts';
 CREATE UNIQUE INDEX ON report_versions (tenant_id, case_id) WHERE status = 'final';
 
 CREATE TABLE addenda (

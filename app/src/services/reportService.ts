@@ -11,6 +11,7 @@ import type {
   SignedReport,
 } from '@sagitta/core/reports/schemas.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
+import { hasErrorCode } from './api/ApiError.ts';
 import { callApi } from './api/client.ts';
 import {
   useApiMutation,
@@ -70,6 +71,14 @@ export interface DraftApi {
   ) => Promise<{ report: SignedReport; draftRevision: number }>;
 }
 
+/** These refusals mean that the case has changed, even if its socket event was missed. */
+function refreshOutdatedCase(error: unknown): never {
+  if (hasErrorCode(error, 'not_found', 'not_assignee', 'report_final', 'invalid_case_status', 'images_not_acknowledged')) {
+    invalidateRoutes(caseRoutes.getCase);
+  }
+  throw error;
+}
+
 export function createDraftApi(
   tenantId: string | null,
   caseId: string,
@@ -77,12 +86,12 @@ export function createDraftApi(
   const params = { id: caseId };
   const options = { tenantId };
   return {
-    openDraft: () => callApi(reportRoutes.openDraft, { params }, options),
-    getDraft: () => callApi(reportRoutes.getDraft, { params }, options),
+    openDraft: () => callApi(reportRoutes.openDraft, { params }, options).catch(refreshOutdatedCase),
+    getDraft: () => callApi(reportRoutes.getDraft, { params }, options).catch(refreshOutdatedCase),
     saveDraft: (body) =>
-      callApi(reportRoutes.saveDraft, { params, body }, options),
+      callApi(reportRoutes.saveDraft, { params, body }, options).catch(refreshOutdatedCase),
     signReport: (body) =>
-      callApi(reportRoutes.signReport, { params, body }, options),
+      callApi(reportRoutes.signReport, { params, body }, options).catch(refreshOutdatedCase),
   };
 }
 

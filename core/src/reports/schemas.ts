@@ -7,6 +7,7 @@ import {
 } from '../api/fields.ts';
 import { revisionSchema } from '../api/revisions.ts';
 import { MODALITIES } from '../cases/schemas.ts';
+import { measurementSchema } from '../measurements/schemas.ts';
 import { patientSummarySchema } from '../patients/schemas.ts';
 import { MAX_ADDENDUM_LENGTH, MAX_TEMPLATE_SECTION_COUNT } from './limits.ts';
 
@@ -73,11 +74,15 @@ const addendumSchema = signedRecordSchema.extend({
 });
 export type Addendum = z.infer<typeof addendumSchema>;
 
+export const keyImageSchema = measurementSchema.pick({ instanceId: true, frameNumber: true, window: true, label: true });
+export type KeyImage = z.infer<typeof keyImageSchema>;
+
 const reportVersionSchema = signedRecordSchema.extend({
   status: z.enum(SIGNATURE_STATUSES),
   bodyHtml: z.string(),
-  /** The patient's details at `signedAt`. */
+  /** The patient's details and the key images are those at `signedAt`. */
   patient: patientSummarySchema,
+  keyImages: z.array(keyImageSchema),
   signedAt: timestampSchema,
 });
 export type ReportVersion = z.infer<typeof reportVersionSchema>;

@@ -32,6 +32,9 @@ type Order = Pick<Case, 'bodyPart' | 'history'> & { patient: { sex: Sex } };
 
 const OPPOSITE_SIDES = { left: 'right', right: 'left' } as const;
 
+/** A lesion of the brain causes symptoms on the opposite side. */
+const BRAIN_PATTERN = /head|brain|głow|mózg/i;
+
 /** Whole words, in English and Polish, that contradict the recorded sex. */
 const CONFLICTING_WORDS: Partial<Record<Sex, RegExp>> = {
   F: /^(male|man|prostat.*|test[ie]s|testic.*|scrot.*|peni(s|le)|seminal|epididym.*|stercz(a|u|em)?|moszn.*|prąci.*|najądrz.*|mężczyzn.*)$/,
@@ -50,6 +53,7 @@ function findContradictedSide(
       ? orderedSide
       : undefined;
   }
+  if (BRAIN_PATTERN.test(order.bodyPart)) return undefined;
   // The findings of an unpaired body part name both sides as a matter of course.
   const historySide = findOnlySide(order.history);
   return historySide &&

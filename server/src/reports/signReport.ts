@@ -1,15 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { hasBodyText } from '@sagitta/core/reports/document/sections.ts';
-import type {
-  NewSignature,
-  SignedReport,
-} from '@sagitta/core/reports/schemas.ts';
+import { keyImageSchema, type NewSignature, type SignedReport } from '@sagitta/core/reports/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { selectCaseSummaries } from '../cases/caseQueries.ts';
 import { lockCase, updateCase, type CaseRow } from '../cases/caseUpdates.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import type { Session } from '../infrastructure/http/authenticate.ts';
+import { listMeasurements } from '../measurements/measurements.ts';
 import { authenticateSigner } from './authenticateSigner.ts';
 import {
   checkDraftRevision,
@@ -73,6 +71,9 @@ export async function signReport(
   const { patient } = await selectCaseSummaries(context)
     .where('cases.id', '=', caseId)
     .executeTakeFirstOrThrow();
+  const keyImages = (await listMeasurements(context, caseId))
+    .filter(({ kind }) => kind === 'key_image')
+    .map((measurement) => keyImageSchema.parse(measurement));
 
   const version = draft.version + 1;
   const signedFields = { status, version, bodyHtml, signedAt: now };
@@ -86,6 +87,7 @@ export async function signReport(
       caseId,
       reportId: draft.id,
       patient: JSON.stringify(patient),
+      keyImages: JSON.stringify(keyImages),
       studyRevision,
       draftRevision: draft.draftRevision + 1,
     })

@@ -12,6 +12,8 @@ import {
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
+import { CompactStudyNotices } from '../upload/notices/CompactStudyNotices.tsx';
+import { useActiveCase } from '../viewer/useActiveCase.ts';
 import { PanelScrollView } from './PanelScrollView.tsx';
 import { ReportPanel } from './ReportPanel.tsx';
 import { ReportSkeleton } from './ReportSkeleton.tsx';
@@ -24,6 +26,7 @@ export function ReportScreen({
   const { caseId } = route.params;
   const caseQuery = useCaseQuery(caseId);
   const visibleCase = getVisibleData(caseQuery);
+  useActiveCase(caseId);
   return (
     <Screen
       title={
@@ -48,6 +51,7 @@ export function ReportScreen({
           />
         )
       }>
+      {visibleCase && <CompactStudyNotices caseDetail={visibleCase} />}
       <QueryContent
         query={caseQuery}
         skeleton={

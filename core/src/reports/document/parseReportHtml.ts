@@ -19,6 +19,7 @@ interface OpenElement {
   isHeading?: boolean;
   isPreformatted?: boolean;
   isInTableCell?: boolean;
+  tableRow?: { cellCount: number };
   list?: { nextNumber?: number };
   listItem?: { number?: number; hasBlock?: boolean };
 }
@@ -64,9 +65,13 @@ class BlockCollector {
     } else if (tagName === 'li') {
       element.listItem = { number: element.list?.nextNumber };
       if (element.list?.nextNumber !== undefined) element.list.nextNumber++;
+    } else if (tagName === 'tr') {
+      element.tableRow = { cellCount: 0 };
     } else if (tagName === 'td' || tagName === 'th') {
       element.isInTableCell = true;
-      if (this.runs.length > 0) this.appendText(' | ', []);
+      if (element.tableRow && element.tableRow.cellCount++ > 0) {
+ this.appendText(' | ', []);
+}
     } else if (tagName === 'br') {
       this.appendText('\n', element.style.marks);
     }

@@ -9,6 +9,7 @@ import {
   useSessionStore,
 } from '../../../store/sessionStore.ts';
 import { DraftSession } from './DraftSession.ts';
+import { isRefused } from './draftState.ts';
 import { createLocalRecordStore } from './localRecords.ts';
 import { subscribeToForeground } from './subscribeToForeground';
 
@@ -18,7 +19,8 @@ let allowPageUnload: (() => void) | undefined;
 
 function saveAllDrafts(): Promise<unknown> {
   return Promise.all(
-    [...sessionsByCaseId.values()].map((session) => session.saveNow()),
+    [...sessionsByCaseId.values()].map((session) =>
+ isRefused(session.state) ? session.saveLocally() : session.saveNow()),
   );
 }
 

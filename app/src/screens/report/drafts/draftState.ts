@@ -1,4 +1,5 @@
 import type { Draft } from '@sagitta/core/reports/schemas.ts';
+import { isTransientError } from '../../../services/api/ApiError.ts';
 
 export interface DraftState {
   /** False until a text has come from the server or the device. */
@@ -30,6 +31,11 @@ export const INITIAL_DRAFT_STATE: DraftState = {
   conflict: null,
   activeViewId: null,
 };
+
+/** Whether the last call failed in a way that repeating it won't cure. */
+export function isRefused({ error }: DraftState): boolean {
+  return error !== null && !isTransientError(error);
+}
 
 export type SaveStatus = 'saved' | 'saving' | 'savedLocally' | 'unsaved';
 

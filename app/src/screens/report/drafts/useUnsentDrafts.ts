@@ -1,4 +1,5 @@
 import { sanitizeReportHtml } from '@sagitta/core/reports/document/sanitizeReportHtml.ts';
+import type { DraftContent } from '@sagitta/core/reports/schemas.ts';
 import { useEffect, useState } from 'react';
 import { showErrorToast } from '../../../utils/toasts.ts';
 import { closeDraftSession, findDraftSession } from './draftSessions.ts';
@@ -16,11 +17,19 @@ export function useUnsentDrafts(
   const [drafts, setDrafts] = useState<LocalDraft[]>([]);
 
   useEffect(() => {
+    const isSigned = ({ bodyHtml }: DraftContent): boolean =>
+      sanitizeReportHtml(bodyHtml) === signedHtml;
+
     async function loadDrafts(): Promise<void> {
-      await findDraftSession(caseId)?.saveLocally();
+      const session = findDraftSession(caseId);
+      await session?.saveLocally();
+      // A signature whose response was lost leaves its session unsynced.
+      if (session && !session.state.isSynced && isSigned(session.getContent())) {
+        closeDraftSession(caseId);
+      }
       const unsentDrafts: LocalDraft[] = [];
       for (const draft of await localDrafts.listRecords()) {
-        if (sanitizeReportHtml(draft.bodyHtml) === signedHtml) {
+        if (isSigned(draft)) {
           await localDrafts.removeRecord(draft.editorId);
         } else {
           unsentDrafts.push(draft);

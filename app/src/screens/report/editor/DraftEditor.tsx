@@ -1,4 +1,5 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -14,6 +15,7 @@ import { DraftHeader } from './DraftHeader.tsx';
 import type { DraftProps } from './DraftProps.ts';
 import { expandMacro, selectAdjacentField } from './editorCommands.ts';
 import { EditorToolbar } from './EditorToolbar.tsx';
+import { MeasurementStrip } from './MeasurementStrip.tsx';
 import { registerEditor } from './reportInsertion.ts';
 
 export function DraftEditor({ caseDetail, session }: DraftProps): ReactNode {
@@ -24,6 +26,14 @@ export function DraftEditor({ caseDetail, session }: DraftProps): ReactNode {
   const [editor, setEditor] = useState<RichTextHandle | null>(null);
   const [activeFormats, setActiveFormats] = useState<TextFormat[]>([]);
   const formatsKeyRef = useRef('');
+
+  // Back from the viewer, typing continues where it stopped.
+  useFocusEffect(
+    useCallback(() => {
+      const selection = editor?.readText().selection;
+      if (selection) editor.selectRange(selection);
+    }, [editor]),
+  );
 
   function attachEditor(handle: RichTextHandle): () => void {
     setEditor(handle);
@@ -63,6 +73,7 @@ export function DraftEditor({ caseDetail, session }: DraftProps): ReactNode {
         </Column>
       </Column>
       <ActionBar>
+        <MeasurementStrip caseId={caseDetail.id} editor={editor} />
         <EditorToolbar editor={editor} activeFormats={activeFormats} />
         <DraftActions caseDetail={caseDetail} session={session} />
       </ActionBar>

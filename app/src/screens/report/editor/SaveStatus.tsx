@@ -9,9 +9,8 @@ import { useStore } from 'zustand';
 import { Callout } from '../../../components/Callout.tsx';
 import { Chip } from '../../../components/Chip.tsx';
 import type { Tone } from '../../../constants/theme.ts';
-import { isTransientError } from '../../../services/api/ApiError.ts';
 import { getErrorMessage } from '../../../utils/errorMessages.ts';
-import { getSaveStatus, type SaveStatus } from '../drafts/draftState.ts';
+import { getSaveStatus, isRefused, type SaveStatus } from '../drafts/draftState.ts';
 import type { DraftProps } from './DraftProps.ts';
 
 const STATUS_CHIPS: Record<SaveStatus, { tone: Tone; icon: LucideIcon }> = {
@@ -37,7 +36,7 @@ export function SaveFailureNotice({
 }: Pick<DraftProps, 'session'>): ReactNode {
   const { t } = useTranslation();
   const state = useStore(session.store);
-  if (state.error && !isTransientError(state.error)) {
+  if (isRefused(state)) {
     return <Callout tone="error" message={getErrorMessage(state.error)} />;
   }
   return (

@@ -1,10 +1,10 @@
 import { convertToPlainText } from '@sagitta/core/reports/document/blocks.ts';
 import { parseReportHtml } from '@sagitta/core/reports/document/parseReportHtml.ts';
-import { diffWordsWithSpace } from 'diff';
+import { diffArrays } from 'diff';
 
-/** Characters of unchanged text shown on each side of a difference. */
-const CONTEXT_LENGTH = 60;
-/** The comparison is quadratic in this. Texts that differ more are shown whole. */
+/** Unchanged words shown on each side of a difference. */
+const CONTEXT_WORD_COUNT = 6;
+/** The comparison is quadratic in this. Texts that differ by more words are shown whole. */
 const MAX_EDIT_LENGTH = 1000;
 
 export interface TextSegment {
@@ -12,15 +12,15 @@ export interface TextSegment {
   isDifferent: boolean;
 }
 
-function shortenUnchangedText(
-  text: string,
-  isFirst: boolean,
-  isLast: boolean,
-): string {
-  if (text.length <= 3 * CONTEXT_LENGTH || (isFirst && isLast)) return text;
-  const head = isFirst ? '' : text.slice(0, CONTEXT_LENGTH).replace(/\S*$/, '');
-  const tail = isLast ? '' : text.slice(-CONTEXT_LENGTH).replace(/^\S*/, '');
-  return `${head}…${tail}`;
+/** Each word keeps the whitespace after it, which on its own would match anywhere. */
+function splitWords(html: string): string[] {
+  return convertToPlainText(parseReportHtml(html)).concat('\n').match(/\S+\s*/g) ?? [];
+}
+
+function shortenWords(words: string[], isFirst: boolean, isLast: boolean): string[] {
+  const head = isFirst && !isLast ? [] : words.slice(0, CONTEXT_WORD_COUNT);
+  const tail = isLast ? [] : words.slice(-CONTEXT_WORD_COUNT);
+  return head.length + tail.length < words.length ? [...head, '… ', ...tail] : words;
 }
 
 /** Returns each version's text, with the words that the other one lacks. */
@@ -28,26 +28,31 @@ export function compareDrafts(
   localHtml: string,
   serverHtml: string,
 ): Record<'local' | 'server', TextSegment[]> {
-  const localText = convertToPlainText(parseReportHtml(localHtml));
-  const serverText = convertToPlainText(parseReportHtml(serverHtml));
-  const changes = diffWordsWithSpace(serverText, localText, {
+  const localWords = splitWords(localHtml);
+  const serverWords = splitWords(serverHtml);
+  const changes = diffArrays(serverWords, localWords, {
+    comparator: (first, second) => first.trimEnd() === second.trimEnd(),
     maxEditLength: MAX_EDIT_LENGTH,
   }) ?? [
-    { value: serverText, removed: true, added: false },
-    { value: localText, removed: false, added: true },
+    { count: serverWords.length, removed: true, added: false },
+    { count: localWords.length, removed: false, added: true },
   ];
-  const listSegments = (omitted: 'added' | 'removed'): TextSegment[] =>
-    changes.flatMap((change, index) => {
+
+  function listSegments(words: string[], omitted: 'added' | 'removed'): TextSegment[] {
+    let wordIndex = 0;
+    return changes.flatMap((change, index) => {
       if (change[omitted]) return [];
+      const ownWords = words.slice(wordIndex, (wordIndex += change.count));
       const isDifferent = change.added || change.removed;
-      const text = isDifferent
-        ? change.value
-        : shortenUnchangedText(
-            change.value,
-            index === 0,
-            index === changes.length - 1,
-          );
-      return { text, isDifferent };
+      const shownWords = isDifferent
+        ? ownWords
+        : shortenWords(ownWords, index === 0, index === changes.length - 1);
+      const text = shownWords.join('');
+      return { text: wordIndex === words.length ? text.trimEnd() : text, isDifferent };
     });
-  return { local: listSegments('removed'), server: listSegments('added') };
+  }
+  return {
+    local: listSegments(localWords, 'removed'),
+    server: listSegments(serverWords, 'added'),
+  };
 }

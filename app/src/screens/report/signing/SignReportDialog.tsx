@@ -12,12 +12,15 @@ import { FilterTabs } from '../../../components/FilterTabs.tsx';
 import { Column, Row } from '../../../components/Layout.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { hasErrorCode } from '../../../services/api/ApiError.ts';
+import { useUnopenedSeries } from '../../../services/imagingService.ts';
 import { cacheSignature } from '../../../services/reportService.ts';
 import {
   showErrorToast,
   showInfoToast,
   showSuccessToast,
 } from '../../../utils/toasts.ts';
+import { formatSeriesName } from '../../../viewer/state/study.ts';
+import { LateImagesNotice } from '../../upload/notices/LateImagesNotice.tsx';
 import {
   closeDraftSession,
   findDraftSession,
@@ -93,6 +96,7 @@ export function SignReportDialog({
           {t(`report.signing.effects.${status}`)}
         </Text>
       </Column>
+      <LateImagesNotice caseDetail={caseDetail} />
       <SigningWarnings caseDetail={caseDetail} bodyHtml={bodyHtml} />
     </SignatureDialog>
   );
@@ -110,9 +114,7 @@ function SigningWarnings({
   const { t } = useTranslation();
   const warnings = findSigningWarnings(
     parseReportHtml(bodyHtml),
-    caseDetail,
-    [],
-  );
+    caseDetail, useUnopenedSeries(caseDetail).map(formatSeriesName));
   if (warnings.length === 0) return null;
   return (
     <Callout tone="warning" title={t('report.warnings.title')}>

@@ -2,7 +2,7 @@ import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.tsx';
 import { Callout } from '../../../components/Callout.tsx';
@@ -51,6 +51,9 @@ export function SignatureDialog({
       setFailure(error);
     }
   });
+  // Choosing another kind of signature takes the focus from the password.
+  const { setFocus } = form;
+  useEffect(() => setFocus('password'), [setFocus, confirmLabel]);
   return (
     <Dialog
       title={title}

@@ -1,0 +1,81 @@
+import { reportRoutes } from '@sagitta/core/reports/routes.ts';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { WebView } from 'react-native-webview';
+import { captureInsertionPoint, insertReportText } from '../src/screens/report/editor/reportInsertion.ts';
+import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
+
+const { createAssignedCase, saveTestDraft } = requireDevModule('fixtures/reports.ts');
+const { TEST_PASSWORD } = requireDevModule('fixtures/users.ts');
+
+const listPageCommands = () =>
+  WebView.postMessage.mock.calls
+    .map(([json]) => String(JSON.parse(json).data))
+    .filter((script) => script.startsWith('window.reportEditor.'));
+
+async function loadPage() {
+  WebView.postMessage.mockClear();
+  await fireEvent(await screen.findByTestId('web-view'), 'load');
+}
+
+function sendPageState(fields) {
+  const data = { blocks: [], selection: null, formats: [], ...fields };
+  return fireEvent(screen.getByTestId('web-view'), 'message', {
+    nativeEvent: { data: JSON.stringify({ type: 'reportState', data }) },
+  });
+}
+
+const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+test('writes a report from a template, survives a WebView crash, and signs', async () => {
+  const { id } = await createAssignedCase(fixtures.server, fixtures.tenant);
+  await renderApp(fixtures.tenant.radiologist, `cases/${id}/report`);
+  await userEvent.press(await screen.findByText('Best match'));
+  await loadPage();
+  expect(listPageCommands()).toEqual([expect.stringContaining('Normal CT of the chest.')]);
+
+  await sendPageState({ html: '<h2>Impression</h2><div>Nodes &lt;5 mm.</div>' });
+  await fireEvent(screen.getByTestId('web-view'), 'contentProcessDidTerminate');
+  await loadPage();
+  expect(listPageCommands()).toEqual([expect.stringContaining('<p>Nodes &lt;5 mm.</p>')]);
+
+  await pressButton('Sign');
+  await fireEvent.changeText(await screen.findByLabelText('Password'), TEST_PASSWORD);
+  await pressButton('Sign as final');
+  expect(await screen.findByText('Nodes <5 mm.')).toBeVisible();
+  await pressButton('Add addendum');
+  expect(await screen.findByLabelText('Addendum text')).toBeVisible();
+});
+
+test("inserts text only into its own case's editor, once that is open", async () => {
+  const { server, tenant } = fixtures;
+  const { id } = await createAssignedCase(server, tenant);
+  const otherCase = await createAssignedCase(server, tenant);
+  await saveTestDraft(tenant.radiologist, id, '<p>Clear.</p>');
+  await renderApp(tenant.radiologist, `cases/${id}/report`);
+  await loadPage();
+  void insertReportText(otherCase.id, { text: 'Other patient.' });
+  const insertion = insertReportText(id, { text: 'No mass.' });
+
+  await sendPageState({
+    blocks: [{ text: 'Clear.', isHeading: false }],
+    selection: { blockIndex: 0, start: 6, end: 6 },
+  });
+  expect(await insertion).toBe(true);
+  expect(captureInsertionPoint(id)).toMatchObject({ precedingText: 'Clear.' });
+  expect(listPageCommands()).toContainEqual(expect.stringMatching(/replaceRange.*"start":6.*" No mass\."/));
+  expect(listPageCommands().join()).not.toContain('Other patient.');
+});
+
+test('edits a report template', async () => {
+  const { admin } = fixtures.tenant;
+  await renderApp(admin, 'admin/templates');
+  await userEvent.press(await screen.findByText('Chest X-ray'));
+  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Chest radiograph');
+  await userEvent.press(screen.getAllByRole('button', { name: 'Move down' })[0]);
+  await pressButton('Save');
+  await waitFor(async () => {
+    const { items } = await admin.api.callRoute(reportRoutes.listTemplates);
+    expect([items[0].name, items[0].sections[0].title]).toEqual(['Chest radiograph', 'Technique']);
+  });
+  expect(await screen.findByText('Chest radiograph')).toBeVisible();
+});
