@@ -1,10 +1,20 @@
 import { reportRoutes } from '@sagitta/core/reports/routes.ts';
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { WebView } from 'react-native-webview';
-import { captureInsertionPoint, insertReportText } from '../src/screens/report/editor/reportInsertion.ts';
+import {
+  captureInsertionPoint,
+  insertReportText,
+} from '../src/screens/report/editor/reportInsertion.ts';
 import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
 
-const { createAssignedCase, saveTestDraft } = requireDevModule('fixtures/reports.ts');
+const { createAssignedCase, saveTestDraft } = requireDevModule(
+  'fixtures/reports.ts',
+);
 const { TEST_PASSWORD } = requireDevModule('fixtures/users.ts');
 
 const listPageCommands = () =>
@@ -24,22 +34,32 @@ function sendPageState(fields) {
   });
 }
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+const pressButton = async (name) =>
+  userEvent.press(await screen.findByRole('button', { name }));
 
 test('writes a report from a template, survives a WebView crash, and signs', async () => {
   const { id } = await createAssignedCase(fixtures.server, fixtures.tenant);
   await renderApp(fixtures.tenant.radiologist, `cases/${id}/report`);
   await userEvent.press(await screen.findByText('Best match'));
   await loadPage();
-  expect(listPageCommands()).toEqual([expect.stringContaining('Normal CT of the chest.')]);
+  expect(listPageCommands()).toEqual([
+    expect.stringContaining('Normal CT of the chest.'),
+  ]);
 
-  await sendPageState({ html: '<h2>Impression</h2><div>Nodes &lt;5 mm.</div>' });
+  await sendPageState({
+    html: '<h2>Impression</h2><div>Nodes &lt;5 mm.</div>',
+  });
   await fireEvent(screen.getByTestId('web-view'), 'contentProcessDidTerminate');
   await loadPage();
-  expect(listPageCommands()).toEqual([expect.stringContaining('<p>Nodes &lt;5 mm.</p>')]);
+  expect(listPageCommands()).toEqual([
+    expect.stringContaining('<p>Nodes &lt;5 mm.</p>'),
+  ]);
 
   await pressButton('Sign');
-  await fireEvent.changeText(await screen.findByLabelText('Password'), TEST_PASSWORD);
+  await fireEvent.changeText(
+    await screen.findByLabelText('Password'),
+    TEST_PASSWORD,
+  );
   await pressButton('Sign as final');
   expect(await screen.findByText('Nodes <5 mm.')).toBeVisible();
   await pressButton('Add addendum');
@@ -62,7 +82,9 @@ test("inserts text only into its own case's editor, once that is open", async ()
   });
   expect(await insertion).toBe(true);
   expect(captureInsertionPoint(id)).toMatchObject({ precedingText: 'Clear.' });
-  expect(listPageCommands()).toContainEqual(expect.stringMatching(/replaceRange.*"start":6.*" No mass\."/));
+  expect(listPageCommands()).toContainEqual(
+    expect.stringMatching(/replaceRange.*"start":6.*" No mass\."/),
+  );
   expect(listPageCommands().join()).not.toContain('Other patient.');
 });
 
@@ -70,12 +92,20 @@ test('edits a report template', async () => {
   const { admin } = fixtures.tenant;
   await renderApp(admin, 'admin/templates');
   await userEvent.press(await screen.findByText('Chest X-ray'));
-  await fireEvent.changeText(await screen.findByLabelText('Name'), 'Chest radiograph');
-  await userEvent.press(screen.getAllByRole('button', { name: 'Move down' })[0]);
+  await fireEvent.changeText(
+    await screen.findByLabelText('Name'),
+    'Chest radiograph',
+  );
+  await userEvent.press(
+    screen.getAllByRole('button', { name: 'Move down' })[0],
+  );
   await pressButton('Save');
   await waitFor(async () => {
     const { items } = await admin.api.callRoute(reportRoutes.listTemplates);
-    expect([items[0].name, items[0].sections[0].title]).toEqual(['Chest radiograph', 'Technique']);
+    expect([items[0].name, items[0].sections[0].title]).toEqual([
+      'Chest radiograph',
+      'Technique',
+    ]);
   });
   expect(await screen.findByText('Chest radiograph')).toBeVisible();
 });

@@ -2,8 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { serializeBlocks } from '@sagitta/core/reports/document/serializeBlocks.ts';
 import { reportRoutes } from '@sagitta/core/reports/routes.ts';
 import type { SignatureStatus } from '@sagitta/core/reports/schemas.ts';
-import { rankTemplates, renderTemplate } from '@sagitta/core/reports/templates.ts';
-import { saveTestDraft, signTestAddendum, signTestReport } from '../fixtures/reports.ts';
+import {
+  rankTemplates,
+  renderTemplate,
+} from '@sagitta/core/reports/templates.ts';
+import {
+  saveTestDraft,
+  signTestAddendum,
+  signTestReport,
+} from '../fixtures/reports.ts';
 import type { DemoCaseName } from './cases.ts';
 import { backdateClock, type Demo } from './Demo.ts';
 
@@ -32,7 +39,11 @@ const DEMO_REPORTS: DemoReport[] = [
     addendum:
       'The referrer confirms that there is no earlier chest imaging elsewhere. The recommendation is unchanged.',
   },
-  { caseName: 'finalNormalRadiograph', status: 'final', minutesAfterUpload: 48 },
+  {
+    caseName: 'finalNormalRadiograph',
+    status: 'final',
+    minutesAfterUpload: 48,
+  },
   {
     caseName: 'preliminaryHeadCt',
     status: 'preliminary',
@@ -46,12 +57,19 @@ const DEMO_REPORTS: DemoReport[] = [
         'Acute left subdural haematoma, 5 mm thick. Urgent neurosurgical advice is recommended.',
     },
   },
-  { caseName: 'inProgressNormalHeadCt', status: 'draft', minutesAfterUpload: 150 },
+  {
+    caseName: 'inProgressNormalHeadCt',
+    status: 'draft',
+    minutesAfterUpload: 150,
+  },
 ];
 
 const DEMO_MACROS = [
   { shortcut: 'nod', text: 'A solid nodule of [size] mm in the [lobe].' },
-  { shortcut: 'tel', text: 'The findings were discussed with [name] by telephone at [time].' },
+  {
+    shortcut: 'tel',
+    text: 'The findings were discussed with [name] by telephone at [time].',
+  },
   { shortcut: 'same', text: 'No significant change since the previous study.' },
 ];
 
@@ -87,7 +105,11 @@ async function seedReport(
   if (status === 'draft') {
     await saveTestDraft(reader, demoCase.id, bodyHtml, template.id);
   } else {
-    await signTestReport(reader, demoCase.id, { status, bodyHtml, templateId: template.id });
+    await signTestReport(reader, demoCase.id, {
+      status,
+      bodyHtml,
+      templateId: template.id,
+    });
   }
   if (addendum) {
     backdateClock(server, ageMinutes - ADDENDUM_DELAY_MINUTES);

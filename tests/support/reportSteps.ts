@@ -21,7 +21,7 @@ export async function focusSection(page, sectionTitle) {
     `h2:text-is("${sectionTitle}") + *`,
   );
   const { width, height } = await paragraph.boundingBox();
-  await paragraph.click({ position: { x: width - 2, y: height - 8 } });
+  await paragraph.click({ position: { x: width - 14, y: height - 14 } });
 }
 
 export async function typeInSection(page, sectionTitle, text) {

@@ -73,7 +73,16 @@ export interface DraftApi {
 
 /** These refusals mean that the case has changed, even if its socket event was missed. */
 function refreshOutdatedCase(error: unknown): never {
-  if (hasErrorCode(error, 'not_found', 'not_assignee', 'report_final', 'invalid_case_status', 'images_not_acknowledged')) {
+  if (
+    hasErrorCode(
+      error,
+      'not_found',
+      'not_assignee',
+      'report_final',
+      'invalid_case_status',
+      'images_not_acknowledged',
+    )
+  ) {
     invalidateRoutes(caseRoutes.getCase);
   }
   throw error;
@@ -86,12 +95,22 @@ export function createDraftApi(
   const params = { id: caseId };
   const options = { tenantId };
   return {
-    openDraft: () => callApi(reportRoutes.openDraft, { params }, options).catch(refreshOutdatedCase),
-    getDraft: () => callApi(reportRoutes.getDraft, { params }, options).catch(refreshOutdatedCase),
+    openDraft: () =>
+      callApi(reportRoutes.openDraft, { params }, options).catch(
+        refreshOutdatedCase,
+      ),
+    getDraft: () =>
+      callApi(reportRoutes.getDraft, { params }, options).catch(
+        refreshOutdatedCase,
+      ),
     saveDraft: (body) =>
-      callApi(reportRoutes.saveDraft, { params, body }, options).catch(refreshOutdatedCase),
+      callApi(reportRoutes.saveDraft, { params, body }, options).catch(
+        refreshOutdatedCase,
+      ),
     signReport: (body) =>
-      callApi(reportRoutes.signReport, { params, body }, options).catch(refreshOutdatedCase),
+      callApi(reportRoutes.signReport, { params, body }, options).catch(
+        refreshOutdatedCase,
+      ),
   };
 }
 

@@ -74,7 +74,12 @@ const addendumSchema = signedRecordSchema.extend({
 });
 export type Addendum = z.infer<typeof addendumSchema>;
 
-export const keyImageSchema = measurementSchema.pick({ instanceId: true, frameNumber: true, window: true, label: true });
+export const keyImageSchema = measurementSchema.pick({
+  instanceId: true,
+  frameNumber: true,
+  window: true,
+  label: true,
+});
 export type KeyImage = z.infer<typeof keyImageSchema>;
 
 const reportVersionSchema = signedRecordSchema.extend({

@@ -1,6 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { hasBodyText } from '@sagitta/core/reports/document/sections.ts';
-import { keyImageSchema, type NewSignature, type SignedReport } from '@sagitta/core/reports/schemas.ts';
+import {
+  keyImageSchema,
+  type NewSignature,
+  type SignedReport,
+} from '@sagitta/core/reports/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { selectCaseSummaries } from '../cases/caseQueries.ts';
 import { lockCase, updateCase, type CaseRow } from '../cases/caseUpdates.ts';

@@ -6,9 +6,13 @@ export { expect } from 'vitest';
 
 /** `caseId` is assigned to `tenant.radiologist`, as whom `callCaseRoute` calls by default. */
 export const test = apiTest.extend({
-  caseId: async ({ server, tenant }, use) => use((await createAssignedCase(server, tenant)).id),
+  caseId: async ({ server, tenant }, use) =>
+    use((await createAssignedCase(server, tenant)).id),
   callCaseRoute: ({ tenant, caseId }, use) =>
     use((operationId, body, user = tenant.radiologist) =>
-      user.api.callRoute(allRoutes[operationId], { params: { id: caseId }, body }),
+      user.api.callRoute(allRoutes[operationId], {
+        params: { id: caseId },
+        body,
+      }),
     ),
 });

@@ -2,8 +2,19 @@ import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import { setCaseColumns } from '../../../dev/fixtures/cases.ts';
 import { renewSession } from '../../../dev/fixtures/users.ts';
 import { getReportEditor, typeInSection } from '../../support/reportSteps.ts';
-import { getButton, signInThroughUi, unlockThroughUi } from '../../support/signIn.ts';
-import { blockSaves, DRAFT_URL, expect, saveDraft, test, waitForSaveStatus } from './reportingTest.ts';
+import {
+  getButton,
+  signInThroughUi,
+  unlockThroughUi,
+} from '../../support/signIn.ts';
+import {
+  blockSaves,
+  DRAFT_URL,
+  expect,
+  saveDraft,
+  test,
+  waitForSaveStatus,
+} from './reportingTest.ts';
 
 const TYPED_TEXT = ' Small effusion.';
 const EXPECTED_TEXT = `The lungs are clear.${TYPED_TEXT}`;
@@ -21,14 +32,24 @@ async function expectRecoveredText(page, draft) {
   expect(await draft.getServerHtml()).toContain(EXPECTED_TEXT);
 }
 
-test('syncs text typed offline on reconnect (acceptance check 11)', async ({ page, context, draft }) => {
+test('syncs text typed offline on reconnect (acceptance check 11)', async ({
+  page,
+  context,
+  draft,
+}) => {
   const readLocalDrafts = () =>
-    page.evaluate(() => Object.entries(localStorage).filter(([name]) => name.startsWith('sagitta.drafts.')));
+    page.evaluate(() =>
+      Object.entries(localStorage).filter(([name]) =>
+        name.startsWith('sagitta.drafts.'),
+      ),
+    );
   await draft.openEditor(page);
   await context.setOffline(true);
   await typeInSection(page, 'Findings', TYPED_TEXT);
   await waitForSaveStatus(page, 'Saved on this device');
-  expect(await readLocalDrafts()).toEqual([[expect.any(String), expect.not.stringContaining('effusion')]]);
+  expect(await readLocalDrafts()).toEqual([
+    [expect.any(String), expect.not.stringContaining('effusion')],
+  ]);
 
   await context.setOffline(false);
   await waitForSaveStatus(page, 'Saved');
@@ -37,7 +58,10 @@ test('syncs text typed offline on reconnect (acceptance check 11)', async ({ pag
 });
 
 test.describe('unsent text', { tag: '@desktop' }, () => {
-  test('survives a reload straight after the last key', async ({ page, draft }) => {
+  test('survives a reload straight after the last key', async ({
+    page,
+    draft,
+  }) => {
     await typeUnsentText(page, draft);
     await page.reload();
     await expectRecoveredText(page, draft);
@@ -56,7 +80,11 @@ test.describe('unsent text', { tag: '@desktop' }, () => {
     await expectRecoveredText(newPage, draft);
   });
 
-  test('survives the lock, and a reload while locked', async ({ page, tenant, draft }) => {
+  test('survives the lock, and a reload while locked', async ({
+    page,
+    tenant,
+    draft,
+  }) => {
     await typeUnsentText(page, draft);
     await tenant.radiologist.api.callRoute(authRoutes.lockSession);
     await getButton(page, 'Unlock').waitFor();
@@ -65,7 +93,13 @@ test.describe('unsent text', { tag: '@desktop' }, () => {
     await expectRecoveredText(page, draft);
   });
 
-  test('survives an expired sign-in', async ({ page, server, mailbox, tenant: { radiologist }, draft }) => {
+  test('survives an expired sign-in', async ({
+    page,
+    server,
+    mailbox,
+    tenant: { radiologist },
+    draft,
+  }) => {
     await typeUnsentText(page, draft);
     await radiologist.api.callRoute(authRoutes.signOut);
     await getButton(page, 'Sign in').waitFor();
@@ -75,14 +109,25 @@ test.describe('unsent text', { tag: '@desktop' }, () => {
     await expectRecoveredText(page, draft);
   });
 
-  test('survives reassignment, and is sent when the case comes back', async ({ page, context, server, tenant, draft }) => {
+  test('survives reassignment, and is sent when the case comes back', async ({
+    page,
+    context,
+    server,
+    tenant,
+    draft,
+  }) => {
     const assignCase = ({ userId }) =>
-      setCaseColumns(server, draft.caseId, { status: 'assigned', assigneeId: userId });
+      setCaseColumns(server, draft.caseId, {
+        status: 'assigned',
+        assigneeId: userId,
+      });
     await typeUnsentText(page, draft);
     await assignCase(tenant.otherRadiologist);
     await context.unroute(DRAFT_URL);
     await page.evaluate(() => window.dispatchEvent(new Event('blur')));
-    await expect(page.getByRole('region', { name: 'Your unsent text' })).toContainText(EXPECTED_TEXT);
+    await expect(
+      page.getByRole('region', { name: 'Your unsent text' }),
+    ).toContainText(EXPECTED_TEXT);
     await expect(getReportEditor(page)).toHaveCount(0);
 
     await assignCase(tenant.radiologist);
@@ -90,7 +135,11 @@ test.describe('unsent text', { tag: '@desktop' }, () => {
     await expectRecoveredText(page, draft);
   });
 
-  test('survives a save whose response was lost, without a conflict', async ({ page, context, draft }) => {
+  test('survives a save whose response was lost, without a conflict', async ({
+    page,
+    context,
+    draft,
+  }) => {
     await draft.openEditor(page);
     await context.route(DRAFT_URL, async (route) => {
       await route.fetch();
@@ -105,7 +154,11 @@ test.describe('unsent text', { tag: '@desktop' }, () => {
   });
 });
 
-test('shows both versions after a second tab has saved, and keeps the chosen one @phone', async ({ page, context, draft }) => {
+test('shows both versions after a second tab has saved, and keeps the chosen one @phone', async ({
+  page,
+  context,
+  draft,
+}) => {
   const secondPage = await context.newPage();
   await draft.openEditor(secondPage);
   await draft.openEditor(page);
@@ -117,7 +170,10 @@ test('shows both versions after a second tab has saved, and keeps the chosen one
   await page.unroute(DRAFT_URL);
   await page.evaluate(() => window.dispatchEvent(new Event('focus')));
   const versions = page.getByRole('dialog').getByRole('radio');
-  await expect(versions).toHaveText([/Written here.*Small effusion/s, /on the server.*Old fracture/s]);
+  await expect(versions).toHaveText([
+    /Written here.*Small effusion/s,
+    /on the server.*Old fracture/s,
+  ]);
   await expect(getButton(page, 'Keep this version')).toBeDisabled();
   await versions.first().click();
   await getButton(page, 'Keep this version').click();

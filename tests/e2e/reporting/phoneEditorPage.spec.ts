@@ -9,19 +9,28 @@ import {
   insertAtPoint,
   selectAdjacentField,
 } from '../../../app/src/screens/report/editor/editorCommands.ts';
-import { buildPageCommand, PAGE_SCRIPT } from '../../../app/src/screens/report/richText/pell/pageScript.ts';
+import {
+  buildPageCommand,
+  PAGE_SCRIPT,
+} from '../../../app/src/screens/report/richText/pell/pageScript.ts';
 import { focusSection, typeInSection } from '../../support/reportSteps.ts';
 
 // The package's entry point imports React Native, so the page's module is loaded alone.
-const PELL_PAGE_MODULE = new URL(import.meta.resolve('react-native-pell-rich-editor/src/editor.js'));
+const PELL_PAGE_MODULE = new URL(
+  import.meta.resolve('react-native-pell-rich-editor/src/editor.js'),
+);
 
 const test = baseTest.extend({
   editor: async ({ page }, use) => {
     const pellHtml = await page.evaluate(
       async (source) => {
-        const { createHTML } = await import(`data:text/javascript,${encodeURIComponent(source)}`);
+        const { createHTML } = await import(
+          `data:text/javascript,${encodeURIComponent(source)}`
+        );
         window.messages = [];
-        window.ReactNativeWebView = { postMessage: (json) => window.messages.push(JSON.parse(json)) };
+        window.ReactNativeWebView = {
+          postMessage: (json) => window.messages.push(JSON.parse(json)),
+        };
         return createHTML({ useContainer: false, pasteAsPlainText: true });
       },
       await readFile(PELL_PAGE_MODULE, 'utf8'),
@@ -35,7 +44,9 @@ const test = baseTest.extend({
       async exchangeMessages() {
         const messages = await page.evaluate((queuedScripts) => {
           queuedScripts.forEach((script) => new Function(script)());
-          document.querySelector('[contenteditable]').dispatchEvent(new Event('blur'));
+          document
+            .querySelector('[contenteditable]')
+            .dispatchEvent(new Event('blur'));
           return window.messages.splice(0);
         }, scripts.splice(0));
         for (const { type, data } of messages) {
@@ -45,20 +56,35 @@ const test = baseTest.extend({
         return { ...state, html: sanitizeReportHtml(state.html ?? '') };
       },
     };
-    for (const name of ['loadHtml', 'selectRange', 'replaceRange', 'insertBlocks', 'toggleFormat']) {
-      editor[name] = (...parameters) => scripts.push(buildPageCommand(name, ...parameters));
+    for (const name of [
+      'loadHtml',
+      'selectRange',
+      'replaceRange',
+      'insertBlocks',
+      'toggleFormat',
+    ]) {
+      editor[name] = (...parameters) =>
+        scripts.push(buildPageCommand(name, ...parameters));
     }
-    editor.loadHtml('<h2>Findings</h2><p>Clear.</p><h2>Impression</h2><p></p>', 'Report text');
+    editor.loadHtml(
+      '<h2>Findings</h2><p>Clear.</p><h2>Impression</h2><p></p>',
+      'Report text',
+    );
     await editor.exchangeMessages();
     await use(editor);
   },
 });
 
 test.describe("the phone editor's page", { tag: '@phone' }, () => {
-  test('expands a macro, selects its fields and formats text', async ({ page, editor }) => {
+  test('expands a macro, selects its fields and formats text', async ({
+    page,
+    editor,
+  }) => {
     await typeInSection(page, 'Findings', ' .nod ');
     const { lastWord } = await editor.exchangeMessages();
-    expandMacro(editor, lastWord, [{ shortcut: 'nod', text: '[size] mm\nin the [lobe].' }]);
+    expandMacro(editor, lastWord, [
+      { shortcut: 'nod', text: '[size] mm\nin the [lobe].' },
+    ]);
     await editor.exchangeMessages();
     await page.keyboard.type('<5');
     await editor.exchangeMessages();
@@ -69,14 +95,20 @@ test.describe("the phone editor's page", { tag: '@phone' }, () => {
     await focusSection(page, 'Impression');
     editor.toggleFormat('orderedList');
     editor.toggleFormat('bold');
-    expect((await editor.exchangeMessages()).formats).toEqual(['bold', 'orderedList']);
+    expect((await editor.exchangeMessages()).formats).toEqual([
+      'bold',
+      'orderedList',
+    ]);
     await page.keyboard.type('Nodule');
     expect((await editor.exchangeMessages()).html).toBe(
       '<h2>Findings</h2><p>Clear. &lt;5 mm<br>in the apex.</p><h2>Impression</h2><ol><li><strong>Nodule</strong></li></ol>',
     );
   });
 
-  test('inserts text at a remembered point while the user types elsewhere', async ({ page, editor }) => {
+  test('inserts text at a remembered point while the user types elsewhere', async ({
+    page,
+    editor,
+  }) => {
     await focusSection(page, 'Impression');
     const point = describeSelection(await editor.exchangeMessages());
     await typeInSection(page, 'Findings', '\nNo');
@@ -89,10 +121,14 @@ test.describe("the phone editor's page", { tag: '@phone' }, () => {
     );
   });
 
-  test('labels AI-suggested text until its words are edited', async ({ page, editor }) => {
+  test('labels AI-suggested text until its words are edited', async ({
+    page,
+    editor,
+  }) => {
     insertAtPoint(editor, { text: 'Nodule.', isAiSuggested: true });
     await editor.exchangeMessages();
-    const moveToEndOfSuggestion = () => page.locator('p', { hasText: 'Nodule' }).click();
+    const moveToEndOfSuggestion = () =>
+      page.locator('p', { hasText: 'Nodule' }).click();
     await moveToEndOfSuggestion();
     await page.keyboard.type('\nMine.');
     await moveToEndOfSuggestion();

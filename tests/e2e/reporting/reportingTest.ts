@@ -1,6 +1,13 @@
 import { reportRoutes } from '@sagitta/core/reports/routes.ts';
-import { createAssignedCase, saveTestDraft } from '../../../dev/fixtures/reports.ts';
-import { expect, openApp, test as browserTest } from '../../support/browserTest.ts';
+import {
+  createAssignedCase,
+  saveTestDraft,
+} from '../../../dev/fixtures/reports.ts';
+import {
+  expect,
+  openApp,
+  test as browserTest,
+} from '../../support/browserTest.ts';
 import { getReportEditor } from '../../support/reportSteps.ts';
 
 export { expect, openApp };
@@ -19,7 +26,11 @@ export const test = browserTest.extend({
       path,
       saveHtml: (html) => saveTestDraft(radiologist, id, html),
       getServerHtml: async () =>
-        (await radiologist.api.callRoute(reportRoutes.getDraft, { params: { id } })).bodyHtml,
+        (
+          await radiologist.api.callRoute(reportRoutes.getDraft, {
+            params: { id },
+          })
+        ).bodyHtml,
       async openEditor(page) {
         await openApp(page, radiologist, path);
         await expect(getReportEditor(page)).toBeVisible();
@@ -49,7 +60,13 @@ export function pasteIntoEditor(page, type, text) {
     (element, data) => {
       const clipboardData = new DataTransfer();
       clipboardData.setData(...data);
-      element.dispatchEvent(new ClipboardEvent('paste', { clipboardData, bubbles: true, cancelable: true }));
+      element.dispatchEvent(
+        new ClipboardEvent('paste', {
+          clipboardData,
+          bubbles: true,
+          cancelable: true,
+        }),
+      );
     },
     [type, text],
   );

@@ -1,6 +1,10 @@
 import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
-import { createAssignedCase, saveTestDraft, signTestReport } from '../../../dev/fixtures/reports.ts';
+import {
+  createAssignedCase,
+  saveTestDraft,
+  signTestReport,
+} from '../../../dev/fixtures/reports.ts';
 import { uploadFiles, uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { TEST_PASSWORD } from '../../../dev/fixtures/users.ts';
 import {
@@ -14,9 +18,16 @@ import {
 } from '../../support/reportSteps.ts';
 import { expect, openApp, saveDraft, test } from './reportingTest.ts';
 
-test('signs a normal report without typing, then an addendum (acceptance checks 5 and 6)', async ({ page, server, tenant }) => {
-  const params = await createAssignedCase(server, tenant, { history: 'Cough for <2 weeks.' });
-  const getCase = () => tenant.staff.api.callRoute(caseRoutes.getCase, { params });
+test('signs a normal report without typing, then an addendum (acceptance checks 5 and 6)', async ({
+  page,
+  server,
+  tenant,
+}) => {
+  const params = await createAssignedCase(server, tenant, {
+    history: 'Cough for <2 weeks.',
+  });
+  const getCase = () =>
+    tenant.staff.api.callRoute(caseRoutes.getCase, { params });
   await openApp(page, tenant.radiologist, `cases/${params.id}/report`);
   await chooseBestTemplate(page);
   expect(await getCase()).toMatchObject({ status: 'in_progress' });
@@ -29,25 +40,41 @@ test('signs a normal report without typing, then an addendum (acceptance checks 
   await submitSigningPassword(page);
 
   const report = getSignedReport(page);
-  await expect(report).toContainText(/Version 1.*Cough for <2 weeks\..*Normal CT of the chest\.Signed by Amara Okafor/);
+  await expect(report).toContainText(
+    /Version 1.*Cough for <2 weeks\..*Normal CT of the chest\.Signed by Amara Okafor/,
+  );
   await expect(getReportEditor(page)).toHaveCount(0);
-  expect(await getCase()).toMatchObject({ status: 'final', finalizedAt: expect.any(String) });
+  expect(await getCase()).toMatchObject({
+    status: 'final',
+    finalizedAt: expect.any(String),
+  });
   const [, originalText] = (await report.textContent()).split('Version 1');
 
   await page.getByRole('button', { name: 'Add addendum' }).click();
   await page.getByLabel('Addendum text').fill('A granuloma of <3 mm.');
   await page.reload();
-  await expect(page.getByLabel('Addendum text')).toHaveValue('A granuloma of <3 mm.');
+  await expect(page.getByLabel('Addendum text')).toHaveValue(
+    'A granuloma of <3 mm.',
+  );
   await page.getByRole('button', { name: 'Sign addendum' }).click();
   await submitSigningPassword(page);
-  await expect(report).toContainText(/Version 2.*A granuloma of <3 mm\..*Clinical history/);
+  await expect(report).toContainText(
+    /Version 2.*A granuloma of <3 mm\..*Clinical history/,
+  );
   await expect(report).toContainText(originalText);
 });
 
-test('shows staff each signed version and never the draft @desktop', async ({ page, tenant, draft, openSecondBrowser }) => {
+test('shows staff each signed version and never the draft @desktop', async ({
+  page,
+  tenant,
+  draft,
+  openSecondBrowser,
+}) => {
   const staffPage = await openSecondBrowser();
   await openApp(staffPage, tenant.staff, draft.path);
-  await expect(staffPage.getByText('The report hasn’t been signed yet.')).toBeVisible();
+  await expect(
+    staffPage.getByText('The report hasn’t been signed yet.'),
+  ).toBeVisible();
 
   await draft.openEditor(page);
   const dialog = await openSigningDialog(page);
@@ -57,14 +84,23 @@ test('shows staff each signed version and never the draft @desktop', async ({ pa
   await expect(dialog).toBeHidden();
   await typeInSection(page, 'Findings', ' Revised.');
   await saveDraft(page);
-  await expect(getSignedReport(staffPage, 'Preliminary')).toContainText('The lungs are clear.Impression');
+  await expect(getSignedReport(staffPage, 'Preliminary')).toContainText(
+    'The lungs are clear.Impression',
+  );
 
   await signReport(page);
-  await expect(getSignedReport(staffPage)).toContainText('The lungs are clear. Revised.');
-  await expect(staffPage.getByRole('button', { name: 'Add addendum' })).toHaveCount(0);
+  await expect(getSignedReport(staffPage)).toContainText(
+    'The lungs are clear. Revised.',
+  );
+  await expect(
+    staffPage.getByRole('button', { name: 'Add addendum' }),
+  ).toHaveCount(0);
 });
 
-test('warns without blocking, but refuses unacknowledged images @phone', async ({ page, tenant }) => {
+test('warns without blocking, but refuses unacknowledged images @phone', async ({
+  page,
+  tenant,
+}) => {
   const [lateFile, ...files] = buildTestStudy().files;
   const { id } = await uploadTestStudy(tenant, files, { bodyPart: 'Left hip' });
   await saveTestDraft(
@@ -88,11 +124,17 @@ test('warns without blocking, but refuses unacknowledged images @phone', async (
   await expect(getSignedReport(page)).toContainText('AI-suggestedCyst.');
 });
 
-test('withdraws a report that was entered in error @desktop', async ({ page, tenant, draft }) => {
+test('withdraws a report that was entered in error @desktop', async ({
+  page,
+  tenant,
+  draft,
+}) => {
   await signTestReport(tenant.radiologist, draft.caseId);
   await openApp(page, tenant.radiologist, draft.path);
   await page.getByRole('button', { name: 'Add addendum' }).click();
-  await page.getByLabel('Addendum text').fill('These are another patient’s images.');
+  await page
+    .getByLabel('Addendum text')
+    .fill('These are another patient’s images.');
   await page.getByRole('checkbox', { name: 'Entered in error' }).click();
   await page.getByRole('button', { name: 'Sign addendum' }).click();
   await expect(page.getByRole('dialog')).toContainText('This can’t be undone.');

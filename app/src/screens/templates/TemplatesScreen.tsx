@@ -46,7 +46,7 @@ export function TemplatesScreen({
       }>
       <PagedList
         label={t('templates.title')}
-        query={{ ...templatesQuery, data: matches } as typeof templatesQuery}
+        query={{ ...templatesQuery, data: matches }}
         emptyState={
           <EmptyState
             icon={FileText}

@@ -14,8 +14,8 @@ const CONTROL_CHARACTERS = /(?!\s)\p{Cc}/gu;
 
 interface OpenElement {
   style: ElementStyle;
-  /** The number of blocks before the element's start tag. */
-  blockCount: number;
+  /** The number of blocks before the element's start tag, if it has one. */
+  blockCount?: number;
   isHeading?: boolean;
   isPreformatted?: boolean;
   isInTableCell?: boolean;
@@ -24,7 +24,7 @@ interface OpenElement {
   listItem?: { number?: number; hasBlock?: boolean };
 }
 
-const ROOT_ELEMENT: OpenElement = { style: PLAIN_STYLE, blockCount: 0 };
+const ROOT_ELEMENT: OpenElement = { style: PLAIN_STYLE };
 
 export class ElementDepthError extends Error {}
 
@@ -40,7 +40,11 @@ class BlockCollector {
     return this.elements.at(-1) ?? ROOT_ELEMENT;
   }
 
-  onopentag(tagName: string, attributes: Record<string, string>): void {
+  onopentag(
+    tagName: string,
+    attributes: Record<string, string>,
+    isImplied: boolean,
+  ): void {
     if (this.elements.length >= MAX_ELEMENT_DEPTH) {
       throw new ElementDepthError(`element depth exceeds ${MAX_ELEMENT_DEPTH}`);
     }
@@ -48,7 +52,7 @@ class BlockCollector {
     const element: OpenElement = {
       ...this.element,
       style: computeElementStyle(this.element.style, tagName, attributes),
-      blockCount: this.blocks.length,
+      blockCount: isImplied ? undefined : this.blocks.length,
     };
     this.elements.push(element);
     if (element.style.isHidden) return;
@@ -70,8 +74,8 @@ class BlockCollector {
     } else if (tagName === 'td' || tagName === 'th') {
       element.isInTableCell = true;
       if (element.tableRow && element.tableRow.cellCount++ > 0) {
- this.appendText(' | ', []);
-}
+        this.appendText(' | ', []);
+      }
     } else if (tagName === 'br') {
       this.appendText('\n', element.style.marks);
     }

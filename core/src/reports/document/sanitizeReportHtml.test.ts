@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { convertToPlainText, createParagraphs } from './blocks.ts';
 import { formatRunText } from './formatRunText.ts';
@@ -21,13 +21,21 @@ test.each([
 });
 
 test.each([
-  ['an unescaped comparison', 'Nodes <5 mm, ratio > 2', '<p>Nodes &lt;5 mm, ratio &gt; 2</p>'],
+  [
+    'an unescaped comparison',
+    'Nodes <5 mm, ratio > 2',
+    '<p>Nodes &lt;5 mm, ratio &gt; 2</p>',
+  ],
   [
     'scripts, handlers and links',
     '<p onclick="f()">A<script>f()</script><img src=x onerror=f()> <a href="javascript:f()">B</a><svg onload=f()><text>C</text></svg></p>',
     '<p>A B</p>',
   ],
-  ["TipTap's list items", '<ol><li><p>A</p></li><li><p></p></li></ol>', '<ol><li>A</li><li></li></ol>'],
+  [
+    "TipTap's list items",
+    '<ol><li><p>A</p></li><li><p></p></li></ol>',
+    '<ol><li>A</li><li></li></ol>',
+  ],
   [
     "a WebView's blocks",
     '<div><b>A</b>&nbsp;</div><div><br></div><p><ul><li>B</li></ul></p>C',
@@ -40,7 +48,10 @@ test.each([
   ],
   [
     "Word's lists",
-    buildWordListItem('1.', 'A') + buildWordListItem('2.', 'B') + buildWordListItem('·', 'C', 'Symbol') + buildWordListItem('b)', 'D'),
+    buildWordListItem('1.', 'A') +
+      buildWordListItem('2.', 'B') +
+      buildWordListItem('·', 'C', 'Symbol') +
+      buildWordListItem('b)', 'D'),
     '<ol><li>A</li><li>B</li></ol><ul><li>C</li></ul><p>b) D</p>',
   ],
   [
@@ -70,13 +81,33 @@ test.each([
 
 test('writes only allowed tags, and is idempotent', () => {
   const tagName = fc.constantFrom(
-    ...'p div h1 ul ol li b sup br pre table tr td script svg textarea img mark'.split(' '),
+    ...'p div h1 ul ol li b sup br pre table tr td script svg textarea img mark'.split(
+      ' ',
+    ),
   );
-  const attribute = fc.constantFrom('', ' onerror=f()', ' start="2>"', ' start=7', ' data-ai-suggested', ' style="mso-list:Ignore"');
+  const attribute = fc.constantFrom(
+    '',
+    ' onerror=f()',
+    ' start="2>"',
+    ' start=7',
+    ' data-ai-suggested',
+    ' style="mso-list:Ignore"',
+  );
   const token = fc.oneof(
     fc.tuple(tagName, attribute).map(([name, text]) => `<${name}${text}>`),
     tagName.map((name) => `</${name}>`),
-    fc.constantFrom('<', '>', '&lt;', '&amp;', '&nbsp;', ' ', '\n', '<!--', '-->', '1.'),
+    fc.constantFrom(
+      '<',
+      '>',
+      '&lt;',
+      '&amp;',
+      '&nbsp;',
+      ' ',
+      '\n',
+      '<!--',
+      '-->',
+      '1.',
+    ),
     fc.string({ maxLength: 4 }),
   );
   fc.assert(
@@ -91,10 +122,15 @@ test('writes only allowed tags, and is idempotent', () => {
 
 test('keeps every word of plain text', () => {
   fc.assert(
-    fc.property(fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })), (text) => {
-      const blocks = parseReportHtml(serializeBlocks(createParagraphs(text)));
-      expect(convertToPlainText(blocks).match(/\S+/g)).toEqual(text.match(/\S+/g));
-    }),
+    fc.property(
+      fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })),
+      (text) => {
+        const blocks = parseReportHtml(serializeBlocks(createParagraphs(text)));
+        expect(convertToPlainText(blocks).match(/\S+/g)).toEqual(
+          text.match(/\S+/g),
+        );
+      },
+    ),
   );
 });
 

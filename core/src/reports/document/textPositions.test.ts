@@ -33,15 +33,55 @@ test.each([
 });
 
 test.each([
-  ['text typed before it', '#Findings\nLiver.| Spleen.', '#History\nPain.\n#Findings\nNew.\nLungs. Liver.| Spleen.', true],
-  ['the same words in another section', '#Findings\nNormal.\n#Impression\nNormal.|', '#Findings\nNormal.\n#Impression\nNormal.|', true],
+  [
+    'text typed before it',
+    '#Findings\nLiver.| Spleen.',
+    '#History\nPain.\n#Findings\nNew.\nLungs. Liver.| Spleen.',
+    true,
+  ],
+  [
+    'the same words in another section',
+    '#Findings\nNormal.\n#Impression\nNormal.|',
+    '#Findings\nNormal.\n#Impression\nNormal.|',
+    true,
+  ],
   ['an empty paragraph', '#Findings\nA\n|\nB', '#Findings\nA\n|\nB', true],
-  ['a selected field', '#Findings\nA |[size]| mm', '#Findings\nA |[size]| mm', true],
-  ['a field that has been filled', '#Findings\nA |[size]| mm', '#Findings\nA |8 mm', true],
-  ['selected words', '#Findings\nA |large| mass', '#Findings\nA large| mass', true],
-  ['deleted text', '#Technique\nOld.|\n#Findings\nA', '#Technique\nNew.|\n#Findings\nA', false],
-  ['a deleted section', '#Technique\nOld.|', '#Findings\nA|\n#Impression\nB', false],
-  ['no cursor', '#Findings\nA\n#Impression\nB', '#Findings\nA|\n#Impression\nB', false],
+  [
+    'a selected field',
+    '#Findings\nA |[size]| mm',
+    '#Findings\nA |[size]| mm',
+    true,
+  ],
+  [
+    'a field that has been filled',
+    '#Findings\nA |[size]| mm',
+    '#Findings\nA |8 mm',
+    true,
+  ],
+  [
+    'selected words',
+    '#Findings\nA |large| mass',
+    '#Findings\nA large| mass',
+    true,
+  ],
+  [
+    'deleted text',
+    '#Technique\nOld.|\n#Findings\nA',
+    '#Technique\nNew.|\n#Findings\nA',
+    false,
+  ],
+  [
+    'a deleted section',
+    '#Technique\nOld.|',
+    '#Findings\nA|\n#Impression\nB',
+    false,
+  ],
+  [
+    'no cursor',
+    '#Findings\nA\n#Impression\nB',
+    '#Findings\nA|\n#Impression\nB',
+    false,
+  ],
 ])('resolves a remembered cursor with %s', (_name, before, after, isExact) => {
   const { blocks, selection: range } = parseEditorText(after);
   const point = describeSelection(parseEditorText(before));

@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { reportRoutes } from '@sagitta/core/reports/routes.ts';
-import { createAssignedCase, prepareSignature } from '../../../../../dev/fixtures/reports.ts';
-import { expect, test as apiTest } from '../../../../../tests/support/apiTest.ts';
+import {
+  createAssignedCase,
+  prepareSignature,
+} from '../../../../../dev/fixtures/reports.ts';
+import {
+  expect,
+  test as apiTest,
+} from '../../../../../tests/support/apiTest.ts';
 import { ApiError } from '../../../services/api/ApiError.ts';
 import { DraftSession } from './DraftSession.ts';
 import { getSaveStatus } from './draftState.ts';
@@ -31,7 +37,10 @@ const test = apiTest.extend({
         const session = new DraftSession({
           createEditorId: randomUUID,
           api: Object.fromEntries(
-            ['openDraft', 'getDraft', 'saveDraft', 'signReport'].map((name) => [name, createCall(name)]),
+            ['openDraft', 'getDraft', 'saveDraft', 'signReport'].map((name) => [
+              name,
+              createCall(name),
+            ]),
           ),
           localDrafts: {
             listRecords: async () => [...device.records.values()].reverse(),
@@ -57,7 +66,9 @@ function saveText(session, text) {
   return session.saveNow();
 }
 
-test('keeps a local copy only while the server lacks an edit', async ({ device }) => {
+test('keeps a local copy only while the server lacks an edit', async ({
+  device,
+}) => {
   const session = await device.openSession();
   device.network = 'offline';
   await saveText(session, 'one');
@@ -68,7 +79,9 @@ test('keeps a local copy only while the server lacks an edit', async ({ device }
   expect(device.records.size).toBe(0);
 });
 
-test('reports text that neither the server nor the device stored', async ({ device }) => {
+test('reports text that neither the server nor the device stored', async ({
+  device,
+}) => {
   const session = await device.openSession();
   Object.assign(device, { network: 'offline', isStorageFull: true });
   await saveText(session, 'one');
@@ -86,7 +99,9 @@ test('stays unsynced after an edit made during a save', async ({ device }) => {
   expect(await device.getServerHtml()).toBe('<p>one two</p>');
 });
 
-test('recognizes its own unconfirmed save across two offline restarts', async ({ device }) => {
+test('recognizes its own unconfirmed save across two offline restarts', async ({
+  device,
+}) => {
   const first = await device.openSession();
   device.network = 'losesResponses';
   await saveText(first, 'one');
@@ -105,7 +120,9 @@ test('recognizes its own unconfirmed save across two offline restarts', async ({
   expect(device.records.size).toBe(0);
 });
 
-test('offers the second of two local drafts as a conflict', async ({ device }) => {
+test('offers the second of two local drafts as a conflict', async ({
+  device,
+}) => {
   const tabs = [await device.openSession(), await device.openSession()];
   device.network = 'offline';
   for (const [index, tab] of tabs.entries()) {
@@ -114,7 +131,9 @@ test('offers the second of two local drafts as a conflict', async ({ device }) =
   }
   device.network = 'online';
   const session = await device.openSession();
-  await expect.poll(() => session.state.conflict?.bodyHtml).toBe('<p>tab 1</p>');
+  await expect
+    .poll(() => session.state.conflict?.bodyHtml)
+    .toBe('<p>tab 1</p>');
   expect(session.getContent().bodyHtml).toBe('<p>tab 0</p>');
 
   await session.resolveConflict('server');
@@ -122,32 +141,47 @@ test('offers the second of two local drafts as a conflict', async ({ device }) =
   expect(device.records.size).toBe(0);
 });
 
-test("takes over another editor's save when it has no edits of its own", async ({ device }) => {
+test("takes over another editor's save when it has no edits of its own", async ({
+  device,
+}) => {
   const session = await device.openSession();
   await saveText(await device.openSession(), 'elsewhere');
   await session.refreshDraft();
   expect(session.getContent().bodyHtml).toBe('<p>elsewhere</p>');
 });
 
-test('signs only the reviewed text, and continues after a lost response', async ({ device }) => {
+test('signs only the reviewed text, and continues after a lost response', async ({
+  device,
+}) => {
   const session = await device.openSession();
-  const fields = { ...(await device.prepareSignature()), status: 'preliminary' };
+  const fields = {
+    ...(await device.prepareSignature()),
+    status: 'preliminary',
+  };
   session.recordEdit(() => '<p>one two</p>');
   expect(await session.signReport('<p>one</p>', fields)).toBeNull();
 
   device.network = 'losesResponses';
-  await expect(session.signReport('<p>one two</p>', fields)).rejects.toMatchObject({ code: 'timeout' });
+  await expect(
+    session.signReport('<p>one two</p>', fields),
+  ).rejects.toMatchObject({ code: 'timeout' });
   device.network = 'online';
   await saveText(session, 'one two three');
   expect(await device.getServerHtml()).toBe('<p>one two three</p>');
 });
 
-test('offers both versions when a signature has a stale draftRevision', async ({ device }) => {
+test('offers both versions when a signature has a stale draftRevision', async ({
+  device,
+}) => {
   const session = await device.openSession();
   await saveText(session, 'here');
   await saveText(await device.openSession(), 'elsewhere');
   const fields = { ...(await device.prepareSignature()), status: 'final' };
-  await expect(session.signReport('<p>here</p>', fields)).rejects.toMatchObject({ code: 'draft_conflict' });
-  await expect.poll(() => session.state.conflict?.bodyHtml).toBe('<p>elsewhere</p>');
+  await expect(session.signReport('<p>here</p>', fields)).rejects.toMatchObject(
+    { code: 'draft_conflict' },
+  );
+  await expect
+    .poll(() => session.state.conflict?.bodyHtml)
+    .toBe('<p>elsewhere</p>');
   expect(session.getContent().bodyHtml).toBe('<p>here</p>');
 });

@@ -20,7 +20,8 @@ let allowPageUnload: (() => void) | undefined;
 function saveAllDrafts(): Promise<unknown> {
   return Promise.all(
     [...sessionsByCaseId.values()].map((session) =>
- isRefused(session.state) ? session.saveLocally() : session.saveNow()),
+      isRefused(session.state) ? session.saveLocally() : session.saveNow(),
+    ),
   );
 }
 

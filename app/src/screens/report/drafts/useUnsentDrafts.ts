@@ -24,7 +24,11 @@ export function useUnsentDrafts(
       const session = findDraftSession(caseId);
       await session?.saveLocally();
       // A signature whose response was lost leaves its session unsynced.
-      if (session && !session.state.isSynced && isSigned(session.getContent())) {
+      if (
+        session &&
+        !session.state.isSynced &&
+        isSigned(session.getContent())
+      ) {
         closeDraftSession(caseId);
       }
       const unsentDrafts: LocalDraft[] = [];

@@ -16,7 +16,11 @@ function formatResult({ label, text }: MeasurementSummary): string {
   return `${label} ${text}`.trim();
 }
 
-function formatImageReference({ seriesNumber, seriesDescription, imageNumber }: MeasurementSummary): string {
+function formatImageReference({
+  seriesNumber,
+  seriesDescription,
+  imageNumber,
+}: MeasurementSummary): string {
   return i18next.t('report.editor.imageReference', {
     series: seriesNumber ?? seriesDescription,
     image: imageNumber,
@@ -29,12 +33,19 @@ interface MeasurementStripProps {
 }
 
 /** One button per measurement or key image, newest first. */
-export function MeasurementStrip({ caseId, editor }: MeasurementStripProps): ReactNode {
+export function MeasurementStrip({
+  caseId,
+  editor,
+}: MeasurementStripProps): ReactNode {
   const { t } = useTranslation();
   const measurements = useMeasurementSummaries(caseId);
   if (measurements.length === 0) return null;
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="always" style={styles.strip} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      style={styles.strip}
+      contentContainerStyle={styles.content}>
       {[...measurements].reverse().map((measurement) => {
         const result = formatResult(measurement);
         const reference = formatImageReference(measurement);

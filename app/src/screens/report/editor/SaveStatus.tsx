@@ -10,7 +10,11 @@ import { Callout } from '../../../components/Callout.tsx';
 import { Chip } from '../../../components/Chip.tsx';
 import type { Tone } from '../../../constants/theme.ts';
 import { getErrorMessage } from '../../../utils/errorMessages.ts';
-import { getSaveStatus, isRefused, type SaveStatus } from '../drafts/draftState.ts';
+import {
+  getSaveStatus,
+  isRefused,
+  type SaveStatus,
+} from '../drafts/draftState.ts';
 import type { DraftProps } from './DraftProps.ts';
 
 const STATUS_CHIPS: Record<SaveStatus, { tone: Tone; icon: LucideIcon }> = {

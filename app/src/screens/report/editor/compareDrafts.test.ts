@@ -2,7 +2,9 @@ import { expect, test } from 'vitest';
 import { compareDrafts } from './compareDrafts.ts';
 
 const formatSegments = (segments) =>
-  segments.map(({ text, isDifferent }) => (isDifferent ? `{${text}}` : text)).join('');
+  segments
+    .map(({ text, isDifferent }) => (isDifferent ? `{${text}}` : text))
+    .join('');
 
 test('marks only the words that the other version lacks', () => {
   const { local, server } = compareDrafts(
@@ -10,16 +12,25 @@ test('marks only the words that the other version lacks', () => {
     '<p>None.</p><h2>Findings</h2><p>A small nodule.</p><p>Clear.</p>',
   );
   expect(formatSegments(local)).toBe('None. {CT of 2025.\n}Findings\nClear.');
-  expect(formatSegments(server)).toBe('None.\nFindings\n{A small nodule.\n}Clear.');
+  expect(formatSegments(server)).toBe(
+    'None.\nFindings\n{A small nodule.\n}Clear.',
+  );
 });
 
 test('shortens unchanged text to the context of a difference', () => {
-  const { local } = compareDrafts('<p>1 2 3 4 5 6 7 8 left</p>', '<p>1 2 3 4 5 6 7 8 right</p>');
+  const { local } = compareDrafts(
+    '<p>1 2 3 4 5 6 7 8 left</p>',
+    '<p>1 2 3 4 5 6 7 8 right</p>',
+  );
   expect(formatSegments(local)).toBe('… 3 4 5 6 7 8 {left}');
 });
 
 test('shows unrelated long texts whole', () => {
   const { local, server } = compareDrafts('a '.repeat(2000), 'b '.repeat(2000));
-  expect(local).toEqual([{ text: 'a '.repeat(2000).trim(), isDifferent: true }]);
-  expect(server).toEqual([{ text: 'b '.repeat(2000).trim(), isDifferent: true }]);
+  expect(local).toEqual([
+    { text: 'a '.repeat(2000).trim(), isDifferent: true },
+  ]);
+  expect(server).toEqual([
+    { text: 'b '.repeat(2000).trim(), isDifferent: true },
+  ]);
 });

@@ -14,13 +14,23 @@ export interface TextSegment {
 
 /** Each word keeps the whitespace after it, which on its own would match anywhere. */
 function splitWords(html: string): string[] {
-  return convertToPlainText(parseReportHtml(html)).concat('\n').match(/\S+\s*/g) ?? [];
+  return (
+    convertToPlainText(parseReportHtml(html))
+      .concat('\n')
+      .match(/\S+\s*/g) ?? []
+  );
 }
 
-function shortenWords(words: string[], isFirst: boolean, isLast: boolean): string[] {
+function shortenWords(
+  words: string[],
+  isFirst: boolean,
+  isLast: boolean,
+): string[] {
   const head = isFirst && !isLast ? [] : words.slice(0, CONTEXT_WORD_COUNT);
   const tail = isLast ? [] : words.slice(-CONTEXT_WORD_COUNT);
-  return head.length + tail.length < words.length ? [...head, '… ', ...tail] : words;
+  return head.length + tail.length < words.length
+    ? [...head, '… ', ...tail]
+    : words;
 }
 
 /** Returns each version's text, with the words that the other one lacks. */
@@ -38,7 +48,10 @@ export function compareDrafts(
     { count: localWords.length, removed: false, added: true },
   ];
 
-  function listSegments(words: string[], omitted: 'added' | 'removed'): TextSegment[] {
+  function listSegments(
+    words: string[],
+    omitted: 'added' | 'removed',
+  ): TextSegment[] {
     let wordIndex = 0;
     return changes.flatMap((change, index) => {
       if (change[omitted]) return [];
@@ -48,7 +61,10 @@ export function compareDrafts(
         ? ownWords
         : shortenWords(ownWords, index === 0, index === changes.length - 1);
       const text = shownWords.join('');
-      return { text: wordIndex === words.length ? text.trimEnd() : text, isDifferent };
+      return {
+        text: wordIndex === words.length ? text.trimEnd() : text,
+        isDifferent,
+      };
     });
   }
   return {

@@ -114,7 +114,9 @@ function SigningWarnings({
   const { t } = useTranslation();
   const warnings = findSigningWarnings(
     parseReportHtml(bodyHtml),
-    caseDetail, useUnopenedSeries(caseDetail).map(formatSeriesName));
+    caseDetail,
+    useUnopenedSeries(caseDetail).map(formatSeriesName),
+  );
   if (warnings.length === 0) return null;
   return (
     <Callout tone="warning" title={t('report.warnings.title')}>
