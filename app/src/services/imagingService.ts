@@ -27,7 +27,9 @@ import { buildQueryKey } from './api/queryClient.ts';
 import { useCaseQuery } from './caseService.ts';
 import { frameDecoder, hasDesktopMemory } from './platform/frameDecoding';
 
-const FRAME_CACHE_BYTES = hasDesktopMemory ? 1e9 : 256e6;
+const FRAME_MEMORY_BYTES = hasDesktopMemory ? 1e9 : 256e6;
+/** The part left for frames that are being received or decoded. */
+const IN_FLIGHT_BYTES = 40e6;
 const MANIFEST_RETRY_MS = 5000;
 
 const frameTransport: FrameTransport = {
@@ -49,7 +51,7 @@ const frameTransport: FrameTransport = {
 };
 
 export const frameLoader = new FrameLoader(
-  new FrameCache(FRAME_CACHE_BYTES),
+  new FrameCache(FRAME_MEMORY_BYTES - IN_FLIGHT_BYTES),
   frameTransport,
   frameDecoder,
 );

@@ -1,7 +1,10 @@
 import type { Frame } from '@sagitta/core/imaging/frameFormat.ts';
 import type { Voi } from '@sagitta/core/imaging/lookupTable.ts';
+import type { Point } from './geometry/points.ts';
 import {
   getImageMatrix,
+  invertMatrix,
+  transformPoint,
   type Matrix,
   type Placement,
 } from './geometry/viewTransform.ts';
@@ -56,5 +59,16 @@ export function buildScene(
 export function getLosslessFrame(scene: Scene): Frame | null {
   return scene.content && !scene.content.frame.isPreview
     ? scene.content.frame
+    : null;
+}
+
+/** The image coordinates under a screen point, or null beside the image. */
+export function findImagePoint(
+  { matrix, image }: Scene,
+  screenPoint: Point,
+): Point | null {
+  const [x, y] = transformPoint(invertMatrix(matrix), screenPoint);
+  return x >= 0 && y >= 0 && x < image.columns && y < image.rows
+    ? [x, y]
     : null;
 }

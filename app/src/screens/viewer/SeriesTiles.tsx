@@ -73,8 +73,9 @@ export function SeriesTiles({
               isDeferred={isDeferred}
             />
             <Column grows={isList} style={!isList && styles.texts}>
-              <Text variant={isList ? 'rowTitle' : 'small'} numberOfLines={2}>
-                {name}
+              <Text variant={isList ? 'rowTitle' : 'small'} numberOfLines={3}>
+                {/* MR names differ at their ends, so they may wrap after an underscore. */}
+                {name.replaceAll('_', '_\u200B')}
               </Text>
               <Text variant={isList ? 'caption' : 'tab'} color="secondary">
                 {caption}

@@ -2,8 +2,9 @@ import { clampValue, type Point } from '../geometry/points.ts';
 import type { ViewportController } from '../ViewportController.ts';
 
 const BUTTON_SOURCES = ['leftButton', 'middleButton', 'rightButton'] as const;
-/** A trackpad's small deltas add up to this per frame. A wheel's notch is one frame, whatever its delta. */
+/** A trackpad's small deltas add up to this per frame. A wheel's notch is one frame. */
 const WHEEL_DELTA_PER_FRAME = 40;
+const WHEEL_DELTA_PER_NOTCH = 120;
 const WHEEL_PAUSE_MS = 150;
 const WHEEL_DELTA_PER_DOUBLING = 100;
 const MAX_ZOOM_DELTA = 30;
@@ -62,7 +63,12 @@ export function bindPointerEvents(
     const isAfterPause = event.timeStamp - lastWheelTime > WHEEL_PAUSE_MS;
     lastWheelTime = event.timeStamp;
     if (!isAfterPause && Math.abs(wheelDelta) < WHEEL_DELTA_PER_FRAME) return;
-    controller.scrollByFrames(Math.sign(wheelDelta));
+    // The browser merges the notches of one animation frame.
+    const notchCount = Math.max(
+      1,
+      Math.round(Math.abs(delta) / WHEEL_DELTA_PER_NOTCH),
+    );
+    controller.scrollByFrames(Math.sign(wheelDelta) * notchCount);
     wheelDelta = 0;
   }
 

@@ -42,7 +42,7 @@ const placements = fc.record({
 
 /** `locatePoint(view)` is the screen position of one random image point under `view`. */
 function checkProperty(check) {
-  fc.assert(
+  return fc.assert(
     fc.property(placements, fractions, (placement, [x, y]) => {
       const point = [x * placement.image.columns, y * placement.image.rows];
       const locatePoint = (view = placement.view) =>
@@ -104,7 +104,7 @@ test('pans any image point to the centre', () =>
   }));
 
 test("flips and rotates about the screen's axes, whatever came before", () =>
-  checkProperty(({ view, size: { width, height }, locatePoint }) => {
+  checkProperty(({ placement, view, size: { width, height }, locatePoint }) => {
     const [x, y] = locatePoint();
     expectSamePosition(locatePoint(flipView(view, 'horizontal')), [
       width - x,
@@ -114,7 +114,7 @@ test("flips and rotates about the screen's axes, whatever came before", () =>
       x,
       height - y,
     ]);
-    expectSamePosition(locatePoint(rotateView(view)), [
+    expectSamePosition(locatePoint(rotateView(placement)), [
       width / 2 - (y - height / 2),
       height / 2 + (x - width / 2),
     ]);

@@ -153,8 +153,14 @@ export function zoomToActualSize(placement: Placement): ViewTransform {
   return { ...view, zoom: view.zoom / getMagnification(placement) };
 }
 
-export function rotateView(view: ViewTransform): ViewTransform {
-  return { ...view, quarterTurns: (view.quarterTurns + 1) % 4 };
+/** A fitted image stays fitted, and any other keeps its magnification. */
+export function rotateView(placement: Placement): ViewTransform {
+  const view = {
+    ...placement.view,
+    quarterTurns: (placement.view.quarterTurns + 1) % 4,
+  };
+  const fitRatio = getFitScale(placement) / getFitScale({ ...placement, view });
+  return view.zoom === 1 ? view : { ...view, zoom: view.zoom * fitRatio };
 }
 
 /** Flips along the screen's axis, whatever the rotation. */

@@ -58,7 +58,7 @@ export const COMMANDS = {
   invert: defineViewportCommand(({ viewport }) => ({
     isInverted: !viewport.isInverted,
   })),
-  rotate: defineViewportCommand(({ view }) => ({ view: rotateView(view) })),
+  rotate: defineViewportCommand((scene) => ({ view: rotateView(scene) })),
   flipHorizontal: defineViewportCommand(({ view }) => ({
     view: flipView(view, 'horizontal'),
   })),

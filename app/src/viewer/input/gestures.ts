@@ -3,7 +3,7 @@ import { convertToWindow } from '@sagitta/core/imaging/lookupTable.ts';
 import { clampValue, subtractPoints, type Point } from '../geometry/points.ts';
 import { fitView, panView, zoomView } from '../geometry/viewTransform.ts';
 import { getScrubberIndex, isOnScrubber } from '../overlay/scrubber.ts';
-import { getLosslessFrame, type Scene } from '../scene.ts';
+import { findImagePoint, getLosslessFrame, type Scene } from '../scene.ts';
 import { scrollByFrames, scrollToFrame } from '../state/scrolling.ts';
 import {
   isMeasurementTool,
@@ -155,7 +155,7 @@ export function handleTap(
     store.setState({
       selectedMeasurementId: hitId === selectedMeasurementId ? null : hitId,
     });
-  } else if (isMeasuring) {
+  } else if (isMeasuring && findImagePoint(scene, start.point)) {
     pauseCine(viewer, scene);
     if (getLosslessFrame(scene)) addPoint(viewer, scene, tool, start.point);
   } else if (isDoubleTap) {

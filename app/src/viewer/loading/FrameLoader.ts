@@ -133,6 +133,8 @@ export class FrameLoader {
 
   /** Drops every frame and request, when the user or the tenant changes. */
   clear(): void {
+    clearTimeout(this.#prefetchTimer);
+    this.#prefetchTimer = undefined;
     this.#targets.clear();
     this.#requests.forEach((request) => this.#abortRequest(request));
     this.#startedSeriesIds.clear();

@@ -225,7 +225,7 @@ export function describeAnnotations(
   });
 }
 
-/** Where the slices of the other viewports cut this one. */
+/** Where the active viewport's slice cuts this one. A localizer shows every viewport's. */
 export function describeReferenceLines(
   state: ViewerState,
   scene: Scene,
@@ -238,6 +238,11 @@ export function describeReferenceLines(
         !plane ||
         !other ||
         getSpaceKey(other) !== getSpaceKey(scene.viewport)
+      )
+        return [];
+      if (
+        index !== state.activeIndex &&
+        scene.viewport.stack.kind !== 'localizer'
       )
         return [];
       // A localizer is a projection, so it has no slice position to show.

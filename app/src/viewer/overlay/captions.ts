@@ -2,18 +2,15 @@ import { isVoiWindow, type Voi } from '@sagitta/core/imaging/lookupTable.ts';
 import { getOrientationLetters } from '../geometry/orientationLetters.ts';
 import { getSlicePosition } from '../geometry/patientSpace.ts';
 import type { Point } from '../geometry/points.ts';
-import {
-  getMagnification,
-  invertMatrix,
-  transformPoint,
-} from '../geometry/viewTransform.ts';
+import { getMagnification } from '../geometry/viewTransform.ts';
 import {
   formatDecimal,
   formatModalityValue,
   formatPixel,
 } from '../measuring/measurementTexts.ts';
 import { readPixel } from '../measuring/pixelValues.ts';
-import { getLosslessFrame, type Scene } from '../scene.ts';
+import { findImagePoint, getLosslessFrame, type Scene } from '../scene.ts';
+import { isOffLinkedLevel } from '../state/scrolling.ts';
 import { formatSeriesName } from '../state/study.ts';
 import { getFrameMeasurements } from '../state/viewerState.ts';
 import type { TranslateText, Viewer } from '../Viewer.ts';
@@ -64,10 +61,8 @@ function formatHoveredPixel(
   hoverPoint: Point | null,
 ): string {
   const frame = getLosslessFrame(scene);
-  if (!frame || !hoverPoint) return '';
-  const [x, y] = transformPoint(invertMatrix(scene.matrix), hoverPoint);
-  const isInside = x >= 0 && y >= 0 && x < frame.columns && y < frame.rows;
-  const values = isInside && readPixel(frame, scene.image, [x, y]);
+  const point = hoverPoint && findImagePoint(scene, hoverPoint);
+  const values = frame && point && readPixel(frame, scene.image, point);
   return values ? formatPixel(translateText, scene.image, values) : '';
 }
 
@@ -162,6 +157,11 @@ export function describeCaptions(
     [
       'pixel',
       isDetailed && formatHoveredPixel(translateText, scene, hoverPoint),
+    ],
+    [
+      'offLevel',
+      isOffLinkedLevel(state, viewport) && translateText('offLevel'),
+      warning,
     ],
     ['lossy', image.isLossy && translateText('lossy'), warning],
     [

@@ -138,14 +138,16 @@ export function requestDisplay(
   }
   const stacks =
     state.stacksByCaseId[state.caseId] && state.stacksByCaseId[request.caseId];
-  store.setState({ pendingRequest: stacks ? null : request });
-  if (!stacks) return;
-
   const frameKey = request.frame ? getFrameKey(request.frame) : '';
-  const stack = stacks.find(
+  const stack = stacks?.find(
     ({ id, indexesByKey }) =>
       id === request.seriesId || indexesByKey.has(frameKey),
   );
+  // A late series or frame is missing until the manifest has been refetched.
+  const isAvailable = stacks && (stack || !(request.seriesId ?? request.frame));
+  store.setState({ pendingRequest: isAvailable ? null : request });
+  if (!isAvailable) return;
+
   if (isPrior) {
     showComparison(store, stacks, stack);
   } else if (stack) {

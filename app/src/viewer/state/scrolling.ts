@@ -8,6 +8,7 @@ import {
 import { clampValue } from '../geometry/points.ts';
 import type { Stack } from './study.ts';
 import {
+  getActiveViewport,
   getCurrentFrame,
   type ViewerState,
   type ViewerStore,
@@ -15,6 +16,7 @@ import {
 } from './viewerState.ts';
 
 const POSITION_TOLERANCE_MM = 0.01;
+const LEVEL_TOLERANCE_MM = 5;
 
 /** Positions are comparable only within one frame of reference of one study. */
 export function getSpaceKey(viewport: ViewportState): string {
@@ -48,26 +50,59 @@ function findNearestIndexes(
   return indexes;
 }
 
-/** Moves `follower` to the position of `leader`, if the two can be linked. */
-export function followViewport(
+/** The position of `leader` in the coordinates of `follower`, or null if the two aren't linked. */
+function getLinkedPoint(
   { isLinked, linkAnchors }: ViewerState,
   leader: ViewportState,
   follower: ViewportState,
-): ViewportState {
+): Vector3 | null {
   const leaderPlane = getCurrentFrame(leader).plane;
   const followerPlane = getCurrentFrame(follower).plane;
-  if (!isLinked || !leaderPlane || !followerPlane) return follower;
+  if (!isLinked || !leaderPlane || !followerPlane) return null;
   if (follower.isPlaying || !arePlanesParallel(leaderPlane, followerPlane))
-    return follower;
-  let point = leaderPlane.center;
-  if (getSpaceKey(leader) !== getSpaceKey(follower)) {
-    const leaderAnchor = linkAnchors[getSpaceKey(leader)];
-    const followerAnchor = linkAnchors[getSpaceKey(follower)];
-    if (!leaderAnchor || !followerAnchor) return follower;
-    point = addVectors(addVectors(point, leaderAnchor, -1), followerAnchor);
-  }
+    return null;
+  if (getSpaceKey(leader) === getSpaceKey(follower)) return leaderPlane.center;
+  const leaderAnchor = linkAnchors[getSpaceKey(leader)];
+  const followerAnchor = linkAnchors[getSpaceKey(follower)];
+  if (!leaderAnchor || !followerAnchor) return null;
+  return addVectors(
+    addVectors(leaderPlane.center, leaderAnchor, -1),
+    followerAnchor,
+  );
+}
+
+/** Whether a linked viewport is off the active one's level, as when its series ends earlier. */
+export function isOffLinkedLevel(
+  state: ViewerState,
+  follower: ViewportState,
+): boolean {
+  const leader = getActiveViewport(state);
+  const point = leader && getLinkedPoint(state, leader, follower);
+  const { plane, sliceThickness } = getCurrentFrame(follower);
+  if (
+    !point ||
+    !plane ||
+    leader.stack.kind !== 'diagnostic' ||
+    follower.stack.kind !== 'diagnostic'
+  )
+    return false;
+  return (
+    Math.abs(getPlaneDistance(plane, point)) >
+    Math.max(sliceThickness ?? 0, LEVEL_TOLERANCE_MM)
+  );
+}
+
+/** Moves `follower` to the position of `leader`, if the two are linked. */
+export function followViewport(
+  state: ViewerState,
+  leader: ViewportState,
+  follower: ViewportState,
+): ViewportState {
+  const point = getLinkedPoint(state, leader, follower);
+  const followerPlane = getCurrentFrame(follower).plane;
+  if (!point || !followerPlane) return follower;
   const { stack } = follower;
-  const indexes = findNearestIndexes(stack, leaderPlane, point);
+  const indexes = findNearestIndexes(stack, followerPlane, point);
   // A series of several phases or b-values stays in the volume that it shows.
   const volumeIndex =
     indexes.length > 1

@@ -11,7 +11,11 @@ import {
   setViewportCount,
 } from './arrangement.ts';
 import { advanceCine } from './cine.ts';
-import { linkAtCurrentFrames, scrollToFrame } from './scrolling.ts';
+import {
+  isOffLinkedLevel,
+  linkAtCurrentFrames,
+  scrollToFrame,
+} from './scrolling.ts';
 import { createViewerStore } from './viewerState.ts';
 
 const CORONAL = [
@@ -79,11 +83,24 @@ test("links a prior only at the reader's offset, which survives scrolling past i
   scrollToFrame(store, 1, 2);
   expect(getFrameIndexes(store)).toEqual([10, 2]);
   linkAtCurrentFrames(store, 1);
+  const isPriorOffLevel = () =>
+    isOffLinkedLevel(store.getState(), store.getState().viewports[1]);
+  store.setState({ activeIndex: 0 });
   scrollToFrame(store, 0, 39);
+  expect(isPriorOffLevel()).toBe(true);
   scrollToFrame(store, 0, 16);
+  expect(isPriorOffLevel()).toBe(false);
   expect(getFrameIndexes(store)).toEqual([16, 5]);
   closePrior(store, 'prior');
   expect(getFrameIndexes(store)).toEqual([16, undefined]);
+});
+
+test('shows a requested late series once the manifest has it', () => {
+  const [stack, lateStack] = [buildTestStack([0]), buildTestStack([0])];
+  const store = createPair(stack);
+  requestDisplay(store, { caseId: 'current', seriesId: lateStack.id });
+  setStudy(store, 'current', [stack, lateStack]);
+  expect(store.getState().viewports[0].stack).toBe(lateStack);
 });
 
 test('draws an axial slice across a coronal image at its level', () => {
