@@ -11,7 +11,8 @@ import {
   useMutation,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { uploadQueue } from '../store/uploadStore.ts';
+import { listUnfinishedUploads, uploadQueue } from '../store/uploadStore.ts';
+import { applyQueuedUploads } from '../upload/selection/destinations.ts';
 import type { SelectedStudy } from '../upload/selection/groupStudies.ts';
 import { showErrorToast } from '../utils/toasts.ts';
 import {
@@ -42,7 +43,13 @@ export function useStudyMatchesQuery(
     uploadRoutes.findStudyMatches,
     { body: { locationId, studyInstanceUid, accessionNumber, patient } },
     // A refetch could change the preselected option under the user's finger.
-    { enabled: Boolean(locationId), gcTime: 0, staleTime: 'static' },
+    {
+      enabled: Boolean(locationId),
+      gcTime: 0,
+      staleTime: 'static',
+      select: (matches) =>
+        applyQueuedUploads(matches, studyInstanceUid, listUnfinishedUploads()),
+    },
   );
 }
 

@@ -50,6 +50,10 @@ export function startUpload(target: UploadTarget, study: SelectedStudy): void {
   publishUploads();
 }
 
+export function listUnfinishedUploads(): UploadSnapshot[] {
+  return useUploadStore.getState().uploads.filter(isUploadUnfinished);
+}
+
 /** The uploads of the current tenant, oldest first. */
 export function useUploads(): UploadSnapshot[] {
   const tenantId = useSessionStore((session) => session.tenantId);

@@ -44,6 +44,7 @@ export type UploadPhase =
 export interface UploadTarget {
   tenantId: string;
   caseSummary: CaseSummary;
+  studyInstanceUid: string;
 }
 
 export interface FileSummary {

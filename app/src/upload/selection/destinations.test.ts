@@ -1,5 +1,9 @@
 import { expect, test } from 'vitest';
-import { findDefaultDestination, listDestinations } from './destinations.ts';
+import {
+  applyQueuedUploads,
+  findDefaultDestination,
+  listDestinations,
+} from './destinations.ts';
 
 const FILE_PATIENT = {
   name: 'Lindqvist^Ada',
@@ -109,3 +113,16 @@ test.each([
     );
   },
 );
+
+test("offers a queued study's case to that study only", () => {
+  const caseSummary = buildOrder('queued');
+  const matches = { existingCase: null, patients, openOrders: [caseSummary] };
+  const targets = [{ caseSummary, studyInstanceUid: '1.2' }];
+  expect(applyQueuedUploads(matches, '1.2', targets).existingCase).toBe(
+    caseSummary,
+  );
+  expect(applyQueuedUploads(matches, '1.3', targets)).toEqual({
+    ...matches,
+    openOrders: [],
+  });
+});

@@ -5,6 +5,7 @@ import {
   type DemographicField,
 } from '@sagitta/core/uploads/demographics.ts';
 import type { StudyMatches } from '@sagitta/core/uploads/schemas.ts';
+import type { UploadTarget } from '../queue/types.ts';
 import type { SelectedStudy } from './groupStudies.ts';
 
 /** Where a study's files go. Without `caseSummary`, a case is created for them. */
@@ -22,6 +23,24 @@ export interface Destination {
 }
 
 type Study = Pick<SelectedStudy, 'patient' | 'order'>;
+
+/** Until its first file arrives, the server takes a queued study's case for an open order. */
+export function applyQueuedUploads(
+  matches: StudyMatches,
+  studyInstanceUid: string,
+  targets: UploadTarget[],
+): StudyMatches {
+  const getQueuedStudyUid = ({ id }: CaseSummary): string | undefined =>
+    targets.find(({ caseSummary }) => caseSummary.id === id)?.studyInstanceUid;
+  return {
+    ...matches,
+    existingCase:
+      matches.openOrders.find(
+        (order) => getQueuedStudyUid(order) === studyInstanceUid,
+      ) ?? matches.existingCase,
+    openOrders: matches.openOrders.filter((order) => !getQueuedStudyUid(order)),
+  };
+}
 
 /** Best first. A study that has a case can go nowhere else. */
 export function listDestinations(

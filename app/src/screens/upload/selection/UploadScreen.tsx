@@ -21,7 +21,10 @@ import type { ScreenProps } from '../../../navigation/types.ts';
 import { useCaseQuery } from '../../../services/caseService.ts';
 import { usePatientQuery } from '../../../services/patientService.ts';
 import { useMember } from '../../../store/memberContext.ts';
-import { startUpload } from '../../../store/uploadStore.ts';
+import {
+  listUnfinishedUploads,
+  startUpload,
+} from '../../../store/uploadStore.ts';
 import {
   exceedsCaseLimits,
   type SelectedStudy,
@@ -107,11 +110,14 @@ function UploadContent({
   const { studies, scanProgress } = selection;
   const releaseGuard = useUnsavedChangesGuard(studies.length > 0);
 
+  const caseStudyUid =
+    caseDetail?.studyInstanceUid ??
+    listUnfinishedUploads().find(
+      ({ caseSummary }) => caseSummary.id === caseDetail?.id,
+    )?.studyInstanceUid;
+
   function getObstacle(study: SelectedStudy): string | undefined {
-    if (
-      (caseDetail?.studyInstanceUid ?? study.studyInstanceUid) !==
-      study.studyInstanceUid
-    ) {
+    if ((caseStudyUid ?? study.studyInstanceUid) !== study.studyInstanceUid) {
       return t('upload.otherStudy');
     }
     return exceedsCaseLimits(study) ? t('errors.case_too_large') : undefined;
@@ -134,7 +140,10 @@ function UploadContent({
   function handleCaseResolved(caseSummary: CaseSummary | undefined): void {
     // The form is gone if the user left the screen or signed out meanwhile.
     if (!caseSummary || !study || !destinationRef.current) return;
-    startUpload({ tenantId, caseSummary }, study);
+    startUpload(
+      { tenantId, caseSummary, studyInstanceUid: study.studyInstanceUid },
+      study,
+    );
     if (studies.length > 1 && !caseDetail) {
       selection.removeStudy(study);
       showInfoToast(
