@@ -10,7 +10,7 @@ import {
 import type { FrameReference } from './frameInfo.ts';
 
 // docs/imaging.md has the byte layout.
-export const FRAME_FORMAT_VERSION = 1;
+const FRAME_FORMAT_VERSION = 1;
 export const FRAME_CONTENT_TYPE = 'application/vnd.sagitta.frames';
 const HEADER_BYTES = 48;
 const PREVIEW_FLAG = 1;

@@ -87,8 +87,7 @@ export function createSeriesCache<Value extends object>(
     );
 }
 
-/** Reads under the policies of `context`, without the cache. */
-export async function querySeriesFrames(
+async function querySeriesFrames(
   { db, tenantId }: TenantContext,
   seriesId: string,
 ): Promise<SeriesFrames> {

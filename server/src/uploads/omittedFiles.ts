@@ -36,6 +36,9 @@ export async function insertOmissions(
       ${files.map(({ reason }) => reason)}::text[]) AS file (uid, name, reason)
     WHERE reason = 'instance_conflict' OR NOT EXISTS (
       SELECT FROM instances
+      WHERE tenant_id = ${tenantId} AND case_id = ${caseId} AND sop_instance_uid = uid
+      UNION ALL
+      SELECT FROM withheld_files
       WHERE tenant_id = ${tenantId} AND case_id = ${caseId} AND sop_instance_uid = uid)
     ON CONFLICT (tenant_id, case_id, sop_instance_uid, file_name)
       DO UPDATE SET reason = excluded.reason`.execute(db);
@@ -81,8 +84,8 @@ export async function clearOmissions(
   await sql`
     DELETE FROM omitted_files
     WHERE tenant_id = ${tenantId} AND case_id = ${caseId} AND reason = ANY (${DROP_REASONS})
-      AND (sop_instance_uid = ANY (${uids})
-        OR (sop_instance_uid = '' AND file_name = ANY (${fileNames})))`.execute(
+      AND sop_instance_uid = ANY (${['', ...uids]})
+      AND (sop_instance_uid <> '' OR file_name = ANY (${fileNames}))`.execute(
     db,
   );
 }

@@ -152,8 +152,13 @@ async function discardMismatch(
       })),
     );
   }
-  if (isWholeStudy)
+  if (isWholeStudy) {
     await updateCase(context, lockedCase, { studyInstanceUid: null });
+    await context.db
+      .deleteFrom('omittedFiles')
+      .where((eb) => eb.and({ tenantId: context.tenantId, caseId: lockedCase.id }))
+      .execute();
+  }
   await recordAuditEvent(context, 'withheld_files_discarded', {
     entityId: lockedCase.id,
     patientId: lockedCase.patientId,

@@ -125,9 +125,8 @@ test('takes the right study after the wrong one is discarded', async ({
   await upload.sendFiles(
     buildOtherSlices(2, {
       studyInstanceUid: createUid(),
-      attributes: { StudyDescription: 'Wrong' },
-    }),
-  );
+      attributes: { StudyDescription: 'Wrong' } }));
+ await upload.callRoute('recordOmittedFiles', { files: [{ fileName: 'Kowalski/IM3', reason: 'transfer_failed' }] });
   await resolveMismatch(upload, 'discard');
   await upload.sendFiles(buildSlices(1));
   expect(await upload.callRoute('getManifest')).toMatchObject({

@@ -17,7 +17,7 @@ import type { TranscodedFrame } from '../transcoding/transcodeWorker.ts';
 import { schedulePackExpiry } from './expirePacksJob.ts';
 import { getPackedFrames, writePack, type FramePack } from './framePacks.ts';
 
-const MAX_PACK_BYTES = 32 * 1024 * 1024;
+const MAX_PACK_BYTES = 16 * 1024 * 1024;
 const MAX_PACK_FRAMES = 256;
 
 /** After the priority ranks of cases, 0 to 2. */

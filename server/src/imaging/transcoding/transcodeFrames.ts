@@ -8,14 +8,14 @@ import {
 import type { TranscodedFrame } from './transcodeWorker.ts';
 
 /** Of decoded data. Each frame in progress takes several times its size. */
-const MAX_BYTES_IN_PROGRESS = 32 * 1024 * 1024;
+const MAX_BYTES_IN_PROGRESS = 16 * 1024 * 1024;
 
 /**
  * A study that is opened as soon as it arrives is asked for by the job, then as
  * previews, then as full frames. They share one run of the codec.
  */
 const recentFrames = new LRUCache<string, Promise<TranscodedFrame | null>>({
-  maxSize: 4 * MAX_BYTES_IN_PROGRESS,
+  maxSize: 5 * MAX_BYTES_IN_PROGRESS,
   max: 1000,
 });
 
