@@ -73,7 +73,14 @@ export function createSeriesCache<Value extends object>(
     sizeCalculation: (value) =>
       Math.min(countFrames(value) + 1, MAX_CACHED_FRAMES),
     ignoreFetchAbort: true,
-    fetchMethod: (_key, _staleValue, { context: load }) => load(),
+    fetchMethod(key, _staleValue, { context: load }) {
+      // A growing series would otherwise fill the cache with its earlier revisions.
+      const seriesPrefix = key.slice(0, key.lastIndexOf(':') + 1);
+      for (const cachedKey of [...cache.keys()]) {
+        if (cachedKey.startsWith(seriesPrefix)) cache.delete(cachedKey);
+      }
+      return load();
+    },
   });
   return (database, series) =>
     cache.forceFetch(

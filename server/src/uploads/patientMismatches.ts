@@ -156,7 +156,9 @@ async function discardMismatch(
     await updateCase(context, lockedCase, { studyInstanceUid: null });
     await context.db
       .deleteFrom('omittedFiles')
-      .where((eb) => eb.and({ tenantId: context.tenantId, caseId: lockedCase.id }))
+      .where((eb) =>
+        eb.and({ tenantId: context.tenantId, caseId: lockedCase.id }),
+      )
       .execute();
   }
   await recordAuditEvent(context, 'withheld_files_discarded', {

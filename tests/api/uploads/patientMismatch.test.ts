@@ -125,8 +125,12 @@ test('takes the right study after the wrong one is discarded', async ({
   await upload.sendFiles(
     buildOtherSlices(2, {
       studyInstanceUid: createUid(),
-      attributes: { StudyDescription: 'Wrong' } }));
- await upload.callRoute('recordOmittedFiles', { files: [{ fileName: 'Kowalski/IM3', reason: 'transfer_failed' }] });
+      attributes: { StudyDescription: 'Wrong' },
+    }),
+  );
+  await upload.callRoute('recordOmittedFiles', {
+    files: [{ fileName: 'Kowalski/IM3', reason: 'transfer_failed' }],
+  });
   await resolveMismatch(upload, 'discard');
   await upload.sendFiles(buildSlices(1));
   expect(await upload.callRoute('getManifest')).toMatchObject({

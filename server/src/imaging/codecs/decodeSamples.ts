@@ -37,9 +37,16 @@ function extractBits(
   let values: Samples = cells;
   if (isSigned) {
     // There is no signed 8-bit pixel type. Wider cells are converted in place.
-    values = cells instanceof Uint8Array ? new Int16Array(cells.length) : new SignedArray(cells.buffer as ArrayBuffer);
+    values =
+      cells instanceof Uint8Array
+        ? new Int16Array(cells.length)
+        : new SignedArray(cells.buffer as ArrayBuffer);
   }
-  if (bitCount >= values.BYTES_PER_ELEMENT * 8 && values.buffer === cells.buffer) return values;
+  if (
+    bitCount >= values.BYTES_PER_ELEMENT * 8 &&
+    values.buffer === cells.buffer
+  )
+    return values;
   const leftShift = 31 - highBit;
   const rightShift = 32 - bitCount;
   for (let index = 0; index < cells.length; index++) {

@@ -26,8 +26,8 @@ export class Transcoder {
       minThreads: 0,
       maxThreads: TRANSCODER_THREAD_COUNT,
       idleTimeout: 300_000,
- // Frames are outside the heap, and a small young generation frees them sooner.
- resourceLimits: { maxYoungGenerationSizeMb: 4 },
+      // Frames are outside the heap, and a small young generation frees them sooner.
+      resourceLimits: { maxYoungGenerationSizeMb: 4 },
     });
     // Emitted when an idle thread fails. The pool replaces it.
     this.#pool.on('error', () => undefined);
