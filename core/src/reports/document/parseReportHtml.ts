@@ -132,7 +132,7 @@ class BlockCollector {
   private buildBlock(runs: TextRun[]): ReportBlock {
     const { isHeading, listItem } = this.element;
     const marker = this.listMarker;
-    if (isHeading) return { kind: 'heading', runs };
+    if (isHeading && runs.length > 0) return { kind: 'heading', runs };
     if (listItem && !listItem.hasBlock) {
       listItem.hasBlock = true;
       return { kind: 'listItem', number: listItem.number, runs };

@@ -79,7 +79,7 @@ test.each([
   expect(sanitizeReportHtml(html)).toBe(expected);
 });
 
-test('writes only allowed tags, and is idempotent', () => {
+test('writes only allowed tags, and is idempotent', async () => {
   const tagName = fc.constantFrom(
     ...'p div h1 ul ol li b sup br pre table tr td script svg textarea img mark'.split(
       ' ',
@@ -110,7 +110,7 @@ test('writes only allowed tags, and is idempotent', () => {
     ),
     fc.string({ maxLength: 4 }),
   );
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(token, { maxLength: 30, size: 'max' }), (tokens) => {
       const html = sanitizeReportHtml(tokens.join(''));
       expect(html.replace(ALLOWED_TAG, '')).not.toMatch(/[<>]/);
@@ -120,8 +120,8 @@ test('writes only allowed tags, and is idempotent', () => {
   );
 });
 
-test('keeps every word of plain text', () => {
-  fc.assert(
+test('keeps every word of plain text', async () => {
+  await fc.assert(
     fc.property(
       fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })),
       (text) => {
