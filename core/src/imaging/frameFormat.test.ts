@@ -68,16 +68,16 @@ test('writes the documented byte layout', () => {
   );
 });
 
-test('decodes every frame to what was encoded', () => {
-  fc.assert(
+test('decodes every frame to what was encoded', async () => {
+  await fc.assert(
     fc.property(frameArbitrary, (frame) => {
       expect(decodeFrame(encodeFrame(frame))).toEqual(frame);
     }),
   );
 });
 
-test('decodes row ranges in any order', () => {
-  fc.assert(
+test('decodes row ranges in any order', async () => {
+  await fc.assert(
     fc.property(frameArbitrary, fc.nat(9), (frame, splitRow) => {
       const bytes = encodeFrame(frame);
       const decoded = allocateFrame(readFrameHeader(bytes));
@@ -88,8 +88,8 @@ test('decodes row ranges in any order', () => {
   );
 });
 
-test('rejects a frame that is short, or of another version', () => {
-  fc.assert(
+test('rejects a frame that is short, or of another version', async () => {
+  await fc.assert(
     fc.property(frameArbitrary.map(encodeFrame), (bytes) => {
       expect(() => decodeFrame(bytes.subarray(0, -1))).toThrow('expected');
       expect(() => decodeFrame(bytes.with(0, 2))).toThrow('version 2');
@@ -97,8 +97,8 @@ test('rejects a frame that is short, or of another version', () => {
   );
 });
 
-test('splits a batch wherever its chunks end', () => {
-  fc.assert(
+test('splits a batch wherever its chunks end', async () => {
+  await fc.assert(
     fc.property(
       fc.array(frameArbitrary, { minLength: 1, maxLength: 4 }),
       fc.integer({ min: 1, max: 300 }),
@@ -119,13 +119,13 @@ test('splits a batch wherever its chunks end', () => {
   );
 });
 
-test('expands a compacted frame list to the original, through JSON', () => {
+test('expands a compacted frame list to the original, through JSON', async () => {
   const infoArbitrary = fc.record({
     frameNumber: fc.nat(2),
     position: fc.option(fc.tuple(fc.nat(1), fc.nat(1))),
     windows: fc.array(fc.record({ center: fc.nat(1) }), { maxLength: 2 }),
   });
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(infoArbitrary), (frames) => {
       const json = JSON.stringify(compactFrames(frames));
       expect(expandFrames(JSON.parse(json))).toEqual(frames);

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { decodeTransportBlock, encodeTransportBlock } from './transport.ts';
 
-test('restores any block, of any length and alignment', () => {
-  fc.assert(
+test('restores any block, of any length and alignment', async () => {
+  await fc.assert(
     fc.property(
       fc.uint8Array({ maxLength: 300, size: 'max' }),
       fc.nat(3),

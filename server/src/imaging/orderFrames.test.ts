@@ -34,9 +34,9 @@ test.each([
   ['one repeated slice', [0, 1, 2, 3, 1], [1, 2, 5, 3, 4]],
 ])(
   'orders %s, whatever the order of arrival',
-  (_title, positions, expected) => {
+  async (_title, positions, expected) => {
     const frames = buildFrames(positions);
-    fc.assert(
+    await fc.assert(
       fc.property(
         fc.shuffledSubarray(frames, { minLength: frames.length }),
         (shuffled) => {

@@ -38,8 +38,8 @@ const listPacks = (server, seriesId) =>
     .where('seriesId', '=', seriesId)
     .execute();
 
-test('joins any frames into one gzip member with a valid checksum', () => {
-  fc.assert(
+test('joins any frames into one gzip member with a valid checksum', async () => {
+  await fc.assert(
     fc.property(
       fc.array(fc.uint8Array({ maxLength: 700, size: 'max' }), {
         maxLength: 4,
