@@ -1,4 +1,3 @@
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
@@ -16,21 +15,14 @@ const pressLabel = async (label) =>
 /** Answers the platform's picker, which runs in UTC. */
 async function pickTime(fieldLabel, time) {
   const date = new Date(`2000-01-01T${time}:00Z`);
-  const event = { nativeEvent: { timestamp: date.getTime(), utcOffset: 0 } };
-  if (Platform.OS === 'android') {
-    jest.spyOn(DateTimePickerAndroid, 'dismiss').mockReturnValue(undefined);
-    jest
-      .spyOn(DateTimePickerAndroid, 'open')
-      .mockImplementation(({ onValueChange }) => onValueChange(event, date));
-    return pressLabel(fieldLabel);
-  }
   await pressLabel(fieldLabel);
   await fireEvent(
     await screen.findByTestId('platform-picker'),
-    'change',
-    event,
+    'valueChange',
+    {},
+    date,
   );
-  await pressText('Done');
+  if (Platform.OS === 'ios') await pressText('Done');
 }
 
 test("reschedules from the day view with the platform's time picker", async () => {
