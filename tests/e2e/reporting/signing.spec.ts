@@ -78,6 +78,9 @@ test('shows staff each signed version and never the draft @desktop', async ({
 
   await draft.openEditor(page);
   const dialog = await openSigningDialog(page);
+  await dialog.getByLabel('Password', { exact: true }).press('Escape');
+  await expect(dialog).toBeHidden();
+  await openSigningDialog(page);
   await dialog.getByRole('radio', { name: 'Preliminary' }).click();
   await expect(dialog.getByLabel('Password', { exact: true })).toBeFocused();
   await page.keyboard.type(`${TEST_PASSWORD}\n`);

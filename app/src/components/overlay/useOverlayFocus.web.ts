@@ -31,6 +31,15 @@ export function useOverlayFocus(
         return false;
       },
     }).activate();
-    return () => void focusTrap.deactivate();
+    // TextInput stops its key events before they reach the trap's listener on the document.
+    const handleFieldKey = ({ key, isComposing, target }: KeyboardEvent): void => {
+      const isTextField = target instanceof Element && target.matches('input:read-write, textarea');
+      if (key === 'Escape' && isTextField && !isComposing) dismissOverlay();
+    };
+    container.addEventListener('keydown', handleFieldKey);
+    return () => {
+      container.removeEventListener('keydown', handleFieldKey);
+      focusTrap.deactivate();
+    };
   }, [containerRef, opener, isLocked]);
 }
