@@ -32,8 +32,14 @@ export function useOverlayFocus(
       },
     }).activate();
     // TextInput stops its key events before they reach the trap's listener on the document.
-    const handleFieldKey = ({ key, isComposing, target }: KeyboardEvent): void => {
-      const isTextField = target instanceof Element && target.matches('input:read-write, textarea');
+    const handleFieldKey = ({
+      key,
+      isComposing,
+      target,
+    }: KeyboardEvent): void => {
+      const isTextField =
+        target instanceof Element &&
+        target.matches('input:read-write, textarea');
       if (key === 'Escape' && isTextField && !isComposing) dismissOverlay();
     };
     container.addEventListener('keydown', handleFieldKey);

@@ -2,9 +2,10 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button.tsx';
+import { IconButton } from '../../../components/IconButton.tsx';
 import { Row } from '../../../components/Layout.tsx';
 import { Sheet } from '../../../components/Sheet.tsx';
+import { Text } from '../../../components/Text.tsx';
 import { contentWidths, spacing } from '../../../constants/tokens.ts';
 import { SignedReport } from '../SignedReport.tsx';
 import { TemplateButton } from '../templates/TemplateButton.tsx';
@@ -18,18 +19,23 @@ export function DraftHeader({ caseDetail, session }: DraftProps): ReactNode {
     <ScrollView style={styles.header} contentContainerStyle={styles.content}>
       <Row justify="space-between">
         <TemplateButton caseDetail={caseDetail} session={session} />
-        <SaveStatusChip session={session} />
+        <Row gap="xs">
+          {caseDetail.status === 'preliminary' && (
+            <IconButton
+              icon={FileClock}
+              label={t('report.showPreliminary')}
+              onPress={() => setShowsPreliminary(true)}
+            />
+          )}
+          <SaveStatusChip session={session} />
+        </Row>
       </Row>
-      <SaveFailureNotice session={session} />
       {caseDetail.status === 'preliminary' && (
-        <Button
-          isCompact
-          variant="tinted"
-          icon={FileClock}
-          label={t('report.showPreliminary')}
-          onPress={() => setShowsPreliminary(true)}
-        />
+        <Text variant="caption" color="warning" style={styles.note}>
+          {t('report.revisingPreliminary')}
+        </Text>
       )}
+      <SaveFailureNotice session={session} />
       {showsPreliminary && (
         <Sheet
           title={t('report.title')}
@@ -44,5 +50,6 @@ export function DraftHeader({ caseDetail, session }: DraftProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexGrow: 0, maxHeight: '50%' },
+  note: { paddingHorizontal: spacing.sm },
   content: { gap: spacing.xs, paddingBottom: spacing.xs },
 });

@@ -115,7 +115,9 @@ function SigningWarnings({
   const warnings = findSigningWarnings(
     parseReportHtml(bodyHtml),
     caseDetail,
-    useUnopenedSeries(caseDetail).map(formatSeriesName),
+    useUnopenedSeries(caseDetail).map(
+      (series) => series.description || formatSeriesName(series),
+    ),
   );
   if (warnings.length === 0) return null;
   return (
