@@ -94,6 +94,15 @@ export default defineConfig(
     extends: [typescript.configs.disableTypeChecked],
     rules: {
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "ExpressionStatement > CallExpression[callee.object.name='fc'][callee.property.name='assert']",
+          message:
+            'fc.assert returns a promise; without await, a failing property passes.',
+        },
+      ],
       'no-undef': 'off',
       '@typescript-eslint/explicit-function-return-type': 'off',
       '@typescript-eslint/no-require-imports': 'off',
