@@ -6,7 +6,9 @@ CREATE TABLE notifications (
   user_id uuid NOT NULL,
   kind text NOT NULL CHECK (kind IN (
     'new', 'urgent', 'pending', 'images_added',
-    'preliminary_signed', 'final_signed', 'addendum_signed', 'entered_in_error')),
+    'preliminary_signed', 'final_signed', 'addendum_signed', 'entered_in_error',
+    'message', 'critical_result', 'critical_escalated',
+    'overdue', 'stat_upload_stalled', 'stat_not_started')),
   case_id uuid NOT NULL,
   read boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL,

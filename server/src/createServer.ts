@@ -8,6 +8,7 @@ import { Transcoder } from './imaging/transcoding/Transcoder.ts';
 import { Database } from './infrastructure/database/Database.ts';
 import { migrateDatabase } from './infrastructure/database/migrateDatabase.ts';
 import { createExpressApp } from './infrastructure/http/createExpressApp.ts';
+import { startScheduler } from './infrastructure/jobs/scheduler.ts';
 import { startJobWorker } from './infrastructure/jobs/startJobWorker.ts';
 import { PdfRenderer } from './infrastructure/pdf/PdfRenderer.ts';
 import { startRealtimeServer } from './infrastructure/realtime/startRealtimeServer.ts';
@@ -55,6 +56,8 @@ export async function createServer(
 
   const jobs = domainModules.flatMap((module) => module.jobs ?? []);
   resources.use(await startJobWorker(services, jobs));
+  const checks = domainModules.flatMap((module) => module.checks ?? []);
+  resources.use(startScheduler(services, checks));
 
   const routes = domainModules.flatMap((module) => module.routes);
   const httpServer = createHttpServer(

@@ -4,6 +4,7 @@ import type { Transcoder } from './imaging/transcoding/Transcoder.ts';
 import type { Clock } from './infrastructure/clock.ts';
 import type { Database } from './infrastructure/database/Database.ts';
 import type { JobHandler } from './infrastructure/jobs/defineJob.ts';
+import type { ScheduledCheck } from './infrastructure/jobs/scheduler.ts';
 import type { RouteHandler } from './infrastructure/http/implementRoute.ts';
 import type { Mailer } from './infrastructure/mail/Mailer.ts';
 import type { PdfRenderer } from './infrastructure/pdf/PdfRenderer.ts';
@@ -31,4 +32,5 @@ export interface Services extends Adapters {
 export interface DomainModule {
   routes: RouteHandler[];
   jobs?: JobHandler[];
+  checks?: ScheduledCheck[];
 }

@@ -1,4 +1,5 @@
 import adminEn from './languages/en/admin.json';
+import alertsEn from './languages/en/alerts.json';
 import appointmentsEn from './languages/en/appointments.json';
 import authEn from './languages/en/auth.json';
 import billingEn from './languages/en/billing.json';
@@ -11,6 +12,7 @@ import uploadEn from './languages/en/upload.json';
 import viewerEn from './languages/en/viewer.json';
 import worklistEn from './languages/en/worklist.json';
 import adminPl from './languages/pl/admin.json';
+import alertsPl from './languages/pl/alerts.json';
 import appointmentsPl from './languages/pl/appointments.json';
 import authPl from './languages/pl/auth.json';
 import billingPl from './languages/pl/billing.json';
@@ -26,6 +28,7 @@ import worklistPl from './languages/pl/worklist.json';
 /** One pair of files per area. They are merged deeply, so each may add to `errors` and `validation`. */
 export const catalogues = [
   { en: adminEn, pl: adminPl },
+  { en: alertsEn, pl: alertsPl },
   { en: appointmentsEn, pl: appointmentsPl },
   { en: authEn, pl: authPl },
   { en: billingEn, pl: billingPl },

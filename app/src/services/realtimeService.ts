@@ -1,6 +1,7 @@
 import type {
   ClientEvents,
   ServerEventName,
+  ServerEventPayloads,
   ServerEvents,
 } from '@sagitta/core/api/realtimeEvents.ts';
 import type { Query } from '@tanstack/react-query';
@@ -19,7 +20,25 @@ const MAX_RECONNECT_DELAY_MS = 30_000;
 const outdatedQueries = new Set<Query>();
 let refetchTimer: ReturnType<typeof setTimeout> | undefined;
 
+type EventListener = (eventName: ServerEventName, payload: unknown) => void;
+const eventListeners = new Set<EventListener>();
+
+/** Returns a function that ends the subscription. */
+export function subscribeToServerEvent<Name extends ServerEventName>(
+  eventName: Name,
+  handleEvent: (payload: ServerEventPayloads[Name]) => void,
+): () => void {
+  const listener: EventListener = (receivedName, payload) => {
+    if (receivedName !== eventName) return;
+    handleEvent(payload as ServerEventPayloads[Name]);
+  };
+  eventListeners.add(listener);
+  return () => void eventListeners.delete(listener);
+}
+
 function scheduleRefetch(predicate: (query: Query) => boolean): void {
+  // The connection that follows an unlock refetches everything.
+  if (useSessionStore.getState().isLocked) return;
   for (const query of queryClient.getQueryCache().findAll({ predicate })) {
     outdatedQueries.add(query);
   }
@@ -77,6 +96,9 @@ function openConnection(token: string, tenantId: string | null): () => void {
   }
 
   socket.onAny(handleServerEvent);
+  socket.onAny((eventName: ServerEventName, payload: unknown) => {
+    for (const listener of eventListeners) listener(eventName, payload);
+  });
   socket.on('connect', () => {
     refusalCount = 0;
     recheckConnectivity();
@@ -90,11 +112,17 @@ function openConnection(token: string, tenantId: string | null): () => void {
   };
 }
 
-/** While the session is unlocked, refetches the queries whose `meta.refetchOn` names an event. */
+/**
+ * Refetches the queries whose `meta.refetchOn` names an event. A locked session
+ * connects without its tenant, for alerts only.
+ */
 export function useRealtimeUpdates(): void {
-  const { token, tenantId, isLocked } = useSessionStore();
+  const { token, tenantId, isLocked, isExpired } = useSessionStore();
   useEffect(
-    () => (token && !isLocked ? openConnection(token, tenantId) : undefined),
-    [token, tenantId, isLocked],
+    () =>
+      token && !isExpired
+        ? openConnection(token, isLocked ? null : tenantId)
+        : undefined,
+    [token, tenantId, isLocked, isExpired],
   );
 }

@@ -1,3 +1,5 @@
+import type { Alert } from '../notifications/schemas.ts';
+
 /** Socket.IO events. They carry only ids; the client refetches over REST. */
 export interface ServerEventPayloads {
   'case:updated': { caseId: string };
@@ -8,7 +10,8 @@ export interface ServerEventPayloads {
   'doctor:updated': { doctorId: string };
   'invoice:updated': { invoiceId: string };
   'measurements:updated': { caseId: string };
-  'notification:new': { notificationId: string };
+  /** Reaches every socket of the recipient, in any tenant, also a locked session's. */
+  'notification:new': Alert & { isSilenced: boolean };
   /** The user's memberships, invitations or profile changed. */
   'account:updated': Record<string, never>;
   /** The tenant's settings, locations, members or invitations changed. */

@@ -1,18 +1,9 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../api/fields.ts';
 import { caseSummarySchema } from '../cases/schemas.ts';
+import { NOTIFICATION_KINDS } from './kinds.ts';
 
-export const NOTIFICATION_KINDS = [
-  'new',
-  'urgent',
-  'pending',
-  'images_added',
-  'preliminary_signed',
-  'final_signed',
-  'addendum_signed',
-  'entered_in_error',
-] as const;
-export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+export type { NotificationKind } from './kinds.ts';
 
 export const notificationSchema = caseSummarySchema
   .pick({ patient: true, modality: true, bodyPart: true, priority: true })
@@ -24,3 +15,18 @@ export const notificationSchema = caseSummarySchema
     createdAt: timestampSchema,
   });
 export type CaseNotification = z.infer<typeof notificationSchema>;
+
+/** What a tap on a notification opens. */
+export const alertTargetSchema = z.object({
+  notificationId: idSchema,
+  tenantId: idSchema,
+  caseId: idSchema,
+});
+export type AlertTarget = z.infer<typeof alertTargetSchema>;
+
+/** A notification without patient data, for sockets, push and the lock screen. */
+export const alertSchema = alertTargetSchema.extend(
+  notificationSchema.pick({ kind: true, priority: true, createdAt: true })
+    .shape,
+);
+export type Alert = z.infer<typeof alertSchema>;

@@ -45,6 +45,7 @@ interface CodeColumns {
   codeHash: Buffer | null;
   codeExpiresAt: string;
   attemptCount: number;
+  language: Language;
 }
 
 export function hashCode({ challengeId, code }: ChallengeResponse): Buffer {
@@ -88,6 +89,7 @@ async function sendCode(
     codeHash: isDecoy ? null : hashCode({ challengeId, code }),
     codeExpiresAt: addMilliseconds(clock.now().toISOString(), CODE_LIFETIME_MS),
     attemptCount: 0,
+    language,
   };
 }
 

@@ -108,7 +108,7 @@ export async function completeSignIn(
   network: string,
 ): Promise<NewSession> {
   const { database, clock } = services;
-  const { email, passwordHash, displayName } = await consumeChallenge(
+  const { email, passwordHash, displayName, language } = await consumeChallenge(
     services,
     response,
     ['sign_in', 'registration'],
@@ -130,6 +130,12 @@ export async function completeSignIn(
   }
 
   const user = requireRow(await findUserByEmail(database.db, email), 'user');
+  await database.db
+    .updateTable('users')
+    .set({ language })
+    .where('id', '=', user.id)
+    .where('language', '<>', language)
+    .execute();
   return database.runInAccountTransaction(user.id, async (context) => {
     await requireCurrentPasswordHash(context, passwordHash);
     const token = await createSession(context, device);

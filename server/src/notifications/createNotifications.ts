@@ -8,27 +8,31 @@ import {
 import { publishEvent } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
 
-/** A recipient's unread notification of the same case and kind is replaced. */
+/**
+ * Returns the notifications' ids. A recipient's unread notification of the same
+ * case and kind is replaced.
+ */
 export async function createNotifications(
-  context: TenantContext,
+  callerContext: TenantContext,
   kind: NotificationKind,
   caseId: string,
   userIds: string[],
-): Promise<void> {
-  if (userIds.length === 0) return;
-  const { tenantId, now: createdAt } = context;
-  const notifications = await runAsSystem(context, tenantId, ({ db }) =>
-    db
+): Promise<string[]> {
+  if (userIds.length === 0) return [];
+  const { tenantId, now: createdAt } = callerContext;
+  // A fixed order keeps concurrent upserts from deadlocking.
+  const rows = [...new Set(userIds)]
+    .sort()
+    .map((userId) => ({ tenantId, userId, kind, caseId, createdAt }));
+  return runAsSystem(callerContext, tenantId, async (context) => {
+    const { priority } = await context.db
+      .selectFrom('cases')
+      .select('priority')
+      .where((eb) => eb.and({ tenantId, id: caseId }))
+      .executeTakeFirstOrThrow();
+    const notifications = await context.db
       .insertInto('notifications')
-      .values(
-        userIds.map((userId) => ({
-          tenantId,
-          userId,
-          kind,
-          caseId,
-          createdAt,
-        })),
-      )
+      .values(rows)
       .onConflict((conflict) =>
         conflict
           .columns(['tenantId', 'userId', 'caseId', 'kind'])
@@ -36,16 +40,18 @@ export async function createNotifications(
           .doUpdateSet({ createdAt }),
       )
       .returning(['id', 'userId'])
-      .execute(),
-  );
-  for (const { id, userId } of notifications) {
-    await publishEvent(
-      context,
-      [rooms.forUser(tenantId, userId)],
-      'notification:new',
-      { notificationId: id },
-    );
-  }
+      .execute();
+    const alert = { tenantId, caseId, kind, priority, createdAt };
+    for (const { id, userId } of notifications) {
+      await publishEvent(
+        context,
+        [rooms.forAccount(userId)],
+        'notification:new',
+        { ...alert, notificationId: id, isSilenced: false },
+      );
+    }
+    return notifications.map(({ id }) => id);
+  });
 }
 
 /** Alerts everyone who can claim a STAT or urgent case. Does nothing for a routine one. */

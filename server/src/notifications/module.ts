@@ -1,6 +1,7 @@
 import { notificationRoutes } from '@sagitta/core/notifications/routes.ts';
 import { implementTenantRoute } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
+import { alertMailHandler } from './alertAdmins.ts';
 import {
   countUnreadNotifications,
   listNotifications,
@@ -22,4 +23,5 @@ export const notificationModule: DomainModule = {
       (context, { body }) => markNotificationsRead(context, body.id),
     ),
   ],
+  jobs: [alertMailHandler],
 };

@@ -145,8 +145,8 @@ test.for([
   ],
 ])(
   '%s ends access and closes the socket',
-  async ([, endAccess, expected, otherExpected], { server }) => {
-    const { api, email } = await createTestUser(server);
+  async ([, endAccess, expected, otherExpected], { server, tenant }) => {
+    const { api, email } = tenant.staff;
     const otherApi = (await openSession(server, email)).api;
     const { socket } = await connectSocket(api);
     await Promise.all([

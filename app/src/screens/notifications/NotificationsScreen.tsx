@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { NotificationKind } from '@sagitta/core/notifications/schemas.ts';
 import type { LucideIcon } from 'lucide-react-native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import FileCheck from 'lucide-react-native/icons/file-check';
@@ -42,6 +46,12 @@ const KIND_ICONS: Record<NotificationKind, LucideIcon> = {
   final_signed: FileCheck,
   addendum_signed: FilePlus,
   entered_in_error: FileX,
+  message: MessageCircle,
+  critical_result: TriangleAlert,
+  critical_escalated: TriangleAlert,
+  overdue: AlarmClock,
+  stat_upload_stalled: CloudOff,
+  stat_not_started: Siren,
 };
 
 export function NotificationsScreen(): ReactNode {

@@ -4,7 +4,7 @@ import type { Services } from '../../services.ts';
 import type { TenantContext } from '../database/contexts.ts';
 
 /** Each pool has its own workers, so that transcoding never delays an alert. */
-export type JobPool = 'imaging' | 'alerts';
+export type JobPool = 'imaging' | 'alerts' | 'mail';
 
 export interface JobDefinition<Payload> {
   name: string;

@@ -11,7 +11,11 @@ import {
 } from './heartbeats.ts';
 import { silentWorkerLogger } from './silentWorkerLogger.ts';
 
-const CONCURRENCY_BY_POOL: Record<JobPool, number> = { imaging: 2, alerts: 2 };
+const CONCURRENCY_BY_POOL: Record<JobPool, number> = {
+  imaging: 2,
+  alerts: 8,
+  mail: 2,
+};
 
 const envelopeSchema = z.object({ tenantId: z.uuid(), payload: z.unknown() });
 
@@ -22,7 +26,7 @@ export async function startJobWorker(
 ): Promise<AsyncDisposable> {
   const { config, logger } = services;
   await using resources = new AsyncDisposableStack();
-  const pgPool = createPool(config.DATABASE_URL, logger, { maxConnections: 5 });
+  const pgPool = createPool(config.DATABASE_URL, logger, { maxConnections: 6 });
   resources.defer(() => pgPool.end());
 
   const workerPoolIds: string[] = [];

@@ -73,7 +73,8 @@ async function authorizeSocket(
 ): Promise<Caller> {
   const { token, tenantId } = socket.handshake.auth as Record<string, unknown>;
   const caller = await authenticateCaller(services, token, tenantId);
-  if (caller.session.isLocked) {
+  // Without a tenant, a locked session still hears its account's alerts.
+  if (tenantId && caller.session.isLocked) {
     throw new ApiError('session_locked', 'session is locked');
   }
   if (tenantId && !caller.member) {
