@@ -7,7 +7,7 @@ CREATE TABLE notifications (
   kind text NOT NULL CHECK (kind IN (
     'new', 'urgent', 'pending', 'images_added',
     'preliminary_signed', 'final_signed', 'addendum_signed', 'entered_in_error',
-    'message', 'critical_result', 'critical_escalated',
+    'message', 'critical_result', 'findings_changed', 'critical_escalated',
     'overdue', 'stat_upload_stalled', 'stat_not_started')),
   case_id uuid NOT NULL,
   read boolean NOT NULL DEFAULT false,
@@ -18,7 +18,8 @@ CREATE TABLE notifications (
 );
 COMMENT ON COLUMN notifications.kind IS '@type NotificationKind from notifications/schemas.ts';
 CREATE INDEX ON notifications (tenant_id, user_id, created_at, id);
-CREATE UNIQUE INDEX ON notifications (tenant_id, user_id, case_id, kind) WHERE NOT read;
+CREATE INDEX ON notifications (tenant_id, user_id, created_at) WHERE NOT read;
+CREATE UNIQUE INDEX ON notifications (tenant_id, case_id, kind, user_id) WHERE NOT read;
 
 CALL enable_tenant_isolation('notifications');
 

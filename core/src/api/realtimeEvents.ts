@@ -12,6 +12,8 @@ export interface ServerEventPayloads {
   'measurements:updated': { caseId: string };
   /** Reaches every socket of the recipient, in any tenant, also a locked session's. */
   'notification:new': Alert & { isSilenced: boolean };
+  /** Some of the user's notifications became read. */
+  'notification:read': Record<string, never>;
   /** The user's memberships, invitations or profile changed. */
   'account:updated': Record<string, never>;
   /** The tenant's settings, locations, members or invitations changed. */

@@ -20,12 +20,14 @@ export const NOTIFICATION_KINDS = [
   'entered_in_error',
   'message',
   'critical_result',
+  'findings_changed',
   ...ADMIN_ALERT_KINDS,
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
 const CRITICAL_KINDS: NotificationKind[] = [
   'critical_result',
+  'findings_changed',
   'critical_escalated',
 ];
 const WAITING_CASE_KINDS: NotificationKind[] = [

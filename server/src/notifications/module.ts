@@ -2,10 +2,10 @@ import { notificationRoutes } from '@sagitta/core/notifications/routes.ts';
 import { implementTenantRoute } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
 import { alertMailHandler } from './alertAdmins.ts';
+import { markNotificationsRead } from './markNotificationsRead.ts';
 import {
   countUnreadNotifications,
   listNotifications,
-  markNotificationsRead,
 } from './notificationInbox.ts';
 
 export const notificationModule: DomainModule = {
@@ -20,7 +20,8 @@ export const notificationModule: DomainModule = {
     ),
     implementTenantRoute(
       notificationRoutes.markNotificationsRead,
-      (context, { body }) => markNotificationsRead(context, body.id),
+      (context, { body }) =>
+        markNotificationsRead(context, { userId: context.userId, id: body.id }),
     ),
   ],
   jobs: [alertMailHandler],

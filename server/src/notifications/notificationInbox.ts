@@ -50,14 +50,3 @@ export async function countUnreadNotifications(
     .execute();
   return { unreadCount: rows.length };
 }
-
-export async function markNotificationsRead(
-  { db, tenantId, userId }: MemberContext,
-  id: string | undefined,
-): Promise<void> {
-  await db
-    .updateTable('notifications')
-    .set({ read: true })
-    .where((eb) => eb.and({ tenantId, userId, id, read: false }))
-    .execute();
-}

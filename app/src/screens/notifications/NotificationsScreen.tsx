@@ -48,6 +48,7 @@ const KIND_ICONS: Record<NotificationKind, LucideIcon> = {
   entered_in_error: FileX,
   message: MessageCircle,
   critical_result: TriangleAlert,
+  findings_changed: TriangleAlert,
   critical_escalated: TriangleAlert,
   overdue: AlarmClock,
   stat_upload_stalled: CloudOff,

@@ -1,0 +1,31 @@
+import type { NotificationKind } from '@sagitta/core/notifications/kinds.ts';
+import {
+  runAsSystem,
+  type TenantContext,
+} from '../infrastructure/database/contexts.ts';
+import { publishEvent } from '../infrastructure/realtime/publish.ts';
+import { rooms } from '../infrastructure/realtime/rooms.ts';
+
+/** A user's notifications, or a case's. An absent field matches everything. */
+type NotificationFilter = (
+  { userId: string; caseId?: string } | { userId?: string; caseId: string }
+) & { id?: string; kinds?: NotificationKind[] };
+
+export function markNotificationsRead(
+  callerContext: TenantContext,
+  { id, userId, caseId, kinds }: NotificationFilter,
+): Promise<void> {
+  const { tenantId } = callerContext;
+  return runAsSystem(callerContext, tenantId, async (context) => {
+    let query = context.db
+      .updateTable('notifications')
+      .set({ read: true })
+      .where((eb) => eb.and({ tenantId, id, userId, caseId, read: false }));
+    if (kinds) query = query.where('kind', 'in', kinds);
+    const rows = await query.returning('userId').execute();
+    for (const recipientId of new Set(rows.map((row) => row.userId))) {
+      const roomNames = [rooms.forAccount(recipientId)];
+      await publishEvent(context, roomNames, 'notification:read', {});
+    }
+  });
+}
