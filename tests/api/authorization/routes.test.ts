@@ -1,6 +1,7 @@
 // Calls every defined route as every kind of caller. Each file in expectations/
 // exports, by operation id, `expected` statuses and an optional
 // `buildInput({ server, tenant })` that creates real records at the first location.
+// An optional `prepareSession(server, api)` runs before each call that has a session.
 import { allRoutes } from '@sagitta/core/api/routes.ts';
 import { hashToken } from '@sagitta/server/infrastructure/tokens.ts';
 import { ApiClient } from '../../../dev/ApiClient.ts';
@@ -94,7 +95,7 @@ test('has an expectation for every route, and no other', () => {
 test.for(Object.keys(allRoutes))(
   '%s answers each caller as the access rules say',
   async (operationId, { server, tenant }) => {
-    const { expected, buildInput } = expectations[operationId];
+    const { expected, buildInput, prepareSession } = expectations[operationId];
     const fixtures = {
       server,
       tenant,
@@ -110,6 +111,7 @@ test.for(Object.keys(allRoutes))(
     for (const callerName of callerNames) {
       input ??= await buildInput?.(fixtures);
       const caller = await createCaller(callerName, expected, fixtures);
+      if (caller.api.token) await prepareSession?.(server, caller.api);
       const response = await caller.api.fetchRoute(
         allRoutes[operationId],
         input,

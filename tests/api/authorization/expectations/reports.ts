@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { reportRoutes } from '@sagitta/core/reports/routes.ts';
+import { hashToken } from '@sagitta/server/infrastructure/tokens.ts';
 import {
   createAssignedCase,
   openTestDraft,
@@ -15,10 +16,7 @@ import {
 } from '../outcomes.ts';
 
 const LOCATION_SIGNERS = { ...LOCATION_MEMBERS, ...ONLY_SIGNERS };
-// A reauthToken belongs to one session, and each caller here has a new one. The
-// allowed caller therefore passes every access check and gets reauth_required.
-const SIGNATURE = { ...LOCATION_SIGNERS, radiologist: 400 };
-const SIGNATURE_FIELDS = { studyRevision: 1, reauthToken: 'unknown' };
+const SIGNATURE_FIELDS = { studyRevision: 1, reauthToken: randomUUID() };
 const DRAFT = { bodyHtml: TEST_REPORT_HTML, draftRevision: 0 };
 const TEMPLATE = {
   name: 'CT sinuses',
@@ -26,6 +24,20 @@ const TEMPLATE = {
   sections: [{ title: 'Findings', defaultText: 'Clear.' }],
 };
 const MACRO = { shortcut: 'nad', text: 'No abnormality.' };
+
+/** Every caller gets a valid reauthToken, so that only the access rules can refuse a signature. */
+async function grantReauthToken({ ownerDb }, api) {
+  const session = await ownerDb
+    .selectFrom('sessions')
+    .select(['id as sessionId', 'expiresAt'])
+    .where('tokenHash', '=', hashToken(api.token))
+    .executeTakeFirstOrThrow();
+  await ownerDb
+    .insertInto('reauthTokens')
+    .values({ ...session, tokenHash: hashToken(SIGNATURE_FIELDS.reauthToken) })
+    .onConflict((conflict) => conflict.column('tokenHash').doUpdateSet(session))
+    .execute();
+}
 
 const buildDraftInput =
   (body) =>
@@ -64,7 +76,8 @@ export default {
     buildInput: buildDraftInput({ ...DRAFT, editorId: randomUUID() }),
   },
   signReport: {
-    expected: SIGNATURE,
+    expected: LOCATION_SIGNERS,
+    prepareSession: grantReauthToken,
     buildInput: buildDraftInput({
       ...DRAFT,
       ...SIGNATURE_FIELDS,
@@ -72,7 +85,8 @@ export default {
     }),
   },
   signAddendum: {
-    expected: SIGNATURE,
+    expected: LOCATION_SIGNERS,
+    prepareSession: grantReauthToken,
     buildInput: buildSignedInput({ ...SIGNATURE_FIELDS, text: 'No change.' }),
   },
   listTemplates: { expected: { ...ANY_MEMBER, ...NOT_STAFF } },
