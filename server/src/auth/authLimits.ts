@@ -1,4 +1,8 @@
-import type { RateLimit } from '../infrastructure/http/rateLimits.ts';
+import type {
+  RateCounter,
+  RateLimit,
+} from '../infrastructure/http/rateLimits.ts';
+import type { ChallengeKind } from './challengeMails.ts';
 
 function defineLimit(
   name: string,
@@ -11,7 +15,9 @@ function defineLimit(
 /**
  * Requests that anyone can make never share a per-account counter with those
  * that need the password or a session, so a stranger can't block a signature
- * or an unlock. One network can't exhaust `signInsPerAccount` either.
+ * or an unlock. A client is one network's requests for one account. Its limit is
+ * checked first and is under half the account's, because two of its windows can
+ * overlap one of the account's. So one network can't exhaust an account's limit.
  */
 export const AUTH_LIMITS = {
   // Wrong passwords
@@ -23,10 +29,58 @@ export const AUTH_LIMITS = {
   // Wrong codes
   codesPerNetwork: defineLimit('codes_per_network', 500, 15),
   signInCodesPerAccount: defineLimit('sign_in_codes_per_account', 25, 24 * 60),
+  publicCodesPerClient: defineLimit(
+    'public_codes_per_account_and_network',
+    10,
+    24 * 60,
+  ),
   publicCodesPerAccount: defineLimit('public_codes_per_account', 25, 24 * 60),
 
   // E-mails
   mailsPerNetwork: defineLimit('mails_per_network', 1000, 60),
   signInMailsPerAccount: defineLimit('sign_in_mails_per_account', 20, 60),
-  publicMailsPerAccount: defineLimit('public_mails_per_account', 10, 60),
+  publicMailsPerClient: defineLimit(
+    'public_mails_per_account_and_network',
+    10,
+    60,
+  ),
+  publicMailsPerAccount: defineLimit('public_mails_per_account', 25, 60),
 };
+
+function listPublicCounters(
+  prefix: 'signIns' | 'publicCodes' | 'publicMails',
+  email: string,
+  network: string,
+): RateCounter[] {
+  return [
+    [AUTH_LIMITS[`${prefix}PerClient`], `${email} ${network}`],
+    [AUTH_LIMITS[`${prefix}PerAccount`], email],
+  ];
+}
+
+export function listAccountSignInCounters(
+  email: string,
+  network: string,
+): RateCounter[] {
+  return listPublicCounters('signIns', email, network);
+}
+
+export function listAccountCodeCounters(
+  kind: ChallengeKind,
+  email: string,
+  network: string,
+): RateCounter[] {
+  return kind === 'sign_in'
+    ? [[AUTH_LIMITS.signInCodesPerAccount, email]]
+    : listPublicCounters('publicCodes', email, network);
+}
+
+export function listAccountMailCounters(
+  kind: ChallengeKind,
+  email: string,
+  network: string,
+): RateCounter[] {
+  return kind === 'sign_in'
+    ? [[AUTH_LIMITS.signInMailsPerAccount, email]]
+    : listPublicCounters('publicMails', email, network);
+}

@@ -10,7 +10,7 @@ import {
 import { hashToken } from '../infrastructure/tokens.ts';
 import type { Services } from '../services.ts';
 import { recordFailedSignIn } from './accountEvents.ts';
-import { AUTH_LIMITS } from './authLimits.ts';
+import { AUTH_LIMITS, listAccountCodeCounters } from './authLimits.ts';
 import type { ChallengeKind } from './challengeMails.ts';
 import { hashCode } from './issueChallenge.ts';
 
@@ -33,6 +33,7 @@ export async function consumeChallenge(
     .where('codeExpiresAt', '>', clock.now().toISOString())
     .where('attemptCount', '<', MAX_CODE_ATTEMPTS)
     .returning(['kind', 'email'])
+    .$narrowType<{ kind: ChallengeKind }>()
     .executeTakeFirst();
   if (!attempted) {
     throw new ApiError(
@@ -42,16 +43,11 @@ export async function consumeChallenge(
     );
   }
 
+  const { kind, email } = attempted;
   // These counters span challenges, so asking for new codes adds no guesses.
-  const isSignIn = attempted.kind === 'sign_in';
   const counters: RateCounter[] = [
     [AUTH_LIMITS.codesPerNetwork, network],
-    [
-      isSignIn
-        ? AUTH_LIMITS.signInCodesPerAccount
-        : AUTH_LIMITS.publicCodesPerAccount,
-      attempted.email,
-    ],
+    ...listAccountCodeCounters(kind, email, network),
   ];
   return limitFailures(database, counters, async () => {
     const challenge = await database.db
@@ -62,7 +58,7 @@ export async function consumeChallenge(
       .returningAll()
       .executeTakeFirst();
     if (challenge) return challenge;
-    if (isSignIn) await recordFailedSignIn(database, attempted.email, 'code');
+    if (kind === 'sign_in') await recordFailedSignIn(database, email, 'code');
     throw new ApiError('incorrect_code', 'code is incorrect', {
       fields: { code: 'incorrect_code' },
     });

@@ -13,16 +13,19 @@ import { ApiError } from '../infrastructure/http/ApiError.ts';
 import {
   consumeAttempt,
   refundAttempt,
-  type RateCounter,
 } from '../infrastructure/http/rateLimits.ts';
 import { hashToken } from '../infrastructure/tokens.ts';
 import type { Services } from '../services.ts';
-import { AUTH_LIMITS } from './authLimits.ts';
+import { AUTH_LIMITS, listAccountMailCounters } from './authLimits.ts';
 import {
   buildChallengeMail,
   DECOY_KINDS,
   type ChallengeKind,
 } from './challengeMails.ts';
+import {
+  REGISTRATION_KINDS,
+  resolveRegistrationKind,
+} from './resolveRegistrationKind.ts';
 
 /** How long a challenge's code can be resent. */
 const RESEND_WINDOW_MS = 60 * 60_000;
@@ -61,15 +64,10 @@ async function sendCode(
   { challengeId, kind, email }: Challenge & NewChallenge,
   { network, language }: Requester,
 ): Promise<CodeColumns> {
-  const accountCounter: RateCounter = [
-    kind === 'sign_in'
-      ? AUTH_LIMITS.signInMailsPerAccount
-      : AUTH_LIMITS.publicMailsPerAccount,
-    email,
-  ];
+  const accountCounters = listAccountMailCounters(kind, email, network);
   await consumeAttempt(database, [
     [AUTH_LIMITS.mailsPerNetwork, network],
-    accountCounter,
+    ...accountCounters,
   ]);
 
   const code = `${randomInt(10 ** CODE_LENGTH)}`.padStart(CODE_LENGTH, '0');
@@ -81,7 +79,7 @@ async function sendCode(
     });
   } catch (error) {
     logger.error({ error }, 'code e-mail was not sent');
-    await refundAttempt(database, [accountCounter]);
+    await refundAttempt(database, accountCounters);
     throw new ApiError('code_not_sent', 'SMTP server did not accept the mail');
   }
   const isDecoy = DECOY_KINDS.some((decoyKind) => decoyKind === kind);
@@ -142,9 +140,19 @@ export async function resendCode(
       'challengeId is unknown, used or expired',
     );
   }
+  const { email } = challenge;
+  // The address may have gained or lost an invitation since the first e-mail.
+  const kind = REGISTRATION_KINDS.includes(challenge.kind)
+    ? await resolveRegistrationKind(services, email)
+    : challenge.kind;
+  const codeColumns = await sendCode(
+    services,
+    { challengeId, kind, email },
+    requester,
+  );
   await db
     .updateTable('challenges')
-    .set(await sendCode(services, { ...challenge, challengeId }, requester))
+    .set({ ...codeColumns, kind })
     .where('idHash', '=', idHash)
     .execute();
 }

@@ -11,13 +11,12 @@ import type { Session } from '../infrastructure/http/authenticate.ts';
 import { resetCounters } from '../infrastructure/http/rateLimits.ts';
 import type { Services } from '../services.ts';
 import { recordAccountEvent } from './accountEvents.ts';
-import { AUTH_LIMITS } from './authLimits.ts';
+import { AUTH_LIMITS, listAccountSignInCounters } from './authLimits.ts';
 import { confirmPassword } from './confirmPassword.ts';
 import { consumeChallenge } from './consumeChallenge.ts';
 import { issueChallenge, type Requester } from './issueChallenge.ts';
 import { hashPassword, rejectCommonPassword } from './passwords.ts';
 import { endAllSessions } from './sessions.ts';
-import { listAccountSignInCounters } from './signIn.ts';
 import { findUserByEmail } from './users.ts';
 
 interface PasswordReplacement {

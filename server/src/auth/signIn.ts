@@ -10,11 +10,10 @@ import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
 import {
   limitFailures,
   refundAttempt,
-  type RateCounter,
 } from '../infrastructure/http/rateLimits.ts';
 import type { Services } from '../services.ts';
 import { recordAccountEvent, recordFailedSignIn } from './accountEvents.ts';
-import { AUTH_LIMITS } from './authLimits.ts';
+import { AUTH_LIMITS, listAccountSignInCounters } from './authLimits.ts';
 import { consumeChallenge } from './consumeChallenge.ts';
 import type { Device } from './describeDevice.ts';
 import { issueChallenge, type Requester } from './issueChallenge.ts';
@@ -28,16 +27,6 @@ import {
 
 /** Hides the time of writing audit events, which only an existing account has. */
 const REFUSAL_DELAY_MS = 200;
-
-export function listAccountSignInCounters(
-  email: string,
-  network: string,
-): RateCounter[] {
-  return [
-    [AUTH_LIMITS.signInsPerClient, `${email} ${network}`],
-    [AUTH_LIMITS.signInsPerAccount, email],
-  ];
-}
 
 /** Returns the password hash that matched. */
 async function checkCredentials(

@@ -17,13 +17,24 @@ export function callAnonymously(server, operationId, body, headers) {
 }
 
 /** Calls `signIn`, `register` or `requestPasswordReset`, and returns `{challengeId, code}`. */
-export async function startChallenge(server, operationId, email, fields) {
-  const challenge = await callAnonymously(server, operationId, {
-    email,
-    password: TEST_PASSWORD,
-    displayName: 'Nora Quinn',
-    ...fields,
-  });
+export async function startChallenge(
+  server,
+  operationId,
+  email,
+  fields,
+  headers,
+) {
+  const challenge = await callAnonymously(
+    server,
+    operationId,
+    {
+      email,
+      password: TEST_PASSWORD,
+      displayName: 'Nora Quinn',
+      ...fields,
+    },
+    headers,
+  );
   return { ...challenge, code: findMailedCode(server.mailer, email) };
 }
 

@@ -33,6 +33,31 @@ function signInFrom(clientAddress, email, password = 'not the password') {
   );
 }
 
+function requestResetFrom(clientAddress) {
+  return startChallenge(
+    server,
+    'requestPasswordReset',
+    user.email,
+    {},
+    { 'X-Forwarded-For': clientAddress },
+  );
+}
+
+function confirmResetFrom(clientAddress, response) {
+  return callAnonymously(
+    server,
+    'resetPassword',
+    { ...response, password: NEW_PASSWORD },
+    { 'X-Forwarded-For': clientAddress },
+  );
+}
+
+/** Uses all five attempts of a new challenge, and counts each outcome. */
+async function submitWrongCodesFrom(clientAddress) {
+  const response = replaceWithWrongCode(await requestResetFrom(clientAddress));
+  return countOutcomes(5, () => confirmResetFrom(clientAddress, response));
+}
+
 test('checks 10 wrong passwords from one network, whether or not the account exists', async () => {
   for (const email of [user.email, createEmail()]) {
     expect(
@@ -106,30 +131,37 @@ test('shares 10 wrong passwords between signing, unlocking and changing the pass
 });
 
 test("limits e-mails that anyone can request, without blocking the owner's sign-in", async () => {
-  expect(
-    await countOutcomes(12, () =>
-      startChallenge(server, 'requestPasswordReset', user.email),
-    ),
-  ).toEqual({ ok: 10, rate_limited: 2 });
+  const counts = [];
+  for (const address of ['192.0.2.1', '192.0.2.2', '192.0.2.3']) {
+    counts.push(await countOutcomes(12, () => requestResetFrom(address)));
+  }
+  expect(counts).toEqual([
+    { ok: 10, rate_limited: 2 },
+    { ok: 10, rate_limited: 2 },
+    { ok: 5, rate_limited: 7 },
+  ]);
   expect(await getOutcome(startChallenge(server, 'signIn', user.email))).toBe(
     'ok',
   );
 });
 
-test('limits wrong codes across challenges', async () => {
+test("checks 10 wrong codes from one network, without blocking the owner's reset", async () => {
   const counts = [];
   for (let index = 0; index < 6; index++) {
-    const response = await startChallenge(
-      server,
-      'requestPasswordReset',
-      user.email,
-    );
-    const body = { ...replaceWithWrongCode(response), password: NEW_PASSWORD };
-    counts.push(
-      await countOutcomes(5, () =>
-        callAnonymously(server, 'resetPassword', body),
-      ),
-    );
+    counts.push(await submitWrongCodesFrom('192.0.2.1'));
+  }
+  expect(counts).toEqual([
+    ...Array(2).fill({ incorrect_code: 5 }),
+    ...Array(4).fill({ rate_limited: 5 }),
+  ]);
+  const response = await requestResetFrom('192.0.2.2');
+  expect(await getOutcome(confirmResetFrom('192.0.2.2', response))).toBe('ok');
+});
+
+test('checks 25 wrong codes across challenges and networks', async () => {
+  const counts = [];
+  for (let index = 0; index < 6; index++) {
+    counts.push(await submitWrongCodesFrom(`192.0.2.${index}`));
   }
   expect(counts).toEqual([
     ...Array(5).fill({ incorrect_code: 5 }),

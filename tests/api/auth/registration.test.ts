@@ -1,5 +1,7 @@
 import { invitationRoutes } from '@sagitta/core/tenants/invitationRoutes.ts';
 import { onTestFinished, vi } from 'vitest';
+import { findMailedCode } from '../../../dev/fixtures/findMailedCode.ts';
+import { createTestInvitation } from '../../../dev/fixtures/tenants.ts';
 import { createTestUser, TEST_PASSWORD } from '../../../dev/fixtures/users.ts';
 import { expect, test } from '../../support/apiTest.ts';
 import {
@@ -115,6 +117,33 @@ test('lets an address register once it is invited', async ({
   expect(
     await getOutcome(callAnonymously(server, 'verifyCode', response)),
   ).toBe('ok');
+});
+
+test('resends a code only while the address is invited', async ({
+  server,
+  tenant,
+}) => {
+  setAllowlist(server, []);
+  const email = createEmail();
+  const { challengeId } = await startChallenge(server, 'register', email);
+  const resendCode = async () => {
+    await callAnonymously(server, 'resendCode', { challengeId });
+    return findMailedCode(server.mailer, email);
+  };
+
+  const params = await createTestInvitation(tenant, { email });
+  expect(await resendCode()).toMatch(/^\d{6}$/);
+  await tenant.admin.api.callRoute(invitationRoutes.revokeInvitation, {
+    params,
+  });
+  expect(await resendCode()).toBeUndefined();
+
+  await createTestInvitation(tenant, { email });
+  const { profile } = await callAnonymously(server, 'verifyCode', {
+    challengeId,
+    code: await resendCode(),
+  });
+  expect(profile).toMatchObject({ email, displayName: 'Nora Quinn' });
 });
 
 test.for(['register', 'requestPasswordReset'])(
