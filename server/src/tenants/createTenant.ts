@@ -3,6 +3,7 @@ import { getDefaultCurrency } from '@sagitta/core/tenants/currencies.ts';
 import type { NewTenant, Tenant } from '@sagitta/core/tenants/schemas.ts';
 import { listFieldChanges } from '../audit/fieldChanges.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { getProfile } from '../auth/users.ts';
 import {
   runAsSystem,
   type AccountContext,
@@ -14,16 +15,18 @@ import { createDefaultTemplates } from '../reports/templates/createDefaultTempla
 import { listLocations, updateLocation } from './locations.ts';
 import { listMemberships } from './memberships.ts';
 import { publishTeamUpdate } from './publishTeamUpdate.ts';
+import { recordDisclaimerAcceptance } from './recordDisclaimerAcceptance.ts';
 import { updateTenant } from './tenants.ts';
 import { updateMembership } from './updateMembership.ts';
 
-export function createTenant(
+export async function createTenant(
   accountContext: AccountContext,
   { id: tenantId = randomUUID(), ...fields }: NewTenant,
   masterKey: Buffer,
 ): Promise<Tenant> {
   const { db, now, userId } = accountContext;
   const { name, location, canSignReports } = fields;
+  const profile = await getProfile(accountContext);
   return runAsSystem(accountContext, tenantId, async (context) => {
     const currency = getDefaultCurrency(location.country);
     const tenant = await db
@@ -45,6 +48,7 @@ export function createTenant(
       .insertInto('memberships')
       .values({ ...access, tenantId, userId })
       .execute();
+    await recordDisclaimerAcceptance(context, profile);
     await recordAuditEvent(context, 'tenant_created', {
       entityId: tenantId,
       details: { changes: listFieldChanges({}, { name, ...access }) },

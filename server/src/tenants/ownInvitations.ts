@@ -5,6 +5,7 @@ import type {
 import { sql, type Selectable } from 'kysely';
 import { listFieldChanges } from '../audit/fieldChanges.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { getProfile } from '../auth/users.ts';
 import {
   runAsSystem,
   type AccountContext,
@@ -14,6 +15,7 @@ import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
 import { lockAdministration } from './administrationLock.ts';
 import { deleteInvitation } from './invitations.ts';
 import { listOwnMemberships } from './memberships.ts';
+import { recordDisclaimerAcceptance } from './recordDisclaimerAcceptance.ts';
 
 /** `email` is normalized by `emailSchema`. It needs no account. */
 export async function hasPendingInvitation(
@@ -64,12 +66,14 @@ export async function acceptInvitation(
       );
     }
     const access = { role, locationIds, canSignReports };
+    const profile = await getProfile(context);
     await runAsSystem(context, tenantId, async (systemContext) => {
       await deleteInvitation(systemContext, id);
       await db
         .insertInto('memberships')
         .values({ ...access, tenantId, userId })
         .execute();
+      await recordDisclaimerAcceptance(systemContext, profile);
       await recordAuditEvent(systemContext, 'invitation_accepted', {
         entityId: id,
         details: { inviteeEmail: email, changes: listFieldChanges({}, access) },

@@ -1,4 +1,5 @@
 import { auditRoutes } from '@sagitta/core/audit/routes.ts';
+import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import { invitationRoutes } from '@sagitta/core/tenants/invitationRoutes.ts';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import { createTestPatient } from '../../../dev/fixtures/patients.ts';
@@ -63,6 +64,28 @@ test('names a deactivated member, and a non-member by address only', async ({
     { action: 'invitation_declined', userName: email },
     { action: 'invitation_sent', entityName: email },
     { action: 'member_deactivated', entityName: 'Tom Ellery' },
+  ]);
+});
+
+test('lists the disclaimer acceptances that preceded the memberships', async ({
+  server,
+  tenant,
+}) => {
+  const invitee = await createTestUser(server, {
+    hasAcceptedDisclaimer: false,
+  });
+  const { disclaimerAcceptedAt } = await invitee.api.callRoute(
+    authRoutes.acceptDisclaimer,
+  );
+  await createTestInvitation(tenant, { email: invitee.email });
+  await invitee.api.callRoute(invitationRoutes.acceptInvitation, {
+    params: tenant,
+  });
+  expect(
+    await searchEvents(tenant, { action: 'disclaimer_accepted' }),
+  ).toMatchObject([
+    { userEmail: invitee.email, at: disclaimerAcceptedAt },
+    { userEmail: tenant.admin.email },
   ]);
 });
 

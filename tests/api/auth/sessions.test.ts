@@ -284,7 +284,7 @@ test("audits account events in each of the user's tenants", async ({
       .select('action')
       .where('tenantId', '=', tenantId)
       .where('userId', '=', userId)
-      .where('action', '<>', 'tenant_created')
+      .where('action', 'not in', ['tenant_created', 'disclaimer_accepted'])
       .orderBy('at')
       .execute();
     expect(events.map(({ action }) => action)).toEqual([
