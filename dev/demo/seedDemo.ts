@@ -1,4 +1,3 @@
-import { createTestTenant } from '../fixtures/tenants.ts';
 import type { FixtureTarget } from '../startFixtureServer.ts';
 import { backdateClock, type Demo } from './Demo.ts';
 import { seedAppointments } from './seedAppointments.ts';
@@ -10,16 +9,12 @@ import { seedMeasurements } from './seedMeasurements.ts';
 import { seedPatients } from './seedPatients.ts';
 import { seedReports } from './seedReports.ts';
 import { seedTeam } from './seedTeam.ts';
+import { seedTenant } from './seedTenant.ts';
 import { seedVisits } from './seedVisits.ts';
 
 /** Creates a provider with two centres and their records, through the API. */
 export async function seedDemo(server: FixtureTarget): Promise<Demo> {
-  const tenant = await createTestTenant(server);
-  await server.ownerDb
-    .updateTable('memberships')
-    .set({ locationIds: [tenant.location.id, tenant.otherLocation.id] })
-    .where('userId', '=', tenant.radiologist.userId)
-    .execute();
+  const tenant = await seedTenant(server);
   await seedTeam({ server, tenant });
   const patients = await seedPatients({ server, tenant });
   const cases = await seedCases({ server, tenant, patients });

@@ -26,11 +26,14 @@ export async function seedDemoOnce(
   // The logins get their addresses last, so that an interrupted run starts over.
   await server.ownerDb.transaction().execute(async (db) => {
     for (const [memberName, { email }] of Object.entries(DEMO_ACCOUNTS)) {
+      const { userId } = tenant[memberName as TestMemberName];
       await db
         .updateTable('users')
         .set({ email })
-        .where('id', '=', tenant[memberName as TestMemberName].userId)
+        .where('id', '=', userId)
         .execute();
+      // The seeding sessions would be listed as unknown signed-in devices.
+      await db.deleteFrom('sessions').where('userId', '=', userId).execute();
     }
   });
 }
