@@ -14,10 +14,10 @@ interface CsvFile {
 
 /**
  * Text that a spreadsheet would alter and that `escape_formulas` doesn't cover:
- * 007, 1E5, 12/2026, a long number, or a formula after white space.
+ * 007, 1E5, 12.10, 12/2026, 1-2-26, a long number, or a formula after white space.
  */
 const CONVERTIBLE_TEXT_PATTERN =
-  /^(0\d+|\d{12,}|\d+[e/-]\d+)$|^[ \n]\s*[=+@-]/i;
+  /^(0\d+|\d{12,}|\d+[e/.,-]\d+|\d{1,2}([/.-]\d+){2})$|^[ \n]\s*[=+@-]/i;
 
 /** Streams a CSV file that Excel opens correctly in the caller's locale. */
 export async function sendCsv(
