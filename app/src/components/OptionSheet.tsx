@@ -1,4 +1,3 @@
-import { foldText } from '@sagitta/core/text/foldText.ts';
 import type { LucideIcon } from 'lucide-react-native';
 import Check from 'lucide-react-native/icons/check';
 import { useState, type ReactNode } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, type Tone } from '../constants/theme.ts';
 import { radii, spacing } from '../constants/tokens.ts';
+import { searchOptions } from '../utils/searchOptions.ts';
 import { useIsDesktop } from '../utils/useLayout.ts';
 import { SearchField } from './fields/SearchField.tsx';
 import { IconTile } from './IconTile.tsx';
@@ -21,6 +21,8 @@ export interface Option<Value> {
   value: Value;
   label: string;
   caption?: string;
+  /** Searched, but not shown. */
+  keywords?: string[];
   icon?: LucideIcon;
   tone?: Tone;
 }
@@ -56,11 +58,7 @@ function OptionList<Value>({
   const theme = useTheme();
   const isDesktop = useIsDesktop();
   const [query, setQuery] = useState('');
-  const terms = foldText(query).split(/\s+/);
-  const matches = options.filter(({ label, caption = '' }) => {
-    const text = foldText(`${label} ${caption}`);
-    return terms.every((term) => text.includes(term));
-  });
+  const matches = searchOptions(options, query);
   const isSearchable = options.length > SEARCH_THRESHOLD;
 
   return (

@@ -35,6 +35,21 @@ export function formatTimezone(timezone: string): string {
   return timezone.replaceAll('_', ' ');
 }
 
+/** Such as `+1`, `UTC+5:30` and `GMT-03:00`. */
+function listOffsetSpellings(offsetMinutes: number): string[] {
+  const sign = offsetMinutes < 0 ? '-' : '+';
+  const hours = `${Math.floor(Math.abs(offsetMinutes) / 60)}`;
+  const minutes = `${Math.abs(offsetMinutes) % 60}`.padStart(2, '0');
+  return [
+    minutes === '00' ? hours : `${hours}:${minutes}`,
+    `${hours.padStart(2, '0')}:${minutes}`,
+  ]
+    .flatMap((offset) =>
+      ['', 'UTC', 'GMT'].map((prefix) => prefix + sign + offset),
+    )
+    .concat(offsetMinutes === 0 ? ['UTC'] : []);
+}
+
 /** The zones of `country` come first, then the others by their time difference from it. */
 export function listTimezoneOptions(country: string): Option<string>[] {
   const localZones = timezones.filter((zone) => zone.countryCode === country);
@@ -54,6 +69,12 @@ export function listTimezoneOptions(country: string): Option<string>[] {
       formatCountry(zone.countryCode),
       zone.mainCities.join(', '),
     ),
+    keywords: [
+      ...zone.group,
+      zone.abbreviation,
+      zone.dstAbbreviation ?? zone.abbreviation,
+      ...listOffsetSpellings(zone.rawOffsetInMinutes),
+    ],
   }));
 }
 
