@@ -14,7 +14,11 @@ import { ErrorState } from '../components/states/ErrorState.tsx';
 import { ApiError } from '../services/api/ApiError.ts';
 import { useMember, type CurrentMember } from '../store/memberContext.ts';
 import { useIsDesktop } from '../utils/useLayout.ts';
-import { sectionScreens, stackScreens } from './screenRegistry.ts';
+import {
+  findParentSection,
+  sectionScreens,
+  stackScreens,
+} from './screenRegistry.ts';
 import { PermittedSectionsContext, useSections } from './sections.ts';
 import { SideRail } from './SideRail.tsx';
 import { TabBar } from './TabBar.tsx';
@@ -98,7 +102,9 @@ export function MainNavigator(): ReactNode {
               {isDesktop && routes.at(-1)?.name !== 'ViewerWindow' && (
                 <SideRail
                   activeName={
-                    getFocusedRouteNameFromRoute(routes[0] ?? {}) ?? 'Dashboard'
+                    getFocusedRouteNameFromRoute(routes[0] ?? {}) ??
+                    findParentSection(routes[1]?.name) ??
+                    'Dashboard'
                   }
                 />
               )}

@@ -38,6 +38,15 @@ export const sectionScreens = (
     .map((screen) => ({ ...screen, name })),
 );
 
+/** The section whose URL contains the screen's, as `admin` contains `admin/team`. */
+export function findParentSection(
+  screenName: string | undefined,
+): SectionName | undefined {
+  const screen = screens.find(({ name }) => name === screenName);
+  return sectionScreens.find(({ path }) => screen?.path.startsWith(`${path}/`))
+    ?.name;
+}
+
 export const stackScreens = screens.filter(
   ({ name }) => !(name in SECTION_ICONS),
 );

@@ -78,6 +78,9 @@ test("filters by whole days of the device's time zone @desktop", async ({
   }
   server.clock.setTime(new Date());
   await openApp(page, tenant.admin, 'admin/audit');
+  await expect(
+    page.getByRole('tab', { name: 'Admin', selected: true }),
+  ).toBeVisible();
   await applyFilters({ page, isMobile }, async () => {
     await getField(page, 'To').fill('01/07/2026');
     await getField(page, 'From').fill('02/07/2026');
