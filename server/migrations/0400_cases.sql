@@ -27,9 +27,13 @@ CREATE TABLE cases (
   uploaded_at timestamptz(3),
   assigned_at timestamptz(3),
   finalized_at timestamptz(3),
+  cancelled_at timestamptz(3),
+  cancellation_reason text,
   priority_rank int NOT NULL GENERATED ALWAYS AS (
     CASE priority WHEN 'stat' THEN 0 WHEN 'urgent' THEN 1 ELSE 2 END) STORED,
   queued_at timestamptz(3) NOT NULL GENERATED ALWAYS AS (coalesce(uploaded_at, created_at)) STORED,
+  closed_at timestamptz(3) GENERATED ALWAYS AS (
+    CASE WHEN status IN ('final', 'cancelled') THEN coalesce(finalized_at, cancelled_at, created_at) END) STORED,
   PRIMARY KEY (tenant_id, id),
   FOREIGN KEY (tenant_id, patient_id) REFERENCES patients,
   FOREIGN KEY (tenant_id, location_id) REFERENCES locations,
@@ -40,10 +44,13 @@ CREATE TABLE cases (
 COMMENT ON COLUMN cases.modality IS '@type Modality from cases/schemas.ts';
 COMMENT ON COLUMN cases.priority IS '@type Priority from cases/schemas.ts';
 COMMENT ON COLUMN cases.status IS '@type CaseStatus from cases/status.ts';
-CREATE INDEX ON cases (tenant_id, status, priority_rank, queued_at, id);
+CREATE INDEX ON cases (tenant_id, status, location_id, priority_rank, queued_at, id);
+CREATE INDEX ON cases (tenant_id, status, location_id, closed_at, id);
+CREATE INDEX ON cases (tenant_id, status, location_id, closed_at, id)
+  WHERE study_revision > acknowledged_study_revision;
+CREATE INDEX ON cases (tenant_id, status, closed_at, id);
 CREATE INDEX ON cases (tenant_id, patient_id);
-CREATE INDEX ON cases (tenant_id, assignee_id, status);
-CREATE INDEX ON cases (tenant_id, finalized_at) WHERE finalized_at IS NOT NULL;
+CREATE INDEX ON cases (tenant_id, assignee_id, assigned_at);
 
 -- Whether the caller is a radiologist with a case of this patient, at one of
 -- their locations or assigned to them. That opens the patient's records and

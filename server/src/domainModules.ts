@@ -1,3 +1,4 @@
+import { allocationModule } from './allocation/module.ts';
 import { appointmentModule } from './appointments/module.ts';
 import { attachmentModule } from './attachments/module.ts';
 import { auditModule } from './audit/module.ts';
@@ -21,6 +22,7 @@ import { worklistModule } from './worklist/module.ts';
 import type { DomainModule } from './services.ts';
 
 export const domainModules: DomainModule[] = [
+  allocationModule,
   appointmentModule,
   attachmentModule,
   auditModule,

@@ -1,3 +1,4 @@
+import { allocationRoutes } from '../allocation/routes.ts';
 import { appointmentRoutes } from '../appointments/routes.ts';
 import { attachmentRoutes } from '../attachments/routes.ts';
 import { auditRoutes } from '../audit/routes.ts';
@@ -23,6 +24,7 @@ import type { RouteDefinition } from './defineRoute.ts';
 
 /** Every route by its operation id. */
 export const allRoutes: Record<string, RouteDefinition> = {
+  ...allocationRoutes,
   ...appointmentRoutes,
   ...attachmentRoutes,
   ...auditRoutes,

@@ -54,6 +54,12 @@ export const AUDIT_ACTIONS = [
   // Cases
   'case_created',
   'case_claimed',
+  'case_assigned',
+  'case_allocated',
+  'case_cancelled',
+  'reader_on_duty',
+  'reader_off_duty',
+  'statistics_exported',
   'study_opened',
   'study_prefetched',
 

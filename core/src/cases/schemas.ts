@@ -56,6 +56,8 @@ export const caseSummarySchema = z.object({
   uploadedAt: timestampSchema.nullable(),
   assignedAt: timestampSchema.nullable(),
   finalizedAt: timestampSchema.nullable(),
+  /** `uploadedAt` plus the turnaround target of the priority. */
+  dueAt: timestampSchema.nullable(),
 });
 export type CaseSummary = z.infer<typeof caseSummarySchema>;
 
@@ -64,6 +66,13 @@ export const priorCaseSchema = caseSummarySchema.extend({
   studyDate: dateSchema,
 });
 export type PriorCase = z.infer<typeof priorCaseSchema>;
+
+const caseReleaseSchema = z.object({
+  id: idSchema,
+  authorName: z.string(),
+  reason: z.string(),
+  createdAt: timestampSchema,
+});
 
 export const caseSchema = caseSummarySchema.extend({
   visitId: idSchema.nullable(),
@@ -74,6 +83,10 @@ export const caseSchema = caseSummarySchema.extend({
   /** Raised by each edit of the order. */
   revision: z.int(),
   series: z.array(seriesSchema),
+  cancelledAt: timestampSchema.nullable(),
+  cancellationReason: z.string().nullable(),
+  /** Newest first. */
+  releases: z.array(caseReleaseSchema),
 });
 export type Case = z.infer<typeof caseSchema>;
 
@@ -96,6 +109,18 @@ export const newCaseSchema = caseOrderSchema.extend({
   visitId: idSchema.nullish(),
 });
 export type NewCase = z.infer<typeof newCaseSchema>;
+
+export const MAX_ASSIGNMENT_SIZE = 200;
+
+export const assignmentSchema = z.object({
+  caseIds: z.array(idSchema).min(1).max(MAX_ASSIGNMENT_SIZE),
+  assigneeId: idSchema,
+});
+export type Assignment = z.infer<typeof assignmentSchema>;
+
+export const caseReasonSchema = z.object({
+  reason: createRequiredTextSchema(500),
+});
 
 export const worklistFilterSchema = z.object({
   /** Matches the patient's name or MRN. */

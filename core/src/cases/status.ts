@@ -34,6 +34,16 @@ export function isCaseMovable(status: CaseStatus): boolean {
 
 export const OPEN_CASE_STATUSES = CASE_STATUSES.filter(isCaseOpen);
 
+/** Whether the case's assignee can change. */
+export function isCaseAssignable(status: CaseStatus): boolean {
+  return isCaseOpen(status) && status !== 'uploading';
+}
+
+export const CLAIMABLE_CASE_STATUSES: CaseStatus[] = [
+  'unassigned',
+  'preliminary',
+];
+
 /** A preliminary case whose assignee left has no assignee, and keeps its status when claimed. */
 export function isCaseClaimable(caseState: {
   status: CaseStatus;
@@ -41,6 +51,6 @@ export function isCaseClaimable(caseState: {
 }): boolean {
   return (
     caseState.assigneeId === null &&
-    (caseState.status === 'unassigned' || caseState.status === 'preliminary')
+    CLAIMABLE_CASE_STATUSES.includes(caseState.status)
   );
 }

@@ -28,6 +28,7 @@ const PERMISSION_RULES = {
   'cases:write': isAdminOrStaff,
   'cases:manage': isAdmin,
   'cases:claim': isSigner,
+  'cases:release': isAdminOrRadiologist,
   'insights:read': isAdminOrRadiologist,
   'measurements:read': isAdminOrRadiologist,
   'measurements:write': isSigner,

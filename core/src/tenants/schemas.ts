@@ -31,6 +31,11 @@ export const tenantSchema = z.object({
   id: idSchema,
   name: z.string(),
   pendingThresholdHours: z.int(),
+  /** Turnaround targets, from the upload to the final report. */
+  statTargetMinutes: z.int(),
+  urgentTargetMinutes: z.int(),
+  routineTargetMinutes: z.int(),
+  isAutoAllocationEnabled: z.boolean(),
   /** ISO 4217 code. */
   currency: z.string(),
   isSetupDismissed: z.boolean(),
@@ -38,9 +43,15 @@ export const tenantSchema = z.object({
 });
 export type Tenant = z.infer<typeof tenantSchema>;
 
+const targetMinutesSchema = createIntegerInputSchema(1, 30 * 24 * 60);
+
 export const tenantSettingsSchema = z.object({
   name: createRequiredTextSchema(120),
   pendingThresholdHours: createIntegerInputSchema(1, 720),
+  statTargetMinutes: targetMinutesSchema,
+  urgentTargetMinutes: targetMinutesSchema,
+  routineTargetMinutes: targetMinutesSchema,
+  isAutoAllocationEnabled: z.boolean(),
   currency: createCodeSchema(CURRENCY_CODES),
 });
 

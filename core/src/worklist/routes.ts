@@ -1,5 +1,6 @@
-import { defineRoute } from '../api/defineRoute.ts';
 import { z } from 'zod';
+import { defineRoute } from '../api/defineRoute.ts';
+import { idSchema } from '../api/fields.ts';
 import { createPageSchema, pageRequestShape } from '../api/pagination.ts';
 import { caseSummarySchema, worklistFilterSchema } from '../cases/schemas.ts';
 
@@ -19,5 +20,12 @@ export const worklistRoutes = {
     access: 'cases:read',
     body: worklistFilterSchema.extend(pageRequestShape),
     response: createPageSchema(caseSummarySchema),
+  }),
+  takeNextCase: defineRoute({
+    method: 'POST',
+    path: '/cases/next',
+    summary: "Get the caller's next case to read, claiming it if necessary",
+    access: 'cases:claim',
+    response: z.object({ caseId: idSchema.nullable() }),
   }),
 };

@@ -38,6 +38,7 @@ export function selectCaseSummaries({
       'cases.uploadedAt',
       'cases.assignedAt',
       'cases.finalizedAt',
+      'cases.dueAt',
       'locations.name as locationName',
       'locations.timezone as locationTimezone',
       patientSummaryColumn,
@@ -84,11 +85,32 @@ export async function getCase(
       'cases.referrerPhone',
       'cases.studyInstanceUid',
       'cases.revision',
+      'cases.cancelledAt',
+      'cases.cancellationReason',
     ])
     .where('cases.id', '=', caseId)
     .executeTakeFirst();
   return {
     ...requireRow(row, 'case'),
     series: await listSeries(context, caseId),
+    releases: await listReleases(context, caseId),
   };
+}
+
+function listReleases(
+  { db, tenantId }: TenantContext,
+  caseId: string,
+): Promise<Case['releases']> {
+  return db
+    .selectFrom('caseReleases')
+    .innerJoin('users', 'users.id', 'caseReleases.authorId')
+    .select([
+      'caseReleases.id',
+      'caseReleases.createdAt',
+      'reason',
+      'displayName as authorName',
+    ])
+    .where((eb) => eb.and({ tenantId, caseId }))
+    .orderBy('caseReleases.createdAt', 'desc')
+    .execute();
 }

@@ -1,4 +1,7 @@
-import { canTransitionCase } from '@sagitta/core/cases/status.ts';
+import {
+  canTransitionCase,
+  type CaseStatus,
+} from '@sagitta/core/cases/status.ts';
 import type { Selectable, Updateable } from 'kysely';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import type { Cases } from '../infrastructure/database/schema.generated.ts';
@@ -21,6 +24,14 @@ export async function lockCase(
     .forNoKeyUpdate()
     .executeTakeFirst();
   return requireRow(row, 'case');
+}
+
+export function checkCaseStatus(
+  { status }: CaseRow,
+  isAllowed: (status: CaseStatus) => boolean,
+): void {
+  if (isAllowed(status)) return;
+  throw new ApiError('invalid_case_status', `case status is ${status}`);
 }
 
 /** Changes a case from `lockCase`, enforcing the status transitions, and tells the clients. */

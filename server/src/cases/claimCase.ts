@@ -1,10 +1,11 @@
 import type { Case } from '@sagitta/core/cases/schemas.ts';
-import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { isCaseOpen } from '@sagitta/core/cases/status.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { lockAssignee } from '../tenants/assignees.ts';
+import { setAssignee } from './assigneeChanges.ts';
 import { getCase } from './caseQueries.ts';
-import { lockCase, updateCase } from './caseUpdates.ts';
+import { checkCaseStatus, lockCase } from './caseUpdates.ts';
 
 export async function claimCase(
   context: MemberContext,
@@ -12,16 +13,11 @@ export async function claimCase(
 ): Promise<Case> {
   await lockAssignee(context, context.userId);
   const lockedCase = await lockCase(context, caseId);
+  if (lockedCase.assigneeId !== context.userId) {
+    checkCaseStatus(lockedCase, isCaseOpen);
+  }
   if (lockedCase.assigneeId === null) {
-    await updateCase(context, lockedCase, {
-      status: lockedCase.status === 'preliminary' ? 'preliminary' : 'assigned',
-      assigneeId: context.userId,
-      assignedAt: context.now,
-    });
-    await recordAuditEvent(context, 'case_claimed', {
-      entityId: caseId,
-      patientId: lockedCase.patientId,
-    });
+    await setAssignee(context, lockedCase, context.userId, 'case_claimed');
   }
   const currentCase = await getCase(context, caseId);
   if (currentCase.assigneeId !== context.userId) {

@@ -1,12 +1,12 @@
-import { isCaseOpen, OPEN_CASE_STATUSES } from '@sagitta/core/cases/status.ts';
-import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
-import { lockCase, updateCase } from '../cases/caseUpdates.ts';
+import { OPEN_CASE_STATUSES } from '@sagitta/core/cases/status.ts';
+import { enqueueAllocation } from '../allocation/allocateWaitingCasesJob.ts';
+import { clearAssignee } from '../cases/assigneeChanges.ts';
+import type { CaseRow } from '../cases/caseUpdates.ts';
 import {
   runAsSystem,
   type TenantContext,
 } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
-import { notifyOfUrgentCase } from '../notifications/createNotifications.ts';
 
 /**
  * Call this before `lockCase` when a case gets an assignee. It delays any change
@@ -35,37 +35,26 @@ export async function lockAssignee(
   }
 }
 
-/** Returns the user's open cases at the matching locations to the worklist. */
+/**
+ * Call this after a change of the user's membership. It returns their matching
+ * open cases to the worklist, and allocates whatever waits there.
+ */
 export async function releaseCases(
-  context: TenantContext,
+  systemContext: TenantContext,
   userId: string,
-  matchesLocation: (locationId: string) => boolean,
+  matchesCase: (lockedCase: CaseRow) => boolean,
 ): Promise<void> {
-  const assignedCases = await context.db
+  const lockedCases = await systemContext.db
     .selectFrom('cases')
-    .select(['id', 'locationId'])
-    .where('tenantId', '=', context.tenantId)
+    .selectAll()
+    .where('tenantId', '=', systemContext.tenantId)
     .where('assigneeId', '=', userId)
     .where('status', 'in', OPEN_CASE_STATUSES)
     .orderBy('id')
+    .forNoKeyUpdate()
     .execute();
-  for (const { id, locationId } of assignedCases) {
-    if (!matchesLocation(locationId)) continue;
-    const lockedCase = await lockCase(context, id);
-    // The case may have been signed or reassigned while this waited for its lock.
-    if (lockedCase.assigneeId !== userId || !isCaseOpen(lockedCase.status)) {
-      continue;
-    }
-    await updateCase(context, lockedCase, {
-      status: lockedCase.status === 'preliminary' ? undefined : 'unassigned',
-      assigneeId: null,
-      assignedAt: null,
-    });
-    await recordAuditEvent(context, 'case_released', {
-      entityId: id,
-      patientId: lockedCase.patientId,
-      details: { previousAssigneeId: userId },
-    });
-    await notifyOfUrgentCase(context, lockedCase);
+  for (const lockedCase of lockedCases.filter(matchesCase)) {
+    await clearAssignee(systemContext, lockedCase);
   }
+  await enqueueAllocation(systemContext);
 }

@@ -3,6 +3,7 @@ import type {
   OwnMembership,
 } from '@sagitta/core/tenants/schemas.ts';
 import { sql, type Selectable } from 'kysely';
+import { enqueueAllocation } from '../allocation/allocateWaitingCasesJob.ts';
 import { listFieldChanges } from '../audit/fieldChanges.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { getProfile } from '../auth/users.ts';
@@ -78,6 +79,7 @@ export async function acceptInvitation(
         entityId: id,
         details: { inviteeEmail: email, changes: listFieldChanges({}, access) },
       });
+      await enqueueAllocation(systemContext);
     });
   }
   const memberships = await listOwnMemberships(context);

@@ -4,6 +4,7 @@ import type {
   TenantChanges,
 } from '@sagitta/core/tenants/schemas.ts';
 import { sql } from 'kysely';
+import { enqueueAllocation } from '../allocation/allocateWaitingCasesJob.ts';
 import { listFieldChanges } from '../audit/fieldChanges.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
@@ -41,12 +42,14 @@ export async function updateTenant(
     'tenant:updated',
     {},
   );
-  return db
+  const updatedTenant = await db
     .updateTable('tenants')
     .set({ ...fields, revision: nextRevision })
     .where('id', '=', tenantId)
     .returningAll()
     .executeTakeFirstOrThrow();
+  await enqueueAllocation(context);
+  return updatedTenant;
 }
 
 export async function getSetupProgress({

@@ -56,7 +56,7 @@ export async function updateMembership(
       entityId: userId,
       details: { changes },
     });
-    await releaseCases(systemContext, userId, (locationId) =>
+    await releaseCases(systemContext, userId, ({ locationId }) =>
       losesCasesAt(before, after, locationId),
     );
   });

@@ -2,6 +2,7 @@ import type {
   StudyState,
   UploadCompletion,
 } from '@sagitta/core/uploads/schemas.ts';
+import { allocateCase } from '../allocation/allocateCase.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { lockCase, updateCase, type CaseRow } from '../cases/caseUpdates.ts';
 import { listSeries } from '../imaging/listSeries.ts';
@@ -85,5 +86,5 @@ export async function completeUpload(
     uploadedCase.priorityRank,
   );
   await preparePriors(context, uploadedCase);
-  return uploadedCase;
+  return allocateCase(context, uploadedCase);
 }

@@ -2,6 +2,7 @@ import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
 import { implementTenantRoute } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
 import { searchWorklist } from './searchWorklist.ts';
+import { takeNextCase } from './takeNextCase.ts';
 
 export const worklistModule: DomainModule = {
   routes: [
@@ -11,5 +12,6 @@ export const worklistModule: DomainModule = {
     implementTenantRoute(worklistRoutes.searchCases, (context, { body }) =>
       searchWorklist(context, body),
     ),
+    implementTenantRoute(worklistRoutes.takeNextCase, takeNextCase),
   ],
 };

@@ -48,8 +48,15 @@ function listCurrencyOptions(): Option<string>[] {
 }
 
 function buildFormValues(tenant: Tenant): z.input<typeof tenantSettingsSchema> {
-  const { name, pendingThresholdHours, currency } = tenant;
-  return { name, pendingThresholdHours: `${pendingThresholdHours}`, currency };
+  return {
+    name: tenant.name,
+    currency: tenant.currency,
+    pendingThresholdHours: `${tenant.pendingThresholdHours}`,
+    statTargetMinutes: `${tenant.statTargetMinutes}`,
+    urgentTargetMinutes: `${tenant.urgentTargetMinutes}`,
+    routineTargetMinutes: `${tenant.routineTargetMinutes}`,
+    isAutoAllocationEnabled: tenant.isAutoAllocationEnabled,
+  };
 }
 
 export function TenantSettingsScreen(): ReactNode {

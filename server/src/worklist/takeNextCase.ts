@@ -1,0 +1,47 @@
+import { CLAIMABLE_CASE_STATUSES } from '@sagitta/core/cases/status.ts';
+import { sql } from 'kysely';
+import { hasNoRelease, setAssignee } from '../cases/assigneeChanges.ts';
+import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import { lockAssignee } from '../tenants/assignees.ts';
+import { isMemberLocation } from '../tenants/locations.ts';
+
+/**
+ * Within a priority, the caller's own cases come before unclaimed ones, so a
+ * repeated call returns the same case instead of claiming another.
+ */
+export async function takeNextCase(
+  context: MemberContext,
+): Promise<{ caseId: string | null }> {
+  const { db, tenantId, userId } = context;
+  await lockAssignee(context, userId);
+  // If another reader wins the first row, PostgreSQL rechecks it and locks the next.
+  const lockedCase = await db
+    .selectFrom('cases')
+    .selectAll()
+    .where('tenantId', '=', tenantId)
+    .where((eb) =>
+      eb.or([
+        eb.and([
+          eb('status', 'in', ['assigned', 'in_progress']),
+          eb('assigneeId', '=', userId),
+        ]),
+        eb.and([
+          eb('status', 'in', CLAIMABLE_CASE_STATUSES),
+          eb('assigneeId', 'is', null),
+          isMemberLocation('cases.locationId'),
+          hasNoRelease(tenantId, sql.ref('cases.id'), userId),
+        ]),
+      ]),
+    )
+    .orderBy('priorityRank')
+    .orderBy(sql`assignee_id IS NULL`)
+    .orderBy('queuedAt')
+    .orderBy('id')
+    .limit(1)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (lockedCase?.assigneeId === null) {
+    await setAssignee(context, lockedCase, userId, 'case_claimed');
+  }
+  return { caseId: lockedCase?.id ?? null };
+}
