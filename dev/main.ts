@@ -14,6 +14,8 @@ import { seedDemoOnce } from './demo/seedDemoOnce.ts';
 import { TEST_PASSWORD } from './fixtures/users.ts';
 import { createMailboxHandler } from './mail/createMailboxHandler.ts';
 import { startMailReceiver } from './mail/startMailReceiver.ts';
+import { FakeImageAnalyzer } from './standIns/FakeImageAnalyzer.ts';
+import { FakeTranscriber } from './standIns/FakeTranscriber.ts';
 import { startExpo } from './startExpo.ts';
 
 const { values: options } = parseArgs({
@@ -32,6 +34,8 @@ await runProcess(async (resources) => {
   );
   const adapters: Adapters = {
     mailer: new SmtpMailer(mailReceiver.smtpUrl, config.MAIL_FROM),
+    transcriber: new FakeTranscriber(),
+    imageAnalyzer: new FakeImageAnalyzer(),
     blobStore: new DiskBlobStore(config.STORAGE_DIRECTORY),
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),

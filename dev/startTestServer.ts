@@ -3,6 +3,8 @@ import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
 import type { Adapters } from '@sagitta/server/services.ts';
 import { parseDevConfig } from './config.ts';
 import { createTemporaryDatabase } from './database/databases.ts';
+import { FakeImageAnalyzer } from './standIns/FakeImageAnalyzer.ts';
+import { FakeTranscriber } from './standIns/FakeTranscriber.ts';
 import { MemoryBlobStore } from './standIns/MemoryBlobStore.ts';
 import { MemoryMailer } from './standIns/MemoryMailer.ts';
 import {
@@ -41,6 +43,8 @@ export async function startTestServer({
   });
   const standIns = {
     mailer: new MemoryMailer(),
+    transcriber: new FakeTranscriber(),
+    imageAnalyzer: new FakeImageAnalyzer(),
     blobStore: new MemoryBlobStore(),
   };
   const server = await startFixtureServer(config, {

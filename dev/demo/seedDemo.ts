@@ -1,3 +1,4 @@
+import { setTestLogo } from '../fixtures/logos.ts';
 import type { FixtureTarget } from '../startFixtureServer.ts';
 import { backdateClock, type Demo } from './Demo.ts';
 import { seedAppointments } from './seedAppointments.ts';
@@ -16,6 +17,7 @@ import { seedVisits } from './seedVisits.ts';
 export async function seedDemo(server: FixtureTarget): Promise<Demo> {
   const tenant = await seedTenant(server);
   await seedTeam({ server, tenant });
+  await setTestLogo(tenant);
   const patients = await seedPatients({ server, tenant });
   const cases = await seedCases({ server, tenant, patients });
   const demo = { server, tenant, patients, cases };
@@ -25,9 +27,10 @@ export async function seedDemo(server: FixtureTarget): Promise<Demo> {
   await seedInvoices(demo, doctors);
   await seedVisits(demo, doctors);
   await seedAppointments(demo, doctors);
-  await seedReports(demo);
 
+  // A signature records the key images, so they come first.
   await seedMeasurements(demo);
+  await seedReports(demo);
   backdateClock(server, 0);
   return demo;
 }

@@ -30,7 +30,7 @@ export async function seedMeasurements({
       findings: [
         {
           ...frame,
-          text: `${label}.`,
+          text: `Demo finding: ${label.toLowerCase()}.`,
           box: [x, y, width, height],
           confidence: 0.87,
         },

@@ -8,13 +8,16 @@ CREATE TABLE ai_insights (
   findings jsonb NOT NULL,
   draft_text text NOT NULL DEFAULT '',
   model text NOT NULL,
+  analyzed_image_count int NOT NULL,
+  image_count int NOT NULL,
+  study_revision int NOT NULL,
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (tenant_id, id),
+  UNIQUE (tenant_id, case_id),
   FOREIGN KEY (tenant_id, case_id) REFERENCES cases
 );
 COMMENT ON COLUMN ai_insights.status IS '@type InsightStatus from insights/schemas.ts';
 COMMENT ON COLUMN ai_insights.findings IS '@type StoredFinding[] from insights/schemas.ts';
-CREATE INDEX ON ai_insights (tenant_id, case_id, created_at);
 
 CALL enable_tenant_isolation('ai_insights');
 

@@ -10,6 +10,11 @@ const listSchema = z
       .filter(Boolean),
   );
 
+const modelServerUrlSchema = z
+  .url({ protocol: /^https?$/ })
+  .regex(/^[^@?#]+$/, 'expected a URL without credentials or a query')
+  .optional();
+
 const configSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -28,6 +33,12 @@ const configSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   SIGNUP_ALLOWLIST: listSchema,
+  TRANSCRIBER_URL: modelServerUrlSchema,
+  TRANSCRIBER_MODEL: z.string().optional(),
+  TRANSCRIBER_API_KEY: z.string().optional(),
+  IMAGE_ANALYZER_URL: modelServerUrlSchema,
+  IMAGE_ANALYZER_MODEL: z.string().optional(),
+  IMAGE_ANALYZER_API_KEY: z.string().optional(),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('info'),

@@ -6,13 +6,16 @@ import { authModule } from './auth/module.ts';
 import { billingModule } from './billing/module.ts';
 import { caseModule } from './cases/module.ts';
 import { dashboardModule } from './dashboard/module.ts';
+import { dictationModule } from './dictation/module.ts';
 import { doctorModule } from './doctors/module.ts';
 import { imagingModule } from './imaging/module.ts';
 import { insightModule } from './insights/module.ts';
+import { logoModule } from './logos/module.ts';
 import { measurementModule } from './measurements/module.ts';
 import { notificationModule } from './notifications/module.ts';
 import { patientModule } from './patients/module.ts';
 import { reportModule } from './reports/module.ts';
+import { reportPdfModule } from './reports/pdf/module.ts';
 import { searchModule } from './search/module.ts';
 import { systemModule } from './system/module.ts';
 import { tenantModule } from './tenants/module.ts';
@@ -30,13 +33,16 @@ export const domainModules: DomainModule[] = [
   billingModule,
   caseModule,
   dashboardModule,
+  dictationModule,
   doctorModule,
   imagingModule,
   insightModule,
+  logoModule,
   measurementModule,
   notificationModule,
   patientModule,
   reportModule,
+  reportPdfModule,
   searchModule,
   systemModule,
   tenantModule,

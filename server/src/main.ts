@@ -1,4 +1,5 @@
 import { parseConfig } from './config.ts';
+import { createModelAdapters } from './createModelAdapters.ts';
 import { createServer } from './createServer.ts';
 import { systemClock } from './infrastructure/clock.ts';
 import { createWebAppHandler } from './infrastructure/http/createWebAppHandler.ts';
@@ -12,6 +13,7 @@ await runProcess(async (resources) => {
   const server = await createServer(
     config,
     {
+      ...createModelAdapters(config),
       mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
       blobStore: new DiskBlobStore(config.STORAGE_DIRECTORY),
       clock: systemClock,

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import type { Config } from './config.ts';
+import type { Transcriber } from './dictation/Transcriber.ts';
 import type { Transcoder } from './imaging/transcoding/Transcoder.ts';
 import type { Clock } from './infrastructure/clock.ts';
 import type { Database } from './infrastructure/database/Database.ts';
@@ -10,10 +11,15 @@ import type { Mailer } from './infrastructure/mail/Mailer.ts';
 import type { PdfRenderer } from './infrastructure/pdf/PdfRenderer.ts';
 import type { BlobStore } from './infrastructure/storage/BlobStore.ts';
 import type { EncryptedStore } from './infrastructure/storage/EncryptedStore.ts';
+import type { ImageAnalyzer } from './insights/ImageAnalyzer.ts';
 
 /** The outside world, which an entry point hands to `createServer`. */
 export interface Adapters {
   mailer: Mailer;
+  /** Null turns dictation off. */
+  transcriber: Transcriber | null;
+  /** Null turns AI support off. */
+  imageAnalyzer: ImageAnalyzer | null;
   blobStore: BlobStore;
   clock: Clock;
   logger: Logger;

@@ -5,7 +5,10 @@ import { authErrorStatuses } from '../auth/errors.ts';
 import { billingErrorStatuses } from '../billing/errors.ts';
 import { appointmentErrorStatuses } from '../appointments/errors.ts';
 import { caseErrorStatuses } from '../cases/errors.ts';
+import { dictationErrorStatuses } from '../dictation/errors.ts';
 import { imagingErrorStatuses } from '../imaging/errors.ts';
+import { insightErrorStatuses } from '../insights/errors.ts';
+import { logoErrorStatuses } from '../logos/errors.ts';
 import { measurementErrorStatuses } from '../measurements/errors.ts';
 import { patientErrorStatuses } from '../patients/errors.ts';
 import { reportErrorStatuses } from '../reports/errors.ts';
@@ -33,7 +36,10 @@ export const ERROR_STATUSES = {
   ...authErrorStatuses,
   ...billingErrorStatuses,
   ...caseErrorStatuses,
+  ...dictationErrorStatuses,
   ...imagingErrorStatuses,
+  ...insightErrorStatuses,
+  ...logoErrorStatuses,
   ...measurementErrorStatuses,
   ...patientErrorStatuses,
   ...reportErrorStatuses,

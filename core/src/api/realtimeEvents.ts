@@ -9,6 +9,7 @@ export interface ServerEventPayloads {
   'visit:updated': { visitId: string };
   'doctor:updated': { doctorId: string };
   'invoice:updated': { invoiceId: string };
+  'insight:updated': { caseId: string };
   'measurements:updated': { caseId: string };
   /** Reaches every socket of the recipient, in any tenant, also a locked session's. */
   'notification:new': Alert & { isSilenced: boolean };

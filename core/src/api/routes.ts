@@ -6,12 +6,15 @@ import { authRoutes } from '../auth/routes.ts';
 import { billingRoutes } from '../billing/routes.ts';
 import { caseRoutes } from '../cases/routes.ts';
 import { dashboardRoutes } from '../dashboard/routes.ts';
+import { dictationRoutes } from '../dictation/routes.ts';
 import { doctorRoutes } from '../doctors/routes.ts';
 import { imagingRoutes } from '../imaging/routes.ts';
 import { insightRoutes } from '../insights/routes.ts';
+import { logoRoutes } from '../logos/routes.ts';
 import { measurementRoutes } from '../measurements/routes.ts';
 import { notificationRoutes } from '../notifications/routes.ts';
 import { patientRoutes } from '../patients/routes.ts';
+import { reportPdfRoutes } from '../reports/pdfRoutes.ts';
 import { reportRoutes } from '../reports/routes.ts';
 import { searchRoutes } from '../search/routes.ts';
 import { systemRoutes } from '../system/routes.ts';
@@ -32,13 +35,16 @@ export const allRoutes: Record<string, RouteDefinition> = {
   ...billingRoutes,
   ...caseRoutes,
   ...dashboardRoutes,
+  ...dictationRoutes,
   ...doctorRoutes,
   ...imagingRoutes,
   ...insightRoutes,
   ...invitationRoutes,
+  ...logoRoutes,
   ...measurementRoutes,
   ...notificationRoutes,
   ...patientRoutes,
+  ...reportPdfRoutes,
   ...reportRoutes,
   ...searchRoutes,
   ...systemRoutes,

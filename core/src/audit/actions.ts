@@ -80,6 +80,7 @@ export const AUDIT_ACTIONS = [
   'report_signed',
   'addendum_signed',
   'report_entered_in_error',
+  'report_pdf_exported',
   'template_saved',
   'template_deleted',
 ] as const;

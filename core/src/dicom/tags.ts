@@ -63,6 +63,7 @@ export const TAGS = {
   BitsStored: 0x00280101,
   HighBit: 0x00280102,
   PixelRepresentation: 0x00280103,
+  BurnedInAnnotation: 0x00280301,
   PixelSpacingCalibrationType: 0x00280a02,
   WindowCenter: 0x00281050,
   WindowWidth: 0x00281051,

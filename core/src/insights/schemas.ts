@@ -34,6 +34,10 @@ export const insightSchema = z.object({
   findings: z.array(findingSchema),
   draftText: z.string(),
   model: z.string(),
+  /** How many of the study's `imageCount` images, at `studyRevision`, the model was given. */
+  analyzedImageCount: z.int(),
+  imageCount: z.int(),
+  studyRevision: z.int(),
   createdAt: timestampSchema,
 });
 export type AiInsight = z.infer<typeof insightSchema>;

@@ -77,6 +77,7 @@ export const locationSchema = z.object({
   address: z.string(),
   afterHoursPhone: z.string().nullable(),
   mrnPrefix: z.string(),
+  logoId: idSchema.nullable(),
   revision: z.int(),
 });
 export type Location = z.infer<typeof locationSchema>;
@@ -90,6 +91,7 @@ export const locationFieldsSchema = z.object({
   mrnPrefix: createTextSchema(12)
     .regex(/^([\p{L}\p{N}][\p{L}\p{M}\p{N}./_-]*)?$/u, 'invalid_mrn_prefix')
     .optional(),
+  logoId: idSchema.nullish(),
 });
 
 export const newLocationSchema = locationFieldsSchema

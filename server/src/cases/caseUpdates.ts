@@ -58,20 +58,21 @@ export async function updateCase(
   return updatedCase;
 }
 
-export function publishCaseUpdate(
-  context: TenantContext,
-  caseRow: Pick<CaseRow, 'id' | 'locationId' | 'assigneeId'>,
-  previousAssigneeId: string | null = null,
-): Promise<void> {
-  const { tenantId } = context;
-  const roomNames = [
+type CaseAudience = Pick<CaseRow, 'id' | 'locationId' | 'assigneeId'>;
+
+export function listCaseRooms(tenantId: string, { id, locationId, assigneeId }: CaseAudience): string[] {
+  return [
     rooms.forAdmins(tenantId),
-    rooms.forLocation(tenantId, caseRow.locationId),
-    rooms.forCase(tenantId, caseRow.id),
-    ...[caseRow.assigneeId, previousAssigneeId]
-      .filter((userId) => userId !== null)
-      .map((userId) => rooms.forUser(tenantId, userId)),
+    rooms.forLocation(tenantId, locationId),
+    rooms.forCase(tenantId, id),
+    ...(assigneeId ? [rooms.forUser(tenantId, assigneeId)] : []),
   ];
+}
+
+export function publishCaseUpdate(context: TenantContext, caseRow: CaseAudience, previousAssigneeId: string | null = null): Promise<void> {
+  const { tenantId } = context;
+  const roomNames = listCaseRooms(tenantId, caseRow);
+  if (previousAssigneeId) roomNames.push(rooms.forUser(tenantId, previousAssigneeId));
   return publishEvent(context, roomNames, 'case:updated', {
     caseId: caseRow.id,
   });

@@ -7,8 +7,9 @@ import {
 } from '../imaging/seriesFrames.ts';
 import type { Member } from '../infrastructure/database/contexts.ts';
 import type { Database } from '../infrastructure/database/Database.ts';
+import { findInsight } from './findInsight.ts';
 
-/** The case's latest insight, without findings on frames that can no longer be displayed. */
+/** The case's insight, without findings on frames that can no longer be displayed. */
 export async function getInsight(
   database: Database,
   member: Member,
@@ -19,13 +20,7 @@ export async function getInsight(
     async (context) => {
       await requireReadableCase(context, caseId);
       return {
-        insight: await context.db
-          .selectFrom('aiInsights')
-          .selectAll()
-          .where((eb) => eb.and({ tenantId: member.tenantId, caseId }))
-          .orderBy('createdAt', 'desc')
-          .limit(1)
-          .executeTakeFirst(),
+        insight: await findInsight(context, caseId),
         seriesList: await selectSeriesVersions(context)
           .select('seriesUid')
           .where('caseId', '=', caseId)

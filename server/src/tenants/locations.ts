@@ -15,6 +15,7 @@ import {
 import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
 import { publishEvent } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
+import { validateLogoId } from '../logos/logos.ts';
 import { lockAdministrationAsAdmin } from './administrationLock.ts';
 import { normalizePhoneField } from './normalizePhoneField.ts';
 
@@ -73,6 +74,7 @@ export async function createLocation(
   const { db, tenantId } = context;
   await lockAdministrationAsAdmin(context);
   await checkNameIsUnique(context, id, request.name);
+  await validateLogoId(context, request.logoId);
   const afterHoursPhone = normalizePhoneField(
     'afterHoursPhone',
     request.afterHoursPhone,
@@ -109,6 +111,7 @@ export async function updateLocation(
   if (changes.length === 0) return location;
   const nextRevision = getNextRevision(location, revision ?? location.revision);
   if (fields.name) await checkNameIsUnique(context, id, fields.name);
+  await validateLogoId(context, fields.logoId);
   await recordAuditEvent(context, 'location_updated', {
     entityId: id,
     details: { changes },

@@ -12,7 +12,9 @@ import {
 } from '../imaging/packs/transcodeSeriesJob.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
+import { startAnalysis } from '../insights/analyzeCaseJob.ts';
 import { notifyOfUrgentCase } from '../notifications/createNotifications.ts';
+import type { Services } from '../services.ts';
 import { countCaseFiles } from './caseFiles.ts';
 import { confirmMismatch, releaseMatchingFiles } from './patientMismatches.ts';
 
@@ -42,6 +44,7 @@ export async function completeUpload(
   context: TenantContext,
   lockedCase: CaseRow,
   { confirmPatientMismatch, expectedFileCount }: UploadCompletion,
+  { imageAnalyzer }: Pick<Services, 'imageAnalyzer'>,
 ): Promise<StudyState> {
   const mismatches = await releaseMatchingFiles(context, lockedCase);
   if (mismatches.length > 0 && !confirmPatientMismatch) {
@@ -86,5 +89,6 @@ export async function completeUpload(
     uploadedCase.priorityRank,
   );
   await preparePriors(context, uploadedCase);
+  if (imageAnalyzer) await startAnalysis(context, uploadedCase);
   return allocateCase(context, uploadedCase);
 }

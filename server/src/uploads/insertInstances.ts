@@ -82,6 +82,7 @@ export async function insertInstances(
     sopInstanceUid: file.header.sopInstanceUid,
     sopClassUid: file.header.sopClassUid,
     isImage: file.image !== null,
+    mayShowIdentifiers: file.image?.mayShowIdentifiers ?? true,
     undisplayableReason: file.image?.undisplayableReason ?? null,
     frameCount: file.image?.frames.length ?? 0,
     frames: JSON.stringify(file.image?.frames ?? []),

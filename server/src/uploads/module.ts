@@ -47,7 +47,7 @@ export const uploadModule: DomainModule = {
     ),
     implementTenantRoute(
       uploadRoutes.completeUpload,
-      (context, { params, body, session }) => {
+      (context, { services, params, body, session }) => {
         if (session.isLocked && body.confirmPatientMismatch) {
           throw new ApiError(
             'session_locked',
@@ -58,7 +58,7 @@ export const uploadModule: DomainModule = {
           context,
           params.id,
           (systemContext, lockedCase) =>
-            completeUpload(systemContext, lockedCase, body),
+            completeUpload(systemContext, lockedCase, body, services),
         );
       },
     ),

@@ -40,7 +40,7 @@ import {
   type PixelLayout,
 } from './pixelFormat.ts';
 import { scanPixelData, skipValue } from './scanPixelData.ts';
-import { getSeriesKind, requiresPixelData } from './sopClasses.ts';
+import { getSeriesKind, mayShowIdentifiers, requiresPixelData } from './sopClasses.ts';
 
 const PIXEL_DATA_TAGS: number[] = [
   TAGS.PixelData,
@@ -63,6 +63,7 @@ export interface InstanceContent {
 
 export interface ScannedImage {
   seriesKind: SeriesKind;
+  mayShowIdentifiers: boolean;
   undisplayableReason: UndisplayableReason | null;
   /** Null, and `frames` empty, if the image can't be displayed. */
   pixelLayout: PixelLayout | null;
@@ -178,10 +179,12 @@ async function scanImage(
   const reason = compression
     ? 'unsupported_pixel_format'
     : 'unsupported_transfer_syntax';
+  const imageType = dataSet.getTexts('ImageType');
   return {
     checksum: pixelData.checksum,
     image: {
-      seriesKind: getSeriesKind(header, dataSet.getTexts('ImageType')),
+      seriesKind: getSeriesKind(header, imageType),
+ mayShowIdentifiers: mayShowIdentifiers(header, imageType, dataSet.getText('BurnedInAnnotation')),
       undisplayableReason: layout ? null : reason,
       pixelLayout: layout,
       frames: compactFrames(frames),

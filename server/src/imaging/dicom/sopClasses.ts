@@ -7,6 +7,8 @@ const STORAGE_PREFIX = '1.2.840.10008.5.1.4.1.1.';
 /** CR, DX, MG, CT, US, MR, secondary capture, XA, RF, tomosynthesis, NM and PET. */
 const IMAGE_CLASSES = /^(1|2|3|6|7|12|13|20|128|130)(\.|$)|^4(\.[134])?$/;
 const SECONDARY_CAPTURE_CLASSES = /^7(\.|$)/;
+/** CR, DX, MG, CT, MR, tomosynthesis, NM and PET, whose devices write no patient banner into the pixels. */
+const UNANNOTATED_CLASSES = /^(1|2|4|13\.1\.3|20|128|130)(\.|$)/;
 
 function getSuffix(sopClassUid: string): string {
   return sopClassUid.startsWith(STORAGE_PREFIX)
@@ -47,4 +49,17 @@ export function getSeriesKind(
         seriesDescription,
       ));
   return isLocalizer ? 'localizer' : 'diagnostic';
+}
+
+/**
+ * Whether the pixels may show the patient's name or ID. BurnedInAnnotation (0028,0301)
+ * is optional, and a screen capture often inherits NO from its source image.
+ */
+export function mayShowIdentifiers({ sopClassUid, seriesDescription }: DicomHeader, imageType: string[], burnedInAnnotation: string): boolean {
+  const suffix = getSuffix(sopClassUid);
+  const isCapture =
+    SECONDARY_CAPTURE_CLASSES.test(suffix) ||
+    [seriesDescription, ...imageType].some((text) => /screen.?(save|shot|cap)|dose.?(rep|info|rec)|patient protocol/i.test(text));
+  if (isCapture) return true;
+  return burnedInAnnotation ? burnedInAnnotation.toUpperCase() !== 'NO' : !UNANNOTATED_CLASSES.test(suffix);
 }

@@ -21,6 +21,8 @@ export function createExpressApp(
     helmet({
       contentSecurityPolicy: {
         directives: {
+          // expo-audio hands a recording over as a blob: URL.
+          'connect-src': ["'self'", 'blob:'],
           'font-src': ["'self'"],
           'frame-src': ['blob:'],
           'img-src': ["'self'", 'blob:', 'data:'],

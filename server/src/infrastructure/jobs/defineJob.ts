@@ -4,7 +4,7 @@ import type { Services } from '../../services.ts';
 import type { TenantContext } from '../database/contexts.ts';
 
 /** Each pool has its own workers, so that transcoding never delays an alert. */
-export type JobPool = 'imaging' | 'alerts' | 'mail';
+export type JobPool = 'imaging' | 'alerts' | 'mail' | 'analysis';
 
 export interface JobDefinition<Payload> {
   name: string;
@@ -20,6 +20,8 @@ export interface JobCall<Payload> {
   tenantId: string;
   payload: Payload;
   isLastAttempt: boolean;
+  /** Aborted 5 s into a shutdown. */
+  signal: AbortSignal;
 }
 
 export interface JobHandler {

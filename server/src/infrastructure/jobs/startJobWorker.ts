@@ -15,6 +15,7 @@ const CONCURRENCY_BY_POOL: Record<JobPool, number> = {
   imaging: 2,
   alerts: 8,
   mail: 2,
+  analysis: 2,
 };
 
 const envelopeSchema = z.object({ tenantId: z.uuid(), payload: z.unknown() });
@@ -63,11 +64,12 @@ export async function startJobWorker(
 }
 
 function createTask(services: Services, handler: JobHandler): Task {
-  return async (envelope, { job }) => {
+  return async (envelope, { job, abortSignal }) => {
     try {
       await handler.run({
         ...envelopeSchema.parse(envelope),
         services,
+        signal: abortSignal,
         isLastAttempt: job.attempts >= job.max_attempts,
       });
     } catch (error) {

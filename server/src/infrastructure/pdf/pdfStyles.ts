@@ -7,6 +7,9 @@ export const PDF_COLORS = {
   accentText: '#017986',
   accent: '#46B7C6',
   rule: '#CBD5E1',
+  warning: '#9C6201',
+  error: '#CD1B27',
+  ai: '#7C3AED',
 };
 
 export const pdfStyles = {

@@ -1,0 +1,1 @@
+export const logoErrorStatuses = { logo_unsupported: 415 } as const;
