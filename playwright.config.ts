@@ -16,6 +16,8 @@ export default defineConfig({
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     screenshot: 'only-on-failure',
+    // page.route can't see what a service worker answers.
+    serviceWorkers: 'block',
   },
   // A test runs at both sizes unless it has the tag @phone or @desktop.
   projects: [

@@ -5,10 +5,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from './src/components/ThemeProvider.tsx';
 import { Navigation } from './src/navigation/Navigation.tsx';
+import { TranscriberProvider } from './src/screens/dictation/TranscriberProvider.tsx';
 import { queryClient } from './src/services/api/queryClient.ts';
+import { startOfflineCache } from './src/services/offline/offlineCache.ts';
 import { restoreSession } from './src/services/session/sessionPersistence.ts';
 
 void restoreSession();
+startOfflineCache();
 
 export function App(): ReactNode {
   return (
@@ -16,7 +19,9 @@ export function App(): ReactNode {
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider>
-            <Navigation />
+            <TranscriberProvider>
+              <Navigation />
+            </TranscriberProvider>
           </ThemeProvider>
         </QueryClientProvider>
       </SafeAreaProvider>

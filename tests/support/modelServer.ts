@@ -25,12 +25,20 @@ export async function startModelServer() {
   return modelServer;
 }
 
-export const createJsonReply = (json) => (response) => response.end(JSON.stringify(json));
+export const createJsonReply = (json) => (response) =>
+  response.end(JSON.stringify(json));
 
 export const createChatReply = (content) =>
   createJsonReply({
     model: 'served-model',
-    choices: [{ message: { content: typeof content === 'string' ? content : JSON.stringify(content) } }],
+    choices: [
+      {
+        message: {
+          content:
+            typeof content === 'string' ? content : JSON.stringify(content),
+        },
+      },
+    ],
   });
 
 /** [title, reply, ModelServerError code] */
@@ -38,11 +46,35 @@ export const FAILED_REPLIES = [
   ['no answer', () => undefined, 'timeout'],
   ['a stalled body', (response) => response.write('{"te'), 'timeout'],
   ['a closed connection', (response) => response.destroy(), 'unreachable'],
-  ['an error status', (response) => response.writeHead(500).end('{"text":"x"}'), 'status_500'],
-  ['a redirect', (response) => response.writeHead(307, { Location: '/moved' }).end(), 'status_307'],
-  ['200 with an error', createJsonReply({ error: 'failed to read audio', text: '' }), 'error_reply'],
-  ['HTML', (response) => response.end('<html>Sign in</html>'), 'malformed_reply'],
+  [
+    'an error status',
+    (response) => response.writeHead(500).end('{"text":"x"}'),
+    'status_500',
+  ],
+  [
+    'a redirect',
+    (response) => response.writeHead(307, { Location: '/moved' }).end(),
+    'status_307',
+  ],
+  [
+    '200 with an error',
+    createJsonReply({ error: 'failed to read audio', text: '' }),
+    'error_reply',
+  ],
+  [
+    'HTML',
+    (response) => response.end('<html>Sign in</html>'),
+    'malformed_reply',
+  ],
   ['null', createJsonReply(null), 'malformed_reply'],
-  ['JSON of another shape', createJsonReply({ text: 7, choices: [] }), 'malformed_reply'],
-  ['an endless body', (response) => response.write(' '.repeat(2e6)), 'malformed_reply'],
+  [
+    'JSON of another shape',
+    createJsonReply({ text: 7, choices: [] }),
+    'malformed_reply',
+  ],
+  [
+    'an endless body',
+    (response) => response.write(' '.repeat(2e6)),
+    'malformed_reply',
+  ],
 ];

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useTheme } from '../constants/theme.ts';
+import { useTheme, type TextColor } from '../constants/theme.ts';
 import { MIN_TOUCH_SIZE, radii } from '../constants/tokens.ts';
 import { setTooltip } from '../services/platform/setTooltip';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
@@ -14,6 +14,7 @@ interface IconButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
   isActive?: boolean;
   /** Without the tile behind the icon. */
   isPlain?: boolean;
+  color?: TextColor;
 }
 
 export function IconButton({
@@ -21,6 +22,7 @@ export function IconButton({
   label,
   isActive,
   isPlain,
+  color = 'primary',
   ...props
 }: IconButtonProps): ReactNode {
   const theme = useTheme();
@@ -41,7 +43,7 @@ export function IconButton({
           styles.tile,
           (!isPlain || isActive) && [styles.bordered, tileStyle],
         ]}>
-        <Icon size={20} color={theme.text[isActive ? 'accent' : 'primary']} />
+        <Icon size={20} color={theme.text[isActive ? 'accent' : color]} />
       </View>
     </Touchable>
   );

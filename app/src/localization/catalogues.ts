@@ -8,6 +8,7 @@ import commonEn from './languages/en/common.json';
 import imagingEn from './languages/en/imaging.json';
 import patientsEn from './languages/en/patients.json';
 import reportEn from './languages/en/report.json';
+import reportingAidsEn from './languages/en/reportingAids.json';
 import uploadEn from './languages/en/upload.json';
 import viewerEn from './languages/en/viewer.json';
 import worklistEn from './languages/en/worklist.json';
@@ -21,6 +22,7 @@ import commonPl from './languages/pl/common.json';
 import imagingPl from './languages/pl/imaging.json';
 import patientsPl from './languages/pl/patients.json';
 import reportPl from './languages/pl/report.json';
+import reportingAidsPl from './languages/pl/reportingAids.json';
 import uploadPl from './languages/pl/upload.json';
 import viewerPl from './languages/pl/viewer.json';
 import worklistPl from './languages/pl/worklist.json';
@@ -37,6 +39,7 @@ export const catalogues = [
   { en: imagingEn, pl: imagingPl },
   { en: patientsEn, pl: patientsPl },
   { en: reportEn, pl: reportPl },
+  { en: reportingAidsEn, pl: reportingAidsPl },
   { en: uploadEn, pl: uploadPl },
   { en: viewerEn, pl: viewerPl },
   { en: worklistEn, pl: worklistPl },

@@ -1,6 +1,11 @@
 import { insightRoutes } from '@sagitta/core/insights/routes.ts';
 import { usePermission } from '../store/memberContext.ts';
-import { useApiQuery, type ApiQuery } from './api/hooks.ts';
+import {
+  useApiMutation,
+  useApiQuery,
+  type ApiMutation,
+  type ApiQuery,
+} from './api/hooks.ts';
 
 /** Never loads for staff, who don't see AI output. */
 export function useInsightQuery(
@@ -11,7 +16,15 @@ export function useInsightQuery(
     { params: { id: caseId } },
     {
       enabled: usePermission('insights:read'),
-      meta: { refetchOn: ['case:updated'], caseId },
+      meta: { refetchOn: ['case:updated', 'insight:updated'], caseId },
     },
   );
+}
+
+export function useRequestAnalysisMutation(): ApiMutation<
+  typeof insightRoutes.requestAnalysis
+> {
+  return useApiMutation(insightRoutes.requestAnalysis, {
+    invalidates: [insightRoutes.getInsight],
+  });
 }

@@ -50,6 +50,18 @@ export function showFrame(
   });
 }
 
+/** Shows the frame of an AI finding with the overlay on. */
+export function showFinding(
+  caseId: string,
+  { instanceId, frameNumber }: FrameReference,
+): void {
+  showInAllWindows(caseId, {
+    caseId,
+    frame: { instanceId, frameNumber },
+    showsFindings: true,
+  });
+}
+
 /** Opens the prior's most comparable series beside the current study. */
 export function showPrior(caseId: string, priorCaseId: string): void {
   showInAllWindows(caseId, { caseId: priorCaseId });

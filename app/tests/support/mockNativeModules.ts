@@ -53,6 +53,28 @@ jest.mock('@react-native-documents/picker', () => ({
   releaseSecureAccess: jest.fn(),
 }));
 jest.mock('react-native-pdf-renderer', () => 'PdfRendererView');
+jest.mock('expo-audio', () => {
+  const recorder = {
+    uri: null,
+    prepareToRecordAsync: jest.fn(),
+    record: jest.fn(),
+    stop: jest.fn(async () => undefined),
+    getStatus: () => ({
+      isRecording: true,
+      durationMillis: 7000,
+      metering: -20,
+    }),
+  };
+  const permission = { status: 'granted', granted: true };
+  return {
+    PermissionStatus: { DENIED: 'denied' },
+    RecordingPresets: { HIGH_QUALITY: {} },
+    useAudioRecorder: () => recorder,
+    setAudioModeAsync: jest.fn(),
+    getRecordingPermissionsAsync: jest.fn(async () => permission),
+    requestRecordingPermissionsAsync: jest.fn(async () => permission),
+  };
+});
 jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: () => 'sagitta://' }));

@@ -19,7 +19,8 @@ export const insightRoutes = {
   requestAnalysis: defineRoute({
     method: 'POST',
     path: '/cases/:id/insight',
-    summary: 'Analyse a case again, unless its insight is pending or up to date',
+    summary:
+      'Analyse a case again, unless its insight is pending or up to date',
     access: 'insights:read',
     params: idParamsSchema,
   }),

@@ -60,7 +60,10 @@ export async function updateCase(
 
 type CaseAudience = Pick<CaseRow, 'id' | 'locationId' | 'assigneeId'>;
 
-export function listCaseRooms(tenantId: string, { id, locationId, assigneeId }: CaseAudience): string[] {
+export function listCaseRooms(
+  tenantId: string,
+  { id, locationId, assigneeId }: CaseAudience,
+): string[] {
   return [
     rooms.forAdmins(tenantId),
     rooms.forLocation(tenantId, locationId),
@@ -69,10 +72,15 @@ export function listCaseRooms(tenantId: string, { id, locationId, assigneeId }: 
   ];
 }
 
-export function publishCaseUpdate(context: TenantContext, caseRow: CaseAudience, previousAssigneeId: string | null = null): Promise<void> {
+export function publishCaseUpdate(
+  context: TenantContext,
+  caseRow: CaseAudience,
+  previousAssigneeId: string | null = null,
+): Promise<void> {
   const { tenantId } = context;
   const roomNames = listCaseRooms(tenantId, caseRow);
-  if (previousAssigneeId) roomNames.push(rooms.forUser(tenantId, previousAssigneeId));
+  if (previousAssigneeId)
+    roomNames.push(rooms.forUser(tenantId, previousAssigneeId));
   return publishEvent(context, roomNames, 'case:updated', {
     caseId: caseRow.id,
   });

@@ -1,6 +1,11 @@
 import { TRANSCRIPTION_TIMEOUT_MS } from '@sagitta/core/dictation/limits.ts';
 import { z } from 'zod';
-import { modelTextSchema, parseModelReply, postToModelServer, type ModelServerSettings } from '../infrastructure/modelServer.ts';
+import {
+  modelTextSchema,
+  parseModelReply,
+  postToModelServer,
+  type ModelServerSettings,
+} from '../infrastructure/modelServer.ts';
 import type { Transcriber } from './Transcriber.ts';
 
 /** Five minutes of fast speech have about 6,000 characters. */
@@ -23,7 +28,14 @@ export class HttpTranscriber implements Transcriber {
     form.set('file', audio);
     form.set('response_format', 'json');
     if (settings.model) form.set('model', settings.model);
-    const reply = await postToModelServer(settings, '/audio/transcriptions', form, signal);
-    return parseModelReply(reply, replySchema).text.replace(SILENCE_MARKER, '').trim();
+    const reply = await postToModelServer(
+      settings,
+      '/audio/transcriptions',
+      form,
+      signal,
+    );
+    return parseModelReply(reply, replySchema)
+      .text.replace(SILENCE_MARKER, '')
+      .trim();
   }
 }

@@ -11,7 +11,12 @@ export interface ModelServerSettings {
   timeoutMs?: number;
 }
 
-type ModelErrorCode = 'timeout' | 'unreachable' | 'error_reply' | 'malformed_reply' | `status_${number}`;
+type ModelErrorCode =
+  | 'timeout'
+  | 'unreachable'
+  | 'error_reply'
+  | 'malformed_reply'
+  | `status_${number}`;
 
 /** Never quotes the reply, which may hold patient data. */
 export class ModelServerError extends Error {
@@ -24,11 +29,17 @@ export class ModelServerError extends Error {
 }
 
 /** A model's text without the characters that PostgreSQL can't store. */
-export const modelTextSchema = z
-  .string()
-  .overwrite((text) => text.toWellFormed().replace(/[\s\p{Cc}]+/gu, ' ').trim());
+export const modelTextSchema = z.string().overwrite((text) =>
+  text
+    .toWellFormed()
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim(),
+);
 
-export function parseModelReply<Reply>(text: string, schema: z.ZodType<Reply>): Reply {
+export function parseModelReply<Reply>(
+  text: string,
+  schema: z.ZodType<Reply>,
+): Reply {
   let json: { error?: unknown } | null;
   try {
     json = JSON.parse(text) as typeof json;
@@ -51,7 +62,8 @@ async function readReplyText({ ok, status, body }: Response): Promise<string> {
   let byteCount = 0;
   for await (const chunk of (body ?? []) as AsyncIterable<Uint8Array>) {
     byteCount += chunk.length;
-    if (byteCount > MAX_REPLY_BYTES) throw new ModelServerError('malformed_reply');
+    if (byteCount > MAX_REPLY_BYTES)
+      throw new ModelServerError('malformed_reply');
     chunks.push(chunk);
   }
   return Buffer.concat(chunks).toString();
@@ -79,6 +91,9 @@ export async function postToModelServer(
     );
   } catch (error) {
     if (error instanceof ModelServerError) throw error;
-    throw new ModelServerError(timeoutSignal.aborted ? 'timeout' : 'unreachable', error);
+    throw new ModelServerError(
+      timeoutSignal.aborted ? 'timeout' : 'unreachable',
+      error,
+    );
   }
 }

@@ -1,6 +1,15 @@
 import { z } from 'zod';
-import { modelTextSchema, parseModelReply, postToModelServer, type ModelServerSettings } from '../infrastructure/modelServer.ts';
-import type { Analysis, AnalysisImage, ImageAnalyzer } from './ImageAnalyzer.ts';
+import {
+  modelTextSchema,
+  parseModelReply,
+  postToModelServer,
+  type ModelServerSettings,
+} from '../infrastructure/modelServer.ts';
+import type {
+  Analysis,
+  AnalysisImage,
+  ImageAnalyzer,
+} from './ImageAnalyzer.ts';
 import { BOX_SCALE, convertBox, renderSquareImage } from './modelImages.ts';
 
 const TIMEOUT_MS = 120_000;
@@ -12,11 +21,15 @@ List each visible abnormality as one English sentence, with the number of its im
 Never state that anything is normal or absent. If you see no abnormality, return an empty list.
 Reply only with JSON of this schema:`;
 
-const CT_DESCRIPTION = 'CT with three windows as red (-1024 to 1024 HU), green (-135 to 215 HU) and blue (0 to 80 HU)';
+const CT_DESCRIPTION =
+  'CT with three windows as red (-1024 to 1024 HU), green (-135 to 215 HU) and blue (0 to 80 HU)';
 
 const completionSchema = z.object({
   model: modelTextSchema.max(300).optional(),
-  choices: z.tuple([z.object({ message: z.object({ content: z.string() }) })], z.unknown()),
+  choices: z.tuple(
+    [z.object({ message: z.object({ content: z.string() }) })],
+    z.unknown(),
+  ),
 });
 
 interface ModelFinding {
@@ -26,7 +39,9 @@ interface ModelFinding {
   confidence: number;
 }
 
-function createResultSchema(imageCount: number): z.ZodType<{ findings: ModelFinding[] }> {
+function createResultSchema(
+  imageCount: number,
+): z.ZodType<{ findings: ModelFinding[] }> {
   const findingSchema = z.object({
     image: z.int().min(1).max(imageCount),
     text: modelTextSchema.min(1).max(500),
@@ -44,7 +59,10 @@ export class HttpImageAnalyzer implements ImageAnalyzer {
     this.#settings = settings;
   }
 
-  async analyzeImages(images: AnalysisImage[], signal: AbortSignal): Promise<Analysis> {
+  async analyzeImages(
+    images: AnalysisImage[],
+    signal: AbortSignal,
+  ): Promise<Analysis> {
     const settings = { timeoutMs: TIMEOUT_MS, ...this.#settings };
     // One at a time, to leave the transcoder's threads to readers.
     const squareImages = await Array.fromAsync(images, async (image) => {
@@ -54,10 +72,20 @@ export class HttpImageAnalyzer implements ImageAnalyzer {
     const resultSchema = createResultSchema(images.length);
     const schema = z.toJSONSchema(resultSchema);
     const content = [
-      ...squareImages.flatMap(({ hasHounsfieldUnits, modality, png }, index) => [
-        { type: 'text', text: `Image ${index + 1}: ${hasHounsfieldUnits ? CT_DESCRIPTION : modality}` },
-        { type: 'image_url', image_url: { url: `data:image/png;base64,${png.toString('base64')}` } },
-      ]),
+      ...squareImages.flatMap(
+        ({ hasHounsfieldUnits, modality, png }, index) => [
+          {
+            type: 'text',
+            text: `Image ${index + 1}: ${hasHounsfieldUnits ? CT_DESCRIPTION : modality}`,
+          },
+          {
+            type: 'image_url',
+            image_url: {
+              url: `data:image/png;base64,${png.toString('base64')}`,
+            },
+          },
+        ],
+      ),
       // response_format constrains the output, but the model doesn't see it.
       { type: 'text', text: `${INSTRUCTIONS}\n${JSON.stringify(schema)}` },
     ];
@@ -65,7 +93,10 @@ export class HttpImageAnalyzer implements ImageAnalyzer {
       model: settings.model,
       temperature: 0,
       max_tokens: MAX_REPLY_TOKENS,
-      response_format: { type: 'json_schema', json_schema: { name: 'findings', schema } },
+      response_format: {
+        type: 'json_schema',
+        json_schema: { name: 'findings', schema },
+      },
       messages: [{ role: 'user', content }],
     });
     const body = new Blob([request], { type: 'application/json' });
@@ -74,14 +105,18 @@ export class HttpImageAnalyzer implements ImageAnalyzer {
       completionSchema,
     );
     // A server that ignores response_format wraps the JSON in a Markdown fence.
-    const json = choices[0].message.content.trim().replace(/^```(json)?|```$/g, '');
+    const json = choices[0].message.content
+      .trim()
+      .replace(/^```(json)?|```$/g, '');
     return {
       model: settings.model ?? model ?? '',
-      findings: parseModelReply(json, resultSchema).findings.map(({ image, box_2d, ...finding }) => ({
-        ...finding,
-        imageIndex: image - 1,
-        box: convertBox(box_2d, squareImages[image - 1]!),
-      })),
+      findings: parseModelReply(json, resultSchema).findings.map(
+        ({ image, box_2d, ...finding }) => ({
+          ...finding,
+          imageIndex: image - 1,
+          box: convertBox(box_2d, squareImages[image - 1]!),
+        }),
+      ),
     };
   }
 }

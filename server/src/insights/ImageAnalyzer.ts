@@ -9,7 +9,10 @@ export interface AnalysisImage {
   renderPng: (options: RenderOptions) => Promise<Buffer>;
 }
 
-export interface ImageFinding extends Pick<StoredFinding, 'text' | 'box' | 'confidence'> {
+export interface ImageFinding extends Pick<
+  StoredFinding,
+  'text' | 'box' | 'confidence'
+> {
   /** Zero-based, in the analysed images. */
   imageIndex: number;
 }
@@ -20,5 +23,8 @@ export interface Analysis {
 }
 
 export interface ImageAnalyzer {
-  analyzeImages: (images: AnalysisImage[], signal: AbortSignal) => Promise<Analysis>;
+  analyzeImages: (
+    images: AnalysisImage[],
+    signal: AbortSignal,
+  ) => Promise<Analysis>;
 }

@@ -2,9 +2,17 @@ import { randomUUID } from 'node:crypto';
 import type { Updateable } from 'kysely';
 import { z } from 'zod';
 import { listCaseRooms, type CaseRow } from '../cases/caseUpdates.ts';
-import { runAsSystem, type TenantContext } from '../infrastructure/database/contexts.ts';
+import {
+  runAsSystem,
+  type TenantContext,
+} from '../infrastructure/database/contexts.ts';
 import type { AiInsights } from '../infrastructure/database/schema.generated.ts';
-import { defineJob, enqueueJob, implementJob, type JobCall } from '../infrastructure/jobs/defineJob.ts';
+import {
+  defineJob,
+  enqueueJob,
+  implementJob,
+  type JobCall,
+} from '../infrastructure/jobs/defineJob.ts';
 import { publishEvent } from '../infrastructure/realtime/publish.ts';
 import { sampleStudy } from './keyFrames.ts';
 import { removeNormalityClaims } from './removeNormalityClaims.ts';
@@ -17,20 +25,32 @@ const analyzeCaseJob = defineJob({
   maxAttempts: 3,
 });
 
-async function publishInsightUpdate(context: TenantContext, caseId: string): Promise<void> {
+async function publishInsightUpdate(
+  context: TenantContext,
+  caseId: string,
+): Promise<void> {
   const { db, tenantId } = context;
   const caseRow = await db
     .selectFrom('cases')
     .select(['id', 'locationId', 'assigneeId'])
     .where((eb) => eb.and({ tenantId, id: caseId }))
     .executeTakeFirstOrThrow();
-  await publishEvent(context, listCaseRooms(tenantId, caseRow), 'insight:updated', { caseId });
+  await publishEvent(
+    context,
+    listCaseRooms(tenantId, caseRow),
+    'insight:updated',
+    { caseId },
+  );
 }
 
 /** Replaces the case's insight with a pending one. The new id voids the result of an earlier job. */
 export function startAnalysis(
   context: TenantContext,
-  { id: caseId, priorityRank, studyRevision }: Pick<CaseRow, 'id' | 'priorityRank' | 'studyRevision'>,
+  {
+    id: caseId,
+    priorityRank,
+    studyRevision,
+  }: Pick<CaseRow, 'id' | 'priorityRank' | 'studyRevision'>,
 ): Promise<void> {
   const { db, tenantId, now } = context;
   const insight = {
@@ -48,17 +68,31 @@ export function startAnalysis(
     await db
       .insertInto('aiInsights')
       .values({ ...insight, tenantId, caseId })
-      .onConflict((conflict) => conflict.columns(['tenantId', 'caseId']).doUpdateSet(insight))
+      .onConflict((conflict) =>
+        conflict.columns(['tenantId', 'caseId']).doUpdateSet(insight),
+      )
       .execute();
-    await enqueueJob(systemContext, analyzeCaseJob, { insightId: insight.id }, { key: caseId, priority: priorityRank });
+    await enqueueJob(
+      systemContext,
+      analyzeCaseJob,
+      { insightId: insight.id },
+      { key: caseId, priority: priorityRank },
+    );
     await publishInsightUpdate(systemContext, caseId);
   });
 }
 
-async function analyzeCase({ services, tenantId, signal }: JobCall<unknown>, caseId: string): Promise<Updateable<AiInsights>> {
+async function analyzeCase(
+  { services, tenantId, signal }: JobCall<unknown>,
+  caseId: string,
+): Promise<Updateable<AiInsights>> {
   const { imageAnalyzer } = services;
   if (!imageAnalyzer) throw new Error('services.imageAnalyzer is null');
-  const { keyFrames, ...sample } = await sampleStudy(services, tenantId, caseId);
+  const { keyFrames, ...sample } = await sampleStudy(
+    services,
+    tenantId,
+    caseId,
+  );
   const images = keyFrames.map(({ image }) => image);
   if (images.length === 0) return { ...sample, status: 'done' };
 
@@ -82,20 +116,39 @@ async function analyzeCase({ services, tenantId, signal }: JobCall<unknown>, cas
 }
 
 export const analyzeCaseHandler = implementJob(analyzeCaseJob, async (call) => {
-  const { services: { database, logger }, tenantId, payload, signal } = call;
-  const pendingInsight = { tenantId, id: payload.insightId, status: 'pending' } as const;
+  const {
+    services: { database, logger },
+    tenantId,
+    payload,
+    signal,
+  } = call;
+  const pendingInsight = {
+    tenantId,
+    id: payload.insightId,
+    status: 'pending',
+  } as const;
   const insight = await database.runInSystemTransaction(tenantId, ({ db }) =>
-    db.selectFrom('aiInsights').select('caseId').where((eb) => eb.and(pendingInsight)).executeTakeFirst(),
+    db
+      .selectFrom('aiInsights')
+      .select('caseId')
+      .where((eb) => eb.and(pendingInsight))
+      .executeTakeFirst(),
   );
   if (!insight) return;
 
-  const result = await analyzeCase(call, insight.caseId).catch((error: unknown) => {
-    if (signal.aborted && !call.isLastAttempt) throw error;
-    logger.warn({ error }, 'analysis failed');
-    return { status: 'failed' } as const;
-  });
+  const result = await analyzeCase(call, insight.caseId).catch(
+    (error: unknown) => {
+      if (signal.aborted && !call.isLastAttempt) throw error;
+      logger.warn({ error }, 'analysis failed');
+      return { status: 'failed' } as const;
+    },
+  );
   await database.runInSystemTransaction(tenantId, async (context) => {
-    await context.db.updateTable('aiInsights').set(result).where((eb) => eb.and(pendingInsight)).execute();
+    await context.db
+      .updateTable('aiInsights')
+      .set(result)
+      .where((eb) => eb.and(pendingInsight))
+      .execute();
     await publishInsightUpdate(context, insight.caseId);
   });
 });

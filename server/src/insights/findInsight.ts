@@ -5,12 +5,17 @@ import type { AiInsights } from '../infrastructure/database/schema.generated.ts'
 /** After this long, a pending analysis reads as failed, so that a lost job can be retried. */
 const MAX_PENDING_MS = 30 * 60_000;
 
-export async function findInsight({ db, tenantId, now }: TenantContext, caseId: string): Promise<Selectable<AiInsights> | undefined> {
+export async function findInsight(
+  { db, tenantId, now }: TenantContext,
+  caseId: string,
+): Promise<Selectable<AiInsights> | undefined> {
   const insight = await db
     .selectFrom('aiInsights')
     .selectAll()
     .where((eb) => eb.and({ tenantId, caseId }))
     .executeTakeFirst();
-  const isOverdue = insight?.status === 'pending' && Date.parse(now) - Date.parse(insight.createdAt) > MAX_PENDING_MS;
+  const isOverdue =
+    insight?.status === 'pending' &&
+    Date.parse(now) - Date.parse(insight.createdAt) > MAX_PENDING_MS;
   return isOverdue ? { ...insight, status: 'failed' } : insight;
 }

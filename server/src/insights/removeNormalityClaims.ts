@@ -6,13 +6,18 @@ const NORMALITY_PATTERNS = [
 ];
 
 /** A clause with one of these words may also state an abnormality. */
-const EXCEPTION_PATTERN = /\b(but|except|apart from|other than|besides|with(?! no\b))\b/i;
+const EXCEPTION_PATTERN =
+  /\b(but|except|apart from|other than|besides|with(?! no\b))\b/i;
 
 /** A sample of a study can't show that it is normal, whatever a model says despite its instructions. */
 export function removeNormalityClaims(text: string): string {
   return text
     .split(/(?<=[.;!]) |(?<=,) (?=otherwise|no )/i)
-    .filter((clause) => EXCEPTION_PATTERN.test(clause) || !NORMALITY_PATTERNS.some((pattern) => pattern.test(clause)))
+    .filter(
+      (clause) =>
+        EXCEPTION_PATTERN.test(clause) ||
+        !NORMALITY_PATTERNS.some((pattern) => pattern.test(clause)),
+    )
     .join(' ')
     .replace(/[,;]$/, '.');
 }

@@ -5,7 +5,10 @@ import { startAnalysis } from './analyzeCaseJob.ts';
 import { findInsight } from './findInsight.ts';
 
 /** Does nothing while an analysis is pending or covers the present images. */
-export async function requestAnalysis(context: MemberContext, caseId: string): Promise<void> {
+export async function requestAnalysis(
+  context: MemberContext,
+  caseId: string,
+): Promise<void> {
   const { db, tenantId } = context;
   const caseRow = requireRow(
     await db
@@ -16,10 +19,16 @@ export async function requestAnalysis(context: MemberContext, caseId: string): P
     'case',
   );
   if (caseRow.status === 'uploading' || caseRow.status === 'cancelled') {
-    throw new ApiError('invalid_case_status', `a case with status ${caseRow.status} cannot be analysed`);
+    throw new ApiError(
+      'invalid_case_status',
+      `a case with status ${caseRow.status} cannot be analysed`,
+    );
   }
   await acquireTransactionLock(context, `analysis:${caseId}`);
   const insight = await findInsight(context, caseId);
-  const isCurrent = insight?.status === 'done' && insight.studyRevision === caseRow.studyRevision;
-  if (insight?.status !== 'pending' && !isCurrent) await startAnalysis(context, caseRow);
+  const isCurrent =
+    insight?.status === 'done' &&
+    insight.studyRevision === caseRow.studyRevision;
+  if (insight?.status !== 'pending' && !isCurrent)
+    await startAnalysis(context, caseRow);
 }

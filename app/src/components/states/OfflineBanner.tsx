@@ -5,13 +5,15 @@ import { StyleSheet } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
 import { spacing } from '../../constants/tokens.ts';
 import { useIsOnline } from '../../services/connectivityService.ts';
+import { useShowsStoredRecords } from '../../services/offline/offlineCache.ts';
 import { Row } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
-  if (useIsOnline()) return null;
+  const showsStoredRecords = useShowsStoredRecords();
+  if (useIsOnline() && !showsStoredRecords) return null;
   return (
     <Row
       role="status"

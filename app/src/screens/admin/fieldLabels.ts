@@ -9,6 +9,7 @@ const TEXT_FORMATTERS: Record<string, (text: string) => string> = {
   address: formatAddressLine,
   afterHoursPhone: formatPhoneNumber,
   country: formatCountry,
+  logoId: () => i18next.t('logo.image'),
   role: (role) => i18next.t(`roles.${role as Role}`),
   timezone: formatTimezone,
 };

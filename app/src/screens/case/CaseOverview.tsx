@@ -6,7 +6,9 @@ import { Card, SectionTitle } from '../../components/Card.tsx';
 import { Column } from '../../components/Layout.tsx';
 import { usePriorCasesQuery } from '../../services/caseService.ts';
 import { useMeasurementSummaries } from '../../services/measurementService.ts';
+import { usePermission } from '../../store/memberContext.ts';
 import { showSeries } from '../../store/viewerStore.ts';
+import { InsightPanel } from '../insights/InsightPanel.tsx';
 import { SignedReport } from '../report/SignedReport.tsx';
 import { CaseDocuments } from '../upload/documents/CaseDocuments.tsx';
 import { StudyNotices } from '../upload/notices/StudyNotices.tsx';
@@ -23,6 +25,7 @@ export function CaseOverview({ caseDetail }: { caseDetail: Case }): ReactNode {
   const { id: caseId, status, hasImages } = caseDetail;
   const priorsQuery = usePriorCasesQuery(caseId);
   const hasMeasurements = useMeasurementSummaries(caseId).length > 0;
+  const canReadInsights = usePermission('insights:read');
   const openViewer = (): void => navigation.navigate('Viewer', { caseId });
 
   return (
@@ -44,6 +47,15 @@ export function CaseOverview({ caseDetail }: { caseDetail: Case }): ReactNode {
       {(status === 'preliminary' || status === 'final') && (
         <Section title={t('case.panels.report')}>
           <SignedReport caseId={caseId} />
+        </Section>
+      )}
+      {hasImages && canReadInsights && (
+        <Section title={t('insights.title')}>
+          <InsightPanel
+            caseDetail={caseDetail}
+            onShowImages={openViewer}
+            onShowReport={() => navigation.navigate('Report', { caseId })}
+          />
         </Section>
       )}
       {hasMeasurements && (

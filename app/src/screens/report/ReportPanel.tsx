@@ -27,9 +27,10 @@ function PanelContent({
   startsReport = false,
 }: ReportPanelProps): ReactNode {
   const { userId, canSignReports } = useMember();
-  const [isStarted, setIsStarted] = useState(startsReport);
+  const [isStarted, setIsStarted] = useState(false);
   const isWritable = canSignReports && canWriteReport(caseDetail, userId);
-  return isWritable && (isStarted || caseDetail.status !== 'assigned') ? (
+  return isWritable &&
+    (startsReport || isStarted || caseDetail.status !== 'assigned') ? (
     <DraftPanel caseDetail={caseDetail} />
   ) : (
     <ReportOverview

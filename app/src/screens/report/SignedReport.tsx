@@ -21,6 +21,7 @@ import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 import { formatPatientIdentity } from './formatPatientIdentity.ts';
 import { ReportBody } from './ReportBody.tsx';
+import { ReportPdfButton } from './ReportPdfButton.tsx';
 import { ReportSkeleton } from './ReportSkeleton.tsx';
 
 const STATUS_TONES = {
@@ -90,6 +91,7 @@ export function SignedReportContent({ report }: { report: Report }): ReactNode {
           </Callout>
         ))}
       </VersionCard>
+      <ReportPdfButton report={report} />
       {earlierVersions.length > 0 && (
         <Button
           isCompact

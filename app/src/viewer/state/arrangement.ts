@@ -131,6 +131,7 @@ export function requestDisplay(
   store: ViewerStore,
   request: DisplayRequest,
 ): void {
+  if (request.showsFindings) store.setState({ showsFindings: true });
   const state = store.getState();
   const isPrior = request.caseId !== state.caseId;
   if (isPrior && !state.priorCaseIds.includes(request.caseId)) {

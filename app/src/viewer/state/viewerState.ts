@@ -52,6 +52,7 @@ export interface DisplayRequest {
   seriesId?: string;
   frame?: FrameReference;
   window?: VoiWindow | null;
+  showsFindings?: true;
 }
 
 export interface ViewerState {

@@ -40,7 +40,11 @@ import {
   type PixelLayout,
 } from './pixelFormat.ts';
 import { scanPixelData, skipValue } from './scanPixelData.ts';
-import { getSeriesKind, mayShowIdentifiers, requiresPixelData } from './sopClasses.ts';
+import {
+  getSeriesKind,
+  mayShowIdentifiers,
+  requiresPixelData,
+} from './sopClasses.ts';
 
 const PIXEL_DATA_TAGS: number[] = [
   TAGS.PixelData,
@@ -184,7 +188,11 @@ async function scanImage(
     checksum: pixelData.checksum,
     image: {
       seriesKind: getSeriesKind(header, imageType),
- mayShowIdentifiers: mayShowIdentifiers(header, imageType, dataSet.getText('BurnedInAnnotation')),
+      mayShowIdentifiers: mayShowIdentifiers(
+        header,
+        imageType,
+        dataSet.getText('BurnedInAnnotation'),
+      ),
       undisplayableReason: layout ? null : reason,
       pixelLayout: layout,
       frames: compactFrames(frames),

@@ -55,11 +55,21 @@ export function getSeriesKind(
  * Whether the pixels may show the patient's name or ID. BurnedInAnnotation (0028,0301)
  * is optional, and a screen capture often inherits NO from its source image.
  */
-export function mayShowIdentifiers({ sopClassUid, seriesDescription }: DicomHeader, imageType: string[], burnedInAnnotation: string): boolean {
+export function mayShowIdentifiers(
+  { sopClassUid, seriesDescription }: DicomHeader,
+  imageType: string[],
+  burnedInAnnotation: string,
+): boolean {
   const suffix = getSuffix(sopClassUid);
   const isCapture =
     SECONDARY_CAPTURE_CLASSES.test(suffix) ||
-    [seriesDescription, ...imageType].some((text) => /screen.?(save|shot|cap)|dose.?(rep|info|rec)|patient protocol/i.test(text));
+    [seriesDescription, ...imageType].some((text) =>
+      /screen.?(save|shot|cap)|dose.?(rep|info|rec)|patient protocol/i.test(
+        text,
+      ),
+    );
   if (isCapture) return true;
-  return burnedInAnnotation ? burnedInAnnotation.toUpperCase() !== 'NO' : !UNANNOTATED_CLASSES.test(suffix);
+  return burnedInAnnotation
+    ? burnedInAnnotation.toUpperCase() !== 'NO'
+    : !UNANNOTATED_CLASSES.test(suffix);
 }

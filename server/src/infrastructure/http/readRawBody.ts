@@ -6,6 +6,9 @@ export async function readRawBody(
   { request, response }: { request: Request; response: Response },
   maxBytes: number,
 ): Promise<Buffer<ArrayBuffer>> {
-  await promisify(express.raw({ limit: maxBytes, type: () => true }))(request, response);
+  await promisify(express.raw({ limit: maxBytes, type: () => true }))(
+    request,
+    response,
+  );
   return (request.body as Buffer<ArrayBuffer> | undefined) ?? Buffer.alloc(0);
 }

@@ -4,7 +4,14 @@ import { createParagraphs } from '@sagitta/core/reports/document/blocks.ts';
 import { parseReportHtml } from '@sagitta/core/reports/document/parseReportHtml.ts';
 import type { SignedReport } from '@sagitta/core/reports/schemas.ts';
 import { formatPhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
-import { createImage, createText, createView, type PdfDocument, type PdfNode, type PdfStyle } from '../../infrastructure/pdf/pdfDocument.ts';
+import {
+  createImage,
+  createText,
+  createView,
+  type PdfDocument,
+  type PdfNode,
+  type PdfStyle,
+} from '../../infrastructure/pdf/pdfDocument.ts';
 import { PDF_COLORS, pdfStyles } from '../../infrastructure/pdf/pdfStyles.ts';
 import { buildBodyNodes, buildCallout } from './buildBodyNodes.ts';
 import type { RenderedKeyImage } from './renderKeyImages.ts';
@@ -24,31 +31,60 @@ function joinDetails(...parts: (string | null | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 
-function getStatusMarking({ status, isEnteredInError }: SignedReport, texts: ReportTexts): StatusMarking {
+function getStatusMarking(
+  { status, isEnteredInError }: SignedReport,
+  texts: ReportTexts,
+): StatusMarking {
   if (isEnteredInError) {
     const label = texts.enteredInError;
-    return { label, color: PDF_COLORS.error, watermark: label, notice: texts.enteredInErrorNotice };
+    return {
+      label,
+      color: PDF_COLORS.error,
+      watermark: label,
+      notice: texts.enteredInErrorNotice,
+    };
   }
   const label = texts.statuses[status];
   return status === 'preliminary'
-    ? { label, color: PDF_COLORS.warning, watermark: texts.preliminary, notice: texts.preliminaryNotice }
+    ? {
+        label,
+        color: PDF_COLORS.warning,
+        watermark: texts.preliminary,
+        notice: texts.preliminaryNotice,
+      }
     : { label, color: PDF_COLORS.accentText };
 }
 
-function buildPageHeader({ report, caseDetail, studyDate }: ReportExport, { label, color }: StatusMarking, texts: ReportTexts): PdfNode {
+function buildPageHeader(
+  { report, caseDetail, studyDate }: ReportExport,
+  { label, color }: StatusMarking,
+  texts: ReportTexts,
+): PdfNode {
   const { patient } = report;
   const { modality, bodyPart, accessionNumber } = caseDetail;
-  const formatDate = (date: string): string => new Date(date).toLocaleDateString(texts.locale, { day: 'numeric', month: 'short', year: 'numeric', timeZone: 'UTC' });
+  const formatDate = (date: string): string =>
+    new Date(date).toLocaleDateString(texts.locale, {
+      day: 'numeric',
+      month: 'short',
+      year: 'numeric',
+      timeZone: 'UTC',
+    });
   const buildColumn = (title: string, lines: (string | null)[]): PdfNode =>
     createView({ flex: 1 }, [
       createText(pdfStyles.heading, title),
       ...lines.flatMap((line) => (line ? createText(styles.detail, line) : [])),
     ]);
   return createView(styles.pageHeader, [
-    createText({ ...pdfStyles.overline, color }, joinDetails(label, `${texts.version} ${report.version}`)),
+    createText(
+      { ...pdfStyles.overline, color },
+      joinDetails(label, `${texts.version} ${report.version}`),
+    ),
     createView(styles.row, [
       buildColumn(formatPatientName(patient), [
-        joinDetails(`${texts.born} ${formatDate(patient.birthDate)}`, texts.sexes[patient.sex]),
+        joinDetails(
+          `${texts.born} ${formatDate(patient.birthDate)}`,
+          texts.sexes[patient.sex],
+        ),
         `${texts.mrn} ${patient.mrn}`,
       ]),
       buildColumn(`${modality} ${bodyPart}`, [
@@ -59,33 +95,77 @@ function buildPageHeader({ report, caseDetail, studyDate }: ReportExport, { labe
   ]);
 }
 
-function buildKeyImageNodes(images: RenderedKeyImage[], omittedCount: number, texts: ReportTexts): PdfNode[] {
+function buildKeyImageNodes(
+  images: RenderedKeyImage[],
+  omittedCount: number,
+  texts: ReportTexts,
+): PdfNode[] {
   const figures = images.map(({ png, label, seriesNumber, imageNumber }) =>
     createView(styles.figure, [
       createImage(styles.keyImage, png),
-      createText(styles.detail, joinDetails(label, seriesNumber !== null && `${texts.series} ${seriesNumber}`, `${texts.image} ${imageNumber}`)),
+      createText(
+        styles.detail,
+        joinDetails(
+          label,
+          seriesNumber !== null && `${texts.series} ${seriesNumber}`,
+          `${texts.image} ${imageNumber}`,
+        ),
+      ),
     ]),
   );
   const title = createView({ marginBottom: 6 }, [
-    createText({ ...pdfStyles.heading, color: PDF_COLORS.accentText }, texts.keyImages),
+    createText(
+      { ...pdfStyles.heading, color: PDF_COLORS.accentText },
+      texts.keyImages,
+    ),
     createText(styles.detail, texts.keyImageNotice),
   ]);
-  const rows = Map.groupBy(figures, (_, index) => Math.floor(index / KEY_IMAGES_PER_ROW));
+  const rows = Map.groupBy(figures, (_, index) =>
+    Math.floor(index / KEY_IMAGES_PER_ROW),
+  );
   return [
-    ...Array.from(rows, ([rowIndex, row]) => createView({ marginTop: 14 }, [rowIndex === 0 && title, createView(styles.row, row)], { wrap: false })),
-    ...(omittedCount > 0 ? [createText({ marginTop: 10 }, `${texts.omittedKeyImages}: ${omittedCount}`)] : []),
+    ...Array.from(rows, ([rowIndex, row]) =>
+      createView(
+        { marginTop: 14 },
+        [rowIndex === 0 && title, createView(styles.row, row)],
+        { wrap: false },
+      ),
+    ),
+    ...(omittedCount > 0
+      ? [
+          createText(
+            { marginTop: 10 },
+            `${texts.omittedKeyImages}: ${omittedCount}`,
+          ),
+        ]
+      : []),
   ];
 }
 
-export function buildReportPdf(reportExport: ReportExport, keyImages: RenderedKeyImage[], language: Language): PdfDocument {
+export function buildReportPdf(
+  reportExport: ReportExport,
+  keyImages: RenderedKeyImage[],
+  language: Language,
+): PdfDocument {
   const { report, caseDetail, location, logo, tenantName } = reportExport;
   const texts = REPORT_TEXTS[language];
   const marking = getStatusMarking(report, texts);
-  const timeFormat = new Intl.DateTimeFormat(texts.locale, { dateStyle: 'long', timeStyle: 'long', timeZone: report.locationTimezone });
-  const buildSignature = (style: PdfStyle, signerName: string, signedAt: string): PdfNode =>
+  const timeFormat = new Intl.DateTimeFormat(texts.locale, {
+    dateStyle: 'long',
+    timeStyle: 'long',
+    timeZone: report.locationTimezone,
+  });
+  const buildSignature = (
+    style: PdfStyle,
+    signerName: string,
+    signedAt: string,
+  ): PdfNode =>
     createView(
       style,
-      [createText({ fontWeight: 600 }, `${texts.signedBy} ${signerName}`), createText(styles.detail, timeFormat.format(new Date(signedAt)))],
+      [
+        createText({ fontWeight: 600 }, `${texts.signedBy} ${signerName}`),
+        createText(styles.detail, timeFormat.format(new Date(signedAt))),
+      ],
       { wrap: false },
     );
 
@@ -94,7 +174,12 @@ export function buildReportPdf(reportExport: ReportExport, keyImages: RenderedKe
     language,
     letterhead: {
       name: location.name,
-      lines: [location.address, location.afterHoursPhone ? `${texts.afterHoursPhone}: ${formatPhoneNumber(location.afterHoursPhone)}` : ''],
+      lines: [
+        location.address,
+        location.afterHoursPhone
+          ? `${texts.afterHoursPhone}: ${formatPhoneNumber(location.afterHoursPhone)}`
+          : '',
+      ],
       logo,
     },
     pageHeader: buildPageHeader(reportExport, marking, texts),
@@ -103,29 +188,64 @@ export function buildReportPdf(reportExport: ReportExport, keyImages: RenderedKe
     body: [
       createView({ marginBottom: 4 }, [
         createText(pdfStyles.title, texts.title),
-        caseDetail.referrerName !== '' && createText(pdfStyles.secondary, `${texts.referrer} ${caseDetail.referrerName}`),
-        marking.notice !== undefined && createText({ ...styles.notice, color: marking.color }, marking.notice),
+        caseDetail.referrerName !== '' &&
+          createText(
+            pdfStyles.secondary,
+            `${texts.referrer} ${caseDetail.referrerName}`,
+          ),
+        marking.notice !== undefined &&
+          createText(
+            { ...styles.notice, color: marking.color },
+            marking.notice,
+          ),
       ]),
-      ...report.addenda.map(({ isEnteredInError, text, signerName, createdAt }) =>
-        buildCallout(
-          isEnteredInError ? PDF_COLORS.error : PDF_COLORS.accentText,
-          joinDetails(texts.addendum, isEnteredInError && texts.enteredInError),
-          [...buildBodyNodes(createParagraphs(text), texts), buildSignature({ fontSize: 9 }, signerName, createdAt)],
-        ),
+      ...report.addenda.map(
+        ({ isEnteredInError, text, signerName, createdAt }) =>
+          buildCallout(
+            isEnteredInError ? PDF_COLORS.error : PDF_COLORS.accentText,
+            joinDetails(
+              texts.addendum,
+              isEnteredInError && texts.enteredInError,
+            ),
+            [
+              ...buildBodyNodes(createParagraphs(text), texts),
+              buildSignature({ fontSize: 9 }, signerName, createdAt),
+            ],
+          ),
       ),
       ...buildBodyNodes(parseReportHtml(report.bodyHtml), texts),
       buildSignature(styles.signature, report.signerName, report.signedAt),
-      ...buildKeyImageNodes(keyImages, report.keyImages.length - keyImages.length, texts),
+      ...buildKeyImageNodes(
+        keyImages,
+        report.keyImages.length - keyImages.length,
+        texts,
+      ),
     ],
   };
 }
 
 const styles = {
-  pageHeader: { gap: 3, marginBottom: 14, paddingBottom: 10, borderBottomWidth: 0.5, borderColor: PDF_COLORS.rule },
+  pageHeader: {
+    gap: 3,
+    marginBottom: 14,
+    paddingBottom: 10,
+    borderBottomWidth: 0.5,
+    borderColor: PDF_COLORS.rule,
+  },
   row: { flexDirection: 'row', gap: 18 },
   detail: { ...pdfStyles.secondary, fontSize: 9 },
   notice: { marginTop: 6, fontWeight: 600 },
-  signature: { marginTop: 14, paddingTop: 8, borderTopWidth: 0.5, borderColor: PDF_COLORS.rule },
+  signature: {
+    marginTop: 14,
+    paddingTop: 8,
+    borderTopWidth: 0.5,
+    borderColor: PDF_COLORS.rule,
+  },
   figure: { width: 240, gap: 3 },
-  keyImage: { width: 240, height: 240, objectFit: 'contain', backgroundColor: 'black' },
+  keyImage: {
+    width: 240,
+    height: 240,
+    objectFit: 'contain',
+    backgroundColor: 'black',
+  },
 } satisfies Record<string, PdfStyle>;

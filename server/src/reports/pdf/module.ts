@@ -6,10 +6,20 @@ import { openReportExport } from './reportExport.ts';
 
 export const reportPdfModule: DomainModule = {
   routes: [
-    implementRoute(reportPdfRoutes.exportReportPdf, async ({ services, member, params, query, response }) => {
-      const reportExport = await services.database.runInTenantTransaction(member, (context) => openReportExport(context, params.id));
-      const bytes = await renderReportPdf(services, reportExport, query.language);
-      response.attachment('report.pdf').send(bytes);
-    }),
+    implementRoute(
+      reportPdfRoutes.exportReportPdf,
+      async ({ services, member, params, query, response }) => {
+        const reportExport = await services.database.runInTenantTransaction(
+          member,
+          (context) => openReportExport(context, params.id),
+        );
+        const bytes = await renderReportPdf(
+          services,
+          reportExport,
+          query.language,
+        );
+        response.attachment('report.pdf').send(bytes);
+      },
+    ),
   ],
 };

@@ -18,12 +18,20 @@ export interface RenderedKeyImage {
 }
 
 /** Leaves out the key images past the limit, and those that can no longer be displayed. */
-export async function renderKeyImages(services: Services, { tenantId, report }: ReportExport): Promise<RenderedKeyImage[]> {
+export async function renderKeyImages(
+  services: Services,
+  { tenantId, report }: ReportExport,
+): Promise<RenderedKeyImage[]> {
   if (report.keyImages.length === 0) return [];
   const { database } = services;
   const stacks = await Array.fromAsync(
-    await database.runInSystemTransaction(tenantId, (context) => listSeries(context, report.caseId)),
-    async (series) => ({ series, ...(await getSeriesFrames(database, series)) }),
+    await database.runInSystemTransaction(tenantId, (context) =>
+      listSeries(context, report.caseId),
+    ),
+    async (series) => ({
+      series,
+      ...(await getSeriesFrames(database, series)),
+    }),
   );
   const images: RenderedKeyImage[] = [];
   for (const keyImage of report.keyImages.slice(0, MAX_KEY_IMAGE_COUNT)) {
@@ -31,7 +39,10 @@ export async function renderKeyImages(services: Services, { tenantId, report }: 
     const stack = stacks.find(({ framesByKey }) => framesByKey.has(frameKey));
     if (!stack) continue;
     images.push({
-      png: await renderFrame(services, stack.series, keyImage, { window: keyImage.window ?? undefined, maxSize: MAX_SIZE }),
+      png: await renderFrame(services, stack.series, keyImage, {
+        window: keyImage.window ?? undefined,
+        maxSize: MAX_SIZE,
+      }),
       label: keyImage.label,
       seriesNumber: stack.series.seriesNumber,
       imageNumber: stack.frames.findIndex(({ key }) => key === frameKey) + 1,

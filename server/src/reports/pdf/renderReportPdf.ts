@@ -5,7 +5,13 @@ import { renderKeyImages } from './renderKeyImages.ts';
 import type { ReportExport } from './reportExport.ts';
 
 /** Call it outside a transaction, with the result of `openReportExport`. */
-export async function renderReportPdf(services: Services, reportExport: ReportExport, language: Language): Promise<Buffer> {
+export async function renderReportPdf(
+  services: Services,
+  reportExport: ReportExport,
+  language: Language,
+): Promise<Buffer> {
   const keyImages = await renderKeyImages(services, reportExport);
-  return services.pdfRenderer.renderPdf(buildReportPdf(reportExport, keyImages, language));
+  return services.pdfRenderer.renderPdf(
+    buildReportPdf(reportExport, keyImages, language),
+  );
 }

@@ -3,11 +3,16 @@ import type { Language } from '@sagitta/core/auth/schemas.ts';
 const ENGLISH_TEXTS = {
   locale: 'en-GB',
   title: 'Radiology report',
-  statuses: { preliminary: 'Preliminary report', final: 'Final report', addended: 'Final report with addendum' },
+  statuses: {
+    preliminary: 'Preliminary report',
+    final: 'Final report',
+    addended: 'Final report with addendum',
+  },
   preliminary: 'Preliminary',
   preliminaryNotice: 'This report is preliminary. The final report may differ.',
   enteredInError: 'Entered in error',
-  enteredInErrorNotice: 'This report has been withdrawn. Do not use it for the care of this patient.',
+  enteredInErrorNotice:
+    'This report has been withdrawn. Do not use it for the care of this patient.',
   version: 'Version',
   mrn: 'MRN',
   born: 'Born',
@@ -33,11 +38,17 @@ export const REPORT_TEXTS: Record<Language, ReportTexts> = {
   pl: {
     locale: 'pl-PL',
     title: 'Opis badania radiologicznego',
-    statuses: { preliminary: 'Opis wstępny', final: 'Opis ostateczny', addended: 'Opis ostateczny z aneksem' },
+    statuses: {
+      preliminary: 'Opis wstępny',
+      final: 'Opis ostateczny',
+      addended: 'Opis ostateczny z aneksem',
+    },
     preliminary: 'Opis wstępny',
-    preliminaryNotice: 'To jest opis wstępny. Opis ostateczny może się od niego różnić.',
+    preliminaryNotice:
+      'To jest opis wstępny. Opis ostateczny może się od niego różnić.',
     enteredInError: 'Wprowadzono omyłkowo',
-    enteredInErrorNotice: 'Ten opis został wycofany. Nie należy go używać w leczeniu tego pacjenta.',
+    enteredInErrorNotice:
+      'Ten opis został wycofany. Nie należy go używać w leczeniu tego pacjenta.',
     version: 'Wersja',
     mrn: 'MRN',
     born: 'Ur.',

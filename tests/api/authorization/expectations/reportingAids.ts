@@ -1,15 +1,27 @@
 import { buildTestStudy } from '../../../../dev/dicom/buildTestStudy.ts';
 import { buildTestLogo, setTestLogo } from '../../../../dev/fixtures/logos.ts';
-import { createAssignedCase, signTestReport } from '../../../../dev/fixtures/reports.ts';
+import {
+  createAssignedCase,
+  signTestReport,
+} from '../../../../dev/fixtures/reports.ts';
 import { uploadTestStudy } from '../../../../dev/fixtures/studies.ts';
 import { TEST_RECORDING } from '../../../support/modelServer.ts';
-import { ANY_MEMBER, LOCATION_MEMBERS, NOT_STAFF, ONLY_ADMINS, ONLY_SIGNERS } from '../outcomes.ts';
+import {
+  ANY_MEMBER,
+  LOCATION_MEMBERS,
+  NOT_STAFF,
+  ONLY_ADMINS,
+  ONLY_SIGNERS,
+} from '../outcomes.ts';
 
 export default {
   requestAnalysis: {
     expected: { ...LOCATION_MEMBERS, ...NOT_STAFF },
     buildInput: async ({ tenant }) => ({
-      params: await uploadTestStudy(tenant, buildTestStudy({ series: [{ sliceCount: 1 }] }).files),
+      params: await uploadTestStudy(
+        tenant,
+        buildTestStudy({ series: [{ sliceCount: 1 }] }).files,
+      ),
     }),
   },
   getDictationStatus: { expected: { ...ANY_MEMBER, ...ONLY_SIGNERS } },
@@ -31,6 +43,8 @@ export default {
   },
   getLogo: {
     expected: { ...LOCATION_MEMBERS, ...ONLY_ADMINS },
-    buildInput: async ({ tenant }) => ({ params: { id: await setTestLogo(tenant) } }),
+    buildInput: async ({ tenant }) => ({
+      params: { id: await setTestLogo(tenant) },
+    }),
   },
 };

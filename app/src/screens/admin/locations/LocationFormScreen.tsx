@@ -32,6 +32,7 @@ import {
 import { useLocationsQuery } from '../../../services/tenantService.ts';
 import { showSuccessToast } from '../../../utils/toasts.ts';
 import { describeFields } from '../fieldLabels.ts';
+import { FormLogoField } from './FormLogoField.tsx';
 
 function buildFormValues(
   location?: Location,
@@ -43,6 +44,7 @@ function buildFormValues(
     address: location?.address ?? '',
     afterHoursPhone: formatPhoneNumber(location?.afterHoursPhone ?? ''),
     mrnPrefix: location?.mrnPrefix ?? '',
+    logoId: location?.logoId ?? null,
   };
 }
 
@@ -133,6 +135,7 @@ function LocationForm({ location }: { location?: Location }): ReactNode {
           autoCorrect={false}
         />
       </FieldPair>
+      <FormLogoField control={control} name="logoId" />
       {conflictDialog}
     </FormScreen>
   );

@@ -16,7 +16,6 @@ export function WorkspacePanels({
   caseDetail: Case;
 }): ReactNode {
   const { t } = useTranslation();
-  const panels = usePanels(caseDetail);
   const { status } = caseDetail;
   const startsWithReport = usePermission('reports:write')
     ? status !== 'uploading'
@@ -26,6 +25,9 @@ export function WorkspacePanels({
     startsWithReport ? 'report' : 'details',
   ]);
   const [activeName] = openedNames;
+  const openPanel = (name: PanelName): void =>
+    setOpenedNames([...new Set([name, ...openedNames])]);
+  const panels = usePanels(caseDetail, openPanel);
 
   return (
     <>
@@ -37,7 +39,7 @@ export function WorkspacePanels({
             label={t(`case.panels.${name}`)}
             count={count}
             isActive={name === activeName}
-            onPress={() => setOpenedNames([...new Set([name, ...openedNames])])}
+            onPress={() => openPanel(name)}
           />
         ))}
       </Row>

@@ -4,10 +4,14 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import Layers from 'lucide-react-native/icons/layers';
 import Ruler from 'lucide-react-native/icons/ruler';
-import type { ReactNode } from 'react';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactNode } from 'react';
 import type { Translations } from '../../../localization/catalogues.ts';
 import { usePriorCasesQuery } from '../../../services/caseService.ts';
+import { useInsightQuery } from '../../../services/insightService.ts';
 import { useMeasurementSummaries } from '../../../services/measurementService.ts';
+import { usePermission } from '../../../store/memberContext.ts';
+import { InsightPanel } from '../../insights/InsightPanel.tsx';
 import { PanelScrollView } from '../../report/PanelScrollView.tsx';
 import { ReportPanel } from '../../report/ReportPanel.tsx';
 import { CaseDocuments } from '../../upload/documents/CaseDocuments.tsx';
@@ -26,14 +30,38 @@ interface Panel {
   content: ReactNode;
 }
 
-export function usePanels(caseDetail: Case): Panel[] {
+export function usePanels(
+  caseDetail: Case,
+  openPanel: (name: PanelName) => void,
+): Panel[] {
   const measurements = useMeasurementSummaries(caseDetail.id);
   const priors = usePriorCasesQuery(caseDetail.id).data?.items;
-  return [
+  const canReadInsights = usePermission('insights:read');
+  const insight = useInsightQuery(caseDetail.id).data?.insight;
+  const [startsReport, setStartsReport] = useState(false);
+  const panels: Panel[] = [
     {
       name: 'report',
       icon: FileText,
-      content: <ReportPanel caseDetail={caseDetail} />,
+      content: (
+        <ReportPanel caseDetail={caseDetail} startsReport={startsReport} />
+      ),
+    },
+    {
+      name: 'insights',
+      icon: Sparkles,
+      count: insight?.findings.length,
+      content: (
+        <PanelScrollView>
+          <InsightPanel
+            caseDetail={caseDetail}
+            onShowReport={() => {
+              setStartsReport(true);
+              openPanel('report');
+            }}
+          />
+        </PanelScrollView>
+      ),
     },
     {
       name: 'details',
@@ -69,4 +97,5 @@ export function usePanels(caseDetail: Case): Panel[] {
       ),
     },
   ];
+  return panels.filter(({ name }) => name !== 'insights' || canReadInsights);
 }

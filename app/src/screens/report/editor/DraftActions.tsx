@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.tsx';
 import { Row } from '../../../components/Layout.tsx';
+import { checkDictationIsFinished } from '../../dictation/dictationStore.ts';
 import { SignReportDialog } from '../signing/SignReportDialog.tsx';
 import type { DraftProps } from './DraftProps.ts';
 
@@ -30,7 +31,11 @@ export function DraftActions({
         icon={ShieldCheck}
         label={t('report.editor.sign')}
         style={styles.button}
-        onPress={() => setHtmlToSign(session.getContent().bodyHtml)}
+        onPress={() => {
+          if (checkDictationIsFinished(caseDetail.id)) {
+            setHtmlToSign(session.getContent().bodyHtml);
+          }
+        }}
       />
       {htmlToSign !== null && (
         <SignReportDialog

@@ -7,6 +7,9 @@ import { useCardStyle } from '../../../components/Card.tsx';
 import { Column } from '../../../components/Layout.tsx';
 import { spacing } from '../../../constants/tokens.ts';
 import { useMacrosQuery } from '../../../services/reportService.ts';
+import { DictationButton } from '../../dictation/DictationButton.tsx';
+import { DictationStatus } from '../../dictation/DictationStatus.tsx';
+import { AiDraftButton } from '../../insights/AiDraftButton.tsx';
 import { ActionBar } from '../ActionBar.tsx';
 import { RichTextEditor } from '../richText/RichTextEditor';
 import type { RichTextHandle, TextFormat } from '../richText/types.ts';
@@ -75,7 +78,11 @@ export function DraftEditor({ caseDetail, session }: DraftProps): ReactNode {
       <ActionBar>
         <MeasurementStrip caseId={caseDetail.id} editor={editor} />
         <EditorToolbar editor={editor} activeFormats={activeFormats} />
-        <DraftActions caseDetail={caseDetail} session={session} />
+        <DictationStatus caseId={caseDetail.id} />
+        <DraftActions caseDetail={caseDetail} session={session}>
+          <DictationButton caseId={caseDetail.id} />
+          <AiDraftButton caseId={caseDetail.id} />
+        </DraftActions>
       </ActionBar>
     </>
   );

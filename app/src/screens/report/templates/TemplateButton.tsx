@@ -17,6 +17,7 @@ import { Touchable } from '../../../components/Touchable.tsx';
 import { useTheme } from '../../../constants/theme.ts';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/tokens.ts';
 import type { DraftProps } from '../editor/DraftProps.ts';
+import { useTemplateRequest } from './templateRequests.ts';
 import { TemplateSheet } from './TemplateSheet.tsx';
 import {
   applyTemplate,
@@ -56,6 +57,15 @@ export function TemplateButton({ caseDetail, session }: DraftProps): ReactNode {
     );
   }
 
+  function selectTemplate(choice: TemplateChoice): void {
+    if (listEditedSections().length > 0) setPendingChoice(choice);
+    else changeTemplate(choice, []);
+  }
+
+  useTemplateRequest(caseDetail.id, choices, (choice) => {
+    if (choice.templateId !== templateId) selectTemplate(choice);
+  });
+
   return (
     <>
       <Touchable
@@ -72,11 +82,7 @@ export function TemplateButton({ caseDetail, session }: DraftProps): ReactNode {
         <TemplateSheet
           choices={choices}
           templateId={templateId}
-          onSelect={(choice) =>
-            listEditedSections().length > 0
-              ? setPendingChoice(choice)
-              : changeTemplate(choice, [])
-          }
+          onSelect={selectTemplate}
           onDismiss={() => setShowsSheet(false)}
         />
       )}

@@ -13,6 +13,7 @@ import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import { ActionBar } from '../ActionBar.tsx';
 import type { DraftProps } from '../editor/DraftProps.ts';
 import { PanelScrollView } from '../PanelScrollView.tsx';
+import { useTemplateRequest } from './templateRequests.ts';
 import { TemplateSheet } from './TemplateSheet.tsx';
 import { applyTemplate, useTemplateChoices } from './useTemplateChoices.ts';
 
@@ -25,6 +26,9 @@ export function TemplateChooser({
   const { query, choices, blankChoice } = useTemplateChoices(caseDetail);
   const [showsAll, setShowsAll] = useState(false);
   const suggestions = choices.filter((choice) => choice.matchesModality);
+  useTemplateRequest(caseDetail.id, choices, (choice) =>
+    applyTemplate(session, choice),
+  );
   return (
     <>
       <PanelScrollView>

@@ -1,0 +1,43 @@
+// Lets the web app reload while the server is unreachable. It stores only
+// index.html; the bundles that it names are immutable, and stay in the HTTP cache.
+
+const CACHE_NAME = 'sagitta-page';
+const PAGE_URL = self.registration.scope;
+
+async function storePage(response) {
+  if (
+    !response.ok ||
+    !response.headers.get('Content-Type')?.startsWith('text/html')
+  )
+    return;
+  const copy = response.clone();
+  await (await caches.open(CACHE_NAME)).put(PAGE_URL, copy);
+}
+
+async function loadPage(event) {
+  const response = await fetch(event.request).catch(() => Response.error());
+  // A proxy answers 5xx for a server that is down.
+  if (response.type === 'error' || response.status >= 500) {
+    return (await caches.match(PAGE_URL, { ignoreVary: true })) ?? response;
+  }
+  event.waitUntil(storePage(response));
+  return response;
+}
+
+self.addEventListener('install', (event) => {
+  event.waitUntil(
+    Promise.allSettled([
+      fetch(PAGE_URL).then(storePage),
+      // Where supported, API calls and frames then bypass the worker.
+      event.addRoutes?.({
+        condition: { not: { requestMode: 'navigate' } },
+        source: 'network',
+      }),
+      self.skipWaiting(),
+    ]),
+  );
+});
+
+self.addEventListener('fetch', (event) => {
+  if (event.request.mode === 'navigate') event.respondWith(loadPage(event));
+});

@@ -1,0 +1,2 @@
+/** A phone app starts from its installed bundle. */
+export function enableOfflineStart(): void {}

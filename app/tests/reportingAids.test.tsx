@@ -1,0 +1,71 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  requestRecordingPermissionsAsync,
+  useAudioRecorder as getRecorder,
+} from 'expo-audio';
+import { File, Paths } from 'expo-file-system';
+import { queryClient } from '../src/services/api/queryClient.ts';
+import {
+  cacheStorage,
+  draftStorage,
+} from '../src/services/session/encryptedStorage.ts';
+import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
+
+const { createAssignedCase, saveTestDraft } = requireDevModule(
+  'fixtures/reports.ts',
+);
+const { uploadTestStudy } = requireDevModule('fixtures/studies.ts');
+const { TEST_RECORDING } = requireDevModule('../tests/support/modelServer.ts');
+
+const pressButton = async (name) =>
+  userEvent.press(await screen.findByRole('button', { name }));
+
+async function openEditor() {
+  const { server, tenant } = fixtures;
+  const { id } = await createAssignedCase(server, tenant);
+  await saveTestDraft(tenant.radiologist, id);
+  await renderApp(tenant.radiologist, `cases/${id}/report`);
+}
+
+test('posts a recording, and after a failure keeps it only encrypted', async () => {
+  const transcribeAudio = jest
+    .spyOn(fixtures.server.services.transcriber, 'transcribeAudio')
+    .mockResolvedValueOnce('');
+  const file = new File(Paths.cache, 'recording.m4a');
+  await file.write(new Uint8Array(TEST_RECORDING));
+  getRecorder().uri = file.uri;
+  await openEditor();
+  await pressButton('Dictate');
+  expect(await screen.findByText('0:07 / 5:00')).toBeVisible();
+  await pressButton('Stop dictating');
+
+  expect(await screen.findByText('No speech was recognised.')).toBeVisible();
+  expect(transcribeAudio.mock.calls[0][0].size).toBe(TEST_RECORDING.length);
+  expect(file.exists).toBe(false);
+  expect(await draftStorage.listNames('dictation.')).toHaveLength(1);
+});
+
+test('hides dictation once the microphone is denied', async () => {
+  requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await openEditor();
+  await pressButton('Dictate');
+  await waitFor(() => expect(screen.queryByLabelText('Dictate')).toBeNull());
+});
+
+test('shows the AI panel, and again from storage while the server is down', async () => {
+  const { server, tenant } = fixtures;
+  const { id } = await uploadTestStudy(tenant);
+  await renderApp(tenant.radiologist, `cases/${id}`);
+  expect(await screen.findByText('Looked at 9 of 12 images')).toBeVisible();
+  await waitFor(async () =>
+    expect(
+      await cacheStorage.listNames(`${tenant.tenantId}.${id}`),
+    ).toHaveLength(3),
+  );
+
+  await server.restartServer(async () => {
+    await queryClient.resetQueries();
+    expect(await screen.findByText(/You’re offline/)).toBeVisible();
+    expect(await screen.findByText(/^Demo finding/)).toBeVisible();
+  });
+});
