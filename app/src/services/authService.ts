@@ -57,6 +57,10 @@ export function resendCode(challengeId: string): Promise<void> {
   return callApi(authRoutes.resendCode, addLanguage({ challengeId }));
 }
 
+export function isCodeRefusal(error: unknown): boolean {
+  return hasErrorCode(error, 'incorrect_code', 'code_expired');
+}
+
 export function resetPassword(body: PasswordReset): Promise<void> {
   return callApi(authRoutes.resetPassword, { body });
 }

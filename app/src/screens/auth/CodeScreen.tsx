@@ -2,8 +2,7 @@ import { challengeResponseSchema } from '@sagitta/core/auth/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
-import { hasErrorCode } from '../../services/api/ApiError.ts';
-import { completeSignIn } from '../../services/authService.ts';
+import { completeSignIn, isCodeRefusal } from '../../services/authService.ts';
 import { AuthLayout } from './AuthLayout.tsx';
 import type { StepProps } from './authSteps.ts';
 import { ChallengeActions } from './ChallengeActions.tsx';
@@ -25,7 +24,7 @@ export function CodeScreen({
 
   const submission = useAccountSubmit(form, (values) =>
     completeSignIn(values).catch((failure: unknown) => {
-      if (hasErrorCode(failure, 'incorrect_code', 'code_expired')) clearCode();
+      if (isCodeRefusal(failure)) clearCode();
       throw failure;
     }),
   );

@@ -2,7 +2,7 @@ import { passwordResetSchema } from '@sagitta/core/auth/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
-import { resetPassword } from '../../services/authService.ts';
+import { isCodeRefusal, resetPassword } from '../../services/authService.ts';
 import { PasswordField } from './AccountFields.tsx';
 import { AuthLayout } from './AuthLayout.tsx';
 import type { StepProps } from './authSteps.ts';
@@ -24,7 +24,10 @@ export function ResetPasswordScreen({
     password: '',
   });
   const submission = useAccountSubmit(form, async (values) => {
-    await resetPassword(values);
+    await resetPassword(values).catch((failure: unknown) => {
+      if (isCodeRefusal(failure)) form.resetField('code');
+      throw failure;
+    });
     onStepChange({ name: 'signIn', email, notice: 'passwordReset' });
   });
   return (
