@@ -38,7 +38,7 @@ export class DataSet {
     this.#parent = parent;
   }
 
-  /** Adds the complete elements at the start of `bytes`. Only those of `TAGS` are kept. */
+  /** Adds the complete elements at the start of `bytes`. Only those of `KNOWN_TAGS` are kept. */
   readElements(
     bytes: Uint8Array,
     shouldStop?: (header: ElementHeader) => boolean,
@@ -48,6 +48,10 @@ export class DataSet {
       visitElement: (tag, element) =>
         KNOWN_TAGS.has(tag) && this.#elements.set(tag, element),
     });
+  }
+
+  hasElement(tag: number): boolean {
+    return this.#elements.has(tag);
   }
 
   /** Null if the element is absent or empty. */

@@ -27,6 +27,11 @@ export const TAGS = {
   FrameTime: 0x00181063,
   FrameTimeVector: 0x00181065,
   ImagerPixelSpacing: 0x00181164,
+  ShutterShape: 0x00181600,
+  ShutterLeftVerticalEdge: 0x00181602,
+  ShutterRightVerticalEdge: 0x00181604,
+  ShutterUpperHorizontalEdge: 0x00181606,
+  ShutterLowerHorizontalEdge: 0x00181608,
   ViewPosition: 0x00185101,
   SequenceOfUltrasoundRegions: 0x00186011,
   RegionLocationMinX0: 0x00186018,
@@ -37,6 +42,7 @@ export const TAGS = {
   PhysicalUnitsYDirection: 0x00186026,
   PhysicalDeltaX: 0x0018602c,
   PhysicalDeltaY: 0x0018602e,
+  FrameDisplayShutterSequence: 0x00189472,
   StudyInstanceUID: 0x0020000d,
   SeriesInstanceUID: 0x0020000e,
   SeriesNumber: 0x00200011,
@@ -111,4 +117,10 @@ export const TAGS = {
 
 export type Keyword = keyof typeof TAGS;
 
-export const KNOWN_TAGS = new Set<number>(Object.values(TAGS));
+/** OverlayRows of each of the 16 repeating groups 6000 to 601E (PS3.5 7.6). */
+export const OVERLAY_ROWS_TAGS = Array.from(
+  { length: 16 },
+  (_, index) => 0x60000010 + index * 0x20000,
+);
+
+export const KNOWN_TAGS = new Set<number>([...Object.values(TAGS), ...OVERLAY_ROWS_TAGS]);

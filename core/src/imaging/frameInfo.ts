@@ -91,6 +91,9 @@ export const frameInfoSchema = frameReferenceSchema.extend({
   /** Such as `PA` or `MLO`. */
   view: z.string().nullable(),
   isLossy: z.boolean(),
+  /** Neither is applied to the pixels, so the viewer says that the frame has one. */
+  hasOverlayPlane: z.boolean(),
+  hasDisplayShutter: z.boolean(),
   frameTimeMs: z.number().nullable(),
 });
 export type FrameInfo = z.infer<typeof frameInfoSchema>;

@@ -164,6 +164,8 @@ export function describeCaptions(
       warning,
     ],
     ['lossy', image.isLossy && translateText('lossy'), warning],
+    ['overlayPlane', image.hasOverlayPlane && translateText('overlayPlane'), warning],
+    ['displayShutter', image.hasDisplayShutter && translateText('displayShutter'), warning],
     [
       'mirrored',
       viewport.view.isMirrored && translateText('mirrored'),

@@ -1,7 +1,7 @@
 import type { DataSet } from '@sagitta/core/dicom/DataSet.ts';
 import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
-import type { Keyword } from '@sagitta/core/dicom/tags.ts';
+import { OVERLAY_ROWS_TAGS, type Keyword } from '@sagitta/core/dicom/tags.ts';
 import { isLossyCompression } from '@sagitta/core/dicom/transferSyntaxes.ts';
 import {
   VOI_FUNCTIONS,
@@ -127,6 +127,24 @@ function readFrameTime(root: DataSet): number | null {
   return frameTimes.find((time) => time > 0 && time < Infinity) ?? null;
 }
 
+/** Many detectors state a rectangle around the whole image, which hides nothing (PS3.3 C.7.6.11). */
+function hasDisplayShutter(
+  shutter: DataSet,
+  { rows, columns }: PixelFormat,
+): boolean {
+  return shutter
+    .getTexts('ShutterShape')
+    .some(
+      (shape) =>
+        shape !== 'RECTANGULAR' ||
+        (shutter.getNumber('ShutterLeftVerticalEdge') ?? 1) > 1 ||
+        (shutter.getNumber('ShutterUpperHorizontalEdge') ?? 1) > 1 ||
+        // The edges are one-based, but some writers count from 0.
+        (shutter.getNumber('ShutterRightVerticalEdge') ?? columns) < columns - 1 ||
+        (shutter.getNumber('ShutterLowerHorizontalEdge') ?? rows) < rows - 1,
+    );
+}
+
 /** Yields the frames of an image in stored order. */
 export function* describeFrames(
   instanceId: string,
@@ -152,6 +170,7 @@ export function* describeFrames(
       header.transferSyntaxUid,
       root.getText('LossyImageCompression'),
     ),
+    hasOverlayPlane: OVERLAY_ROWS_TAGS.some((tag) => root.hasElement(tag)),
     frameTimeMs: readFrameTime(root),
   } satisfies Partial<FrameInfo>;
   const [sharedGroups] = root.getItems('SharedFunctionalGroupsSequence');
@@ -182,6 +201,7 @@ export function* describeFrames(
       frameNumber,
       ...readFrameGeometry(root, getGroup, instanceFields.ultrasoundRegions),
       ...scale,
+      hasDisplayShutter: hasDisplayShutter(getGroup('FrameDisplayShutterSequence'), format),
       laterality:
         getGroup('FrameAnatomySequence').getText('FrameLaterality') ||
         root.getText('ImageLaterality') ||
