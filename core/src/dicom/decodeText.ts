@@ -6,6 +6,22 @@ const ESCAPE = 0x1b;
 
 export type TextVr = 'LO' | 'PN' | 'LT';
 
+/** Corrects the nonconforming declarations that can only have one meaning. */
+function normalizeTerms(declaredTerms: string[], bytes: Uint8Array): string[] {
+  const terms = declaredTerms
+    .map((term) =>
+      term
+        .toUpperCase()
+        .replace(/^ISO.?IR\D?/, 'ISO_IR ')
+        .replace(/^ISO_IR (58|87|149|159)$/, 'ISO 2022 IR $1'),
+    )
+    .filter((term) => term === '' || term in characterSets)
+    // Without an escape sequence, a byte above 0x7f can't be in the default repertoire.
+    .filter((term) => bytes.includes(ESCAPE) || !/^$|IR 6$/.test(term));
+  // A value never starts in a multi-byte G0 set (PS3.5 6.1.2.5.3).
+  return /IR (87|159)$/.test(terms[0] ?? '') ? ['', ...terms] : terms;
+}
+
 /** `getTerms` returns the values of SpecificCharacterSet (PS3.3 C.12.1.1.2). */
 export function decodeText(
   bytes: Uint8Array,
@@ -22,11 +38,8 @@ export function decodeText(
       .decode(bytes)
       .replaceAll('\x1b-b', '');
   }
-  const knownTerms = terms
-    .map((term) => term.toUpperCase().replace(/^ISO.?IR\D?/, 'ISO_IR '))
-    .filter((term) => term === '' || term in characterSets);
   try {
-    return convertBytes(knownTerms.join('\\'), bytes, { vr });
+    return convertBytes(normalizeTerms(terms, bytes).join('\\'), bytes, { vr });
   } catch {
     // An escape sequence that the file doesn't declare must not cost its images.
     return convertBytes('', bytes, { vr });

@@ -150,6 +150,10 @@ test.each([
   ['GBK', '\xcd\xf5', '王'],
   ['\\ISO 2022 IR 87', 'A=\x1b$B;3ED\x1b(B', 'A=山田'],
   ['\\ISO 2022 IR 58', 'A=\x1b$)A\xcd\xf5', 'A=王'],
+  ['ISO 2022 IR 87', 'A=\x1b$B;3ED\x1b(B', 'A=山田'],
+  ['\\ISO 2022 IR 149', 'A=\xc8\xab', 'A=홍'],
+  ['ISO_IR 149', '\xc8\xab', '홍'],
+  ['\\ISO 2022 IR 101', 'Wa\xb3\xeasa', 'Wałęsa'],
   ['UNKNOWN', 'M\xfcller', 'M\ufffdller'],
 ])('decodes a name in %s', (term, encodedName, expected) => {
   const encodeElement = (prefix, value) => `${prefix}\x20\0${value.padEnd(32)}`;
