@@ -98,8 +98,10 @@ CREATE TABLE omitted_files (
   -- Either may be empty.
   sop_instance_uid text NOT NULL,
   file_name text NOT NULL,
+  -- Tells apart files that have no UID and the same name.
+  discriminator text NOT NULL DEFAULT '',
   reason text NOT NULL,
-  PRIMARY KEY (tenant_id, case_id, sop_instance_uid, file_name),
+  PRIMARY KEY (tenant_id, case_id, sop_instance_uid, file_name, discriminator),
   FOREIGN KEY (tenant_id, case_id) REFERENCES cases
 );
 COMMENT ON COLUMN omitted_files.reason IS '@type OmissionReason from uploads/schemas.ts';

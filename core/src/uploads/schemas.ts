@@ -70,6 +70,8 @@ export const omittedFileSchema = z.object({
   reason: z.enum([...SKIP_REASONS, ...DROP_REASONS]),
   /** The entry is removed when this instance, or else this file name, is stored. */
   sopInstanceUid: headerTextSchema.optional(),
+  /** Tells apart files that have no UID and the same name. */
+  discriminator: z.string().max(64).optional(),
 });
 export type OmittedFile = z.infer<typeof omittedFileSchema>;
 export type OmissionReason = OmittedFile['reason'];

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import { hasDicomPreamble } from '@sagitta/core/dicom/fileMeta.ts';
 import {
@@ -59,10 +60,11 @@ export async function ingestFile(
   const { database, encryptedStore } = services;
   const { fileName } = file;
   let sopInstanceUid = '';
+  let firstBytes: Uint8Array = new Uint8Array();
   const recordOmission = (reason: OmittedFile['reason']): Promise<void> =>
     database.runInTransaction(sender, (context) =>
       recordOmittedFiles(context, caseId, [
-        { fileName, reason, sopInstanceUid },
+        { fileName, reason, sopInstanceUid, discriminator: fileName || sopInstanceUid ? '' : hash('sha256', firstBytes) },
       ]),
     );
   const skipFile = async (reason: SkipReason): Promise<UploadResult> => {
@@ -72,9 +74,8 @@ export async function ingestFile(
 
   await using reader = new ByteReader(file.chunks);
   try {
-    if (!hasDicomPreamble(await reader.peekBytes(1024))) {
-      return await skipFile('not_dicom');
-    }
+    firstBytes = await reader.peekBytes(1024);
+    if (!hasDicomPreamble(firstBytes)) return await skipFile('not_dicom');
     const meta = await peekFileMeta(reader);
     if (meta.isMediaDirectory) return await skipFile('media_directory');
     sopInstanceUid = meta.sopInstanceUid;

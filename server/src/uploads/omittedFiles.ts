@@ -28,19 +28,21 @@ export async function insertOmissions(
   files: OmittedFile[],
 ): Promise<void> {
   await sql`
-    INSERT INTO omitted_files (tenant_id, case_id, sop_instance_uid, file_name, reason)
-    SELECT DISTINCT ON (uid, name) ${tenantId}::uuid, ${caseId}::uuid, uid, name, reason
+    INSERT INTO omitted_files (tenant_id, case_id, sop_instance_uid, file_name, discriminator, reason)
+    SELECT DISTINCT ON (uid, name, discriminator)
+      ${tenantId}::uuid, ${caseId}::uuid, uid, name, discriminator, reason
     FROM unnest(
       ${files.map(({ sopInstanceUid = '' }) => sopInstanceUid)}::varchar(256)[],
       ${files.map(({ fileName }) => shortenFileName(fileName))}::text[],
-      ${files.map(({ reason }) => reason)}::text[]) AS file (uid, name, reason)
+      ${files.map(({ discriminator = '' }) => discriminator)}::text[],
+      ${files.map(({ reason }) => reason)}::text[]) AS file (uid, name, discriminator, reason)
     WHERE reason = 'instance_conflict' OR NOT EXISTS (
       SELECT FROM instances
       WHERE tenant_id = ${tenantId} AND case_id = ${caseId} AND sop_instance_uid = uid
       UNION ALL
       SELECT FROM withheld_files
       WHERE tenant_id = ${tenantId} AND case_id = ${caseId} AND sop_instance_uid = uid)
-    ON CONFLICT (tenant_id, case_id, sop_instance_uid, file_name)
+    ON CONFLICT (tenant_id, case_id, sop_instance_uid, file_name, discriminator)
       DO UPDATE SET reason = excluded.reason`.execute(db);
 }
 

@@ -38,6 +38,10 @@ export function readUploadRequest(request: Request): IncomingFile {
   const encoding = request.get('Content-Encoding')?.toLowerCase() ?? 'identity';
   const transform = request.get(UPLOAD_HEADERS.transform);
   const sha256 = request.get(UPLOAD_HEADERS.sha256)?.toLowerCase();
+  // A form's envelope hides the preamble, so its file would be skipped with status 200.
+  if (request.is('multipart')) {
+    throw createHeaderError('Content-Type', 'that of one raw file, not multipart');
+  }
   if (!['identity', 'gzip', 'deflate'].includes(encoding)) {
     throw createHeaderError('Content-Encoding', 'gzip, deflate or absent');
   }

@@ -43,6 +43,17 @@ function describeOmission({ state, file, hidesName }: FileEntry): OmittedFile {
   };
 }
 
+/** Numbers the repeats of a name among files without a UID, so that the case counts each. */
+function describeOmissions(entries: FileEntry[]): OmittedFile[] {
+  const countsByName = new Map<string, number>();
+  return entries.map(describeOmission).map((omission) => {
+    if (omission.sopInstanceUid) return omission;
+    const count = countsByName.get(omission.fileName) ?? 0;
+    countsByName.set(omission.fileName, count + 1);
+    return count === 0 ? omission : { ...omission, discriminator: `${count}` };
+  });
+}
+
 /** The files of one case's upload, and the order in which they are sent. */
 export class UploadFileList {
   #entries: FileEntry[] = [];
@@ -150,15 +161,11 @@ export class UploadFileList {
   }
 
   listUnsentFiles(): OmittedFile[] {
-    return this.listEntries('queued', 'sending', 'failed', 'dropped').map(
-      describeOmission,
-    );
+    return describeOmissions(this.listEntries('queued', 'sending', 'failed', 'dropped'));
   }
 
   listOmittedFiles(): OmittedFile[] {
-    return this.listEntries('dropped')
-      .concat(this.listEntries('skipped').slice(0, MAX_REPORTED_SKIPPED_FILES))
-      .map(describeOmission);
+    return describeOmissions([...this.listEntries('dropped'), ...this.listEntries('skipped').slice(0, MAX_REPORTED_SKIPPED_FILES)]);
   }
 
   summarizeFiles(): FileSummary {
