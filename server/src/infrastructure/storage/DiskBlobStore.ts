@@ -5,6 +5,7 @@ import {
   open,
   rm,
   writeFile,
+  type FileHandle,
 } from 'node:fs/promises';
 import path from 'node:path';
 import type { BlobStore, ByteRange, ByteSource } from './BlobStore.ts';
@@ -22,8 +23,7 @@ export class DiskBlobStore implements BlobStore {
   async writeBlob(key: string, source: ByteSource): Promise<void> {
     const filePath = path.join(this.#rootDirectory, key);
     const directory = path.dirname(filePath);
-    await createDurableDirectory(directory);
-    await using file = await open(filePath, 'wx', 0o600);
+    await using file = await createFile(filePath);
     try {
       await writeFile(file, source);
       await Promise.all([file.datasync(), syncDirectory(directory)]);
@@ -53,6 +53,17 @@ export class DiskBlobStore implements BlobStore {
   async checkHealth(): Promise<void> {
     await createDurableDirectory(this.#rootDirectory);
     await access(this.#rootDirectory, constants.W_OK);
+  }
+}
+
+async function createFile(filePath: string): Promise<FileHandle> {
+  const openFile = (): Promise<FileHandle> => open(filePath, 'wx', 0o600);
+  try {
+    return await openFile();
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'ENOENT') throw error;
+    await createDurableDirectory(path.dirname(filePath));
+    return openFile();
   }
 }
 

@@ -18,18 +18,18 @@ function buildNonce(segmentIndex: number, isLastSegment: boolean): Buffer {
   return nonce;
 }
 
-/** Yields full segments, then a last one, which is empty only if `source` is. */
+/** Yields full segments, then a last one, which is empty only if `source` is. Copies nothing. */
 async function* splitIntoSegments(
   source: ByteSource,
   segmentBytes: number,
-): AsyncGenerator<{ bytes: Uint8Array; isLast: boolean }> {
+): AsyncGenerator<{ parts: Uint8Array[]; isLast: boolean }> {
   let parts: Uint8Array[] = [];
   let bufferedBytes = 0;
   for await (let chunk of source) {
     while (bufferedBytes + chunk.length > segmentBytes) {
       const head = chunk.subarray(0, segmentBytes - bufferedBytes);
-      const bytes = bufferedBytes ? Buffer.concat([...parts, head]) : head;
-      yield { bytes, isLast: false };
+      if (head.length > 0) parts.push(head);
+      yield { parts, isLast: false };
       chunk = chunk.subarray(head.length);
       parts = [];
       bufferedBytes = 0;
@@ -37,7 +37,7 @@ async function* splitIntoSegments(
     parts.push(chunk);
     bufferedBytes += chunk.length;
   }
-  yield { bytes: Buffer.concat(parts), isLast: true };
+  yield { parts, isLast: true };
 }
 
 export async function* encryptStream(
@@ -49,8 +49,8 @@ export async function* encryptStream(
   for await (const segment of splitIntoSegments(plaintext, SEGMENT_BYTES)) {
     const nonce = buildNonce(segmentIndex++, segment.isLast);
     const cipher = createCipheriv('aes-256-gcm', key, nonce);
-    output.push(cipher.update(segment.bytes), cipher.final());
-    output.push(cipher.getAuthTag());
+    for (const part of segment.parts) output.push(cipher.update(part));
+    output.push(cipher.final(), cipher.getAuthTag());
     if (segment.isLast || segmentIndex % SEGMENTS_PER_WRITE === 0) {
       yield Buffer.concat(output.splice(0));
     }
@@ -79,7 +79,8 @@ export async function* decryptRange(
   });
 
   const segments = splitIntoSegments(ciphertext, ENCRYPTED_SEGMENT_BYTES);
-  for await (const { bytes } of segments) {
+  for await (const { parts } of segments) {
+    const bytes = parts.length === 1 ? parts[0]! : Buffer.concat(parts);
     const nonce = buildNonce(segmentIndex, segmentIndex === segmentCount - 1);
     const decipher = createDecipheriv('aes-256-gcm', key, nonce, {
       authTagLength: TAG_BYTES,
