@@ -123,4 +123,7 @@ export const OVERLAY_ROWS_TAGS = Array.from(
   (_, index) => 0x60000010 + index * 0x20000,
 );
 
-export const KNOWN_TAGS = new Set<number>([...Object.values(TAGS), ...OVERLAY_ROWS_TAGS]);
+export const KNOWN_TAGS = new Set<number>([
+  ...Object.values(TAGS),
+  ...OVERLAY_ROWS_TAGS,
+]);

@@ -64,7 +64,13 @@ export async function ingestFile(
   const recordOmission = (reason: OmittedFile['reason']): Promise<void> =>
     database.runInTransaction(sender, (context) =>
       recordOmittedFiles(context, caseId, [
-        { fileName, reason, sopInstanceUid, discriminator: fileName || sopInstanceUid ? '' : hash('sha256', firstBytes) },
+        {
+          fileName,
+          reason,
+          sopInstanceUid,
+          discriminator:
+            fileName || sopInstanceUid ? '' : hash('sha256', firstBytes),
+        },
       ]),
     );
   const skipFile = async (reason: SkipReason): Promise<UploadResult> => {

@@ -40,7 +40,10 @@ export function readUploadRequest(request: Request): IncomingFile {
   const sha256 = request.get(UPLOAD_HEADERS.sha256)?.toLowerCase();
   // A form's envelope hides the preamble, so its file would be skipped with status 200.
   if (request.is('multipart')) {
-    throw createHeaderError('Content-Type', 'that of one raw file, not multipart');
+    throw createHeaderError(
+      'Content-Type',
+      'that of one raw file, not multipart',
+    );
   }
   if (!['identity', 'gzip', 'deflate'].includes(encoding)) {
     throw createHeaderError('Content-Encoding', 'gzip, deflate or absent');

@@ -118,8 +118,18 @@ test.for([
   ],
   [{}, { hasOverlayPlane: false, hasDisplayShutter: false }],
   [{ ShutterShape: 'CIRCULAR' }, { hasDisplayShutter: true }],
-  [{ ShutterShape: 'RECTANGULAR', ShutterLeftVerticalEdge: 2 }, { hasDisplayShutter: true }],
-  [{ ShutterShape: 'RECTANGULAR', ShutterLeftVerticalEdge: 1, ShutterRightVerticalEdge: 4096 }, { hasDisplayShutter: false }],
+  [
+    { ShutterShape: 'RECTANGULAR', ShutterLeftVerticalEdge: 2 },
+    { hasDisplayShutter: true },
+  ],
+  [
+    {
+      ShutterShape: 'RECTANGULAR',
+      ShutterLeftVerticalEdge: 1,
+      ShutterRightVerticalEdge: 4096,
+    },
+    { hasDisplayShutter: false },
+  ],
   [
     { Modality: 'CT', RescaleIntercept: -1024, RescaleSlope: 1 },
     { valueUnit: 'HU' },
@@ -181,12 +191,19 @@ test.for([
   expect(await uploadSeries(tenant, buildFiles())).toMatchObject({ kind });
 });
 
-test.for(['0060', '1e60'])('flags an overlay plane whose group is encoded as %s', async (group, { tenant }) => {
-  const file = Buffer.from(buildImage());
-  const pixelDataOffset = file.lastIndexOf('e07f1000', -1, 'hex');
-  const overlayRows = Buffer.from(`${group}1000555302000200`, 'hex');
-  const { frames } = await uploadSeries(tenant, [
-    Buffer.concat([file.subarray(0, pixelDataOffset), overlayRows, file.subarray(pixelDataOffset)]),
-  ]);
-  expect(frames).toMatchObject([{ hasOverlayPlane: true }]);
-});
+test.for(['0060', '1e60'])(
+  'flags an overlay plane whose group is encoded as %s',
+  async (group, { tenant }) => {
+    const file = Buffer.from(buildImage());
+    const pixelDataOffset = file.lastIndexOf('e07f1000', -1, 'hex');
+    const overlayRows = Buffer.from(`${group}1000555302000200`, 'hex');
+    const { frames } = await uploadSeries(tenant, [
+      Buffer.concat([
+        file.subarray(0, pixelDataOffset),
+        overlayRows,
+        file.subarray(pixelDataOffset),
+      ]),
+    ]);
+    expect(frames).toMatchObject([{ hasOverlayPlane: true }]);
+  },
+);

@@ -63,15 +63,25 @@ test('skips and refuses files by name, and keeps the rest', async ({
   });
 });
 
-test('counts each omitted file once when the sender names none', async ({ upload }) => {
-  const truncatedFiles = [150, 160, 160].map((length) => buildSlices(1)[0].bytes.subarray(0, length));
+test('counts each omitted file once when the sender names none', async ({
+  upload,
+}) => {
+  const truncatedFiles = [150, 160, 160].map((length) =>
+    buildSlices(1)[0].bytes.subarray(0, length),
+  );
   for (const bytes of [...truncatedFiles, Buffer.from('a'), Buffer.from('b')]) {
     await Promise.allSettled([upload.sendFile({ name: '', bytes })]);
   }
-  expect(await upload.callRoute('getCaseFiles')).toMatchObject({ missingFileCount: 2, skippedFileCount: 2 });
+  expect(await upload.callRoute('getCaseFiles')).toMatchObject({
+    missingFileCount: 2,
+    skippedFileCount: 2,
+  });
 });
 
-test('refuses a multipart form instead of skipping its file', async ({ upload, tenant }) => {
+test('refuses a multipart form instead of skipping its file', async ({
+  upload,
+  tenant,
+}) => {
   await expect(
     tenant.staff.api.callRoute(uploadRoutes.uploadFile, {
       params: { id: upload.id },

@@ -5,7 +5,12 @@ test('tells apart omitted files whose names are hidden', () => {
   const list = new UploadFileList();
   list.addStudy({
     files: [],
-    excludedFiles: ['IM1', 'IM2'].map((name) => ({ name, byteCount: 200, reason: 'dicom_truncated', isAmbiguous: true })),
+    excludedFiles: ['IM1', 'IM2'].map((name) => ({
+      name,
+      byteCount: 200,
+      reason: 'dicom_truncated',
+      isAmbiguous: true,
+    })),
   });
   const expected = [
     { fileName: '', reason: 'dicom_truncated' },

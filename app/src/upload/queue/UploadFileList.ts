@@ -161,11 +161,16 @@ export class UploadFileList {
   }
 
   listUnsentFiles(): OmittedFile[] {
-    return describeOmissions(this.listEntries('queued', 'sending', 'failed', 'dropped'));
+    return describeOmissions(
+      this.listEntries('queued', 'sending', 'failed', 'dropped'),
+    );
   }
 
   listOmittedFiles(): OmittedFile[] {
-    return describeOmissions([...this.listEntries('dropped'), ...this.listEntries('skipped').slice(0, MAX_REPORTED_SKIPPED_FILES)]);
+    return describeOmissions([
+      ...this.listEntries('dropped'),
+      ...this.listEntries('skipped').slice(0, MAX_REPORTED_SKIPPED_FILES),
+    ]);
   }
 
   summarizeFiles(): FileSummary {

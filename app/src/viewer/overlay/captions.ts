@@ -164,8 +164,16 @@ export function describeCaptions(
       warning,
     ],
     ['lossy', image.isLossy && translateText('lossy'), warning],
-    ['overlayPlane', image.hasOverlayPlane && translateText('overlayPlane'), warning],
-    ['displayShutter', image.hasDisplayShutter && translateText('displayShutter'), warning],
+    [
+      'overlayPlane',
+      image.hasOverlayPlane && translateText('overlayPlane'),
+      warning,
+    ],
+    [
+      'displayShutter',
+      image.hasDisplayShutter && translateText('displayShutter'),
+      warning,
+    ],
     [
       'mirrored',
       viewport.view.isMirrored && translateText('mirrored'),

@@ -132,17 +132,16 @@ function hasDisplayShutter(
   shutter: DataSet,
   { rows, columns }: PixelFormat,
 ): boolean {
-  return shutter
-    .getTexts('ShutterShape')
-    .some(
-      (shape) =>
-        shape !== 'RECTANGULAR' ||
-        (shutter.getNumber('ShutterLeftVerticalEdge') ?? 1) > 1 ||
-        (shutter.getNumber('ShutterUpperHorizontalEdge') ?? 1) > 1 ||
-        // The edges are one-based, but some writers count from 0.
-        (shutter.getNumber('ShutterRightVerticalEdge') ?? columns) < columns - 1 ||
-        (shutter.getNumber('ShutterLowerHorizontalEdge') ?? rows) < rows - 1,
-    );
+  return shutter.getTexts('ShutterShape').some(
+    (shape) =>
+      shape !== 'RECTANGULAR' ||
+      (shutter.getNumber('ShutterLeftVerticalEdge') ?? 1) > 1 ||
+      (shutter.getNumber('ShutterUpperHorizontalEdge') ?? 1) > 1 ||
+      // The edges are one-based, but some writers count from 0.
+      (shutter.getNumber('ShutterRightVerticalEdge') ?? columns) <
+        columns - 1 ||
+      (shutter.getNumber('ShutterLowerHorizontalEdge') ?? rows) < rows - 1,
+  );
 }
 
 /** Yields the frames of an image in stored order. */
@@ -201,7 +200,10 @@ export function* describeFrames(
       frameNumber,
       ...readFrameGeometry(root, getGroup, instanceFields.ultrasoundRegions),
       ...scale,
-      hasDisplayShutter: hasDisplayShutter(getGroup('FrameDisplayShutterSequence'), format),
+      hasDisplayShutter: hasDisplayShutter(
+        getGroup('FrameDisplayShutterSequence'),
+        format,
+      ),
       laterality:
         getGroup('FrameAnatomySequence').getText('FrameLaterality') ||
         root.getText('ImageLaterality') ||

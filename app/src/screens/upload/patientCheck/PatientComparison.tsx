@@ -109,5 +109,5 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
     borderRadius: radii.sm,
   },
-  cell: { flex: 1 },
+  cell: { flex: 1, minWidth: 0 },
 });
