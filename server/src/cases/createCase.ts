@@ -3,10 +3,10 @@ import type { Case, NewCase } from '@sagitta/core/cases/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import {
-  createFieldError,
   requireRow,
 } from '../infrastructure/http/ApiError.ts';
 import { notifyOfUrgentCase } from '../notifications/createNotifications.ts';
+import { requirePatientAtLocation } from '../patients/patientQueries.ts';
 import { getLocation } from '../tenants/locations.ts';
 import { normalizePhoneField } from '../tenants/normalizePhoneField.ts';
 import { getCase } from './caseQueries.ts';
@@ -18,7 +18,8 @@ export async function createCase(
 ): Promise<Case> {
   const { db, tenantId, now } = context;
   const { country } = await getLocation(context, fields.locationId);
-  await checkReferences(context, fields);
+  await requirePatientAtLocation(context, fields.patientId, fields.locationId);
+  await checkVisit(context, fields);
   const referrerPhone = normalizePhoneField(
     'referrerPhone',
     fields.referrerPhone,
@@ -41,19 +42,10 @@ export async function createCase(
   return getCase(context, id);
 }
 
-async function checkReferences(
+async function checkVisit(
   { db, tenantId }: TenantContext,
   { patientId, locationId, visitId }: NewCase,
 ): Promise<void> {
-  const patient = await db
-    .selectFrom('patients')
-    .select('locationIds')
-    .where('tenantId', '=', tenantId)
-    .where('id', '=', patientId)
-    .executeTakeFirst();
-  if (!requireRow(patient, 'patient').locationIds.includes(locationId)) {
-    throw createFieldError('locationId', 'patient_not_at_location');
-  }
   if (!visitId) return;
   const visit = await db
     .selectFrom('visits')
