@@ -7,14 +7,7 @@ import type {
 } from '@sagitta/core/tenants/schemas.ts';
 import { ApiError } from './api/ApiError.ts';
 import { callApi } from './api/client.ts';
-import {
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-  type ApiMutation,
-  type ApiQuery,
-  type PagedQuery,
-} from './api/hooks.ts';
+import { createMutationHook, useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from './api/hooks.ts';
 import { LIVE_TENANT_QUERY } from './tenantService.ts';
 
 const routes = { ...tenantRoutes, ...invitationRoutes };
@@ -40,11 +33,9 @@ export function fetchTenant(): Promise<Tenant> {
   return callApi(routes.getTenant, {});
 }
 
-export function useUpdateTenantMutation(): ApiMutation<Routes['updateTenant']> {
-  return useApiMutation(routes.updateTenant, {
+export const useUpdateTenantMutation = createMutationHook(routes.updateTenant, {
     invalidates: [routes.getTenant, routes.listOwnMemberships],
   });
-}
 
 export function useSetupProgressQuery(
   isVisible: boolean,
@@ -65,17 +56,9 @@ export async function fetchLocation(id: string): Promise<Location> {
   return requireItem(await callApi(routes.listLocations, {}), id);
 }
 
-export function useCreateLocationMutation(): ApiMutation<
-  Routes['createLocation']
-> {
-  return useApiMutation(routes.createLocation, LOCATION_MUTATION);
-}
+export const useCreateLocationMutation = createMutationHook(routes.createLocation, LOCATION_MUTATION);
 
-export function useUpdateLocationMutation(): ApiMutation<
-  Routes['updateLocation']
-> {
-  return useApiMutation(routes.updateLocation, LOCATION_MUTATION);
-}
+export const useUpdateLocationMutation = createMutationHook(routes.updateLocation, LOCATION_MUTATION);
 
 export function useMembershipsQuery(): PagedQuery<Membership> {
   return usePagedQuery(routes.listMemberships, {}, LIVE_TENANT_QUERY);
@@ -85,32 +68,16 @@ export async function fetchMembership(id: string): Promise<Membership> {
   return requireItem(await callApi(routes.listMemberships, {}), id);
 }
 
-export function useUpdateMembershipMutation(): ApiMutation<
-  Routes['updateMembership']
-> {
-  return useApiMutation(routes.updateMembership, {
+export const useUpdateMembershipMutation = createMutationHook(routes.updateMembership, {
     invalidates: [routes.listMemberships, routes.listOwnMemberships],
   });
-}
 
 export function useInvitationsQuery(): ApiQuery<Routes['listInvitations']> {
   return useApiQuery(routes.listInvitations, {}, LIVE_TENANT_QUERY);
 }
 
-export function useCreateInvitationMutation(): ApiMutation<
-  Routes['createInvitation']
-> {
-  return useApiMutation(routes.createInvitation, INVITATION_MUTATION);
-}
+export const useCreateInvitationMutation = createMutationHook(routes.createInvitation, INVITATION_MUTATION);
 
-export function useResendInvitationMutation(): ApiMutation<
-  Routes['resendInvitation']
-> {
-  return useApiMutation(routes.resendInvitation, INVITATION_MUTATION);
-}
+export const useResendInvitationMutation = createMutationHook(routes.resendInvitation, INVITATION_MUTATION);
 
-export function useRevokeInvitationMutation(): ApiMutation<
-  Routes['revokeInvitation']
-> {
-  return useApiMutation(routes.revokeInvitation, INVITATION_MUTATION);
-}
+export const useRevokeInvitationMutation = createMutationHook(routes.revokeInvitation, INVITATION_MUTATION);

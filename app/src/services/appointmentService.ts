@@ -7,12 +7,7 @@ import { patientRoutes } from '@sagitta/core/patients/routes.ts';
 import type { QueryMeta } from '@tanstack/react-query';
 import { hasErrorCode } from './api/ApiError.ts';
 import { callApi } from './api/client.ts';
-import {
-  useApiMutation,
-  useApiQuery,
-  type ApiMutation,
-  type ApiQuery,
-} from './api/hooks.ts';
+import { createMutationHook, useApiQuery, type ApiQuery } from './api/hooks.ts';
 import { setRouteData } from './api/queryClient.ts';
 
 type Routes = typeof appointmentRoutes;
@@ -83,14 +78,6 @@ export function useTodaySummariesQuery(): ApiQuery<
   );
 }
 
-export function useCreateAppointmentMutation(): ApiMutation<
-  Routes['createAppointment']
-> {
-  return useApiMutation(appointmentRoutes.createAppointment, mutationOptions);
-}
+export const useCreateAppointmentMutation = createMutationHook(appointmentRoutes.createAppointment, mutationOptions);
 
-export function useUpdateAppointmentMutation(): ApiMutation<
-  Routes['updateAppointment']
-> {
-  return useApiMutation(appointmentRoutes.updateAppointment, mutationOptions);
-}
+export const useUpdateAppointmentMutation = createMutationHook(appointmentRoutes.updateAppointment, mutationOptions);

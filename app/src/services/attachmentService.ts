@@ -19,12 +19,7 @@ import { sendBody } from '../upload/transport/sendBody.ts';
 import { showErrorToast } from '../utils/toasts.ts';
 import { ApiError } from './api/ApiError.ts';
 import { fetchBinary } from './api/fetchBinary.ts';
-import {
-  useApiMutation,
-  useApiQuery,
-  type ApiMutation,
-  type ApiQuery,
-} from './api/hooks.ts';
+import { createMutationHook, useApiQuery, type ApiQuery } from './api/hooks.ts';
 import { buildQueryKey, invalidateRoutes } from './api/queryClient.ts';
 import { blockPageUnload } from './platform/blockPageUnload';
 
@@ -125,8 +120,4 @@ export function useAttachmentUpload(caseId: string): AttachmentUpload {
   };
 }
 
-export function useRemoveAttachmentMutation(): ApiMutation<
-  typeof removeAttachment
-> {
-  return useApiMutation(removeAttachment, { invalidates: [listAttachments] });
-}
+export const useRemoveAttachmentMutation = createMutationHook(removeAttachment, { invalidates: [listAttachments] });

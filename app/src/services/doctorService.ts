@@ -2,14 +2,7 @@ import { doctorRoutes } from '@sagitta/core/doctors/routes.ts';
 import type { Doctor } from '@sagitta/core/doctors/schemas.ts';
 import type { QueryMeta } from '@tanstack/react-query';
 import { callApi } from './api/client.ts';
-import {
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-  type ApiMutation,
-  type ApiQuery,
-  type PagedQuery,
-} from './api/hooks.ts';
+import { createMutationHook, useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from './api/hooks.ts';
 
 type Routes = typeof doctorRoutes;
 
@@ -47,14 +40,8 @@ export function useDoctorUsageQuery(
   return useApiQuery(doctorRoutes.getDoctorUsage, { params: { id: doctorId } });
 }
 
-export function useCreateDoctorMutation(): ApiMutation<Routes['createDoctor']> {
-  return useApiMutation(doctorRoutes.createDoctor, { invalidates });
-}
+export const useCreateDoctorMutation = createMutationHook(doctorRoutes.createDoctor, { invalidates });
 
-export function useUpdateDoctorMutation(): ApiMutation<Routes['updateDoctor']> {
-  return useApiMutation(doctorRoutes.updateDoctor, { invalidates });
-}
+export const useUpdateDoctorMutation = createMutationHook(doctorRoutes.updateDoctor, { invalidates });
 
-export function useRemoveDoctorMutation(): ApiMutation<Routes['removeDoctor']> {
-  return useApiMutation(doctorRoutes.removeDoctor, { invalidates });
-}
+export const useRemoveDoctorMutation = createMutationHook(doctorRoutes.removeDoctor, { invalidates });

@@ -1,11 +1,6 @@
 import { insightRoutes } from '@sagitta/core/insights/routes.ts';
 import { usePermission } from '../store/memberContext.ts';
-import {
-  useApiMutation,
-  useApiQuery,
-  type ApiMutation,
-  type ApiQuery,
-} from './api/hooks.ts';
+import { createMutationHook, useApiQuery, type ApiQuery } from './api/hooks.ts';
 
 /** Never loads for staff, who don't see AI output. */
 export function useInsightQuery(
@@ -21,10 +16,6 @@ export function useInsightQuery(
   );
 }
 
-export function useRequestAnalysisMutation(): ApiMutation<
-  typeof insightRoutes.requestAnalysis
-> {
-  return useApiMutation(insightRoutes.requestAnalysis, {
+export const useRequestAnalysisMutation = createMutationHook(insightRoutes.requestAnalysis, {
     invalidates: [insightRoutes.getInsight],
   });
-}

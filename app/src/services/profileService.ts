@@ -1,12 +1,7 @@
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import type { UserProfile } from '@sagitta/core/auth/schemas.ts';
 import { useSessionStore } from '../store/sessionStore.ts';
-import {
-  useApiMutation,
-  useApiQuery,
-  type ApiMutation,
-  type ApiQuery,
-} from './api/hooks.ts';
+import { createMutationHook, useApiQuery, type ApiQuery } from './api/hooks.ts';
 import { setRouteData } from './api/queryClient.ts';
 
 type Routes = typeof authRoutes;
@@ -27,27 +22,15 @@ function cacheProfile(profile: UserProfile): void {
   setRouteData(authRoutes.getProfile, {}, profile);
 }
 
-export function useUpdateProfileMutation(): ApiMutation<
-  Routes['updateProfile']
-> {
-  return useApiMutation(authRoutes.updateProfile, { onSuccess: cacheProfile });
-}
+export const useUpdateProfileMutation = createMutationHook(authRoutes.updateProfile, { onSuccess: cacheProfile });
 
-export function useAcceptDisclaimerMutation(): ApiMutation<
-  Routes['acceptDisclaimer']
-> {
-  return useApiMutation(authRoutes.acceptDisclaimer, {
+export const useAcceptDisclaimerMutation = createMutationHook(authRoutes.acceptDisclaimer, {
     onSuccess: cacheProfile,
   });
-}
 
-export function useChangePasswordMutation(): ApiMutation<
-  Routes['changePassword']
-> {
-  return useApiMutation(authRoutes.changePassword, {
+export const useChangePasswordMutation = createMutationHook(authRoutes.changePassword, {
     invalidates: [authRoutes.listSessions],
   });
-}
 
 export function useSessionsQuery(): ApiQuery<Routes['listSessions']> {
   return useApiQuery(
@@ -57,10 +40,6 @@ export function useSessionsQuery(): ApiQuery<Routes['listSessions']> {
   );
 }
 
-export function useRevokeSessionMutation(): ApiMutation<
-  Routes['revokeSession']
-> {
-  return useApiMutation(authRoutes.revokeSession, {
+export const useRevokeSessionMutation = createMutationHook(authRoutes.revokeSession, {
     invalidates: [authRoutes.listSessions],
   });
-}

@@ -2,12 +2,7 @@ import { invitationRoutes } from '@sagitta/core/tenants/invitationRoutes.ts';
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
 import type { QueryMeta } from '@tanstack/react-query';
 import { useSessionStore } from '../store/sessionStore.ts';
-import {
-  useApiMutation,
-  useApiQuery,
-  type ApiMutation,
-  type ApiQuery,
-} from './api/hooks.ts';
+import { createMutationHook, useApiQuery, type ApiQuery } from './api/hooks.ts';
 import { queryClient } from './api/queryClient.ts';
 
 type Routes = typeof tenantRoutes & typeof invitationRoutes;
@@ -43,11 +38,9 @@ export function useLocationsQuery(): ApiQuery<Routes['listLocations']> {
   return useApiQuery(tenantRoutes.listLocations, {}, LIVE_TENANT_QUERY);
 }
 
-export function useCreateTenantMutation(): ApiMutation<Routes['createTenant']> {
-  return useApiMutation(tenantRoutes.createTenant, {
+export const useCreateTenantMutation = createMutationHook(tenantRoutes.createTenant, {
     onSuccess: (tenant) => selectTenant(tenant.id),
   });
-}
 
 export function useOwnInvitationsQuery(): ApiQuery<
   Routes['listOwnInvitations']
@@ -59,19 +52,11 @@ export function useOwnInvitationsQuery(): ApiQuery<
   );
 }
 
-export function useAcceptInvitationMutation(): ApiMutation<
-  Routes['acceptInvitation']
-> {
-  return useApiMutation(invitationRoutes.acceptInvitation, {
+export const useAcceptInvitationMutation = createMutationHook(invitationRoutes.acceptInvitation, {
     invalidates: [invitationRoutes.listOwnInvitations],
     onSuccess: (membership) => selectTenant(membership.tenantId),
   });
-}
 
-export function useDeclineInvitationMutation(): ApiMutation<
-  Routes['declineInvitation']
-> {
-  return useApiMutation(invitationRoutes.declineInvitation, {
+export const useDeclineInvitationMutation = createMutationHook(invitationRoutes.declineInvitation, {
     invalidates: [invitationRoutes.listOwnInvitations],
   });
-}

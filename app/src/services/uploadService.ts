@@ -15,12 +15,7 @@ import { listUnfinishedUploads, uploadQueue } from '../store/uploadStore.ts';
 import { applyQueuedUploads } from '../upload/selection/destinations.ts';
 import type { SelectedStudy } from '../upload/selection/groupStudies.ts';
 import { showErrorToast } from '../utils/toasts.ts';
-import {
-  useApiMutation,
-  useApiQuery,
-  type ApiMutation,
-  type ApiQuery,
-} from './api/hooks.ts';
+import { createMutationHook, useApiMutation, useApiQuery, type ApiQuery } from './api/hooks.ts';
 import { buildQueryKey } from './api/queryClient.ts';
 import { cacheCase } from './caseService.ts';
 import { useSuggestedMrn } from './patientService.ts';
@@ -62,11 +57,7 @@ export function useIsMrnPending(locationId: string): boolean {
   return suggestedMrn === undefined && fetchCount > 0;
 }
 
-export function useCreateCaseMutation(): ApiMutation<
-  typeof caseRoutes.createCase
-> {
-  return useApiMutation(caseRoutes.createCase, { invalidates });
-}
+export const useCreateCaseMutation = createMutationHook(caseRoutes.createCase, { invalidates });
 
 export function useCaseFilesQuery(
   caseId: string,
@@ -116,21 +107,11 @@ export function useResolveMismatchMutation(
   });
 }
 
-export function useCompleteUploadMutation(): ApiMutation<
-  Routes['completeUpload']
-> {
-  return useApiMutation(uploadRoutes.completeUpload, { invalidates });
-}
+export const useCompleteUploadMutation = createMutationHook(uploadRoutes.completeUpload, { invalidates });
 
-export function useAcknowledgeImagesMutation(): ApiMutation<
-  Routes['acknowledgeImages']
-> {
-  return useApiMutation(uploadRoutes.acknowledgeImages, { invalidates });
-}
+export const useAcknowledgeImagesMutation = createMutationHook(uploadRoutes.acknowledgeImages, { invalidates });
 
-export function useMoveCaseMutation(): ApiMutation<Routes['moveCase']> {
-  return useApiMutation(uploadRoutes.moveCase, {
+export const useMoveCaseMutation = createMutationHook(uploadRoutes.moveCase, {
     invalidates,
     onSuccess: cacheCase,
   });
-}

@@ -5,14 +5,7 @@ import { patientRoutes } from '@sagitta/core/patients/routes.ts';
 import { visitRoutes } from '@sagitta/core/visits/routes.ts';
 import type { Visit, VisitSummary } from '@sagitta/core/visits/schemas.ts';
 import { callApi } from './api/client.ts';
-import {
-  useApiMutation,
-  useApiQuery,
-  usePagedQuery,
-  type ApiMutation,
-  type ApiQuery,
-  type PagedQuery,
-} from './api/hooks.ts';
+import { createMutationHook, useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from './api/hooks.ts';
 import { setRouteData } from './api/queryClient.ts';
 import { cacheCase } from './caseService.ts';
 
@@ -76,18 +69,10 @@ export function fetchOrder(caseId: string): Promise<Case> {
   return callApi(caseRoutes.getCase, { params: { id: caseId } });
 }
 
-export function useCreateVisitMutation(): ApiMutation<Routes['createVisit']> {
-  return useApiMutation(visitRoutes.createVisit, VISIT_MUTATION_OPTIONS);
-}
+export const useCreateVisitMutation = createMutationHook(visitRoutes.createVisit, VISIT_MUTATION_OPTIONS);
 
-export function useUpdateVisitMutation(): ApiMutation<Routes['updateVisit']> {
-  return useApiMutation(visitRoutes.updateVisit, VISIT_MUTATION_OPTIONS);
-}
+export const useUpdateVisitMutation = createMutationHook(visitRoutes.updateVisit, VISIT_MUTATION_OPTIONS);
 
-export function useOrderStudyMutation(): ApiMutation<Routes['orderStudy']> {
-  return useApiMutation(visitRoutes.orderStudy, ORDER_MUTATION_OPTIONS);
-}
+export const useOrderStudyMutation = createMutationHook(visitRoutes.orderStudy, ORDER_MUTATION_OPTIONS);
 
-export function useUpdateOrderMutation(): ApiMutation<Routes['updateOrder']> {
-  return useApiMutation(visitRoutes.updateOrder, ORDER_MUTATION_OPTIONS);
-}
+export const useUpdateOrderMutation = createMutationHook(visitRoutes.updateOrder, ORDER_MUTATION_OPTIONS);

@@ -113,3 +113,12 @@ export function useApiMutation<Route extends RouteDefinition>(
   };
   return { ...mutation, mutate };
 }
+
+export function createMutationHook<Route extends RouteDefinition>(
+  route: Route,
+  options?: ApiMutationOptions<Route>,
+): () => ApiMutation<Route> {
+  return function useRouteMutation() {
+    return useApiMutation(route, options);
+  };
+}
