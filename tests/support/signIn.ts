@@ -41,7 +41,7 @@ export async function registerThroughUi(page, mailbox, email, displayName) {
   await getButton(page, 'Create account').click();
   await enterMailedCode(page, mailbox, email);
   const disclaimer = page.getByRole('dialog', { name: 'Medical disclaimer' });
-  await disclaimer.getByRole('checkbox').click();
+  await disclaimer.getByRole('checkbox').press('Space');
   await getButton(disclaimer, 'Continue').click();
   await disclaimer.waitFor({ state: 'hidden' });
 }

@@ -1,5 +1,6 @@
 import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -41,6 +42,14 @@ export function Touchable({
       onPress={() => {
         playHaptic(haptic);
         onPress?.();
+      }}
+      onKeyDown={(event) => {
+        // react-native-web answers Space only for the role button.
+        const isButton = (props.role ?? 'button') === 'button';
+        if (Platform.OS !== 'web' || isButton || event.nativeEvent.key !== ' ')
+          return;
+        event.preventDefault();
+        if (!props.disabled) onPress?.();
       }}
       style={({ pressed }) => [
         style,

@@ -7,7 +7,13 @@ import type {
 } from '@sagitta/core/tenants/schemas.ts';
 import { ApiError } from './api/ApiError.ts';
 import { callApi } from './api/client.ts';
-import { createMutationHook, useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from './api/hooks.ts';
+import {
+  createMutationHook,
+  useApiQuery,
+  usePagedQuery,
+  type ApiQuery,
+  type PagedQuery,
+} from './api/hooks.ts';
 import { LIVE_TENANT_QUERY } from './tenantService.ts';
 
 const routes = { ...tenantRoutes, ...invitationRoutes };
@@ -34,8 +40,8 @@ export function fetchTenant(): Promise<Tenant> {
 }
 
 export const useUpdateTenantMutation = createMutationHook(routes.updateTenant, {
-    invalidates: [routes.getTenant, routes.listOwnMemberships],
-  });
+  invalidates: [routes.getTenant, routes.listOwnMemberships],
+});
 
 export function useSetupProgressQuery(
   isVisible: boolean,
@@ -56,9 +62,15 @@ export async function fetchLocation(id: string): Promise<Location> {
   return requireItem(await callApi(routes.listLocations, {}), id);
 }
 
-export const useCreateLocationMutation = createMutationHook(routes.createLocation, LOCATION_MUTATION);
+export const useCreateLocationMutation = createMutationHook(
+  routes.createLocation,
+  LOCATION_MUTATION,
+);
 
-export const useUpdateLocationMutation = createMutationHook(routes.updateLocation, LOCATION_MUTATION);
+export const useUpdateLocationMutation = createMutationHook(
+  routes.updateLocation,
+  LOCATION_MUTATION,
+);
 
 export function useMembershipsQuery(): PagedQuery<Membership> {
   return usePagedQuery(routes.listMemberships, {}, LIVE_TENANT_QUERY);
@@ -68,16 +80,28 @@ export async function fetchMembership(id: string): Promise<Membership> {
   return requireItem(await callApi(routes.listMemberships, {}), id);
 }
 
-export const useUpdateMembershipMutation = createMutationHook(routes.updateMembership, {
+export const useUpdateMembershipMutation = createMutationHook(
+  routes.updateMembership,
+  {
     invalidates: [routes.listMemberships, routes.listOwnMemberships],
-  });
+  },
+);
 
 export function useInvitationsQuery(): ApiQuery<Routes['listInvitations']> {
   return useApiQuery(routes.listInvitations, {}, LIVE_TENANT_QUERY);
 }
 
-export const useCreateInvitationMutation = createMutationHook(routes.createInvitation, INVITATION_MUTATION);
+export const useCreateInvitationMutation = createMutationHook(
+  routes.createInvitation,
+  INVITATION_MUTATION,
+);
 
-export const useResendInvitationMutation = createMutationHook(routes.resendInvitation, INVITATION_MUTATION);
+export const useResendInvitationMutation = createMutationHook(
+  routes.resendInvitation,
+  INVITATION_MUTATION,
+);
 
-export const useRevokeInvitationMutation = createMutationHook(routes.revokeInvitation, INVITATION_MUTATION);
+export const useRevokeInvitationMutation = createMutationHook(
+  routes.revokeInvitation,
+  INVITATION_MUTATION,
+);

@@ -78,6 +78,12 @@ export function useTodaySummariesQuery(): ApiQuery<
   );
 }
 
-export const useCreateAppointmentMutation = createMutationHook(appointmentRoutes.createAppointment, mutationOptions);
+export const useCreateAppointmentMutation = createMutationHook(
+  appointmentRoutes.createAppointment,
+  mutationOptions,
+);
 
-export const useUpdateAppointmentMutation = createMutationHook(appointmentRoutes.updateAppointment, mutationOptions);
+export const useUpdateAppointmentMutation = createMutationHook(
+  appointmentRoutes.updateAppointment,
+  mutationOptions,
+);

@@ -120,4 +120,7 @@ export function useAttachmentUpload(caseId: string): AttachmentUpload {
   };
 }
 
-export const useRemoveAttachmentMutation = createMutationHook(removeAttachment, { invalidates: [listAttachments] });
+export const useRemoveAttachmentMutation = createMutationHook(
+  removeAttachment,
+  { invalidates: [listAttachments] },
+);

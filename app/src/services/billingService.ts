@@ -8,7 +8,13 @@ import { patientRoutes } from '@sagitta/core/patients/routes.ts';
 import { keepPreviousData, type QueryMeta } from '@tanstack/react-query';
 import { usePreferencesStore } from '../store/preferencesStore.ts';
 import { callApi } from './api/client.ts';
-import { createMutationHook, useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from './api/hooks.ts';
+import {
+  createMutationHook,
+  useApiQuery,
+  usePagedQuery,
+  type ApiQuery,
+  type PagedQuery,
+} from './api/hooks.ts';
 import { setRouteData } from './api/queryClient.ts';
 import { useFileDownload, type FileDownload } from './api/useFileDownload.ts';
 
@@ -78,9 +84,15 @@ export function fetchInvoice(id: string): Promise<Invoice> {
   return callApi(billingRoutes.getInvoice, { params: { id } });
 }
 
-export const useCreateInvoiceMutation = createMutationHook(billingRoutes.createInvoice, mutationOptions);
+export const useCreateInvoiceMutation = createMutationHook(
+  billingRoutes.createInvoice,
+  mutationOptions,
+);
 
-export const useUpdateInvoiceMutation = createMutationHook(billingRoutes.updateInvoice, mutationOptions);
+export const useUpdateInvoiceMutation = createMutationHook(
+  billingRoutes.updateInvoice,
+  mutationOptions,
+);
 
 export function useInvoiceCsvDownload(filter: InvoiceFilter): FileDownload {
   const { language } = usePreferencesStore();

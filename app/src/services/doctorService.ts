@@ -2,7 +2,13 @@ import { doctorRoutes } from '@sagitta/core/doctors/routes.ts';
 import type { Doctor } from '@sagitta/core/doctors/schemas.ts';
 import type { QueryMeta } from '@tanstack/react-query';
 import { callApi } from './api/client.ts';
-import { createMutationHook, useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from './api/hooks.ts';
+import {
+  createMutationHook,
+  useApiQuery,
+  usePagedQuery,
+  type ApiQuery,
+  type PagedQuery,
+} from './api/hooks.ts';
 
 type Routes = typeof doctorRoutes;
 
@@ -40,8 +46,17 @@ export function useDoctorUsageQuery(
   return useApiQuery(doctorRoutes.getDoctorUsage, { params: { id: doctorId } });
 }
 
-export const useCreateDoctorMutation = createMutationHook(doctorRoutes.createDoctor, { invalidates });
+export const useCreateDoctorMutation = createMutationHook(
+  doctorRoutes.createDoctor,
+  { invalidates },
+);
 
-export const useUpdateDoctorMutation = createMutationHook(doctorRoutes.updateDoctor, { invalidates });
+export const useUpdateDoctorMutation = createMutationHook(
+  doctorRoutes.updateDoctor,
+  { invalidates },
+);
 
-export const useRemoveDoctorMutation = createMutationHook(doctorRoutes.removeDoctor, { invalidates });
+export const useRemoveDoctorMutation = createMutationHook(
+  doctorRoutes.removeDoctor,
+  { invalidates },
+);

@@ -16,6 +16,9 @@ export function useInsightQuery(
   );
 }
 
-export const useRequestAnalysisMutation = createMutationHook(insightRoutes.requestAnalysis, {
+export const useRequestAnalysisMutation = createMutationHook(
+  insightRoutes.requestAnalysis,
+  {
     invalidates: [insightRoutes.getInsight],
-  });
+  },
+);

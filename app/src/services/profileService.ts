@@ -22,15 +22,24 @@ function cacheProfile(profile: UserProfile): void {
   setRouteData(authRoutes.getProfile, {}, profile);
 }
 
-export const useUpdateProfileMutation = createMutationHook(authRoutes.updateProfile, { onSuccess: cacheProfile });
+export const useUpdateProfileMutation = createMutationHook(
+  authRoutes.updateProfile,
+  { onSuccess: cacheProfile },
+);
 
-export const useAcceptDisclaimerMutation = createMutationHook(authRoutes.acceptDisclaimer, {
+export const useAcceptDisclaimerMutation = createMutationHook(
+  authRoutes.acceptDisclaimer,
+  {
     onSuccess: cacheProfile,
-  });
+  },
+);
 
-export const useChangePasswordMutation = createMutationHook(authRoutes.changePassword, {
+export const useChangePasswordMutation = createMutationHook(
+  authRoutes.changePassword,
+  {
     invalidates: [authRoutes.listSessions],
-  });
+  },
+);
 
 export function useSessionsQuery(): ApiQuery<Routes['listSessions']> {
   return useApiQuery(
@@ -40,6 +49,9 @@ export function useSessionsQuery(): ApiQuery<Routes['listSessions']> {
   );
 }
 
-export const useRevokeSessionMutation = createMutationHook(authRoutes.revokeSession, {
+export const useRevokeSessionMutation = createMutationHook(
+  authRoutes.revokeSession,
+  {
     invalidates: [authRoutes.listSessions],
-  });
+  },
+);

@@ -38,9 +38,12 @@ export function useLocationsQuery(): ApiQuery<Routes['listLocations']> {
   return useApiQuery(tenantRoutes.listLocations, {}, LIVE_TENANT_QUERY);
 }
 
-export const useCreateTenantMutation = createMutationHook(tenantRoutes.createTenant, {
+export const useCreateTenantMutation = createMutationHook(
+  tenantRoutes.createTenant,
+  {
     onSuccess: (tenant) => selectTenant(tenant.id),
-  });
+  },
+);
 
 export function useOwnInvitationsQuery(): ApiQuery<
   Routes['listOwnInvitations']
@@ -52,11 +55,17 @@ export function useOwnInvitationsQuery(): ApiQuery<
   );
 }
 
-export const useAcceptInvitationMutation = createMutationHook(invitationRoutes.acceptInvitation, {
+export const useAcceptInvitationMutation = createMutationHook(
+  invitationRoutes.acceptInvitation,
+  {
     invalidates: [invitationRoutes.listOwnInvitations],
     onSuccess: (membership) => selectTenant(membership.tenantId),
-  });
+  },
+);
 
-export const useDeclineInvitationMutation = createMutationHook(invitationRoutes.declineInvitation, {
+export const useDeclineInvitationMutation = createMutationHook(
+  invitationRoutes.declineInvitation,
+  {
     invalidates: [invitationRoutes.listOwnInvitations],
-  });
+  },
+);

@@ -15,7 +15,12 @@ import { listUnfinishedUploads, uploadQueue } from '../store/uploadStore.ts';
 import { applyQueuedUploads } from '../upload/selection/destinations.ts';
 import type { SelectedStudy } from '../upload/selection/groupStudies.ts';
 import { showErrorToast } from '../utils/toasts.ts';
-import { createMutationHook, useApiMutation, useApiQuery, type ApiQuery } from './api/hooks.ts';
+import {
+  createMutationHook,
+  useApiMutation,
+  useApiQuery,
+  type ApiQuery,
+} from './api/hooks.ts';
 import { buildQueryKey } from './api/queryClient.ts';
 import { cacheCase } from './caseService.ts';
 import { useSuggestedMrn } from './patientService.ts';
@@ -57,7 +62,9 @@ export function useIsMrnPending(locationId: string): boolean {
   return suggestedMrn === undefined && fetchCount > 0;
 }
 
-export const useCreateCaseMutation = createMutationHook(caseRoutes.createCase, { invalidates });
+export const useCreateCaseMutation = createMutationHook(caseRoutes.createCase, {
+  invalidates,
+});
 
 export function useCaseFilesQuery(
   caseId: string,
@@ -107,11 +114,17 @@ export function useResolveMismatchMutation(
   });
 }
 
-export const useCompleteUploadMutation = createMutationHook(uploadRoutes.completeUpload, { invalidates });
+export const useCompleteUploadMutation = createMutationHook(
+  uploadRoutes.completeUpload,
+  { invalidates },
+);
 
-export const useAcknowledgeImagesMutation = createMutationHook(uploadRoutes.acknowledgeImages, { invalidates });
+export const useAcknowledgeImagesMutation = createMutationHook(
+  uploadRoutes.acknowledgeImages,
+  { invalidates },
+);
 
 export const useMoveCaseMutation = createMutationHook(uploadRoutes.moveCase, {
-    invalidates,
-    onSuccess: cacheCase,
-  });
+  invalidates,
+  onSuccess: cacheCase,
+});

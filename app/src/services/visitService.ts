@@ -5,7 +5,13 @@ import { patientRoutes } from '@sagitta/core/patients/routes.ts';
 import { visitRoutes } from '@sagitta/core/visits/routes.ts';
 import type { Visit, VisitSummary } from '@sagitta/core/visits/schemas.ts';
 import { callApi } from './api/client.ts';
-import { createMutationHook, useApiQuery, usePagedQuery, type ApiQuery, type PagedQuery } from './api/hooks.ts';
+import {
+  createMutationHook,
+  useApiQuery,
+  usePagedQuery,
+  type ApiQuery,
+  type PagedQuery,
+} from './api/hooks.ts';
 import { setRouteData } from './api/queryClient.ts';
 import { cacheCase } from './caseService.ts';
 
@@ -69,10 +75,22 @@ export function fetchOrder(caseId: string): Promise<Case> {
   return callApi(caseRoutes.getCase, { params: { id: caseId } });
 }
 
-export const useCreateVisitMutation = createMutationHook(visitRoutes.createVisit, VISIT_MUTATION_OPTIONS);
+export const useCreateVisitMutation = createMutationHook(
+  visitRoutes.createVisit,
+  VISIT_MUTATION_OPTIONS,
+);
 
-export const useUpdateVisitMutation = createMutationHook(visitRoutes.updateVisit, VISIT_MUTATION_OPTIONS);
+export const useUpdateVisitMutation = createMutationHook(
+  visitRoutes.updateVisit,
+  VISIT_MUTATION_OPTIONS,
+);
 
-export const useOrderStudyMutation = createMutationHook(visitRoutes.orderStudy, ORDER_MUTATION_OPTIONS);
+export const useOrderStudyMutation = createMutationHook(
+  visitRoutes.orderStudy,
+  ORDER_MUTATION_OPTIONS,
+);
 
-export const useUpdateOrderMutation = createMutationHook(visitRoutes.updateOrder, ORDER_MUTATION_OPTIONS);
+export const useUpdateOrderMutation = createMutationHook(
+  visitRoutes.updateOrder,
+  ORDER_MUTATION_OPTIONS,
+);

@@ -2,9 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Case, NewCase } from '@sagitta/core/cases/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
-import {
-  requireRow,
-} from '../infrastructure/http/ApiError.ts';
+import { requireRow } from '../infrastructure/http/ApiError.ts';
 import { notifyOfUrgentCase } from '../notifications/createNotifications.ts';
 import { requirePatientAtLocation } from '../patients/patientQueries.ts';
 import { getLocation } from '../tenants/locations.ts';
