@@ -4,6 +4,7 @@ import { backdateClock, type Demo } from './Demo.ts';
 import { seedAppointments } from './seedAppointments.ts';
 import { seedAttachments } from './seedAttachments.ts';
 import { seedCases } from './seedCases.ts';
+import { seedCommunication } from './seedCommunication.ts';
 import { seedDoctors } from './seedDoctors.ts';
 import { seedInvoices } from './seedInvoices.ts';
 import { seedMeasurements } from './seedMeasurements.ts';
@@ -30,6 +31,7 @@ export async function seedDemo(server: FixtureTarget): Promise<Demo> {
 
   // A signature records the key images, so they come first.
   await seedMeasurements(demo);
+  await seedCommunication(demo);
   await seedReports(demo);
   backdateClock(server, 0);
   return demo;

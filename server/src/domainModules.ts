@@ -5,6 +5,7 @@ import { auditModule } from './audit/module.ts';
 import { authModule } from './auth/module.ts';
 import { billingModule } from './billing/module.ts';
 import { caseModule } from './cases/module.ts';
+import { criticalResultModule } from './criticalResults/module.ts';
 import { dashboardModule } from './dashboard/module.ts';
 import { dictationModule } from './dictation/module.ts';
 import { doctorModule } from './doctors/module.ts';
@@ -12,6 +13,7 @@ import { imagingModule } from './imaging/module.ts';
 import { insightModule } from './insights/module.ts';
 import { logoModule } from './logos/module.ts';
 import { measurementModule } from './measurements/module.ts';
+import { messageModule } from './messages/module.ts';
 import { notificationModule } from './notifications/module.ts';
 import { patientModule } from './patients/module.ts';
 import { reportModule } from './reports/module.ts';
@@ -32,6 +34,7 @@ export const domainModules: DomainModule[] = [
   authModule,
   billingModule,
   caseModule,
+  criticalResultModule,
   dashboardModule,
   dictationModule,
   doctorModule,
@@ -39,6 +42,7 @@ export const domainModules: DomainModule[] = [
   insightModule,
   logoModule,
   measurementModule,
+  messageModule,
   notificationModule,
   patientModule,
   reportModule,

@@ -5,6 +5,7 @@ import authEn from './languages/en/auth.json';
 import billingEn from './languages/en/billing.json';
 import caseEn from './languages/en/case.json';
 import commonEn from './languages/en/common.json';
+import communicationEn from './languages/en/communication.json';
 import imagingEn from './languages/en/imaging.json';
 import patientsEn from './languages/en/patients.json';
 import reportEn from './languages/en/report.json';
@@ -19,6 +20,7 @@ import authPl from './languages/pl/auth.json';
 import billingPl from './languages/pl/billing.json';
 import casePl from './languages/pl/case.json';
 import commonPl from './languages/pl/common.json';
+import communicationPl from './languages/pl/communication.json';
 import imagingPl from './languages/pl/imaging.json';
 import patientsPl from './languages/pl/patients.json';
 import reportPl from './languages/pl/report.json';
@@ -36,6 +38,7 @@ export const catalogues = [
   { en: billingEn, pl: billingPl },
   { en: caseEn, pl: casePl },
   { en: commonEn, pl: commonPl },
+  { en: communicationEn, pl: communicationPl },
   { en: imagingEn, pl: imagingPl },
   { en: patientsEn, pl: patientsPl },
   { en: reportEn, pl: reportPl },

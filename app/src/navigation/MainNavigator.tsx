@@ -14,6 +14,7 @@ import { ErrorState } from '../components/states/ErrorState.tsx';
 import { ApiError } from '../services/api/ApiError.ts';
 import { useMember, type CurrentMember } from '../store/memberContext.ts';
 import { useIsDesktop } from '../utils/useLayout.ts';
+import { BannerLayout } from './BannerLayout.tsx';
 import {
   findParentSection,
   sectionScreens,
@@ -108,9 +109,11 @@ export function MainNavigator(): ReactNode {
                   }
                 />
               )}
-              <Column grows role="main">
-                {children}
-              </Column>
+              <BannerLayout>
+                <Column grows role="main">
+                  {children}
+                </Column>
+              </BannerLayout>
             </View>
           )}>
           <Stack.Screen name="Sections" component={SectionNavigator} />

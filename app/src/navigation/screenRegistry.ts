@@ -2,6 +2,7 @@ import { adminScreens } from '../screens/admin/screens.ts';
 import { appointmentScreens } from '../screens/appointments/screens.ts';
 import { billingScreens } from '../screens/billing/screens.ts';
 import { caseScreens } from '../screens/case/screens.ts';
+import { chatScreens } from '../screens/chat/screens.ts';
 import { doctorScreens } from '../screens/doctors/screens.ts';
 import { patientScreens } from '../screens/patients/screens.ts';
 import { profileScreens } from '../screens/profile/screens.ts';
@@ -19,6 +20,7 @@ const screens: ScreenDefinition[] = [
   ...appointmentScreens,
   ...billingScreens,
   ...caseScreens,
+  ...chatScreens,
   ...doctorScreens,
   ...patientScreens,
   ...profileScreens,

@@ -35,6 +35,7 @@ export type StackParamList = {
   // Reading
   Case: { caseId: string };
   Report: { caseId: string };
+  Chat: { caseId: string };
   Templates: undefined;
   TemplateForm: { templateId?: string } | undefined;
 

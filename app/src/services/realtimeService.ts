@@ -17,6 +17,13 @@ const REFETCH_DELAY_MS = 200;
 const RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
+type AppSocket = Socket<ServerEvents, ClientEvents>;
+
+/** The connected socket, if it has a tenant. */
+let tenantSocket: AppSocket | undefined;
+/** The number of mounted screens of each case. */
+const caseScreenCounts = new Map<string, number>();
+
 const outdatedQueries = new Set<Query>();
 let refetchTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -68,9 +75,16 @@ function handleServerEvent(
   );
 }
 
+function joinCaseRoom(caseId: string): void {
+  tenantSocket?.emit('join', caseId, (isJoined) => {
+    // Fetches what was written before the room was joined, or reveals the refusal.
+    handleServerEvent(isJoined ? 'message:new' : 'case:updated', { caseId });
+  });
+}
+
 /** Returns a function that closes the connection. */
 function openConnection(token: string, tenantId: string | null): () => void {
-  const socket: Socket<ServerEvents, ClientEvents> = io(getServerUrl(), {
+  const socket: AppSocket = io(getServerUrl(), {
     transports: ['websocket'],
     auth: { token, tenantId },
     forceNew: true,
@@ -81,6 +95,7 @@ function openConnection(token: string, tenantId: string | null): () => void {
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleConnectionEnd(): void {
+    tenantSocket = undefined;
     recheckConnectivity();
     if (socket.active) return;
     // The server closed or refused the socket, which Socket.IO doesn't retry.
@@ -99,8 +114,13 @@ function openConnection(token: string, tenantId: string | null): () => void {
   socket.onAny((eventName: ServerEventName, payload: unknown) => {
     for (const listener of eventListeners) listener(eventName, payload);
   });
+  socket.on('case:left', (payload) =>
+    handleServerEvent('case:updated', payload),
+  );
   socket.on('connect', () => {
     refusalCount = 0;
+    tenantSocket = tenantId ? socket : undefined;
+    for (const caseId of caseScreenCounts.keys()) joinCaseRoom(caseId);
     recheckConnectivity();
     scheduleRefetch(({ meta }) => meta?.refetchOn !== undefined);
   });
@@ -108,6 +128,7 @@ function openConnection(token: string, tenantId: string | null): () => void {
   socket.on('connect_error', handleConnectionEnd);
   return () => {
     clearTimeout(reconnectTimer);
+    tenantSocket = undefined;
     socket.off().close();
   };
 }
@@ -125,4 +146,23 @@ export function useRealtimeUpdates(): void {
         : undefined,
     [token, tenantId, isLocked, isExpired],
   );
+}
+
+/** Stays in the case's room, across reconnects, while the caller is mounted. */
+export function useCaseRoom(caseId: string | undefined): void {
+  useEffect(() => {
+    if (!caseId) return;
+    const screenCount = caseScreenCounts.get(caseId) ?? 0;
+    caseScreenCounts.set(caseId, screenCount + 1);
+    if (screenCount === 0) joinCaseRoom(caseId);
+    return () => {
+      const remainingCount = (caseScreenCounts.get(caseId) ?? 0) - 1;
+      if (remainingCount > 0) {
+        caseScreenCounts.set(caseId, remainingCount);
+      } else {
+        caseScreenCounts.delete(caseId);
+        tenantSocket?.emit('leave', caseId);
+      }
+    };
+  }, [caseId]);
 }

@@ -34,7 +34,7 @@ export function useSignedReportQuery(
     { params: { id: caseId } },
     // Each fetch is an audit event, so only a change of the case repeats it.
     {
-      meta: { refetchOn: ['case:updated'], caseId },
+      meta: { refetchOn: ['case:updated', 'criticalResult:updated'], caseId },
       refetchOnWindowFocus: false,
     },
   );

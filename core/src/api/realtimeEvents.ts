@@ -3,6 +3,12 @@ import type { Alert } from '../notifications/schemas.ts';
 /** Socket.IO events. They carry only ids; the client refetches over REST. */
 export interface ServerEventPayloads {
   'case:updated': { caseId: string };
+  /** The socket has left the case's room, because its user may no longer read the case. */
+  'case:left': { caseId: string };
+  'message:new': { caseId: string; messageId: string };
+  /** The user has read the case's messages on some device. */
+  'messages:read': { caseId: string };
+  'criticalResult:updated': { caseId: string };
   'appointment:updated': { appointmentId: string };
   /** Without an id: a location's radiologists may not see the patient. */
   'patient:updated': Record<string, never>;

@@ -5,6 +5,7 @@ import { auditRoutes } from '../audit/routes.ts';
 import { authRoutes } from '../auth/routes.ts';
 import { billingRoutes } from '../billing/routes.ts';
 import { caseRoutes } from '../cases/routes.ts';
+import { criticalResultRoutes } from '../criticalResults/routes.ts';
 import { dashboardRoutes } from '../dashboard/routes.ts';
 import { dictationRoutes } from '../dictation/routes.ts';
 import { doctorRoutes } from '../doctors/routes.ts';
@@ -12,6 +13,7 @@ import { imagingRoutes } from '../imaging/routes.ts';
 import { insightRoutes } from '../insights/routes.ts';
 import { logoRoutes } from '../logos/routes.ts';
 import { measurementRoutes } from '../measurements/routes.ts';
+import { messageRoutes } from '../messages/routes.ts';
 import { notificationRoutes } from '../notifications/routes.ts';
 import { patientRoutes } from '../patients/routes.ts';
 import { reportPdfRoutes } from '../reports/pdfRoutes.ts';
@@ -34,6 +36,7 @@ export const allRoutes: Record<string, RouteDefinition> = {
   ...authRoutes,
   ...billingRoutes,
   ...caseRoutes,
+  ...criticalResultRoutes,
   ...dashboardRoutes,
   ...dictationRoutes,
   ...doctorRoutes,
@@ -42,6 +45,7 @@ export const allRoutes: Record<string, RouteDefinition> = {
   ...invitationRoutes,
   ...logoRoutes,
   ...measurementRoutes,
+  ...messageRoutes,
   ...notificationRoutes,
   ...patientRoutes,
   ...reportPdfRoutes,

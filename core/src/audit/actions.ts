@@ -75,6 +75,14 @@ export const AUDIT_ACTIONS = [
   'attachment_added',
   'attachment_removed',
 
+  // Critical results
+  'critical_result_flagged',
+  'findings_changed_flagged',
+  'critical_result_acknowledged',
+  'critical_result_phoned',
+  'critical_result_escalated',
+  'critical_result_reopened',
+
   // Reports
   'report_opened',
   'report_signed',

@@ -7,6 +7,7 @@ import {
 } from '../api/fields.ts';
 import { revisionSchema } from '../api/revisions.ts';
 import { MODALITIES } from '../cases/schemas.ts';
+import { criticalResultSchema } from '../criticalResults/schemas.ts';
 import { measurementSchema } from '../measurements/schemas.ts';
 import { patientSummarySchema } from '../patients/schemas.ts';
 import { MAX_ADDENDUM_LENGTH, MAX_TEMPLATE_SECTION_COUNT } from './limits.ts';
@@ -43,9 +44,13 @@ const signatureShape = {
   reauthToken: z.string().min(1).max(256),
 };
 
+/** Makes the centre acknowledge the new version, like a critical result. */
+const changedFindingsSchema = z.boolean().optional();
+
 export const newSignatureSchema = draftUpdateSchema.extend({
   ...signatureShape,
   status: z.enum(SIGNATURE_STATUSES),
+  hasChangedFindings: changedFindingsSchema,
 });
 export type NewSignature = z.infer<typeof newSignatureSchema>;
 
@@ -53,6 +58,7 @@ export const addendumFieldsSchema = z.object({
   text: createRequiredTextSchema(MAX_ADDENDUM_LENGTH),
   /** Withdraws a report that was signed for the wrong patient. */
   isEnteredInError: z.boolean().default(false),
+  hasChangedFindings: changedFindingsSchema,
 });
 export type AddendumFields = z.infer<typeof addendumFieldsSchema>;
 
@@ -104,6 +110,8 @@ export const signedReportSchema = reportVersionSchema.extend({
   addenda: z.array(addendumSchema),
   /** Superseded preliminary reports, newest first. */
   earlierVersions: z.array(reportVersionSchema),
+  /** Oldest first. */
+  criticalResults: z.array(criticalResultSchema),
 });
 export type SignedReport = z.infer<typeof signedReportSchema>;
 

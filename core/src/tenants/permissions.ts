@@ -28,6 +28,8 @@ const PERMISSION_RULES = {
   'cases:write': isAdminOrStaff,
   'cases:manage': isAdmin,
   'cases:claim': isSigner,
+  'criticalResults:flag': isSigner,
+  'criticalResults:acknowledge': isAdminOrStaff,
   'cases:release': isAdminOrRadiologist,
   'insights:read': isAdminOrRadiologist,
   'measurements:read': isAdminOrRadiologist,

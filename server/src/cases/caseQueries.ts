@@ -64,10 +64,10 @@ export function selectCaseSummaries({
 export async function requireReadableCase(
   { db, tenantId }: TenantContext,
   caseId: string,
-): Promise<Pick<Case, 'patientId' | 'assigneeId'>> {
+): Promise<Pick<Case, 'id' | 'locationId' | 'patientId' | 'assigneeId'>> {
   const row = await db
     .selectFrom('cases')
-    .select(['patientId', 'assigneeId'])
+    .select(['id', 'locationId', 'patientId', 'assigneeId'])
     .where((eb) => eb.and({ tenantId, id: caseId }))
     .executeTakeFirst();
   return requireRow(row, 'case');

@@ -4,12 +4,12 @@ import type { CaseRow } from '../cases/caseUpdates.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { createNotifications } from '../notifications/createNotifications.ts';
 
-/** Notifies the staff of the case's location, and of a withdrawn report also the admins. */
+/** Notifies the staff of the case's location, and of a withdrawn report also the admins. Returns their number. */
 export async function notifyCentre(
   context: TenantContext,
   kind: NotificationKind,
   { id, locationId }: CaseRow,
-): Promise<void> {
+): Promise<number> {
   const recipients = await context.db
     .selectFrom('memberships')
     .select('userId')
@@ -22,4 +22,5 @@ export async function notifyCentre(
     .execute();
   const userIds = recipients.map((recipient) => recipient.userId);
   await createNotifications(context, kind, id, userIds);
+  return userIds.length;
 }

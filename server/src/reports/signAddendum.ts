@@ -5,6 +5,7 @@ import type {
 } from '@sagitta/core/reports/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { lockCase, updateCase } from '../cases/caseUpdates.ts';
+import { flagChangedFindings } from '../criticalResults/flagging.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { ApiError, createFieldError } from '../infrastructure/http/ApiError.ts';
 import type { Session } from '../infrastructure/http/authenticate.ts';
@@ -17,17 +18,26 @@ export async function signAddendum(
   context: MemberContext,
   session: Session,
   caseId: string,
-  { id = randomUUID(), reauthToken, studyRevision, ...fields }: NewAddendum,
+  {
+    id = randomUUID(),
+    reauthToken,
+    studyRevision,
+    hasChangedFindings,
+    ...fields
+  }: NewAddendum,
 ): Promise<SignedReport> {
   const { db, tenantId, userId, now } = context;
   const lockedCase = await lockCase(context, caseId);
   const repeated = await db
     .selectFrom('addenda')
-    .select('id')
+    .select('version')
     .where((eb) =>
       eb.and({ ...fields, tenantId, id, caseId, authorId: userId }),
     )
     .executeTakeFirst();
+  if (repeated && hasChangedFindings) {
+    await flagChangedFindings(context, lockedCase, repeated.version);
+  }
   if (repeated) return getSignedReport(context, caseId);
 
   if (studyRevision > lockedCase.studyRevision) {
@@ -88,5 +98,8 @@ export async function signAddendum(
     isEnteredInError ? 'entered_in_error' : 'addendum_signed',
     lockedCase,
   );
+  if (hasChangedFindings) {
+    await flagChangedFindings(context, lockedCase, version);
+  }
   return getSignedReport(context, caseId);
 }

@@ -8,6 +8,7 @@ import {
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { selectCaseSummaries } from '../cases/caseQueries.ts';
 import { lockCase, updateCase, type CaseRow } from '../cases/caseUpdates.ts';
+import { flagChangedFindings } from '../criticalResults/flagging.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import type { Session } from '../infrastructure/http/authenticate.ts';
@@ -51,12 +52,15 @@ export async function signReport(
 
   const repeated = await db
     .selectFrom('reportVersions')
-    .select('draftRevision')
+    .select(['draftRevision', 'version'])
     .where((eb) =>
       eb.and({ tenantId, id, caseId, status, bodyHtml, authorId: userId }),
     )
     .executeTakeFirst();
   if (repeated) {
+    if (signature.hasChangedFindings) {
+      await flagChangedFindings(context, lockedCase, repeated.version);
+    }
     return { ...repeated, report: await getSignedReport(context, caseId) };
   }
 
@@ -116,5 +120,8 @@ export async function signReport(
     details: { status, version, studyRevision },
   });
   await notifyCentre(context, `${status}_signed`, lockedCase);
+  if (signature.hasChangedFindings) {
+    await flagChangedFindings(context, lockedCase, version);
+  }
   return { report: await getSignedReport(context, caseId), draftRevision };
 }

@@ -1,6 +1,7 @@
 import type { SignedReport } from '@sagitta/core/reports/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { selectCaseSummaries } from '../cases/caseQueries.ts';
+import { listCriticalResults } from '../criticalResults/criticalResultQueries.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { requireRow } from '../infrastructure/http/ApiError.ts';
 
@@ -37,6 +38,7 @@ export async function findSignedReport(
     locationTimezone,
     addenda,
     earlierVersions,
+    criticalResults: await listCriticalResults(context, caseId),
   };
 }
 

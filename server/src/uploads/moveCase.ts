@@ -2,6 +2,7 @@ import { isCaseMovable } from '@sagitta/core/cases/status.ts';
 import type { CaseMove } from '@sagitta/core/uploads/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { updateCase, type CaseRow } from '../cases/caseUpdates.ts';
+import { reopenCriticalResults } from '../criticalResults/flagging.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { requirePatientAtLocation } from '../patients/patientQueries.ts';
@@ -70,6 +71,7 @@ export async function moveCase(
     confirmPatientMismatch,
   );
   await releaseMatchingFiles(context, movedCase);
+  await reopenCriticalResults(context, movedCase);
   // Once for each patient, so that the log of either shows it.
   for (const affectedPatientId of [lockedCase.patientId, patientId]) {
     await recordAuditEvent(context, 'case_moved', {

@@ -32,3 +32,15 @@ export function useUnsavedChangesGuard(hasChanges: boolean): () => void {
     isReleasedRef.current = true;
   };
 }
+
+/** Returns a dialog's dismiss action, which asks first if its form has changes. */
+export function useGuardedDismiss(
+  hasChanges: boolean,
+  onDismiss: () => void,
+): () => void {
+  useEffect(() => (hasChanges ? blockPageUnload() : undefined), [hasChanges]);
+  async function dismissDialog(): Promise<void> {
+    if (!hasChanges || (await confirmDiscard())) onDismiss();
+  }
+  return () => void dismissDialog();
+}

@@ -6,7 +6,7 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTheme } from '../../constants/theme.ts';
 import { contentWidths, spacing } from '../../constants/tokens.ts';
 import { useIsDesktop } from '../../utils/useLayout.ts';
@@ -48,13 +48,17 @@ export function Screen({
     use(BottomTabBarHeightContext) !== undefined && !isDesktop;
   const widthStyle = [styles.centered, { maxWidth: contentWidths[width] }];
   const columnStyle = [widthStyle, { paddingHorizontal: useScreenGutter() }];
+  const bannerHeight = useSafeAreaFrame().y;
   const floatingAction = !isDesktop && primaryAction;
 
   return (
     <SafeAreaView
       edges={isAboveTabBar ? ['top', 'left', 'right'] : undefined}
       style={[styles.fill, { backgroundColor: theme.groupedCanvas }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={bannerHeight}
+        style={styles.fill}>
         <OfflineBanner />
         <View style={widthStyle}>
           <ScreenHeader

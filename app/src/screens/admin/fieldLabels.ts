@@ -3,11 +3,13 @@ import type { Role } from '@sagitta/core/tenants/permissions.ts';
 import { formatPhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
 import i18next from 'i18next';
 import type { Detail } from '../../components/DetailList.tsx';
+import { formatDateTime } from '../../utils/dateFormats.ts';
 import { formatCountry, formatTimezone } from '../../utils/regions.ts';
 
 const TEXT_FORMATTERS: Record<string, (text: string) => string> = {
   address: formatAddressLine,
   afterHoursPhone: formatPhoneNumber,
+  communicatedAt: formatDateTime,
   country: formatCountry,
   logoId: () => i18next.t('logo.image'),
   role: (role) => i18next.t(`roles.${role as Role}`),

@@ -8,6 +8,9 @@ import { usePriorCasesQuery } from '../../services/caseService.ts';
 import { useMeasurementSummaries } from '../../services/measurementService.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import { showSeries } from '../../store/viewerStore.ts';
+import { ChatCard } from '../chat/ChatCard.tsx';
+import { CaseCriticalResults } from '../criticalResults/CaseCriticalResults.tsx';
+import { FlagResultButton } from '../criticalResults/FlagResultButton.tsx';
 import { InsightPanel } from '../insights/InsightPanel.tsx';
 import { SignedReport } from '../report/SignedReport.tsx';
 import { CaseDocuments } from '../upload/documents/CaseDocuments.tsx';
@@ -31,6 +34,7 @@ export function CaseOverview({ caseDetail }: { caseDetail: Case }): ReactNode {
   return (
     <>
       <CaseStateChips caseDetail={caseDetail} />
+      <CaseCriticalResults caseDetail={caseDetail} />
       <StudyNotices caseDetail={caseDetail} />
       <HistoryCard caseDetail={caseDetail} />
       {hasImages && (
@@ -68,6 +72,8 @@ export function CaseOverview({ caseDetail }: { caseDetail: Case }): ReactNode {
           <PriorList caseDetail={caseDetail} onCompare={openViewer} />
         </Section>
       )}
+      {hasImages && <FlagResultButton caseDetail={caseDetail} />}
+      <ChatCard caseId={caseId} />
       <PatientCard caseDetail={caseDetail} />
       <StudyCard caseDetail={caseDetail} />
       <CaseDocuments caseDetail={caseDetail} />

@@ -12,8 +12,11 @@ import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { useManifestQuery } from '../../services/imagingService.ts';
+import { useCaseRoom } from '../../services/realtimeService.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
 import { useIsWorkspace } from '../../utils/useLayout.ts';
+import { ChatButton } from '../chat/ChatButtons.tsx';
+import { FlagResultButton } from '../criticalResults/FlagResultButton.tsx';
 import { useActiveCase } from '../viewer/useActiveCase.ts';
 import { CaseActionBar } from './CaseActionBar.tsx';
 import { CaseMenu } from './CaseMenu.tsx';
@@ -30,6 +33,7 @@ export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
   useManifestQuery(caseId, { enabled: isWide });
   useActiveCase(caseId);
   const visibleCase = getVisibleData(caseQuery);
+  useCaseRoom(visibleCase?.id);
   const isWorkspace = isWide && visibleCase?.hasImages !== false;
   const Content = isWorkspace ? Workspace : CaseOverview;
 
@@ -52,6 +56,11 @@ export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
         visibleCase && (
           <>
             {isWorkspace && <CaseStateChips caseDetail={visibleCase} />}
+            {isWorkspace ? (
+              <FlagResultButton caseDetail={visibleCase} />
+            ) : (
+              <ChatButton caseId={caseId} />
+            )}
             <CaseMenu key={caseId} caseDetail={visibleCase} />
           </>
         )

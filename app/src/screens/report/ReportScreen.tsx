@@ -12,6 +12,7 @@ import {
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
+import { FlagResultButton } from '../criticalResults/FlagResultButton.tsx';
 import { CompactStudyNotices } from '../upload/notices/CompactStudyNotices.tsx';
 import { useActiveCase } from '../viewer/useActiveCase.ts';
 import { PanelScrollView } from './PanelScrollView.tsx';
@@ -43,13 +44,18 @@ export function ReportScreen({
       icon={FileText}
       scrolls={false}
       actions={
-        visibleCase?.hasImages && (
-          <IconButton
-            icon={ScanEye}
-            label={t('report.openViewer')}
-            onPress={() => navigation.push('Viewer', { caseId })}
-          />
-        )
+        <>
+          {visibleCase && (
+            <FlagResultButton isIconOnly caseDetail={visibleCase} />
+          )}
+          {visibleCase?.hasImages && (
+            <IconButton
+              icon={ScanEye}
+              label={t('report.openViewer')}
+              onPress={() => navigation.push('Viewer', { caseId })}
+            />
+          )}
+        </>
       }>
       {visibleCase && <CompactStudyNotices caseDetail={visibleCase} />}
       <QueryContent

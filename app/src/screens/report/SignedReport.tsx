@@ -19,6 +19,7 @@ import { spacing } from '../../constants/tokens.ts';
 import { useSignedReportQuery } from '../../services/reportService.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
+import { CriticalResultRecord } from '../criticalResults/CriticalResultRecord.tsx';
 import { formatPatientIdentity } from './formatPatientIdentity.ts';
 import { ReportBody } from './ReportBody.tsx';
 import { ReportPdfButton } from './ReportPdfButton.tsx';
@@ -91,6 +92,13 @@ export function SignedReportContent({ report }: { report: Report }): ReactNode {
           </Callout>
         ))}
       </VersionCard>
+      {report.criticalResults.map((result) => (
+        <CriticalResultRecord
+          key={result.id}
+          result={result}
+          timeZone={timeZone}
+        />
+      ))}
       <ReportPdfButton report={report} />
       {earlierVersions.length > 0 && (
         <Button

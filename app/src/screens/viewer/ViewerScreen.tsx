@@ -15,6 +15,7 @@ import { useCaseQuery } from '../../services/caseService.ts';
 import { useManifestQuery } from '../../services/imagingService.ts';
 import { showSeries } from '../../store/viewerStore.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
+import { DiscussFrameButton } from '../chat/ChatButtons.tsx';
 import { StudyViewer } from './StudyViewer.tsx';
 import { useViewerLayout } from './useViewerLayout.ts';
 import { ViewportSkeleton } from './viewports/ViewportSkeleton.tsx';
@@ -32,12 +33,15 @@ export function ViewerScreen({
     if (seriesId) showSeries(caseId, seriesId);
   }, [caseId, seriesId]);
 
-  const reportButton = (
-    <IconButton
-      icon={FileText}
-      label={t('viewer.report')}
-      onPress={() => navigation.navigate('Report', { caseId }, { pop: true })}
-    />
+  const actions = (
+    <>
+      <DiscussFrameButton caseId={caseId} />
+      <IconButton
+        icon={FileText}
+        label={t('viewer.report')}
+        onPress={() => navigation.navigate('Report', { caseId }, { pop: true })}
+      />
+    </>
   );
   const content = (
     <QueryContent query={caseQuery} skeleton={<ViewportSkeleton />}>
@@ -49,7 +53,7 @@ export function ViewerScreen({
       <SafeAreaView style={styles.landscape}>
         <Column>
           <BackButton />
-          {reportButton}
+          {actions}
         </Column>
         <Column grows>{content}</Column>
       </SafeAreaView>
@@ -68,7 +72,7 @@ export function ViewerScreen({
       icon={ScanLine}
       width="full"
       scrolls={false}
-      actions={reportButton}>
+      actions={actions}>
       {content}
     </Screen>
   );

@@ -8,10 +8,15 @@ import { rooms } from './rooms.ts';
 
 export const REALTIME_CHANNEL = 'sagitta_realtime';
 
-export type RealtimeCommand = { roomNames: string[] } & (
-  | { type: 'emit'; eventName: ServerEventName; payload: unknown }
-  | { type: 'disconnect' }
-);
+export interface EmitCommand {
+  type: 'emit';
+  roomNames: string[];
+  eventName: ServerEventName;
+  payload: unknown;
+}
+
+export type RealtimeCommand =
+  EmitCommand | { type: 'disconnect'; roomNames: string[] };
 
 /** Emits the event on every server process once the transaction commits. */
 export function publishEvent<Name extends ServerEventName>(

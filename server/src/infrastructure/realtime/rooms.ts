@@ -11,3 +11,8 @@ export const rooms = {
   forCase: (tenantId: string, caseId: string): string =>
     `${tenantId}:case:${caseId}`,
 };
+
+/** Returns the case id in the name of a case room, and undefined for any other room. */
+export function parseCaseRoom(roomName: string): string | undefined {
+  return roomName.split(':case:')[1];
+}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../components/Layout.tsx';
 import { spacing } from '../../../constants/tokens.ts';
 import { usePermission } from '../../../store/memberContext.ts';
+import { CaseCriticalResults } from '../../criticalResults/CaseCriticalResults.tsx';
 import { HistorySummary } from './HistorySummary.tsx';
 import { PanelTab } from './PanelTab.tsx';
 import { usePanels, type PanelName } from './usePanels.tsx';
@@ -43,6 +44,7 @@ export function WorkspacePanels({
           />
         ))}
       </Row>
+      <CaseCriticalResults isInPanel caseDetail={caseDetail} />
       {activeName !== 'details' && <HistorySummary caseDetail={caseDetail} />}
       {panels
         .filter(({ name }) => openedNames.includes(name))

@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FileText from 'lucide-react-native/icons/file-text';
 import Layers from 'lucide-react-native/icons/layers';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactNode } from 'react';
@@ -10,7 +11,9 @@ import type { Translations } from '../../../localization/catalogues.ts';
 import { usePriorCasesQuery } from '../../../services/caseService.ts';
 import { useInsightQuery } from '../../../services/insightService.ts';
 import { useMeasurementSummaries } from '../../../services/measurementService.ts';
+import { useUnreadMessageCount } from '../../../services/messageService.ts';
 import { usePermission } from '../../../store/memberContext.ts';
+import { ChatPanel } from '../../chat/ChatPanel.tsx';
 import { InsightPanel } from '../../insights/InsightPanel.tsx';
 import { PanelScrollView } from '../../report/PanelScrollView.tsx';
 import { ReportPanel } from '../../report/ReportPanel.tsx';
@@ -34,6 +37,7 @@ export function usePanels(
   caseDetail: Case,
   openPanel: (name: PanelName) => void,
 ): Panel[] {
+  const unreadCount = useUnreadMessageCount(caseDetail.id);
   const measurements = useMeasurementSummaries(caseDetail.id);
   const priors = usePriorCasesQuery(caseDetail.id).data?.items;
   const canReadInsights = usePermission('insights:read');
@@ -85,6 +89,12 @@ export function usePanels(
           <MeasurementList caseId={caseDetail.id} />
         </PanelScrollView>
       ),
+    },
+    {
+      name: 'chat',
+      icon: MessageCircle,
+      count: unreadCount,
+      content: <ChatPanel caseId={caseDetail.id} />,
     },
     {
       name: 'priors',

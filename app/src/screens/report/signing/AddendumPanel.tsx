@@ -4,10 +4,9 @@ import {
   type Addendum,
   type NewAddendum,
 } from '@sagitta/core/reports/schemas.ts';
-import { randomUUID } from 'expo-crypto';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.tsx';
@@ -17,6 +16,7 @@ import {
   FormCheckbox,
   FormTextField,
 } from '../../../components/forms/FormFields.tsx';
+import { useAttemptId } from '../../../components/forms/useAttemptId.ts';
 import { useSubmit } from '../../../components/forms/useSubmit.ts';
 import { confirmDiscard } from '../../../components/forms/useUnsavedChangesGuard.ts';
 import { useZodForm } from '../../../components/forms/useZodForm.ts';
@@ -45,6 +45,7 @@ export function AddendumPanel({
   const form = useZodForm(addendumFieldsSchema, {
     text: '',
     isEnteredInError: false,
+    hasChangedFindings: false,
   });
   const signMutation = useSignAddendumMutation();
   const [isWriting, setIsWriting] = useState(false);
@@ -53,7 +54,7 @@ export function AddendumPanel({
     'reauthToken'
   > | null>(null);
   // Signing the same values again is a retry, and must not make a second addendum.
-  const lastAttemptRef = useRef<{ valuesKey: string; id: string }>(null);
+  const { getAttemptId, resetAttempt } = useAttemptId();
 
   const storeText = useAddendumDraft(
     caseDetail.id,
@@ -67,14 +68,9 @@ export function AddendumPanel({
   );
 
   const submitForm = useSubmit(form, (values) => {
-    const valuesKey = JSON.stringify(values);
-    if (lastAttemptRef.current?.valuesKey !== valuesKey) {
-      lastAttemptRef.current = { valuesKey, id: randomUUID() };
-    }
-    const { id } = lastAttemptRef.current;
     setAddendumToSign({
       ...values,
-      id,
+      id: getAttemptId(values),
       studyRevision: caseDetail.studyRevision,
     });
     return Promise.resolve();
@@ -83,7 +79,7 @@ export function AddendumPanel({
   function closeForm(): void {
     storeText('');
     form.reset();
-    lastAttemptRef.current = null;
+    resetAttempt();
     setAddendumToSign(null);
     setIsWriting(false);
   }
@@ -112,6 +108,12 @@ export function AddendumPanel({
                 });
                 storeText(text);
               }}
+            />
+            <FormCheckbox
+              control={form.control}
+              name="hasChangedFindings"
+              label={t('criticalResults.kinds.findings_changed')}
+              caption={t('criticalResults.changedCaption')}
             />
             <FormCheckbox
               control={form.control}
@@ -169,6 +171,12 @@ export function AddendumPanel({
               tone="error"
               title={t('report.enteredInError')}
               message={t('report.addendum.enteredInErrorWarning')}
+            />
+          )}
+          {addendumToSign.hasChangedFindings && (
+            <Callout
+              tone="warning"
+              message={t('criticalResults.changedWarning')}
             />
           )}
           {addendumToSign.studyRevision >

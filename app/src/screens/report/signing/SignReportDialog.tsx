@@ -8,6 +8,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout.tsx';
+import { Checkbox } from '../../../components/Checkbox.tsx';
 import { FilterTabs } from '../../../components/FilterTabs.tsx';
 import { Column, Row } from '../../../components/Layout.tsx';
 import { Text } from '../../../components/Text.tsx';
@@ -44,6 +45,9 @@ export function SignReportDialog({
 }: SignReportDialogProps): ReactNode {
   const { t } = useTranslation();
   const [status, setStatus] = useState<SignatureStatus>('final');
+  const [hasChangedFindings, setHasChangedFindings] = useState(false);
+  const canChangeFindings =
+    status === 'final' || caseDetail.status === 'preliminary';
   const [signatureIds] = useState(() => ({
     final: randomUUID(),
     preliminary: randomUUID(),
@@ -54,6 +58,7 @@ export function SignReportDialog({
       const report = await session.signReport(bodyHtml, {
         id: signatureIds[status],
         status,
+        hasChangedFindings: canChangeFindings && hasChangedFindings,
         studyRevision: caseDetail.studyRevision,
         reauthToken,
       });
@@ -96,6 +101,14 @@ export function SignReportDialog({
           {t(`report.signing.effects.${status}`)}
         </Text>
       </Column>
+      {canChangeFindings && (
+        <Checkbox
+          label={t('criticalResults.kinds.findings_changed')}
+          caption={t('criticalResults.changedCaption')}
+          value={hasChangedFindings}
+          onChange={setHasChangedFindings}
+        />
+      )}
       <LateImagesNotice caseDetail={caseDetail} />
       <SigningWarnings caseDetail={caseDetail} bodyHtml={bodyHtml} />
     </SignatureDialog>

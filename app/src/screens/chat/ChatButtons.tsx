@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from 'react-native-paper';
+import { IconButton } from '../../components/IconButton.tsx';
+import { useUnreadMessageCount } from '../../services/messageService.ts';
+import { joinLabels } from '../../utils/caseLabels.ts';
+import { attachCurrentFrame } from './attachCurrentFrame.ts';
+
+export function ChatButton({ caseId }: { caseId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const count = useUnreadMessageCount(caseId);
+  return (
+    <View>
+      <IconButton
+        icon={MessageCircle}
+        label={joinLabels(
+          t('chat.title'),
+          count > 0 && t('chat.unreadCount', { count }),
+        )}
+        onPress={() => navigation.navigate('Chat', { caseId })}
+      />
+      {count > 0 && (
+        <Badge aria-hidden size={18} style={styles.badge}>
+          {count}
+        </Badge>
+      )}
+    </View>
+  );
+}
+
+/** Opens the chat with the viewer's frame attached. */
+export function DiscussFrameButton({ caseId }: { caseId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={MessageCirclePlus}
+      label={t('chat.discussImage')}
+      onPress={() =>
+        attachCurrentFrame(caseId) && navigation.navigate('Chat', { caseId })
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    fontSize: 11,
+    fontWeight: '600',
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,131 @@
+import type { CriticalResult } from '@sagitta/core/criticalResults/schemas.ts';
+import type { LucideIcon } from 'lucide-react-native';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import Phone from 'lucide-react-native/icons/phone';
+import Siren from 'lucide-react-native/icons/siren';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Card } from '../../components/Card.tsx';
+import { Chip } from '../../components/Chip.tsx';
+import { Column, Row } from '../../components/Layout.tsx';
+import { Text } from '../../components/Text.tsx';
+import { useTheme, type Tone } from '../../constants/theme.ts';
+import { radii, spacing } from '../../constants/tokens.ts';
+import { joinLabels } from '../../utils/caseLabels.ts';
+import { formatDateTime } from '../../utils/dateFormats.ts';
+import { describeForeignZone } from '../../utils/zoneLabels.ts';
+
+interface ResultEvent {
+  icon: LucideIcon;
+  tone: Tone;
+  label: string;
+  at: string;
+}
+
+export function ResultStatusChip({
+  result,
+}: {
+  result: CriticalResult;
+}): ReactNode {
+  const { t } = useTranslation();
+  return result.acknowledgedAt ? (
+    <Chip
+      tone="success"
+      icon={CircleCheck}
+      label={t('criticalResults.acknowledged')}
+    />
+  ) : (
+    <Chip tone="error" icon={Clock} label={t('criticalResults.waiting')} />
+  );
+}
+
+/** The finding, and who was told, when and how. */
+export function CriticalResultRecord({
+  result,
+  timeZone,
+}: {
+  result: CriticalResult;
+  timeZone: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const { kind, finding, reportVersion, authorName, createdAt, escalatedAt } =
+    result;
+  const title = t(`criticalResults.kinds.${kind}`);
+  const events: ResultEvent[] = [
+    {
+      icon: Siren,
+      tone: 'error',
+      label: t('criticalResults.flaggedBy', { authorName }),
+      at: createdAt,
+    },
+  ];
+  if (escalatedAt) {
+    events.push({
+      icon: TriangleAlert,
+      tone: 'warning',
+      label: t('criticalResults.escalated'),
+      at: escalatedAt,
+    });
+  }
+  for (const {
+    method,
+    recipientName,
+    recorderName,
+    communicatedAt,
+  } of result.communications) {
+    const label = t(`criticalResults.told.${method}`, {
+      recipientName,
+      recorderName,
+    });
+    events.push({
+      icon: method === 'phone' ? Phone : CircleCheck,
+      tone: 'success',
+      label,
+      at: communicatedAt,
+    });
+  }
+  events.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
+
+  return (
+    <Card
+      role="group"
+      aria-label={title}
+      style={[
+        styles.card,
+        !result.acknowledgedAt && { borderColor: theme.fills.error },
+      ]}>
+      <Row wraps justify="space-between">
+        <Text variant="overline" color="error">
+          {title}
+        </Text>
+        <ResultStatusChip result={result} />
+      </Row>
+      <Text selectable variant="bodyStrong">
+        {finding || t('criticalResults.changedInVersion', { reportVersion })}
+      </Text>
+      {events.map(({ icon: Icon, tone, label, at }, index) => (
+        <Row key={index} align="flex-start">
+          <Icon size={16} color={theme.text[tone]} style={styles.icon} />
+          <Column grows>
+            <Text variant="caption">{label}</Text>
+            <Text variant="small" color="secondary">
+              {joinLabels(
+                formatDateTime(at, timeZone),
+                describeForeignZone(timeZone, at),
+              )}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.md },
+  icon: { marginTop: 1 },
+});

@@ -1,0 +1,118 @@
+import { idSchema } from '@sagitta/core/api/fields.ts';
+import { recordHiddenRecordAccess } from '../../audit/refusals.ts';
+import type { Services } from '../../services.ts';
+import type { Member } from '../database/contexts.ts';
+import {
+  authorizeSocket,
+  type CallerSocket,
+  type RealtimeServer,
+} from './authorizeSocket.ts';
+import type { EmitCommand } from './publish.ts';
+import { parseCaseRoom, rooms } from './rooms.ts';
+
+const MAX_CASE_ROOMS = 100;
+const MAX_QUEUED_REQUESTS = 2 * MAX_CASE_ROOMS;
+
+/** Rejects if the socket's session has ended or is locked. */
+async function canReadCase(
+  services: Services,
+  socket: CallerSocket,
+  caseId: string,
+): Promise<boolean> {
+  const { member } = await authorizeSocket(services, socket);
+  if (!member) return false;
+  const row = await services.database.runInTenantTransaction(
+    member,
+    ({ db, tenantId }) =>
+      db
+        .selectFrom('cases')
+        .select('id')
+        .where((eb) => eb.and({ tenantId, id: caseId }))
+        .executeTakeFirst(),
+  );
+  return row !== undefined;
+}
+
+async function joinCaseRoom(
+  services: Services,
+  socket: CallerSocket,
+  member: Member,
+  caseId: string,
+): Promise<boolean> {
+  if ([...socket.rooms].filter(parseCaseRoom).length >= MAX_CASE_ROOMS)
+    return false;
+  if (!(await canReadCase(services, socket, caseId))) {
+    const operation = { route: 'socket join', permission: 'cases:read' };
+    await recordHiddenRecordAccess(services.database, member, operation, [
+      caseId,
+    ]);
+    return false;
+  }
+  await socket.join(rooms.forCase(member.tenantId, caseId));
+  return true;
+}
+
+/** Handles `join` and `leave` in the order that they were sent. A failure closes the socket, whose client then joins anew. */
+export function handleCaseRoomRequests(
+  services: Services,
+  socket: CallerSocket,
+): void {
+  const { member } = socket.data;
+  let queue: Promise<unknown> = Promise.resolve();
+  let queuedCount = 0;
+
+  function enqueueRequest(handleRequest: () => Promise<void>): void {
+    if (++queuedCount > MAX_QUEUED_REQUESTS) socket.disconnect(true);
+    queue = queue
+      .then(() => (socket.connected ? handleRequest() : undefined))
+      .catch(() => socket.disconnect(true))
+      .finally(() => queuedCount--);
+  }
+
+  socket.on('join', (caseId, acknowledge) =>
+    enqueueRequest(async () => {
+      const { data: id } = idSchema.safeParse(caseId);
+      const isJoined =
+        member && id ? await joinCaseRoom(services, socket, member, id) : false;
+      if (typeof acknowledge === 'function') acknowledge(isJoined);
+    }),
+  );
+  socket.on('leave', (caseId) =>
+    enqueueRequest(async () => {
+      const { data: id } = idSchema.safeParse(caseId);
+      if (member && id) await socket.leave(rooms.forCase(member.tenantId, id));
+    }),
+  );
+}
+
+/**
+ * Emits an event once to each socket in its rooms. Access to a case can end
+ * through a change of another case, so a socket that is reached only through a
+ * case room is checked first, and leaves the room if it may no longer read it.
+ */
+export function deliverEvent(
+  services: Services,
+  io: RealtimeServer,
+  { roomNames, eventName, payload }: EmitCommand,
+): void {
+  const memberRoomNames = roomNames.filter((name) => !parseCaseRoom(name));
+  if (memberRoomNames.length > 0)
+    io.in(memberRoomNames).emit(eventName, payload);
+
+  for (const roomName of roomNames) {
+    const caseId = parseCaseRoom(roomName);
+    if (!caseId) continue;
+    for (const socketId of io.sockets.adapter.rooms.get(roomName) ?? []) {
+      const socket = io.sockets.sockets.get(socketId);
+      if (!socket || memberRoomNames.some((name) => socket.rooms.has(name)))
+        continue;
+      canReadCase(services, socket, caseId)
+        .then(async (isReadable) => {
+          if (isReadable) return void socket.emit(eventName, payload);
+          await socket.leave(roomName);
+          socket.emit('case:left', { caseId });
+        })
+        .catch(() => socket.disconnect(true));
+    }
+  }
+}
