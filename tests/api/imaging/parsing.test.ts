@@ -42,7 +42,7 @@ const replaceBytes = (file, search, replacement) =>
   );
 
 test('gives one result wherever the chunks of a file end', () =>
-  await fc.assert(
+  fc.assert(
     fc.asyncProperty(
       fileArbitrary,
       fc.integer({ min: 1, max: 3000 }),
@@ -55,7 +55,7 @@ test('gives one result wherever the chunks of a file end', () =>
   ));
 
 test('refuses a file that is cut anywhere', () =>
-  await fc.assert(
+  fc.assert(
     fc.asyncProperty(
       fileArbitrary,
       fc.oneof(fc.nat(1000), fc.nat()),
@@ -71,7 +71,7 @@ test('refuses a file that is cut anywhere', () =>
   ));
 
 test('fails only with DicomError when bytes of the header are changed', () =>
-  await fc.assert(
+  fc.assert(
     fc.asyncProperty(
       fileArbitrary,
       fc.array(fc.tuple(fc.integer({ min: 132, max: 1100 }), fc.nat(255)), {
@@ -93,7 +93,7 @@ test('fails only with DicomError when bytes of the header are changed', () =>
   ));
 
 test("reads from a file's first bytes what the server reads, or asks for more", () =>
-  await fc.assert(
+  fc.assert(
     fc.asyncProperty(
       fileArbitrary,
       fc.integer({ min: 132, max: 1500 }),
