@@ -31,6 +31,7 @@ for (const [fileName, width, markFraction, isOpaque] of [
   ['icon.png', 1024, 0.68, true],
   ['adaptive-icon.png', 1024, 0.5, false],
   ['favicon.png', 96, 0.9, true],
+  ['notification-icon.png', 96, 1, false],
 ] as const) {
   await sharp(buildSvg(markFraction))
     .resize(width)

@@ -5,6 +5,7 @@ import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
 import { SmtpMailer } from '@sagitta/server/infrastructure/mail/SmtpMailer.ts';
 import { runProcess } from '@sagitta/server/infrastructure/runProcess.ts';
 import { DiskBlobStore } from '@sagitta/server/infrastructure/storage/DiskBlobStore.ts';
+import { createPushSender } from '@sagitta/server/push/createPushSender.ts';
 import type { Adapters } from '@sagitta/server/services.ts';
 import express from 'express';
 import { parseDevConfig } from './config.ts';
@@ -36,6 +37,7 @@ await runProcess(async (resources) => {
     mailer: new SmtpMailer(mailReceiver.smtpUrl, config.MAIL_FROM),
     transcriber: new FakeTranscriber(),
     imageAnalyzer: new FakeImageAnalyzer(),
+    pushSender: resources.use(createPushSender(config, systemClock)),
     blobStore: new DiskBlobStore(config.STORAGE_DIRECTORY),
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),

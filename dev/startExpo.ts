@@ -47,7 +47,11 @@ export async function startExpo(
       },
     },
   );
-  const proxy = createProxyMiddleware({ target: url });
+  const proxy = createProxyMiddleware({
+    target: url,
+    // Expo serves public/ at the root, and only the export moves it under /app.
+    pathRewrite: { '^/app(?=/service-worker\\.js$)': '' },
+  });
 
   async function waitUntilReady(): Promise<void> {
     while (child.exitCode === null && child.signalCode === null) {

@@ -7,6 +7,7 @@ import { FakeImageAnalyzer } from './standIns/FakeImageAnalyzer.ts';
 import { FakeTranscriber } from './standIns/FakeTranscriber.ts';
 import { MemoryBlobStore } from './standIns/MemoryBlobStore.ts';
 import { MemoryMailer } from './standIns/MemoryMailer.ts';
+import { MemoryPushSender } from './standIns/MemoryPushSender.ts';
 import {
   startFixtureServer,
   type FixtureServer,
@@ -14,6 +15,7 @@ import {
 
 export interface TestServer extends FixtureServer {
   mailer: MemoryMailer;
+  pushSender: MemoryPushSender;
   blobStore: MemoryBlobStore;
   close: () => Promise<void>;
 }
@@ -45,6 +47,7 @@ export async function startTestServer({
     mailer: new MemoryMailer(),
     transcriber: new FakeTranscriber(),
     imageAnalyzer: new FakeImageAnalyzer(),
+    pushSender: new MemoryPushSender(),
     blobStore: new MemoryBlobStore(),
   };
   const server = await startFixtureServer(config, {

@@ -8,7 +8,7 @@ CREATE TABLE notifications (
     'new', 'urgent', 'pending', 'images_added',
     'preliminary_signed', 'final_signed', 'addendum_signed', 'entered_in_error',
     'message', 'critical_result', 'findings_changed', 'critical_escalated',
-    'overdue', 'stat_upload_stalled', 'stat_not_started')),
+    'overdue', 'stat_awaiting_images', 'stat_upload_stalled', 'stat_not_started')),
   case_id uuid NOT NULL,
   read boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL,
@@ -16,7 +16,7 @@ CREATE TABLE notifications (
   FOREIGN KEY (tenant_id, case_id) REFERENCES cases,
   FOREIGN KEY (tenant_id, user_id) REFERENCES memberships (tenant_id, user_id)
 );
-COMMENT ON COLUMN notifications.kind IS '@type NotificationKind from notifications/schemas.ts';
+COMMENT ON COLUMN notifications.kind IS '@type NotificationKind from notifications/kinds.ts';
 CREATE INDEX ON notifications (tenant_id, user_id, created_at, id);
 CREATE INDEX ON notifications (tenant_id, user_id, created_at) WHERE NOT read;
 CREATE UNIQUE INDEX ON notifications (tenant_id, case_id, kind, user_id) WHERE NOT read;

@@ -39,6 +39,18 @@ const configSchema = z.object({
   IMAGE_ANALYZER_URL: modelServerUrlSchema,
   IMAGE_ANALYZER_MODEL: z.string().optional(),
   IMAGE_ANALYZER_API_KEY: z.string().optional(),
+  VAPID_PRIVATE_KEY: z
+    .string()
+    .regex(/^[\w-]{43}$/, 'expected 32 bytes in base64url')
+    .optional(),
+  VAPID_SUBJECT: z.url({ protocol: /^(mailto|https)$/ }).optional(),
+  APNS_URL: z.url({ protocol: /^https?$/ }).optional(),
+  APNS_KEY_FILE: z.string().optional(),
+  APNS_KEY_ID: z.string().optional(),
+  APNS_TEAM_ID: z.string().optional(),
+  APNS_BUNDLE_ID: z.string().optional(),
+  FCM_URL: z.url({ protocol: /^https?$/ }).optional(),
+  FCM_KEY_FILE: z.string().optional(),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('info'),

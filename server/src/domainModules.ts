@@ -16,6 +16,7 @@ import { measurementModule } from './measurements/module.ts';
 import { messageModule } from './messages/module.ts';
 import { notificationModule } from './notifications/module.ts';
 import { patientModule } from './patients/module.ts';
+import { pushModule } from './push/module.ts';
 import { reportModule } from './reports/module.ts';
 import { reportPdfModule } from './reports/pdf/module.ts';
 import { searchModule } from './search/module.ts';
@@ -45,6 +46,7 @@ export const domainModules: DomainModule[] = [
   messageModule,
   notificationModule,
   patientModule,
+  pushModule,
   reportModule,
   reportPdfModule,
   searchModule,

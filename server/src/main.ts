@@ -7,6 +7,7 @@ import { createLogger } from './infrastructure/logger.ts';
 import { SmtpMailer } from './infrastructure/mail/SmtpMailer.ts';
 import { runProcess } from './infrastructure/runProcess.ts';
 import { DiskBlobStore } from './infrastructure/storage/DiskBlobStore.ts';
+import { createPushSender } from './push/createPushSender.ts';
 
 await runProcess(async (resources) => {
   const config = parseConfig(process.env);
@@ -15,6 +16,7 @@ await runProcess(async (resources) => {
     {
       ...createModelAdapters(config),
       mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+      pushSender: resources.use(createPushSender(config, systemClock)),
       blobStore: new DiskBlobStore(config.STORAGE_DIRECTORY),
       clock: systemClock,
       logger: createLogger(config.LOG_LEVEL),

@@ -12,6 +12,7 @@ import type { PdfRenderer } from './infrastructure/pdf/PdfRenderer.ts';
 import type { BlobStore } from './infrastructure/storage/BlobStore.ts';
 import type { EncryptedStore } from './infrastructure/storage/EncryptedStore.ts';
 import type { ImageAnalyzer } from './insights/ImageAnalyzer.ts';
+import type { PushSender } from './push/PushSender.ts';
 
 /** The outside world, which an entry point hands to `createServer`. */
 export interface Adapters {
@@ -20,6 +21,7 @@ export interface Adapters {
   transcriber: Transcriber | null;
   /** Null turns AI support off. */
   imageAnalyzer: ImageAnalyzer | null;
+  pushSender: PushSender;
   blobStore: BlobStore;
   clock: Clock;
   logger: Logger;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
@@ -22,7 +21,6 @@ function ToastCard({
   hide,
 }: ToastParams): ReactNode {
   const theme = useTheme();
-  const { t } = useTranslation();
   if (!isVisible) return null;
   return (
     <View
@@ -35,14 +33,14 @@ function ToastCard({
         style={[styles.bar, { backgroundColor: theme.fills[type as Tone] }]}
       />
       <Text style={styles.message}>{text1}</Text>
-      {props.onRetry && (
+      {props.action && (
         <Button
           variant="text"
           isCompact
-          label={t('common.retry')}
+          label={props.action.label}
           onPress={() => {
             hide();
-            props.onRetry?.();
+            props.action?.onPress();
           }}
         />
       )}

@@ -8,6 +8,11 @@ import { useTheme } from '../constants/theme.ts';
 import { AccountGate } from '../screens/auth/AccountGate.tsx';
 import { AuthFlow } from '../screens/auth/AuthFlow.tsx';
 import { SessionCover } from '../screens/auth/SessionCover.tsx';
+import { AlertHost } from '../screens/notifications/AlertHost.tsx';
+import {
+  AlertCaseOpener,
+  AlertTenantSwitch,
+} from '../screens/notifications/AlertNavigation.tsx';
 import { TenantGate } from '../screens/tenants/TenantGate.tsx';
 import { trackIncomingLinks } from '../services/platform/location';
 import { useRealtimeUpdates } from '../services/realtimeService.ts';
@@ -21,6 +26,7 @@ export function Navigation(): ReactNode {
   useEffect(() => trackIncomingLinks(), []);
   return (
     <SessionCover>
+      <AlertHost />
       {token === null ? (
         isRestored && <AuthFlow />
       ) : (
@@ -28,6 +34,7 @@ export function Navigation(): ReactNode {
           <TenantGate>
             <MemberNavigation />
           </TenantGate>
+          <AlertTenantSwitch />
         </AccountGate>
       )}
     </SessionCover>
@@ -46,6 +53,7 @@ function MemberNavigation(): ReactNode {
         colors: { ...baseTheme.colors, background: theme.groupedCanvas },
       }}>
       <MainNavigator />
+      <AlertCaseOpener />
     </NavigationContainer>
   );
 }

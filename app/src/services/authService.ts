@@ -164,7 +164,7 @@ export function useStorageKeyQuery(): UseQueryResult<null> {
   });
 }
 
-/** A locked session has no socket, so it learns of its expiry or revocation from this call's 401. */
+/** A locked session learns of its expiry or revocation from this call's 401. */
 export function useSessionExpiryPolling(): void {
   useQuery({
     queryKey: ['sessionExpiry'],

@@ -45,9 +45,11 @@ export function subscribeToServerEvent<Name extends ServerEventName>(
 
 function scheduleRefetch(predicate: (query: Query) => boolean): void {
   // The connection that follows an unlock refetches everything.
-  if (useSessionStore.getState().isLocked) return;
+  const { isLocked } = useSessionStore.getState();
   for (const query of queryClient.getQueryCache().findAll({ predicate })) {
-    outdatedQueries.add(query);
+    if (!isLocked || query.meta?.allowsLockedSession) {
+      outdatedQueries.add(query);
+    }
   }
   if (outdatedQueries.size === 0) return;
   refetchTimer ??= setTimeout(() => {

@@ -14,6 +14,7 @@ interface Preferences {
   themeName: 'dark' | 'light';
   language: Language;
   workspacePanelWidth: number;
+  isAlertPromptDismissed: boolean;
 }
 
 /** Settings of this device. */
@@ -22,6 +23,7 @@ export const usePreferencesStore = create<Preferences>()(
     (): Preferences => ({
       themeName: 'dark',
       workspacePanelWidth: 440,
+      isAlertPromptDismissed: false,
       language: getLocales()[0]?.languageCode === 'pl' ? 'pl' : 'en',
     }),
     {

@@ -1,13 +1,14 @@
+import i18next from 'i18next';
 import Toast from 'react-native-toast-message';
 import { hasErrorCode, isTransientError } from '../services/api/ApiError.ts';
 import { playHaptic } from '../services/platform/haptics.ts';
 import { subscribeToScopeChange } from '../store/sessionStore.ts';
 import { getErrorMessage } from './errorMessages.ts';
 
-const RETRY_VISIBILITY_MS = 10_000;
+const ACTION_VISIBILITY_MS = 10_000;
 
 export interface ToastProps {
-  onRetry?: () => void;
+  action?: { label: string; onPress: () => void };
 }
 
 subscribeToScopeChange(() => Toast.hide());
@@ -21,6 +22,26 @@ export function showInfoToast(message: string): void {
   Toast.show({ type: 'info', text1: message });
 }
 
+let isAlarmVisible = false;
+
+export function showAlarmToast(title: string, onOpen: () => void): void {
+  isAlarmVisible = true;
+  Toast.show({
+    type: 'error',
+    text1: title,
+    props: {
+      action: { label: i18next.t('notifications.open'), onPress: onOpen },
+    },
+    visibilityTime: ACTION_VISIBILITY_MS,
+    onHide: () => (isAlarmVisible = false),
+  });
+}
+
+export function hideAlarmToast(): void {
+  if (isAlarmVisible) Toast.hide();
+  isAlarmVisible = false;
+}
+
 export function showErrorToast(error: unknown, onRetry?: () => void): void {
   // The sign-in and lock screens answer these two.
   if (hasErrorCode(error, 'unauthenticated', 'session_locked')) return;
@@ -30,8 +51,10 @@ export function showErrorToast(error: unknown, onRetry?: () => void): void {
       ? {
           type: 'error',
           text1,
-          props: { onRetry },
-          visibilityTime: RETRY_VISIBILITY_MS,
+          props: {
+            action: { label: i18next.t('common.retry'), onPress: onRetry },
+          },
+          visibilityTime: ACTION_VISIBILITY_MS,
         }
       : { type: 'error', text1 },
   );

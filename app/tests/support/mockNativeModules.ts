@@ -54,6 +54,7 @@ jest.mock('@react-native-documents/picker', () => ({
 }));
 jest.mock('react-native-pdf-renderer', () => 'PdfRendererView');
 jest.mock('expo-audio', () => {
+  const player = { seekTo: jest.fn(), play: jest.fn() };
   const recorder = {
     uri: null,
     prepareToRecordAsync: jest.fn(),
@@ -69,6 +70,7 @@ jest.mock('expo-audio', () => {
   return {
     PermissionStatus: { DENIED: 'denied' },
     RecordingPresets: { HIGH_QUALITY: {} },
+    createAudioPlayer: () => player,
     useAudioRecorder: () => recorder,
     setAudioModeAsync: jest.fn(),
     getRecordingPermissionsAsync: jest.fn(async () => permission),
@@ -76,6 +78,24 @@ jest.mock('expo-audio', () => {
   };
 });
 jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  AndroidNotificationVisibility: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(async () => ({
+    granted: false,
+    canAskAgain: true,
+  })),
+  requestPermissionsAsync: jest.fn(),
+  getDevicePushTokenAsync: async () => ({ data: 'ab'.repeat(32) }),
+  unregisterForNotificationsAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
+}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-linking', () => ({ createURL: () => 'sagitta://' }));
 jest.mock('expo/fetch', () => ({

@@ -17,6 +17,7 @@ import { messageRoutes } from '../messages/routes.ts';
 import { notificationRoutes } from '../notifications/routes.ts';
 import { patientRoutes } from '../patients/routes.ts';
 import { reportPdfRoutes } from '../reports/pdfRoutes.ts';
+import { pushRoutes } from '../push/routes.ts';
 import { reportRoutes } from '../reports/routes.ts';
 import { searchRoutes } from '../search/routes.ts';
 import { systemRoutes } from '../system/routes.ts';
@@ -49,6 +50,7 @@ export const allRoutes: Record<string, RouteDefinition> = {
   ...notificationRoutes,
   ...patientRoutes,
   ...reportPdfRoutes,
+  ...pushRoutes,
   ...reportRoutes,
   ...searchRoutes,
   ...systemRoutes,

@@ -107,6 +107,7 @@ export const sessionSummarySchema = z.object({
   deviceName: z.string(),
   isMobile: z.boolean(),
   isCurrent: z.boolean(),
+  receivesPush: z.boolean(),
   createdAt: timestampSchema,
   lastActiveAt: timestampSchema,
 });

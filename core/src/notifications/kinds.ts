@@ -1,8 +1,10 @@
 import type { Priority } from '../cases/schemas.ts';
+import type { CaseStatus } from '../cases/status.ts';
 
 /** These go to the admins, by e-mail too. */
 export const ADMIN_ALERT_KINDS = [
   'overdue',
+  'stat_awaiting_images',
   'stat_upload_stalled',
   'stat_not_started',
   'critical_escalated',
@@ -30,19 +32,44 @@ const CRITICAL_KINDS: NotificationKind[] = [
   'findings_changed',
   'critical_escalated',
 ];
-const WAITING_CASE_KINDS: NotificationKind[] = [
-  'new',
-  'urgent',
-  'pending',
-  'overdue',
-  'stat_upload_stalled',
-  'stat_not_started',
-];
+
+/** The kinds that say that a case waits, each with the statuses in which it does. */
+export const WAITING_STATUSES = {
+  new: ['assigned'],
+  urgent: ['uploading', 'unassigned', 'assigned'],
+  pending: ['assigned', 'in_progress'],
+  overdue: ['unassigned', 'assigned', 'in_progress', 'preliminary'],
+  stat_awaiting_images: ['uploading'],
+  stat_upload_stalled: ['uploading'],
+  stat_not_started: ['unassigned', 'assigned'],
+} satisfies Partial<Record<NotificationKind, CaseStatus[]>>;
+export type WaitingKind = keyof typeof WAITING_STATUSES;
+
+function isWaitingKind(kind: NotificationKind): kind is WaitingKind {
+  return kind in WAITING_STATUSES;
+}
+
+export interface AlertSubject {
+  kind: NotificationKind;
+  priority: Priority;
+}
 
 /** An alarm makes a sound and shows on the lock screen: a critical result, or a STAT case that waits. */
-export function isAlarm(kind: NotificationKind, priority: Priority): boolean {
+export function isAlarm({ kind, priority }: AlertSubject): boolean {
   return (
     CRITICAL_KINDS.includes(kind) ||
-    (priority === 'stat' && WAITING_CASE_KINDS.includes(kind))
+    (priority === 'stat' && isWaitingKind(kind))
+  );
+}
+
+/** False once the case has moved on, such as a STAT case that a colleague has started. */
+export function isActiveAlarm(
+  alert: AlertSubject & { caseStatus: CaseStatus },
+): boolean {
+  const { kind, caseStatus } = alert;
+  return (
+    isAlarm(alert) &&
+    (!isWaitingKind(kind) ||
+      WAITING_STATUSES[kind].some((status) => status === caseStatus))
   );
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineRoute } from '../api/defineRoute.ts';
 import { idSchema } from '../api/fields.ts';
 import { createPageSchema, pageRequestShape } from '../api/pagination.ts';
-import { notificationSchema } from './schemas.ts';
+import { notificationSchema, unreadAlertSchema } from './schemas.ts';
 
 export const notificationRoutes = {
   listNotifications: defineRoute({
@@ -13,12 +13,14 @@ export const notificationRoutes = {
     query: z.object(pageRequestShape),
     response: createPageSchema(notificationSchema),
   }),
-  countUnreadNotifications: defineRoute({
+  listOwnAlerts: defineRoute({
     method: 'GET',
-    path: '/notifications/unread-count',
-    summary: "Count the caller's unread notifications, up to 100",
-    access: 'cases:read',
-    response: z.object({ unreadCount: z.int() }),
+    path: '/me/alerts',
+    summary:
+      "List the caller's unread notifications in every tenant, without patient data",
+    access: 'session',
+    allowsLockedSession: true,
+    response: createPageSchema(unreadAlertSchema),
   }),
   markNotificationsRead: defineRoute({
     method: 'POST',

@@ -3,8 +3,6 @@ import { idSchema, timestampSchema } from '../api/fields.ts';
 import { caseSummarySchema } from '../cases/schemas.ts';
 import { NOTIFICATION_KINDS } from './kinds.ts';
 
-export type { NotificationKind } from './kinds.ts';
-
 export const notificationSchema = caseSummarySchema
   .pick({ patient: true, modality: true, bodyPart: true, priority: true })
   .extend({
@@ -25,8 +23,17 @@ export const alertTargetSchema = z.object({
 export type AlertTarget = z.infer<typeof alertTargetSchema>;
 
 /** A notification without patient data, for sockets, push and the lock screen. */
-export const alertSchema = alertTargetSchema.extend(
-  notificationSchema.pick({ kind: true, priority: true, createdAt: true })
-    .shape,
-);
+export const alertSchema = alertTargetSchema.extend({
+  kind: notificationSchema.shape.kind,
+  priority: notificationSchema.shape.priority,
+  createdAt: timestampSchema,
+  /** The recipient is off duty in that tenant. */
+  isSilenced: z.boolean(),
+});
 export type Alert = z.infer<typeof alertSchema>;
+
+export const unreadAlertSchema = alertSchema.extend({
+  tenantName: z.string(),
+  caseStatus: caseSummarySchema.shape.status,
+});
+export type UnreadAlert = z.infer<typeof unreadAlertSchema>;

@@ -3,6 +3,7 @@ import {
   IDLE_LOCK_TIMEOUT_MS,
   SESSION_LIFETIME_MS,
 } from '@sagitta/core/auth/sessionLimits.ts';
+import { sql } from 'kysely';
 import { addMilliseconds } from '../infrastructure/clock.ts';
 import type { AccountContext } from '../infrastructure/database/contexts.ts';
 import { requireRow } from '../infrastructure/http/ApiError.ts';
@@ -12,6 +13,9 @@ import { generateToken, hashToken } from '../infrastructure/tokens.ts';
 import { recordAccountEvent } from './accountEvents.ts';
 import type { Device } from './describeDevice.ts';
 import { publishAccountUpdate } from './users.ts';
+
+/** Such a session is kept and listed after its expiry, so that the user can revoke its push. */
+const hasPushSubscription = sql<boolean>`EXISTS (SELECT FROM push_subscriptions WHERE session_id = sessions.id)`;
 
 /** Returns the bearer token of the new session. Also deletes the user's expired sessions. */
 export async function createSession(
@@ -24,7 +28,8 @@ export async function createSession(
       query
         .deleteFrom('sessions')
         .where('userId', '=', userId)
-        .where('expiresAt', '<=', now),
+        .where('expiresAt', '<=', now)
+        .where((eb) => eb.not(hasPushSubscription)),
     )
     .insertInto('sessions')
     .values({
@@ -51,13 +56,14 @@ export function listSessions(
   return db
     .selectFrom('sessions')
     .select(['id', 'deviceName', 'isMobile', 'createdAt', 'lastActiveAt'])
+    .select(hasPushSubscription.as('receivesPush'))
     .select((expression) =>
       expression('id', '=', currentSessionId)
         .$castTo<boolean>()
         .as('isCurrent'),
     )
     .where('userId', '=', userId)
-    .where('expiresAt', '>', now)
+    .where((eb) => eb.or([eb('expiresAt', '>', now), hasPushSubscription]))
     .orderBy('isCurrent', 'desc')
     .orderBy('lastActiveAt', 'desc')
     .execute();

@@ -17,6 +17,10 @@ const TEXTS: Record<Language, MailTexts> = {
         'A case is overdue',
         'A case has passed its turnaround target.',
       ],
+      stat_awaiting_images: [
+        'A STAT case has no images yet',
+        'A STAT case was ordered, but no image has arrived. Contact the imaging centre.',
+      ],
       stat_upload_stalled: [
         'A STAT upload has stalled',
         'The images of a STAT case have stopped arriving. Contact the imaging centre.',
@@ -38,6 +42,10 @@ const TEXTS: Record<Language, MailTexts> = {
       overdue: [
         'Badanie po terminie',
         'Minął docelowy czas opisu jednego z badań.',
+      ],
+      stat_awaiting_images: [
+        'Badanie CITO wciąż bez obrazów',
+        'Zlecono badanie CITO, ale nie dotarł żaden obraz. Skontaktuj się z pracownią.',
       ],
       stat_upload_stalled: [
         'Przesyłanie badania CITO zatrzymało się',

@@ -1,4 +1,5 @@
-import type { NotificationKind } from '@sagitta/core/notifications/schemas.ts';
+import type { NotificationKind } from '@sagitta/core/notifications/kinds.ts';
+import { alertSchema } from '@sagitta/core/notifications/schemas.ts';
 import { sql } from 'kysely';
 import type { CaseRow } from '../cases/caseUpdates.ts';
 import {
@@ -7,6 +8,24 @@ import {
 } from '../infrastructure/database/contexts.ts';
 import { publishEvent } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
+import { enqueuePushes } from '../push/pushJob.ts';
+import { listUnreadAlerts } from './listUnreadAlerts.ts';
+
+async function deliverAlerts(
+  context: TenantContext,
+  ids: string[],
+): Promise<void> {
+  const alerts = await listUnreadAlerts(context, { ids });
+  for (const alert of alerts) {
+    await publishEvent(
+      context,
+      [rooms.forAccount(alert.userId)],
+      'notification:new',
+      alertSchema.parse(alert),
+    );
+  }
+  await enqueuePushes(context, alerts);
+}
 
 /**
  * Returns the notifications' ids. A recipient's unread notification of the same
@@ -25,11 +44,6 @@ export async function createNotifications(
     .sort()
     .map((userId) => ({ tenantId, userId, kind, caseId, createdAt }));
   return runAsSystem(callerContext, tenantId, async (context) => {
-    const { priority } = await context.db
-      .selectFrom('cases')
-      .select('priority')
-      .where((eb) => eb.and({ tenantId, id: caseId }))
-      .executeTakeFirstOrThrow();
     const notifications = await context.db
       .insertInto('notifications')
       .values(rows)
@@ -39,18 +53,11 @@ export async function createNotifications(
           .where(sql<boolean>`NOT read`)
           .doUpdateSet({ createdAt }),
       )
-      .returning(['id', 'userId'])
+      .returning('id')
       .execute();
-    const alert = { tenantId, caseId, kind, priority, createdAt };
-    for (const { id, userId } of notifications) {
-      await publishEvent(
-        context,
-        [rooms.forAccount(userId)],
-        'notification:new',
-        { ...alert, notificationId: id, isSilenced: false },
-      );
-    }
-    return notifications.map(({ id }) => id);
+    const ids = notifications.map(({ id }) => id);
+    await deliverAlerts(context, ids);
+    return ids;
   });
 }
 

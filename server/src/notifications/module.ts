@@ -1,12 +1,15 @@
 import { notificationRoutes } from '@sagitta/core/notifications/routes.ts';
-import { implementTenantRoute } from '../infrastructure/http/implementRoute.ts';
+import { createSinglePage } from '../infrastructure/database/pagination.ts';
+import {
+  implementRoute,
+  implementTenantRoute,
+} from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
 import { alertMailHandler } from './alertAdmins.ts';
+import { listNotifications } from './listNotifications.ts';
+import { listOwnAlerts } from './listUnreadAlerts.ts';
 import { markNotificationsRead } from './markNotificationsRead.ts';
-import {
-  countUnreadNotifications,
-  listNotifications,
-} from './notificationInbox.ts';
+import { timedAlertChecks } from './timedAlerts.ts';
 
 export const notificationModule: DomainModule = {
   routes: [
@@ -15,14 +18,18 @@ export const notificationModule: DomainModule = {
       (context, { query }) => listNotifications(context, query),
     ),
     implementTenantRoute(
-      notificationRoutes.countUnreadNotifications,
-      countUnreadNotifications,
-    ),
-    implementTenantRoute(
       notificationRoutes.markNotificationsRead,
       (context, { body }) =>
         markNotificationsRead(context, { userId: context.userId, id: body.id }),
     ),
+    implementRoute(
+      notificationRoutes.listOwnAlerts,
+      async ({ services, session }) =>
+        createSinglePage(
+          await listOwnAlerts(services.database, session.userId),
+        ),
+    ),
   ],
   jobs: [alertMailHandler],
+  checks: timedAlertChecks,
 };

@@ -1,4 +1,4 @@
-import type { NotificationKind } from '@sagitta/core/notifications/schemas.ts';
+import type { NotificationKind } from '@sagitta/core/notifications/kinds.ts';
 import { sql } from 'kysely';
 import type { CaseRow } from '../cases/caseUpdates.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';

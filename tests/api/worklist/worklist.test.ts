@@ -148,11 +148,11 @@ test("notifies the location's radiologists of a STAT case once, even on a retry"
   expect(await listNotifications(tenant.staff)).toEqual([]);
 
   const { api } = tenant.radiologist;
-  const countUnread = () =>
-    api.callRoute(notificationRoutes.countUnreadNotifications);
-  expect(await countUnread()).toEqual({ unreadCount: 1 });
+  const countUnread = async () =>
+    (await api.callRoute(notificationRoutes.listOwnAlerts)).items.length;
+  expect(await countUnread()).toBe(1);
   await api.callRoute(notificationRoutes.markNotificationsRead, { body: {} });
-  expect(await countUnread()).toEqual({ unreadCount: 0 });
+  expect(await countUnread()).toBe(0);
 });
 
 test('counts open cases and averages turnaround over 7 days', async ({

@@ -4,6 +4,13 @@ import { useEffect, useRef } from 'react';
 import { blockPageUnload } from '../../services/platform/blockPageUnload';
 import { requestConfirmation } from '../../store/confirmationStore.ts';
 
+let changedFormCount = 0;
+
+/** For an action that unmounts every screen without navigating, such as a change of tenant. */
+export function hasUnsavedChanges(): boolean {
+  return changedFormCount > 0;
+}
+
 export function confirmDiscard(): Promise<boolean> {
   return requestConfirmation({
     title: i18next.t('unsavedChanges.title'),
@@ -27,7 +34,15 @@ export function useUnsavedChangesGuard(hasChanges: boolean): () => void {
       if (isConfirmed) navigation.dispatch(data.action);
     });
   });
-  useEffect(() => (hasChanges ? blockPageUnload() : undefined), [hasChanges]);
+  useEffect(() => {
+    if (!hasChanges) return undefined;
+    changedFormCount++;
+    const unblockPageUnload = blockPageUnload();
+    return () => {
+      changedFormCount--;
+      unblockPageUnload();
+    };
+  }, [hasChanges]);
   return () => {
     isReleasedRef.current = true;
   };

@@ -16,6 +16,7 @@ import { useIsOnline } from '../../services/connectivityService.ts';
 import { isDeviceUnlockAvailable } from '../../services/platform/deviceUnlock';
 import { useSessionStore } from '../../store/sessionStore.ts';
 import { useIsDesktop } from '../../utils/useLayout.ts';
+import { LockScreenAlarms } from '../notifications/LockScreenAlarms.tsx';
 import { PasswordField } from './AccountFields.tsx';
 import { AuthLayout } from './AuthLayout.tsx';
 import { ErrorCallout } from './ErrorCallout.tsx';
@@ -50,6 +51,7 @@ export function LockScreen(): ReactNode {
       subtitle={
         profile ? `${profile.displayName}\n${profile.email}` : undefined
       }>
+      <LockScreenAlarms />
       {!isOnline && !canUseDevice ? (
         <Callout tone="warning" message={t('lock.needsConnection')} />
       ) : (

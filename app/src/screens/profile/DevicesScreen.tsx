@@ -86,6 +86,11 @@ function DeviceRow({ session }: { session: SessionSummary }): ReactNode {
           })}
         </Text>
       )}
+      {session.receivesPush && (
+        <Text variant="caption" color="secondary">
+          {t('notifications.deviceReceivesPush')}
+        </Text>
+      )}
     </ListRow>
   );
 }

@@ -17,6 +17,7 @@ import { requestConfirmation } from '../../store/confirmationStore.ts';
 import { useMember } from '../../store/memberContext.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 import { DisclaimerDialog } from '../auth/DisclaimerDialog.tsx';
+import { AlertSettingsGroup } from '../notifications/AlertSettingsGroup.tsx';
 import { TenantSettingsGroup } from '../tenants/TenantSettingsGroup.tsx';
 import { AppearanceGroup } from './AppearanceGroup.tsx';
 
@@ -48,6 +49,7 @@ export function SettingsScreen(): ReactNode {
         </Text>
       </ListRow>
       <TenantSettingsGroup />
+      <AlertSettingsGroup />
       <AppearanceGroup />
       <SettingsGroup title={t('settings.security')}>
         <SettingsRow

@@ -18,6 +18,8 @@ declare module '@tanstack/react-query' {
       refetchOn?: ServerEventName[];
       /** Ignores those events when they concern another case. */
       caseId?: string;
+      /** Follows those events behind the lock too. */
+      allowsLockedSession?: boolean;
     };
   }
 }

@@ -16,6 +16,5 @@ export default {
   searchCases: buildListExpectation({ body: {} }),
   getDashboard: buildListExpectation({}),
   listNotifications: buildListExpectation({}),
-  countUnreadNotifications: buildListExpectation({}),
   markNotificationsRead: buildListExpectation({ body: {} }),
 };

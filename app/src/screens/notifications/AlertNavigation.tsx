@@ -1,0 +1,61 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import i18next from 'i18next';
+import { useEffect, type ReactNode } from 'react';
+import {
+  confirmDiscard,
+  hasUnsavedChanges,
+} from '../../components/forms/useUnsavedChangesGuard.ts';
+import type { StackParamList } from '../../navigation/types.ts';
+import { markNotificationsRead } from '../../services/notificationService.ts';
+import {
+  selectTenant,
+  useOwnMembershipsQuery,
+} from '../../services/tenantService.ts';
+import { clearRequestedTarget, useAlertStore } from '../../store/alertStore.ts';
+import { useMember } from '../../store/memberContext.ts';
+import { useSessionStore } from '../../store/sessionStore.ts';
+import { showInfoToast } from '../../utils/toasts.ts';
+
+async function switchTenant(tenantId: string): Promise<void> {
+  if (hasUnsavedChanges() && !(await confirmDiscard())) clearRequestedTarget();
+  else selectTenant(tenantId);
+}
+
+/** Switches to a tapped notification's tenant. It is mounted outside the tenant. */
+export function AlertTenantSwitch(): ReactNode {
+  const { tenantId, isLocked } = useSessionStore();
+  const targetId = useAlertStore((state) => state.requestedTarget?.tenantId);
+  const isMember = useOwnMembershipsQuery().data?.items.some(
+    (membership) => membership.tenantId === targetId,
+  );
+  useEffect(() => {
+    if (!targetId || targetId === tenantId || isLocked) return;
+    if (isMember) void switchTenant(targetId);
+    if (isMember === false) {
+      clearRequestedTarget();
+      showInfoToast(i18next.t('notifications.notAMember'));
+    }
+  }, [targetId, tenantId, isLocked, isMember]);
+  return null;
+}
+
+/** Opens a tapped notification's case. It is mounted after the tenant's navigator. */
+export function AlertCaseOpener(): ReactNode {
+  const navigation = useNavigation();
+  const { tenantId } = useMember();
+  const isLocked = useSessionStore((session) => session.isLocked);
+  const target = useAlertStore((state) => state.requestedTarget);
+  useEffect(() => {
+    if (target?.tenantId !== tenantId || isLocked) return;
+    const { caseId, notificationId } = target;
+    clearRequestedTarget();
+    markNotificationsRead(tenantId, notificationId);
+    const route = navigation.getState()?.routes.at(-1);
+    const isOpen =
+      route?.name === 'Case' &&
+      (route.params as StackParamList['Case']).caseId === caseId;
+    // `navigate` would replace the case that the user is working on.
+    if (!isOpen) navigation.dispatch(StackActions.push('Case', { caseId }));
+  }, [target, tenantId, isLocked, navigation]);
+  return null;
+}

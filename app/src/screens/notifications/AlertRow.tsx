@@ -1,0 +1,95 @@
+import { getAlertTitle } from '@sagitta/core/notifications/alertMessage.ts';
+import {
+  isAlarm,
+  type AlertSubject,
+  type NotificationKind,
+} from '@sagitta/core/notifications/kinds.ts';
+import type { LucideIcon } from 'lucide-react-native';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileCheck from 'lucide-react-native/icons/file-check';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import FilePlus from 'lucide-react-native/icons/file-plus';
+import FileX from 'lucide-react-native/icons/file-x';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Siren from 'lucide-react-native/icons/siren';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { PRIORITY_TONES } from '../../components/cases/CaseChips.tsx';
+import { Chip } from '../../components/Chip.tsx';
+import { Row } from '../../components/Layout.tsx';
+import { ListRow } from '../../components/ListRow.tsx';
+import { Text } from '../../components/Text.tsx';
+import { usePreferencesStore } from '../../store/preferencesStore.ts';
+import { formatDateTime } from '../../utils/dateFormats.ts';
+
+const KIND_ICONS: Record<NotificationKind, LucideIcon> = {
+  new: UserCheck,
+  urgent: Siren,
+  pending: Hourglass,
+  images_added: ImagePlus,
+  preliminary_signed: FileClock,
+  final_signed: FileCheck,
+  addendum_signed: FilePlus,
+  entered_in_error: FileX,
+  message: MessageCircle,
+  critical_result: TriangleAlert,
+  findings_changed: TriangleAlert,
+  critical_escalated: TriangleAlert,
+  overdue: AlarmClock,
+  stat_awaiting_images: ImageOff,
+  stat_upload_stalled: CloudOff,
+  stat_not_started: Siren,
+};
+
+interface AlertRowProps {
+  alert: AlertSubject & { createdAt: string; read?: boolean };
+  caption?: string;
+  onPress?: () => void;
+}
+
+export function AlertRow({
+  alert,
+  caption,
+  onPress,
+}: AlertRowProps): ReactNode {
+  const { t } = useTranslation();
+  const language = usePreferencesStore((preferences) => preferences.language);
+  const unreadTone = isAlarm(alert) ? 'error' : PRIORITY_TONES[alert.priority];
+  // The other kinds' titles name the priority.
+  const hasPriorityChip =
+    alert.priority !== 'routine' && !/^(urgent|stat_)/.test(alert.kind);
+  return (
+    <ListRow
+      icon={KIND_ICONS[alert.kind]}
+      iconTone={alert.read ? 'neutral' : unreadTone}
+      title={getAlertTitle(alert, language)}
+      caption={caption}
+      onPress={onPress}>
+      <Row gap="sm" style={styles.details}>
+        <Text variant="caption" color="secondary">
+          {formatDateTime(alert.createdAt)}
+        </Text>
+        {hasPriorityChip && (
+          <Chip
+            label={t(`priority.${alert.priority}`)}
+            tone={PRIORITY_TONES[alert.priority]}
+          />
+        )}
+        {alert.read === false && (
+          <Chip label={t('notifications.unread')} tone="accent" />
+        )}
+      </Row>
+    </ListRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  details: { flexWrap: 'wrap' },
+});

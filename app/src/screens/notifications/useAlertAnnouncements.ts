@@ -1,0 +1,72 @@
+import { buildAlertMessage } from '@sagitta/core/notifications/alertMessage.ts';
+import { isActiveAlarm } from '@sagitta/core/notifications/kinds.ts';
+import type { Alert } from '@sagitta/core/notifications/schemas.ts';
+import { useEffect, useRef, useState } from 'react';
+import { useUnreadAlerts } from '../../services/notificationService.ts';
+import { playAlarm } from '../../services/platform/playAlarm';
+import { systemNotifications } from '../../services/platform/systemNotifications';
+import { subscribeToServerEvent } from '../../services/realtimeService.ts';
+import { openAlert, useAlertStore } from '../../store/alertStore.ts';
+import { usePreferencesStore } from '../../store/preferencesStore.ts';
+import { useSessionStore } from '../../store/sessionStore.ts';
+import { showAlarmToast } from '../../utils/toasts.ts';
+
+/** A notification that is raised again keeps its id. */
+function getAlertKey({ notificationId, createdAt }: Alert): string {
+  return `${notificationId} ${createdAt}`;
+}
+
+/** In the open tenant, these have their own dialog. */
+function hasDialog({ kind, tenantId }: Alert): boolean {
+  return (
+    (kind === 'critical_result' || kind === 'findings_changed') &&
+    tenantId === useSessionStore.getState().tenantId
+  );
+}
+
+function announceAlert(alert: Alert, announcedKeys: Set<string>): void {
+  if (announcedKeys.has(getAlertKey(alert))) return;
+  announcedKeys.add(getAlertKey(alert));
+  if (alert.isSilenced) return;
+
+  const { permission, isPushActive } = useAlertStore.getState();
+  const { isLocked } = useSessionStore.getState();
+  const message = buildAlertMessage(
+    alert,
+    usePreferencesStore.getState().language,
+  );
+  if (message.isAlarm && !isLocked && !hasDialog(alert)) {
+    showAlarmToast(message.title, () => openAlert(alert));
+  }
+  // The system may refuse either one. The badge and the lock screen still show the alert.
+  void Promise.allSettled([
+    message.isAlarm ? playAlarm() : Promise.resolve(),
+    permission === 'granted' && !isPushActive
+      ? systemNotifications.showMessage(message)
+      : Promise.resolve(),
+  ]);
+}
+
+/** Announces each alert from the socket, and each alarm that was raised while it was disconnected. */
+export function useAlertAnnouncements(): void {
+  const [announcedKeys] = useState(() => new Set<string>());
+  const initialKeysRef = useRef<Set<string>>(undefined);
+  const alerts = useUnreadAlerts();
+
+  useEffect(() => {
+    if (!alerts) return;
+    initialKeysRef.current ??= new Set(alerts.map(getAlertKey));
+    for (const alarm of alerts.filter(isActiveAlarm)) {
+      if (!initialKeysRef.current.has(getAlertKey(alarm)))
+        announceAlert(alarm, announcedKeys);
+    }
+  }, [alerts, announcedKeys]);
+
+  useEffect(
+    () =>
+      subscribeToServerEvent('notification:new', (alert) =>
+        announceAlert(alert, announcedKeys),
+      ),
+    [announcedKeys],
+  );
+}

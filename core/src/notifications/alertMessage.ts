@@ -1,0 +1,108 @@
+// These texts are outside the app's catalogues because the server pushes them too.
+import type { Language } from '../auth/schemas.ts';
+import type { Priority } from '../cases/schemas.ts';
+import { buildAlertPath } from './alertPath.ts';
+import { isAlarm, type AlertSubject, type NotificationKind } from './kinds.ts';
+import { alertTargetSchema, type AlertTarget } from './schemas.ts';
+
+/** The file in the app's assets that app.json bundles for notifications. */
+export const ALARM_SOUND_FILE = 'alarm.wav';
+
+export const ANDROID_CHANNEL_IDS = { alarm: 'alarms', update: 'updates' };
+
+interface AlertTexts {
+  titles: Record<Exclude<NotificationKind, 'urgent'>, string>;
+  waitingTitles: Record<Priority, string>;
+  body: string;
+  statBody: string;
+}
+
+const TEXTS: Record<Language, AlertTexts> = {
+  en: {
+    titles: {
+      new: 'New case assigned to you',
+      pending: 'Case still pending',
+      images_added: 'New images arrived',
+      preliminary_signed: 'Preliminary report ready',
+      final_signed: 'Final report ready',
+      addendum_signed: 'Addendum added to a report',
+      entered_in_error: 'Report withdrawn: entered in error',
+      message: 'New message',
+      critical_result: 'Critical result',
+      findings_changed: 'Findings changed',
+      critical_escalated: 'Critical result not acknowledged',
+      overdue: 'Case overdue',
+      stat_awaiting_images: 'STAT case has no images yet',
+      stat_upload_stalled: 'STAT upload stalled',
+      stat_not_started: 'STAT case not started',
+    },
+    waitingTitles: {
+      stat: 'STAT case waiting',
+      urgent: 'Urgent case waiting',
+      routine: 'Case waiting',
+    },
+    body: 'Open Sagitta to see the case.',
+    statBody: 'Open Sagitta to see the STAT case.',
+  },
+  pl: {
+    titles: {
+      new: 'Przydzielono Ci nowe badanie',
+      pending: 'Badanie wciąż czeka na opis',
+      images_added: 'Dodano nowe obrazy',
+      preliminary_signed: 'Opis wstępny jest gotowy',
+      final_signed: 'Opis ostateczny jest gotowy',
+      addendum_signed: 'Do opisu dodano aneks',
+      entered_in_error: 'Opis wycofany: wprowadzono omyłkowo',
+      message: 'Nowa wiadomość',
+      critical_result: 'Wynik krytyczny',
+      findings_changed: 'Zmiana rozpoznania',
+      critical_escalated: 'Wynik krytyczny bez potwierdzenia',
+      overdue: 'Badanie po terminie',
+      stat_awaiting_images: 'Badanie CITO wciąż bez obrazów',
+      stat_upload_stalled: 'Przesyłanie CITO zatrzymane',
+      stat_not_started: 'Nierozpoczęte badanie CITO',
+    },
+    waitingTitles: {
+      stat: 'Czeka badanie CITO',
+      urgent: 'Czeka pilne badanie',
+      routine: 'Czeka badanie',
+    },
+    body: 'Otwórz aplikację Sagitta, aby zobaczyć badanie.',
+    statBody: 'Otwórz aplikację Sagitta, aby zobaczyć badanie CITO.',
+  },
+};
+
+export function getAlertTitle(
+  { kind, priority }: AlertSubject,
+  language: Language,
+): string {
+  const { titles, waitingTitles } = TEXTS[language];
+  return kind === 'urgent' ? waitingTitles[priority] : titles[kind];
+}
+
+/** A system notification, pushed or local. It holds fixed texts and ids only. */
+export interface AlertMessage {
+  title: string;
+  body: string;
+  isAlarm: boolean;
+  target: AlertTarget;
+  /** Opens `target` in a new browser window. */
+  path: string;
+}
+
+export function buildAlertMessage(
+  alert: AlertSubject & AlertTarget,
+  language: Language,
+): AlertMessage {
+  return {
+    title: getAlertTitle(alert, language),
+    body: TEXTS[language][alert.priority === 'stat' ? 'statBody' : 'body'],
+    isAlarm: isAlarm(alert),
+    target: alertTargetSchema.parse(alert),
+    path: buildAlertPath(alert),
+  };
+}
+
+export function getAndroidChannelId(message: AlertMessage): string {
+  return ANDROID_CHANNEL_IDS[message.isAlarm ? 'alarm' : 'update'];
+}

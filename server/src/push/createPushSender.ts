@@ -1,0 +1,88 @@
+import { createPrivateKey } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { PUSH_PLATFORMS } from '@sagitta/core/push/schemas.ts';
+import { StartupError, type Config } from '../config.ts';
+import type { Clock } from '../infrastructure/clock.ts';
+import { ApnsGateway } from './gateways/ApnsGateway.ts';
+import { FcmGateway, serviceAccountSchema } from './gateways/FcmGateway.ts';
+import { WebPushGateway } from './gateways/WebPushGateway.ts';
+import type { PushSender } from './PushSender.ts';
+
+/** Returns undefined if none of the settings is set. The first one holds the key. */
+function createGateway<Name extends keyof Config, Gateway>(
+  config: Config,
+  names: Name[],
+  create: (settings: Record<Name, string>) => Gateway,
+): Gateway | undefined {
+  const missingNames = names.filter((name) => config[name] === undefined);
+  if (missingNames.length === names.length) return undefined;
+  if (missingNames.length > 0) {
+    throw new StartupError(
+      `Invalid settings. ${missingNames.join(', ')}: not set, but needed for push`,
+    );
+  }
+  try {
+    return create(config as Record<Name, string>);
+  } catch (cause) {
+    throw new StartupError(
+      `Invalid settings. ${names[0]}: the key is unreadable or malformed`,
+      { cause },
+    );
+  }
+}
+
+/** Each platform is off until its settings are present. */
+export function createPushSender(
+  config: Config,
+  clock: Clock,
+): PushSender & Disposable {
+  const gateways = {
+    ios: createGateway(
+      config,
+      [
+        'APNS_KEY_FILE',
+        'APNS_KEY_ID',
+        'APNS_TEAM_ID',
+        'APNS_BUNDLE_ID',
+        'APNS_URL',
+      ],
+      (settings) =>
+        new ApnsGateway(
+          {
+            url: settings.APNS_URL,
+            privateKey: createPrivateKey(readFileSync(settings.APNS_KEY_FILE)),
+            keyId: settings.APNS_KEY_ID,
+            teamId: settings.APNS_TEAM_ID,
+            bundleId: settings.APNS_BUNDLE_ID,
+          },
+          clock,
+        ),
+    ),
+    android: createGateway(config, ['FCM_KEY_FILE', 'FCM_URL'], (settings) => {
+      const account = serviceAccountSchema.parse(
+        JSON.parse(readFileSync(settings.FCM_KEY_FILE, 'utf8')),
+      );
+      return new FcmGateway(settings.FCM_URL, account, clock);
+    }),
+    web: createGateway(
+      config,
+      ['VAPID_PRIVATE_KEY', 'VAPID_SUBJECT'],
+      (settings) =>
+        new WebPushGateway(settings.VAPID_SUBJECT, settings.VAPID_PRIVATE_KEY),
+    ),
+  };
+  return {
+    settings: {
+      platforms: PUSH_PLATFORMS.filter((platform) => gateways[platform]),
+      vapidPublicKey: gateways.web?.publicKey ?? null,
+    },
+    async sendPush(destination, message) {
+      const outcome = await (destination.platform === 'web'
+        ? gateways.web?.sendPush(destination, message)
+        : gateways[destination.platform]?.sendPush(destination.token, message));
+      if (outcome) return outcome;
+      throw new Error(`platform ${destination.platform} has no push settings`);
+    },
+    [Symbol.dispose]: () => gateways.ios?.[Symbol.dispose](),
+  };
+}

@@ -1,0 +1,83 @@
+import { buildAlertMessage } from '@sagitta/core/notifications/alertMessage.ts';
+import { isAlarm } from '@sagitta/core/notifications/kinds.ts';
+import type { Alert } from '@sagitta/core/notifications/schemas.ts';
+import { z } from 'zod';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import {
+  defineJob,
+  enqueueJob,
+  implementJob,
+} from '../infrastructure/jobs/defineJob.ts';
+import { listUnreadAlerts } from '../notifications/listUnreadAlerts.ts';
+
+const pushJob = defineJob({
+  name: 'send_push',
+  pool: 'alerts',
+  payloadSchema: z.object({
+    notificationId: z.uuid(),
+    subscriptionId: z.uuid(),
+  }),
+  maxAttempts: 8,
+});
+
+/** One job per device, so that a retry repeats no other device's message. */
+export async function enqueuePushes(
+  context: TenantContext,
+  alerts: (Alert & { userId: string })[],
+): Promise<void> {
+  if (alerts.length === 0) return;
+  const subscriptions = await context.db
+    .selectFrom('pushSubscriptions')
+    .select(['id', 'userId'])
+    .where(
+      'userId',
+      'in',
+      alerts.map((alert) => alert.userId),
+    )
+    .execute();
+  const subscriptionsByUser = Map.groupBy(subscriptions, (row) => row.userId);
+  for (const alert of alerts) {
+    const { notificationId, userId } = alert;
+    for (const { id } of subscriptionsByUser.get(userId) ?? []) {
+      await enqueueJob(
+        context,
+        pushJob,
+        { notificationId, subscriptionId: id },
+        { key: `${notificationId}:${id}`, priority: isAlarm(alert) ? 0 : 1 },
+      );
+    }
+  }
+}
+
+export const pushHandler = implementJob(
+  pushJob,
+  async ({ services: { database, pushSender, logger }, tenantId, payload }) => {
+    const [alert] = await database.runInSystemTransaction(tenantId, (context) =>
+      listUnreadAlerts(context, { ids: [payload.notificationId] }),
+    );
+    if (!alert || alert.isSilenced) return;
+    const subscription = await database.runInAccountTransaction(
+      alert.userId,
+      ({ db }) =>
+        db
+          .selectFrom('pushSubscriptions')
+          .select(['address', 'destination', 'language'])
+          .where('id', '=', payload.subscriptionId)
+          .executeTakeFirst(),
+    );
+    if (!subscription) return;
+    const { address, destination, language } = subscription;
+    const { platform } = destination;
+    if (!pushSender.settings.platforms.includes(platform)) return;
+
+    const message = buildAlertMessage(alert, language);
+    if ((await pushSender.sendPush(destination, message)) === 'sent') return;
+    logger.info({ platform }, 'push destination is unregistered');
+    await database.runInAccountTransaction(alert.userId, ({ db }) =>
+      db
+        .deleteFrom('pushSubscriptions')
+        .where('address', '=', address)
+        .execute(),
+    );
+  },
+);

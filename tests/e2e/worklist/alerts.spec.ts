@@ -1,0 +1,177 @@
+import { allocationRoutes } from '@sagitta/core/allocation/routes.ts';
+import { createTestCase } from '../../../dev/fixtures/cases.ts';
+import { runScheduledChecks } from '../../../dev/fixtures/runScheduledChecks.ts';
+import { createSecondTenant } from '../../../dev/fixtures/tenants.ts';
+import { expect, openApp, test } from '../../support/browserTest.ts';
+import {
+  getButton,
+  getField,
+  signInThroughUi,
+  unlockThroughUi,
+} from '../../support/signIn.ts';
+
+/** Counts the sounds that really start. */
+function countSounds() {
+  const { play } = HTMLMediaElement.prototype;
+  window.soundCount = 0;
+  HTMLMediaElement.prototype.play = async function () {
+    await play.call(this);
+    window.soundCount++;
+  };
+}
+
+/** The headless shell denies notifications whatever the context grants. */
+function stubPermissionPrompt() {
+  let permission = 'default';
+  Object.defineProperty(Notification, 'permission', { get: () => permission });
+  Notification.requestPermission = async () => (permission = 'granted');
+}
+
+/** Runs before the real service worker. */
+function recordNotifications() {
+  self.shownNotifications = [];
+  self.registration.showNotification = async (title, options) =>
+    void self.shownNotifications.push({ title, ...options });
+}
+
+const getSoundCount = (page) => page.evaluate(() => window.soundCount);
+
+/** Resolves once the server has accepted the page's next socket. */
+async function waitForSocket(page) {
+  const socket = await page.waitForEvent('websocket');
+  await socket.waitForEvent('framereceived', ({ payload }) =>
+    payload.startsWith('40'),
+  );
+}
+
+test('sounds and notifies behind the lock without patient data, and a tap opens the case after unlocking @desktop', async ({
+  page,
+  context,
+  tenant,
+}) => {
+  await page.addInitScript(countSounds);
+  await page.addInitScript(stubPermissionPrompt);
+  await context.route('**/service-worker.js', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      body: `(${recordNotifications})();${await response.text()}`,
+    });
+  });
+  await openApp(page, tenant.radiologist, 'notifications');
+  await getButton(page, 'Turn on').click();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await expect(page.getByText('On, only while Sagitta is open')).toBeVisible();
+  await Promise.all([
+    page.waitForResponse('**/auth/lock'),
+    waitForSocket(page),
+    page.getByRole('button', { name: /^Lock now/ }).click(),
+  ]);
+
+  const [worker, statCase] = await Promise.all([
+    context.waitForEvent('serviceworker'),
+    createTestCase(tenant, { priority: 'stat' }),
+  ]);
+  await expect(page.getByRole('alert')).toHaveText(
+    /^Needs your attentionSTAT case waiting\d+:\d\d$/,
+  );
+  await expect.poll(() => getSoundCount(page)).toBe(1);
+  await expect
+    .poll(() => worker.evaluate(() => self.shownNotifications))
+    .toMatchObject([
+      {
+        title: 'STAT case waiting',
+        body: 'Open Sagitta to see the STAT case.',
+        requireInteraction: true,
+      },
+    ]);
+
+  await worker.evaluate(() => {
+    const notification = { ...self.shownNotifications[0], close() {} };
+    // A synthetic click may not focus a window.
+    const waitUntil = (promise) => promise.catch(() => undefined);
+    self.dispatchEvent(
+      Object.assign(new Event('notificationclick'), {
+        notification,
+        waitUntil,
+      }),
+    );
+  });
+  await unlockThroughUi(page);
+  await expect(page).toHaveURL(new RegExp(`/cases/${statCase.id}`));
+  await expect(
+    page.getByRole('tab', { name: 'Alerts', exact: true }),
+  ).toBeVisible();
+});
+
+test("lists another organisation's alert with permission denied, and a tap switches to it @phone", async ({
+  page,
+  server,
+  tenant,
+}) => {
+  const secondTenant = await createSecondTenant(server, tenant.radiologist);
+  await openApp(page, tenant.radiologist, 'notifications');
+  await expect(page.getByText('Nothing needs your attention.')).toBeVisible();
+  const { id } = await createTestCase(secondTenant, {
+    priority: 'urgent',
+    bodyPart: 'Pelvis',
+  });
+
+  await expect(
+    page.getByRole('tab', { name: 'Alerts, 1 unread' }),
+  ).toBeVisible();
+  await page
+    .getByRole('button', { name: /^Urgent case waiting Night Readers/ })
+    .click();
+  await expect(page).toHaveURL(new RegExp(`/cases/${id}`));
+  await expect(
+    page.getByText('CT Pelvis').filter({ visible: true }).first(),
+  ).toBeVisible();
+});
+
+test('is silent where the reader is off duty, and asks before a switch discards typed text @desktop', async ({
+  page,
+  server,
+  tenant,
+}) => {
+  const { radiologist } = tenant;
+  const secondTenant = await createSecondTenant(server, radiologist);
+  await radiologist.api.callRoute(allocationRoutes.setAvailability, {
+    params: { id: radiologist.userId },
+    body: { isAvailable: false, offDutyAt: null },
+  });
+  await page.addInitScript(countSounds);
+  await Promise.all([
+    waitForSocket(page),
+    openApp(page, radiologist, 'settings/profile'),
+  ]);
+  await getField(page, 'Signature name').pressSequentially('Half typed');
+
+  await createTestCase(tenant, { priority: 'stat' });
+  await expect(
+    page.getByRole('tab', { name: 'Alerts, 1 unread' }),
+  ).toBeVisible();
+  await expect(getButton(page, 'View')).toBeHidden();
+  await createTestCase(secondTenant, { priority: 'stat' });
+  await getButton(page, 'View').click();
+  await getButton(page, 'Keep editing').click();
+  await expect(getField(page, 'Signature name')).toHaveValue('Half typed');
+  await expect.poll(() => getSoundCount(page)).toBe(1);
+});
+
+test("opens the case from an admin's e-mail, through the sign-in @desktop", async ({
+  page,
+  server,
+  mailbox,
+  tenant,
+}) => {
+  const { id } = await createTestCase(tenant, { priority: 'stat' });
+  server.clock.advanceClock(10 * 60_000);
+  await runScheduledChecks(server, tenant);
+  const findMail = () => mailbox.messages.find(({ text }) => text.includes(id));
+  await expect.poll(findMail).toBeDefined();
+
+  await page.goto(/http\S+/.exec(findMail().text)[0]);
+  await signInThroughUi(page, mailbox, tenant.admin.email);
+  await expect(page).toHaveURL(new RegExp(`/cases/${id}`));
+});
