@@ -4,7 +4,7 @@ import type {
   ServerEventPayloads,
   ServerEvents,
 } from '@sagitta/core/api/realtimeEvents.ts';
-import type { Query } from '@tanstack/react-query';
+import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { io, type Socket } from 'socket.io-client';
 import { useSessionStore } from '../store/sessionStore.ts';
@@ -112,6 +112,15 @@ function openConnection(token: string, tenantId: string | null): () => void {
     );
   }
 
+  /** Skips the rest of the backoff when the network or the user returns. */
+  function reconnectNow(isAvailable: boolean): void {
+    if (!isAvailable || socket.connected) return;
+    clearTimeout(reconnectTimer);
+    socket.disconnect().connect();
+  }
+
+  const unsubscribeOnline = onlineManager.subscribe(reconnectNow);
+  const unsubscribeFocus = focusManager.subscribe(reconnectNow);
   socket.onAny(handleServerEvent);
   socket.onAny((eventName: ServerEventName, payload: unknown) => {
     for (const listener of eventListeners) listener(eventName, payload);
@@ -129,6 +138,8 @@ function openConnection(token: string, tenantId: string | null): () => void {
   socket.on('disconnect', handleConnectionEnd);
   socket.on('connect_error', handleConnectionEnd);
   return () => {
+    unsubscribeOnline();
+    unsubscribeFocus();
     clearTimeout(reconnectTimer);
     tenantSocket = undefined;
     socket.off().close();

@@ -1,3 +1,4 @@
+import { reportPdfRoutes } from '@sagitta/core/reports/pdfRoutes.ts';
 import { randomUUID } from 'node:crypto';
 import { auditRoutes } from '@sagitta/core/audit/routes.ts';
 import { criticalResultRoutes } from '@sagitta/core/criticalResults/routes.ts';
@@ -23,6 +24,7 @@ import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 import { startFixtureServer } from '../../../dev/startFixtureServer.ts';
 import { test as apiTest, expect } from '../../support/apiTest.ts';
 import { listUnreadRecipients } from '../../support/listUnreadRecipients.ts';
+import { readPdfPages } from '../../support/readPdf.ts';
 
 const MINUTE_MS = 60_000;
 
@@ -294,4 +296,36 @@ test('alerts again when the case moves to another patient', async ({
   expect(await listPending(tenant.staff)).toMatchObject([
     { id, caseContact: { patient: { id: patientId } } },
   ]);
+});
+
+test("prints who was told, when and how in the report's PDF", async ({
+  server,
+  tenant,
+  caseId,
+}) => {
+  const { radiologist, staff } = tenant;
+  const year = server.clock.now().getUTCFullYear() + 1;
+  server.clock.setTime(`${year}-07-01T09:00:00Z`);
+  await advanceMinutes(server, tenant, 0);
+  const { id } = await flagTestResult(radiologist, caseId);
+  await advanceMinutes(server, tenant, 5);
+  await acknowledgeTestResult(staff, id);
+  await recordTestCall(staff, id, {
+    recipientName: 'Dr Hale',
+    calledAt: `${year}-07-01T09:03:00Z`,
+  });
+  await signTestReport(radiologist, caseId, { hasChangedFindings: true });
+
+  const response = await staff.api.fetchRoute(reportPdfRoutes.exportReportPdf, {
+    params: { id: caseId },
+  });
+  const [text] = await readPdfPages(await response.bytes());
+  expect(text).toContain(TEST_FINDING);
+  expect(text).toContain(
+    `1 July ${year} at 10:03:00 BST · Dr Hale was told by phone, recorded by Tom Ellery`,
+  );
+  expect(text).toMatch(
+    /10:05:\d\d BST · Tom Ellery acknowledged it in the app/,
+  );
+  expect(text).toMatch(/Version 1 of the report changes.*Not acknowledged/s);
 });

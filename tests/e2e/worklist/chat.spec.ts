@@ -127,10 +127,10 @@ test('fetches more than a page of missed messages after a reconnect @phone', asy
   tenant,
 }) => {
   const { id } = await createTestCase(tenant);
-  let isSocketBlocked = false;
+  const outage = Promise.withResolvers();
   let openSocket;
-  await page.routeWebSocket(/socket\.io/, (socket) => {
-    if (isSocketBlocked) return socket.close();
+  await page.routeWebSocket(/socket\.io/, async (socket) => {
+    if (openSocket) await outage.promise;
     socket.connectToServer();
     openSocket = socket;
   });
@@ -140,11 +140,10 @@ test('fetches more than a page of missed messages after a reconnect @phone', asy
   await sendTestMessage(tenant.radiologist, id, texts[0]);
   await expect(getMessages(page)).toHaveCount(1);
 
-  isSocketBlocked = true;
   await openSocket.close();
   for (const text of texts.slice(1))
     await sendTestMessage(tenant.radiologist, id, text);
-  isSocketBlocked = false;
+  outage.resolve();
   await expect(page.getByText('Message 55.')).toBeInViewport();
 
   // What the keyboard leaves of the screen.

@@ -5,7 +5,7 @@ import { contentWidths } from '../../constants/tokens.ts';
 import { Button } from '../Button.tsx';
 import { Dialog } from '../Dialog.tsx';
 import { FormLocationField } from '../fields/LocationField.tsx';
-import { confirmDiscard } from '../forms/useUnsavedChangesGuard.ts';
+import { useGuardedDismiss } from '../forms/useUnsavedChangesGuard.ts';
 import {
   PatientContactFields,
   PatientIdentityFields,
@@ -29,16 +29,13 @@ export function RegistrationDialog({
   const { t } = useTranslation();
   const { form, recordId, hasChanges, submitForm, conflictDialog } =
     usePatientForm(undefined, locationId, onSelect);
-
-  async function confirmAndDismiss(): Promise<void> {
-    if (!hasChanges || (await confirmDiscard())) onDismiss();
-  }
+  const dismissDialog = useGuardedDismiss(hasChanges, onDismiss);
 
   return (
     <Dialog
       title={t('patients.new')}
       maxWidth={contentWidths.form}
-      onDismiss={() => void confirmAndDismiss()}>
+      onDismiss={dismissDialog}>
       {!locationId && <FormLocationField form={form} name="locationId" />}
       <PatientIdentityFields
         form={form}

@@ -48,6 +48,7 @@ export function CaseOverview({ caseDetail }: { caseDetail: Case }): ReactNode {
           />
         </Card>
       )}
+      {hasImages && <FlagResultButton caseDetail={caseDetail} />}
       {(status === 'preliminary' || status === 'final') && (
         <Section title={t('case.panels.report')}>
           <SignedReport caseId={caseId} />
@@ -72,7 +73,6 @@ export function CaseOverview({ caseDetail }: { caseDetail: Case }): ReactNode {
           <PriorList caseDetail={caseDetail} onCompare={openViewer} />
         </Section>
       )}
-      {hasImages && <FlagResultButton caseDetail={caseDetail} />}
       <ChatCard caseId={caseId} />
       <PatientCard caseDetail={caseDetail} />
       <StudyCard caseDetail={caseDetail} />

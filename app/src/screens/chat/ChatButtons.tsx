@@ -42,7 +42,8 @@ export function DiscussFrameButton({ caseId }: { caseId: string }): ReactNode {
       icon={MessageCirclePlus}
       label={t('chat.discussImage')}
       onPress={() =>
-        attachCurrentFrame(caseId) && navigation.navigate('Chat', { caseId })
+        attachCurrentFrame(caseId) &&
+        navigation.navigate('Chat', { caseId }, { pop: true })
       }
     />
   );

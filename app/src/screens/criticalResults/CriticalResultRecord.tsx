@@ -1,5 +1,5 @@
+import { listResultEvents } from '@sagitta/core/criticalResults/listResultEvents.ts';
 import type { CriticalResult } from '@sagitta/core/criticalResults/schemas.ts';
-import type { LucideIcon } from 'lucide-react-native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Phone from 'lucide-react-native/icons/phone';
@@ -12,18 +12,18 @@ import { Card } from '../../components/Card.tsx';
 import { Chip } from '../../components/Chip.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
 import { Text } from '../../components/Text.tsx';
-import { useTheme, type Tone } from '../../constants/theme.ts';
+import { useTheme } from '../../constants/theme.ts';
 import { radii, spacing } from '../../constants/tokens.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 import { describeForeignZone } from '../../utils/zoneLabels.ts';
 
-interface ResultEvent {
-  icon: LucideIcon;
-  tone: Tone;
-  label: string;
-  at: string;
-}
+const EVENT_ICONS = {
+  flagged: { Icon: Siren, tone: 'error' },
+  escalated: { Icon: TriangleAlert, tone: 'warning' },
+  app: { Icon: CircleCheck, tone: 'success' },
+  phone: { Icon: Phone, tone: 'success' },
+} as const;
 
 export function ResultStatusChip({
   result,
@@ -52,43 +52,8 @@ export function CriticalResultRecord({
 }): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { kind, finding, reportVersion, authorName, createdAt, escalatedAt } =
-    result;
+  const { kind, finding, reportVersion } = result;
   const title = t(`criticalResults.kinds.${kind}`);
-  const events: ResultEvent[] = [
-    {
-      icon: Siren,
-      tone: 'error',
-      label: t('criticalResults.flaggedBy', { authorName }),
-      at: createdAt,
-    },
-  ];
-  if (escalatedAt) {
-    events.push({
-      icon: TriangleAlert,
-      tone: 'warning',
-      label: t('criticalResults.escalated'),
-      at: escalatedAt,
-    });
-  }
-  for (const {
-    method,
-    recipientName,
-    recorderName,
-    communicatedAt,
-  } of result.communications) {
-    const label = t(`criticalResults.told.${method}`, {
-      recipientName,
-      recorderName,
-    });
-    events.push({
-      icon: method === 'phone' ? Phone : CircleCheck,
-      tone: 'success',
-      label,
-      at: communicatedAt,
-    });
-  }
-  events.sort((a, b) => Date.parse(a.at) - Date.parse(b.at));
 
   return (
     <Card
@@ -107,20 +72,30 @@ export function CriticalResultRecord({
       <Text selectable variant="bodyStrong">
         {finding || t('criticalResults.changedInVersion', { reportVersion })}
       </Text>
-      {events.map(({ icon: Icon, tone, label, at }, index) => (
-        <Row key={index} align="flex-start">
-          <Icon size={16} color={theme.text[tone]} style={styles.icon} />
-          <Column grows>
-            <Text variant="caption">{label}</Text>
-            <Text variant="small" color="secondary">
-              {joinLabels(
-                formatDateTime(at, timeZone),
-                describeForeignZone(timeZone, at),
-              )}
-            </Text>
-          </Column>
-        </Row>
-      ))}
+      {listResultEvents(result).map(
+        ({ kind: eventKind, at, name, recorderName }, index) => {
+          const { Icon, tone } = EVENT_ICONS[eventKind];
+          return (
+            <Row key={index} align="flex-start">
+              <Icon size={16} color={theme.text[tone]} style={styles.icon} />
+              <Column grows>
+                <Text variant="caption">
+                  {t(`criticalResults.events.${eventKind}`, {
+                    name,
+                    recorderName,
+                  })}
+                </Text>
+                <Text variant="small" color="secondary">
+                  {joinLabels(
+                    formatDateTime(at, timeZone),
+                    describeForeignZone(timeZone, at),
+                  )}
+                </Text>
+              </Column>
+            </Row>
+          );
+        },
+      )}
     </Card>
   );
 }

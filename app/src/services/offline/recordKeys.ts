@@ -2,8 +2,10 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import type { RouteDefinition } from '@sagitta/core/api/defineRoute.ts';
 import { caseRoutes } from '@sagitta/core/cases/routes.ts';
+import { criticalResultRoutes } from '@sagitta/core/criticalResults/routes.ts';
 import { dashboardRoutes } from '@sagitta/core/dashboard/routes.ts';
 import { insightRoutes } from '@sagitta/core/insights/routes.ts';
+import { messageRoutes } from '@sagitta/core/messages/routes.ts';
 import { reportRoutes } from '@sagitta/core/reports/routes.ts';
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
@@ -22,6 +24,8 @@ const CASE_ROUTES = [
   caseRoutes.listPriorCases,
   reportRoutes.getSignedReport,
   insightRoutes.getInsight,
+  messageRoutes.listMessages,
+  criticalResultRoutes.listCriticalResults,
 ];
 
 /** See buildQueryKey. */

@@ -15,6 +15,8 @@ import { REALTIME_CHANNEL, type RealtimeCommand } from './publish.ts';
 import { rooms } from './rooms.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
+/** A session also locks through inactivity alone, which publishes nothing. */
+const REAUTHORIZATION_INTERVAL_MS = 60_000;
 
 /** Disposing of the result closes `httpServer` too. */
 export async function startRealtimeServer(
@@ -86,15 +88,26 @@ function listRoomNames({ session, member }: Caller): string[] {
 function handleConnection(services: Services, socket: CallerSocket): void {
   const { session, member } = socket.data;
   const closeSocket = (): unknown => socket.disconnect(true);
+  function reauthorizeSocket(): void {
+    authorizeSocket(services, socket).then((caller) => {
+      if (!isDeepStrictEqual(caller.member, member)) closeSocket();
+    }, closeSocket);
+  }
+
   void socket.join(listRoomNames(socket.data));
   // Access that changed during the handshake found no socket in these rooms to close.
-  authorizeSocket(services, socket).then((caller) => {
-    if (!isDeepStrictEqual(caller.member, member)) closeSocket();
-  }, closeSocket);
+  reauthorizeSocket();
+  const reauthorizationTimer = setInterval(
+    reauthorizeSocket,
+    REAUTHORIZATION_INTERVAL_MS,
+  );
   const expiryTimer = setTimeout(
     closeSocket,
     Date.parse(session.expiresAt) - services.clock.now().getTime(),
   );
-  socket.on('disconnect', () => clearTimeout(expiryTimer));
+  socket.on('disconnect', () => {
+    clearTimeout(expiryTimer);
+    clearInterval(reauthorizationTimer);
+  });
   handleCaseRoomRequests(services, socket);
 }

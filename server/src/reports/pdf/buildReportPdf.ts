@@ -14,6 +14,7 @@ import {
 } from '../../infrastructure/pdf/pdfDocument.ts';
 import { PDF_COLORS, pdfStyles } from '../../infrastructure/pdf/pdfStyles.ts';
 import { buildBodyNodes, buildCallout } from './buildBodyNodes.ts';
+import { buildCriticalResultNode } from './buildCriticalResultNode.ts';
 import type { RenderedKeyImage } from './renderKeyImages.ts';
 import type { ReportExport } from './reportExport.ts';
 import { REPORT_TEXTS, type ReportTexts } from './reportTexts.ts';
@@ -215,6 +216,9 @@ export function buildReportPdf(
       ),
       ...buildBodyNodes(parseReportHtml(report.bodyHtml), texts),
       buildSignature(styles.signature, report.signerName, report.signedAt),
+      ...report.criticalResults.map((result) =>
+        buildCriticalResultNode(result, language, timeFormat),
+      ),
       ...buildKeyImageNodes(
         keyImages,
         report.keyImages.length - keyImages.length,

@@ -9,7 +9,7 @@ import { Button } from '../../../components/Button.tsx';
 import { Dialog } from '../../../components/Dialog.tsx';
 import { FormTextField } from '../../../components/forms/FormFields.tsx';
 import { useSubmit } from '../../../components/forms/useSubmit.ts';
-import { confirmDiscard } from '../../../components/forms/useUnsavedChangesGuard.ts';
+import { useGuardedDismiss } from '../../../components/forms/useUnsavedChangesGuard.ts';
 import { useZodForm } from '../../../components/forms/useZodForm.ts';
 import {
   useDeleteMacroMutation,
@@ -36,9 +36,7 @@ export function MacroDialog({
     saveMutation.mutateAsync({ params: { id }, body }).then(onDismiss),
   );
 
-  async function dismissDialog(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onDismiss();
-  }
+  const dismissDialog = useGuardedDismiss(isDirty, onDismiss);
 
   async function deleteMacro(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -60,7 +58,7 @@ export function MacroDialog({
       }
       icon={Zap}
       maxWidth={480}
-      onDismiss={() => void dismissDialog()}>
+      onDismiss={dismissDialog}>
       <FormTextField
         control={form.control}
         name="shortcut"
