@@ -2,11 +2,11 @@ import { systemRoutes } from '@sagitta/core/system/routes.ts';
 import { MAX_OMITTED_FILES_PER_REQUEST } from '@sagitta/core/uploads/limits.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import { chooseTransportEncoding } from '@sagitta/core/uploads/transport.ts';
-import createLimit from 'p-limit';
 import { ApiError } from '../../services/api/ApiError.ts';
 import { callApi } from '../../services/api/client.ts';
 import { useSessionStore } from '../../store/sessionStore.ts';
 import type { CaseTransport, UploadTarget } from '../queue/types.ts';
+import { ConnectionScheduler } from './ConnectionScheduler.ts';
 import { prepareBody } from './prepareBody';
 import { sendBody } from './sendBody.ts';
 
@@ -16,7 +16,7 @@ const LIST_TIMEOUT_MS = 120_000;
 const OMISSION_BATCH_SIZE = MAX_OMITTED_FILES_PER_REQUEST / 4;
 
 /** A browser opens six HTTP/1.1 connections to a host. One stays free for the rest of the app. */
-const runWithConnection = createLimit(5);
+const scheduler = new ConnectionScheduler(5);
 
 /** Every call names the tenant that the upload started in, whichever the user is in by then. */
 export function createCaseTransport({
@@ -41,12 +41,15 @@ export function createCaseTransport({
       try {
         return storedHashes.includes(body.sha256)
           ? { uploadStatus: 'duplicate', reason: null, isWithheld: false }
-          : await runWithConnection(() =>
-              sendBody(uploadRoutes.uploadFile, { params }, body, {
-                ...options,
-                tenantId,
-                fileName: file.name,
-              }),
+          : await scheduler.runTransfer(
+              (onProgress) =>
+                sendBody(uploadRoutes.uploadFile, { params }, body, {
+                  signal: options.signal,
+                  onProgress,
+                  tenantId,
+                  fileName: file.name,
+                }),
+              options.onProgress,
             );
       } finally {
         body.releaseBody?.();
