@@ -57,6 +57,7 @@ export function Button({
 
   return (
     <Touchable
+      actionKey={label}
       aria-busy={isBusy}
       onPress={isBusy ? undefined : onPress}
       style={[

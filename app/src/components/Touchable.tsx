@@ -1,4 +1,4 @@
-import { useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import { useId, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -9,6 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from '../constants/theme.ts';
+import { detectDoubleTap } from '../services/platform/detectDoubleTap';
 import { playHaptic, type HapticEffect } from '../services/platform/haptics.ts';
 
 export interface TouchableProps extends Omit<
@@ -22,7 +23,11 @@ export interface TouchableProps extends Omit<
   /** Replaces the default background under the mouse. */
   hoverStyle?: StyleProp<ViewStyle>;
   haptic?: HapticEffect;
+  /** Identifies what a press does, for a control whose action can change. */
+  actionKey?: string;
 }
+
+let previousActionKey: string | undefined;
 
 /** The base of every control: a role, and hover, pressed, disabled and haptic feedback. */
 export function Touchable({
@@ -30,16 +35,23 @@ export function Touchable({
   style,
   hoverStyle,
   haptic = 'press',
+  actionKey,
   ...props
 }: TouchableProps): ReactNode {
   const theme = useTheme();
+  const controlId = useId();
   const [isHovered, setIsHovered] = useState(false);
   return (
     <Pressable
       role="button"
       onHoverIn={() => setIsHovered(true)}
       onHoverOut={() => setIsHovered(false)}
-      onPress={() => {
+      onPress={(event) => {
+        const currentKey = actionKey ?? props['aria-label'] ?? controlId;
+        const isOtherAction = currentKey !== previousActionKey;
+        previousActionKey = currentKey;
+        // The first tap replaced its control, as Save does with Issue invoice.
+        if (detectDoubleTap(event) && isOtherAction) return;
         playHaptic(haptic);
         onPress?.();
       }}

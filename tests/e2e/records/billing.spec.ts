@@ -120,3 +120,24 @@ test(
     expect(items).toMatchObject([{ number: 'INV-NG-00001', total: '66.00' }]);
   },
 );
+
+test(
+  'ignores the second click of a double click when Issue invoice has replaced Save',
+  { tag: '@desktop' },
+  async ({ page, tenant }) => {
+    const { visitId } = await createTestInvoice(tenant);
+    await openApp(page, tenant.staff, `invoices/form?visitId=${visitId}`);
+    await pressButton(page, 'Save');
+    await page.getByRole('button', { name: 'Issue invoice' }).hover();
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+    await pressButton(page, 'Void invoice');
+    await pressButton(page.getByRole('dialog'), 'Void invoice');
+    await expect(page.getByText('This invoice is locked')).toBeVisible();
+    const { items } = await tenant.staff.api.callRoute(
+      billingRoutes.listInvoices,
+      { query: { visitId } },
+    );
+    expect(items.map(({ number }) => number)).toEqual([null, null]);
+  },
+);
