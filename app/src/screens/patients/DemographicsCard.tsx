@@ -18,7 +18,7 @@ export function DemographicsCard({ patient }: { patient: Patient }): ReactNode {
   const [locationId = ''] = patient.locationIds;
   const timezone = useLocation(locationId)?.timezone ?? 'UTC';
   const today = getZonedDate(useCurrentTime(), timezone);
-  const { birthDate, sex, mrn, externalId, phone, email, notes } =
+  const { firstName, lastName, birthDate, sex, mrn, externalId, phone, email, notes } =
     describePatientValues({
       ...buildPatientValues(patient, locationId),
       externalId: patient.identifiers.map((row) => row.externalId).join(', '),
@@ -29,7 +29,7 @@ export function DemographicsCard({ patient }: { patient: Patient }): ReactNode {
   };
   return (
     <Card>
-      <DetailList details={[birthDate, age, sex, mrn, externalId, phone]} />
+      <DetailList details={[firstName, lastName, birthDate, age, sex, mrn, externalId, phone]} />
       <LongDetail {...email} />
       <LongDetail {...notes} />
     </Card>
