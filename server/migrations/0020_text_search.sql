@@ -9,7 +9,10 @@ CREATE EXTENSION IF NOT EXISTS unaccent;
 CREATE FUNCTION fold_search_text(source text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN translate(
-  lower(unaccent('unaccent'::regdictionary, normalize(source, NFKD)) COLLATE "und-x-icu"),
+  lower(unaccent('unaccent'::regdictionary,
+    -- unaccent keeps Hebrew points, Arabic vowel and hamza marks, and the tatweel.
+    regexp_replace(normalize(source, NFKD), '[\u05b0-\u05bd\u05c1\u05c2\u05c7\u0640\u064b-\u065f\u0670]', '', 'g')
+  ) COLLATE "und-x-icu"),
   -- Final sigma becomes sigma. Zero-width characters and direction marks are removed.
   U&'\03C2\00AD\200B\200C\200D\200E\200F\202A\202C\FEFF', U&'\03C3'
 ) COLLATE "default";
@@ -18,12 +21,13 @@ CREATE FUNCTION escape_like_pattern(source text) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN regexp_replace(source, '[\\%_]', '\\\&', 'g');
 
--- The folded words of query, longest first.
+-- The folded words of query, longest first, without the full stop of an initial or title.
 CREATE FUNCTION split_search_terms(query text) RETURNS text[]
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 BEGIN
   RETURN ARRAY(
-    SELECT term FROM regexp_split_to_table(public.fold_search_text(query), '[\s,^]+') AS term
+    SELECT term FROM regexp_split_to_table(public.fold_search_text(query),
+      '(?<=[^\s.\d])\.([\s,]+|$)|[\s,^·]+') AS term
     WHERE term <> '' ORDER BY char_length(term) DESC, term);
 END
 $$;

@@ -36,7 +36,8 @@ COMMENT ON COLUMN invoices.status IS '@type InvoiceStatus from billing/status.ts
 COMMENT ON COLUMN invoices.lines IS '@type InvoiceLine[] from billing/schemas.ts';
 COMMENT ON COLUMN invoices.issued_parties IS '@type InvoiceParties from billing/schemas.ts';
 COMMENT ON COLUMN invoices.payment_method IS '@type PaymentMethod from billing/schemas.ts';
-CREATE INDEX ON invoices (tenant_id, location_id, status, date, dated_at, id) INCLUDE (currency, total);
+CREATE INDEX ON invoices (tenant_id, location_id, status, date, dated_at, id)
+  INCLUDE (currency, total, patient_id);
 CREATE INDEX ON invoices (tenant_id, patient_id, dated_at, id);
 CREATE INDEX ON invoices (tenant_id, visit_id);
 CREATE INDEX ON invoices USING gin (tenant_id, search_text gin_trgm_ops) WITH (fastupdate = off);

@@ -94,7 +94,7 @@ async function buildTextCondition(
   query: string,
 ): Promise<RawBuilder<boolean>> {
   const selectPatientIds = (maxCount: number | null): RawBuilder<unknown> =>
-    sql`SELECT id FROM match_patients(build_name_patterns(${query}), NULL, ${maxCount})`;
+    sql`SELECT id FROM match_patients(${query}, NULL, ${maxCount})`;
   const { invoiceIds, patientIds } = await db
     .selectNoFrom([
       sql<

@@ -56,12 +56,11 @@ export async function buildPatientCondition(
   patientIdColumn: string,
   query: string,
 ): Promise<RawBuilder<boolean>> {
-  const patterns = sql`build_name_patterns(${query})`;
   const { rows } = await sql<{ id: string }>`
-    SELECT id FROM match_patients(${patterns}, NULL, ${MAX_LOOKUP_COUNT + 1})`.execute(
+    SELECT id FROM match_patients(${query}, NULL, ${MAX_LOOKUP_COUNT + 1})`.execute(
     db,
   );
   return rows.length > MAX_LOOKUP_COUNT
-    ? sql`patients.search_text LIKE ALL (${patterns})`
+    ? sql`patients.search_text LIKE ALL (build_name_patterns(${query}))`
     : sql`${sql.ref(patientIdColumn)} = ANY (${rows.map((row) => row.id)}::uuid[])`;
 }
