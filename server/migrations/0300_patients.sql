@@ -3,16 +3,17 @@
 CREATE FUNCTION fold_mrn(mrn text) RETURNS text LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN lower(normalize(btrim(mrn), NFKC) COLLATE "und-x-icu") COLLATE "default";
 
--- Each word follows a space. "O'Neil-Smith" is also found as "oneil smith", and an
--- East Asian name as it is written: family name first, without a space. The
--- length limit keeps the text within a B-tree row.
+-- Each word follows a space. "O'Neil-Smith" is also found as "oneil smith", NG-0012
+-- as ng0012, and an East Asian name as it is written: family name first, without
+-- a space. The length limit keeps the text within a B-tree row.
 CREATE FUNCTION build_patient_search_text(mrn text, first_name text, last_name text) RETURNS text
 LANGUAGE plpgsql IMMUTABLE PARALLEL SAFE AS $$
 DECLARE
+  folded_mrn text := public.fold_search_text(mrn);
   full_name text := public.fold_search_text(' ' || last_name || ' ' || first_name);
 BEGIN
   RETURN left(
-    ' ' || public.fold_search_text(mrn) || full_name || CASE
+    ' ' || concat_ws(' ', folded_mrn, nullif(translate(folded_mrn, '-/. ', ''), folded_mrn)) || full_name || CASE
       WHEN full_name ~ '[\u1100-\u11ff\u3040-\u9fff]' THEN ' ' || replace(full_name, ' ', '')
       WHEN full_name ~ '[-'']' THEN translate(full_name, '-''', ' ')
       ELSE ''
@@ -117,12 +118,26 @@ CREATE POLICY member_update ON patients FOR UPDATE TO sagitta_member
   USING (tenant_id = (SELECT get_member_tenant_id())
     AND location_ids && (SELECT get_record_location_ids()));
 
--- A policy can't compare a row with its old version. Only an admin adds a location,
--- and no member removes one, because that location's records depend on it.
+-- Reads tables of later migrations, under the caller's policies. An invoice implies a visit.
+CREATE FUNCTION list_patient_record_locations(given_patient_id uuid) RETURNS uuid[]
+LANGUAGE plpgsql STABLE SET search_path = public, pg_temp AS $$
+BEGIN
+  RETURN ARRAY(
+    SELECT DISTINCT location_id FROM (
+      SELECT tenant_id, patient_id, location_id FROM visits
+      UNION ALL SELECT tenant_id, patient_id, location_id FROM appointments
+      UNION ALL SELECT tenant_id, patient_id, location_id FROM cases) records
+    WHERE tenant_id = get_current_tenant_id() AND patient_id = given_patient_id);
+END
+$$;
+
+-- A policy can't compare a row with its old version. Only an admin changes the
+-- locations, and never removes one whose records depend on the patient.
 CREATE TRIGGER admin_extends_locations BEFORE UPDATE OF location_ids ON patients FOR EACH ROW
   WHEN (current_user = 'sagitta_member' AND NEW.location_ids <> OLD.location_ids AND NOT (
     get_member_role() = 'admin'
-    AND NEW.location_ids @> OLD.location_ids AND NEW.location_ids <@ get_member_location_ids()))
+    AND NEW.location_ids @> list_patient_record_locations(OLD.id)
+    AND NEW.location_ids <@ get_member_location_ids()))
   EXECUTE FUNCTION reject_modification();
 
 GRANT SELECT, INSERT, DELETE ON patient_identifiers TO sagitta_member;

@@ -1,4 +1,10 @@
-import { useId, useState, type ComponentRef, type ReactNode, type Ref } from 'react';
+import {
+  useId,
+  useState,
+  type ComponentRef,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   Platform,
   Pressable,

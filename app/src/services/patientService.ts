@@ -111,3 +111,9 @@ export function useUpdatePatientMutation(): ApiMutation<
 export function useLinkPatientMutation(): ApiMutation<Routes['linkPatient']> {
   return useApiMutation(patientRoutes.linkPatient, MUTATION_OPTIONS);
 }
+
+export function useUnlinkPatientMutation(): ApiMutation<
+  Routes['unlinkPatient']
+> {
+  return useApiMutation(patientRoutes.unlinkPatient, MUTATION_OPTIONS);
+}

@@ -33,6 +33,7 @@ export const AUDIT_ACTIONS = [
   'patient_created',
   'patient_updated',
   'patient_linked',
+  'patient_unlinked',
   'visit_created',
   'visit_updated',
   'order_updated',

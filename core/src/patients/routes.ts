@@ -90,4 +90,12 @@ export const patientRoutes = {
     body: z.object({ locationId: idSchema }),
     response: patientSchema,
   }),
+  unlinkPatient: defineRoute({
+    method: 'DELETE',
+    path: '/patients/:id/locations/:locationId',
+    summary: 'Unlink a patient from a location that has no records of them',
+    access: 'patients:link',
+    params: idParamsSchema.extend({ locationId: idSchema }),
+    response: patientSchema,
+  }),
 };

@@ -4,6 +4,7 @@ import { createSinglePage } from '../infrastructure/database/pagination.ts';
 import { implementTenantRoute } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
 import { createPatient } from './createPatient.ts';
+import { linkPatient, unlinkPatient } from './patientLinks.ts';
 import {
   findDuplicatePatients,
   getPatient,
@@ -11,7 +12,7 @@ import {
 } from './patientQueries.ts';
 import { listTimeline } from './recordEntries.ts';
 import { searchPatients } from './searchPatients.ts';
-import { linkPatient, updatePatient } from './updatePatient.ts';
+import { updatePatient } from './updatePatient.ts';
 
 export const patientModule: DomainModule = {
   routes: [
@@ -51,6 +52,9 @@ export const patientModule: DomainModule = {
       patientRoutes.linkPatient,
       (context, { params, body }) =>
         linkPatient(context, params.id, body.locationId),
+    ),
+    implementTenantRoute(patientRoutes.unlinkPatient, (context, { params }) =>
+      unlinkPatient(context, params.id, params.locationId),
     ),
     implementTenantRoute(
       patientRoutes.listTimeline,

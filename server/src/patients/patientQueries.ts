@@ -57,7 +57,7 @@ export async function getPatient(
   return requireRow(patient, 'patient');
 }
 
-/** For a record that is about to be written at `locationId`. */
+/** For a record that is about to be written at `locationId`. The lock delays an unlinking. */
 export async function requirePatientAtLocation(
   { db, tenantId }: TenantContext,
   patientId: string,
@@ -68,6 +68,7 @@ export async function requirePatientAtLocation(
     .select('locationIds')
     .where('tenantId', '=', tenantId)
     .where('id', '=', patientId)
+    .forKeyShare()
     .executeTakeFirst();
   if (!requireRow(patient, 'patient').locationIds.includes(locationId)) {
     throw createFieldError('locationId', 'patient_not_at_location');

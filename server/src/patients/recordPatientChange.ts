@@ -8,7 +8,11 @@ import { publishLocationEvent } from '../infrastructure/realtime/publish.ts';
 /** Writes the audit event and tells the clients at the patient's locations. */
 export async function recordPatientChange(
   context: MemberContext,
-  action: 'patient_created' | 'patient_updated' | 'patient_linked',
+  action:
+    | 'patient_created'
+    | 'patient_updated'
+    | 'patient_linked'
+    | 'patient_unlinked',
   { id: patientId, locationIds }: { id: string; locationIds: string[] },
   details?: AuditSubject['details'],
 ): Promise<void> {

@@ -106,28 +106,3 @@ export async function updatePatient(
   await publishOpenCases(context, patientId);
   return getPatient(context, patientId);
 }
-
-/** For an admin, who sees all of the patient's locations. */
-export async function linkPatient(
-  context: MemberContext,
-  patientId: string,
-  locationId: string,
-): Promise<Patient> {
-  const { locationIds } = await lockPatient(context, patientId);
-  await getLocation(context, locationId);
-  if (!locationIds.includes(locationId)) {
-    await context.db
-      .updateTable('patients')
-      .set({ locationIds: [...locationIds, locationId] })
-      .where('tenantId', '=', context.tenantId)
-      .where('id', '=', patientId)
-      .execute();
-    await recordPatientChange(
-      context,
-      'patient_linked',
-      { id: patientId, locationIds: [locationId] },
-      { locationId },
-    );
-  }
-  return getPatient(context, patientId);
-}

@@ -1,6 +1,7 @@
 import { patientRoutes } from '@sagitta/core/patients/routes.ts';
 import { searchRoutes } from '@sagitta/core/search/routes.ts';
 import { visitRoutes } from '@sagitta/core/visits/routes.ts';
+import { createTestAppointment } from '../../../dev/fixtures/appointments.ts';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import {
   createTestPatient,
@@ -15,6 +16,11 @@ const linkPatient = (tenant, patient) =>
   tenant.admin.api.callRoute(patientRoutes.linkPatient, {
     params: patient,
     body: { locationId: tenant.otherLocation.id },
+  });
+
+const unlinkPatient = (tenant, { id }, location) =>
+  tenant.admin.api.callRoute(patientRoutes.unlinkPatient, {
+    params: { id, locationId: location.id },
   });
 
 test("reveals nothing of another centre's patient through the MRN error", async ({
@@ -125,11 +131,63 @@ test("leaves the first centre's ID alone when the second edits its own", async (
   ]);
 });
 
-test('lets only an admin extend location_ids in the database, and nobody reduce them', async ({
+test("unlinks a patient with the centre's ID, but not from the last location", async ({
+  tenant,
+}) => {
+  const patient = await createTestPatient(tenant, { externalId: 'P1' });
+  await linkPatient(tenant, patient);
+  expect(await unlinkPatient(tenant, patient, tenant.location)).toMatchObject({
+    locationIds: [tenant.otherLocation.id],
+    identifiers: [],
+  });
+  await expect(
+    tenant.staff.api.callRoute(patientRoutes.getPatient, { params: patient }),
+  ).rejects.toMatchObject({ status: 404 });
+  await expect(
+    unlinkPatient(tenant, patient, tenant.otherLocation),
+  ).rejects.toMatchObject({ code: 'patient_location_in_use' });
+});
+
+test('refuses to unlink a location that has a record of the patient', async ({
+  tenant,
+}) => {
+  for (const createRecord of [
+    createTestAppointment,
+    createTestCase,
+    createTestVisit,
+  ]) {
+    const patient = await createTestPatient(tenant);
+    await linkPatient(tenant, patient);
+    await createRecord(tenant, { patientId: patient.id });
+    await expect(
+      unlinkPatient(tenant, patient, tenant.location),
+    ).rejects.toMatchObject({ code: 'patient_location_in_use' });
+  }
+});
+
+test('accepts only one of a simultaneous visit and unlinking', async ({
+  tenant,
+}) => {
+  const { doctorId } = await createTestVisit(tenant);
+  for (let runIndex = 0; runIndex < 5; runIndex++) {
+    const patient = await createTestPatient(tenant);
+    await linkPatient(tenant, patient);
+    const results = await Promise.allSettled([
+      createTestVisit(tenant, { patientId: patient.id, doctorId }),
+      unlinkPatient(tenant, patient, tenant.location),
+    ]);
+    expect(results.map(({ status }) => status).toSorted()).toEqual([
+      'fulfilled',
+      'rejected',
+    ]);
+  }
+});
+
+test('lets only an admin change location_ids in the database, and keeps a location with records', async ({
   server,
   tenant,
 }) => {
-  await createTestPatient(tenant);
+  await createTestVisit(tenant);
   const { tenantId, location, otherLocation } = tenant;
   const setLocationIds = ({ userId }, locationIds) =>
     server.services.database.runInTenantTransaction(

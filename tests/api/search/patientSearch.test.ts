@@ -25,6 +25,8 @@ test('matches names, MRNs, IDs and phone numbers as people type them', async ({
     ['AB1', 'Οδυσσέας', 'Παπάς'],
     ['50%', 'Сергей', 'Ёлкин'],
     ['C\\D', 'प्रिया', 'शर्मा'],
+    ['F1', 'محمد', 'الأحمد'],
+    ['G1', 'שָׂרָה', 'כֹּהֵן'],
     ['E1', 'Jürgen "Jo"', 'Strauß'],
   ]) {
     await createTestPatient(tenant, { mrn, firstName, lastName, ...fields });
@@ -33,6 +35,14 @@ test('matches names, MRNs, IDs and phone numbers as people type them', async ({
     'lucja zolk': ['NG-1001'],
     'ŻÓŁKIEWSKA, Ł': ['NG-1001'],
     'ZOLKIEWSKA^LUCJA': ['NG-1001'],
+    'Ł. Żółkiewska': ['NG-1001'],
+    'Żółkiewska, Ł.': ['NG-1001'],
+    'Łucja Żółkiewska · NG-1001': ['NG-1001'],
+    ng1001: ['NG-1001'],
+    'مُحَمَّد الاحمد': ['F1'],
+    'שרה כהן': ['G1'],
+    '--': [],
+    '.': [],
     kiews: ['NG-1001'],
     z: ['NG-1001'],
     'lucja smith': [],

@@ -174,7 +174,7 @@ test(
 );
 
 test(
-  'links a patient to a second location from the pane, which survives a reload',
+  'links and unlinks a second location from the pane, which survives a reload',
   { tag: '@desktop' },
   async ({ page, tenant }) => {
     const { id } = await createTestPatient(tenant);
@@ -188,5 +188,10 @@ test(
     await clickButton(page, 'Link patient');
     await expect(pane.getByText('Vistula Diagnostics')).toBeVisible();
     expect(await listPatients(tenant.otherStaff)).toMatchObject([{ id }]);
+
+    await clickButton(pane, 'Unlink from Vistula Diagnostics');
+    await clickButton(page, 'Unlink patient');
+    await expect(pane.getByText('Link to another location')).toBeVisible();
+    expect(await listPatients(tenant.otherStaff)).toEqual([]);
   },
 );

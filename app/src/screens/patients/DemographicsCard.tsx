@@ -18,18 +18,38 @@ export function DemographicsCard({ patient }: { patient: Patient }): ReactNode {
   const [locationId = ''] = patient.locationIds;
   const timezone = useLocation(locationId)?.timezone ?? 'UTC';
   const today = getZonedDate(useCurrentTime(), timezone);
-  const { firstName, lastName, birthDate, sex, mrn, externalId, phone, email, notes } =
-    describePatientValues({
-      ...buildPatientValues(patient, locationId),
-      externalId: patient.identifiers.map((row) => row.externalId).join(', '),
-    });
+  const {
+    firstName,
+    lastName,
+    birthDate,
+    sex,
+    mrn,
+    externalId,
+    phone,
+    email,
+    notes,
+  } = describePatientValues({
+    ...buildPatientValues(patient, locationId),
+    externalId: patient.identifiers.map((row) => row.externalId).join(', '),
+  });
   const age = {
     label: t('patientFields.age'),
     value: formatAge(patient.birthDate, today),
   };
   return (
     <Card>
-      <DetailList details={[firstName, lastName, birthDate, age, sex, mrn, externalId, phone]} />
+      <DetailList
+        details={[
+          firstName,
+          lastName,
+          birthDate,
+          age,
+          sex,
+          mrn,
+          externalId,
+          phone,
+        ]}
+      />
       <LongDetail {...email} />
       <LongDetail {...notes} />
     </Card>

@@ -3,6 +3,7 @@ import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import type { Patient } from '@sagitta/core/patients/schemas.ts';
 import Link from 'lucide-react-native/icons/link';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Unlink from 'lucide-react-native/icons/unlink';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
@@ -11,7 +12,10 @@ import { IconButton } from '../../components/IconButton.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
 import { OptionSheet } from '../../components/OptionSheet.tsx';
 import { Text } from '../../components/Text.tsx';
-import { useLinkPatientMutation } from '../../services/patientService.ts';
+import {
+  useLinkPatientMutation,
+  useUnlinkPatientMutation,
+} from '../../services/patientService.ts';
 import { useLocationsQuery } from '../../services/tenantService.ts';
 import { requestConfirmation } from '../../store/confirmationStore.ts';
 import { usePermission } from '../../store/memberContext.ts';
@@ -27,6 +31,7 @@ export function PatientLocationsCard({
   const navigation = useNavigation();
   const canLink = usePermission('patients:link');
   const linkMutation = useLinkPatientMutation();
+  const unlinkMutation = useUnlinkPatientMutation();
   const [isChoosing, setIsChoosing] = useState(false);
   const locations = useLocationsQuery().data?.items ?? [];
   if (locations.length < 2) return null;
@@ -43,6 +48,23 @@ export function PatientLocationsCard({
     });
     if (isConfirmed) {
       linkMutation.mutate({ params: { id: patient.id }, body: { locationId } });
+    }
+  }
+
+  async function confirmAndUnlinkPatient(
+    locationId: string,
+    location: string,
+  ): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('patients.unlinkTitle', { location }),
+      message: t('patients.unlinkMessage', {
+        name: formatPatientName(patient),
+      }),
+      confirmLabel: t('patients.unlinkConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      unlinkMutation.mutate({ params: { id: patient.id, locationId } });
     }
   }
 
@@ -70,6 +92,14 @@ export function PatientLocationsCard({
                 })
               }
             />
+            {canLink && patient.locationIds.length > 1 && (
+              <IconButton
+                isPlain
+                icon={Unlink}
+                label={t('patients.unlink', { location: name })}
+                onPress={() => void confirmAndUnlinkPatient(locationId, name)}
+              />
+            )}
           </Row>
         ))}
       {canLink && linkOptions.length > 0 && (

@@ -8,6 +8,8 @@ test('detects a touch near the previous one in time and position', () => {
     [{ pageX: 108, pageY: 705, timestamp: 2000 }],
     [{ pageX: 108, pageY: 650, timestamp: 2200 }],
     [],
-  ].map((changedTouches) => detectDoubleTap({ nativeEvent: { changedTouches } }));
+  ].map((changedTouches) =>
+    detectDoubleTap({ nativeEvent: { changedTouches } }),
+  );
   expect(results).toEqual([false, true, false, false, false]);
 });

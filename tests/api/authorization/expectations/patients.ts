@@ -55,6 +55,15 @@ export default {
     expected: { ...LOCATION_MEMBERS, ...NOT_RADIOLOGISTS },
     buildInput: addBody({ revision: 1, notes: 'Prefers mornings' }),
   },
+  unlinkPatient: {
+    expected: { ...LOCATION_MEMBERS, ...ONLY_ADMINS },
+    buildInput: async ({ tenant }) => ({
+      params: {
+        id: (await createTestPatient(tenant)).id,
+        locationId: tenant.otherLocation.id,
+      },
+    }),
+  },
   linkPatient: {
     expected: { ...LOCATION_MEMBERS, ...ONLY_ADMINS },
     buildInput: async ({ tenant }) => ({
