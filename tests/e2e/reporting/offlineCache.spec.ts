@@ -33,13 +33,15 @@ test.describe(() => {
     server,
     tenant,
   }) => {
-    const { radiologist } = tenant;
+    const { radiologist, staff } = tenant;
     const assignedCase = await createAssignedCase(server, tenant, {
       history: HISTORY,
     });
-    await signTestReport(radiologist, assignedCase.id);
-    await openApp(page, radiologist);
-    await openWorklistAndCase(page, radiologist, assignedCase);
+    await signTestReport(radiologist, assignedCase.id, {
+      status: 'preliminary',
+    });
+    await openApp(page, staff);
+    await openWorklistAndCase(page, staff, assignedCase);
     await expect(page.getByText('The lungs are clear.')).toBeVisible();
     expect(await readCache(page)).not.toMatch(/Haemoptysis|Lindqvist/);
 
@@ -49,7 +51,7 @@ test.describe(() => {
       .getByRole('status')
       .filter({ hasText: 'You’re offline' });
     await server.restartServer(async () => {
-      await openWorklistAndCase(page, radiologist, assignedCase);
+      await openWorklistAndCase(page, staff, assignedCase);
       await page.reload();
       await expect(page.getByText('The lungs are clear.')).toBeVisible();
       await expect(banner).toBeVisible();

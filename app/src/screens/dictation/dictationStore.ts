@@ -115,7 +115,13 @@ export async function restoreDictation(
 
 /** Returns false, and tells the user, while a signature would leave dictated words out. */
 export function checkDictationIsFinished(caseId: string): boolean {
-  if (!findDictation(caseId)) return true;
+  const dictation = findDictation(caseId);
+  if (!dictation) return true;
+  // A permission prompt may stay unanswered.
+  if (dictation.store.getState().phase === 'starting') {
+    dictation.discardRecording();
+    return true;
+  }
   showInfoToast(i18next.t('dictation.finishFirst'));
   return false;
 }
