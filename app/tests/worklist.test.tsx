@@ -1,7 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
 
 const { createTestCase } = requireDevModule('fixtures/cases.ts');
+const { signTestReport } = requireDevModule('fixtures/reports.ts');
+const { createWaitingCase } = requireDevModule('fixtures/worklist.ts');
 
 test('shows the dashboard, the worklist with its filters, and alerts', async () => {
   await createTestCase(fixtures.tenant, { priority: 'stat' });
@@ -28,4 +30,37 @@ test('opens the empty worklist from a deep link', async () => {
   expect(
     await screen.findByText('No cases yet — upload a study'),
   ).toBeVisible();
+});
+
+test('assigns a case that was selected by a long press', async () => {
+  await createWaitingCase(fixtures.server, fixtures.tenant);
+  await renderApp(fixtures.tenant.admin, 'worklist');
+  await userEvent.longPress(await screen.findByText(/^CT Chest/));
+  await userEvent.press(screen.getByRole('button', { name: 'Assign' }));
+  await userEvent.press(await screen.findByText('Amara Okafor'));
+  expect(
+    await screen.findByText('Northgate Imaging · Amara Okafor'),
+  ).toBeVisible();
+});
+
+test('takes a reader off duty, and names the location left without one', async () => {
+  await renderApp(fixtures.tenant.admin, 'admin/duty');
+  await userEvent.press(await screen.findByText('Amara Okafor'));
+  await userEvent.press(await screen.findByText('Go off duty now'));
+  expect(await screen.findByText('Nobody is on duty to read')).toBeVisible();
+});
+
+test('draws the daily volume', async () => {
+  const { server, tenant } = fixtures;
+  await signTestReport(
+    tenant.radiologist,
+    await createWaitingCase(server, tenant),
+  );
+  await renderApp(tenant.radiologist);
+  await fireEvent(
+    await screen.findByLabelText(/^Final reports\. .*: 1$/),
+    'layout',
+    { nativeEvent: { layout: { width: 320 } } },
+  );
+  expect(await screen.findByText('4')).toBeVisible();
 });

@@ -1,6 +1,5 @@
 import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
-import { setCaseColumns } from '../fixtures/cases.ts';
 import { DEMO_CASES, type DemoCaseFields, type DemoCaseName } from './cases.ts';
 import {
   backdateClock,
@@ -18,8 +17,10 @@ export async function seedCases(
     DEMO_CASES,
     (fields, index) => seedCase(demo, fields, `A${270_101 + index}`),
   );
-  await setCaseColumns(demo.server, cases.cancelledOrder.id, {
-    status: 'cancelled',
+  backdateClock(demo.server, cases.cancelledOrder.ageMinutes - 60);
+  await demo.tenant.admin.api.callRoute(caseRoutes.cancelCase, {
+    params: cases.cancelledOrder,
+    body: { reason: 'The patient had the scan at another clinic.' },
   });
   return cases;
 }

@@ -6,6 +6,7 @@ import { seedAttachments } from './seedAttachments.ts';
 import { seedCases } from './seedCases.ts';
 import { seedCommunication } from './seedCommunication.ts';
 import { seedDoctors } from './seedDoctors.ts';
+import { seedFinishedCases } from './seedFinishedCases.ts';
 import { seedInvoices } from './seedInvoices.ts';
 import { seedMeasurements } from './seedMeasurements.ts';
 import { seedPatients } from './seedPatients.ts';
@@ -33,6 +34,7 @@ export async function seedDemo(server: FixtureTarget): Promise<Demo> {
   await seedMeasurements(demo);
   await seedCommunication(demo);
   await seedReports(demo);
+  await seedFinishedCases(demo);
   backdateClock(server, 0);
   return demo;
 }

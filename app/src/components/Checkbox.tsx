@@ -14,6 +14,8 @@ export interface CheckboxProps {
   value: boolean;
   onChange: (value: boolean) => void;
   disabled?: boolean;
+  /** Leaves `label` as the accessible name only. */
+  isLabelHidden?: boolean;
 }
 
 export function Checkbox({
@@ -22,29 +24,33 @@ export function Checkbox({
   value,
   onChange,
   disabled,
+  isLabelHidden,
 }: CheckboxProps): ReactNode {
   const theme = useTheme();
   const Indicator = value ? SquareCheck : Square;
   return (
     <Touchable
       role="checkbox"
+      aria-label={isLabelHidden ? label : undefined}
       aria-checked={value}
       haptic="selection"
       disabled={disabled}
       onPress={() => onChange(!value)}
-      style={styles.checkbox}>
+      style={[styles.checkbox, isLabelHidden && styles.square]}>
       <Indicator
         size={24}
         color={value ? theme.text.accent : theme.fieldBorder}
       />
-      <Column grows>
-        <Text>{label}</Text>
-        {Boolean(caption) && (
-          <Text variant="caption" color="secondary">
-            {caption}
-          </Text>
-        )}
-      </Column>
+      {!isLabelHidden && (
+        <Column grows>
+          <Text>{label}</Text>
+          {Boolean(caption) && (
+            <Text variant="caption" color="secondary">
+              {caption}
+            </Text>
+          )}
+        </Column>
+      )}
     </Touchable>
   );
 }
@@ -58,4 +64,5 @@ const styles = StyleSheet.create({
     padding: spacing.xs,
     borderRadius: radii.sm,
   },
+  square: { width: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });

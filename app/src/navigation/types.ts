@@ -76,6 +76,7 @@ export type StackParamList = {
 
   // Administration
   Team: undefined;
+  Readers: undefined;
   Member: { membershipId: string };
   InvitationForm: undefined;
   Locations: undefined;

@@ -40,3 +40,25 @@ export function useClaimCaseMutation(): ApiMutation<Routes['claimCase']> {
     onSuccess: cacheCase,
   });
 }
+
+const CASE_ACTION_OPTIONS = {
+  invalidates: [worklistRoutes.searchCases, caseRoutes.getCase],
+};
+
+export function useAssignCasesMutation(): ApiMutation<Routes['assignCases']> {
+  return useApiMutation(caseRoutes.assignCases, CASE_ACTION_OPTIONS);
+}
+
+export function useReleaseCaseMutation(): ApiMutation<Routes['releaseCase']> {
+  return useApiMutation(caseRoutes.releaseCase, CASE_ACTION_OPTIONS);
+}
+
+export function useCancelCaseMutation(): ApiMutation<Routes['cancelCase']> {
+  return useApiMutation(caseRoutes.cancelCase, CASE_ACTION_OPTIONS);
+}
+
+export function useCasePriorityMutation(): ApiMutation<
+  Routes['setCasePriority']
+> {
+  return useApiMutation(caseRoutes.setCasePriority, CASE_ACTION_OPTIONS);
+}

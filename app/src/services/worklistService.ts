@@ -2,24 +2,45 @@ import type {
   CaseSummary,
   WorklistFilter,
 } from '@sagitta/core/cases/schemas.ts';
+import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import { dashboardRoutes } from '@sagitta/core/dashboard/routes.ts';
+import type { StatisticsFilter } from '@sagitta/core/dashboard/schemas.ts';
+import { MINUTE_MS } from '@sagitta/core/time/zonedTime.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
+import { keepPreviousData } from '@tanstack/react-query';
+import { usePreferencesStore } from '../store/preferencesStore.ts';
 import {
+  useApiMutation,
   useApiQuery,
   usePagedQuery,
+  type ApiMutation,
   type ApiQuery,
   type PagedQuery,
 } from './api/hooks.ts';
+import { useFileDownload, type FileDownload } from './api/useFileDownload.ts';
 
 export function useWorklistQuery(
   filter: WorklistFilter,
   limit?: number,
 ): PagedQuery<CaseSummary> {
+  const dependsOnTime = filter.isOverdue ?? filter.isRecentlyClosed;
   return usePagedQuery(
     worklistRoutes.searchCases,
     { body: { ...filter, limit } },
-    { keepsPreviousRows: true, meta: { refetchOn: ['case:updated'] } },
+    {
+      keepsPreviousRows: true,
+      refetchInterval: dependsOnTime && MINUTE_MS,
+      meta: { refetchOn: ['case:updated'] },
+    },
   );
+}
+
+export function useNextCaseMutation(): ApiMutation<
+  typeof worklistRoutes.takeNextCase
+> {
+  return useApiMutation(worklistRoutes.takeNextCase, {
+    invalidates: [worklistRoutes.searchCases, caseRoutes.getCase],
+  });
 }
 
 export function useDashboardQuery(): ApiQuery<
@@ -28,6 +49,29 @@ export function useDashboardQuery(): ApiQuery<
   return useApiQuery(
     dashboardRoutes.getDashboard,
     {},
-    { meta: { refetchOn: ['case:updated'] } },
+    // Cases become overdue and leave the 7 days without any event.
+    { refetchInterval: MINUTE_MS, meta: { refetchOn: ['case:updated'] } },
+  );
+}
+
+/** Polled, because it is too costly to follow every case event. */
+export function useStatisticsQuery(
+  query: StatisticsFilter,
+): ApiQuery<typeof dashboardRoutes.getStatistics> {
+  return useApiQuery(
+    dashboardRoutes.getStatistics,
+    { query },
+    { refetchInterval: MINUTE_MS, placeholderData: keepPreviousData },
+  );
+}
+
+export function useStatisticsCsvDownload(
+  filter: StatisticsFilter,
+): FileDownload {
+  const { language } = usePreferencesStore();
+  return useFileDownload(
+    dashboardRoutes.exportStatistics,
+    { query: { ...filter, language } },
+    'statistics.csv',
   );
 }

@@ -20,3 +20,10 @@ export function formatStudyName({
 export function formatPatientReference(patient: PatientSummary): string {
   return joinLabels(formatInitials(patient), patient.mrn);
 }
+
+export function formatCaseReference(caseSummary: CaseSummary): string {
+  return joinLabels(
+    formatStudyName(caseSummary),
+    formatPatientReference(caseSummary.patient),
+  );
+}

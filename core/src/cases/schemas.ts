@@ -131,7 +131,11 @@ export const worklistFilterSchema = z.object({
   modality: z.enum(MODALITIES).optional(),
   locationId: idSchema.optional(),
   isMine: z.boolean().optional(),
-  finalizedSince: timestampSchema.optional(),
+  assigneeId: idSchema.optional(),
+  /** Past `dueAt`, or closed after it. */
+  isOverdue: z.boolean().optional(),
+  /** Final or cancelled in the last 7 days. */
+  isRecentlyClosed: z.boolean().optional(),
   hasUnacknowledgedImages: z.boolean().optional(),
 });
 export type WorklistFilter = z.infer<typeof worklistFilterSchema>;

@@ -1,26 +1,36 @@
 import { z } from 'zod';
-import { defineRoute } from '../api/defineRoute.ts';
-import { timestampSchema } from '../api/fields.ts';
-import { CASE_STATUSES } from '../cases/status.ts';
-
-export const dashboardSchema = z.object({
-  /** Open cases by status. A status without cases is absent. */
-  openCaseCounts: z.partialRecord(z.enum(CASE_STATUSES), z.int()),
-  /** STAT and urgent cases that nobody has started to read. */
-  urgentWaitingCount: z.int(),
-  /** Start of the 7 days that the next two fields cover. */
-  periodStart: timestampSchema,
-  finalizedCount: z.int(),
-  meanTurnaroundMinutes: z.number().nullable(),
-});
-export type Dashboard = z.infer<typeof dashboardSchema>;
+import { CSV_CONTENT_TYPE, defineRoute } from '../api/defineRoute.ts';
+import { LANGUAGES } from '../auth/schemas.ts';
+import {
+  dashboardSchema,
+  statisticsFilterSchema,
+  statisticsSchema,
+} from './schemas.ts';
 
 export const dashboardRoutes = {
   getDashboard: defineRoute({
     method: 'GET',
     path: '/dashboard',
-    summary: "Count the caller's cases and their mean turnaround",
+    summary: "Count the caller's cases, with their turnaround over 7 days",
     access: 'cases:read',
     response: dashboardSchema,
+  }),
+  getStatistics: defineRoute({
+    method: 'GET',
+    path: '/dashboard/statistics',
+    summary: 'Get volume and turnaround by day, location and radiologist',
+    access: 'cases:read',
+    query: statisticsFilterSchema,
+    response: statisticsSchema,
+  }),
+  exportStatistics: defineRoute({
+    method: 'GET',
+    path: '/dashboard/statistics/export',
+    summary: 'Export the same statistics as CSV',
+    access: 'cases:read',
+    query: statisticsFilterSchema.extend({
+      language: z.enum(LANGUAGES).default('en'),
+    }),
+    responseContentType: CSV_CONTENT_TYPE,
   }),
 };

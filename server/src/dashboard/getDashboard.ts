@@ -1,44 +1,35 @@
-import { OPEN_CASE_STATUSES } from '@sagitta/core/cases/status.ts';
-import type { Dashboard } from '@sagitta/core/dashboard/routes.ts';
+import type { WorklistFilter } from '@sagitta/core/cases/schemas.ts';
+import type { Dashboard } from '@sagitta/core/dashboard/schemas.ts';
 import { URGENT_WAITING_FILTER } from '@sagitta/core/worklist/filters.ts';
-import { sql } from 'kysely';
-import { addMilliseconds } from '../infrastructure/clock.ts';
+import { sql, type RawBuilder } from 'kysely';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
-import { isWorklistCase } from '../worklist/searchWorklist.ts';
+import { buildWorklistCondition } from '../worklist/caseConditions.ts';
+import { selectTurnaround } from './selectTurnaround.ts';
 
-const PERIOD_MS = 7 * 24 * 60 * 60_000;
-
+/** Each count uses the condition of the list that its tile opens. */
 export async function getDashboard(context: MemberContext): Promise<Dashboard> {
-  const periodStart = addMilliseconds(context.now, -PERIOD_MS);
-  const countQuery = context.db
-    .selectFrom('cases')
-    .select((eb) => eb.fn.countAll<number>().as('caseCount'))
-    .where('tenantId', '=', context.tenantId)
-    .where(isWorklistCase(context));
+  const countCases = (filter: WorklistFilter): RawBuilder<number> =>
+    sql`(SELECT count(*) FROM cases WHERE ${buildWorklistCondition(context, filter)})`;
 
-  const openCounts = await countQuery
-    .select('status')
-    .where('status', 'in', OPEN_CASE_STATUSES)
+  const figures = await selectTurnaround(context, { isRecentlyClosed: true })
+    .select([
+      countCases(URGENT_WAITING_FILTER).as('urgentWaitingCount'),
+      countCases({ isOverdue: true }).as('overdueCount'),
+      countCases({ statuses: ['cancelled'], isRecentlyClosed: true }).as(
+        'cancelledCount',
+      ),
+    ])
+    .executeTakeFirstOrThrow();
+  const openCounts = await context.db
+    .selectFrom('cases')
+    .select((eb) => ['status', eb.fn.countAll<number>().as('caseCount')])
+    .where(buildWorklistCondition(context, {}))
     .groupBy('status')
     .execute();
-  const urgentWaiting = await countQuery
-    .where('status', 'in', URGENT_WAITING_FILTER.statuses)
-    .where('priority', 'in', URGENT_WAITING_FILTER.priorities)
-    .executeTakeFirstOrThrow();
-  const meanMinutes = sql<number | null>`
-    avg(extract(epoch FROM finalized_at - uploaded_at))::float8 / 60`;
-  const finalized = await countQuery
-    .select(meanMinutes.as('meanMinutes'))
-    .where('finalizedAt', '>=', periodStart)
-    .executeTakeFirstOrThrow();
-
   return {
+    ...figures,
     openCaseCounts: Object.fromEntries(
       openCounts.map(({ status, caseCount }) => [status, caseCount]),
     ),
-    urgentWaitingCount: urgentWaiting.caseCount,
-    periodStart,
-    finalizedCount: finalized.caseCount,
-    meanTurnaroundMinutes: finalized.meanMinutes,
   };
 }

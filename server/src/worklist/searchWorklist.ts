@@ -3,54 +3,97 @@ import type {
   CaseSummary,
   WorklistFilter,
 } from '@sagitta/core/cases/schemas.ts';
-import { OPEN_CASE_STATUSES } from '@sagitta/core/cases/status.ts';
+import { isCaseOpen, OPEN_CASE_STATUSES } from '@sagitta/core/cases/status.ts';
 import { sql, type RawBuilder } from 'kysely';
 import { selectCaseSummaries } from '../cases/caseQueries.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
-import { fetchPage } from '../infrastructure/database/pagination.ts';
+import {
+  fetchPage,
+  limitToPage,
+  type PageOrder,
+} from '../infrastructure/database/pagination.ts';
+import type { DB } from '../infrastructure/database/schema.generated.ts';
 import { buildPatientCondition } from '../patients/searchPatients.ts';
 import { isMemberLocation } from '../tenants/locations.ts';
+import {
+  buildAttributeCondition,
+  buildWorklistCondition,
+} from './caseConditions.ts';
 
-/** SQL condition that leaves out the cases which the caller can read only as priors. */
-export function isWorklistCase({ userId }: MemberContext): RawBuilder<boolean> {
-  return sql`(${isMemberLocation('cases.locationId')} OR cases.assignee_id = ${userId})`;
-}
+type WorklistRequest = WorklistFilter & PageRequest;
+
+const OPEN_CASE_ORDER: PageOrder<DB, 'cases'> = {
+  columns: ['cases.priorityRank', 'cases.queuedAt', 'cases.id'],
+  direction: 'asc',
+};
+
+const CLOSED_CASE_ORDER: PageOrder<DB, 'cases'> = {
+  columns: ['cases.closedAt', 'cases.id'],
+  direction: 'desc',
+};
 
 export async function searchWorklist(
   context: MemberContext,
-  filter: WorklistFilter & PageRequest,
+  request: WorklistRequest,
 ): Promise<Page<CaseSummary>> {
-  const { priorities, modality, locationId, finalizedSince } = filter;
-  let query = selectCaseSummaries(context)
-    .where(isWorklistCase(context))
-    .where('cases.status', 'in', filter.statuses ?? OPEN_CASE_STATUSES);
-  if (priorities) query = query.where('cases.priority', 'in', priorities);
-  if (modality) query = query.where('cases.modality', '=', modality);
-  if (locationId) query = query.where('cases.locationId', '=', locationId);
-  if (filter.isMine) {
-    query = query.where('cases.assigneeId', '=', context.userId);
-  }
-  if (finalizedSince) {
-    query = query.where('cases.finalizedAt', '>=', finalizedSince);
-  }
-  if (filter.hasUnacknowledgedImages) {
-    query = query.whereRef(
-      'cases.studyRevision',
-      '>',
-      'cases.acknowledgedStudyRevision',
-    );
-  }
-  if (filter.query) {
-    query = query.where(
-      await buildPatientCondition(context, 'cases.patientId', filter.query),
-    );
-  }
+  const { query, statuses = OPEN_CASE_STATUSES } = request;
+  const hasOpenCases = statuses.some(isCaseOpen);
+  const order = hasOpenCases ? OPEN_CASE_ORDER : CLOSED_CASE_ORDER;
+  // Closed cases are too many to test one by one, so their search starts from the patients.
+  const condition =
+    query && !statuses.every(isCaseOpen)
+      ? sql<boolean>`${buildWorklistCondition(context, request)}
+          AND ${await buildPatientCondition(context, 'cases.patientId', query)}`
+      : buildPageCondition(context, request, order);
   return fetchPage(
-    query,
-    {
-      columns: ['cases.priorityRank', 'cases.queuedAt', 'cases.id'],
-      direction: 'asc',
-    },
-    filter,
+    selectCaseSummaries(context).where(condition),
+    order,
+    request,
   );
+}
+
+/**
+ * Selects a page's ids before any join. It merges one page per location and
+ * status, each an index range, so the cost is independent of the table's size.
+ */
+function buildPageCondition(
+  context: MemberContext,
+  request: WorklistRequest,
+  order: PageOrder<DB, 'cases'>,
+): RawBuilder<boolean> {
+  const { db, tenantId, userId } = context;
+  const statuses = [...new Set(request.statuses ?? OPEN_CASE_STATUSES)];
+  let locationCases = db
+    .selectFrom('cases')
+    .select(order.columns)
+    .where(buildAttributeCondition(context, request))
+    .where(sql<boolean>`cases.location_id = locations.id`);
+  if (request.query) {
+    locationCases = locationCases.where(sql<boolean>`(
+      SELECT search_text FROM patients WHERE tenant_id = ${tenantId} AND id = cases.patient_id
+    ) LIKE ALL ((SELECT build_name_patterns(${request.query}))::text[])`);
+  }
+  const statusPage = limitToPage(
+    locationCases.where(sql<boolean>`cases.status = given_status`),
+    order,
+    request,
+  );
+  // The offset keeps the planner from scanning a whole location for the caller's few cases.
+  const assignedCases = locationCases
+    .where('assigneeId', '=', userId)
+    .where('status', 'in', statuses)
+    .offset(sql.lit(0));
+  const isOwnLocation = isMemberLocation('locations.id');
+  const candidates = sql<DB['cases']>`(
+    SELECT page.* FROM locations, unnest(${statuses}::text[]) AS given_status, LATERAL ${statusPage} page
+    WHERE locations.tenant_id = ${tenantId} AND ${isOwnLocation}
+    UNION ALL
+    SELECT assigned.* FROM locations, LATERAL ${assignedCases} assigned
+    WHERE locations.tenant_id = ${tenantId} AND NOT ${isOwnLocation})`;
+  const pageIds = limitToPage(
+    db.selectFrom(candidates.as('cases')).select('cases.id'),
+    order,
+    request,
+  );
+  return sql`cases.id = ANY (ARRAY${pageIds})`;
 }

@@ -1,5 +1,6 @@
 import { createTestCase, setCaseColumns } from '../../../dev/fixtures/cases.ts';
 import { createTestPatient } from '../../../dev/fixtures/patients.ts';
+import { createWaitingCase } from '../../../dev/fixtures/worklist.ts';
 import {
   expect,
   openApp,
@@ -64,4 +65,65 @@ test('opens the counted cases from a dashboard tile, and lists alerts', async ({
   await expect(
     page.getByRole('tab', { name: 'Alerts', exact: true }),
   ).toBeVisible();
+});
+
+test('acceptance check 4: a STAT case alerts its radiologists and tops the worklist', async ({
+  page,
+  server,
+  tenant,
+}) => {
+  await createWaitingCase(server, tenant, { priority: 'urgent' }, 300);
+  await openApp(page, tenant.radiologist, 'worklist');
+  const rows = page.getByRole('article');
+  await expect(rows).toHaveText([/Urgent.*1 h \d min late/]);
+
+  await createWaitingCase(server, tenant, { priority: 'stat' });
+  await expect(rows).toHaveText([/STAT.*(29|30) min left/, /Urgent/]);
+  await expect(rows.first()).toContainText('Unassigned');
+  await openSection(page, 'Alerts, 2 unread');
+  await expect(rows.first()).toContainText('STAT case waiting');
+});
+
+test('keeps the order of rows under the pointer @desktop', async ({
+  page,
+  server,
+  tenant,
+}) => {
+  await createWaitingCase(server, tenant);
+  await openApp(page, tenant.radiologist, 'worklist');
+  const rows = page.getByRole('article');
+  await rows.hover();
+  // Keeps the pointer active however long the next steps take.
+  const timerId = await rows.evaluate((row) =>
+    setInterval(
+      () =>
+        row.dispatchEvent(new PointerEvent('pointermove', { bubbles: true })),
+      100,
+    ),
+  );
+  await createWaitingCase(server, tenant, { priority: 'stat' });
+  await expect(
+    page.getByRole('button', { name: 'Show updates' }),
+  ).toBeVisible();
+  await expect(rows).toHaveText([/Routine/]);
+
+  await page.evaluate((id) => clearInterval(id), timerId);
+  await expect(rows).toHaveText([/STAT/, /Routine/]);
+});
+
+test('persists the filters, but not the search text @phone', async ({
+  page,
+  tenant,
+}) => {
+  await openApp(page, tenant.radiologist, 'worklist');
+  await page.getByRole('searchbox').fill('Lindqvist');
+  const tab = page.getByRole('radio', { name: 'Awaiting final' });
+  await tab.click();
+  await expect(tab).toBeChecked();
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
+    'Lindqvist',
+  );
+  await page.reload();
+  await expect(tab).toBeChecked();
+  await expect(page.getByRole('searchbox')).toHaveValue('');
 });

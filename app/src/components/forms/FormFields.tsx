@@ -7,6 +7,7 @@ import { TextField, type TextFieldProps } from '../fields/TextField.tsx';
 import { FilterTabs } from '../FilterTabs.tsx';
 import { Column } from '../Layout.tsx';
 import type { Option } from '../OptionSheet.tsx';
+import { Switch } from '../Switch.tsx';
 import { useFormField, type FormFieldProps } from './useFormField.ts';
 
 type Unbound<Props> = Omit<Props, 'value' | 'onChange' | 'error'>;
@@ -106,11 +107,14 @@ export function FormChecklistField<Values extends FieldValues, Output>({
 export function FormCheckbox<Values extends FieldValues, Output>({
   control,
   name,
+  isSwitch,
   ...props
-}: FormFieldProps<Values, Output> & Unbound<CheckboxProps>): ReactNode {
+}: FormFieldProps<Values, Output> &
+  Unbound<CheckboxProps> & { isSwitch?: boolean }): ReactNode {
   const { field } = useFormField({ control, name });
+  const Control = isSwitch ? Switch : Checkbox;
   return (
-    <Checkbox
+    <Control
       value={Boolean(field.value)}
       onChange={field.onChange}
       {...props}

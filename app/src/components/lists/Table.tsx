@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
-import { radii, spacing } from '../../constants/tokens.ts';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../constants/tokens.ts';
 import { Row } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
 import { Touchable } from '../Touchable.tsx';
@@ -20,6 +20,8 @@ export interface TableDefinition<Item> {
   columns: TableColumn<Item>[];
   onRowPress?: (item: Item) => void;
   isRowSelected?: (item: Item) => boolean;
+  /** A control at the start of a row. */
+  renderCheckbox?: (item: Item) => ReactNode;
   /** Controls at the end of a row, in a column of `actionWidth`. */
   renderAction?: (item: Item) => ReactNode;
   actionWidth?: number;
@@ -42,7 +44,13 @@ export function TableHeader<Item>({
   table: TableDefinition<Item>;
 }): ReactNode {
   return (
-    <Row gap="lg" style={[styles.header, { marginRight: table.actionWidth }]}>
+    <Row
+      gap="lg"
+      style={[
+        styles.header,
+        table.renderCheckbox && styles.headerAfterCheckbox,
+        { marginRight: table.actionWidth },
+      ]}>
       {table.columns.map((column) => (
         <Row key={column.title} style={getCellStyle(column)}>
           <Text variant="overline" color="secondary" numberOfLines={1}>
@@ -65,6 +73,10 @@ export function TableRow<Item>({
   const { columns, onRowPress, isRowSelected, renderAction, actionWidth } =
     table;
   const borderColor = isRowSelected?.(item) ? theme.fills.accent : theme.border;
+  const cellsStyle = [
+    styles.cells,
+    table.renderCheckbox && styles.cellsAfterCheckbox,
+  ];
   const cells = columns.map((column) => {
     const content = column.renderCell(item);
     return (
@@ -81,12 +93,15 @@ export function TableRow<Item>({
   });
   return (
     <Row style={[styles.row, { backgroundColor: theme.card, borderColor }]}>
+      {table.renderCheckbox && (
+        <Row style={styles.checkbox}>{table.renderCheckbox(item)}</Row>
+      )}
       {onRowPress ? (
-        <Touchable style={styles.cells} onPress={() => onRowPress(item)}>
+        <Touchable style={cellsStyle} onPress={() => onRowPress(item)}>
           {cells}
         </Touchable>
       ) : (
-        <Row gap="lg" style={styles.cells}>
+        <Row gap="lg" style={cellsStyle}>
           {cells}
         </Row>
       )}
@@ -112,5 +127,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.sm,
   },
+  checkbox: { width: MIN_TOUCH_SIZE },
+  headerAfterCheckbox: { paddingLeft: MIN_TOUCH_SIZE + spacing.xs + 1 },
+  cellsAfterCheckbox: { paddingLeft: spacing.xs },
   cellText: { fontSize: 14 },
 });

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { PRIORITIES } from '@sagitta/core/cases/schemas.ts';
 import { CURRENCY_CODES } from '@sagitta/core/tenants/currencies.ts';
 import {
   tenantSettingsSchema,
@@ -8,10 +9,12 @@ import Banknote from 'lucide-react-native/icons/banknote';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import {
+  FormCheckbox,
   FormSelectField,
   FormTextField,
 } from '../../components/forms/FormFields.tsx';
@@ -112,6 +115,24 @@ function TenantSettingsForm({ tenant }: { tenant: Tenant }): ReactNode {
         hint={t('admin.settings.thresholdHint')}
         icon={Hourglass}
         inputMode="numeric"
+      />
+      {PRIORITIES.map((priority) => (
+        <FormTextField
+          key={priority}
+          control={control}
+          name={`${priority}TargetMinutes`}
+          label={t(`admin.fields.${priority}TargetMinutes`)}
+          hint={priority === 'routine' ? t('worklist.targetHint') : undefined}
+          icon={Timer}
+          inputMode="numeric"
+        />
+      ))}
+      <FormCheckbox
+        isSwitch
+        control={control}
+        name="isAutoAllocationEnabled"
+        label={t('admin.fields.isAutoAllocationEnabled')}
+        caption={t('worklist.autoAllocationHint')}
       />
       <FormSelectField
         control={control}

@@ -5,6 +5,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import Users from 'lucide-react-native/icons/users';
 import type { StackParamList } from '../../navigation/types.ts';
 
@@ -21,6 +22,12 @@ export const ADMIN_MENU = [
     icon: Users,
     title: 'admin.team.title',
     description: 'admin.team.description',
+  },
+  {
+    screen: 'Readers',
+    icon: UserCheck,
+    title: 'readers.title',
+    description: 'readers.description',
   },
   {
     screen: 'Locations',

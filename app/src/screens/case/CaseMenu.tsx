@@ -9,8 +9,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton.tsx';
 import { OptionSheet } from '../../components/OptionSheet.tsx';
+import { useOpenSection } from '../../navigation/sections.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import { MoveCaseSheet } from '../upload/patientCheck/MoveCaseSheet.tsx';
+import { useCaseActions } from '../worklist/actions/useCaseActions.tsx';
 
 /** The less frequent actions on a case. */
 export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
@@ -21,8 +23,12 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
   const [openSheet, setOpenSheet] = useState<'menu' | 'move'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const { id: caseId, status } = caseDetail;
+  const openSection = useOpenSection();
+  const caseActions = useCaseActions({
+    onReleased: () => openSection('Worklist'),
+  });
 
-  const actions = [
+  const recordActions = [
     {
       isAvailable: canWrite && isCaseOpen(status),
       label: t('case.editOrder'),
@@ -42,6 +48,7 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
       onPress: () => setOpenSheet('move'),
     },
   ].filter((action) => action.isAvailable);
+  const actions = [...recordActions, ...caseActions.listActions(caseDetail)];
   if (actions.length === 0) return null;
 
   return (
@@ -65,6 +72,7 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
       {openSheet === 'move' && (
         <MoveCaseSheet caseDetail={caseDetail} onDismiss={closeSheet} />
       )}
+      {caseActions.sheet}
     </>
   );
 }

@@ -17,6 +17,7 @@ import { CaseDocuments } from '../upload/documents/CaseDocuments.tsx';
 import { StudyNotices } from '../upload/notices/StudyNotices.tsx';
 import { MeasurementList } from '../viewer/MeasurementList.tsx';
 import { SeriesTiles } from '../viewer/SeriesTiles.tsx';
+import { CaseReasons } from '../worklist/CaseReasons.tsx';
 import { HistoryCard, PatientCard, StudyCard } from './CaseCards.tsx';
 import { CaseStateChips } from './CaseStateChips.tsx';
 import { PriorList } from './PriorList.tsx';
@@ -36,6 +37,7 @@ export function CaseOverview({ caseDetail }: { caseDetail: Case }): ReactNode {
       <CaseStateChips caseDetail={caseDetail} />
       <CaseCriticalResults caseDetail={caseDetail} />
       <StudyNotices caseDetail={caseDetail} />
+      <CaseReasons caseDetail={caseDetail} />
       <HistoryCard caseDetail={caseDetail} />
       {hasImages && (
         <Card title={t('case.series')}>

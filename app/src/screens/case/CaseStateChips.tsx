@@ -7,6 +7,7 @@ import {
 } from '../../components/cases/CaseChips.tsx';
 import { Chip } from '../../components/Chip.tsx';
 import { Row } from '../../components/Layout.tsx';
+import { CaseDeadline } from '../worklist/CaseDeadline.tsx';
 
 export function CaseStateChips({
   caseDetail,
@@ -19,6 +20,7 @@ export function CaseStateChips({
       <PriorityChip priority={priority} />
       <CaseStatusChip caseState={caseDetail} />
       {assigneeName !== null && <Chip icon={UserRound} label={assigneeName} />}
+      <CaseDeadline caseSummary={caseDetail} />
     </Row>
   );
 }

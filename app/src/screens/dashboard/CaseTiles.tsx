@@ -1,22 +1,27 @@
 import type { WorklistFilter } from '@sagitta/core/cases/schemas.ts';
-import type { Dashboard } from '@sagitta/core/dashboard/routes.ts';
+import type { Dashboard } from '@sagitta/core/dashboard/schemas.ts';
 import { URGENT_WAITING_FILTER } from '@sagitta/core/worklist/filters.ts';
+import Ban from 'lucide-react-native/icons/ban';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileClock from 'lucide-react-native/icons/file-clock';
+import Gauge from 'lucide-react-native/icons/gauge';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import Siren from 'lucide-react-native/icons/siren';
+import Target from 'lucide-react-native/icons/target';
 import Timer from 'lucide-react-native/icons/timer';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CASE_STATUS_TONES } from '../../components/cases/CaseChips.tsx';
-import { Row } from '../../components/Layout.tsx';
+import { Column, Row } from '../../components/Layout.tsx';
 import { useOpenSection } from '../../navigation/sections.ts';
 import { replaceWorklistFilter } from '../../store/worklistFilterStore.ts';
-import { formatDuration } from '../../utils/dateFormats.ts';
 import { DashboardTile } from './DashboardTile.tsx';
+import { formatOnTimeRate, formatTurnaround } from './turnaroundLabels.ts';
 
 const STATUS_TILES = [
   ['unassigned', Inbox],
@@ -26,11 +31,16 @@ const STATUS_TILES = [
   ['uploading', CloudUpload],
 ] as const;
 
+const TURNAROUND_TILES = [
+  ['mean', Timer],
+  ['median', Gauge],
+  ['p90', TrendingUp],
+] as const;
+
 /** Each tile opens the worklist with the cases that it counts. */
 export function CaseTiles({ dashboard }: { dashboard?: Dashboard }): ReactNode {
   const { t } = useTranslation();
   const openSection = useOpenSection();
-  const turnaroundMinutes = dashboard?.meanTurnaroundMinutes;
 
   function openWorklist(filter: WorklistFilter): void {
     replaceWorklistFilter(filter);
@@ -38,50 +48,75 @@ export function CaseTiles({ dashboard }: { dashboard?: Dashboard }): ReactNode {
   }
 
   function openFinalizedCases(): void {
-    openWorklist({
-      statuses: ['final'],
-      finalizedSince: dashboard?.periodStart,
-    });
+    openWorklist({ statuses: ['final'], isRecentlyClosed: true });
   }
 
   return (
-    <Row wraps align="stretch">
-      <DashboardTile
-        icon={Siren}
-        tone={dashboard?.urgentWaitingCount ? 'error' : 'neutral'}
-        label={t('dashboard.urgentWaiting')}
-        value={dashboard?.urgentWaitingCount}
-        onPress={() => openWorklist(URGENT_WAITING_FILTER)}
-      />
-      {STATUS_TILES.map(([status, icon]) => (
+    <Column gap="sm">
+      <Row wraps align="stretch">
         <DashboardTile
-          key={status}
-          icon={icon}
-          tone={CASE_STATUS_TONES[status]}
-          label={t(`caseStatus.${status}`)}
-          value={dashboard && (dashboard.openCaseCounts[status] ?? 0)}
-          onPress={() => openWorklist({ statuses: [status] })}
+          icon={Siren}
+          tone={dashboard?.urgentWaitingCount ? 'error' : 'neutral'}
+          label={t('dashboard.urgentWaiting')}
+          value={dashboard?.urgentWaitingCount}
+          onPress={() => openWorklist(URGENT_WAITING_FILTER)}
         />
-      ))}
-      <DashboardTile
-        icon={FileCheck}
-        tone="success"
-        label={t('dashboard.finalized')}
-        value={dashboard?.finalizedCount}
-        onPress={openFinalizedCases}
-      />
-      <DashboardTile
-        icon={Timer}
-        tone="accent"
-        label={t('dashboard.meanTurnaround')}
-        value={
-          dashboard &&
-          (typeof turnaroundMinutes === 'number'
-            ? formatDuration(turnaroundMinutes)
-            : '—')
-        }
-        onPress={openFinalizedCases}
-      />
-    </Row>
+        <DashboardTile
+          icon={Hourglass}
+          tone={dashboard?.overdueCount ? 'error' : 'neutral'}
+          label={t('worklist.views.overdue')}
+          value={dashboard?.overdueCount}
+          onPress={() => openWorklist({ isOverdue: true })}
+        />
+        {STATUS_TILES.map(([status, icon]) => (
+          <DashboardTile
+            key={status}
+            icon={icon}
+            tone={CASE_STATUS_TONES[status]}
+            label={t(`caseStatus.${status}`)}
+            value={dashboard && (dashboard.openCaseCounts[status] ?? 0)}
+            onPress={() => openWorklist({ statuses: [status] })}
+          />
+        ))}
+        <DashboardTile
+          icon={Ban}
+          tone="neutral"
+          label={t('dashboard.cancelled')}
+          value={dashboard?.cancelledCount}
+          onPress={() =>
+            openWorklist({ statuses: ['cancelled'], isRecentlyClosed: true })
+          }
+        />
+        <DashboardTile
+          icon={FileCheck}
+          tone="success"
+          label={t('dashboard.finalized')}
+          value={dashboard?.finalizedCount}
+          onPress={openFinalizedCases}
+        />
+        <DashboardTile
+          icon={Target}
+          tone="success"
+          label={t('dashboard.onTime')}
+          value={dashboard && formatOnTimeRate(dashboard.onTimeRate)}
+          onPress={openFinalizedCases}
+        />
+      </Row>
+      <Row wraps align="stretch">
+        {TURNAROUND_TILES.map(([name, icon]) => (
+          <DashboardTile
+            key={name}
+            icon={icon}
+            tone="accent"
+            label={t(`dashboard.${name}Turnaround`)}
+            value={
+              dashboard &&
+              formatTurnaround(dashboard[`${name}TurnaroundMinutes`])
+            }
+            onPress={openFinalizedCases}
+          />
+        ))}
+      </Row>
+    </Column>
   );
 }

@@ -28,7 +28,7 @@ export function DashboardTile({
   onPress,
 }: DashboardTileProps): ReactNode {
   const cardStyle = useCardStyle();
-  const flexBasis = useIsDesktop() ? '22%' : '45%';
+  const flexBasis = useIsDesktop() ? '18%' : '45%';
   return (
     <Touchable
       aria-label={value === undefined ? label : `${label}: ${value}`}

@@ -19,6 +19,7 @@ import { formatDateTime } from '../../utils/dateFormats.ts';
 import { DisclaimerDialog } from '../auth/DisclaimerDialog.tsx';
 import { AlertSettingsGroup } from '../notifications/AlertSettingsGroup.tsx';
 import { TenantSettingsGroup } from '../tenants/TenantSettingsGroup.tsx';
+import { AvailabilityGroup } from '../worklist/readers/AvailabilityGroup.tsx';
 import { AppearanceGroup } from './AppearanceGroup.tsx';
 
 export function SettingsScreen(): ReactNode {
@@ -48,6 +49,7 @@ export function SettingsScreen(): ReactNode {
           {t('settings.editProfile')}
         </Text>
       </ListRow>
+      <AvailabilityGroup />
       <TenantSettingsGroup />
       <AlertSettingsGroup />
       <AppearanceGroup />

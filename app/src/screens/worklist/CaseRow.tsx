@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { CaseSummary } from '@sagitta/core/cases/schemas.ts';
-import { isCaseClaimable } from '@sagitta/core/cases/status.ts';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import {
@@ -9,43 +8,83 @@ import {
 } from '../../components/cases/CaseChips.tsx';
 import { Row } from '../../components/Layout.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
-import { usePermission } from '../../store/memberContext.ts';
-import {
-  formatPatientReference,
-  formatStudyName,
-  joinLabels,
-} from '../../utils/caseLabels.ts';
+import { SwipeableRow } from '../../components/lists/SwipeableRow.tsx';
+import { useTheme } from '../../constants/theme.ts';
+import { formatCaseReference, joinLabels } from '../../utils/caseLabels.ts';
+import { UnreadMessageCount } from '../chat/UnreadMessageCount.tsx';
+import type { CaseActions } from './actions/useCaseActions.tsx';
 import { CaseAge } from './CaseAge.tsx';
-import { ClaimButton } from './ClaimButton.tsx';
+import { CaseCheckbox } from './CaseCheckbox.tsx';
+import { CaseDeadline } from './CaseDeadline.tsx';
+import { CaseRowButtons } from './CaseRowButtons.tsx';
+import type { CaseSelection } from './useCaseSelection.ts';
+
+const LONG_PRESS_DELAY_MS = 400;
+
+interface CaseRowProps {
+  caseSummary: CaseSummary;
+  caseActions: CaseActions;
+  selection?: CaseSelection;
+}
 
 export function CaseRow({
   caseSummary,
-}: {
-  caseSummary: CaseSummary;
-}): ReactNode {
+  caseActions,
+  selection,
+}: CaseRowProps): ReactNode {
   const navigation = useNavigation();
-  const canClaim = usePermission('cases:claim') && isCaseClaimable(caseSummary);
-  const { id, patient, priority, locationName, assigneeName } = caseSummary;
-  return (
+  const theme = useTheme();
+  const { id, priority, locationName, assigneeName } = caseSummary;
+  const isSelecting =
+    selection !== undefined && selection.selectedCases.length > 0;
+  const toggleCase = (): void => selection?.toggleCase(id);
+  const swipeAction = caseActions
+    .listActions(caseSummary)
+    .find(({ name }) => name === 'assign');
+  const row = (
     <ListRow
-      title={joinLabels(
-        formatStudyName(caseSummary),
-        formatPatientReference(patient),
-      )}
+      title={formatCaseReference(caseSummary)}
       caption={joinLabels(locationName, assigneeName)}
-      onPress={() => navigation.navigate('Case', { caseId: id })}
+      style={selection?.isSelected(id) && { borderColor: theme.fills.accent }}
+      onPress={
+        isSelecting
+          ? toggleCase
+          : () => navigation.navigate('Case', { caseId: id })
+      }
+      onLongPress={selection && toggleCase}
+      delayLongPress={LONG_PRESS_DELAY_MS}
       action={
-        canClaim && <ClaimButton caseSummary={caseSummary} variant="tinted" />
+        isSelecting ? (
+          <CaseCheckbox caseSummary={caseSummary} selection={selection} />
+        ) : (
+          <CaseRowButtons
+            caseSummary={caseSummary}
+            caseActions={caseActions}
+            variant="tinted"
+          />
+        )
       }>
       <Row wraps style={styles.chips}>
         <PriorityChip priority={priority} />
         <CaseStatusChip caseState={caseSummary} />
-        <CaseAge caseSummary={caseSummary} />
+        <UnreadMessageCount caseId={id} />
       </Row>
+      {caseSummary.uploadedAt !== null && (
+        <Row wraps style={styles.times}>
+          <CaseAge caseSummary={caseSummary} />
+          <CaseDeadline caseSummary={caseSummary} />
+        </Row>
+      )}
     </ListRow>
+  );
+  return swipeAction ? (
+    <SwipeableRow action={swipeAction}>{row}</SwipeableRow>
+  ) : (
+    row
   );
 }
 
 const styles = StyleSheet.create({
   chips: { gap: 6, marginTop: 6 },
+  times: { columnGap: 12, rowGap: 2, marginTop: 4 },
 });

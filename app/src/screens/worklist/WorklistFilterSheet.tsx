@@ -10,10 +10,9 @@ import { useLocationsQuery } from '../../services/tenantService.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import {
   replaceWorklistFilter,
-  useWorklistFilterStore,
+  updateWorklistFilter,
+  useWorklistFilter,
 } from '../../store/worklistFilterStore.ts';
-
-const { setState: updateFilter } = useWorklistFilterStore;
 
 export function WorklistFilterSheet({
   onDismiss,
@@ -21,7 +20,7 @@ export function WorklistFilterSheet({
   onDismiss: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const filter = useWorklistFilterStore();
+  const filter = useWorklistFilter();
   const canClaim = usePermission('cases:claim');
   const locations = useLocationsQuery().data?.items ?? [];
   const anyOption = { value: undefined, label: t('common.all') };
@@ -41,11 +40,12 @@ export function WorklistFilterSheet({
           })),
         ]}
         onChange={(value) =>
-          updateFilter({
+          updateWorklistFilter({
             statuses: value
               ? CASE_STATUSES.filter((status) => status === value)
               : undefined,
-            finalizedSince: undefined,
+            isRecentlyClosed: undefined,
+            hasUnacknowledgedImages: undefined,
           })
         }
       />
@@ -63,7 +63,7 @@ export function WorklistFilterSheet({
           })),
         ]}
         onChange={(value) =>
-          updateFilter({
+          updateWorklistFilter({
             priorities: value
               ? PRIORITIES.filter((priority) => priority === value)
               : undefined,
@@ -80,7 +80,7 @@ export function WorklistFilterSheet({
             label: t(`modality.${value}`),
           })),
         ]}
-        onChange={(modality) => updateFilter({ modality })}
+        onChange={(modality) => updateWorklistFilter({ modality })}
       />
       <SelectField
         label={t('caseFields.location')}
@@ -89,13 +89,15 @@ export function WorklistFilterSheet({
           anyOption,
           ...locations.map(({ id, name }) => ({ value: id, label: name })),
         ]}
-        onChange={(locationId) => updateFilter({ locationId })}
+        onChange={(locationId) => updateWorklistFilter({ locationId })}
       />
       {canClaim && (
         <Checkbox
           label={t('worklist.onlyMine')}
           value={Boolean(filter.isMine)}
-          onChange={(isMine) => updateFilter({ isMine: isMine || undefined })}
+          onChange={(isMine) =>
+            updateWorklistFilter({ isMine: isMine || undefined })
+          }
         />
       )}
       <Button label={t('worklist.showCases')} onPress={onDismiss} />

@@ -10,8 +10,10 @@ import { Column, Row } from '../../components/Layout.tsx';
 import { usePermission } from '../../store/memberContext.ts';
 import {
   replaceWorklistFilter,
-  useWorklistFilterStore,
+  updateWorklistFilter,
+  useWorklistFilter,
 } from '../../store/worklistFilterStore.ts';
+import { ActiveFilters } from './ActiveFilters.tsx';
 import { WorklistFilterSheet } from './WorklistFilterSheet.tsx';
 
 const VIEWS = {
@@ -19,6 +21,7 @@ const VIEWS = {
   mine: { isMine: true },
   unassigned: { statuses: ['unassigned'] },
   awaitingFinal: { statuses: ['preliminary'] },
+  overdue: { isOverdue: true },
   final: { statuses: ['final'] },
   newImages: { statuses: ['final'], hasUnacknowledgedImages: true },
 } satisfies Record<string, WorklistFilter>;
@@ -29,8 +32,7 @@ export function WorklistToolbar(): ReactNode {
   const { t } = useTranslation();
   const canClaim = usePermission('cases:claim');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { query, modality, locationId, ...viewFilter } =
-    useWorklistFilterStore();
+  const { query, modality, locationId, ...viewFilter } = useWorklistFilter();
   const viewNames = (Object.keys(VIEWS) as ViewName[]).filter(
     (name) => canClaim || name !== 'mine',
   );
@@ -45,7 +47,7 @@ export function WorklistToolbar(): ReactNode {
             label={t('worklist.search')}
             value={query ?? ''}
             onChangeText={(text) =>
-              useWorklistFilterStore.setState({ query: text || undefined })
+              updateWorklistFilter({ query: text || undefined })
             }
           />
         </Column>
@@ -66,6 +68,9 @@ export function WorklistToolbar(): ReactNode {
         onChange={(name) =>
           replaceWorklistFilter({ query, modality, locationId, ...VIEWS[name] })
         }
+      />
+      <ActiveFilters
+        filter={{ modality, locationId, ...(!activeView && viewFilter) }}
       />
       {isSheetOpen && (
         <WorklistFilterSheet onDismiss={() => setIsSheetOpen(false)} />

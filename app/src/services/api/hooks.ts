@@ -52,6 +52,7 @@ function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {
 
 interface PagedQueryOptions extends Pick<UseQueryOptions, 'meta'> {
   enabled?: boolean;
+  refetchInterval?: number | false;
   /** Shows the last input's rows while the next loads. For filters, never for another patient. */
   keepsPreviousRows?: boolean;
 }

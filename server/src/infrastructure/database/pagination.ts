@@ -26,19 +26,17 @@ export function decodeCursor(
   }
 }
 
-/**
- * Executes `query` as one keyset page. `columns` must be NOT NULL and unique
- * together. The cursor holds their values, so a list that is ordered by patient
- * data takes its cursor in a body.
- */
-export async function fetchPage<Schema, Table extends keyof Schema, Row>(
+export interface PageOrder<Schema, Table extends keyof Schema> {
+  columns: StringReference<Schema, Table>[];
+  direction: 'asc' | 'desc';
+}
+
+/** Restricts `query` to the page after `cursor`, and one row more. */
+export function limitToPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
-  order: {
-    columns: StringReference<Schema, Table>[];
-    direction: 'asc' | 'desc';
-  },
+  order: NoInfer<PageOrder<Schema, Table>>,
   { cursor, limit }: PageRequest,
-): Promise<Page<Row>> {
+): SelectQueryBuilder<Schema, Table, Row> {
   const columns = order.columns.map((column) => sql.ref(column));
   let pageQuery = columns.reduce(
     (builder, column) => builder.orderBy(column, order.direction),
@@ -51,9 +49,22 @@ export async function fetchPage<Schema, Table extends keyof Schema, Row>(
       sql<boolean>`(${sql.join(columns)}) ${operator} (${sql.join(values)})`,
     );
   }
-  const rows = (await pageQuery
+  return pageQuery.limit(limit + 1);
+}
+
+/**
+ * Executes `query` as one keyset page. `columns` must be NOT NULL and unique
+ * together. The cursor holds their values, so a list that is ordered by patient
+ * data takes its cursor in a body.
+ */
+export async function fetchPage<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  order: NoInfer<PageOrder<Schema, Table>>,
+  { cursor, limit }: PageRequest,
+): Promise<Page<Row>> {
+  const columns = order.columns.map((column) => sql.ref(column));
+  const rows = (await limitToPage(query, order, { cursor, limit })
     .select(sql`json_build_array(${sql.join(columns)})`.as('cursorValues'))
-    .limit(limit + 1)
     .execute()) as (Row & { cursorValues: unknown[] })[];
   const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
   return {

@@ -15,6 +15,8 @@ export default {
   listCases: buildListExpectation({}),
   searchCases: buildListExpectation({ body: {} }),
   getDashboard: buildListExpectation({}),
+  getStatistics: buildListExpectation({}),
+  exportStatistics: buildListExpectation({}),
   listNotifications: buildListExpectation({}),
   markNotificationsRead: buildListExpectation({ body: {} }),
 };

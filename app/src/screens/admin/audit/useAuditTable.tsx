@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TableDefinition } from '../../../components/lists/Table.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { formatDate } from '../../../utils/dateFormats.ts';
-import { CaptionedCell } from '../CaptionedCell.tsx';
+import { CaptionedCell } from '../../../components/lists/CaptionedCell.tsx';
 import { AuditActionText } from './AuditEventRow.tsx';
 import {
   formatEventDetails,

@@ -24,7 +24,7 @@ import {
 } from '../../../services/adminService.ts';
 import { joinLabels } from '../../../utils/caseLabels.ts';
 import { showSuccessToast } from '../../../utils/toasts.ts';
-import { CaptionedCell } from '../CaptionedCell.tsx';
+import { CaptionedCell } from '../../../components/lists/CaptionedCell.tsx';
 import { ROLE_ICONS } from '../accessLabels.ts';
 import { useTeamEntries, type TeamEntry } from './useTeamEntries.ts';
 

@@ -20,6 +20,7 @@ import { ReportPanel } from '../../report/ReportPanel.tsx';
 import { CaseDocuments } from '../../upload/documents/CaseDocuments.tsx';
 import { StudyNotices } from '../../upload/notices/StudyNotices.tsx';
 import { MeasurementList } from '../../viewer/MeasurementList.tsx';
+import { CaseReasons } from '../../worklist/CaseReasons.tsx';
 import { HistoryCard, PatientCard, StudyCard } from '../CaseCards.tsx';
 import { PriorList } from '../PriorList.tsx';
 
@@ -73,6 +74,7 @@ export function usePanels(
       content: (
         <PanelScrollView>
           <StudyNotices caseDetail={caseDetail} />
+          <CaseReasons caseDetail={caseDetail} />
           <HistoryCard caseDetail={caseDetail} />
           <CaseDocuments caseDetail={caseDetail} />
           <PatientCard caseDetail={caseDetail} />

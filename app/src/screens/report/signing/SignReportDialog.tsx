@@ -22,6 +22,7 @@ import {
 } from '../../../utils/toasts.ts';
 import { formatSeriesName } from '../../../viewer/state/study.ts';
 import { LateImagesNotice } from '../../upload/notices/LateImagesNotice.tsx';
+import { useNextCase } from '../../worklist/useNextCase.ts';
 import {
   closeDraftSession,
   findDraftSession,
@@ -44,6 +45,7 @@ export function SignReportDialog({
   onDismiss,
 }: SignReportDialogProps): ReactNode {
   const { t } = useTranslation();
+  const { openNextCase } = useNextCase();
   const [status, setStatus] = useState<SignatureStatus>('final');
   const [hasChangedFindings, setHasChangedFindings] = useState(false);
   const canChangeFindings =
@@ -53,7 +55,10 @@ export function SignReportDialog({
     preliminary: randomUUID(),
   }));
 
-  async function signReport(reauthToken: string): Promise<void> {
+  async function signReport(
+    reauthToken: string,
+    opensNextCase: boolean,
+  ): Promise<void> {
     try {
       const report = await session.signReport(bodyHtml, {
         id: signatureIds[status],
@@ -69,6 +74,7 @@ export function SignReportDialog({
         if (status === 'final' && session.state.isSynced)
           closeDraftSession(caseDetail.id);
         showSuccessToast(t('report.signing.signed'));
+        if (opensNextCase) openNextCase();
       } else {
         showInfoToast(t('report.signing.textChanged'));
       }
@@ -84,6 +90,7 @@ export function SignReportDialog({
       title={t('report.signing.title')}
       caseDetail={caseDetail}
       confirmLabel={t(`report.signing.confirm.${status}`)}
+      secondaryLabel={t('worklist.signAndNext')}
       onSign={signReport}
       onDismiss={onDismiss}>
       <Column>

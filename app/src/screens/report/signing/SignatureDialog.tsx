@@ -2,7 +2,7 @@ import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import Lock from 'lucide-react-native/icons/lock';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.tsx';
 import { Callout } from '../../../components/Callout.tsx';
@@ -22,8 +22,10 @@ interface SignatureDialogProps {
   title: string;
   caseDetail: Case;
   confirmLabel: string;
+  /** A second button that also signs, with `isSecondary`. */
+  secondaryLabel?: string;
   /** A rejection is shown in the dialog. */
-  onSign: (reauthToken: string) => Promise<void>;
+  onSign: (reauthToken: string, isSecondary: boolean) => Promise<void>;
   onDismiss: () => void;
   children: ReactNode;
 }
@@ -33,6 +35,7 @@ export function SignatureDialog({
   title,
   caseDetail,
   confirmLabel,
+  secondaryLabel,
   onSign,
   onDismiss,
   children,
@@ -41,16 +44,21 @@ export function SignatureDialog({
   const form = useZodForm(authRoutes.reauthenticate.body, { password: '' });
   const { isSubmitting } = form.formState;
   const [failure, setFailure] = useState<unknown>(null);
+  const isSecondaryRef = useRef(false);
   const submitForm = useSubmit(form, async ({ password }) => {
     setFailure(null);
     try {
-      await onSign(await requestReauthToken(password));
+      await onSign(await requestReauthToken(password), isSecondaryRef.current);
     } catch (error) {
       if (hasErrorCode(error, 'incorrect_password')) throw error;
       // Not a toast, whose retry could sign after the dialog has changed or closed.
       setFailure(error);
     }
   });
+  function submitSignature(isSecondary: boolean): void {
+    isSecondaryRef.current = isSecondary;
+    submitForm();
+  }
   // Choosing another kind of signature takes the focus from the password.
   const { setFocus } = form;
   useEffect(() => setFocus('password'), [setFocus, confirmLabel]);
@@ -79,9 +87,22 @@ export function SignatureDialog({
         selectTextOnFocus
         autoComplete="current-password"
         enterKeyHint="done"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={() => submitSignature(false)}
       />
-      <Button label={confirmLabel} isBusy={isSubmitting} onPress={submitForm} />
+      <Button
+        label={confirmLabel}
+        isBusy={isSubmitting}
+        onPress={() => submitSignature(false)}
+      />
+      {secondaryLabel !== undefined && (
+        <Button
+          isCompact
+          variant="secondary"
+          label={secondaryLabel}
+          disabled={isSubmitting}
+          onPress={() => submitSignature(true)}
+        />
+      )}
     </Dialog>
   );
 }

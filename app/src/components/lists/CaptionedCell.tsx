@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Column } from '../../components/Layout.tsx';
-import { Text } from '../../components/Text.tsx';
+import { Column } from '../Layout.tsx';
+import { Text } from '../Text.tsx';
 import { spacing } from '../../constants/tokens.ts';
 
 interface CaptionedCellProps {

@@ -1,0 +1,77 @@
+import type { TurnaroundGroup } from '@sagitta/core/dashboard/schemas.ts';
+import List from 'lucide-react-native/icons/list';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/Card.tsx';
+import { FieldPair } from '../../../components/forms/FieldPair.tsx';
+import { IconButton } from '../../../components/IconButton.tsx';
+import { Column } from '../../../components/Layout.tsx';
+import { Text } from '../../../components/Text.tsx';
+import { describeTurnaround } from '../turnaroundLabels.ts';
+import { TurnaroundChart, VolumeChart } from './charts.tsx';
+
+interface StatisticsCardProps {
+  title: string;
+  groups: TurnaroundGroup[];
+  /** The charts show only the first groups; the text lists all. */
+  maxBarCount?: number;
+}
+
+/** Volume and turnaround per group, as charts or as text. */
+export function StatisticsCard({
+  title,
+  groups,
+  maxBarCount = groups.length,
+}: StatisticsCardProps): ReactNode {
+  const { t } = useTranslation();
+  const [prefersText, setPrefersText] = useState<boolean>();
+  if (groups.length === 0) return null;
+  // A single bar compares nothing.
+  const showsText = prefersText ?? groups.length === 1;
+  const chartedGroups = groups.slice(0, maxBarCount);
+  return (
+    <Card
+      role="group"
+      aria-label={title}
+      title={title}
+      action={
+        <IconButton
+          isPlain
+          icon={List}
+          label={t('dashboard.showFigures')}
+          isActive={showsText}
+          onPress={() => setPrefersText(!showsText)}
+        />
+      }>
+      {showsText ? (
+        groups.map((group) => (
+          <Column key={group.id}>
+            <Text variant="label">{group.name}</Text>
+            <Text variant="caption" color="secondary">
+              {describeTurnaround(group)}
+            </Text>
+          </Column>
+        ))
+      ) : (
+        <>
+          <FieldPair>
+            <Column gap="sm">
+              <VolumeChart groups={chartedGroups} />
+            </Column>
+            <Column gap="sm">
+              <TurnaroundChart groups={chartedGroups} />
+            </Column>
+          </FieldPair>
+          {groups.length > maxBarCount && (
+            <Text variant="caption" color="secondary">
+              {t('dashboard.busiest', {
+                barCount: maxBarCount,
+                groupCount: groups.length,
+              })}
+            </Text>
+          )}
+        </>
+      )}
+    </Card>
+  );
+}

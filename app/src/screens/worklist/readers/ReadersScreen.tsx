@@ -1,0 +1,26 @@
+import type { Reader } from '@sagitta/core/allocation/schemas.ts';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../components/screen/Screen.tsx';
+import { AvailabilitySheet } from './AvailabilitySheet.tsx';
+import { CoverageWarning } from './CoverageWarning.tsx';
+import { ReaderList } from './ReaderList.tsx';
+
+export function ReadersScreen(): ReactNode {
+  const { t } = useTranslation();
+  const [reader, setReader] = useState<Reader>();
+  return (
+    <Screen title={t('readers.title')} icon={UserCheck} width="form">
+      <CoverageWarning />
+      <ReaderList onSelect={setReader} />
+      {reader && (
+        <AvailabilitySheet
+          title={reader.displayName}
+          reader={reader}
+          onDismiss={() => setReader(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

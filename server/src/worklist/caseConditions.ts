@@ -1,0 +1,51 @@
+import type { WorklistFilter } from '@sagitta/core/cases/schemas.ts';
+import { OPEN_CASE_STATUSES } from '@sagitta/core/cases/status.ts';
+import { addMinutes } from '@sagitta/core/time/zonedTime.ts';
+import { RECENT_PERIOD_MINUTES } from '@sagitta/core/worklist/filters.ts';
+import {
+  expressionBuilder,
+  sql,
+  type Expression,
+  type RawBuilder,
+  type SqlBool,
+} from 'kysely';
+import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import type { DB } from '../infrastructure/database/schema.generated.ts';
+import { isMemberLocation } from '../tenants/locations.ts';
+
+/** SQL condition on `cases` for every part of `filter` but `statuses` and `query`. */
+export function buildAttributeCondition(
+  { tenantId, userId, now }: MemberContext,
+  filter: WorklistFilter,
+): Expression<SqlBool> {
+  const eb = expressionBuilder<DB, 'cases'>();
+  const { priorities, modality, locationId, assigneeId } = filter;
+  const conditions = [
+    eb('cases.tenantId', '=', tenantId),
+    priorities && eb('cases.priority', 'in', priorities),
+    modality && eb('cases.modality', '=', modality),
+    locationId && eb('cases.locationId', '=', locationId),
+    assigneeId && eb('cases.assigneeId', '=', assigneeId),
+    filter.isMine && eb('cases.assigneeId', '=', userId),
+    filter.isOverdue &&
+      eb('cases.dueAt', '<', eb.fn.coalesce('cases.closedAt', eb.val(now))),
+    filter.isRecentlyClosed &&
+      eb('cases.closedAt', '>=', addMinutes(now, -RECENT_PERIOD_MINUTES)),
+    filter.hasUnacknowledgedImages &&
+      eb('cases.studyRevision', '>', eb.ref('cases.acknowledgedStudyRevision')),
+  ];
+  return eb.and(conditions.flatMap((condition) => condition || []));
+}
+
+/**
+ * SQL condition on `cases` for the rows that the worklist shows for `filter`,
+ * without its `query`. It leaves out the cases that the caller reads only as priors.
+ */
+export function buildWorklistCondition(
+  context: MemberContext,
+  filter: WorklistFilter,
+): RawBuilder<boolean> {
+  return sql`${buildAttributeCondition(context, filter)}
+    AND cases.status IN (${sql.join(filter.statuses ?? OPEN_CASE_STATUSES)})
+    AND (${isMemberLocation('cases.locationId')} OR cases.assignee_id = ${context.userId})`;
+}
