@@ -19,7 +19,9 @@ export interface TestSeriesOptions {
   sliceSpacing?: number;
   /** The stored 16-bit value, which equals HU unless `attributes` sets a rescale. */
   getPixelValue?: (x: number, y: number, sliceIndex: number) => number;
-  /** A native or the deflated transfer syntax. */
+  /** The compressed pixels of every file, in place of `getPixelValue`. */
+  encapsulatedFrames?: Uint8Array[][];
+  /** That of `encapsulatedFrames`, or else a native or the deflated transfer syntax. */
   transferSyntaxUid?: string;
   attributes?: DicomAttributes | ((sliceIndex: number) => DicomAttributes);
 }
@@ -75,6 +77,7 @@ function buildTestSeries(
     pixelSpacing = [0.5, 0.5],
     sliceSpacing = 2,
     getPixelValue = getTestPixelValue,
+    encapsulatedFrames,
     transferSyntaxUid,
     attributes,
   }: TestSeriesOptions,
@@ -105,14 +108,22 @@ function buildTestSeries(
         ? attributes(sliceIndex)
         : attributes),
     };
-    const pixelData = new Int16Array(rows * columns).map((_value, index) =>
-      getPixelValue(index % columns, Math.floor(index / columns), sliceIndex),
-    );
+    const pixelOptions = encapsulatedFrames
+      ? { encapsulatedFrames }
+      : {
+          pixelData: new Int16Array(rows * columns).map((_value, index) =>
+            getPixelValue(
+              index % columns,
+              Math.floor(index / columns),
+              sliceIndex,
+            ),
+          ),
+        };
     return {
       name: formatFileName(seriesNumber, sliceIndex + 1),
       bytes: buildDicomFile({
         attributes: instanceAttributes,
-        pixelData,
+        ...pixelOptions,
         transferSyntaxUid,
       }),
       sopInstanceUid: instanceAttributes.SOPInstanceUID,

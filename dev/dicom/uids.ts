@@ -21,6 +21,7 @@ export const TRANSFER_SYNTAX_UIDS = {
 
 export const SOP_CLASS_UIDS = {
   ct: '1.2.840.10008.5.1.4.1.1.2',
+  enhancedCt: '1.2.840.10008.5.1.4.1.1.2.1',
   digitalRadiograph: '1.2.840.10008.5.1.4.1.1.1.1',
   secondaryCapture: '1.2.840.10008.5.1.4.1.1.7',
 } as const;
