@@ -122,4 +122,26 @@ test('blanks the second window when the case changes, then follows it @desktop',
   await waitForLosslessFrame(secondWindow);
   await expect(getViewport(secondWindow)).toContainText('Omar Haddad');
   expect(await readDisplayValues(secondWindow, [PIXEL])).toEqual([192]);
+  await page.close();
+  await expect(secondWindow.locator('canvas')).toHaveCount(0);
+});
+
+test('blanks the second window when the main tab crashes @desktop', async ({
+  page,
+  context,
+  tenant,
+}) => {
+  // A pop-up would share the main tab's process and crash with it.
+  const mainTab = await context.newPage();
+  await openTestStudy(mainTab, tenant);
+  await page.addInitScript(() => (window.name = 'sagitta-images'));
+  await page.goto(new URL('/app/images', mainTab.url()).href);
+  await waitForLosslessFrame(page);
+  const session = await context.newCDPSession(mainTab);
+  const crashEvent = mainTab.waitForEvent('crash');
+  // The crashed process never answers the command.
+  session.send('Page.crash').catch(() => {});
+  await crashEvent;
+  await expect(page.getByText('Open a case in the main window')).toBeVisible();
+  await expect(page.locator('canvas')).toHaveCount(0);
 });
