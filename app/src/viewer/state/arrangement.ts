@@ -16,6 +16,18 @@ import {
 } from './viewerState.ts';
 import { hasHounsfieldUnits } from './windows.ts';
 
+/** Keeps the viewport on its frame in a newer `stack`, even if late images renumber it. */
+function updateViewportStack(
+  viewport: ViewportState,
+  stack: Stack,
+): ViewportState {
+  const frameIndex =
+    stack.indexesByKey.get(getCurrentFrame(viewport).key) ??
+    Math.min(viewport.frameIndex, stack.frames.length - 1);
+  return { ...viewport, stack, frameIndex };
+}
+
+/** A stack that was shown before returns at the same frame, window and view. */
 function placeStack(
   store: ViewerStore,
   viewportIndex: number,
@@ -23,12 +35,21 @@ function placeStack(
   initialState?: Partial<ViewportState>,
 ): void {
   const state = store.getState();
-  if (state.viewports[viewportIndex]?.stack.id === stack.id) return;
+  const replaced = state.viewports[viewportIndex];
+  if (replaced?.stack.id === stack.id) return;
+  const { [stack.id]: restored, ...replacedViewportsByStackId } =
+    state.replacedViewportsByStackId;
+  if (replaced)
+    replacedViewportsByStackId[replaced.stack.id] = {
+      ...replaced,
+      isPlaying: false,
+    };
   let placed: ViewportState = {
     ...DEFAULT_PRESENTATION,
     stack,
     frameIndex: 0,
     ...initialState,
+    ...(restored && updateViewportStack(restored, stack)),
   };
   state.viewports.slice(0, state.viewportCount).forEach((leader, index) => {
     if (leader && index !== viewportIndex)
@@ -36,6 +57,7 @@ function placeStack(
   });
   store.setState({
     draft: null,
+    replacedViewportsByStackId,
     viewports: state.viewports.map((viewport, index) =>
       index === viewportIndex ? placed : viewport,
     ),
@@ -175,7 +197,7 @@ export function requestDisplay(
   scrollToFrame(store, activeIndex, frameIndex);
 }
 
-/** Adds or replaces a study. Each viewport stays on its frame, even if late images renumber it. */
+/** Adds or replaces a study. */
 export function setStudy(
   store: ViewerStore,
   caseId: string,
@@ -187,11 +209,7 @@ export function setStudy(
     viewports: state.viewports.map((viewport) => {
       if (viewport?.stack.caseId !== caseId) return viewport;
       const stack = stacks.find(({ id }) => id === viewport.stack.id);
-      if (!stack) return null;
-      const frameIndex =
-        stack.indexesByKey.get(getCurrentFrame(viewport).key) ??
-        Math.min(viewport.frameIndex, stack.frames.length - 1);
-      return { ...viewport, stack, frameIndex };
+      return stack ? updateViewportStack(viewport, stack) : null;
     }),
   }));
   const state = store.getState();

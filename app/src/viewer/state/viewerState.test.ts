@@ -16,7 +16,8 @@ import {
   linkAtCurrentFrames,
   scrollToFrame,
 } from './scrolling.ts';
-import { createViewerStore } from './viewerState.ts';
+import { createViewerStore, updateViewport } from './viewerState.ts';
+import { CT_PRESETS } from './windows.ts';
 
 const CORONAL = [
   [1, 0, 0],
@@ -101,6 +102,30 @@ test('shows a requested late series once the manifest has it', () => {
   requestDisplay(store, { caseId: 'current', seriesId: lateStack.id });
   setStudy(store, 'current', [stack, lateStack]);
   expect(store.getState().viewports[0].stack).toBe(lateStack);
+});
+
+test('returns to a series at the frame and window that it had', () => {
+  const stacks = [
+    buildTestStack(listPositions(9)),
+    buildTestStack(listPositions(9)),
+  ];
+  const store = createViewerStore('current');
+  setStudy(store, 'current', stacks);
+  updateViewport(store, 0, {
+    frameIndex: 6,
+    voi: CT_PRESETS.lung,
+    isPlaying: true,
+  });
+  const showStack = ({ id }) => {
+    requestDisplay(store, { caseId: 'current', seriesId: id });
+    return store.getState().viewports[0];
+  };
+  expect(showStack(stacks[1])).toMatchObject({ frameIndex: 0, voi: null });
+  expect(showStack(stacks[0])).toMatchObject({
+    frameIndex: 6,
+    voi: CT_PRESETS.lung,
+    isPlaying: false,
+  });
 });
 
 test('draws an axial slice across a coronal image at its level', () => {

@@ -65,6 +65,8 @@ export interface ViewerState {
   viewportCount: ViewportCount;
   /** Always four, so that a viewport outlasts a smaller layout. */
   viewports: (ViewportState | null)[];
+  /** The last state of each stack that another has replaced in its viewport. */
+  replacedViewportsByStackId: Record<string, ViewportState>;
   viewportSizes: Record<number, ViewportSize>;
   activeIndex: number;
   tool: Tool;
@@ -101,6 +103,7 @@ export function createViewerStore(caseId: string): ViewerStore {
     pendingRequest: null,
     viewportCount: 1,
     viewports: [null, null, null, null],
+    replacedViewportsByStackId: {},
     viewportSizes: {},
     activeIndex: 0,
     tool: 'scroll',
