@@ -69,6 +69,11 @@ test('scrolls, zooms, windows, pans and scrubs by touch @phone', async ({
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(getViewport(page)).toContainText(/Image 4 \/ 8.*W 200 L 40/);
 
+  await page.setViewportSize({ width: 320, height: 640 });
+  await expect(page.getByRole('button', { name: 'More tools' })).toBeInViewport(
+    { ratio: 1 },
+  );
+
   await page.setViewportSize({ width: 844, height: 390 });
   await expect(page.getByRole('heading', { level: 1 })).toBeHidden();
   await waitForLosslessFrame(page, { imageNumber: 4 });

@@ -1,7 +1,12 @@
 import Pause from 'lucide-react-native/icons/pause';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '../../../components/IconButton.tsx';
@@ -24,6 +29,7 @@ import type { ViewerLayout } from '../useViewerLayout.ts';
 import {
   arrangeActions,
   countFittingButtons,
+  countPhoneLineButtons,
   GROUP_GAP,
 } from './arrangeActions.ts';
 import { ACTION_ICONS, type ActionName } from './icons.ts';
@@ -78,9 +84,10 @@ export function Toolbar({
     secondWindow: isDesktop && viewerWindow.canOpen(),
     shortcuts: isDesktop && HAS_SHORTCUTS,
   };
+  const lineButtonCount = countPhoneLineButtons(useWindowDimensions().width);
   const { groups, overflow } = arrangeActions(
     (name) => availability[name] ?? true,
-    isDesktop ? desktopButtonCount : 2 * TOOLS.length,
+    isDesktop ? desktopButtonCount : 2 * lineButtonCount,
   );
 
   function runAction(name: ActionName): void {
@@ -91,33 +98,35 @@ export function Toolbar({
       showInfoToast(t('viewer.secondWindow.blocked'));
   }
 
-  // A phone has one line of tools and one of commands.
-  const lines = (isDesktop ? groups : [groups[0]!, groups.slice(1).flat()]).map(
-    (names, index) => (
-      <View
-        key={index}
-        style={[
-          layout !== 'landscape' && styles.row,
-          !isDesktop && styles.phoneLine,
-        ]}>
-        {names.map((name) => (
-          <IconButton
-            key={name}
-            icon={
-              name === 'toggleCine' && toggleStates[name]
-                ? Pause
-                : ACTION_ICONS[name]
-            }
-            label={t(`viewer.actions.${name}`)}
-            isActive={toggleStates[name]}
-            disabled={name === 'toggleCine' && !canPlay}
-            haptic="selection"
-            onPress={() => runAction(name)}
-          />
-        ))}
-      </View>
-    ),
-  );
+  const shownNames = groups.flat();
+  const phoneLines = [
+    shownNames.slice(0, lineButtonCount),
+    shownNames.slice(lineButtonCount),
+  ];
+  const lines = (isDesktop ? groups : phoneLines).map((names, index) => (
+    <View
+      key={index}
+      style={[
+        layout !== 'landscape' && styles.row,
+        !isDesktop && styles.phoneLine,
+      ]}>
+      {names.map((name) => (
+        <IconButton
+          key={name}
+          icon={
+            name === 'toggleCine' && toggleStates[name]
+              ? Pause
+              : ACTION_ICONS[name]
+          }
+          label={t(`viewer.actions.${name}`)}
+          isActive={toggleStates[name]}
+          disabled={name === 'toggleCine' && !canPlay}
+          haptic="selection"
+          onPress={() => runAction(name)}
+        />
+      ))}
+    </View>
+  ));
   const toolbarProps = {
     role: 'toolbar',
     'aria-label': t('viewer.toolbar'),

@@ -44,6 +44,14 @@ export function countFittingButtons(width: number): number {
   return Math.floor((width - (GROUPS.length - 1) * GROUP_GAP) / MIN_TOUCH_SIZE);
 }
 
+/** The buttons in each of a phone's two lines. From 360 wide, the first line holds all tools. */
+export function countPhoneLineButtons(windowWidth: number): number {
+  return Math.min(
+    TOOLS.length,
+    Math.floor((windowWidth - 2 * spacing.xs) / MIN_TOUCH_SIZE),
+  );
+}
+
 /** Splits the available actions into at most `buttonCount` grouped buttons, and the rest. */
 export function arrangeActions(
   isAvailable: (name: ActionName) => boolean,
