@@ -33,6 +33,7 @@ export class ViewportController {
   readonly #unsubscribe: () => void;
   readonly #buildLayer = createLayerBuilder();
   #animationFrameId: number | null = null;
+  #needsRender = false;
   #hoverPoint: Point | null = null;
   #lastTap: { time: number; point: Point } | null = null;
   #cineFrameStartTime: number | null = null;
@@ -66,14 +67,20 @@ export class ViewportController {
   }
 
   readonly scheduleRender = (): void => {
+    this.#needsRender = true;
+    this.#requestAnimationFrame();
+  };
+
+  #requestAnimationFrame(): void {
     this.#animationFrameId ??= requestAnimationFrame((time) => {
       this.gestures.flushMoves();
       const isPlaying = this.#advanceCine(time);
       this.#animationFrameId = null;
-      this.#render();
-      if (isPlaying) this.scheduleRender();
+      // Most animation frames of a cine fall between two images.
+      if (this.#needsRender) this.#render();
+      if (isPlaying) this.#requestAnimationFrame();
     });
-  };
+  }
 
   /** Renders at once, because a resized canvas is blank. A hidden viewport keeps its last size. */
   setSize(size: ViewportSize): void {
@@ -150,6 +157,7 @@ export class ViewportController {
   }
 
   #render(): void {
+    this.#needsRender = false;
     const viewer = this.#viewer;
     const scene = buildScene(viewer, this.#index);
     this.#onOutput({

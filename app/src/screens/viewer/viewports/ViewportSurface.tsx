@@ -119,7 +119,11 @@ function GlCanvas({
       msaaSamples={0}
       style={styles.canvas}
       // Android calls it again after it has destroyed the surface.
-      onContextCreate={(gl) => setTarget({ gl, renderer: new GlRenderer(gl) })}
+      onContextCreate={(gl) => {
+        // The event can outlive its surface, and then every call of `gl` returns undefined.
+        if (gl.getParameter(gl.MAX_TEXTURE_SIZE) === undefined) return;
+        setTarget({ gl, renderer: new GlRenderer(gl) });
+      }}
     />
   );
 }
