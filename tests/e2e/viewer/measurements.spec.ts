@@ -79,6 +79,11 @@ test('measures known lengths, or says why they are not millimetres in the patien
       expected: '10.0 mm at detector',
     },
     {
+      description: 'Fiducial',
+      attributes: { ...PROJECTION, ...radiograph, PixelSpacing: [0.16, 0.16] },
+      expected: '8.0 mm calibrated',
+    },
+    {
       description: 'Ultrasound',
       attributes: {
         ...PROJECTION,

@@ -68,15 +68,17 @@ export function formatPixel(
     : formatQuantity(translateText, info, values.mean);
 }
 
-/** Marks a size that includes the projection's unknown magnification. */
+/** Says of a size on a projection whether the file corrects it for magnification. */
 export function qualifySize(
   translateText: TranslateText,
   size: string,
   spacing: PixelSpacing | null,
 ): string {
-  return spacing?.source === 'detector'
-    ? translateText('atDetector', { size })
-    : size;
+  if (spacing?.source === 'detector')
+    return translateText('atDetector', { size });
+  if (spacing?.source === 'calibrated')
+    return translateText('calibrated', { size });
+  return size;
 }
 
 /** A measurement's results, one per line. A key image and an unfinished angle have none. */

@@ -134,10 +134,12 @@ export function describeCaptions(
   const middleEdge = { top: (size.height - LINE_HEIGHT) / 2 };
   const bottomEdge = { bottom: size.height - EDGE_MARGIN };
   const letters = getOrientationLetters(image, scene.matrix);
+  // U means an unpaired body part, which has no side to show.
+  const laterality = image.laterality !== 'U' && image.laterality;
   const patientLines: Line[] = [
     ['patientName', caption.patientName],
     ['patientDetails', isDetailed && caption.patientDetails],
-    ['view', [image.laterality, image.view].filter(Boolean).join(' ')],
+    ['view', [laterality, image.view].filter(Boolean).join(' ')],
     ['keyImage', isKeyImage && translateText('keyImage'), measurement],
   ];
   const studyLines: Line[] = [

@@ -6,7 +6,8 @@ export const OVERLAY_COLORS = {
   track: '#FFFFFF40',
   reference: '#E6E6E6A6',
   shadow: '#000000',
-  backing: '#000000A6',
+  /** Keeps every label colour at a contrast of 4.5 over white pixels. */
+  backing: '#000000DB',
   accent: '#46B7C6',
   measurement: '#7CF29C',
   warning: '#F59E0B',
