@@ -50,7 +50,7 @@ export async function startExpo(
   const proxy = createProxyMiddleware({
     target: url,
     // Expo serves public/ at the root, and only the export moves it under /app.
-    pathRewrite: { '^/app(?=/service-worker\\.js$)': '' },
+    pathRewrite: { '^/app(?=/serviceWorker\\.js$)': '' },
   });
 
   async function waitUntilReady(): Promise<void> {

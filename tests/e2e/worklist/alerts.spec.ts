@@ -1,4 +1,6 @@
 import { allocationRoutes } from '@sagitta/core/allocation/routes.ts';
+import { buildAlertMessage } from '@sagitta/core/notifications/alertMessage.ts';
+import { notificationRoutes } from '@sagitta/core/notifications/routes.ts';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import { runScheduledChecks } from '../../../dev/fixtures/runScheduledChecks.ts';
 import { createSecondTenant } from '../../../dev/fixtures/tenants.ts';
@@ -9,6 +11,8 @@ import {
   signInThroughUi,
   unlockThroughUi,
 } from '../../support/signIn.ts';
+
+test.use({ serviceWorkers: 'allow' });
 
 /** Counts the sounds that really start. */
 function countSounds() {
@@ -34,6 +38,16 @@ function recordNotifications() {
     void self.shownNotifications.push({ title, ...options });
 }
 
+async function instrumentServiceWorker(context) {
+  await context.route('**/serviceWorker.js', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      body: `(${recordNotifications})();${await response.text()}`,
+    });
+  });
+}
+
 const getSoundCount = (page) => page.evaluate(() => window.soundCount);
 
 /** Resolves once the server has accepted the page's next socket. */
@@ -51,14 +65,8 @@ test('sounds and notifies behind the lock without patient data, and a tap opens 
 }) => {
   await page.addInitScript(countSounds);
   await page.addInitScript(stubPermissionPrompt);
-  await context.route('**/service-worker.js', async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({
-      response,
-      body: `(${recordNotifications})();${await response.text()}`,
-    });
-  });
-  await openApp(page, tenant.radiologist, 'notifications');
+  await instrumentServiceWorker(context);
+  const [worker] = await Promise.all([context.waitForEvent('serviceworker'), openApp(page, tenant.radiologist, 'notifications')]);
   await getButton(page, 'Turn on').click();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(page.getByText('On, only while Sagitta is open')).toBeVisible();
@@ -68,10 +76,7 @@ test('sounds and notifies behind the lock without patient data, and a tap opens 
     page.getByRole('button', { name: /^Lock now/ }).click(),
   ]);
 
-  const [worker, statCase] = await Promise.all([
-    context.waitForEvent('serviceworker'),
-    createTestCase(tenant, { priority: 'stat' }),
-  ]);
+  const statCase = await createTestCase(tenant, { priority: 'stat' });
   await expect(page.getByRole('alert')).toHaveText(
     /^Needs your attentionSTAT case waiting\d+:\d\d$/,
   );
@@ -174,4 +179,45 @@ test("opens the case from an admin's e-mail, through the sign-in @desktop", asyn
   await page.goto(/http\S+/.exec(findMail().text)[0]);
   await signInThroughUi(page, mailbox, tenant.admin.email);
   await expect(page).toHaveURL(new RegExp(`/cases/${id}`));
+});
+
+test('shows a pushed message while the app is closed @desktop', async ({ page, context, server, tenant }) => {
+  await createTestCase(tenant, { priority: 'urgent' });
+  const { items } = await tenant.radiologist.api.callRoute(notificationRoutes.listOwnAlerts);
+  await instrumentServiceWorker(context);
+  await page.goto(`${server.url}/health`);
+  const session = await context.newCDPSession(page);
+  const activation = Promise.withResolvers();
+  session.on('ServiceWorker.workerVersionUpdated', ({ versions: [version] }) => {
+    if (version?.status === 'activated') activation.resolve(version.registrationId);
+  });
+  await session.send('ServiceWorker.enable');
+  const [worker] = await Promise.all([
+    context.waitForEvent('serviceworker'),
+    page.evaluate(() => navigator.serviceWorker.register('/app/serviceWorker.js')),
+  ]);
+
+  await session.send('ServiceWorker.deliverPushMessage', {
+    origin: server.url,
+    registrationId: await activation.promise,
+    data: JSON.stringify(buildAlertMessage(items[0], 'en')),
+  });
+  await expect
+    .poll(() => worker.evaluate(() => self.shownNotifications))
+    .toMatchObject([{ title: 'Urgent case waiting', tag: items[0].notificationId }]);
+});
+
+test('announces an alarm whose event the socket lost, after reconnecting @desktop', async ({ page, server, tenant }) => {
+  await page.routeWebSocket(/socket\.io/, (route) => {
+    route.connectToServer().onMessage((message) => {
+      if (!message.includes('notification:new')) route.send(message);
+    });
+  });
+  await createTestCase(tenant, { priority: 'urgent' });
+  await openApp(page, tenant.radiologist, 'settings');
+  await expect(page.getByRole('tab', { name: 'Alerts, 1 unread' })).toBeVisible();
+
+  await createTestCase(tenant, { priority: 'stat' });
+  await server.restartServer();
+  await expect(getButton(page, 'View')).toBeVisible();
 });

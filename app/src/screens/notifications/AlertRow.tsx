@@ -21,7 +21,7 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PRIORITY_TONES } from '../../components/cases/CaseChips.tsx';
+import { PRIORITY_TONES, PriorityChip } from '../../components/cases/CaseChips.tsx';
 import { Chip } from '../../components/Chip.tsx';
 import { Row } from '../../components/Layout.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
@@ -77,10 +77,7 @@ export function AlertRow({
           {formatDateTime(alert.createdAt)}
         </Text>
         {hasPriorityChip && (
-          <Chip
-            label={t(`priority.${alert.priority}`)}
-            tone={PRIORITY_TONES[alert.priority]}
-          />
+          <PriorityChip priority={alert.priority} />
         )}
         {alert.read === false && (
           <Chip label={t('notifications.unread')} tone="accent" />

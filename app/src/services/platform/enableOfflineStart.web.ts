@@ -1,8 +1,8 @@
+import { registerServiceWorker } from './registerServiceWorker.ts';
+
 export function enableOfflineStart(): void {
   // Metro's bundle isn't cacheable, and a page without TLS has no service workers.
   if (__DEV__ || !('serviceWorker' in navigator)) return;
   // Private browsing may refuse it.
-  navigator.serviceWorker
-    .register('/app/serviceWorker.js')
-    .catch(() => undefined);
+  registerServiceWorker().catch(() => undefined);
 }

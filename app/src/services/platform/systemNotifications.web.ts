@@ -1,15 +1,9 @@
 import { pushDestinationSchema } from '@sagitta/core/push/schemas.ts';
 import { resetLocation } from './location';
+import { registerServiceWorker } from './registerServiceWorker.ts';
 import type { SystemNotifications } from './SystemNotifications.types.ts';
 
-const SCOPE = '/app/';
-
 const isSupported = 'Notification' in window && 'serviceWorker' in navigator;
-
-async function registerServiceWorker(): Promise<ServiceWorkerRegistration> {
-  await navigator.serviceWorker.register(`${SCOPE}service-worker.js`);
-  return navigator.serviceWorker.ready;
-}
 
 export const systemNotifications: SystemNotifications = {
   getPermission: () =>
@@ -40,7 +34,7 @@ export const systemNotifications: SystemNotifications = {
 
   async unsubscribeFromPush() {
     if (!isSupported) return;
-    const registration = await navigator.serviceWorker.getRegistration(SCOPE);
+    const registration = await navigator.serviceWorker.getRegistration();
     if (!registration) return;
     await (await registration.pushManager.getSubscription())?.unsubscribe();
     for (const notification of await registration.getNotifications()) {
