@@ -66,7 +66,10 @@ test('sounds and notifies behind the lock without patient data, and a tap opens 
   await page.addInitScript(countSounds);
   await page.addInitScript(stubPermissionPrompt);
   await instrumentServiceWorker(context);
-  const [worker] = await Promise.all([context.waitForEvent('serviceworker'), openApp(page, tenant.radiologist, 'notifications')]);
+  const [worker] = await Promise.all([
+    context.waitForEvent('serviceworker'),
+    openApp(page, tenant.radiologist, 'notifications'),
+  ]);
   await getButton(page, 'Turn on').click();
   await page.getByRole('tab', { name: 'Settings' }).click();
   await expect(page.getByText('On, only while Sagitta is open')).toBeVisible();
@@ -181,20 +184,33 @@ test("opens the case from an admin's e-mail, through the sign-in @desktop", asyn
   await expect(page).toHaveURL(new RegExp(`/cases/${id}`));
 });
 
-test('shows a pushed message while the app is closed @desktop', async ({ page, context, server, tenant }) => {
+test('shows a pushed message while the app is closed @desktop', async ({
+  page,
+  context,
+  server,
+  tenant,
+}) => {
   await createTestCase(tenant, { priority: 'urgent' });
-  const { items } = await tenant.radiologist.api.callRoute(notificationRoutes.listOwnAlerts);
+  const { items } = await tenant.radiologist.api.callRoute(
+    notificationRoutes.listOwnAlerts,
+  );
   await instrumentServiceWorker(context);
   await page.goto(`${server.url}/health`);
   const session = await context.newCDPSession(page);
   const activation = Promise.withResolvers();
-  session.on('ServiceWorker.workerVersionUpdated', ({ versions: [version] }) => {
-    if (version?.status === 'activated') activation.resolve(version.registrationId);
-  });
+  session.on(
+    'ServiceWorker.workerVersionUpdated',
+    ({ versions: [version] }) => {
+      if (version?.status === 'activated')
+        activation.resolve(version.registrationId);
+    },
+  );
   await session.send('ServiceWorker.enable');
   const [worker] = await Promise.all([
     context.waitForEvent('serviceworker'),
-    page.evaluate(() => navigator.serviceWorker.register('/app/serviceWorker.js')),
+    page.evaluate(() =>
+      navigator.serviceWorker.register('/app/serviceWorker.js'),
+    ),
   ]);
 
   await session.send('ServiceWorker.deliverPushMessage', {
@@ -204,10 +220,16 @@ test('shows a pushed message while the app is closed @desktop', async ({ page, c
   });
   await expect
     .poll(() => worker.evaluate(() => self.shownNotifications))
-    .toMatchObject([{ title: 'Urgent case waiting', tag: items[0].notificationId }]);
+    .toMatchObject([
+      { title: 'Urgent case waiting', tag: items[0].notificationId },
+    ]);
 });
 
-test('announces an alarm whose event the socket lost, after reconnecting @desktop', async ({ page, server, tenant }) => {
+test('announces an alarm whose event the socket lost, after reconnecting @desktop', async ({
+  page,
+  server,
+  tenant,
+}) => {
   await page.routeWebSocket(/socket\.io/, (route) => {
     route.connectToServer().onMessage((message) => {
       if (!message.includes('notification:new')) route.send(message);
@@ -215,7 +237,9 @@ test('announces an alarm whose event the socket lost, after reconnecting @deskto
   });
   await createTestCase(tenant, { priority: 'urgent' });
   await openApp(page, tenant.radiologist, 'settings');
-  await expect(page.getByRole('tab', { name: 'Alerts, 1 unread' })).toBeVisible();
+  await expect(
+    page.getByRole('tab', { name: 'Alerts, 1 unread' }),
+  ).toBeVisible();
 
   await createTestCase(tenant, { priority: 'stat' });
   await server.restartServer();

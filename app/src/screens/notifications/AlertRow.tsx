@@ -21,7 +21,10 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { PRIORITY_TONES, PriorityChip } from '../../components/cases/CaseChips.tsx';
+import {
+  PRIORITY_TONES,
+  PriorityChip,
+} from '../../components/cases/CaseChips.tsx';
 import { Chip } from '../../components/Chip.tsx';
 import { Row } from '../../components/Layout.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
@@ -76,9 +79,7 @@ export function AlertRow({
         <Text variant="caption" color="secondary">
           {formatDateTime(alert.createdAt)}
         </Text>
-        {hasPriorityChip && (
-          <PriorityChip priority={alert.priority} />
-        )}
+        {hasPriorityChip && <PriorityChip priority={alert.priority} />}
         {alert.read === false && (
           <Chip label={t('notifications.unread')} tone="accent" />
         )}

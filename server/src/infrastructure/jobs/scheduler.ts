@@ -1,8 +1,11 @@
 import { sql } from 'kysely';
+import PQueue from 'p-queue';
 import type { Services } from '../../services.ts';
 import type { TenantContext } from '../database/contexts.ts';
 
 const POLL_INTERVAL_MS = 10_000;
+/** One check's backlog doesn't block the others, and requests keep most of the connection pool. */
+const MAX_CONCURRENT_CHECKS = 2;
 
 /** A periodic check of each tenant. Both functions run as `sagitta_system`. */
 export interface ScheduledCheck {
@@ -81,12 +84,13 @@ export function startScheduler(
   checks: ScheduledCheck[],
 ): AsyncDisposable {
   const abortController = new AbortController();
-  // Checks run side by side, so the backlog of one never delays another.
+  const queue = new PQueue({ concurrency: MAX_CONCURRENT_CHECKS });
   const activeRuns = new Map<ScheduledCheck, Promise<void>>();
   const timer = setInterval(() => {
     for (const check of checks) {
       if (activeRuns.has(check)) continue;
-      const run = runCheckIfDue(services, check, abortController.signal)
+      const run = queue
+        .add(() => runCheckIfDue(services, check, abortController.signal))
         .catch((error: unknown) => {
           services.logger.warn({ error }, 'scheduler poll failed');
         })
