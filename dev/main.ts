@@ -17,6 +17,7 @@ import { createMailboxHandler } from './mail/createMailboxHandler.ts';
 import { startMailReceiver } from './mail/startMailReceiver.ts';
 import { FakeImageAnalyzer } from './standIns/FakeImageAnalyzer.ts';
 import { FakeTranscriber } from './standIns/FakeTranscriber.ts';
+import { MemoryMailer } from './standIns/MemoryMailer.ts';
 import { startExpo } from './startExpo.ts';
 
 const { values: options } = parseArgs({
@@ -46,7 +47,7 @@ await runProcess(async (resources) => {
   const expo = options.client
     ? resources.use(await startExpo(config.PUBLIC_URL, isLoopbackOnly))
     : null;
-  await seedDemoOnce(config, adapters);
+  await seedDemoOnce(config, { ...adapters, mailer: new MemoryMailer() });
 
   const webHandler = express.Router();
   webHandler.get('/dev/mailbox', createMailboxHandler(mailReceiver.messages));

@@ -12,6 +12,9 @@ import { PROJECT_DIRECTORY } from './config.ts';
 
 const APP_DIRECTORY = path.join(PROJECT_DIRECTORY, 'app');
 const METRO_DEFAULT_PORT = 8081;
+/** Expo answers any other path with its page and status 200, which would hide the API's 404. */
+const EXPO_PATH_PATTERN =
+  /^\/(app|assets|_expo|symbolicate|open-stack-frame)(\/|$)|\.(bundle|map|ico)$/;
 
 export interface ExpoServer extends Disposable {
   port: number;
@@ -71,6 +74,7 @@ export async function startExpo(
     port,
     waitUntilReady,
     proxyHandler(request, response, next) {
+      if (!EXPO_PATH_PATTERN.test(request.path)) return next();
       // Fast Refresh evaluates code, which the production policy forbids.
       response.removeHeader('Content-Security-Policy');
       return proxy(request, response, next);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from '../api/defineRoute.ts';
 import { dateSchema, idParamsSchema, idSchema } from '../api/fields.ts';
-import { createPageSchema } from '../api/pagination.ts';
+import { createPageSchema, pageRequestShape } from '../api/pagination.ts';
 import { calendarDateSchema } from '../time/calendarDates.ts';
 import {
   appointmentChangesSchema,
@@ -21,9 +21,10 @@ export const appointmentRoutes = {
   listAppointments: defineRoute({
     method: 'GET',
     path: '/appointments',
-    summary: 'List the appointments that overlap a day of a location',
+    summary:
+      'List appointments by start, or all that overlap one date of a location',
     access: 'records:write',
-    query: locationDateSchema,
+    query: locationDateSchema.partial().extend(pageRequestShape),
     response: createPageSchema(appointmentSchema).extend({
       /** The active appointments of the same doctors at the caller's other locations. */
       otherLocationItems: z.array(appointmentSchema),

@@ -66,7 +66,7 @@ export type NewAppointment = z.infer<typeof newAppointmentSchema>;
 
 export const appointmentChangesSchema = bookingSchema.partial().extend({
   status: z.enum(APPOINTMENT_STATUSES).optional(),
-  revision: revisionSchema,
+  revision: revisionSchema.optional(),
 });
 export type AppointmentChanges = z.infer<typeof appointmentChangesSchema>;
 

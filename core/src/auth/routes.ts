@@ -21,6 +21,7 @@ import {
   unlockedSessionSchema,
   unlockProofSchema,
   userProfileSchema,
+  textOrNumberCodeSchema,
 } from './schemas.ts';
 import { IDLE_LOCK_TIMEOUT_MS } from './sessionLimits.ts';
 
@@ -50,6 +51,7 @@ export const authRoutes = {
     summary: 'Exchange the code of a sign-in or registration for a session',
     access: 'public',
     body: challengeResponseSchema.extend({
+      code: textOrNumberCodeSchema,
       /** Sent by the phone app, which gets an `unlockSecret` for its secure storage. */
       phone: z.object({ name: createTextSchema(255) }).optional(),
     }),

@@ -29,6 +29,17 @@ export const codeSchema = z
   .overwrite(extractCodeDigits)
   .length(CODE_LENGTH, 'incomplete_code');
 
+/** A code that is sent as a JSON number has lost its leading zeros. */
+export const textOrNumberCodeSchema = z
+  .union([
+    z.string(),
+    z
+      .int()
+      .min(0)
+      .transform((code) => `${code}`.padStart(CODE_LENGTH, '0')),
+  ])
+  .pipe(codeSchema);
+
 const displayNameSchema = createRequiredTextSchema(120);
 
 export const credentialsSchema = z.object({

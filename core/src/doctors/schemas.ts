@@ -29,14 +29,17 @@ export const doctorFieldsSchema = z.object({
 });
 export type DoctorFields = z.infer<typeof doctorFieldsSchema>;
 
-export const newDoctorSchema = doctorFieldsSchema.extend({
-  id: idSchema.optional(),
-});
+/** `locationIds` defaults to the caller's only location. */
+export const newDoctorSchema = doctorFieldsSchema
+  .partial({ locationIds: true })
+  .extend({
+    id: idSchema.optional(),
+  });
 export type NewDoctor = z.infer<typeof newDoctorSchema>;
 
 export const doctorChangesSchema = doctorFieldsSchema.partial().extend({
   isArchived: z.boolean().optional(),
-  revision: revisionSchema,
+  revision: revisionSchema.optional(),
 });
 export type DoctorChanges = z.infer<typeof doctorChangesSchema>;
 

@@ -5,7 +5,7 @@ import { createPageSchema, pageRequestShape } from '../api/pagination.ts';
 import { recordEntrySchema } from './recordEntries.ts';
 import {
   duplicateLookupSchema,
-  newPatientSchema,
+  newPatientRequestSchema,
   patientFilterSchema,
   patientListItemSchema,
   patientSchema,
@@ -52,7 +52,7 @@ export const patientRoutes = {
     path: '/patients',
     summary: 'Register a patient at a location',
     access: 'records:write',
-    body: newPatientSchema,
+    body: newPatientRequestSchema,
     response: patientSchema,
   }),
   getPatient: defineRoute({

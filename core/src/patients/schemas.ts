@@ -77,9 +77,15 @@ export const newPatientSchema = patientFieldsSchema.extend({
 export type NewPatient = z.infer<typeof newPatientSchema>;
 export type PatientFormValues = z.input<typeof newPatientSchema>;
 
+/** `locationId` defaults to the caller's only location. */
+export const newPatientRequestSchema = newPatientSchema.partial({
+  locationId: true,
+});
+export type NewPatientRequest = z.infer<typeof newPatientRequestSchema>;
+
 /** An absent field keeps its value. */
 export const patientUpdateSchema = patientFieldsSchema.partial().extend({
-  revision: revisionSchema,
+  revision: revisionSchema.optional(),
   /** The ID that `externalId` replaces. A patient can have several at one location. */
   previousExternalId: externalIdSchema.optional(),
 });

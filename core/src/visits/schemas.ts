@@ -51,7 +51,7 @@ export type NewVisit = z.infer<typeof newVisitSchema>;
 export const visitUpdateSchema = visitFieldsSchema
   .omit({ patientId: true, locationId: true })
   .partial()
-  .extend({ revision: revisionSchema });
+  .extend({ revision: revisionSchema.optional() });
 export type VisitUpdate = z.infer<typeof visitUpdateSchema>;
 
 /** An empty `accessionNumber` is generated. */

@@ -1,3 +1,4 @@
+import type { Page, PageRequest } from '@sagitta/core/api/pagination.ts';
 import {
   MAX_DURATION_MINUTES,
   type Appointment,
@@ -6,6 +7,7 @@ import { addMinutes } from '@sagitta/core/time/zonedTime.ts';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { doctorNameColumn } from '../doctors/doctorQueries.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import { fetchPage } from '../infrastructure/database/pagination.ts';
 import type { DB } from '../infrastructure/database/schema.generated.ts';
 import { requireRow } from '../infrastructure/http/ApiError.ts';
 import { patientSummaryColumn } from '../patients/patientSummaryColumn.ts';
@@ -40,6 +42,20 @@ export function selectAppointments({
     ])
     .orderBy('appointments.start')
     .orderBy('appointments.id');
+}
+
+export function listAppointments(
+  context: TenantContext,
+  { locationId, ...pageRequest }: { locationId?: string } & PageRequest,
+): Promise<Page<Appointment>> {
+  const query = selectAppointments(context).clearOrderBy();
+  return fetchPage(
+    locationId
+      ? query.where('appointments.locationId', '=', locationId)
+      : query,
+    { columns: ['appointments.start', 'appointments.id'], direction: 'asc' },
+    pageRequest,
+  );
 }
 
 export async function getAppointment(

@@ -2,7 +2,8 @@ import { appointmentRoutes } from '@sagitta/core/appointments/routes.ts';
 import { createSinglePage } from '../infrastructure/database/pagination.ts';
 import { implementTenantRoute } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
-import { getAppointment } from './appointmentQueries.ts';
+import { getOnlyLocationId } from '../tenants/locations.ts';
+import { getAppointment, listAppointments } from './appointmentQueries.ts';
 import { createAppointment, updateAppointment } from './appointmentUpdates.ts';
 import {
   listBusyDates,
@@ -14,7 +15,15 @@ export const appointmentModule: DomainModule = {
   routes: [
     implementTenantRoute(
       appointmentRoutes.listAppointments,
-      (context, { query }) => listDayAppointments(context, query),
+      async (context, { query: { date, ...filter } }) => {
+        if (!date) {
+          const page = await listAppointments(context, filter);
+          return { ...page, otherLocationItems: [] };
+        }
+        const locationId =
+          filter.locationId ?? (await getOnlyLocationId(context, 'locationId'));
+        return listDayAppointments(context, { locationId, date });
+      },
     ),
     implementTenantRoute(
       appointmentRoutes.listBusyDates,

@@ -12,7 +12,11 @@ import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { createFieldError } from '../infrastructure/http/ApiError.ts';
 import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
 import { publishLocationEvent } from '../infrastructure/realtime/publish.ts';
-import { listLocations, requireLocations } from '../tenants/locations.ts';
+import {
+  getOnlyLocationId,
+  listLocations,
+  requireLocations,
+} from '../tenants/locations.ts';
 import { getDoctor, getDoctorUsage } from './doctorQueries.ts';
 
 /** Serializes the changes to a doctor and to their appointments. */
@@ -26,9 +30,11 @@ export function lockDoctor(
 /** A repeated `id` returns the stored doctor unchanged. */
 export async function createDoctor(
   context: MemberContext,
-  { id = randomUUID(), ...fields }: NewDoctor,
+  { id = randomUUID(), locationIds, ...otherFields }: NewDoctor,
 ): Promise<Doctor> {
   const { db, tenantId } = context;
+  locationIds ??= [await getOnlyLocationId(context, 'locationIds')];
+  const fields = { ...otherFields, locationIds };
   await lockDoctor(context, id);
   await checkReferences(context, id, fields);
   const phone = await normalizeDoctorPhone(context, fields);

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { NewPatient, Patient } from '@sagitta/core/patients/schemas.ts';
+import type {
+  NewPatientRequest,
+  Patient,
+} from '@sagitta/core/patients/schemas.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
-import { getLocation } from '../tenants/locations.ts';
+import { getLocation, getOnlyLocationId } from '../tenants/locations.ts';
 import { normalizePhoneField } from '../tenants/normalizePhoneField.ts';
 import { getPatient, selectPatientListItems } from './patientQueries.ts';
 import {
@@ -14,9 +17,10 @@ import { recordPatientChange } from './recordPatientChange.ts';
 /** A repeated `id` returns the stored patient unchanged. */
 export async function createPatient(
   context: MemberContext,
-  { id = randomUUID(), locationId, externalId, ...fields }: NewPatient,
+  { id = randomUUID(), locationId, externalId, ...fields }: NewPatientRequest,
 ): Promise<Patient> {
   const { db, tenantId, now } = context;
+  locationId ??= await getOnlyLocationId(context, 'locationId');
   const location = await getLocation(context, locationId);
   checkBirthDate(context, fields.birthDate, location);
   const inserted = await db

@@ -37,6 +37,16 @@ export function listLocations({
     .execute();
 }
 
+/** The default of an omitted location. With several locations, `fieldName` is required. */
+export async function getOnlyLocationId(
+  context: TenantContext,
+  fieldName: string,
+): Promise<string> {
+  const [location, otherLocation] = await listLocations(context);
+  if (!location || otherLocation) throw createFieldError(fieldName, 'required');
+  return location.id;
+}
+
 export async function getLocation(
   { db, tenantId }: TenantContext,
   locationId: string,
@@ -109,7 +119,7 @@ export async function updateLocation(
   }
   const changes = listFieldChanges(location, fields);
   if (changes.length === 0) return location;
-  const nextRevision = getNextRevision(location, revision ?? location.revision);
+  const nextRevision = getNextRevision(location, revision);
   if (fields.name) await checkNameIsUnique(context, id, fields.name);
   await validateLogoId(context, fields.logoId);
   await recordAuditEvent(context, 'location_updated', {

@@ -31,7 +31,7 @@ export async function updateTenant(
   const tenant = await getTenant(context);
   const changes = listFieldChanges(tenant, fields);
   if (changes.length === 0) return tenant;
-  const nextRevision = getNextRevision(tenant, revision ?? tenant.revision);
+  const nextRevision = getNextRevision(tenant, revision);
   await recordAuditEvent(context, 'tenant_updated', {
     entityId: tenantId,
     details: { changes },

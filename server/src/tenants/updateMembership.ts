@@ -42,7 +42,7 @@ export async function updateMembership(
     fields,
   );
   if (changes.length === 0) return before;
-  const revision = getNextRevision(before, request.revision ?? before.revision);
+  const revision = getNextRevision(before, request.revision);
   const after = { ...before, ...fields, revision };
 
   // Admins who change their own membership lose their rows halfway through.

@@ -10,6 +10,7 @@ const MIGRATIONS_DIRECTORY = path.join(
   import.meta.dirname,
   '../../../migrations',
 );
+const INSUFFICIENT_PRIVILEGE = '42501';
 
 export async function connectToDatabase(
   databaseUrl: string,
@@ -24,8 +25,12 @@ export async function connectToDatabase(
     return client;
   } catch (cause) {
     const { message, code } = cause as NodeJS.ErrnoException;
+    const reason =
+      message.startsWith('SASL') && !client.password
+        ? 'a password is required, as in postgresql://user:password@host/database'
+        : message || code;
     throw new StartupError(
-      `Cannot connect to PostgreSQL at DATABASE_URL (${client.host}:${client.port}): ${message || code}`,
+      `Cannot connect to PostgreSQL at DATABASE_URL (${client.host}:${client.port}): ${reason}`,
       { cause },
     );
   }
@@ -53,6 +58,13 @@ export async function migrateDatabase(
       log: () => undefined,
     });
     for (const { name } of applied) logger.info({ name }, 'migration applied');
+  } catch (cause) {
+    const { message, code } = cause as pg.DatabaseError;
+    if (code !== INSUFFICIENT_PRIVILEGE) throw cause;
+    throw new StartupError(
+      `Cannot migrate as the user in DATABASE_URL, who must own the database and have CREATEROLE: ${message}`,
+      { cause },
+    );
   } finally {
     await client.end();
   }
