@@ -1,11 +1,12 @@
 import './tests/support/loadEnvFile.ts';
 import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './dev/getChromiumOptions.ts';
+import workerCount from './tests/support/workerCount.cjs';
 
 export default defineConfig({
   testDir: 'tests/e2e',
   fullyParallel: true,
-  workers: '75%',
+  workers: workerCount,
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 20_000 },

@@ -1,5 +1,6 @@
 import './tests/support/loadEnvFile.ts';
 import { defineConfig } from 'vitest/config';
+import workerCount from './tests/support/workerCount.cjs';
 
 export default defineConfig({
   test: {
@@ -10,6 +11,7 @@ export default defineConfig({
       'tests/api/**/*.test.ts',
     ],
     setupFiles: ['tests/support/configurePropertyTests.ts'],
+    maxWorkers: workerCount,
     testTimeout: 120_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 30_000 } },

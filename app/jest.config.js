@@ -17,6 +17,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 module.exports = {
+  maxWorkers: require('../tests/support/workerCount.cjs'),
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => {
     const { transform } = require(`jest-expo/${platform}/jest-preset`);

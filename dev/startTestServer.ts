@@ -37,6 +37,7 @@ export async function startTestServer({
     await createTemporaryDatabase(settings?.DATABASE_URL),
   );
   const config = parseDevConfig({
+    DATABASE_POOL_SIZE: '8',
     HOST: '127.0.0.1',
     PORT: '0',
     SIGNUP_ALLOWLIST: '*',

@@ -19,6 +19,7 @@ const configSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'expected a postgresql:// URL'),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(16),
   HOST: z.string().default('127.0.0.1'),
   PORT: z
     .string()

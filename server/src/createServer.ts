@@ -36,7 +36,12 @@ export async function createServer(
   await migrateDatabase(config.DATABASE_URL, logger);
 
   await using resources = new AsyncDisposableStack();
-  const database = new Database(config.DATABASE_URL, clock, logger);
+  const database = new Database(
+    config.DATABASE_URL,
+    clock,
+    logger,
+    config.DATABASE_POOL_SIZE,
+  );
   resources.defer(() => database.close());
   // Its own connection, so that a key can be loaded from inside a transaction.
   const keyDatabase = new Database(config.DATABASE_URL, clock, logger, 1);

@@ -66,8 +66,9 @@ test('skips and refuses files by name, and keeps the rest', async ({
 test('counts each omitted file once when the sender names none', async ({
   upload,
 }) => {
+  const [file] = buildSlices(1);
   const truncatedFiles = [150, 160, 160].map((length) =>
-    buildSlices(1)[0].bytes.subarray(0, length),
+    file.bytes.subarray(0, length),
   );
   for (const bytes of [...truncatedFiles, Buffer.from('a'), Buffer.from('b')]) {
     await Promise.allSettled([upload.sendFile({ name: '', bytes })]);

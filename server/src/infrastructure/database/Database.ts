@@ -32,7 +32,7 @@ export class Database {
     databaseUrl: string,
     clock: Clock,
     logger: Logger,
-    maxConnections = 16,
+    maxConnections: number,
   ) {
     this.pool = createPool(databaseUrl, logger, {
       role: 'sagitta_account',
