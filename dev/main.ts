@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { LINK_PAGE_SCRIPT_PATH } from '@sagitta/core/sharing/rules.ts';
 import { createServer } from '@sagitta/server/createServer.ts';
 import { systemClock } from '@sagitta/server/infrastructure/clock.ts';
 import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
@@ -15,6 +16,7 @@ import { seedDemoOnce } from './demo/seedDemoOnce.ts';
 import { TEST_PASSWORD } from './fixtures/users.ts';
 import { createMailboxHandler } from './mail/createMailboxHandler.ts';
 import { startMailReceiver } from './mail/startMailReceiver.ts';
+import { sendLinkPageScript } from './sendLinkPageScript.ts';
 import { FakeImageAnalyzer } from './standIns/FakeImageAnalyzer.ts';
 import { FakeTranscriber } from './standIns/FakeTranscriber.ts';
 import { MemoryMailer } from './standIns/MemoryMailer.ts';
@@ -51,6 +53,7 @@ await runProcess(async (resources) => {
 
   const webHandler = express.Router();
   webHandler.get('/dev/mailbox', createMailboxHandler(mailReceiver.messages));
+  webHandler.get(LINK_PAGE_SCRIPT_PATH, sendLinkPageScript);
   if (expo) webHandler.use(expo.proxyHandler);
   const server = await createServer(config, adapters, webHandler);
   resources.defer(server.close);

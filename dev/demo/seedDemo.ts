@@ -11,6 +11,7 @@ import { seedInvoices } from './seedInvoices.ts';
 import { seedMeasurements } from './seedMeasurements.ts';
 import { seedPatients } from './seedPatients.ts';
 import { seedReports } from './seedReports.ts';
+import { seedSharing } from './seedSharing.ts';
 import { seedTeam } from './seedTeam.ts';
 import { seedTenant } from './seedTenant.ts';
 import { seedVisits } from './seedVisits.ts';
@@ -35,6 +36,7 @@ export async function seedDemo(server: FixtureTarget): Promise<Demo> {
   await seedCommunication(demo);
   await seedReports(demo);
   await seedFinishedCases(demo);
+  await seedSharing(demo);
   backdateClock(server, 0);
   return demo;
 }

@@ -6,32 +6,32 @@
 --
 -- Roles are cluster-wide, so a migration of another database may create them
 -- at the same moment.
-DO $$
+CREATE PROCEDURE create_application_role(role_name text) LANGUAGE plpgsql AS $$
 DECLARE
-  role_name text;
   set_role_privilege text := CASE
     WHEN current_setting('server_version_num')::int >= 160000 THEN 'SET'
     ELSE 'MEMBER'
   END;
 BEGIN
-  FOREACH role_name IN ARRAY ARRAY['sagitta_account', 'sagitta_member', 'sagitta_system'] LOOP
-    BEGIN
-      IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = role_name) THEN
-        EXECUTE format('CREATE ROLE %I NOLOGIN', role_name);
-      END IF;
-    EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
-    END;
-    BEGIN
-      IF NOT pg_has_role(role_name, set_role_privilege) THEN
-        EXECUTE format('GRANT %I TO CURRENT_USER', role_name);
-      END IF;
-    EXCEPTION WHEN unique_violation THEN NULL;
-    END;
-  END LOOP;
+  BEGIN
+    IF NOT EXISTS (SELECT FROM pg_roles WHERE rolname = role_name) THEN
+      EXECUTE format('CREATE ROLE %I NOLOGIN', role_name);
+    END IF;
+  EXCEPTION WHEN duplicate_object OR unique_violation THEN NULL;
+  END;
+  BEGIN
+    IF NOT pg_has_role(role_name, set_role_privilege) THEN
+      EXECUTE format('GRANT %I TO CURRENT_USER', role_name);
+    END IF;
+  EXCEPTION WHEN unique_violation THEN NULL;
+  END;
+  EXECUTE format('GRANT USAGE ON SCHEMA public TO %I', role_name);
 END
 $$;
 
-GRANT USAGE ON SCHEMA public TO sagitta_account, sagitta_member, sagitta_system;
+CALL create_application_role('sagitta_account');
+CALL create_application_role('sagitta_member');
+CALL create_application_role('sagitta_system');
 
 -- A setting that an earlier transaction set locally reads as '', not NULL.
 CREATE FUNCTION get_current_user_id() RETURNS uuid LANGUAGE sql STABLE

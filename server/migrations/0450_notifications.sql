@@ -7,7 +7,7 @@ CREATE TABLE notifications (
   kind text NOT NULL CHECK (kind IN (
     'new', 'urgent', 'pending', 'images_added',
     'preliminary_signed', 'final_signed', 'addendum_signed', 'entered_in_error',
-    'message', 'critical_result', 'findings_changed', 'critical_escalated',
+    'message', 'case_shared', 'critical_result', 'findings_changed', 'critical_escalated',
     'overdue', 'stat_awaiting_images', 'stat_upload_stalled', 'stat_not_started')),
   case_id uuid NOT NULL,
   read boolean NOT NULL DEFAULT false,

@@ -20,6 +20,7 @@ import { pushModule } from './push/module.ts';
 import { reportModule } from './reports/module.ts';
 import { reportPdfModule } from './reports/pdf/module.ts';
 import { searchModule } from './search/module.ts';
+import { sharingModule } from './sharing/module.ts';
 import { systemModule } from './system/module.ts';
 import { tenantModule } from './tenants/module.ts';
 import { uploadModule } from './uploads/module.ts';
@@ -50,6 +51,7 @@ export const domainModules: DomainModule[] = [
   reportModule,
   reportPdfModule,
   searchModule,
+  sharingModule,
   systemModule,
   tenantModule,
   uploadModule,

@@ -10,6 +10,7 @@ import imagingEn from './languages/en/imaging.json';
 import patientsEn from './languages/en/patients.json';
 import reportEn from './languages/en/report.json';
 import reportingAidsEn from './languages/en/reportingAids.json';
+import sharingEn from './languages/en/sharing.json';
 import uploadEn from './languages/en/upload.json';
 import viewerEn from './languages/en/viewer.json';
 import worklistEn from './languages/en/worklist.json';
@@ -25,6 +26,7 @@ import imagingPl from './languages/pl/imaging.json';
 import patientsPl from './languages/pl/patients.json';
 import reportPl from './languages/pl/report.json';
 import reportingAidsPl from './languages/pl/reportingAids.json';
+import sharingPl from './languages/pl/sharing.json';
 import uploadPl from './languages/pl/upload.json';
 import viewerPl from './languages/pl/viewer.json';
 import worklistPl from './languages/pl/worklist.json';
@@ -43,6 +45,7 @@ export const catalogues = [
   { en: patientsEn, pl: patientsPl },
   { en: reportEn, pl: reportPl },
   { en: reportingAidsEn, pl: reportingAidsPl },
+  { en: sharingEn, pl: sharingPl },
   { en: uploadEn, pl: uploadPl },
   { en: viewerEn, pl: viewerPl },
   { en: worklistEn, pl: worklistPl },

@@ -7,6 +7,7 @@ import { doctorScreens } from '../screens/doctors/screens.ts';
 import { patientScreens } from '../screens/patients/screens.ts';
 import { profileScreens } from '../screens/profile/screens.ts';
 import { reportScreens } from '../screens/report/screens.ts';
+import { sharingScreens } from '../screens/sharing/screens.ts';
 import { tenantScreens } from '../screens/tenants/screens.ts';
 import { uploadScreens } from '../screens/upload/screens.ts';
 import { viewerScreens } from '../screens/viewer/screens.ts';
@@ -25,6 +26,7 @@ const screens: ScreenDefinition[] = [
   ...patientScreens,
   ...profileScreens,
   ...reportScreens,
+  ...sharingScreens,
   ...tenantScreens,
   ...uploadScreens,
   ...viewerScreens,

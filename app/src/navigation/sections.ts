@@ -4,6 +4,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Inbox from 'lucide-react-native/icons/inbox';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
@@ -21,6 +22,7 @@ export const SECTION_ICONS: Record<SectionName, LucideIcon> = {
   Dashboard: LayoutDashboard,
   Worklist: ListChecks,
   Notifications: Bell,
+  SharedCases: Inbox,
   Patients: Users,
   Appointments: CalendarDays,
   Visits: Stethoscope,

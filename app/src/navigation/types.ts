@@ -10,6 +10,7 @@ export type SectionParamList = {
   Dashboard: undefined;
   Worklist: undefined;
   Notifications: undefined;
+  SharedCases: undefined;
   Patients: { patientId?: string } | undefined;
   Appointments:
     | {
@@ -42,6 +43,10 @@ export type StackParamList = {
   // Images
   Viewer: { caseId: string; seriesId?: string };
   ViewerWindow: undefined;
+
+  // Sharing
+  Share: { caseId: string };
+  ActiveLinks: undefined;
 
   // Uploads
   Upload: { caseId?: string; patientId?: string } | undefined;

@@ -14,7 +14,7 @@ import {
   subscribeToScopeChange,
   useSessionStore,
 } from '../store/sessionStore.ts';
-import { FrameCache } from '../viewer/loading/FrameCache.ts';
+import { createFrameCache } from '../viewer/loading/createFrameCache.ts';
 import {
   FrameLoader,
   type FrameTransport,
@@ -27,9 +27,6 @@ import { buildQueryKey } from './api/queryClient.ts';
 import { useCaseQuery } from './caseService.ts';
 import { frameDecoder, hasDesktopMemory } from './platform/frameDecoding';
 
-const FRAME_MEMORY_BYTES = hasDesktopMemory ? 1e9 : 256e6;
-/** The part left for frames that are being received or decoded. */
-const IN_FLIGHT_BYTES = 40e6;
 const MANIFEST_RETRY_MS = 5000;
 
 const frameTransport: FrameTransport = {
@@ -51,7 +48,7 @@ const frameTransport: FrameTransport = {
 };
 
 export const frameLoader = new FrameLoader(
-  new FrameCache(FRAME_MEMORY_BYTES - IN_FLIGHT_BYTES),
+  createFrameCache(hasDesktopMemory),
   frameTransport,
   frameDecoder,
 );

@@ -1,4 +1,6 @@
 import type { UserProfile } from '@sagitta/core/auth/schemas.ts';
+import { isOwnCase } from '@sagitta/core/cases/isOwnCase.ts';
+import type { CaseSummary } from '@sagitta/core/cases/schemas.ts';
 import {
   hasPermission,
   type Permission,
@@ -19,4 +21,13 @@ export function useMember(): CurrentMember {
 
 export function usePermission(permission: Permission): boolean {
   return hasPermission(useMember(), permission);
+}
+
+/** False also for a case that the member only reads, as a prior or through a grant. */
+export function useCasePermission(
+  permission: Permission,
+  caseSummary: CaseSummary,
+): boolean {
+  const member = useMember();
+  return hasPermission(member, permission) && isOwnCase(caseSummary, member);
 }

@@ -12,6 +12,7 @@ import { logoErrorStatuses } from '../logos/errors.ts';
 import { measurementErrorStatuses } from '../measurements/errors.ts';
 import { patientErrorStatuses } from '../patients/errors.ts';
 import { reportErrorStatuses } from '../reports/errors.ts';
+import { sharingErrorStatuses } from '../sharing/errors.ts';
 import { tenantErrorStatuses } from '../tenants/errors.ts';
 import { uploadErrorStatuses } from '../uploads/errors.ts';
 
@@ -43,6 +44,7 @@ export const ERROR_STATUSES = {
   ...measurementErrorStatuses,
   ...patientErrorStatuses,
   ...reportErrorStatuses,
+  ...sharingErrorStatuses,
   ...tenantErrorStatuses,
   ...uploadErrorStatuses,
 } as const;

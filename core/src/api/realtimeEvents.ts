@@ -15,6 +15,7 @@ export interface ServerEventPayloads {
   'visit:updated': { visitId: string };
   'doctor:updated': { doctorId: string };
   'invoice:updated': { invoiceId: string };
+  'shareLink:updated': { caseId: string };
   'insight:updated': { caseId: string };
   'measurements:updated': { caseId: string };
   /** Reaches every socket of the recipient, in any tenant, also a locked session's. */

@@ -20,6 +20,8 @@ import { reportPdfRoutes } from '../reports/pdfRoutes.ts';
 import { pushRoutes } from '../push/routes.ts';
 import { reportRoutes } from '../reports/routes.ts';
 import { searchRoutes } from '../search/routes.ts';
+import { linkRoutes } from '../sharing/linkRoutes.ts';
+import { sharingRoutes } from '../sharing/routes.ts';
 import { systemRoutes } from '../system/routes.ts';
 import { invitationRoutes } from '../tenants/invitationRoutes.ts';
 import { tenantRoutes } from '../tenants/routes.ts';
@@ -44,6 +46,7 @@ export const allRoutes: Record<string, RouteDefinition> = {
   ...imagingRoutes,
   ...insightRoutes,
   ...invitationRoutes,
+  ...linkRoutes,
   ...logoRoutes,
   ...measurementRoutes,
   ...messageRoutes,
@@ -53,6 +56,7 @@ export const allRoutes: Record<string, RouteDefinition> = {
   ...pushRoutes,
   ...reportRoutes,
   ...searchRoutes,
+  ...sharingRoutes,
   ...systemRoutes,
   ...tenantRoutes,
   ...uploadRoutes,

@@ -84,6 +84,16 @@ export const AUDIT_ACTIONS = [
   'critical_result_escalated',
   'critical_result_reopened',
 
+  // Sharing
+  'share_link_created',
+  'share_link_opened',
+  'share_link_images_opened',
+  'share_link_pin_refused',
+  'share_link_revoked',
+  'case_shared',
+  'case_share_withdrawn',
+  'study_exported',
+
   // Reports
   'report_opened',
   'report_signed',

@@ -76,6 +76,8 @@ const caseReleaseSchema = z.object({
 
 export const caseSchema = caseSummarySchema.extend({
   visitId: idSchema.nullable(),
+  /** False for a member who reads the case only through a grant. */
+  isPatientReadable: z.boolean(),
   history: z.string(),
   referrerName: z.string(),
   referrerPhone: z.string().nullable(),

@@ -21,6 +21,7 @@ export const NOTIFICATION_KINDS = [
   'addendum_signed',
   'entered_in_error',
   'message',
+  'case_shared',
   'critical_result',
   'findings_changed',
   ...ADMIN_ALERT_KINDS,

@@ -1,3 +1,4 @@
+import { isOwnCase } from '../cases/isOwnCase.ts';
 import type { CaseStatus } from '../cases/status.ts';
 import type { PermissionSubject } from '../tenants/permissions.ts';
 
@@ -23,10 +24,5 @@ export function canSignCase(
   caseState: { locationId: string; assigneeId: string | null },
   member: PermissionSubject & { userId: string; locationIds: string[] },
 ): boolean {
-  return (
-    member.canSignReports &&
-    (member.role === 'admin' ||
-      member.locationIds.includes(caseState.locationId) ||
-      caseState.assigneeId === member.userId)
-  );
+  return member.canSignReports && isOwnCase(caseState, member);
 }

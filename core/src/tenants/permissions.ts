@@ -25,6 +25,7 @@ const PERMISSION_RULES = {
   'doctors:manage': isAdmin,
   'billing:manage': isAdminOrStaff,
   'cases:read': isMember,
+  'cases:share': isMember,
   'cases:write': isAdminOrStaff,
   'cases:manage': isAdmin,
   'cases:claim': isSigner,

@@ -1,26 +1,22 @@
 import type { Case, CaseSummary } from '@sagitta/core/cases/schemas.ts';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { listSeries } from '../imaging/listSeries.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import type { DB } from '../infrastructure/database/schema.generated.ts';
 import { requireRow } from '../infrastructure/http/ApiError.ts';
-import { patientSummaryColumn } from '../patients/patientSummaryColumn.ts';
+import {
+  caseLocationName,
+  caseLocationTimezone,
+  casePatientColumn,
+} from './caseHeaderColumns.ts';
 
 export function selectCaseSummaries({
   db,
   tenantId,
-}: TenantContext): SelectQueryBuilder<
-  DB,
-  'cases' | 'patients' | 'locations',
-  CaseSummary
-> {
+}: TenantContext): SelectQueryBuilder<DB, 'cases', CaseSummary> {
   return db
     .selectFrom('cases')
-    .innerJoin('patients', 'patients.id', 'cases.patientId')
-    .innerJoin('locations', 'locations.id', 'cases.locationId')
     .where('cases.tenantId', '=', tenantId)
-    .where('patients.tenantId', '=', tenantId)
-    .where('locations.tenantId', '=', tenantId)
     .select((eb) => [
       'cases.id',
       'cases.patientId',
@@ -39,9 +35,9 @@ export function selectCaseSummaries({
       'cases.assignedAt',
       'cases.finalizedAt',
       'cases.dueAt',
-      'locations.name as locationName',
-      'locations.timezone as locationTimezone',
-      patientSummaryColumn,
+      caseLocationName.as('locationName'),
+      caseLocationTimezone.as('locationTimezone'),
+      casePatientColumn,
       eb
         .selectFrom('users')
         .select('displayName')
@@ -87,6 +83,9 @@ export async function getCase(
       'cases.revision',
       'cases.cancelledAt',
       'cases.cancellationReason',
+      sql<boolean>`EXISTS (SELECT FROM patients WHERE tenant_id = cases.tenant_id AND id = cases.patient_id)`.as(
+        'isPatientReadable',
+      ),
     ])
     .where('cases.id', '=', caseId)
     .executeTakeFirst();

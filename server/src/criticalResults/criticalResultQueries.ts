@@ -76,6 +76,9 @@ function listPendingRows({
     .selectAll()
     .where('tenantId', '=', tenantId)
     .where('acknowledgedAt', 'is', null)
+    .$if(role === 'staff', (query) =>
+      query.where((eb) => eb.fn<boolean>('is_own_case', ['caseId'])),
+    )
     .$if(role !== 'staff', (query) =>
       query.where('escalatedAt', 'is not', null),
     )

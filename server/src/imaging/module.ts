@@ -1,8 +1,6 @@
 import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
-import { sql } from 'kysely';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import type { Member } from '../infrastructure/database/contexts.ts';
-import { requireRow } from '../infrastructure/http/ApiError.ts';
 import { implementRoute } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule, Services } from '../services.ts';
 import { deleteObjectsHandler } from './deleteObjectsJob.ts';
@@ -12,9 +10,9 @@ import { expirePacksHandler } from './packs/expirePacksJob.ts';
 import { transcodeSeriesHandler } from './packs/transcodeSeriesJob.ts';
 import { renderFrame, renderThumbnail } from './renderFrame.ts';
 import { sendFrame, sendFrameBatch } from './sendFrames.ts';
-import type { SeriesVersion } from './seriesFrames.ts';
+import { querySeriesVersion, type SeriesVersion } from './seriesFrames.ts';
 
-async function authorizeSeries({
+function authorizeSeries({
   services,
   member,
   params,
@@ -23,11 +21,11 @@ async function authorizeSeries({
   member: Member;
   params: { id: string };
 }): Promise<SeriesVersion> {
-  const series = await services.database.queryRow(
+  return querySeriesVersion(
+    services.database,
     { ...member, databaseRole: 'sagitta_member' },
-    sql<SeriesVersion>`SELECT * FROM get_series_version(${sql.lit(params.id)})`,
+    params.id,
   );
-  return requireRow(series, 'series');
 }
 
 export const imagingModule: DomainModule = {

@@ -5,9 +5,12 @@ import {
   getFrameKey,
   type CompactFrames,
 } from '@sagitta/core/imaging/frameList.ts';
-import type { SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import type {
+  DatabaseIdentity,
+  TenantContext,
+} from '../infrastructure/database/contexts.ts';
 import type { Database } from '../infrastructure/database/Database.ts';
 import type { DB } from '../infrastructure/database/schema.generated.ts';
 import { requireRow } from '../infrastructure/http/ApiError.ts';
@@ -56,6 +59,19 @@ export async function getSeriesVersion(
 ): Promise<SeriesVersion> {
   const query = selectSeriesVersions(context).where('id', '=', seriesId);
   return requireRow(await query.executeTakeFirst(), 'series');
+}
+
+/** The access check before each frame, in one round trip. Call it outside a transaction. */
+export async function querySeriesVersion(
+  database: Database,
+  identity: DatabaseIdentity,
+  seriesId: string,
+): Promise<SeriesVersion> {
+  const series = await database.queryRow(
+    identity,
+    sql<SeriesVersion>`SELECT * FROM get_series_version(${sql.lit(seriesId)})`,
+  );
+  return requireRow(series, 'series');
 }
 
 /**

@@ -1,8 +1,8 @@
 import type { Page, PageRequest } from '@sagitta/core/api/pagination.ts';
 import type { CaseNotification } from '@sagitta/core/notifications/schemas.ts';
+import { casePatientColumn } from '../cases/caseHeaderColumns.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { fetchPage } from '../infrastructure/database/pagination.ts';
-import { patientSummaryColumn } from '../patients/patientSummaryColumn.ts';
 
 /** The join hides notifications of cases that the recipient can no longer read. */
 export function listNotifications(
@@ -13,13 +13,11 @@ export function listNotifications(
     db
       .selectFrom('notifications')
       .innerJoin('cases', 'cases.id', 'notifications.caseId')
-      .innerJoin('patients', 'patients.id', 'cases.patientId')
       .where('notifications.tenantId', '=', tenantId)
       .where('cases.tenantId', '=', tenantId)
-      .where('patients.tenantId', '=', tenantId)
       .where('notifications.userId', '=', userId)
       .selectAll('notifications')
-      .select(['modality', 'bodyPart', 'priority', patientSummaryColumn]),
+      .select(['modality', 'bodyPart', 'priority', casePatientColumn]),
     {
       columns: ['notifications.createdAt', 'notifications.id'],
       direction: 'desc',

@@ -47,12 +47,9 @@ export async function searchPatients(
   };
 }
 
-/**
- * Returns an SQL condition for a list that joins `patients` on `patientIdColumn`:
- * the patient's name or MRN matches `query`.
- */
+/** Returns an SQL condition: the name or MRN of the patient in `patientIdColumn` matches `query`. */
 export async function buildPatientCondition(
-  { db }: MemberContext,
+  { db, tenantId }: MemberContext,
   patientIdColumn: string,
   query: string,
 ): Promise<RawBuilder<boolean>> {
@@ -61,6 +58,8 @@ export async function buildPatientCondition(
     db,
   );
   return rows.length > MAX_LOOKUP_COUNT
-    ? sql`patients.search_text LIKE ALL (build_name_patterns(${query}))`
+    ? sql`${sql.ref(patientIdColumn)} IN (
+        SELECT id FROM patients
+        WHERE tenant_id = ${tenantId} AND search_text LIKE ALL (build_name_patterns(${query})))`
     : sql`${sql.ref(patientIdColumn)} = ANY (${rows.map((row) => row.id)}::uuid[])`;
 }

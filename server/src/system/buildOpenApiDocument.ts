@@ -28,7 +28,10 @@ export function buildOpenApiDocument(): { openapi: string } {
       info: { title: 'Sagitta', version: packageJson.version },
       components: {
         schemas: { Error: errorResponseSchema },
-        securitySchemes: { session: { type: 'http', scheme: 'bearer' } },
+        securitySchemes: {
+          session: { type: 'http', scheme: 'bearer' },
+          link: { type: 'http', scheme: 'bearer' },
+        },
       },
       paths,
     },
@@ -38,13 +41,14 @@ export function buildOpenApiDocument(): { openapi: string } {
 
 function buildOperation(route: RouteDefinition): ZodOpenApiOperationObject {
   const isPublic = route.access === 'public';
-  const needsTenant = !isPublic && route.access !== 'session';
+  const isLink = route.access === 'link';
+  const needsTenant = !isPublic && !isLink && route.access !== 'session';
   const request = buildContent(route.body, route.bodyContentType);
   const response = buildContent(route.response, route.responseContentType);
   return {
     summary: route.summary,
     description: needsTenant ? `Permission: \`${route.access}\`` : undefined,
-    security: isPublic ? [] : [{ session: [] }],
+    security: isPublic ? [] : [{ [isLink ? 'link' : 'session']: [] }],
     requestParams: {
       ...(route.params && { path: route.params }),
       ...(route.query && { query: route.query }),

@@ -5,9 +5,12 @@
 //   foreignAdmin                  another tenant's admin, in their own tenant
 //   nonMember                     the same person, naming this tenant
 //   locked, deactivated           an allowed member, after that change
+//   link, otherLink               a share link's token, to the input's case or to another
 
 export const REFUSED_WITHOUT_MEMBERSHIP = {
   anonymous: 401,
+  link: 401,
+  otherLink: 401,
   locked: 423,
   deactivated: 403,
   nonMember: 403,
@@ -26,7 +29,13 @@ export const ANY_MEMBER = {
 
 export const ANY_SESSION = { ...ANY_MEMBER, deactivated: 200, nonMember: 200 };
 
-export const ANYONE = { ...ANY_SESSION, anonymous: 200, locked: 200 };
+export const ANYONE = {
+  ...ANY_SESSION,
+  anonymous: 200,
+  link: 200,
+  otherLink: 200,
+  locked: 200,
+};
 
 /** A route that names a record of the first location. */
 export const LOCATION_MEMBERS = {

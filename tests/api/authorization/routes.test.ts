@@ -3,8 +3,12 @@
 // `buildInput({ server, tenant })` that creates real records at the first location.
 // An optional `prepareSession(server, api)` runs before each call that has a session.
 import { allRoutes } from '@sagitta/core/api/routes.ts';
-import { hashToken } from '@sagitta/server/infrastructure/tokens.ts';
+import {
+  generateToken,
+  hashToken,
+} from '@sagitta/server/infrastructure/tokens.ts';
 import { ApiClient } from '../../../dev/ApiClient.ts';
+import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import { TEST_PATIENT } from '../../../dev/fixtures/patients.ts';
 import { createTestTenant } from '../../../dev/fixtures/tenants.ts';
 import { renewSession } from '../../../dev/fixtures/users.ts';
@@ -12,6 +16,7 @@ import { expect, test } from '../../support/apiTest.ts';
 import { ANY_MEMBER } from './outcomes.ts';
 
 const LOCATION_MEMBER_NAMES = ['admin', 'radiologist', 'staff'];
+const LINK_NAMES = ['link', 'otherLink'];
 
 const expectations = Object.assign(
   {},
@@ -20,10 +25,40 @@ const expectations = Object.assign(
   ),
 );
 
+/**
+ * Returns the token of a link with the report: to the newest case, which is the
+ * input's, or to the oldest. It is inserted directly, so the case may have any status.
+ */
+async function insertLink(callerName, { server, tenant: { tenantId, admin } }) {
+  const token = generateToken();
+  await server.ownerDb
+    .insertInto('shareLinks')
+    .values((eb) => ({
+      tenantId,
+      caseId: eb
+        .selectFrom('cases')
+        .select('id')
+        .where('tenantId', '=', tenantId)
+        .orderBy('createdAt', callerName === 'link' ? 'desc' : 'asc')
+        .limit(1),
+      tokenHash: hashToken(token),
+      includeReport: true,
+      createdBy: admin.userId,
+      createdAt: server.clock.now(),
+      expiresAt: new Date(server.clock.now().getTime() + 3_600_000),
+    }))
+    .execute();
+  return token;
+}
+
 /** Returns a client with its own session, and a function that undoes its set-up. */
 async function createCaller(callerName, expected, fixtures) {
   const { server, tenant, foreignTenant } = fixtures;
   if (callerName === 'anonymous') return { api: new ApiClient(server.url) };
+  if (LINK_NAMES.includes(callerName)) {
+    const token = await insertLink(callerName, fixtures);
+    return { api: new ApiClient(server.url, token, tenant.tenantId) };
+  }
 
   const isForeign = ['foreignAdmin', 'nonMember'].includes(callerName);
   const allowedName =
@@ -59,7 +94,9 @@ function listSecrets(callerName, { tenantId, location, admin, staff }) {
   const patientData = [TEST_PATIENT.lastName, TEST_PATIENT.birthDate];
   const centreData = [...patientData, location.id, staff.userId, staff.email];
   if (callerName === 'otherStaff') return centreData;
-  return ['anonymous', 'foreignAdmin', 'nonMember'].includes(callerName)
+  return ['anonymous', 'foreignAdmin', 'nonMember', ...LINK_NAMES].includes(
+    callerName,
+  )
     ? [...centreData, tenantId, admin.userId, admin.email]
     : patientData;
 }
@@ -101,6 +138,8 @@ test.for(Object.keys(allRoutes))(
       tenant,
       foreignTenant: await createTestTenant(server),
     };
+    // The case of otherLink.
+    await createTestCase(tenant);
     // Refused callers go first and share one input with the first allowed
     // caller, whose success shows that they changed nothing.
     const callerNames = Object.keys(ANY_MEMBER).toSorted(
@@ -111,7 +150,8 @@ test.for(Object.keys(allRoutes))(
     for (const callerName of callerNames) {
       input ??= await buildInput?.(fixtures);
       const caller = await createCaller(callerName, expected, fixtures);
-      if (caller.api.token) await prepareSession?.(server, caller.api);
+      if (caller.api.token && !LINK_NAMES.includes(callerName))
+        await prepareSession?.(server, caller.api);
       const response = await caller.api.fetchRoute(
         allRoutes[operationId],
         input,

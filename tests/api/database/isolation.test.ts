@@ -44,7 +44,7 @@ async function createOrdinaryOwner(resources) {
   await runMaintenanceStatement(
     DATABASE_URL,
     `CREATE ROLE ${url.username} LOGIN CREATEDB PASSWORD '${url.password}'
-      IN ROLE sagitta_account, sagitta_member, sagitta_system`,
+      IN ROLE sagitta_account, sagitta_member, sagitta_system, sagitta_link`,
   );
   resources.defer(() =>
     runMaintenanceStatement(DATABASE_URL, `DROP ROLE ${url.username}`),

@@ -53,8 +53,8 @@ const RULES = [
     violation: 'CREATE TABLE faulty (tenant_id uuid NOT NULL)',
   },
   {
-    rule: 'members and jobs read nothing that bypasses row policies',
-    query: `SELECT relname FROM relations, unnest('{sagitta_member, sagitta_system}'::name[]) AS role
+    rule: 'members, jobs and links read nothing that bypasses row policies',
+    query: `SELECT relname FROM relations, unnest('{sagitta_member, sagitta_system, sagitta_link}'::name[]) AS role
       WHERE has_any_column_privilege(role, oid, 'SELECT') AND NOT relrowsecurity
         AND NOT coalesce(reloptions && '{security_invoker=true, security_invoker=on}', false)`,
     violation: `CREATE VIEW faulty AS SELECT mrn FROM patients;

@@ -2,6 +2,7 @@ import type { ParseKeys } from 'i18next';
 import type { LucideIcon } from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building';
 import FileText from 'lucide-react-native/icons/file-text';
+import Link from 'lucide-react-native/icons/link';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -52,6 +53,12 @@ export const ADMIN_MENU = [
     icon: SlidersHorizontal,
     title: 'admin.settings.title',
     description: 'admin.settings.description',
+  },
+  {
+    screen: 'ActiveLinks',
+    icon: Link,
+    title: 'sharing.links.title',
+    description: 'sharing.links.description',
   },
   {
     screen: 'AuditLog',

@@ -37,7 +37,7 @@ export function HistoryCard({ caseDetail }: CaseCardProps): ReactNode {
 }
 
 export function PatientCard({
-  caseDetail: { patient },
+  caseDetail: { patient, isPatientReadable },
 }: CaseCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -54,16 +54,18 @@ export function PatientCard({
           { label: t('case.sex'), value: t(`sex.${patient.sex}`) },
         ]}
       />
-      <Row>
-        <Button
-          isCompact
-          variant="secondary"
-          label={t('case.openPatient')}
-          onPress={() =>
-            navigation.navigate('Patient', { patientId: patient.id })
-          }
-        />
-      </Row>
+      {isPatientReadable && (
+        <Row>
+          <Button
+            isCompact
+            variant="secondary"
+            label={t('case.openPatient')}
+            onPress={() =>
+              navigation.navigate('Patient', { patientId: patient.id })
+            }
+          />
+        </Row>
+      )}
     </Card>
   );
 }

@@ -10,7 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton.tsx';
 import { OptionSheet } from '../../components/OptionSheet.tsx';
 import { useOpenSection } from '../../navigation/sections.ts';
-import { usePermission } from '../../store/memberContext.ts';
+import { useCasePermission, usePermission } from '../../store/memberContext.ts';
 import { MoveCaseSheet } from '../upload/patientCheck/MoveCaseSheet.tsx';
 import { useCaseActions } from '../worklist/actions/useCaseActions.tsx';
 
@@ -18,7 +18,7 @@ import { useCaseActions } from '../worklist/actions/useCaseActions.tsx';
 export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canWrite = usePermission('cases:write');
+  const canWrite = useCasePermission('cases:write', caseDetail);
   const canManage = usePermission('cases:manage');
   const [openSheet, setOpenSheet] = useState<'menu' | 'move'>();
   const closeSheet = (): void => setOpenSheet(undefined);

@@ -17,6 +17,7 @@ import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
 import { useIsWorkspace } from '../../utils/useLayout.ts';
 import { ChatButton } from '../chat/ChatButtons.tsx';
 import { FlagResultButton } from '../criticalResults/FlagResultButton.tsx';
+import { ShareButton } from '../sharing/ShareButton.tsx';
 import { useActiveCase } from '../viewer/useActiveCase.ts';
 import { CaseActionBar } from './CaseActionBar.tsx';
 import { CaseMenu } from './CaseMenu.tsx';
@@ -61,6 +62,7 @@ export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
             ) : (
               <ChatButton caseId={caseId} />
             )}
+            <ShareButton caseDetail={visibleCase} />
             <CaseMenu key={caseId} caseDetail={visibleCase} />
           </>
         )

@@ -15,6 +15,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Share from 'lucide-react-native/icons/share-2';
 import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserCheck from 'lucide-react-native/icons/user-check';
@@ -42,6 +43,7 @@ const KIND_ICONS: Record<NotificationKind, LucideIcon> = {
   addendum_signed: FilePlus,
   entered_in_error: FileX,
   message: MessageCircle,
+  case_shared: Share,
   critical_result: TriangleAlert,
   findings_changed: TriangleAlert,
   critical_escalated: TriangleAlert,

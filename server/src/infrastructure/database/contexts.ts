@@ -12,9 +12,11 @@ export interface Member extends PermissionSubject {
 
 /** What the row policies see. */
 export interface DatabaseIdentity {
-  databaseRole: 'sagitta_account' | 'sagitta_member' | 'sagitta_system';
+  databaseRole:
+    'sagitta_account' | 'sagitta_member' | 'sagitta_system' | 'sagitta_link';
   tenantId: string | null;
   userId: string | null;
+  shareLinkId?: string;
 }
 
 export interface TransactionContext extends DatabaseIdentity {
@@ -40,7 +42,9 @@ export interface MemberContext extends TenantContext {
 export function buildIdentityStatements(
   identity: DatabaseIdentity,
 ): RawBuilder<unknown> {
+  const { shareLinkId } = identity;
   return sql`SET LOCAL ROLE ${sql.raw(identity.databaseRole)};
+    ${shareLinkId ? sql`SET LOCAL sagitta.share_link_id = ${sql.lit(shareLinkId)};` : sql``}
     SET LOCAL sagitta.tenant_id = ${sql.lit(identity.tenantId ?? '')};
     SET LOCAL sagitta.user_id = ${sql.lit(identity.userId ?? '')}`;
 }

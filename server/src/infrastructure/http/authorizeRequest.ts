@@ -10,6 +10,10 @@ import {
   recordMissingPermission,
 } from '../../audit/refusals.ts';
 import type { Services } from '../../services.ts';
+import {
+  authenticateLink,
+  type LinkIdentity,
+} from '../../sharing/linkAccess.ts';
 import { ApiError } from './ApiError.ts';
 import { authenticateCaller, type Caller } from './authenticate.ts';
 
@@ -18,13 +22,19 @@ export async function authorizeRequest(
   services: Services,
   route: RouteDefinition,
   request: Request,
-): Promise<Caller | null> {
+): Promise<Caller | { link: LinkIdentity; member: null } | null> {
   const { access } = route;
   if (access === 'public') return null;
+  const token = /^Bearer +(\S+)$/i.exec(
+    request.get('Authorization') ?? '',
+  )?.[1];
+  if (access === 'link') {
+    return { link: await authenticateLink(services, token), member: null };
+  }
 
   const caller = await authenticateCaller(
     services,
-    /^Bearer +(\S+)$/i.exec(request.get('Authorization') ?? '')?.[1],
+    token,
     request.get(TENANT_HEADER),
   );
   if (caller.session.isLocked && !route.allowsLockedSession) {

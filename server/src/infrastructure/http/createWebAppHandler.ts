@@ -1,4 +1,5 @@
 import path from 'node:path';
+import { LINK_PAGE_SCRIPT_PATH } from '@sagitta/core/sharing/rules.ts';
 import compression from 'compression';
 import express, { type Router } from 'express';
 
@@ -7,7 +8,7 @@ const WEB_DIRECTORY = path.join(
   '../../../../app/dist/web',
 );
 
-/** Serves the output of `npm run build` under /app. */
+/** Serves the output of `npm run build` under /app, and the script of the share link's page. */
 export function createWebAppHandler(): Router {
   const router = express.Router();
   router.use('/app', compression());
@@ -26,6 +27,11 @@ export function createWebAppHandler(): Router {
   router.get('/favicon.ico', express.static(WEB_DIRECTORY));
   router.get('/app/*page', (_request, response) => {
     response.sendFile('index.html', { root: WEB_DIRECTORY });
+  });
+  router.get(LINK_PAGE_SCRIPT_PATH, compression(), (_request, response) => {
+    response.sendFile('main.js', {
+      root: path.join(WEB_DIRECTORY, '../linkPage'),
+    });
   });
   return router;
 }

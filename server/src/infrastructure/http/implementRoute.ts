@@ -6,6 +6,7 @@ import type {
 import type { Permission } from '@sagitta/core/tenants/permissions.ts';
 import type { Request, Response } from 'express';
 import type { Services } from '../../services.ts';
+import type { LinkIdentity } from '../../sharing/linkAccess.ts';
 import type {
   AccountContext,
   Member,
@@ -16,9 +17,11 @@ import type { Session } from './authenticate.ts';
 type RouteCaller<Route extends RouteDefinition> =
   Route['access'] extends 'public'
     ? unknown
-    : Route['access'] extends 'session'
-      ? { session: Session }
-      : { session: Session; member: Member };
+    : Route['access'] extends 'link'
+      ? { link: LinkIdentity }
+      : Route['access'] extends 'session'
+        ? { session: Session }
+        : { session: Session; member: Member };
 
 /** An authorized request with validated input. */
 export type RouteCall<Route extends RouteDefinition> = ParsedRouteInput<Route> &

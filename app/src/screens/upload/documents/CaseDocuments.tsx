@@ -21,7 +21,7 @@ import {
 } from '../../../services/attachmentService.ts';
 import { useCaseFilesQuery } from '../../../services/uploadService.ts';
 import { requestConfirmation } from '../../../store/confirmationStore.ts';
-import { usePermission } from '../../../store/memberContext.ts';
+import { useCasePermission } from '../../../store/memberContext.ts';
 import { joinLabels } from '../../../utils/caseLabels.ts';
 import { formatDateTime } from '../../../utils/dateFormats.ts';
 import { formatByteCount } from '../../../utils/formatByteCount.ts';
@@ -37,7 +37,8 @@ export function CaseDocuments({ caseDetail }: { caseDetail: Case }): ReactNode {
 function DocumentsCard({ caseDetail }: { caseDetail: Case }): ReactNode {
   const { t } = useTranslation();
   const canEdit =
-    usePermission('cases:write') && caseDetail.status !== 'cancelled';
+    useCasePermission('cases:write', caseDetail) &&
+    caseDetail.status !== 'cancelled';
   const attachmentsQuery = useAttachmentsQuery(caseDetail.id);
   const filesQuery = useCaseFilesQuery(caseDetail.id);
   const removeMutation = useRemoveAttachmentMutation();

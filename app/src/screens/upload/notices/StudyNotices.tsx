@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.tsx';
 import { Callout } from '../../../components/Callout.tsx';
 import { useCaseFilesQuery } from '../../../services/uploadService.ts';
-import { usePermission } from '../../../store/memberContext.ts';
+import { useCasePermission } from '../../../store/memberContext.ts';
 import { useHasUnfinishedUpload } from '../../../store/uploadStore.ts';
 import { FileReasonList, SkippedFiles } from '../FileReasonList.tsx';
 import { PatientMismatchPanel } from '../patientCheck/PatientMismatchPanel.tsx';
@@ -27,13 +27,10 @@ export function StudyNotices({ caseDetail }: { caseDetail: Case }): ReactNode {
   );
 }
 
-function FileNotices({
-  caseDetail: { id, status },
-}: {
-  caseDetail: Case;
-}): ReactNode {
+function FileNotices({ caseDetail }: { caseDetail: Case }): ReactNode {
   const { t } = useTranslation();
-  const canUpload = usePermission('cases:write');
+  const { id, status } = caseDetail;
+  const canUpload = useCasePermission('cases:write', caseDetail);
   const isUploadingHere = useHasUnfinishedUpload(id);
   const { data: files, error, refetch } = useCaseFilesQuery(id);
 

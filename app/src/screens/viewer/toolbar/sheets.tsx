@@ -9,15 +9,11 @@ import { Sheet } from '../../../components/Sheet.tsx';
 import { selectVoi } from '../../../viewer/input/commands.ts';
 import { formatVoi } from '../../../viewer/overlay/captions.ts';
 import { setViewportCount } from '../../../viewer/state/arrangement.ts';
+import { listPresets } from '../../../viewer/state/listPresets.ts';
 import {
   getActiveViewport,
   getCurrentFrame,
 } from '../../../viewer/state/viewerState.ts';
-import {
-  CT_PRESET_NAMES,
-  CT_PRESETS,
-  hasHounsfieldUnits,
-} from '../../../viewer/state/windows.ts';
 import type { Viewer } from '../../../viewer/Viewer.ts';
 import { MeasurementList } from '../MeasurementList.tsx';
 import { SeriesSheet } from '../series/SeriesPicker.tsx';
@@ -32,22 +28,8 @@ function PresetSheet({ viewer, onDismiss }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const viewport = getActiveViewport(viewer.store.getState());
   const info = viewport && getCurrentFrame(viewport);
-  const [defaultVoi, ...fileVois] = info
-    ? [...info.windows, ...info.voiLuts]
-    : [];
-  const presets = [
-    { voi: null, label: t('viewer.presets.default') },
-    ...fileVois.map((voi, index) => ({
-      voi,
-      label: voi.label ?? t('viewer.presets.file', { number: index + 2 }),
-    })),
-    ...(info && hasHounsfieldUnits(info) ? CT_PRESET_NAMES : []).map(
-      (name) => ({
-        voi: CT_PRESETS[name],
-        label: t(`viewer.presets.${name}`),
-      }),
-    ),
-  ];
+  const defaultVoi = info?.windows[0] ?? info?.voiLuts[0];
+  const presets = listPresets(t, info);
   return (
     <OptionSheet
       title={t('viewer.actions.presets')}

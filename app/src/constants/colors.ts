@@ -1,0 +1,92 @@
+// Free of React, for the share link's page. The app imports theme.ts.
+
+/** STAT is error, urgent is warning, final and paid are success, work in progress is info. */
+export type Tone =
+  'neutral' | 'accent' | 'success' | 'warning' | 'error' | 'info' | 'ai';
+
+const TONE_FILLS: Record<Tone, string> = {
+  neutral: '#8D8D8D',
+  accent: '#46B7C6',
+  success: '#10B981',
+  warning: '#F59E0B',
+  error: '#EF4444',
+  info: '#3B82F6',
+  ai: '#7C3AED',
+};
+
+function buildTints(alphaHex: string): Record<Tone, string> {
+  return Object.fromEntries(
+    Object.entries(TONE_FILLS).map(([tone, fill]) => [tone, fill + alphaHex]),
+  ) as Record<Tone, string>;
+}
+
+export const darkTheme = {
+  isDark: true,
+  canvas: '#0D0D0D',
+  /** Behind lists and groups of cards. */
+  groupedCanvas: '#0D0D0D',
+  card: '#191919',
+  field: '#191919',
+  hover: '#252525',
+  skeleton: '#FFFFFF14',
+  backdrop: '#000000A6',
+  viewport: '#000000',
+  border: '#FFFFFF14',
+  borderStrong: '#FFFFFF33',
+  fieldBorder: '#656565',
+  accentGradient: ['#46B7C6', '#3D97C5'] as [string, string],
+  accentGlow: '0 4px 16px #46B7C640',
+  cardShadow: '0 2px 12px #0000000A',
+  destructiveFill: '#CD1B27',
+  fills: TONE_FILLS,
+  tints: buildTints('33'),
+  /** Each reaches WCAG AA contrast on the canvas, a card and its own tint. */
+  text: {
+    primary: '#FAFAFA',
+    secondary: '#A6A6A6',
+    muted: '#8D8D8D',
+    onAccent: '#0D0D0D',
+    onDestructive: '#FFFFFF',
+    neutral: '#A6A6A6',
+    accent: '#46B7C6',
+    success: '#10B981',
+    warning: '#F59E0B',
+    error: '#FF5753',
+    info: '#5193FF',
+    ai: '#9A74FF',
+  },
+};
+
+export type Theme = typeof darkTheme;
+export type TextColor = keyof Theme['text'];
+
+export const lightTheme: Theme = {
+  ...darkTheme,
+  isDark: false,
+  canvas: '#FFFFFF',
+  groupedCanvas: '#F8FAFC',
+  card: '#FFFFFF',
+  field: '#FAFAFA',
+  hover: '#F4F7FA',
+  skeleton: '#E2E8F0',
+  backdrop: '#1A202C73',
+  border: '#E2E8F0',
+  borderStrong: '#CBD5E1',
+  fieldBorder: '#919196',
+  accentGradient: ['#46B7C6', '#46B7C6'],
+  accentGlow: '0 2px 12px #46B7C633',
+  tints: buildTints('1A'),
+  text: {
+    ...darkTheme.text,
+    primary: '#1A202C',
+    secondary: '#627187',
+    muted: '#68707C',
+    neutral: '#566479',
+    accent: '#017986',
+    success: '#017D56',
+    warning: '#9C6201',
+    error: '#CD1B27',
+    info: '#1B63D4',
+    ai: '#7C3AED',
+  },
+};

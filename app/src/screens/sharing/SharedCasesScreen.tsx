@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import Inbox from 'lucide-react-native/icons/inbox';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  CaseStatusChip,
+  PriorityChip,
+} from '../../components/cases/CaseChips.tsx';
+import { Chip } from '../../components/Chip.tsx';
+import { Row } from '../../components/Layout.tsx';
+import { ListRow } from '../../components/ListRow.tsx';
+import { PagedList } from '../../components/lists/PagedList.tsx';
+import { Screen } from '../../components/screen/Screen.tsx';
+import { EmptyState } from '../../components/states/EmptyState.tsx';
+import { spacing } from '../../constants/tokens.ts';
+import { useReceivedGrantsQuery } from '../../services/sharingService.ts';
+import {
+  formatPatientReference,
+  formatStudyName,
+  joinLabels,
+} from '../../utils/caseLabels.ts';
+import { formatGrantOrigin } from './formatGrantOrigin.ts';
+
+export function SharedCasesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const grantsQuery = useReceivedGrantsQuery();
+  return (
+    <Screen title={t('sections.SharedCases')} width="form" scrolls={false}>
+      <PagedList
+        label={t('sections.SharedCases')}
+        query={grantsQuery}
+        emptyState={
+          <EmptyState icon={Inbox} message={t('sharing.grants.noneReceived')} />
+        }
+        renderRow={(grant) => (
+          <ListRow
+            title={joinLabels(
+              formatStudyName(grant.case),
+              formatPatientReference(grant.case.patient),
+            )}
+            caption={formatGrantOrigin(grant)}
+            onPress={() =>
+              navigation.navigate('Case', { caseId: grant.case.id })
+            }>
+            <Row wraps gap="xs" style={styles.chips}>
+              <PriorityChip priority={grant.case.priority} />
+              <CaseStatusChip caseState={grant.case} />
+              <Chip label={grant.case.locationName} />
+            </Row>
+          </ListRow>
+        )}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ chips: { marginTop: spacing.xs } });

@@ -1,0 +1,26 @@
+// The public page imports this file, so it must stay free of zod.
+import type { CaseSummary } from '../cases/schemas.ts';
+
+export const DEFAULT_LINK_HOURS = 24;
+export const MAX_LINK_HOURS = 168;
+export const PIN_LENGTH = 6;
+/** Over a link's whole lifetime. */
+export const MAX_FAILED_PIN_COUNT = 10;
+
+export const LINK_PAGE_SCRIPT_PATH = '/link-page/main.js';
+
+export const LINK_PATHS = {
+  unlock: '/shared/unlock',
+  case: '/shared/case',
+  revision: '/shared/revision',
+  manifest: '/shared/manifest',
+  series: '/shared/series',
+  reportPdf: '/shared/report/pdf',
+} as const;
+
+export function isCaseLinkable({
+  status,
+  isEnteredInError,
+}: Pick<CaseSummary, 'status' | 'isEnteredInError'>): boolean {
+  return status !== 'uploading' && status !== 'cancelled' && !isEnteredInError;
+}

@@ -1,0 +1,57 @@
+import { linkRoutes } from '@sagitta/core/sharing/linkRoutes.ts';
+import { buildManifest } from '../imaging/manifest.ts';
+import { sendFrame, sendFrameBatch } from '../imaging/sendFrames.ts';
+import { querySeriesVersion } from '../imaging/seriesFrames.ts';
+import {
+  implementRoute,
+  type RouteHandler,
+} from '../infrastructure/http/implementRoute.ts';
+import { renderReportPdf } from '../reports/pdf/renderReportPdf.ts';
+import { openReportExport } from '../reports/pdf/reportExport.ts';
+import {
+  getLinkedRevision,
+  openLinkedCase,
+  openLinkedStudy,
+} from './linkedCase.ts';
+import { sendLinkPage } from './sendLinkPage.ts';
+import { unlockLink } from './unlockLink.ts';
+
+export const linkHandlers: RouteHandler[] = [
+  implementRoute(linkRoutes.getLinkPage, ({ services, response, params }) =>
+    sendLinkPage(services, response, params.token),
+  ),
+  implementRoute(linkRoutes.unlockLink, async ({ services, body }) => ({
+    bearerToken: await unlockLink(services, body.token, body.pin),
+  })),
+  implementRoute(linkRoutes.openLinkedCase, ({ services, link }) =>
+    services.database.runInTransaction(link, openLinkedCase),
+  ),
+  implementRoute(linkRoutes.getLinkedRevision, async ({ services, link }) => ({
+    revision: await services.database.runInTransaction(link, getLinkedRevision),
+  })),
+  implementRoute(linkRoutes.getLinkedManifest, async ({ services, link }) =>
+    buildManifest(
+      services,
+      await services.database.runInTransaction(link, openLinkedStudy),
+    ),
+  ),
+  implementRoute(linkRoutes.getLinkedFrame, async (call) => {
+    const { services, link, response, params, query } = call;
+    const series = await querySeriesVersion(services.database, link, params.id);
+    await sendFrame(services, response, series, params.n, query.quality);
+  }),
+  implementRoute(linkRoutes.getLinkedFrameBatch, async (call) => {
+    const { services, link, response, params, body } = call;
+    const series = await querySeriesVersion(services.database, link, params.id);
+    await sendFrameBatch(services, response, series, body.frames, body.quality);
+  }),
+  implementRoute(linkRoutes.exportLinkedReportPdf, async (call) => {
+    const { services, link, response, query } = call;
+    const { caseId, shareLinkId } = link;
+    const report = await services.database.runInTransaction(link, (context) =>
+      openReportExport(context, caseId, { shareLinkId }),
+    );
+    const bytes = await renderReportPdf(services, report, query.language);
+    response.attachment('report.pdf').send(bytes);
+  }),
+];

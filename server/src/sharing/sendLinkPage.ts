@@ -1,0 +1,42 @@
+import { ERROR_STATUSES, type ErrorCode } from '@sagitta/core/api/errors.ts';
+import { LINK_PAGE_SCRIPT_PATH } from '@sagitta/core/sharing/rules.ts';
+import type { Response } from 'express';
+import { ApiError } from '../infrastructure/http/ApiError.ts';
+import type { Services } from '../services.ts';
+import { authenticateLink } from './linkAccess.ts';
+
+/** Messengers fetch it for a preview, so it says nothing about the case and counts no opening. */
+function buildPageHtml(errorCode: ErrorCode | undefined): string {
+  return `<!doctype html>
+<html lang="en">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<meta name="color-scheme" content="dark">
+<meta name="referrer" content="no-referrer">
+<meta name="robots" content="noindex, nofollow, noarchive">
+<title>Sagitta</title>
+<script defer src="${LINK_PAGE_SCRIPT_PATH}"></script>
+<body data-error-code="${errorCode ?? ''}">
+<noscript>Turn on JavaScript to open this link. <span lang="pl">Włącz JavaScript, aby otworzyć ten link.</span></noscript>
+</body>
+</html>`;
+}
+
+export async function sendLinkPage(
+  services: Services,
+  response: Response,
+  token: string,
+): Promise<void> {
+  let errorCode: ErrorCode | undefined;
+  try {
+    await authenticateLink(services, token);
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    errorCode = error.code;
+    if (errorCode !== 'link_pin_required')
+      response.status(ERROR_STATUSES[errorCode]);
+  }
+  response
+    .set('X-Robots-Tag', 'noindex, nofollow, noarchive')
+    .send(buildPageHtml(errorCode));
+}

@@ -1,0 +1,102 @@
+import { pipeline } from 'node:stream/promises';
+import { makeZip, predictLength } from 'client-zip';
+import dayjs from 'dayjs';
+import type { Response } from 'express';
+import { sql, type Selectable } from 'kysely';
+import { lockCase } from '../cases/caseUpdates.ts';
+import type {
+  MemberContext,
+  TenantContext,
+} from '../infrastructure/database/contexts.ts';
+import type { StudyExports } from '../infrastructure/database/schema.generated.ts';
+import { requireRow } from '../infrastructure/http/ApiError.ts';
+import type { StoredObject } from '../infrastructure/storage/EncryptedStore.ts';
+import { generateToken, hashToken } from '../infrastructure/tokens.ts';
+import type { Services } from '../services.ts';
+import { recordSharingEvent } from './recordSharingEvent.ts';
+
+const TOKEN_LIFETIME_SECONDS = 60;
+
+export async function createStudyExport(
+  context: MemberContext,
+  caseId: string,
+): Promise<{ token: string }> {
+  const { db, tenantId, userId, now } = context;
+  await lockCase(context, caseId);
+  await db
+    .deleteFrom('studyExports')
+    .where((eb) => eb.and({ tenantId, userId }))
+    .where('expiresAt', '<=', now)
+    .execute();
+  const token = generateToken();
+  await db
+    .insertInto('studyExports')
+    .values({
+      tenantId,
+      userId,
+      caseId,
+      tokenHash: hashToken(token),
+      expiresAt: dayjs(now).add(TOKEN_LIFETIME_SECONDS, 'second').toISOString(),
+    })
+    .execute();
+  return { token };
+}
+
+async function openOriginals(
+  context: TenantContext,
+  caseId: string,
+): Promise<StoredObject[]> {
+  const { db, tenantId } = context;
+  await lockCase(context, caseId);
+  const originals = await db
+    .selectFrom('instances')
+    .select(['objectKey', 'byteCount'])
+    .where((eb) => eb.and({ tenantId, caseId }))
+    .orderBy('seriesId')
+    .orderBy('sopInstanceUid')
+    .execute();
+  await recordSharingEvent(context, 'study_exported', caseId, {
+    fileCount: originals.length,
+  });
+  return originals;
+}
+
+/** Reads under the policies of the member who asked for `token`, one file at a time. */
+export async function sendStudyExport(
+  { database, encryptedStore, clock }: Services,
+  response: Response,
+  token: string,
+): Promise<void> {
+  const now = clock.now();
+  const { rows } = await sql<
+    Selectable<StudyExports>
+  >`SELECT * FROM find_study_export(${hashToken(token)}, ${now})`.execute(
+    database.db,
+  );
+  const { tenantId, userId, caseId } = requireRow(rows[0], 'study export');
+  const originals = await database.runInTransaction(
+    { databaseRole: 'sagitta_member', tenantId, userId },
+    (context) => openOriginals(context, caseId),
+  );
+  // Uploaded names repeat across directories, and may hold a path or the patient's name.
+  const entries = originals.map((original, index) => ({
+    original,
+    name: `DICOM/${String(index + 1).padStart(6, '0')}.dcm`,
+    size: original.byteCount,
+    lastModified: now,
+  }));
+  response
+    .attachment('study.zip')
+    .set('Content-Length', String(predictLength(entries)));
+  let input: AsyncGenerator<Buffer> | undefined;
+  const files = entries.values().map((entry) => {
+    input = encryptedStore.streamObject(tenantId, entry.original);
+    return { ...entry, input };
+  });
+  try {
+    await pipeline(makeZip(files), response);
+  } finally {
+    // client-zip leaves the current file open when the download is aborted.
+    await input?.return(undefined);
+  }
+}

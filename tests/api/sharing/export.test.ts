@@ -1,0 +1,51 @@
+import { sharingRoutes } from '@sagitta/core/sharing/routes.ts';
+import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
+import { ApiClient } from '../../../dev/ApiClient.ts';
+import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
+import { expect, test } from '../../support/apiTest.ts';
+import { fetchBytes } from '../imaging/frameRequests.ts';
+import { buildSlices } from '../uploads/testFiles.ts';
+
+const encodeFiles = (files) =>
+  files.map((bytes) => Buffer.from(bytes).toString('base64')).toSorted();
+
+test('exports the original files byte for byte, audited, within a minute of the request', async ({
+  server,
+  tenant,
+}) => {
+  // Each file spans several segments of the encrypted store.
+  const files = buildSlices(3, { series: { rows: 256, columns: 256 } });
+  const { id } = await uploadTestStudy(tenant, files);
+  const params = await tenant.staff.api.callRoute(
+    sharingRoutes.createStudyExport,
+    { params: { id } },
+  );
+  const browser = new ApiClient(server.url);
+  const archive = await fetchBytes(browser, sharingRoutes.downloadStudyExport, {
+    params,
+  });
+
+  const reader = new ZipReader(new Uint8ArrayReader(archive), {
+    useWebWorkers: false,
+    checkSignature: true,
+  });
+  const exportedFiles = await Array.fromAsync(
+    await reader.getEntries(),
+    (entry) => entry.getData(new Uint8ArrayWriter()),
+  );
+  expect(encodeFiles(exportedFiles)).toEqual(
+    encodeFiles(files.map(({ bytes }) => bytes)),
+  );
+  const events = await server.ownerDb
+    .selectFrom('auditEvents')
+    .selectAll()
+    .where('action', '=', 'study_exported')
+    .execute();
+  expect(events).toMatchObject([{ userId: tenant.staff.userId, entityId: id }]);
+
+  server.clock.advanceClock(61_000);
+  expect(
+    (await browser.fetchRoute(sharingRoutes.downloadStudyExport, { params }))
+      .status,
+  ).toBe(404);
+});
