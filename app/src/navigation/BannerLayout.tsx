@@ -3,6 +3,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Column } from '../components/Layout.tsx';
 import { UnsentMessagesBanner } from '../screens/chat/UnsentMessagesBanner.tsx';
 import { PendingResultsAlert } from '../screens/criticalResults/PendingResultsAlert.tsx';
+import { UnsentDraftsBanner } from '../screens/report/UnsentDraftsBanner.tsx';
 
 /** Each nested provider measures the insets anew, so only the topmost element clears the status bar. */
 export function BannerLayout({ children }: { children: ReactNode }): ReactNode {
@@ -11,7 +12,10 @@ export function BannerLayout({ children }: { children: ReactNode }): ReactNode {
       <PendingResultsAlert />
       <SafeAreaProvider>
         <UnsentMessagesBanner />
-        <SafeAreaProvider>{children}</SafeAreaProvider>
+        <SafeAreaProvider>
+<UnsentDraftsBanner />
+<SafeAreaProvider>{children}</SafeAreaProvider>
+</SafeAreaProvider>
       </SafeAreaProvider>
     </Column>
   );

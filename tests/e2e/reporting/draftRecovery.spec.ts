@@ -1,5 +1,6 @@
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import { setCaseColumns } from '../../../dev/fixtures/cases.ts';
+import { changeMembership } from '../../../dev/fixtures/tenants.ts';
 import { renewSession } from '../../../dev/fixtures/users.ts';
 import { getReportEditor, typeInSection } from '../../support/reportSteps.ts';
 import {
@@ -65,6 +66,32 @@ test.describe('unsent text', { tag: '@desktop' }, () => {
     await typeUnsentText(page, draft);
     await page.reload();
     await expectRecoveredText(page, draft);
+  });
+
+  test('is sent after a restart, without the report being opened', async ({ page, context, server, draft }) => {
+    await typeUnsentText(page, draft);
+    await waitForSaveStatus(page, 'Saved on this device');
+    await page.goto(`${server.url}/health`);
+    await context.unroute(DRAFT_URL);
+    await page.goto(`${server.url}/app/worklist`);
+    await expect.poll(draft.getServerHtml).toContain(EXPECTED_TEXT);
+  });
+
+  test('stays readable after its author has lost access to the case', async ({ page, context, server, tenant, draft }) => {
+    await typeUnsentText(page, draft);
+    await setCaseColumns(server, draft.caseId, { status: 'assigned', assigneeId: tenant.otherRadiologist.userId });
+    await changeMembership(tenant.admin, tenant.radiologist, { locationIds: [tenant.otherLocation.id] });
+    await context.unroute(DRAFT_URL);
+    await page.reload();
+    const banner = getButton(page, 'Some of your report text wasn’t sent');
+    await banner.click();
+    const unsentText = page.getByRole('region', { name: 'Your unsent text' });
+    await expect(unsentText).toContainText(EXPECTED_TEXT);
+
+    await getButton(unsentText, 'Discard').click();
+    await getButton(page.getByLabel(/^Discard/), 'Discard').click();
+    await expect(unsentText).toBeHidden();
+    await expect(banner).toBeHidden();
   });
 
   test('survives a crash', async ({ page, context, draft }) => {

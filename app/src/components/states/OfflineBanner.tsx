@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
 import { spacing } from '../../constants/tokens.ts';
-import { useIsOnline } from '../../services/connectivityService.ts';
-import { useShowsStoredRecords } from '../../services/offline/offlineCache.ts';
+import { useIsOffline } from '../../services/offline/useIsOffline.ts';
 import { Row } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
-  const showsStoredRecords = useShowsStoredRecords();
-  if (useIsOnline() && !showsStoredRecords) return null;
+  if (!useIsOffline()) return null;
   return (
     <Row
       role="status"

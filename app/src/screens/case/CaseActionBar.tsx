@@ -9,6 +9,7 @@ import { Button, type ButtonProps } from '../../components/Button.tsx';
 import { Row } from '../../components/Layout.tsx';
 import { spacing } from '../../constants/tokens.ts';
 import { useClaimCaseMutation } from '../../services/caseService.ts';
+import { useIsOffline } from '../../services/offline/useIsOffline.ts';
 import { useMember } from '../../store/memberContext.ts';
 
 /** The viewer, and the member's next step towards the report. */
@@ -34,11 +35,13 @@ function useReportAction(caseDetail: Case): ButtonProps | null {
   const navigation = useNavigation();
   const member = useMember();
   const claimMutation = useClaimCaseMutation();
+  const isOffline = useIsOffline();
   const { id, status } = caseDetail;
   if (!canSignCase(caseDetail, member)) return null;
   if (isCaseClaimable(caseDetail)) {
     return {
       label: t('worklist.claim'),
+      disabled: isOffline,
       isBusy: claimMutation.isPending,
       onPress: () => claimMutation.mutate({ params: { id } }),
     };

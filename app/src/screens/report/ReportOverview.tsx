@@ -12,6 +12,7 @@ import {
   QueryContent,
 } from '../../components/states/QueryContent.tsx';
 import { useClaimCaseMutation } from '../../services/caseService.ts';
+import { useIsOffline } from '../../services/offline/useIsOffline.ts';
 import { useSignedReportQuery } from '../../services/reportService.ts';
 import { useMember } from '../../store/memberContext.ts';
 import { canSignCase } from '@sagitta/core/reports/access.ts';
@@ -50,6 +51,7 @@ export function ReportOverview({
   const isSigner = canSignCase(caseDetail, useMember());
   const reportQuery = useSignedReportQuery(caseDetail.id);
   const claimMutation = useClaimCaseMutation();
+  const isOffline = useIsOffline();
   const report = getVisibleData(reportQuery)?.report;
   const canClaim = isSigner && isCaseClaimable(caseDetail);
 
@@ -85,6 +87,7 @@ export function ReportOverview({
           <Button
             icon={FilePenLine}
             label={t(canClaim ? 'report.claimAndStart' : 'report.start')}
+            disabled={isOffline}
             isBusy={claimMutation.isPending}
             onPress={() => {
               onStart();

@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.tsx';
 import { Callout } from '../../components/Callout.tsx';
-import { Card } from '../../components/Card.tsx';
-import { confirmDiscard } from '../../components/forms/useUnsavedChangesGuard.ts';
 import { useUnsentDrafts } from './drafts/useUnsentDrafts.ts';
-import { ReportBody } from './ReportBody.tsx';
+import { UnsentDraftCard } from './UnsentDraftCard.tsx';
 
 interface UnsentDraftsProps {
   caseId: string;
@@ -18,28 +15,13 @@ export function UnsentDrafts({
   signedHtml,
 }: UnsentDraftsProps): ReactNode {
   const { t } = useTranslation();
-  const { drafts, discardDraft } = useUnsentDrafts(caseId, signedHtml);
-  return drafts.map((draft) => (
-    <Card
-      key={draft.editorId}
-      role="region"
-      aria-label={t('report.unsent.title')}>
+  return useUnsentDrafts(caseId, signedHtml).map((draft) => (
+    <UnsentDraftCard key={draft.editorId} caseId={caseId} draft={draft}>
       <Callout
         tone="warning"
         title={t('report.unsent.title')}
         message={t('report.unsent.message')}
       />
-      <ReportBody bodyHtml={draft.bodyHtml} />
-      <Button
-        isCompact
-        variant="secondary"
-        label={t('unsavedChanges.discard')}
-        onPress={() =>
-          void confirmDiscard().then(
-            (isConfirmed) => isConfirmed && discardDraft(draft),
-          )
-        }
-      />
-    </Card>
+    </UnsentDraftCard>
   ));
 }

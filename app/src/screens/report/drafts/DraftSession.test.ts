@@ -11,6 +11,7 @@ import {
 import { ApiError } from '../../../services/api/ApiError.ts';
 import { DraftSession } from './DraftSession.ts';
 import { getSaveStatus } from './draftState.ts';
+import { sendLocalDraft } from './sendLocalDraft.ts';
 
 /** One device: its local storage, and a link to the real server that can fail. */
 const test = apiTest.extend({
@@ -28,6 +29,9 @@ const test = apiTest.extend({
       return result;
     };
     const device = {
+      api: Object.fromEntries(
+        ['openDraft', 'getDraft', 'saveDraft', 'signReport'].map((name) => [name, createCall(name)]),
+      ),
       network: 'online',
       isStorageFull: false,
       records: new Map(),
@@ -36,12 +40,7 @@ const test = apiTest.extend({
       async openSession() {
         const session = new DraftSession({
           createEditorId: randomUUID,
-          api: Object.fromEntries(
-            ['openDraft', 'getDraft', 'saveDraft', 'signReport'].map((name) => [
-              name,
-              createCall(name),
-            ]),
-          ),
+          api: device.api,
           localDrafts: {
             listRecords: async () => [...device.records.values()].reverse(),
             removeRecord: async (editorId) => device.records.delete(editorId),
@@ -184,4 +183,35 @@ test('offers both versions when a signature has a stale draftRevision', async ({
     .poll(() => session.state.conflict?.bodyHtml)
     .toBe('<p>elsewhere</p>');
   expect(session.getContent().bodyHtml).toBe('<p>here</p>');
+});
+
+test("sends an open editor's local draft without causing it a conflict", async ({ device }) => {
+  const session = await device.openSession();
+  device.network = 'offline';
+  await saveText(session, 'one');
+  device.network = 'online';
+  await sendLocalDraft(device.api, ...device.records.values());
+  expect(await device.getServerHtml()).toBe('<p>one</p>');
+  await saveText(session, 'one two');
+  expect(await device.getServerHtml()).toBe('<p>one two</p>');
+});
+
+test("sends a local draft over its own unconfirmed save, but not over another editor's", async ({ device }) => {
+  const first = await device.openSession();
+  device.network = 'losesResponses';
+  await saveText(first, 'one');
+  first.disposeSession();
+  device.network = 'offline';
+  const second = await device.openSession();
+  await saveText(second, 'one two');
+  second.disposeSession();
+  const [localDraft] = device.records.values();
+
+  device.network = 'online';
+  await sendLocalDraft(device.api, localDraft);
+  expect(await device.getServerHtml()).toBe('<p>one two</p>');
+
+  await saveText(await device.openSession(), 'elsewhere');
+  await expect(sendLocalDraft(device.api, localDraft)).rejects.toMatchObject({ code: 'draft_conflict' });
+  expect(await device.getServerHtml()).toBe('<p>elsewhere</p>');
 });

@@ -28,7 +28,7 @@ import type { LocalRecordStore } from './localRecords.ts';
 // Each delay counts from the first unsaved edit, so steady typing can't postpone a save.
 const LOCAL_SAVE_DELAY_MS = 1000;
 const SERVER_SAVE_DELAY_MS = 2000;
-const RETRY_DELAY_MS = 10_000;
+export const RETRY_DELAY_MS = 10_000;
 
 interface DraftDependencies {
   api: DraftApi;
@@ -71,6 +71,10 @@ export class DraftSession {
 
   getContent(): DraftContent {
     return { bodyHtml: this.readHtml(), templateId: this.state.templateId };
+  }
+
+  hasEditorId(editorId: string): boolean {
+    return editorId === this.editorId;
   }
 
   /** Keeps the cursor of an editor that leaves the screen, for the next one. */

@@ -9,11 +9,12 @@ import {
   useSessionStore,
 } from '../../../store/sessionStore.ts';
 import { DraftSession } from './DraftSession.ts';
-import { isRefused } from './draftState.ts';
+import { isRefused, isWriteDenial, type DraftState } from './draftState.ts';
 import { createLocalRecordStore } from './localRecords.ts';
 import { subscribeToForeground } from './subscribeToForeground';
 
 const sessionsByCaseId = new Map<string, DraftSession>();
+const writeDenialListeners = new Set<() => void>();
 let authorId: string | undefined;
 let allowPageUnload: (() => void) | undefined;
 
@@ -34,6 +35,16 @@ function updateUnloadGuard(): void {
   allowPageUnload = hasUnstoredText ? blockPageUnload() : undefined;
 }
 
+export function subscribeToWriteDenial(listener: () => void): () => void {
+  writeDenialListeners.add(listener);
+  return () => void writeDenialListeners.delete(listener);
+}
+
+function announceWriteDenial({ error }: DraftState, previous: DraftState): void {
+  if (error === previous.error || !isWriteDenial(error)) return;
+  for (const listener of writeDenialListeners) listener();
+}
+
 export function findDraftSession(caseId: string): DraftSession | undefined {
   return sessionsByCaseId.get(caseId);
 }
@@ -49,6 +60,7 @@ export function getDraftSession(caseId: string): DraftSession {
       createEditorId: randomUUID,
     });
     session.store.subscribe(updateUnloadGuard);
+    session.store.subscribe(announceWriteDenial);
     sessionsByCaseId.set(caseId, session);
   }
   return session;
@@ -58,6 +70,12 @@ export function closeDraftSession(caseId: string): void {
   sessionsByCaseId.get(caseId)?.disposeSession();
   sessionsByCaseId.delete(caseId);
   updateUnloadGuard();
+}
+
+export function discardLocalDraft(caseId: string, editorId: string): Promise<void> {
+  // The session would write its record again.
+  if (findDraftSession(caseId)?.hasEditorId(editorId)) closeDraftSession(caseId);
+  return createLocalRecordStore('report', caseId).removeRecord(editorId);
 }
 
 subscribeToKeyErasure(saveAllDrafts);

@@ -1,5 +1,5 @@
 import type { Draft } from '@sagitta/core/reports/schemas.ts';
-import { isTransientError } from '../../../services/api/ApiError.ts';
+import { hasErrorCode, isTransientError } from '../../../services/api/ApiError.ts';
 
 export interface DraftState {
   /** False until a text has come from the server or the device. */
@@ -35,6 +35,11 @@ export const INITIAL_DRAFT_STATE: DraftState = {
 /** Whether the last call failed in a way that repeating it won't cure. */
 export function isRefused({ error }: DraftState): boolean {
   return error !== null && !isTransientError(error);
+}
+
+/** Whether `error` means that the report is no longer the user's to write. */
+export function isWriteDenial(error: unknown): boolean {
+  return hasErrorCode(error, 'forbidden', 'not_found', 'not_assignee', 'report_final', 'invalid_case_status');
 }
 
 export type SaveStatus = 'saved' | 'saving' | 'savedLocally' | 'unsaved';

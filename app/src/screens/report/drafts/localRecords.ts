@@ -14,11 +14,31 @@ export interface LocalRecordStore<Item extends LocalRecord> {
   removeRecord: (editorId: string) => Promise<void>;
 }
 
+type RecordKind = 'report' | 'addendum';
+
+const removalListeners = new Set<(editorId: string) => void>();
+
+export function subscribeToRecordRemoval(listener: (editorId: string) => void): () => void {
+  removalListeners.add(listener);
+  return () => void removalListeners.delete(listener);
+}
+
+function buildTenantPrefix(kind: RecordKind): string {
+  return `${kind}.${useSessionStore.getState().tenantId}.`;
+}
+
+/** The current tenant's cases that have unsent report text. */
+export async function listDraftCaseIds(): Promise<Set<string>> {
+  const prefix = buildTenantPrefix('report');
+  const names = await draftStorage.listNames(prefix);
+  return new Set(names.map((name) => name.slice(prefix.length, name.lastIndexOf('.'))));
+}
+
 export function createLocalRecordStore<Item extends LocalRecord>(
-  kind: 'report' | 'addendum',
+  kind: RecordKind,
   caseId: string,
 ): LocalRecordStore<Item> {
-  const prefix = `${kind}.${useSessionStore.getState().tenantId}.${caseId}.`;
+  const prefix = `${buildTenantPrefix(kind)}${caseId}.`;
   return {
     async listRecords() {
       const names = await draftStorage.listNames(prefix);
@@ -30,6 +50,9 @@ export function createLocalRecordStore<Item extends LocalRecord>(
     },
     writeRecord: (record) =>
       draftStorage.writeItem(prefix + record.editorId, JSON.stringify(record)),
-    removeRecord: (editorId) => draftStorage.removeItem(prefix + editorId),
+    async removeRecord(editorId) {
+      await draftStorage.removeItem(prefix + editorId);
+      for (const listener of removalListeners) listener(editorId);
+    },
   };
 }

@@ -4,13 +4,13 @@ import { useEffect, useState } from 'react';
 import { showErrorToast } from '../../../utils/toasts.ts';
 import { closeDraftSession, findDraftSession } from './draftSessions.ts';
 import type { LocalDraft } from './draftVersions.ts';
-import { createLocalRecordStore } from './localRecords.ts';
+import { createLocalRecordStore, subscribeToRecordRemoval } from './localRecords.ts';
 
 /** The user's local drafts of a report that they can no longer edit. */
 export function useUnsentDrafts(
   caseId: string,
   signedHtml: string | undefined,
-): { drafts: LocalDraft[]; discardDraft: (draft: LocalDraft) => void } {
+): LocalDraft[] {
   const [localDrafts] = useState(() =>
     createLocalRecordStore<LocalDraft>('report', caseId),
   );
@@ -44,12 +44,13 @@ export function useUnsentDrafts(
     loadDrafts().catch(showErrorToast);
   }, [caseId, localDrafts, signedHtml]);
 
-  return {
-    drafts,
-    discardDraft(draft) {
-      closeDraftSession(caseId);
-      localDrafts.removeRecord(draft.editorId).catch(showErrorToast);
-      setDrafts((current) => current.filter((other) => other !== draft));
-    },
-  };
+  useEffect(
+    () =>
+      subscribeToRecordRemoval((editorId) =>
+        setDrafts((current) => current.filter((draft) => draft.editorId !== editorId)),
+      ),
+    [],
+  );
+
+  return drafts;
 }
