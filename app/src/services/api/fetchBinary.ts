@@ -3,6 +3,7 @@ import type {
   RouteDefinition,
   RouteInput,
 } from '@sagitta/core/api/defineRoute.ts';
+import { PDF_RENDER_TIMEOUT_MS } from '@sagitta/core/api/pdfLimits.ts';
 import { fetch } from 'expo/fetch';
 import { getServerUrl } from '../platform/serverUrl';
 import { ApiError } from './ApiError.ts';
@@ -31,8 +32,8 @@ export async function streamBinary<Route extends RouteDefinition>(
   if (signal?.aborted) abortRequest();
   signal?.addEventListener('abort', abortRequest);
 
-  async function awaitNetwork<Result>(step: Promise<Result>): Promise<Result> {
-    const stallTimer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  async function awaitNetwork<Result>(step: Promise<Result>, extraTimeoutMs = 0): Promise<Result> {
+    const stallTimer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS + extraTimeoutMs);
     try {
       return await step;
     } catch (error) {
@@ -55,6 +56,7 @@ export async function streamBinary<Route extends RouteDefinition>(
         body: body ? JSON.stringify(body) : undefined,
         signal: controller.signal,
       }),
+      route.responseContentType === 'application/pdf' ? PDF_RENDER_TIMEOUT_MS : 0,
     );
     if (!response.ok || !response.body) {
       const errorBody: unknown = await awaitNetwork(response.json()).catch(

@@ -1,11 +1,10 @@
+import { PDF_RENDER_TIMEOUT_MS } from '@sagitta/core/api/pdfLimits.ts';
 import { Piscina } from 'piscina';
 import { ApiError } from '../http/ApiError.ts';
 import type { PdfDocument } from './pdfDocument.ts';
 
 const THREAD_COUNT = 2;
 const MAX_QUEUE_SIZE = 100;
-/** Includes the time in the queue. */
-const TIMEOUT_MS = 120_000;
 
 /** Renders PDFs on worker threads, so that layout never blocks other requests. */
 export class PdfRenderer {
@@ -29,7 +28,7 @@ export class PdfRenderer {
         `${MAX_QUEUE_SIZE} PDFs are already queued`,
       );
     }
-    const signal = AbortSignal.timeout(TIMEOUT_MS);
+    const signal = AbortSignal.timeout(PDF_RENDER_TIMEOUT_MS);
     return Buffer.from(await this.#pool.run(document, { signal }));
   }
 
