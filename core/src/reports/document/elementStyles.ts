@@ -6,14 +6,15 @@ export interface ElementStyle {
   isHidden: boolean;
   /** Word writes a list as paragraphs, each with its bullet or number in a span. */
   isListMarker: boolean;
-  isSymbolFont: boolean;
+  /** The first family, in lower case and without spaces. */
+  fontFamily: string;
 }
 
 export const PLAIN_STYLE: ElementStyle = {
   marks: [],
   isHidden: false,
   isListMarker: false,
-  isSymbolFont: false,
+  fontFamily: '',
 };
 
 const HIDDEN_TAG =
@@ -49,7 +50,7 @@ export function computeElementStyle(
   tagName: string,
   attributes: Record<string, string>,
 ): ElementStyle {
-  const css = `;${attributes.style ?? ''}`.replace(/[\s"']/g, '').toLowerCase();
+  const css = `;${attributes.style ?? ''};font-family:${attributes.face ?? ''}`.replace(/[\s"']/g, '').toLowerCase();
   const hasMark = (mark: TextMark): boolean => {
     const isInherited = parent.marks.includes(mark);
     if (mark === 'aiSuggested') {
@@ -67,19 +68,6 @@ export function computeElementStyle(
       HIDDEN_TAG.test(tagName) ||
       /;(display:none|mso-hide:all)/.test(css),
     isListMarker: parent.isListMarker || css.includes(';mso-list:ignore'),
-    isSymbolFont: css.includes(';font-family:')
-      ? css.includes(';font-family:symbol')
-      : parent.isSymbolFont,
+    fontFamily: /;font-family:([^;,]+)/.exec(css)?.[1] ?? parent.fontFamily,
   };
-}
-
-const SYMBOL_FONT_CODES = 'abgdlmpsD£³´»¹®¬\u00ad¯·';
-const SYMBOL_FONT_GLYPHS = 'αβγδλμπσΔ≤≥×≈≠→←↑↓•';
-
-/** Word stores "≤ 5 μm" in the Symbol font as "£ 5 mm", or offset by U+F000. */
-export function decodeSymbolFont(text: string): string {
-  return text.replace(/[!-\u00ff\uf021-\uf0ff]/g, (character) => {
-    const code = String.fromCharCode(character.charCodeAt(0) & 0xff);
-    return SYMBOL_FONT_GLYPHS[SYMBOL_FONT_CODES.indexOf(code)] ?? code;
-  });
 }

@@ -1,9 +1,9 @@
 import { Parser } from 'htmlparser2';
 import { MAX_ELEMENT_DEPTH } from '../limits.ts';
 import type { ReportBlock, TextMark, TextRun } from './blocks.ts';
+import { decodeSymbolFont } from './decodeSymbolFont.ts';
 import {
   computeElementStyle,
-  decodeSymbolFont,
   PLAIN_STYLE,
   type ElementStyle,
 } from './elementStyles.ts';
@@ -84,7 +84,7 @@ class BlockCollector {
   ontext(source: string): void {
     const { style, isPreformatted } = this.element;
     if (style.isHidden) return;
-    const text = (style.isSymbolFont ? decodeSymbolFont(source) : source)
+    const text = decodeSymbolFont(source, style.fontFamily)
       .replace(CONTROL_CHARACTERS, '')
       .replace(isPreformatted ? /[^\S\n]+/g : /\s+/g, ' ')
       .replaceAll('\n ', '\n');

@@ -60,6 +60,11 @@ test.each([
     '<p>≤ 5 μm</p>',
   ],
   [
+    "Word's diameter sign and AutoCorrect arrow",
+    `<font face="Symbol">Æ</font> 8 <span style='font-family:Wingdings;mso-ascii-font-family:Calibri'>à</span> 12 mm, <span style='font-family:"Symbol",serif'>k/l</span> <span style='font-family:Symbola'>mm</span>`,
+    '<p>∅ 8 → 12 mm, κ/λ mm</p>',
+  ],
+  [
     "Google Docs' wrapper",
     '<b style="font-weight:normal"><p>A <span style="font-weight:700">B</span></p></b>',
     '<p>A <strong>B</strong></p>',
