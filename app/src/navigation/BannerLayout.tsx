@@ -13,9 +13,9 @@ export function BannerLayout({ children }: { children: ReactNode }): ReactNode {
       <SafeAreaProvider>
         <UnsentMessagesBanner />
         <SafeAreaProvider>
-<UnsentDraftsBanner />
-<SafeAreaProvider>{children}</SafeAreaProvider>
-</SafeAreaProvider>
+          <UnsentDraftsBanner />
+          <SafeAreaProvider>{children}</SafeAreaProvider>
+        </SafeAreaProvider>
       </SafeAreaProvider>
     </Column>
   );

@@ -68,7 +68,12 @@ test.describe('unsent text', { tag: '@desktop' }, () => {
     await expectRecoveredText(page, draft);
   });
 
-  test('is sent after a restart, without the report being opened', async ({ page, context, server, draft }) => {
+  test('is sent after a restart, without the report being opened', async ({
+    page,
+    context,
+    server,
+    draft,
+  }) => {
     await typeUnsentText(page, draft);
     await waitForSaveStatus(page, 'Saved on this device');
     await page.goto(`${server.url}/health`);
@@ -77,10 +82,21 @@ test.describe('unsent text', { tag: '@desktop' }, () => {
     await expect.poll(draft.getServerHtml).toContain(EXPECTED_TEXT);
   });
 
-  test('stays readable after its author has lost access to the case', async ({ page, context, server, tenant, draft }) => {
+  test('stays readable after its author has lost access to the case', async ({
+    page,
+    context,
+    server,
+    tenant,
+    draft,
+  }) => {
     await typeUnsentText(page, draft);
-    await setCaseColumns(server, draft.caseId, { status: 'assigned', assigneeId: tenant.otherRadiologist.userId });
-    await changeMembership(tenant.admin, tenant.radiologist, { locationIds: [tenant.otherLocation.id] });
+    await setCaseColumns(server, draft.caseId, {
+      status: 'assigned',
+      assigneeId: tenant.otherRadiologist.userId,
+    });
+    await changeMembership(tenant.admin, tenant.radiologist, {
+      locationIds: [tenant.otherLocation.id],
+    });
     await context.unroute(DRAFT_URL);
     await page.reload();
     const banner = getButton(page, 'Some of your report text wasn’t sent');

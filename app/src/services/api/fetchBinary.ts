@@ -32,8 +32,14 @@ export async function streamBinary<Route extends RouteDefinition>(
   if (signal?.aborted) abortRequest();
   signal?.addEventListener('abort', abortRequest);
 
-  async function awaitNetwork<Result>(step: Promise<Result>, extraTimeoutMs = 0): Promise<Result> {
-    const stallTimer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS + extraTimeoutMs);
+  async function awaitNetwork<Result>(
+    step: Promise<Result>,
+    extraTimeoutMs = 0,
+  ): Promise<Result> {
+    const stallTimer = setTimeout(
+      abortRequest,
+      REQUEST_TIMEOUT_MS + extraTimeoutMs,
+    );
     try {
       return await step;
     } catch (error) {
@@ -56,7 +62,9 @@ export async function streamBinary<Route extends RouteDefinition>(
         body: body ? JSON.stringify(body) : undefined,
         signal: controller.signal,
       }),
-      route.responseContentType === 'application/pdf' ? PDF_RENDER_TIMEOUT_MS : 0,
+      route.responseContentType === 'application/pdf'
+        ? PDF_RENDER_TIMEOUT_MS
+        : 0,
     );
     if (!response.ok || !response.body) {
       const errorBody: unknown = await awaitNetwork(response.json()).catch(

@@ -6,9 +6,18 @@ const GLYPH_MAPS_BY_FONT = new Map([
   [
     'symbol',
     new Map([
-      ...buildGlyphMap('abcdefghijklmnopqrstuvwxyz', 'αβχδεφγηιϕκλμνοπθρστυϖωξψζ'),
-      ...buildGlyphMap('ABCDEFGHIJKLMNOPQRSTUVWXYZ', 'ΑΒΧΔΕΦΓΗΙϑΚΛΜΝΟΠΘΡΣΤΥςΩΞΨΖ'),
-      ...buildGlyphMap('@¢£¥«¬\u00ad®¯²³´·¸¹º»¼Æ×ÖÛÜÝÞß', '≅′≤∞↔←↑→↓″≥×•÷≠≡≈…∅⋅√⇔⇐⇑⇒⇓'),
+      ...buildGlyphMap(
+        'abcdefghijklmnopqrstuvwxyz',
+        'αβχδεφγηιϕκλμνοπθρστυϖωξψζ',
+      ),
+      ...buildGlyphMap(
+        'ABCDEFGHIJKLMNOPQRSTUVWXYZ',
+        'ΑΒΧΔΕΦΓΗΙϑΚΛΜΝΟΠΘΡΣΤΥςΩΞΨΖ',
+      ),
+      ...buildGlyphMap(
+        '@¢£¥«¬\u00ad®¯²³´·¸¹º»¼Æ×ÖÛÜÝÞß',
+        '≅′≤∞↔←↑→↓″≥×•÷≠≡≈…∅⋅√⇔⇐⇑⇒⇓',
+      ),
     ]),
   ],
   // AutoCorrect turns a typed "-->" or "==>" into these.

@@ -50,7 +50,9 @@ export function computeElementStyle(
   tagName: string,
   attributes: Record<string, string>,
 ): ElementStyle {
-  const css = `;${attributes.style ?? ''};font-family:${attributes.face ?? ''}`.replace(/[\s"']/g, '').toLowerCase();
+  const css = `;${attributes.style ?? ''};font-family:${attributes.face ?? ''}`
+    .replace(/[\s"']/g, '')
+    .toLowerCase();
   const hasMark = (mark: TextMark): boolean => {
     const isInherited = parent.marks.includes(mark);
     if (mark === 'aiSuggested') {

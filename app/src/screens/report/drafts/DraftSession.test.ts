@@ -30,7 +30,10 @@ const test = apiTest.extend({
     };
     const device = {
       api: Object.fromEntries(
-        ['openDraft', 'getDraft', 'saveDraft', 'signReport'].map((name) => [name, createCall(name)]),
+        ['openDraft', 'getDraft', 'saveDraft', 'signReport'].map((name) => [
+          name,
+          createCall(name),
+        ]),
       ),
       network: 'online',
       isStorageFull: false,
@@ -185,7 +188,9 @@ test('offers both versions when a signature has a stale draftRevision', async ({
   expect(session.getContent().bodyHtml).toBe('<p>here</p>');
 });
 
-test("sends an open editor's local draft without causing it a conflict", async ({ device }) => {
+test("sends an open editor's local draft without causing it a conflict", async ({
+  device,
+}) => {
   const session = await device.openSession();
   device.network = 'offline';
   await saveText(session, 'one');
@@ -196,7 +201,9 @@ test("sends an open editor's local draft without causing it a conflict", async (
   expect(await device.getServerHtml()).toBe('<p>one two</p>');
 });
 
-test("sends a local draft over its own unconfirmed save, but not over another editor's", async ({ device }) => {
+test("sends a local draft over its own unconfirmed save, but not over another editor's", async ({
+  device,
+}) => {
   const first = await device.openSession();
   device.network = 'losesResponses';
   await saveText(first, 'one');
@@ -212,6 +219,8 @@ test("sends a local draft over its own unconfirmed save, but not over another ed
   expect(await device.getServerHtml()).toBe('<p>one two</p>');
 
   await saveText(await device.openSession(), 'elsewhere');
-  await expect(sendLocalDraft(device.api, localDraft)).rejects.toMatchObject({ code: 'draft_conflict' });
+  await expect(sendLocalDraft(device.api, localDraft)).rejects.toMatchObject({
+    code: 'draft_conflict',
+  });
   expect(await device.getServerHtml()).toBe('<p>elsewhere</p>');
 });

@@ -40,7 +40,10 @@ export function subscribeToWriteDenial(listener: () => void): () => void {
   return () => void writeDenialListeners.delete(listener);
 }
 
-function announceWriteDenial({ error }: DraftState, previous: DraftState): void {
+function announceWriteDenial(
+  { error }: DraftState,
+  previous: DraftState,
+): void {
   if (error === previous.error || !isWriteDenial(error)) return;
   for (const listener of writeDenialListeners) listener();
 }
@@ -72,9 +75,13 @@ export function closeDraftSession(caseId: string): void {
   updateUnloadGuard();
 }
 
-export function discardLocalDraft(caseId: string, editorId: string): Promise<void> {
+export function discardLocalDraft(
+  caseId: string,
+  editorId: string,
+): Promise<void> {
   // The session would write its record again.
-  if (findDraftSession(caseId)?.hasEditorId(editorId)) closeDraftSession(caseId);
+  if (findDraftSession(caseId)?.hasEditorId(editorId))
+    closeDraftSession(caseId);
   return createLocalRecordStore('report', caseId).removeRecord(editorId);
 }
 

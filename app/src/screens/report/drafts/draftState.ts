@@ -1,5 +1,8 @@
 import type { Draft } from '@sagitta/core/reports/schemas.ts';
-import { hasErrorCode, isTransientError } from '../../../services/api/ApiError.ts';
+import {
+  hasErrorCode,
+  isTransientError,
+} from '../../../services/api/ApiError.ts';
 
 export interface DraftState {
   /** False until a text has come from the server or the device. */
@@ -39,7 +42,14 @@ export function isRefused({ error }: DraftState): boolean {
 
 /** Whether `error` means that the report is no longer the user's to write. */
 export function isWriteDenial(error: unknown): boolean {
-  return hasErrorCode(error, 'forbidden', 'not_found', 'not_assignee', 'report_final', 'invalid_case_status');
+  return hasErrorCode(
+    error,
+    'forbidden',
+    'not_found',
+    'not_assignee',
+    'report_final',
+    'invalid_case_status',
+  );
 }
 
 export type SaveStatus = 'saved' | 'saving' | 'savedLocally' | 'unsaved';

@@ -18,7 +18,9 @@ type RecordKind = 'report' | 'addendum';
 
 const removalListeners = new Set<(editorId: string) => void>();
 
-export function subscribeToRecordRemoval(listener: (editorId: string) => void): () => void {
+export function subscribeToRecordRemoval(
+  listener: (editorId: string) => void,
+): () => void {
   removalListeners.add(listener);
   return () => void removalListeners.delete(listener);
 }
@@ -31,7 +33,9 @@ function buildTenantPrefix(kind: RecordKind): string {
 export async function listDraftCaseIds(): Promise<Set<string>> {
   const prefix = buildTenantPrefix('report');
   const names = await draftStorage.listNames(prefix);
-  return new Set(names.map((name) => name.slice(prefix.length, name.lastIndexOf('.'))));
+  return new Set(
+    names.map((name) => name.slice(prefix.length, name.lastIndexOf('.'))),
+  );
 }
 
 export function createLocalRecordStore<Item extends LocalRecord>(

@@ -29,6 +29,9 @@ export async function sendLocalDraft(
       hasErrorCode(error, 'draft_conflict') &&
       includesEdit(localDraft.history, serverDraft);
     if (!followsOwnSave) throw error;
-    await api.saveDraft({ ...update, draftRevision: serverDraft.draftRevision });
+    await api.saveDraft({
+      ...update,
+      draftRevision: serverDraft.draftRevision,
+    });
   }
 }

@@ -4,7 +4,10 @@ import { useEffect, useState } from 'react';
 import { showErrorToast } from '../../../utils/toasts.ts';
 import { closeDraftSession, findDraftSession } from './draftSessions.ts';
 import type { LocalDraft } from './draftVersions.ts';
-import { createLocalRecordStore, subscribeToRecordRemoval } from './localRecords.ts';
+import {
+  createLocalRecordStore,
+  subscribeToRecordRemoval,
+} from './localRecords.ts';
 
 /** The user's local drafts of a report that they can no longer edit. */
 export function useUnsentDrafts(
@@ -47,7 +50,9 @@ export function useUnsentDrafts(
   useEffect(
     () =>
       subscribeToRecordRemoval((editorId) =>
-        setDrafts((current) => current.filter((draft) => draft.editorId !== editorId)),
+        setDrafts((current) =>
+          current.filter((draft) => draft.editorId !== editorId),
+        ),
       ),
     [],
   );
