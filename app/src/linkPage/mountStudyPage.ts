@@ -54,6 +54,7 @@ export function mountStudyPage(client: LinkClient, viewer: Viewer): StudyPage {
     {
       class: 'viewport',
       role: 'group',
+      'aria-current': 'true',
       'aria-label': t('viewer.viewport', { number: 1 }),
     },
     failureNotice,

@@ -60,7 +60,11 @@ function FileNotices({ caseDetail }: { caseDetail: Case }): ReactNode {
   return (
     <>
       {status === 'uploading' && (
-        <UnfinishedUploadNotice caseId={id} files={files} />
+        <UnfinishedUploadNotice
+          caseId={id}
+          files={files}
+          canUpload={canUpload}
+        />
       )}
       {withheldFileCount > 0 &&
         (canUpload ? (

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.tsx';
 import { Callout } from '../../../components/Callout.tsx';
 import { useCompleteUploadMutation } from '../../../services/uploadService.ts';
-import { usePermission } from '../../../store/memberContext.ts';
 import { useHasUnfinishedUpload } from '../../../store/uploadStore.ts';
 import { confirmDroppingFiles } from '../queue/confirmDroppingFiles.ts';
 import { NoticeActions } from './NoticeActions.tsx';
@@ -14,13 +13,14 @@ import { NoticeActions } from './NoticeActions.tsx';
 export function UnfinishedUploadNotice({
   caseId,
   files,
+  canUpload,
 }: {
   caseId: string;
   files: CaseFiles;
+  canUpload: boolean;
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const canUpload = usePermission('cases:write');
   const isUploadingHere = useHasUnfinishedUpload(caseId);
   const { mutate, isPending } = useCompleteUploadMutation();
   const { storedFileCount, withheldFileCount, missingFileCount } = files;

@@ -1,3 +1,4 @@
+import { isOwnCase } from '@sagitta/core/cases/isOwnCase.ts';
 import type { CaseSummary } from '@sagitta/core/cases/schemas.ts';
 import { isCaseAssignable, isCaseOpen } from '@sagitta/core/cases/status.ts';
 import Ban from 'lucide-react-native/icons/ban';
@@ -43,7 +44,7 @@ export function useCaseActions({
   onReleased?: () => void;
 } = {}): CaseActions {
   const { t } = useTranslation();
-  const { userId } = useMember();
+  const member = useMember();
   const canManage = usePermission('cases:manage');
   const canWrite = usePermission('cases:write');
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
@@ -51,7 +52,7 @@ export function useCaseActions({
 
   function listActions(caseSummary: CaseSummary): CaseAction[] {
     const { status, assigneeId } = caseSummary;
-    if (!isCaseOpen(status)) return [];
+    if (!isCaseOpen(status) || !isOwnCase(caseSummary, member)) return [];
     const actions: (Omit<CaseAction, 'onPress'> | false)[] = [
       canManage &&
         isCaseAssignable(status) && {
@@ -65,7 +66,7 @@ export function useCaseActions({
         icon: Flag,
       },
       assigneeId !== null &&
-        (canManage || assigneeId === userId) && {
+        (canManage || assigneeId === member.userId) && {
           name: 'release',
           label: t('worklist.release.title'),
           icon: Undo2,
