@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens.ts';
 import type { PagedQuery } from '../../services/api/hooks.ts';
@@ -38,6 +38,23 @@ interface PagedListProps<Item> {
   header?: ReactNode;
 }
 
+function ListItem<Item>({
+  item,
+  table,
+  renderRow,
+}: Pick<PagedListProps<Item>, 'table' | 'renderRow'> & {
+  item: Item;
+}): ReactNode {
+  return (
+    <View role="article" style={table ? styles.tableItem : styles.item}>
+      {table ? <TableRow table={table} item={item} /> : renderRow(item)}
+    </View>
+  );
+}
+
+// On the web, FlatList renders every mounted row again whenever its window moves.
+const MemoizedListItem = memo(ListItem) as typeof ListItem;
+
 /** A virtualized list with its loading, empty and error states. It brings its own gutters. */
 export function PagedList<Item extends { id: string }>({
   label,
@@ -66,15 +83,11 @@ export function PagedList<Item extends { id: string }>({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => (
-        <View
-          role="article"
-          style={activeTable ? styles.tableItem : styles.item}>
-          {activeTable ? (
-            <TableRow table={activeTable} item={item} />
-          ) : (
-            renderRow(item)
-          )}
-        </View>
+        <MemoizedListItem
+          item={item}
+          table={activeTable}
+          renderRow={renderRow}
+        />
       )}
       ListHeaderComponent={
         <>
@@ -105,7 +118,7 @@ export function PagedList<Item extends { id: string }>({
         void query.refetch().finally(() => setIsRefreshing(false));
       }}
       initialNumToRender={20}
-      windowSize={7}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}
     />
