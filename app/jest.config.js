@@ -1,3 +1,8 @@
+const { existsSync } = require('node:fs');
+
+// The test server finds PostgreSQL through the same .env as `npm run dev`.
+if (existsSync('../.env')) process.loadEnvFile('../.env');
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',
