@@ -81,6 +81,7 @@ test.each([
     impression: 'Left subdural haematoma.',
   },
   { history: 'Father had prostate cancer.', findings: 'Female pelvis.' },
+  { history: 'Cough [per GP].' },
   { sex: 'U', findings: 'Normal prostate.' },
 ])('has no warning for %j', (report) => {
   expect(findWarnings(report)).toEqual([]);

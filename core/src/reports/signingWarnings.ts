@@ -77,7 +77,9 @@ export function findSigningWarnings(
       sections.filter(({ title }) => getSectionRole(title) !== 'background'),
     ),
   );
-  const fields = listFields(convertToPlainText(blocks)).map(([field]) => field);
+  const fields = listFields(convertToPlainText(blocks))
+    .map(([field]) => field)
+    .filter((field) => !order.history.includes(field));
   const side = findContradictedSide(
     order,
     reportText,

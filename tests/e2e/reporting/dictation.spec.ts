@@ -65,6 +65,8 @@ test('puts the transcript, as text, where the cursor was when recording began', 
     'The lungs are clear. Typed.',
     `No acute abnormality. ${SCRIPT_TEXT}`,
   ]);
+  if (!test.info().project.use.isMobile)
+    await expect(getReportEditor(page)).toBeFocused();
   await expect.poll(draft.getServerHtml).toContain('&lt;script&gt;');
   expect(await page.evaluate(() => window.hasRun)).toBeUndefined();
   expect(await page.evaluate(() => window.bitRate)).toBe(24_000);

@@ -25,8 +25,16 @@ import {
 } from './dictationStore.ts';
 import { useTranscriber } from './TranscriberProvider.tsx';
 
+interface DictationButtonProps {
+  caseId: string;
+  onStop: () => void;
+}
+
 /** Hidden while access to the microphone is denied. */
-export function DictationButton({ caseId }: { caseId: string }): ReactNode {
+export function DictationButton({
+  caseId,
+  onStop,
+}: DictationButtonProps): ReactNode {
   const { t } = useTranslation();
   const isDenied = useDictationStore((state) => state.isMicrophoneDenied);
   const status = useDictationStatusQuery().data;
@@ -46,7 +54,8 @@ export function DictationButton({ caseId }: { caseId: string }): ReactNode {
   );
 
   if (isDenied) return null;
-  if (status?.isConfigured !== false) return <RecordButton caseId={caseId} />;
+  if (status?.isConfigured !== false)
+    return <RecordButton caseId={caseId} onStop={onStop} />;
   const message = t('errors.dictation_not_configured');
   return (
     <IconButton
@@ -59,7 +68,7 @@ export function DictationButton({ caseId }: { caseId: string }): ReactNode {
 
 const subscribeToNothing = () => (): void => undefined;
 
-function RecordButton({ caseId }: { caseId: string }): ReactNode {
+function RecordButton({ caseId, onStop }: DictationButtonProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const transcriber = useTranscriber();
@@ -86,11 +95,11 @@ function RecordButton({ caseId }: { caseId: string }): ReactNode {
               boxShadow: theme.accentGlow,
             },
       ]}
-      onPress={() =>
-        isRecording
-          ? void dictation?.stopRecording()
-          : startDictation(transcriber, caseId)
-      }>
+      onPress={() => {
+        if (!isRecording) return startDictation(transcriber, caseId);
+        void dictation?.stopRecording();
+        onStop();
+      }}>
       {isRecording ? (
         <Square
           size={16}

@@ -66,6 +66,7 @@ export function useDraftOutbox(): DeniedDraft[] {
   useEffect(() => {
     let isMounted = true;
     let queue = Promise.resolve();
+    let isQueued = false;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
     function isInScope(): boolean {
@@ -78,6 +79,7 @@ export function useDraftOutbox(): DeniedDraft[] {
     }
 
     async function sendDrafts(): Promise<void> {
+      isQueued = false;
       clearTimeout(retryTimer);
       const drafts: DeniedDraft[] = [];
       for (const caseId of await listDraftCaseIds())
@@ -86,6 +88,8 @@ export function useDraftOutbox(): DeniedDraft[] {
     }
 
     function flushOutbox(): void {
+      if (isQueued) return;
+      isQueued = true;
       queue = queue.then(sendDrafts).catch(() => {
         if (isInScope()) retryTimer = setTimeout(flushOutbox, RETRY_DELAY_MS);
       });

@@ -7,6 +7,7 @@ import { useCardStyle } from '../../../components/Card.tsx';
 import { Column } from '../../../components/Layout.tsx';
 import { spacing } from '../../../constants/tokens.ts';
 import { useMacrosQuery } from '../../../services/reportService.ts';
+import { useIsDesktop } from '../../../utils/useLayout.ts';
 import { DictationButton } from '../../dictation/DictationButton.tsx';
 import { DictationStatus } from '../../dictation/DictationStatus.tsx';
 import { AiDraftButton } from '../../insights/AiDraftButton.tsx';
@@ -29,14 +30,14 @@ export function DraftEditor({ caseDetail, session }: DraftProps): ReactNode {
   const [editor, setEditor] = useState<RichTextHandle | null>(null);
   const [activeFormats, setActiveFormats] = useState<TextFormat[]>([]);
   const formatsKeyRef = useRef('');
+  const isDesktop = useIsDesktop();
 
+  const restoreCursor = useCallback(() => {
+    const selection = editor?.readText().selection;
+    if (selection) editor.selectRange(selection);
+  }, [editor]);
   // Back from the viewer, typing continues where it stopped.
-  useFocusEffect(
-    useCallback(() => {
-      const selection = editor?.readText().selection;
-      if (selection) editor.selectRange(selection);
-    }, [editor]),
-  );
+  useFocusEffect(restoreCursor);
 
   function attachEditor(handle: RichTextHandle): () => void {
     setEditor(handle);
@@ -80,7 +81,11 @@ export function DraftEditor({ caseDetail, session }: DraftProps): ReactNode {
         <EditorToolbar editor={editor} activeFormats={activeFormats} />
         <DictationStatus caseId={caseDetail.id} />
         <DraftActions caseDetail={caseDetail} session={session}>
-          <DictationButton caseId={caseDetail.id} />
+          <DictationButton
+            caseId={caseDetail.id}
+            // On a phone, the focus would open the keyboard.
+            onStop={() => isDesktop && restoreCursor()}
+          />
           <AiDraftButton caseId={caseDetail.id} />
         </DraftActions>
       </ActionBar>
