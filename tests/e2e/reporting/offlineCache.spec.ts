@@ -72,6 +72,25 @@ test.describe(() => {
   });
 });
 
+test('disables Claim while offline @phone', async ({
+  page,
+  context,
+  server,
+  tenant,
+}) => {
+  const { id } = await createTestCase(tenant);
+  await setCaseColumns(server, id, {
+    status: 'unassigned',
+    uploadedAt: new Date(),
+  });
+  await openApp(page, tenant.radiologist, 'worklist');
+  await expect(getButton(page, 'Claim')).toBeEnabled();
+  await context.setOffline(true);
+  await expect(getButton(page, 'Claim')).toBeDisabled();
+  await context.setOffline(false);
+  await expect(getButton(page, 'Claim')).toBeEnabled();
+});
+
 const REFUSALS = {
   'the case is reassigned': ({ server, caseId }) =>
     setCaseColumns(server, caseId, {

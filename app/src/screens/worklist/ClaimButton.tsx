@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, type ButtonProps } from '../../components/Button.tsx';
 import { useClaimCaseMutation } from '../../services/caseService.ts';
+import { useIsOffline } from '../../services/offline/useIsOffline.ts';
 import { showErrorToast } from '../../utils/toasts.ts';
 
 interface ClaimButtonProps extends Pick<ButtonProps, 'variant'> {
@@ -18,6 +19,7 @@ export function ClaimButton({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const claimMutation = useClaimCaseMutation();
+  const isOffline = useIsOffline();
 
   // Not a callback of mutate(): the claim can unmount this row before it returns.
   function claimAndOpenCase(): void {
@@ -32,6 +34,7 @@ export function ClaimButton({
       isCompact
       variant={variant}
       label={t('worklist.claim')}
+      disabled={isOffline}
       isBusy={claimMutation.isPending}
       onPress={claimAndOpenCase}
     />

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { OptionSheet } from '../../../components/OptionSheet.tsx';
 import type { ScreenAction } from '../../../components/screen/FloatingButton.tsx';
 import type { Tone } from '../../../constants/theme.ts';
+import { useIsOffline } from '../../../services/offline/useIsOffline.ts';
 import { useMember, usePermission } from '../../../store/memberContext.ts';
 import { formatCaseReference } from '../../../utils/caseLabels.ts';
 import { AssignSheet } from './AssignSheet.tsx';
@@ -47,10 +48,12 @@ export function useCaseActions({
   const member = useMember();
   const canManage = usePermission('cases:manage');
   const canWrite = usePermission('cases:write');
+  const isOffline = useIsOffline();
   const [openSheet, setOpenSheet] = useState<OpenSheet>();
   const onDismiss = (): void => setOpenSheet(undefined);
 
   function listActions(caseSummary: CaseSummary): CaseAction[] {
+    if (isOffline) return [];
     const { status, assigneeId } = caseSummary;
     if (!isCaseOpen(status) || !isOwnCase(caseSummary, member)) return [];
     const actions: (Omit<CaseAction, 'onPress'> | false)[] = [
