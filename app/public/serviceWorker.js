@@ -5,6 +5,7 @@
 
 const CACHE_NAME = 'sagitta-page';
 const PAGE_URL = self.registration.scope;
+const VIEWER_WINDOW_URL = `${PAGE_URL}images`;
 
 async function storePage(response) {
   if (
@@ -59,8 +60,9 @@ function showMessage({ title, body, isAlarm, target, path }) {
 async function openTarget({ target, path }) {
   // Windows are listed with the most recently focused first.
   const windows = await self.clients.matchAll({ includeUncontrolled: true });
-  const appWindow = windows.find(({ url }) =>
-    url.startsWith(self.registration.scope),
+  // The viewer window must keep showing the case whose report is open.
+  const appWindow = windows.find(
+    ({ url }) => url.startsWith(PAGE_URL) && !url.startsWith(VIEWER_WINDOW_URL),
   );
   if (!appWindow) return self.clients.openWindow(path);
   appWindow.postMessage(target);

@@ -48,6 +48,20 @@ async function instrumentServiceWorker(context) {
   });
 }
 
+async function clickNotification(worker) {
+  await worker.evaluate(() => {
+    const notification = { ...self.shownNotifications[0], close() {} };
+    // A synthetic click may not focus a window.
+    const waitUntil = (promise) => promise.catch(() => undefined);
+    self.dispatchEvent(
+      Object.assign(new Event('notificationclick'), {
+        notification,
+        waitUntil,
+      }),
+    );
+  });
+}
+
 const getSoundCount = (page) => page.evaluate(() => window.soundCount);
 
 /** Resolves once the server has accepted the page's next socket. */
@@ -94,17 +108,7 @@ test('sounds and notifies behind the lock without patient data, and a tap opens 
       },
     ]);
 
-  await worker.evaluate(() => {
-    const notification = { ...self.shownNotifications[0], close() {} };
-    // A synthetic click may not focus a window.
-    const waitUntil = (promise) => promise.catch(() => undefined);
-    self.dispatchEvent(
-      Object.assign(new Event('notificationclick'), {
-        notification,
-        waitUntil,
-      }),
-    );
-  });
+  await clickNotification(worker);
   await unlockThroughUi(page);
   await expect(page).toHaveURL(new RegExp(`/cases/${statCase.id}`));
   await expect(
@@ -244,4 +248,55 @@ test('announces an alarm whose event the socket lost, after reconnecting @deskto
   await createTestCase(tenant, { priority: 'stat' });
   await server.restartServer();
   await expect(getButton(page, 'View')).toBeVisible();
+});
+
+test('announces an alarm that was raised after an offline start @desktop', async ({
+  page,
+  context,
+  tenant,
+}) => {
+  await openApp(page, tenant.radiologist, 'worklist');
+  await expect(page.getByText('No cases yet')).toBeVisible();
+  await page.evaluate(() => navigator.serviceWorker.ready);
+  await context.setOffline(true);
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) =>
+      request.url().endsWith(notificationRoutes.listOwnAlerts.path),
+    ),
+    page.reload(),
+  ]);
+
+  await createTestCase(tenant, { priority: 'stat' });
+  await context.setOffline(false);
+  await expect(getButton(page, 'View')).toBeVisible();
+});
+
+test('opens a clicked notification in the main window, not the viewer window @desktop', async ({
+  page,
+  context,
+  tenant,
+}) => {
+  await page.addInitScript(stubPermissionPrompt);
+  await instrumentServiceWorker(context);
+  const [worker] = await Promise.all([
+    context.waitForEvent('serviceworker'),
+    openApp(page, tenant.radiologist, 'notifications'),
+  ]);
+  await getButton(page, 'Turn on').click();
+  const viewerPage = await context.newPage();
+  await openApp(viewerPage, tenant.radiologist, 'images');
+  // Every headless page has the focus, so this lists the viewer window first.
+  await worker.evaluate(async () => {
+    const windows = await self.clients.matchAll({ includeUncontrolled: true });
+    self.clients.matchAll = async () =>
+      windows.toSorted((a, b) => a.url.localeCompare(b.url));
+  });
+
+  const { id } = await createTestCase(tenant, { priority: 'stat' });
+  await expect
+    .poll(() => worker.evaluate(() => self.shownNotifications))
+    .toHaveLength(1);
+  await clickNotification(worker);
+  await expect(page).toHaveURL(new RegExp(`/cases/${id}`));
+  await expect(viewerPage).toHaveURL(/\/app\/images$/);
 });

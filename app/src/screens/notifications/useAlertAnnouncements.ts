@@ -2,6 +2,7 @@ import { buildAlertMessage } from '@sagitta/core/notifications/alertMessage.ts';
 import { isActiveAlarm } from '@sagitta/core/notifications/kinds.ts';
 import type { Alert } from '@sagitta/core/notifications/schemas.ts';
 import { useEffect, useRef, useState } from 'react';
+import { useIsOnline } from '../../services/connectivityService.ts';
 import { useUnreadAlerts } from '../../services/notificationService.ts';
 import { playAlarm } from '../../services/platform/playAlarm';
 import { systemNotifications } from '../../services/platform/systemNotifications';
@@ -52,15 +53,18 @@ export function useAlertAnnouncements(): void {
   const [announcedKeys] = useState(() => new Set<string>());
   const initialKeysRef = useRef<Set<string>>(undefined);
   const alerts = useUnreadAlerts();
+  const isOnline = useIsOnline();
 
   useEffect(() => {
+    // After an offline start, the first list can hold alarms raised since then.
+    if (!isOnline) initialKeysRef.current ??= new Set();
     if (!alerts) return;
     initialKeysRef.current ??= new Set(alerts.map(getAlertKey));
     for (const alarm of alerts.filter(isActiveAlarm)) {
       if (!initialKeysRef.current.has(getAlertKey(alarm)))
         announceAlert(alarm, announcedKeys);
     }
-  }, [alerts, announcedKeys]);
+  }, [alerts, isOnline, announcedKeys]);
 
   useEffect(
     () =>
