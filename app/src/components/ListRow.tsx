@@ -13,6 +13,8 @@ import { Touchable, type TouchableProps } from './Touchable.tsx';
 export interface ListRowProps extends TouchableProps {
   title: string;
   caption?: string;
+  /** Never truncates `title` or `caption`, for names that differ only at the end. */
+  showsFullText?: boolean;
   icon?: LucideIcon;
   iconTone?: Tone;
   /** Not interactive. A pressable row with an icon defaults to a chevron. */
@@ -25,6 +27,7 @@ export interface ListRowProps extends TouchableProps {
 export function ListRow({
   title,
   caption,
+  showsFullText,
   icon,
   iconTone,
   trailing,
@@ -39,11 +42,14 @@ export function ListRow({
     <Row gap="md" style={styles.content}>
       {icon && <IconTile icon={icon} tone={iconTone} />}
       <Column grows style={styles.texts}>
-        <Text variant="rowTitle" numberOfLines={2}>
+        <Text variant="rowTitle" numberOfLines={showsFullText ? undefined : 2}>
           {title}
         </Text>
         {Boolean(caption) && (
-          <Text variant="caption" color="secondary" numberOfLines={3}>
+          <Text
+            variant="caption"
+            color="secondary"
+            numberOfLines={showsFullText ? undefined : 3}>
             {caption}
           </Text>
         )}

@@ -1,5 +1,6 @@
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
 import { saveTestDraft } from '../../../dev/fixtures/reports.ts';
+import { createTestTenant } from '../../../dev/fixtures/tenants.ts';
 import { TEST_PASSWORD } from '../../../dev/fixtures/users.ts';
 import { createWaitingCase } from '../../../dev/fixtures/worklist.ts';
 import { expect, openApp, test } from '../../support/browserTest.ts';
@@ -135,4 +136,44 @@ test('auto-allocates to a reader only while they are on duty @desktop', async ({
     await clickDialogButton(page, buttonName);
     await expect(row).toContainText(expectedText);
   }
+});
+
+const listTruncatedTexts = (locator) =>
+  locator
+    .locator('[dir]')
+    .evaluateAll((elements) =>
+      elements
+        .filter(
+          (element) =>
+            element.scrollWidth > element.clientWidth + 1 ||
+            element.scrollHeight > element.clientHeight + 1,
+        )
+        .map((element) => element.textContent),
+    );
+
+test('shows long names in full in a row and in the assignment sheet', async ({
+  page,
+  server,
+}) => {
+  const displayName =
+    'dr hab. n. med. Małgorzata Brzęczyszczykiewicz-Wiśniewska';
+  const tenant = await createTestTenant(server, {
+    users: { radiologist: { displayName } },
+  });
+  await createWaitingCase(server, tenant, {
+    bodyPart: 'Klatka piersiowa, jama brzuszna i miednica z kontrastem',
+  });
+  await openApp(page, tenant.admin, 'worklist');
+  const row = page.getByRole('article');
+  await row.getByRole('button', { name: 'Options' }).click();
+  await clickDialogButton(page, 'Assign');
+  const readerButton = page
+    .getByRole('dialog')
+    .getByRole('button', { name: displayName });
+  await expect(readerButton).toBeVisible();
+  expect(await listTruncatedTexts(readerButton)).toEqual([]);
+
+  await readerButton.click();
+  await expect(row).toContainText(displayName);
+  expect(await listTruncatedTexts(row)).toEqual([]);
 });

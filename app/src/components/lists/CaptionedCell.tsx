@@ -7,18 +7,22 @@ import { spacing } from '../../constants/tokens.ts';
 interface CaptionedCellProps {
   title: string;
   caption: string | null;
+  /** Wraps `title` and `caption` instead of truncating them. */
+  showsFullText?: boolean;
 }
 
 /** A table cell of two lines. */
 export function CaptionedCell({
   title,
   caption,
+  showsFullText,
 }: CaptionedCellProps): ReactNode {
+  const maxLineCount = showsFullText ? undefined : 1;
   return (
     <Column grows style={styles.cell}>
-      <Text numberOfLines={1}>{title}</Text>
+      <Text numberOfLines={maxLineCount}>{title}</Text>
       {Boolean(caption) && (
-        <Text variant="caption" color="secondary" numberOfLines={1}>
+        <Text variant="caption" color="secondary" numberOfLines={maxLineCount}>
           {caption}
         </Text>
       )}

@@ -72,6 +72,7 @@ export function AlertRow({
     alert.priority !== 'routine' && !/^(urgent|stat_)/.test(alert.kind);
   return (
     <ListRow
+      showsFullText
       icon={KIND_ICONS[alert.kind]}
       iconTone={alert.read ? 'neutral' : unreadTone}
       title={getAlertTitle(alert, language)}

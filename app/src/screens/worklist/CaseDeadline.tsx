@@ -36,10 +36,7 @@ export function CaseDeadline({
   return (
     <Row gap="xs" style={styles.deadline}>
       <Hourglass size={13} color={theme.text[color]} />
-      <Text
-        variant={isNear ? 'label' : 'caption'}
-        color={color}
-        numberOfLines={1}>
+      <Text variant={isNear ? 'label' : 'caption'} color={color}>
         {t(isOverdue ? 'worklist.timeOverdue' : 'worklist.timeLeft', {
           duration,
         })}

@@ -43,6 +43,7 @@ export function CaseRow({
     .find(({ name }) => name === 'assign');
   const row = (
     <ListRow
+      showsFullText
       title={formatCaseReference(caseSummary)}
       caption={joinLabels(locationName, assigneeName)}
       style={selection?.isSelected(id) && { borderColor: theme.fills.accent }}

@@ -13,6 +13,7 @@ import type {
   TableColumn,
   TableDefinition,
 } from '../../components/lists/Table.tsx';
+import { Text } from '../../components/Text.tsx';
 import { MIN_TOUCH_SIZE } from '../../constants/tokens.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import {
@@ -94,13 +95,18 @@ function useCaseColumns(isNarrow: boolean): TableColumn<CaseSummary>[] {
   const narrowColumns: TableColumn<CaseSummary>[] = [
     {
       title: t('caseFields.location'),
+      flex: 1.3,
       renderCell: (item) => (
-        <CaptionedCell title={item.locationName} caption={item.assigneeName} />
+        <CaptionedCell
+          showsFullText
+          title={item.locationName}
+          caption={item.assigneeName}
+        />
       ),
     },
     {
       title: t('caseFields.sinceUpload'),
-      flex: 1.2,
+      width: 172,
       renderCell: (item) => (
         <Column grows>
           <CaseAge caseSummary={item} />
@@ -112,7 +118,7 @@ function useCaseColumns(isNarrow: boolean): TableColumn<CaseSummary>[] {
   const wideColumns: TableColumn<CaseSummary>[] = [
     {
       title: t('caseFields.location'),
-      renderCell: (item) => item.locationName,
+      renderCell: (item) => <Text variant="caption">{item.locationName}</Text>,
     },
     {
       title: t('caseFields.sinceUpload'),
@@ -121,12 +127,12 @@ function useCaseColumns(isNarrow: boolean): TableColumn<CaseSummary>[] {
     },
     {
       title: t('worklist.deadline'),
-      width: 160,
+      width: 172,
       renderCell: (item) => <CaseDeadline caseSummary={item} />,
     },
     {
       title: t('caseFields.assignee'),
-      renderCell: (item) => item.assigneeName,
+      renderCell: (item) => <Text variant="caption">{item.assigneeName}</Text>,
     },
   ];
   return [
@@ -140,6 +146,7 @@ function useCaseColumns(isNarrow: boolean): TableColumn<CaseSummary>[] {
       flex: 1.3,
       renderCell: (item) => (
         <CaptionedCell
+          showsFullText
           title={formatStudyName(item)}
           caption={formatPatientReference(item.patient)}
         />

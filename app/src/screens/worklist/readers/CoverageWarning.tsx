@@ -15,6 +15,7 @@ export function CoverageWarning({
   if (locations.length === 0) return null;
   return (
     <ListRow
+      showsFullText
       icon={TriangleAlert}
       iconTone="warning"
       title={t('readers.uncovered')}

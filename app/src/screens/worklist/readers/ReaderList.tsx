@@ -49,6 +49,7 @@ export function ReaderList({
       );
     return matches.map(({ value: reader }) => (
       <ListRow
+        showsFullText
         key={reader.userId}
         icon={getAvailabilityIcon(reader)}
         iconTone={reader.isAvailable ? 'success' : 'neutral'}
