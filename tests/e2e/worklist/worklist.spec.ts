@@ -1,6 +1,10 @@
 import { createTestCase, setCaseColumns } from '../../../dev/fixtures/cases.ts';
 import { createTestPatient } from '../../../dev/fixtures/patients.ts';
-import { createWaitingCase } from '../../../dev/fixtures/worklist.ts';
+import { createTestTenant } from '../../../dev/fixtures/tenants.ts';
+import {
+  assignTestCases,
+  createWaitingCase,
+} from '../../../dev/fixtures/worklist.ts';
 import {
   expect,
   openApp,
@@ -109,6 +113,33 @@ test('keeps the order of rows under the pointer @desktop', async ({
 
   await page.evaluate((id) => clearInterval(id), timerId);
   await expect(rows).toHaveText([/STAT/, /Routine/]);
+});
+
+test('blocks presses after a live update changes the height of a row', async ({
+  page,
+  server,
+}) => {
+  const displayName =
+    'dr hab. n. med. Małgorzata Brzęczyszczykiewicz-Wiśniewska';
+  const tenant = await createTestTenant(server, {
+    users: { radiologist: { displayName } },
+  });
+  const caseId = await createWaitingCase(server, tenant);
+  await openApp(page, tenant.staff, 'worklist');
+  const row = page.getByRole('article');
+  await row.evaluate((element) => {
+    const { x, y } = element.getBoundingClientRect();
+    new MutationObserver(() => {
+      window.wasRowCovered ||= !element.contains(
+        document.elementFromPoint(x + 30, y + 20),
+      );
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+
+  await assignTestCases(tenant, [caseId], tenant.radiologist);
+  await expect.poll(() => page.evaluate(() => window.wasRowCovered)).toBe(true);
+  await row.getByText(displayName).click();
+  await expect(page).toHaveURL(new RegExp(`cases/${caseId}$`));
 });
 
 test('persists the filters, but not the search text @phone', async ({

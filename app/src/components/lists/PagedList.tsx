@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/tokens.ts';
 import type { PagedQuery } from '../../services/api/hooks.ts';
 import { useIsDesktop } from '../../utils/useLayout.ts';
@@ -11,6 +11,7 @@ import {
   type QueryState,
 } from '../states/QueryContent.tsx';
 import { CardSkeletons } from '../states/Skeleton.tsx';
+import { MeasuredRow } from './MeasuredRow.tsx';
 import { TableHeader, TableRow, type TableDefinition } from './Table.tsx';
 
 /** Lets the last row scroll clear of the floating button. */
@@ -46,9 +47,9 @@ function ListItem<Item>({
   item: Item;
 }): ReactNode {
   return (
-    <View role="article" style={table ? styles.tableItem : styles.item}>
+    <MeasuredRow role="article" style={table ? styles.tableItem : styles.item}>
       {table ? <TableRow table={table} item={item} /> : renderRow(item)}
-    </View>
+    </MeasuredRow>
   );
 }
 

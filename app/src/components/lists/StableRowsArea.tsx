@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/tokens.ts';
 import { Button } from '../Button.tsx';
 import { Column } from '../Layout.tsx';
+import { RowResizeContext } from './MeasuredRow.tsx';
 import type { StableRows } from './useStableRows.ts';
 
 interface StableRowsAreaProps {
@@ -28,7 +29,9 @@ export function StableRowsArea({
       onPointerMove={holdOrder}
       onTouchStart={holdOrder}
       onTouchMove={holdOrder}>
-      {children}
+      <RowResizeContext value={stableRows.reportRowMovement}>
+        {children}
+      </RowResizeContext>
       {blocksPresses && (
         <View collapsable={false} style={StyleSheet.absoluteFill} />
       )}

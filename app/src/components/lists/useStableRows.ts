@@ -1,15 +1,16 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { hasDisplacedRow, mergeRowsInPlace } from './rowOrder.ts';
 
 /** How long the order is held after the last touch or mouse movement. */
 const HOLD_DURATION_MS = 2500;
-/** A press this soon after a reordering was aimed at the previous order. */
+/** A press this soon after rows have moved was aimed at their previous positions. */
 const PRESS_BLOCK_DURATION_MS = 500;
 
 export interface StableRows<Item> {
   rows: Item[] | undefined;
   hasPendingOrder: boolean;
   blocksPresses: boolean;
+  reportRowMovement: () => void;
   holdOrder: () => void;
   releaseOrder: () => void;
 }
@@ -29,7 +30,7 @@ export function useStableRows<Item extends { id: string }>(
     listKey,
     isHeld,
   });
-  const [recentReorderCount, setRecentReorderCount] = useState(0);
+  const [recentMovementCount, setRecentMovementCount] = useState(0);
   const releaseTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   const isSameList = shown.listKey === listKey;
@@ -44,24 +45,29 @@ export function useStableRows<Item extends { id: string }>(
         : latestRows;
     setShown({ rows, latestRows, listKey, isHeld });
     if (isSameList && hasDisplacedRow(shown.rows, rows))
-      setRecentReorderCount(recentReorderCount + 1);
+      setRecentMovementCount(recentMovementCount + 1);
   }
 
   useEffect(() => {
-    if (recentReorderCount === 0) return;
+    if (recentMovementCount === 0) return;
     const timer = setTimeout(
-      () => setRecentReorderCount(0),
+      () => setRecentMovementCount(0),
       PRESS_BLOCK_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [recentReorderCount]);
+  }, [recentMovementCount]);
   useEffect(() => () => clearTimeout(releaseTimerRef.current), []);
 
+  const reportRowMovement = useCallback(
+    () => setRecentMovementCount((count) => count + 1),
+    [],
+  );
   const releaseOrder = (): void => setIsHeld(false);
   return {
     rows: shown.rows,
     hasPendingOrder: hasDisplacedRow(shown.rows, latestRows),
-    blocksPresses: recentReorderCount > 0,
+    blocksPresses: recentMovementCount > 0,
+    reportRowMovement,
     releaseOrder,
     holdOrder: () => {
       setIsHeld(true);

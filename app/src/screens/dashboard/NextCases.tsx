@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionTitle } from '../../components/Card.tsx';
 import { Column } from '../../components/Layout.tsx';
+import { MeasuredRow } from '../../components/lists/MeasuredRow.tsx';
 import { StableRowsArea } from '../../components/lists/StableRowsArea.tsx';
 import { useStableRows } from '../../components/lists/useStableRows.ts';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
@@ -31,11 +32,9 @@ export function NextCases(): ReactNode {
           {(cases) =>
             cases.length > 0 ? (
               cases.map((item) => (
-                <CaseRow
-                  key={item.id}
-                  caseSummary={item}
-                  caseActions={caseActions}
-                />
+                <MeasuredRow key={item.id}>
+                  <CaseRow caseSummary={item} caseActions={caseActions} />
+                </MeasuredRow>
               ))
             ) : (
               <WorklistEmptyState />
