@@ -4,7 +4,8 @@ import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import { expect, openApp, test } from '../../support/browserTest.ts';
 import { getButton, getField, unlockThroughUi } from '../../support/signIn.ts';
 
-const getLockTitle = (page) => page.getByRole('heading', { name: 'Sagitta is locked' });
+const getLockTitle = (page) =>
+  page.getByRole('heading', { name: 'Sagitta is locked' });
 const getSessionStatus = async ({ api }) =>
   (await api.fetchRoute(authRoutes.getSession)).status;
 const readStorageKey = (page) =>

@@ -83,7 +83,9 @@ test('shows an alert that was raised while offline or locked @phone', async ({
   await expect(getBanner(page)).toBeHidden();
 
   await page.clock.fastForward('16:00');
-  await expect(page.getByRole('heading', { name: 'Sagitta is locked' })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: 'Sagitta is locked' }),
+  ).toBeVisible();
   await flagTestResult(tenant.radiologist, id, { finding: 'Free air' });
   await unlockThroughUi(page);
   await expect(getAlert(page)).toContainText('Free air');

@@ -1,12 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Platform,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../../constants/theme.ts';
 import { radii } from '../../../constants/tokens.ts';
 import { usePreferencesStore } from '../../../store/preferencesStore.ts';
@@ -87,7 +81,7 @@ const WEB_HANDLE_STYLE = Platform.select({
     cursor: 'col-resize',
     userSelect: 'none',
     touchAction: 'none',
-  } as object as ViewStyle,
+  } as object,
 });
 
 const styles = StyleSheet.create({
