@@ -40,6 +40,14 @@ ALTER POLICY member_read ON cases
     OR id = ANY ((SELECT get_granted_case_ids())::uuid[])
     OR ((SELECT get_member_role() = 'radiologist') AND is_reader_of_patient(patient_id))));
 
+-- The measurements of a case that the caller only reads, as a prior or through a grant, are read-only.
+CREATE POLICY own_case_insert ON measurements AS RESTRICTIVE FOR INSERT TO sagitta_member
+  WITH CHECK (is_own_case(case_id));
+CREATE POLICY own_case_update ON measurements AS RESTRICTIVE FOR UPDATE TO sagitta_member
+  USING (is_own_case(case_id));
+CREATE POLICY own_case_delete ON measurements AS RESTRICTIVE FOR DELETE TO sagitta_member
+  USING (is_own_case(case_id));
+
 -- A grant opens no row of patients or locations, because a policy can't hide
 -- their other columns. This is all that the recipient learns of the two.
 CREATE FUNCTION get_granted_case_header(given_case_id uuid) RETURNS json

@@ -7,15 +7,19 @@ import {
   type ApiMutation,
   type ApiQuery,
 } from './api/hooks.ts';
-import { setRouteData } from './api/queryClient.ts';
+import { buildQueryKey, queryClient, setRouteData } from './api/queryClient.ts';
 
 type Routes = typeof caseRoutes;
 
-export function useCaseQuery(caseId: string): ApiQuery<Routes['getCase']> {
+/** With `enabled: false` it follows the cached case and sends no request. */
+export function useCaseQuery(
+  caseId: string,
+  options?: { enabled: boolean },
+): ApiQuery<Routes['getCase']> {
   return useApiQuery(
     caseRoutes.getCase,
     { params: { id: caseId } },
-    { meta: { refetchOn: ['case:updated'], caseId } },
+    { ...options, meta: { refetchOn: ['case:updated'], caseId } },
   );
 }
 
@@ -26,6 +30,12 @@ export function usePriorCasesQuery(
     caseRoutes.listPriorCases,
     { params: { id: caseId } },
     { meta: { refetchOn: ['case:updated'] } },
+  );
+}
+
+export function findCachedCase(caseId: string): Case | undefined {
+  return queryClient.getQueryData(
+    buildQueryKey(caseRoutes.getCase, { params: { id: caseId } }),
   );
 }
 

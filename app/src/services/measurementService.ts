@@ -1,15 +1,18 @@
+import { isOwnCase } from '@sagitta/core/cases/isOwnCase.ts';
+import type { Case } from '@sagitta/core/cases/schemas.ts';
 import { expandFrames, getFrameKey } from '@sagitta/core/imaging/frameList.ts';
 import { measurementRoutes } from '@sagitta/core/measurements/routes.ts';
 import type { Measurement } from '@sagitta/core/measurements/schemas.ts';
-import { useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   getVisibleData,
   type QueryState,
 } from '../components/states/QueryContent.tsx';
-import { usePermission } from '../store/memberContext.ts';
+import { useMember, usePermission } from '../store/memberContext.ts';
 import { formatMeasurementLines } from '../viewer/measuring/measurementTexts.ts';
 import { useApiQuery } from './api/hooks.ts';
+import { findCachedCase, useCaseQuery } from './caseService.ts';
 import { useManifestQuery } from './imagingService.ts';
 import {
   applyChange,
@@ -48,9 +51,36 @@ const LOCAL_ACTIONS: MeasurementActions = {
   deleteMeasurement: ({ id }) => discardChange(id),
 };
 
-/** A member who may not save still measures, for as long as the app stays open. */
+/** For a case that isn't loaded, the server decides. */
+function useSavePredicate(): (caseDetail: Case | undefined) => boolean {
+  const canWrite = usePermission('measurements:write');
+  const { role, userId, locationIds } = useMember();
+  return useCallback(
+    (caseDetail) =>
+      canWrite &&
+      (!caseDetail || isOwnCase(caseDetail, { role, userId, locationIds })),
+    [canWrite, role, userId, locationIds],
+  );
+}
+
+export function useCanSaveMeasurements(caseId: string): boolean {
+  const canSaveOnCase = useSavePredicate();
+  return canSaveOnCase(useCaseQuery(caseId, { enabled: false }).data);
+}
+
+/** A member who may not save on a case still measures it, for as long as the app stays open. */
 export function useMeasurementActions(): MeasurementActions {
-  return usePermission('measurements:write') ? SAVED_ACTIONS : LOCAL_ACTIONS;
+  const canSaveOnCase = useSavePredicate();
+  return useMemo(() => {
+    const getActions = ({ caseId }: Measurement): MeasurementActions =>
+      canSaveOnCase(findCachedCase(caseId)) ? SAVED_ACTIONS : LOCAL_ACTIONS;
+    return {
+      saveMeasurement: (measurement) =>
+        getActions(measurement).saveMeasurement(measurement),
+      deleteMeasurement: (measurement) =>
+        getActions(measurement).deleteMeasurement(measurement),
+    };
+  }, [canSaveOnCase]);
 }
 
 interface MeasurementsQuery<Item> extends QueryState<Item[]> {

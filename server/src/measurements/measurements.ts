@@ -7,7 +7,9 @@ import {
   type Measurement,
   type MeasurementInput,
 } from '@sagitta/core/measurements/schemas.ts';
+import { sql } from 'kysely';
 import { requireReadableCase } from '../cases/caseQueries.ts';
+import { lockCase, type CaseRow } from '../cases/caseUpdates.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import {
   ApiError,
@@ -38,15 +40,16 @@ export async function listMeasurements(
       'pixelValues',
       'voiWindow as window',
       'authorId',
+      sql<boolean>`(SELECT is_own_case(${caseId}))`.as('isOwnCase'),
     ])
     .where((eb) => eb.and({ tenantId, caseId }))
     .orderBy('createdAt')
     .orderBy('id')
     .execute();
   // The assignee signs for the key images, so they can also correct an earlier reader's.
-  return rows.map(({ authorId, ...row }) => ({
+  return rows.map(({ authorId, isOwnCase, ...row }) => ({
     ...row,
-    isEditable: userId === authorId || userId === assigneeId,
+    isEditable: isOwnCase && (userId === authorId || userId === assigneeId),
   }));
 }
 
@@ -88,15 +91,13 @@ async function validatePoints(
 
 async function publishChange(
   context: MemberContext,
-  caseId: string,
+  { id: caseId, assigneeId }: CaseRow,
 ): Promise<void> {
   const { tenantId, userId } = context;
-  const assigneeId =
-    (await requireReadableCase(context, caseId)).assigneeId ?? userId;
   const roomNames = [
     rooms.forCase(tenantId, caseId),
     rooms.forUser(tenantId, userId),
-    rooms.forUser(tenantId, assigneeId),
+    rooms.forUser(tenantId, assigneeId ?? userId),
   ];
   await publishEvent(context, roomNames, 'measurements:updated', { caseId });
 }
@@ -108,6 +109,7 @@ export async function saveMeasurement(
   input: MeasurementInput,
 ): Promise<Measurement> {
   const { db, tenantId, userId, now } = context;
+  const lockedCase = await lockCase(context, caseId);
   const measurements = await listMeasurements(context, caseId);
   if (
     !findEditable(measurements, id) &&
@@ -159,7 +161,7 @@ export async function saveMeasurement(
       'id_conflict',
       `measurement ${id} has another kind or frame`,
     );
-  await publishChange(context, caseId);
+  await publishChange(context, lockedCase);
   return { ...input, id, caseId, isEditable: true };
 }
 
@@ -168,10 +170,11 @@ export async function deleteMeasurement(
   context: MemberContext,
   { caseId, id }: MeasurementKey,
 ): Promise<void> {
+  const lockedCase = await lockCase(context, caseId);
   if (!findEditable(await listMeasurements(context, caseId), id)) return;
   await context.db
     .deleteFrom('measurements')
     .where((eb) => eb.and({ tenantId: context.tenantId, id }))
     .execute();
-  await publishChange(context, caseId);
+  await publishChange(context, lockedCase);
 }

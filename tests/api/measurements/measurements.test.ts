@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { measurementRoutes } from '@sagitta/core/measurements/routes.ts';
 import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
-import { setCaseColumns } from '../../../dev/fixtures/cases.ts';
+import { createTestCase, setCaseColumns } from '../../../dev/fixtures/cases.ts';
 import {
   createTestMeasurement,
   getFrameReference,
 } from '../../../dev/fixtures/measurements.ts';
+import { createTestGrant } from '../../../dev/fixtures/sharing.ts';
 import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { createTestMember } from '../../../dev/fixtures/tenants.ts';
 import { expect, test as apiTest } from '../../support/apiTest.ts';
@@ -124,6 +125,44 @@ test("lets a colleague change a measurement only as the case's assignee", async 
   await deleteMeasurement(colleague, measurement);
   expect(await listMeasurements(colleague, measurement)).toEqual([]);
 });
+
+test.for(['grant', 'prior'])(
+  'keeps measurements read-only, also for their author, when access is only by %s',
+  async (accessKind, { server, tenant }) => {
+    const reader = tenant.otherRadiologist;
+    const assignment = {
+      status: 'assigned',
+      assigneeId: reader.userId,
+      uploadedAt: server.clock.now().toISOString(),
+    };
+    const { id, patient } = await uploadOneFrame(tenant);
+    await setCaseColumns(server, id, assignment);
+    const measurement = await createTestMeasurement(
+      reader.api,
+      id,
+      await getFrameReference(reader.api, id),
+    );
+    await setCaseColumns(server, id, { assigneeId: tenant.radiologist.userId });
+    if (accessKind === 'grant') {
+      await createTestGrant(tenant.admin, id, reader);
+    } else {
+      const laterCase = await createTestCase(tenant, { patientId: patient.id });
+      await setCaseColumns(server, laterCase.id, assignment);
+    }
+
+    for (const changes of [{ id: randomUUID() }, { label: 'Aorta' }]) {
+      await expect(
+        saveMeasurement(reader, { ...measurement, ...changes }),
+      ).rejects.toMatchObject({ code: 'not_found' });
+    }
+    await expect(deleteMeasurement(reader, measurement)).rejects.toMatchObject({
+      code: 'not_found',
+    });
+    expect(await listMeasurements(reader, measurement)).toEqual([
+      { ...measurement, isEditable: false },
+    ]);
+  },
+);
 
 test('refuses a 501st measurement, but still saves an edit', async ({
   server: { ownerDb },

@@ -2,7 +2,10 @@ import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import { notificationRoutes } from '@sagitta/core/notifications/routes.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
-import { createTestPatient, TEST_PATIENT } from '../../../dev/fixtures/patients.ts';
+import {
+  createTestPatient,
+  TEST_PATIENT,
+} from '../../../dev/fixtures/patients.ts';
 import { createWaitingCase } from '../../../dev/fixtures/worklist.ts';
 import { expect, test } from '../../support/apiTest.ts';
 import { callCaseRoute, createReaders, listCaseIds } from './caseRequests.ts';

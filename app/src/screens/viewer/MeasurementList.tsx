@@ -11,10 +11,10 @@ import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useTheme } from '../../constants/theme.ts';
 import {
+  useCanSaveMeasurements,
   useMeasurementSummariesQuery,
   type MeasurementSummary,
 } from '../../services/measurementService.ts';
-import { usePermission } from '../../store/memberContext.ts';
 import { showFrame } from '../../store/viewerStore.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { MeasurementButtons } from './measurements/MeasurementButtons.tsx';
@@ -35,7 +35,7 @@ export function MeasurementList({
   onJump,
 }: MeasurementListProps): ReactNode {
   const { t } = useTranslation();
-  const canSave = usePermission('measurements:write');
+  const canSave = useCanSaveMeasurements(priorCaseId ?? caseId);
   const {
     data: measurements,
     isLoading,

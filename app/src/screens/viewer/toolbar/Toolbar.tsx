@@ -13,8 +13,8 @@ import { IconButton } from '../../../components/IconButton.tsx';
 import { OptionSheet } from '../../../components/OptionSheet.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { spacing } from '../../../constants/tokens.ts';
+import { useCanSaveMeasurements } from '../../../services/measurementService.ts';
 import { viewerWindow } from '../../../services/platform/viewerWindow';
-import { usePermission } from '../../../store/memberContext.ts';
 import { joinLabels } from '../../../utils/caseLabels.ts';
 import { showInfoToast } from '../../../utils/toasts.ts';
 import { COMMANDS, selectTool } from '../../../viewer/input/commands.ts';
@@ -75,12 +75,16 @@ export function Toolbar({
     store,
     (state) => (getActiveViewport(state)?.stack.frames.length ?? 0) > 1,
   );
+  const activeCaseId = useStore(
+    store,
+    (state) => getActiveViewport(state)?.stack.caseId ?? state.caseId,
+  );
   const isDesktop = layout === 'desktop';
   const availability: ActionFlags = {
     series: layout === 'landscape',
     toggleLink: useStore(store, (state) => state.viewportCount > 1),
     toggleFindings: useStore(store, (state) => state.findings.length > 0),
-    markKeyImage: usePermission('measurements:write'),
+    markKeyImage: useCanSaveMeasurements(activeCaseId),
     secondWindow: isDesktop && viewerWindow.canOpen(),
     shortcuts: isDesktop && HAS_SHORTCUTS,
   };
