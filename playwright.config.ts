@@ -5,6 +5,12 @@ import workerCount from './tests/support/workerCount.cjs';
 
 export default defineConfig({
   testDir: 'tests/e2e',
+  // Node runs these as it does in production, without Playwright's transform.
+  build: {
+    external: ['core', 'server', 'dev'].map(
+      (name) => `${import.meta.dirname}/${name}/**`,
+    ),
+  },
   fullyParallel: true,
   workers: workerCount,
   forbidOnly: Boolean(process.env.CI),
