@@ -1,6 +1,6 @@
 // The page of a share link. It shares the viewer's engine with the app, but not React or the session.
 import type { Manifest } from '@sagitta/core/imaging/manifest.ts';
-import { LINK_PATHS } from '@sagitta/core/sharing/rules.ts';
+import { LINK_PATHS, parseLinkToken } from '@sagitta/core/sharing/rules.ts';
 import type { LinkedCase } from '@sagitta/core/sharing/schemas.ts';
 import { t } from 'i18next';
 import {
@@ -20,7 +20,8 @@ import { PAGE_CSS } from './styles.ts';
 
 const POLL_INTERVAL_MS = 5000;
 
-const client = new LinkClient(location.pathname.split('/')[2] ?? '', closePage);
+const token = parseLinkToken(location.pathname.split('/')[2] ?? '');
+const client = new LinkClient(token, closePage);
 const loader = new FrameLoader(
   createFrameCache(hasDesktopMemory),
   client,

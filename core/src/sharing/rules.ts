@@ -18,6 +18,11 @@ export const LINK_PATHS = {
   reportPdf: '/shared/report/pdf',
 } as const;
 
+/** Drops what a message added after the token, such as a full stop, a bracket or a space. */
+export function parseLinkToken(pathSegment: string): string {
+  return pathSegment.replace(/[^\w-].*/s, '');
+}
+
 export function isCaseLinkable({
   status,
   isEnteredInError,

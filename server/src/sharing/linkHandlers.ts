@@ -1,4 +1,5 @@
 import { linkRoutes } from '@sagitta/core/sharing/linkRoutes.ts';
+import { parseLinkToken } from '@sagitta/core/sharing/rules.ts';
 import { buildManifest } from '../imaging/manifest.ts';
 import { sendFrame, sendFrameBatch } from '../imaging/sendFrames.ts';
 import { querySeriesVersion } from '../imaging/seriesFrames.ts';
@@ -18,7 +19,7 @@ import { unlockLink } from './unlockLink.ts';
 
 export const linkHandlers: RouteHandler[] = [
   implementRoute(linkRoutes.getLinkPage, ({ services, response, params }) =>
-    sendLinkPage(services, response, params.token),
+    sendLinkPage(services, response, parseLinkToken(params.token)),
   ),
   implementRoute(linkRoutes.unlockLink, async ({ services, body }) => ({
     bearerToken: await unlockLink(services, body.token, body.pin),

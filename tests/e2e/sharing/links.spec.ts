@@ -123,6 +123,20 @@ test('opens images and report with the PIN, and closes when an admin revokes the
   await expect(page.locator('canvas, article')).toHaveCount(0);
 });
 
+test('opens a link that was copied with the punctuation after it @phone', async ({
+  page,
+  tenant,
+}) => {
+  const { id } = await uploadTestStudy(tenant, buildSlices(1));
+  const { url, pin } = await createTestLink(tenant.staff, id, { hasPin: true });
+  for (const suffix of ['.', '),', '%20']) {
+    expect((await page.goto(url + suffix)).status()).toBe(200);
+    await page.getByLabel('PIN').fill(pin);
+    await getButton(page, 'Open study').click();
+    await waitForLosslessFrame(page);
+  }
+});
+
 test('shows the final report and an addendum that are signed while the page is open @desktop', async ({
   page,
   tenant,
