@@ -84,9 +84,13 @@ export function Toolbar({
     series: layout === 'landscape',
     toggleLink: useStore(store, (state) => state.viewportCount > 1),
     toggleFindings: useStore(store, (state) => state.findings.length > 0),
-    markKeyImage: useCanSaveMeasurements(activeCaseId),
+    markKeyImage: useCanSaveMeasurements(store.getState().caseId),
     secondWindow: isDesktop && viewerWindow.canOpen(),
     shortcuts: isDesktop && HAS_SHORTCUTS,
+  };
+  const disabledStates: ActionFlags = {
+    toggleCine: !canPlay,
+    markKeyImage: !useCanSaveMeasurements(activeCaseId),
   };
   const lineButtonCount = countPhoneLineButtons(useWindowDimensions().width);
   const { groups, overflow } = arrangeActions(
@@ -124,7 +128,7 @@ export function Toolbar({
           }
           label={t(`viewer.actions.${name}`)}
           isActive={toggleStates[name]}
-          disabled={name === 'toggleCine' && !canPlay}
+          disabled={disabledStates[name] === true}
           haptic="selection"
           onPress={() => runAction(name)}
         />
