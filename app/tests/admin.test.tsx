@@ -78,19 +78,20 @@ test('edits the settings and a location', async () => {
 });
 
 test('shares the audit log, then deletes the file', async () => {
+  // Skips the minute that Android leaves the receiving app to read the file.
+  // Testing Library would take a Jest spy on setTimeout for fake timers.
+  const { setTimeout } = globalThis;
+  globalThis.setTimeout = (callback, delayMs, ...rest) =>
+    setTimeout(callback, delayMs === 60_000 && sharedFile?.exists ? 0 : delayMs, ...rest);
   let sharedFile, sharedText;
   shareAsync.mockImplementationOnce(async (uri) => {
     sharedFile = new File(uri);
     sharedText = await sharedFile.text();
-    // Skips the time that Android leaves the receiving app to read the file.
-    if (Platform.OS === 'android')
-      jest
-        .spyOn(globalThis, 'setTimeout')
-        .mockImplementationOnce(queueMicrotask);
   });
   await renderApp(fixtures.tenant.admin, 'admin/audit');
   expect(await screen.findByText('Created the organisation')).toBeVisible();
   await pressButton('Export CSV');
   await waitFor(() => expect(sharedText).toContain('tenant_created'));
   await waitFor(() => expect(sharedFile.exists).toBe(false));
+  globalThis.setTimeout = setTimeout;
 });
