@@ -13,7 +13,7 @@ import { buildPhonePattern } from '../search/buildPhonePattern.ts';
 import { selectPatientListItems } from './patientQueries.ts';
 
 /** With more matches, a list is quicker to filter than to look up by patient. */
-const MAX_LOOKUP_COUNT = 500;
+const MAX_LOOKUP_COUNT = 5000;
 
 /** The cursor holds a rank and an id, and so no patient data. */
 export async function searchPatients(
@@ -53,13 +53,14 @@ export async function buildPatientCondition(
   patientIdColumn: string,
   query: string,
 ): Promise<RawBuilder<boolean>> {
-  const { rows } = await sql<{ id: string }>`
-    SELECT id FROM match_patients(${query}, NULL, ${MAX_LOOKUP_COUNT + 1})`.execute(
-    db,
-  );
-  return rows.length > MAX_LOOKUP_COUNT
-    ? sql`${sql.ref(patientIdColumn)} IN (
-        SELECT id FROM patients
-        WHERE tenant_id = ${tenantId} AND search_text LIKE ALL (build_name_patterns(${query})))`
-    : sql`${sql.ref(patientIdColumn)} = ANY (${rows.map((row) => row.id)}::uuid[])`;
+  const { rows } = await sql<{ idArray: string | null }>`
+    SELECT CASE WHEN count(*) <= ${MAX_LOOKUP_COUNT} THEN coalesce(array_agg(id), '{}')::text END AS id_array
+    FROM match_patients(${query}, NULL, ${MAX_LOOKUP_COUNT + 1})`.execute(db);
+  const idArray = rows[0]?.idArray;
+  const patientId = sql.ref(patientIdColumn);
+  // A scalar subquery, because IN would run the row policy on every patient.
+  return idArray
+    ? sql`${patientId} = ANY (${idArray}::uuid[])`
+    : sql`(SELECT search_text FROM patients matched WHERE tenant_id = ${tenantId} AND matched.id = ${patientId})
+        LIKE ALL ((SELECT build_name_patterns(${query}))::text[])`;
 }
