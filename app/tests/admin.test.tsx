@@ -82,7 +82,11 @@ test('shares the audit log, then deletes the file', async () => {
   // Testing Library would take a Jest spy on setTimeout for fake timers.
   const { setTimeout } = globalThis;
   globalThis.setTimeout = (callback, delayMs, ...rest) =>
-    setTimeout(callback, delayMs === 60_000 && sharedFile?.exists ? 0 : delayMs, ...rest);
+    setTimeout(
+      callback,
+      delayMs === 60_000 && sharedFile?.exists ? 0 : delayMs,
+      ...rest,
+    );
   let sharedFile, sharedText;
   shareAsync.mockImplementationOnce(async (uri) => {
     sharedFile = new File(uri);

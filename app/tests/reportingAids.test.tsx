@@ -62,7 +62,9 @@ test('shows the AI panel, and again from storage while the server is down', asyn
     .findAll({ predicate: ({ state }) => state.status === 'success' })
     .flatMap(({ queryKey }) => getRecordAddress(queryKey)?.key ?? []);
   for (const key of recordKeys) {
-    await waitFor(async () => expect(await cacheStorage.listNames(key)).not.toEqual([]));
+    await waitFor(async () =>
+      expect(await cacheStorage.listNames(key)).not.toEqual([]),
+    );
   }
 
   await server.restartServer(async () => {

@@ -33,7 +33,7 @@ async function expectRecoveredText(page, draft) {
   expect(await draft.getServerHtml()).toContain(EXPECTED_TEXT);
 }
 
-test('syncs text typed offline on reconnect (acceptance check 11)', async ({
+test('syncs text typed offline on reconnect', async ({
   page,
   context,
   draft,

@@ -18,7 +18,7 @@ import {
 } from '../../support/reportSteps.ts';
 import { expect, openApp, saveDraft, test } from './reportingTest.ts';
 
-test('signs a normal report without typing, then an addendum (acceptance checks 5 and 6)', async ({
+test('signs a normal report without typing, then an addendum', async ({
   page,
   server,
   tenant,

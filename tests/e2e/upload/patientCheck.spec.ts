@@ -23,7 +23,7 @@ async function uploadMismatchedStudy(page, tenant) {
   await openApp(page, tenant.staff, `upload?caseId=${id}`);
   await chooseFiles(page, buildTestStudy({ patient: OTHER_PATIENT }).files);
   await expect(
-    page.getByText('The files have a different name, date of birth'),
+    page.getByText('The files differ in: name, date of birth'),
   ).toBeVisible();
   return startUpload(page);
 }

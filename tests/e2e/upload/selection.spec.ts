@@ -54,7 +54,7 @@ async function writeFiles(directory, files) {
   return directory;
 }
 
-test('acceptance check 3: a 3-series CT becomes unassigned and opens in the Viewer', async ({
+test('a 3-series CT becomes unassigned and opens in the Viewer', async ({
   page,
   tenant,
 }) => {

@@ -71,7 +71,7 @@ test('opens the counted cases from a dashboard tile, and lists alerts', async ({
   ).toBeVisible();
 });
 
-test('acceptance check 4: a STAT case alerts its radiologists and tops the worklist', async ({
+test('a STAT case alerts its radiologists and tops the worklist', async ({
   page,
   server,
   tenant,
