@@ -90,11 +90,18 @@ async function buildMatchSource(
 
 /** A join of patients would be repeated for each location and status, so this matches their ids. */
 async function buildTextCondition(
-  { db }: MemberContext,
+  { db, tenantId }: MemberContext,
   query: string,
 ): Promise<RawBuilder<boolean>> {
   const selectPatientIds = (maxCount: number | null): RawBuilder<unknown> =>
     sql`SELECT id FROM match_patients(${query}, NULL, ${maxCount})`;
+  // The name index shows that a last name is common without reading the table.
+  const prefix = sql`(split_search_terms(${query}))[1]`;
+  const isCommonLastName = sql`EXISTS (
+    SELECT FROM patients
+    WHERE tenant_id = ${tenantId} AND sort_name >= ${prefix} AND sort_name < ${prefix} || chr(1114111)
+      AND search_text LIKE ALL (build_name_patterns(${query}))
+    ORDER BY sort_name OFFSET ${MAX_LOOKUP_COUNT})`;
   const { invoiceIds, patientIds } = await db
     .selectNoFrom([
       sql<
@@ -102,7 +109,8 @@ async function buildTextCondition(
       >`match_invoice_numbers(${query}, ${MAX_LOOKUP_COUNT + 1})`.as(
         'invoiceIds',
       ),
-      sql<string[]>`ARRAY(${selectPatientIds(MAX_LOOKUP_COUNT + 1)})`.as(
+      sql<string[] | null>`CASE WHEN NOT ${isCommonLastName}
+        THEN ARRAY(${selectPatientIds(MAX_LOOKUP_COUNT + 1)}) END`.as(
         'patientIds',
       ),
     ])
@@ -111,7 +119,7 @@ async function buildTextCondition(
     invoiceIds.length > MAX_LOOKUP_COUNT
       ? sql`search_text LIKE build_number_pattern(${query})`
       : sql`id = ANY (${invoiceIds}::uuid[])`,
-    patientIds.length > MAX_LOOKUP_COUNT
+    !patientIds || patientIds.length > MAX_LOOKUP_COUNT
       ? sql`patient_id IN (${selectPatientIds(null)})`
       : sql`patient_id = ANY (${patientIds}::uuid[])`,
   ];

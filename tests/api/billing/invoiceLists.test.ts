@@ -92,14 +92,14 @@ test('filters by text, status, visit and date', async ({ tenant }) => {
   }
 });
 
-test('finds the invoices of a name that thousands of patients share', async ({
+test('finds the invoices of a name that hundreds of patients share', async ({
   server,
   tenant,
 }) => {
   await server.ownerDb
     .insertInto('patients')
     .values(
-      Array.from({ length: 5001 }, (_, index) => ({
+      Array.from({ length: 600 }, (_, index) => ({
         ...TEST_PATIENT,
         tenantId: tenant.tenantId,
         locationIds: [tenant.location.id],

@@ -56,7 +56,7 @@ test.for([
   expect(await listCaseIds(tenant.staff, { query })).toHaveLength(count);
 });
 
-test('finds the same closed cases when more than 500 patients match the query', async ({
+test('finds the same closed cases when more than 5,000 patients match the query', async ({
   server,
   tenant,
 }) => {
@@ -81,7 +81,7 @@ test('finds the same closed cases when more than 500 patients match the query', 
   await server.ownerDb
     .insertInto('patients')
     .values(
-      Array.from({ length: 600 }, (_, index) => ({
+      Array.from({ length: 5100 }, (_, index) => ({
         ...TEST_PATIENT,
         tenantId,
         lastName: 'Żółć',
@@ -91,7 +91,7 @@ test('finds the same closed cases when more than 500 patients match the query', 
       })),
     )
     .execute();
-  // Its patient is stored after the first 501 matches, which a truncated lookup would miss.
+  // Its patient is stored after the first 5,001 matches, which a truncated lookup would miss.
   const laterId = await createClosedCase('Żółć', location.id);
   expect((await listCaseIds(tenant.staff, filter)).toSorted()).toEqual(
     [expectedId, laterId].toSorted(),
