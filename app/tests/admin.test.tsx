@@ -1,7 +1,6 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
 
 const { createTestUser } = requireDevModule('fixtures/users.ts');

@@ -76,12 +76,12 @@ export function ResizablePanel({
   );
 }
 
-const WEB_HANDLE_STYLE = Platform.select({
+const WEB_HANDLE_STYLE = Platform.select<object>({
   web: {
     cursor: 'col-resize',
     userSelect: 'none',
     touchAction: 'none',
-  } as object,
+  },
 });
 
 const styles = StyleSheet.create({
