@@ -5,6 +5,7 @@ import {
 } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
 import { queryClient } from '../src/services/api/queryClient.ts';
+import { getRecordAddress } from '../src/services/offline/recordKeys.ts';
 import {
   cacheStorage,
   draftStorage,
