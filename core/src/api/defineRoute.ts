@@ -2,10 +2,10 @@ import type { z } from 'zod';
 import type { Permission } from '../tenants/permissions.ts';
 
 /**
- * Who may call a route: anyone, the holder of a share link, any signed-in user,
- * or a member of the tenant in `X-Tenant-Id` who holds the permission.
+ * Who may call a route: anyone, the holder of a share link or an API key, any
+ * signed-in user, or a member of the tenant in `X-Tenant-Id` who holds the permission.
  */
-export type RouteAccess = 'public' | 'link' | 'session' | Permission;
+export type RouteAccess = 'public' | 'link' | 'apiKey' | 'session' | Permission;
 
 export interface RouteDefinition {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -11,6 +11,7 @@ import { insightErrorStatuses } from '../insights/errors.ts';
 import { logoErrorStatuses } from '../logos/errors.ts';
 import { measurementErrorStatuses } from '../measurements/errors.ts';
 import { patientErrorStatuses } from '../patients/errors.ts';
+import { receptionErrorStatuses } from '../reception/errors.ts';
 import { reportErrorStatuses } from '../reports/errors.ts';
 import { sharingErrorStatuses } from '../sharing/errors.ts';
 import { tenantErrorStatuses } from '../tenants/errors.ts';
@@ -43,6 +44,7 @@ export const ERROR_STATUSES = {
   ...logoErrorStatuses,
   ...measurementErrorStatuses,
   ...patientErrorStatuses,
+  ...receptionErrorStatuses,
   ...reportErrorStatuses,
   ...sharingErrorStatuses,
   ...tenantErrorStatuses,

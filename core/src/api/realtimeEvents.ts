@@ -18,6 +18,9 @@ export interface ServerEventPayloads {
   'shareLink:updated': { caseId: string };
   'insight:updated': { caseId: string };
   'measurements:updated': { caseId: string };
+  'studyReview:updated': { studyReviewId: string };
+  /** For admins: a location's receiver, API keys or gateway state changed. */
+  'reception:updated': Record<string, never>;
   /** Reaches every socket of the recipient, in any tenant, also a locked session's. */
   'notification:new': Alert & { isSilenced: boolean };
   /** Some of the user's notifications became read. */

@@ -18,6 +18,7 @@ import { notificationRoutes } from '../notifications/routes.ts';
 import { patientRoutes } from '../patients/routes.ts';
 import { reportPdfRoutes } from '../reports/pdfRoutes.ts';
 import { pushRoutes } from '../push/routes.ts';
+import { receptionRoutes } from '../reception/routes.ts';
 import { reportRoutes } from '../reports/routes.ts';
 import { searchRoutes } from '../search/routes.ts';
 import { linkRoutes } from '../sharing/linkRoutes.ts';
@@ -54,6 +55,7 @@ export const allRoutes: Record<string, RouteDefinition> = {
   ...patientRoutes,
   ...reportPdfRoutes,
   ...pushRoutes,
+  ...receptionRoutes,
   ...reportRoutes,
   ...searchRoutes,
   ...sharingRoutes,

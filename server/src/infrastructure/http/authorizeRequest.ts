@@ -31,6 +31,9 @@ export async function authorizeRequest(
   if (access === 'link') {
     return { link: await authenticateLink(services, token), member: null };
   }
+  if (access === 'apiKey') {
+    throw new ApiError('unauthenticated', 'API key is unknown or revoked');
+  }
 
   const caller = await authenticateCaller(
     services,
