@@ -15,6 +15,12 @@ import {
   studyReviewSummarySchema,
 } from './schemas.ts';
 
+const MAX_UID_LIST_BYTES = 16 * 1024 * 1024;
+
+const missingInstancesSchema = z.object({
+  missingSopInstanceUids: z.array(z.string()),
+});
+
 export const receptionRoutes = {
   storeInstances: defineRoute({
     method: 'POST',
@@ -41,14 +47,23 @@ export const receptionRoutes = {
     access: 'apiKey',
     bodyContentType: 'application/dicom',
   }),
+  findMissingInstances: defineRoute({
+    method: 'POST',
+    path: '/gateway/missing-instances',
+    summary: "List which of a study's instances the server lacks",
+    access: 'apiKey',
+    body: studyCompletionSchema.omit({ refusedInstances: true }),
+    maxBodyBytes: MAX_UID_LIST_BYTES,
+    response: missingInstancesSchema,
+  }),
   completeReceivedStudy: defineRoute({
     method: 'POST',
     path: '/gateway/complete-study',
     summary: 'Complete a study, unless the server lacks one of its instances',
     access: 'apiKey',
     body: studyCompletionSchema,
-    maxBodyBytes: 16 * 1024 * 1024,
-    response: z.object({ missingSopInstanceUids: z.array(z.string()) }),
+    maxBodyBytes: MAX_UID_LIST_BYTES,
+    response: missingInstancesSchema,
   }),
   recordHeartbeat: defineRoute({
     method: 'POST',

@@ -1,4 +1,9 @@
-import { MODALITIES, type CaseOrder, type Priority } from '../cases/schemas.ts';
+import {
+  MODALITIES,
+  PRIORITIES,
+  type CaseOrder,
+  type Priority,
+} from '../cases/schemas.ts';
 import type { DicomHeader, DicomPatient } from '../dicom/header.ts';
 import { formatPersonName, parsePersonNames } from '../dicom/personNames.ts';
 import type { PatientSummary } from '../patients/schemas.ts';
@@ -8,6 +13,12 @@ const PRIORITIES_BY_CODE = new Map<string, Priority>([
   ['STAT', 'stat'],
   ['HIGH', 'urgent'],
 ]);
+
+export function getRequestedPriority({
+  requestedPriority,
+}: Pick<DicomHeader, 'requestedPriority'>): Priority {
+  return PRIORITIES_BY_CODE.get(requestedPriority.toUpperCase()) ?? 'routine';
+}
 
 /** `birthDate` is empty if the file has none. */
 export function buildPatientFields(patient: DicomPatient): Pick<
@@ -27,7 +38,7 @@ export function buildPatientFields(patient: DicomPatient): Pick<
   };
 }
 
-/** Takes each field from the first of a study's files that has it. */
+/** Takes each field from the first of a study's files that has it, and the highest priority. */
 export function buildOrderFields(
   headers: DicomHeader[],
 ): Pick<
@@ -42,6 +53,7 @@ export function buildOrderFields(
   const findText = (getText: (header: DicomHeader) => string): string =>
     headers.map(getText).find(Boolean) ?? '';
   const modalities = new Set(headers.map((header) => header.modality));
+  const priorities = new Set(headers.map(getRequestedPriority));
   return {
     // A hybrid study is named for its tracer, not for the CT or MR beside it.
     modality:
@@ -55,8 +67,7 @@ export function buildOrderFields(
       ) || findText((header) => header.studyDescription),
     history: findText((header) => header.history),
     priority:
-      PRIORITIES_BY_CODE.get(findText((header) => header.requestedPriority)) ??
-      'routine',
+      PRIORITIES.find((priority) => priorities.has(priority)) ?? 'routine',
     accessionNumber: findText((header) => header.accessionNumber),
     referrerName: findText((header) => formatPersonName(header.referrerName)),
   };
