@@ -17,7 +17,9 @@ export function parseDevConfig(overrides: Environment = {}): Config {
     DATABASE_URL: `postgresql://${encodeURIComponent(databaseUser)}@localhost/sagitta_dev`,
     PORT: port,
     PUBLIC_URL: `http://127.0.0.1:${port}`,
-    STORAGE_DIRECTORY: path.join(PROJECT_DIRECTORY, '.data/storage'),
+    STORAGE_DIRECTORY: environment.S3_ENDPOINT
+      ? undefined
+      : path.join(PROJECT_DIRECTORY, '.data/storage'),
     STORAGE_ENCRYPTION_KEY: btoa('sagitta development storage key.'),
     SMTP_URL: 'smtp://127.0.0.1',
     MAIL_FROM: 'Sagitta <no-reply@sagitta.test>',

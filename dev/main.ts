@@ -5,7 +5,7 @@ import { systemClock } from '@sagitta/server/infrastructure/clock.ts';
 import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
 import { SmtpMailer } from '@sagitta/server/infrastructure/mail/SmtpMailer.ts';
 import { runProcess } from '@sagitta/server/infrastructure/runProcess.ts';
-import { DiskBlobStore } from '@sagitta/server/infrastructure/storage/DiskBlobStore.ts';
+import { createBlobStore } from '@sagitta/server/infrastructure/storage/createBlobStore.ts';
 import { createPushSender } from '@sagitta/server/push/createPushSender.ts';
 import type { Adapters } from '@sagitta/server/services.ts';
 import express from 'express';
@@ -41,7 +41,7 @@ await runProcess(async (resources) => {
     transcriber: new FakeTranscriber(),
     imageAnalyzer: new FakeImageAnalyzer(),
     pushSender: resources.use(createPushSender(config, systemClock)),
-    blobStore: new DiskBlobStore(config.STORAGE_DIRECTORY),
+    blobStore: await createBlobStore(config),
     clock: systemClock,
     logger: createLogger(config.LOG_LEVEL),
   };

@@ -15,7 +15,7 @@ const modelServerUrlSchema = z
   .regex(/^[^@?#]+$/, 'expected a URL without credentials or a query')
   .optional();
 
-const configSchema = z.object({
+const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'expected a postgresql:// URL'),
@@ -29,7 +29,17 @@ const configSchema = z.object({
     .url({ protocol: /^https?$/ })
     .transform((url) => new URL(url).origin),
   TRUSTED_PROXIES: listSchema,
-  STORAGE_DIRECTORY: z.string(),
+  STORAGE_DIRECTORY: z.string().optional(),
+  S3_ENDPOINT: modelServerUrlSchema,
+  S3_BUCKET: z
+    .string()
+    .regex(/^[\w.-]+$/, 'expected a bucket name, without a path')
+    .optional(),
+  S3_REGION: z.string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: z.string().optional(),
+  S3_SECRET_ACCESS_KEY: z.string().optional(),
+  S3_ADDRESSING_STYLE: z.enum(['path', 'virtual']).default('path'),
+  S3_TIMEOUT_SECONDS: z.coerce.number().positive().default(20),
   STORAGE_ENCRYPTION_KEY: z
     .base64()
     .transform((text) => Buffer.from(text, 'base64'))
@@ -58,6 +68,33 @@ const configSchema = z.object({
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('info'),
+});
+
+function checkStorageSettings(
+  settings: z.infer<typeof settingsSchema>,
+  context: z.RefinementCtx,
+): void {
+  const addProblem = (name: string, message: string): void =>
+    context.addIssue({ code: 'custom', path: [name], message });
+  const s3Names = [
+    'S3_ENDPOINT',
+    'S3_BUCKET',
+    'S3_ACCESS_KEY_ID',
+    'S3_SECRET_ACCESS_KEY',
+  ] as const;
+  const unsetNames = s3Names.filter((name) => !settings[name]);
+  if (unsetNames.length === s3Names.length) {
+    if (!settings.STORAGE_DIRECTORY)
+      addProblem('STORAGE_DIRECTORY', 'not set, and neither is S3_ENDPOINT');
+  } else if (settings.STORAGE_DIRECTORY) {
+    addProblem('STORAGE_DIRECTORY', 'expected either it or S3_ENDPOINT');
+  } else {
+    for (const name of unsetNames) addProblem(name, 'not set');
+  }
+}
+
+const configSchema = settingsSchema.superRefine(checkStorageSettings, {
+  when: () => true,
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -6,7 +6,7 @@ import { createWebAppHandler } from './infrastructure/http/createWebAppHandler.t
 import { createLogger } from './infrastructure/logger.ts';
 import { SmtpMailer } from './infrastructure/mail/SmtpMailer.ts';
 import { runProcess } from './infrastructure/runProcess.ts';
-import { DiskBlobStore } from './infrastructure/storage/DiskBlobStore.ts';
+import { createBlobStore } from './infrastructure/storage/createBlobStore.ts';
 import { createPushSender } from './push/createPushSender.ts';
 
 await runProcess(async (resources) => {
@@ -17,7 +17,7 @@ await runProcess(async (resources) => {
       ...createModelAdapters(config),
       mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
       pushSender: resources.use(createPushSender(config, systemClock)),
-      blobStore: new DiskBlobStore(config.STORAGE_DIRECTORY),
+      blobStore: await createBlobStore(config),
       clock: systemClock,
       logger: createLogger(config.LOG_LEVEL),
     },

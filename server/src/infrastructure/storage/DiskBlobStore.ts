@@ -3,12 +3,21 @@ import {
   constants,
   mkdir,
   open,
+  readdir,
   rm,
+  rmdir,
+  stat,
   writeFile,
   type FileHandle,
 } from 'node:fs/promises';
 import path from 'node:path';
-import type { BlobStore, ByteRange, ByteSource } from './BlobStore.ts';
+import {
+  BlobNotFoundError,
+  type BlobEntry,
+  type BlobStore,
+  type ByteRange,
+  type ByteSource,
+} from './BlobStore.ts';
 
 const READ_CHUNK_BYTES = 1024 * 1024;
 
@@ -34,7 +43,10 @@ export class DiskBlobStore implements BlobStore {
   }
 
   async *readBlob(key: string, range: ByteRange): AsyncIterable<Uint8Array> {
-    await using file = await open(path.join(this.#rootDirectory, key));
+    await using file = await open(path.join(this.#rootDirectory, key)).catch(
+      ignoreErrorCodes('ENOENT'),
+    );
+    if (!file) throw new BlobNotFoundError(key);
     for (let position = range.start; position < range.end;) {
       const buffer = Buffer.allocUnsafe(
         Math.min(READ_CHUNK_BYTES, range.end - position),
@@ -50,10 +62,36 @@ export class DiskBlobStore implements BlobStore {
     return rm(path.join(this.#rootDirectory, key), { force: true });
   }
 
+  async *listBlobs(directory: string): AsyncIterable<BlobEntry> {
+    const directoryPath = path.join(this.#rootDirectory, directory);
+    const ignoreMissing = ignoreErrorCodes('ENOENT');
+    const names = await readdir(directoryPath).catch(ignoreMissing);
+    for (const name of names ?? []) {
+      const filePath = path.join(directoryPath, name);
+      const status = await stat(filePath).catch(ignoreMissing);
+      if (status)
+        yield { key: `${directory}/${name}`, modifiedAt: status.mtime };
+    }
+  }
+
+  async pruneDirectory(directory: string): Promise<void> {
+    await rmdir(path.join(this.#rootDirectory, directory)).catch(
+      ignoreErrorCodes('ENOENT', 'ENOTEMPTY'),
+    );
+  }
+
   async checkHealth(): Promise<void> {
     await createDurableDirectory(this.#rootDirectory);
     await access(this.#rootDirectory, constants.W_OK);
   }
+}
+
+function ignoreErrorCodes(
+  ...codes: string[]
+): (error: NodeJS.ErrnoException) => undefined {
+  return (error) => {
+    if (!codes.includes(error.code!)) throw error;
+  };
 }
 
 async function createFile(filePath: string): Promise<FileHandle> {
