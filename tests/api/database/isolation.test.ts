@@ -1,15 +1,14 @@
 // Runs an unfiltered SELECT on every table, with the demo and a second tenant in
 // the database. Whose a row is follows from its columns, not from the policies.
-import { randomBytes } from 'node:crypto';
 import { Database } from '@sagitta/server/infrastructure/database/Database.ts';
-import { connectToDatabase } from '@sagitta/server/infrastructure/database/migrateDatabase.ts';
 import { sql } from 'kysely';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { parseDevConfig } from '../../../dev/config.ts';
 import {
-  replaceDatabaseName,
-  runMaintenanceStatement,
-} from '../../../dev/database/databases.ts';
+  createOrdinaryOwner,
+  isSuperuser,
+} from '../../../dev/database/createOrdinaryOwner.ts';
+import { replaceDatabaseName } from '../../../dev/database/databases.ts';
 import { seedDemo } from '../../../dev/demo/seedDemo.ts';
 import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import {
@@ -22,35 +21,6 @@ import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 import { startTestServer } from '../../../dev/startTestServer.ts';
 
 const { DATABASE_URL } = parseDevConfig();
-
-async function getUrlUser() {
-  const client = await connectToDatabase(
-    replaceDatabaseName(DATABASE_URL, 'postgres'),
-  );
-  const { rows } = await client.query(
-    'SELECT * FROM pg_roles WHERE rolname = current_user',
-  );
-  await client.end();
-  return rows[0];
-}
-
-/** Returns the URL of a temporary user who can create a database, and no role. */
-async function createOrdinaryOwner(resources) {
-  // On a new cluster, the first migration creates the sagitta_* roles.
-  await (await startTestServer()).close();
-  const url = new URL(DATABASE_URL);
-  url.username = `sagitta_test_${randomBytes(6).toString('hex')}`;
-  url.password = randomBytes(16).toString('hex');
-  await runMaintenanceStatement(
-    DATABASE_URL,
-    `CREATE ROLE ${url.username} LOGIN CREATEDB PASSWORD '${url.password}'
-      IN ROLE sagitta_account, sagitta_member, sagitta_system, sagitta_link`,
-  );
-  resources.defer(() =>
-    runMaintenanceStatement(DATABASE_URL, `DROP ROLE ${url.username}`),
-  );
-  return url.href;
-}
 
 /** Selects every column that the current role may read, from `users` and each table with tenant data. */
 async function selectAllRows({ db }) {
@@ -119,16 +89,14 @@ const MAIN_TABLES = expect.arrayContaining([
   'instances',
 ]);
 
-const { rolsuper: isSuperuser, rolcreaterole } = await getUrlUser();
-const canCreateRoles = isSuperuser || rolcreaterole;
 const resources = new AsyncDisposableStack();
 let server, tenant, foreignTenant, formerAdmin, allRows;
 
 // The demo is slow to seed, so both URLs connect to one database.
 beforeAll(async () => {
-  const settings = canCreateRoles
-    ? { DATABASE_URL: await createOrdinaryOwner(resources) }
-    : {};
+  const settings = {
+    DATABASE_URL: resources.use(await createOrdinaryOwner()).url,
+  };
   server = resources.use(await startTestServer({ settings }));
   ({ tenant } = await seedDemo(server));
   foreignTenant = await createTestTenant(server);
@@ -148,12 +116,12 @@ afterAll(() => resources.disposeAsync());
 
 const URL_USERS = [
   {
-    title: 'a temporary owner who is not a superuser',
+    title: 'an owner who is not a superuser',
     getDatabaseUrl: (ownerUrl) => ownerUrl,
-    isSkipped: !canCreateRoles,
   },
   {
-    title: `the user in DATABASE_URL, who is ${isSuperuser ? 'a' : 'not a'} superuser`,
+    title: 'a superuser',
+    isSkipped: !(await isSuperuser(DATABASE_URL)),
     getDatabaseUrl: (ownerUrl) =>
       replaceDatabaseName(DATABASE_URL, new URL(ownerUrl).pathname.slice(1)),
   },
