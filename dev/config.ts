@@ -24,6 +24,7 @@ export function parseDevConfig(overrides: Environment = {}): Config {
     SMTP_URL: 'smtp://127.0.0.1',
     MAIL_FROM: 'Sagitta <no-reply@sagitta.test>',
     SIGNUP_ALLOWLIST: '*',
+    SHUTDOWN_TIMEOUT_SECONDS: '5',
     LOG_LEVEL: 'warn',
   });
 }

@@ -20,6 +20,7 @@ import { sendLinkPageScript } from './sendLinkPageScript.ts';
 import { FakeImageAnalyzer } from './standIns/FakeImageAnalyzer.ts';
 import { FakeTranscriber } from './standIns/FakeTranscriber.ts';
 import { MemoryMailer } from './standIns/MemoryMailer.ts';
+import { plainHttpTransport } from './standIns/plainHttpTransport.ts';
 import { startExpo } from './startExpo.ts';
 
 const { values: options } = parseArgs({
@@ -28,7 +29,7 @@ const { values: options } = parseArgs({
 });
 
 await runProcess(async (resources) => {
-  const config = parseDevConfig();
+  const config = parseDevConfig({ PROCESS_ROLE: 'all' });
   await createDatabaseIfMissing(config.DATABASE_URL);
 
   const mailReceiver = resources.use(
@@ -37,6 +38,7 @@ await runProcess(async (resources) => {
     }),
   );
   const adapters: Adapters = {
+    transport: plainHttpTransport,
     mailer: new SmtpMailer(mailReceiver.smtpUrl, config.MAIL_FROM),
     transcriber: new FakeTranscriber(),
     imageAnalyzer: new FakeImageAnalyzer(),
@@ -57,7 +59,7 @@ await runProcess(async (resources) => {
   if (expo) webHandler.use(expo.proxyHandler);
   const server = await createServer(config, adapters, webHandler);
   resources.defer(server.close);
-  if (expo) {
+  if (expo && server.httpServer) {
     console.log('Bundling the web app…');
     expo.proxyUpgrades(server.httpServer);
     await expo.waitUntilReady();

@@ -1,3 +1,4 @@
+import assert from 'node:assert';
 import type { Config } from '@sagitta/server/config.ts';
 import { createServer } from '@sagitta/server/createServer.ts';
 import {
@@ -19,6 +20,8 @@ export interface FixtureTarget {
 
 export interface FixtureServer extends FixtureTarget, AsyncDisposable {
   services: Services;
+  /** Present if `METRICS_PORT` is set. */
+  metricsUrl?: string;
   /** Stops the server, awaits `whileStopped`, and starts it again on the same port and data. */
   restartServer: (whileStopped?: () => Promise<void>) => Promise<void>;
 }
@@ -32,6 +35,7 @@ export async function startFixtureServer(
   const startServer = (): ReturnType<typeof createServer> =>
     createServer(config, { ...adapters, clock }, createWebAppHandler());
   let server = await startServer();
+  assert(server.url, 'PROCESS_ROLE must be all or api');
   // With PORT 0, the address is known only now.
   config.PORT = Number(new URL(server.url).port);
   config.PUBLIC_URL = server.url;
@@ -40,6 +44,7 @@ export async function startFixtureServer(
   });
   return {
     url: server.url,
+    metricsUrl: server.metricsUrl,
     clock,
     ownerDb: createQueryBuilder(ownerPool),
     get services() {

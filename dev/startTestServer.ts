@@ -8,6 +8,7 @@ import { FakeTranscriber } from './standIns/FakeTranscriber.ts';
 import { MemoryBlobStore } from './standIns/MemoryBlobStore.ts';
 import { MemoryMailer } from './standIns/MemoryMailer.ts';
 import { MemoryPushSender } from './standIns/MemoryPushSender.ts';
+import { plainHttpTransport } from './standIns/plainHttpTransport.ts';
 import {
   startFixtureServer,
   type FixtureServer,
@@ -53,6 +54,7 @@ export async function startTestServer({
   };
   const server = await startFixtureServer(config, {
     ...standIns,
+    transport: plainHttpTransport,
     logger: createLogger(config.LOG_LEVEL),
     ...adapters,
   });

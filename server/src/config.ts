@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { requireVerifiedTls } from './infrastructure/database/requireVerifiedTls.ts';
+import { isLoopbackHost } from './infrastructure/isLoopbackHost.ts';
 
 const listSchema = z
   .string()
@@ -10,24 +12,50 @@ const listSchema = z
       .filter(Boolean),
   );
 
-const modelServerUrlSchema = z
-  .url({ protocol: /^https?$/ })
+const portSchema = z
+  .string()
+  .transform(Number)
+  .pipe(z.int('expected an integer').min(0).max(65_535));
+
+export const secureUrlSchema = z
+  .url({ protocol: /^https?$/, abort: true })
+  .refine((url) => {
+    const { protocol, hostname } = new URL(url);
+    return protocol === 'https:' || isLoopbackHost(hostname);
+  }, 'expected an https:// URL, unless the host is loopback');
+
+const modelServerUrlSchema = secureUrlSchema
   .regex(/^[^@?#]+$/, 'expected a URL without credentials or a query')
   .optional();
 
 const settingsSchema = z.object({
   DATABASE_URL: z
     .string()
-    .regex(/^postgres(ql)?:\/\//, 'expected a postgresql:// URL'),
+    .regex(/^postgres(ql)?:\/\//, 'expected a postgresql:// URL')
+    .regex(/^[^#]*$/, 'expected # to be written as %23')
+    .transform((url, context) => {
+      try {
+        return requireVerifiedTls(url);
+      } catch {
+        context.addIssue('malformed, or a certificate file that it names is unreadable');
+        return z.NEVER;
+      }
+    }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(16),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z
-    .string()
-    .transform(Number)
-    .pipe(z.int('expected an integer').min(0).max(65_535)),
+  PORT: portSchema,
+  PROCESS_ROLE: z.string().toLowerCase().pipe(z.enum(['all', 'api', 'worker'])).default('all'),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
+  SHUTDOWN_DELAY_SECONDS: z.coerce.number().min(0).max(600).default(0),
+  SHUTDOWN_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(86_400).default(25),
+  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(12_000),
+  BULK_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(300_000),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/ })
     .transform((url) => new URL(url).origin),
+  TLS_CERTIFICATE_FILE: z.string().optional(),
+  TLS_KEY_FILE: z.string().optional(),
   TRUSTED_PROXIES: listSchema,
   STORAGE_DIRECTORY: z.string().optional(),
   S3_ENDPOINT: modelServerUrlSchema,
@@ -45,7 +73,7 @@ const settingsSchema = z.object({
     .transform((text) => Buffer.from(text, 'base64'))
     .refine((key) => key.length === 32, 'expected 32 bytes in base64'),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string(),
+  MAIL_FROM: z.string().regex(/\S@\S/, 'expected an e-mail address'),
   SIGNUP_ALLOWLIST: listSchema,
   TRANSCRIBER_URL: modelServerUrlSchema,
   TRANSCRIBER_MODEL: z.string().optional(),
@@ -58,12 +86,12 @@ const settingsSchema = z.object({
     .regex(/^[\w-]{43}$/, 'expected 32 bytes in base64url')
     .optional(),
   VAPID_SUBJECT: z.url({ protocol: /^(mailto|https)$/ }).optional(),
-  APNS_URL: z.url({ protocol: /^https?$/ }).optional(),
+  APNS_URL: secureUrlSchema.optional(),
   APNS_KEY_FILE: z.string().optional(),
   APNS_KEY_ID: z.string().optional(),
   APNS_TEAM_ID: z.string().optional(),
   APNS_BUNDLE_ID: z.string().optional(),
-  FCM_URL: z.url({ protocol: /^https?$/ }).optional(),
+  FCM_URL: secureUrlSchema.optional(),
   FCM_KEY_FILE: z.string().optional(),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
@@ -103,21 +131,80 @@ export type Environment = Record<string, string | undefined>;
 /** A failure that the operator fixes in the settings. Entry points print only its message. */
 export class StartupError extends Error {}
 
-/** An empty variable counts as unset. */
+/** A message by setting name. A falsy value stands for no problem. */
+export type SettingsProblems = Record<string, string | false | undefined>;
+
+export class SettingsError extends StartupError {
+  readonly problems: SettingsProblems;
+
+  constructor(problems: SettingsProblems) {
+    const lines = Object.entries(problems)
+      .filter(([, message]) => message)
+      .map(([name, message]) => `\n  ${name}: ${message}`);
+    super(`Invalid settings.${lines.join('')}`);
+    this.problems = problems;
+  }
+}
+
+/** Receives the settings that are well-formed. Returns its problems, or throws SettingsError. */
+export type SettingsCheck = (config: Partial<Config>) => SettingsProblems | void;
+
+type SettingName = keyof Config;
+
+/** Any setting of a group makes its `required` ones necessary. */
+const SETTING_GROUPS: { required: SettingName[]; optional?: SettingName[] }[] = [
+  { required: ['TLS_CERTIFICATE_FILE', 'TLS_KEY_FILE'] },
+  { required: ['METRICS_PORT'], optional: ['METRICS_HOST'] },
+  { required: ['TRANSCRIBER_URL'], optional: ['TRANSCRIBER_MODEL', 'TRANSCRIBER_API_KEY'] },
+  { required: ['IMAGE_ANALYZER_URL'], optional: ['IMAGE_ANALYZER_MODEL', 'IMAGE_ANALYZER_API_KEY'] },
+  { required: ['VAPID_PRIVATE_KEY', 'VAPID_SUBJECT'] },
+  { required: ['APNS_URL', 'APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'] },
+  { required: ['FCM_URL', 'FCM_KEY_FILE'] },
+];
+
+function checkGroups(settings: Environment): SettingsProblems {
+  const problems: SettingsProblems = {};
+  for (const { required, optional = [] } of SETTING_GROUPS) {
+    const givenName = [...required, ...optional].find((name) => settings[name]);
+    for (const name of required) {
+      if (givenName && !settings[name]) problems[name] = `not set, but ${givenName} needs it`;
+    }
+  }
+  return problems;
+}
+
+function runCheck(check: SettingsCheck, config: Partial<Config>): SettingsProblems {
+  try {
+    return check(config) ?? {};
+  } catch (error) {
+    if (error instanceof SettingsError) return error.problems;
+    throw error;
+  }
+}
+
+/** An empty variable counts as unset. Throws one SettingsError with the first problem of each setting. */
 export function parseConfig(
   environment: Environment,
   defaults: Environment = {},
+  checks: SettingsCheck[] = [],
 ): Config {
-  const settings = Object.entries(environment)
-    .map(([name, value]) => [name, value?.trim()] as const)
-    .filter(([, value]) => value);
-  const result = configSchema.safeParse(
-    { ...defaults, ...Object.fromEntries(settings) },
-    { error: (issue) => (issue.input === undefined ? 'not set' : undefined) },
-  );
-  if (result.success) return result.data;
-  const problems = result.error.issues.map(
-    (issue) => `${issue.path.join('.')}: ${issue.message}`,
-  );
-  throw new StartupError(`Invalid settings. ${problems.join('; ')}`);
+  const settings = { ...defaults };
+  for (const [name, value] of Object.entries(environment)) {
+    if (value?.trim()) settings[name] = value.trim();
+  }
+  if (settings.PROCESS_ROLE?.toLowerCase() === 'worker') settings.PORT ??= '0';
+
+  const config: Partial<Config> = {};
+  const problems: SettingsProblems = {};
+  for (const [name, schema] of Object.entries(configSchema.shape)) {
+    const { data, error } = schema.safeParse(settings[name]);
+    if (error) problems[name] = settings[name] ? error.issues[0]?.message : 'not set';
+    else Object.assign(config, { [name]: data });
+  }
+  const results = [checkGroups(settings), ...checks.map((check) => runCheck(check, config))];
+  for (const [name, message] of results.flatMap((result) => Object.entries(result))) {
+    problems[name] ||= message;
+  }
+  if (Object.values(problems).some(Boolean)) throw new SettingsError(problems);
+  return config as Config;
 }

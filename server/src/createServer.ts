@@ -1,13 +1,13 @@
-import { once } from 'node:events';
-import { createServer as createHttpServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import { setTimeout } from 'node:timers/promises';
 import type { RequestHandler } from 'express';
-import { StartupError, type Config } from './config.ts';
+import type { Config } from './config.ts';
 import { domainModules } from './domainModules.ts';
 import { Transcoder } from './imaging/transcoding/Transcoder.ts';
+import { createPool } from './infrastructure/database/createPool.ts';
 import { Database } from './infrastructure/database/Database.ts';
 import { migrateDatabase } from './infrastructure/database/migrateDatabase.ts';
-import { createExpressApp } from './infrastructure/http/createExpressApp.ts';
+import { RequestLimiter } from './infrastructure/http/RequestLimiter.ts';
+import { startApiServer, type ApiServer } from './infrastructure/http/startApiServer.ts';
 import { startScheduler } from './infrastructure/jobs/scheduler.ts';
 import { startJobWorker } from './infrastructure/jobs/startJobWorker.ts';
 import { PdfRenderer } from './infrastructure/pdf/PdfRenderer.ts';
@@ -15,17 +15,22 @@ import { startRealtimeServer } from './infrastructure/realtime/startRealtimeServ
 import { EncryptedStore } from './infrastructure/storage/EncryptedStore.ts';
 import { createTenantKeyLoader } from './infrastructure/storage/tenantKeys.ts';
 import type { Adapters, Services } from './services.ts';
+import { HealthMonitor } from './system/HealthMonitor.ts';
+import { Metrics } from './system/Metrics.ts';
+import { startMetricsServer } from './system/startMetricsServer.ts';
 
-export interface RunningServer {
-  url: string;
+/** A worker has no `url` or `httpServer`. */
+export interface RunningServer extends Partial<Pick<ApiServer, 'url' | 'httpServer'>> {
+  metricsUrl?: string;
   services: Services;
-  httpServer: Server;
+  /** Fails the readiness probe, then waits for the requests and jobs in flight. */
   close: () => Promise<void>;
 }
 
 /**
- * Migrates the database, then starts the API, the Socket.IO server and the job
- * worker. `webHandler` receives every request that no API route matches.
+ * Migrates the database, then starts what `PROCESS_ROLE` asks for: the API with
+ * its sockets, the job worker with the scheduler, or both.
+ * `webHandler` receives every request that no API route matches.
  */
 export async function createServer(
   config: Config,
@@ -50,6 +55,8 @@ export async function createServer(
     adapters.blobStore,
     createTenantKeyLoader(keyDatabase, config.STORAGE_ENCRYPTION_KEY),
   );
+  const monitorPool = createPool(config.DATABASE_URL, logger, { maxConnections: 1 });
+  resources.defer(() => monitorPool.end());
   const services: Services = {
     ...adapters,
     config,
@@ -57,32 +64,44 @@ export async function createServer(
     encryptedStore,
     pdfRenderer: resources.use(new PdfRenderer()),
     transcoder: resources.use(new Transcoder()),
+    health: new HealthMonitor(monitorPool, adapters.blobStore, logger),
+    metrics: new Metrics(),
+    requestLimiter: new RequestLimiter(config),
   };
 
   const jobs = domainModules.flatMap((module) => module.jobs ?? []);
-  resources.use(await startJobWorker(services, jobs));
-  const checks = domainModules.flatMap((module) => module.checks ?? []);
-  resources.use(startScheduler(services, checks));
+  const metricsServer = config.METRICS_PORT === undefined ? undefined : resources.use(
+    await startMetricsServer(services, config.METRICS_PORT, monitorPool, jobs.map((job) => job.name)),
+  );
 
-  const routes = domainModules.flatMap((module) => module.routes);
-  const httpServer = createHttpServer(
-    // An upload over a slow link may take hours, so only inactivity ends a request.
-    { requestTimeout: 0, headersTimeout: 60_000, keepAliveTimeout: 65_000 },
-    createExpressApp(services, routes, webHandler),
-  ).setTimeout(120_000);
-  resources.use(await startRealtimeServer(services, httpServer));
-
-  httpServer.listen(config.PORT, config.HOST);
-  await once(httpServer, 'listening').catch((error: Error) => {
-    throw new StartupError(`Cannot listen on HOST and PORT: ${error.message}`);
+  // They stop in parallel, so that none takes new work while another finishes.
+  const workSources: AsyncDisposable[] = [];
+  resources.defer(async () => {
+    await Promise.all(workSources.map(async (source) => source[Symbol.asyncDispose]()));
   });
-  const { port } = httpServer.address() as AddressInfo;
+  if (config.PROCESS_ROLE !== 'api') {
+    const checks = domainModules.flatMap((module) => module.checks ?? []);
+    workSources.push(await startJobWorker(services, jobs));
+    workSources.push(startScheduler(services, checks));
+  }
+  let apiServer: ApiServer | undefined;
+  if (config.PROCESS_ROLE !== 'worker') {
+    const routes = domainModules.flatMap((module) => module.routes);
+    apiServer = await startApiServer(services, routes, webHandler);
+    workSources.push(apiServer);
+  }
+  resources.defer(async () => {
+    services.health.isShuttingDown = true;
+    // A load balancer sends requests until it has seen the probe fail.
+    if (apiServer) await setTimeout(config.SHUTDOWN_DELAY_SECONDS * 1000);
+  });
 
   const ownedResources = resources.move();
   return {
-    url: `http://${config.HOST}:${port}`,
+    url: apiServer?.url,
+    httpServer: apiServer?.httpServer,
+    metricsUrl: metricsServer?.url,
     services,
-    httpServer,
     close: () => ownedResources.disposeAsync(),
   };
 }

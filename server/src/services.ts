@@ -7,15 +7,20 @@ import type { Database } from './infrastructure/database/Database.ts';
 import type { JobHandler } from './infrastructure/jobs/defineJob.ts';
 import type { ScheduledCheck } from './infrastructure/jobs/scheduler.ts';
 import type { RouteHandler } from './infrastructure/http/implementRoute.ts';
+import type { RequestLimiter } from './infrastructure/http/RequestLimiter.ts';
+import type { Transport } from './infrastructure/http/Transport.ts';
 import type { Mailer } from './infrastructure/mail/Mailer.ts';
 import type { PdfRenderer } from './infrastructure/pdf/PdfRenderer.ts';
 import type { BlobStore } from './infrastructure/storage/BlobStore.ts';
 import type { EncryptedStore } from './infrastructure/storage/EncryptedStore.ts';
 import type { ImageAnalyzer } from './insights/ImageAnalyzer.ts';
 import type { PushSender } from './push/PushSender.ts';
+import type { HealthMonitor } from './system/HealthMonitor.ts';
+import type { Metrics } from './system/Metrics.ts';
 
 /** The outside world, which an entry point hands to `createServer`. */
 export interface Adapters {
+  transport: Transport;
   mailer: Mailer;
   /** Null turns dictation off. */
   transcriber: Transcriber | null;
@@ -34,6 +39,9 @@ export interface Services extends Adapters {
   encryptedStore: EncryptedStore;
   pdfRenderer: PdfRenderer;
   transcoder: Transcoder;
+  health: HealthMonitor;
+  metrics: Metrics;
+  requestLimiter: RequestLimiter;
 }
 
 /** What one domain directory contributes to the server. */

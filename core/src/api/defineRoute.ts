@@ -7,6 +7,9 @@ import type { Permission } from '../tenants/permissions.ts';
  */
 export type RouteAccess = 'public' | 'link' | 'apiKey' | 'session' | Permission;
 
+/** `bulk` is for a route that is called once per file or frame. */
+export type RateClass = 'standard' | 'bulk';
+
 export interface RouteDefinition {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
   /** Express syntax, such as `/cases/:id`. */
@@ -15,6 +18,8 @@ export interface RouteDefinition {
   access: RouteAccess;
   /** Whether a locked session may call it. Its response must then carry no patient data. */
   allowsLockedSession?: boolean;
+  /** `standard` if absent. */
+  rateClass?: RateClass;
   params?: z.ZodObject;
   /** Never patient data or search text: URLs reach proxy logs. */
   query?: z.ZodObject;
@@ -30,6 +35,8 @@ export interface RouteDefinition {
 }
 
 export const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
+export const MAX_JSON_DEPTH = 32;
+export const REQUEST_ID_HEADER = 'X-Request-Id';
 export const CSV_CONTENT_TYPE = 'text/csv';
 export const TENANT_HEADER = 'X-Tenant-Id';
 

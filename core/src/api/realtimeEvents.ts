@@ -5,6 +5,8 @@ export interface ServerEventPayloads {
   'case:updated': { caseId: string };
   /** The socket has left the case's room, because its user may no longer read the case. */
   'case:left': { caseId: string };
+  /** Precedes the closing of a socket that is past the rate limit. */
+  'socket:rateLimited': { retryAfterSeconds: number };
   'message:new': { caseId: string; messageId: string };
   /** The user has read the case's messages on some device. */
   'messages:read': { caseId: string };

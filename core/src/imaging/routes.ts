@@ -46,6 +46,7 @@ export const imagingRoutes = {
     path: '/series/:id/frames/:n',
     summary: 'Get frame n of a series in the frame format',
     access: 'cases:read',
+    rateClass: 'bulk',
     params: frameParamsSchema,
     query: z.object({ quality: qualitySchema }),
     responseContentType: FRAME_CONTENT_TYPE,
@@ -56,6 +57,7 @@ export const imagingRoutes = {
     summary:
       'Stream frames in the requested order, without those that cannot be displayed',
     access: 'cases:read',
+    rateClass: 'bulk',
     params: idParamsSchema,
     body: z.object({
       quality: qualitySchema,

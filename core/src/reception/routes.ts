@@ -27,6 +27,7 @@ export const receptionRoutes = {
     path: '/dicomweb/studies',
     summary: 'Store instances of any studies (STOW-RS, DICOM PS3.18 10.5)',
     access: 'apiKey',
+    rateClass: 'bulk',
     bodyContentType: 'multipart/related',
     responseContentType: 'application/dicom+json',
   }),
@@ -35,6 +36,7 @@ export const receptionRoutes = {
     path: '/dicomweb/studies/:studyInstanceUid',
     summary: 'Store instances of one study (STOW-RS, DICOM PS3.18 10.5)',
     access: 'apiKey',
+    rateClass: 'bulk',
     params: z.object({ studyInstanceUid: headerTextSchema }),
     bodyContentType: 'multipart/related',
     responseContentType: 'application/dicom+json',
@@ -45,6 +47,7 @@ export const receptionRoutes = {
     path: '/gateway/instances',
     summary: 'Store one DICOM file of a study that the sender will complete',
     access: 'apiKey',
+    rateClass: 'bulk',
     bodyContentType: 'application/dicom',
   }),
   findMissingInstances: defineRoute({

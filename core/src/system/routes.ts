@@ -1,13 +1,29 @@
 import { z } from 'zod';
 import { defineRoute } from '../api/defineRoute.ts';
 
+const probeDefinition = {
+  method: 'GET',
+  access: 'public',
+  // Anonymous requests from a load balancer's network must not fail its probes.
+  rateClass: 'bulk',
+  response: z.object({ status: z.literal('ok') }),
+} as const;
+
 export const systemRoutes = {
   getHealth: defineRoute({
-    method: 'GET',
+    ...probeDefinition,
     path: '/health',
     summary: 'Check that the database and the blob store answer',
-    access: 'public',
-    response: z.object({ status: z.literal('ok') }),
+  }),
+  getLiveness: defineRoute({
+    ...probeDefinition,
+    path: '/health/live',
+    summary: 'Check that the process answers',
+  }),
+  getReadiness: defineRoute({
+    ...probeDefinition,
+    path: '/health/ready',
+    summary: "Check that the process reaches the database and isn't shutting down",
   }),
   getOpenApiDocument: defineRoute({
     method: 'GET',

@@ -31,6 +31,7 @@ export const uploadRoutes = {
     path: '/cases/:id/files',
     summary: 'Add one DICOM file to a case',
     access: 'cases:write',
+    rateClass: 'bulk',
     allowsLockedSession: true,
     params: idParamsSchema,
     bodyContentType: 'application/dicom',

@@ -1,4 +1,8 @@
-import { pino, type Logger } from 'pino';
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+/** Every line that is logged on behalf of a request carries its id. */
+export const requestIdStorage = new AsyncLocalStorage<string>();
 
 /**
  * Keeps an error's type, codes and stack frames. The message is dropped,
@@ -21,6 +25,6 @@ export function serializeError(error: unknown): Record<string, unknown> {
   };
 }
 
-export function createLogger(level: string): Logger {
-  return pino({ level, serializers: { error: serializeError } });
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino({ level, serializers: { error: serializeError }, mixin: () => ({ requestId: requestIdStorage.getStore() }) }, destination);
 }

@@ -1,39 +1,30 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { PUSH_PLATFORMS } from '@sagitta/core/push/schemas.ts';
-import { StartupError, type Config } from '../config.ts';
+import { SettingsError, type Config } from '../config.ts';
 import type { Clock } from '../infrastructure/clock.ts';
 import { ApnsGateway } from './gateways/ApnsGateway.ts';
 import { FcmGateway, serviceAccountSchema } from './gateways/FcmGateway.ts';
 import { WebPushGateway } from './gateways/WebPushGateway.ts';
 import type { PushSender } from './PushSender.ts';
 
-/** Returns undefined if none of the settings is set. The first one holds the key. */
+/** Returns undefined unless all of the settings are set. The first one holds the key. */
 function createGateway<Name extends keyof Config, Gateway>(
-  config: Config,
-  names: Name[],
+  config: Partial<Config>,
+  names: [Name, ...Name[]],
   create: (settings: Record<Name, string>) => Gateway,
 ): Gateway | undefined {
-  const missingNames = names.filter((name) => config[name] === undefined);
-  if (missingNames.length === names.length) return undefined;
-  if (missingNames.length > 0) {
-    throw new StartupError(
-      `Invalid settings. ${missingNames.join(', ')}: not set, but needed for push`,
-    );
-  }
+  if (names.some((name) => config[name] === undefined)) return undefined;
   try {
     return create(config as Record<Name, string>);
-  } catch (cause) {
-    throw new StartupError(
-      `Invalid settings. ${names[0]}: the key is unreadable or malformed`,
-      { cause },
-    );
+  } catch {
+    throw new SettingsError({ [names[0]]: 'the key is unreadable or malformed' });
   }
 }
 
 /** Each platform is off until its settings are present. */
 export function createPushSender(
-  config: Config,
+  config: Partial<Config>,
   clock: Clock,
 ): PushSender & Disposable {
   const gateways = {

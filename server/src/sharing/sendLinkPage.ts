@@ -33,9 +33,17 @@ export async function sendLinkPage(
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     errorCode = error.code;
-    if (errorCode !== 'link_pin_required')
-      response.status(ERROR_STATUSES[errorCode]);
   }
+  sendPage(response, errorCode);
+}
+
+export function sendUnknownLinkPage(response: Response): void {
+  sendPage(response.set('Cache-Control', 'no-store'), 'link_unknown');
+}
+
+function sendPage(response: Response, errorCode: ErrorCode | undefined): void {
+  if (errorCode && errorCode !== 'link_pin_required')
+    response.status(ERROR_STATUSES[errorCode]);
   response
     .set('X-Robots-Tag', 'noindex, nofollow, noarchive')
     .send(buildPageHtml(errorCode));

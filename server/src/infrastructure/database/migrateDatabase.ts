@@ -1,3 +1,4 @@
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
@@ -36,6 +37,21 @@ export async function connectToDatabase(
   }
 }
 
+/** Code that predates a migration could write rows that the newer schema misreads. */
+async function rejectNewerSchema(client: pg.Client): Promise<void> {
+  const { rowCount } = await client.query("SELECT WHERE to_regclass('public.migrations') IS NOT NULL");
+  if (!rowCount) return;
+  const fileNames = await readdir(MIGRATIONS_DIRECTORY);
+  const { rows } = await client.query<{ name: string }>(
+    'SELECT name FROM public.migrations WHERE name <> ALL ($1) ORDER BY id',
+    [fileNames.map((fileName) => path.parse(fileName).name)],
+  );
+  if (rows.length === 0) return;
+  throw new StartupError(
+    `The database in DATABASE_URL was migrated by a newer version of Sagitta (${rows.map((row) => row.name).join(', ')}). Run that version, or restore a backup from before the upgrade.`,
+  );
+}
+
 /** Safe when several processes start together: they take turns under an advisory lock. */
 export async function migrateDatabase(
   databaseUrl: string,
@@ -44,6 +60,7 @@ export async function migrateDatabase(
   const client = await connectToDatabase(databaseUrl);
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('sagitta.migrate'))");
+    await rejectNewerSchema(client);
     await runMigrations({
       connectionString: databaseUrl,
       logger: silentWorkerLogger,

@@ -14,6 +14,7 @@ import {
 import type { Services } from '../../services.ts';
 import { ApiError } from './ApiError.ts';
 import { authorizeRequest } from './authorizeRequest.ts';
+import { checkContentLength, checkJsonDepth, setBodyTimeout } from './bodyLimits.ts';
 import type { RouteHandler } from './implementRoute.ts';
 
 export function createApiRouter(
@@ -42,17 +43,27 @@ function createRequestHandler(
   services: Services,
   { route, handle }: RouteHandler,
 ): RequestHandler {
-  const readJsonBody = promisify(
-    express.json({
-      limit: route.maxBodyBytes ?? DEFAULT_MAX_BODY_BYTES,
-      type: () => true,
-    }),
-  );
+  const { maxBodyBytes = DEFAULT_MAX_BODY_BYTES, rateClass = 'standard' } = route;
+  const readJsonBody = promisify(express.json({ limit: maxBodyBytes, type: () => true }));
   return async (request, response) => {
     response.locals.route = route;
     response.set('Cache-Control', 'no-store');
-    const caller = await authorizeRequest(services, route, request);
-    if (route.body) await readJsonBody(request, response);
+    // A handler that reads a stream has its own limit.
+    if (!route.bodyContentType) {
+      setBodyTimeout(request);
+      checkContentLength(request, maxBodyBytes);
+    }
+    const caller = await services.requestLimiter.admitCaller(
+      rateClass,
+      request,
+      route.access === 'public' ? undefined : request.headers.authorization,
+      () => authorizeRequest(services, route, request),
+      getCallerId,
+    );
+    if (route.body) {
+      await readJsonBody(request, response);
+      checkJsonDepth(request.body);
+    }
     const call = {
       ...caller,
       services,
@@ -89,6 +100,12 @@ function createRequestHandler(
       response.status(204).end();
     }
   };
+}
+
+function getCallerId(caller: Awaited<ReturnType<typeof authorizeRequest>>): string | undefined {
+  if (!caller) return undefined;
+  if ('session' in caller) return caller.session.sessionId;
+  return 'link' in caller ? caller.link.shareLinkId : undefined;
 }
 
 function parseParams(route: RouteDefinition, params: unknown): unknown {

@@ -63,6 +63,12 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
     }
     const { code, message, context } = apiError;
     const body: ErrorResponse = { error: { code, message, ...context } };
+    const retryAfterSeconds = context.details?.retryAfterSeconds;
+    if (typeof retryAfterSeconds === 'number') {
+      response.set('Retry-After', `${retryAfterSeconds}`);
+    }
+    response.locals.errorCode = code;
+    response.set('Cache-Control', 'no-store');
     response.status(ERROR_STATUSES[code]).json(body);
   };
 }

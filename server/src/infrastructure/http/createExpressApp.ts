@@ -1,63 +1,51 @@
-import type { RouteDefinition } from '@sagitta/core/api/defineRoute.ts';
 import express, { type Express, type RequestHandler } from 'express';
-import helmet from 'helmet';
-import type { Logger } from 'pino';
 import type { Services } from '../../services.ts';
+import { sendUnknownLinkPage } from '../../sharing/sendLinkPage.ts';
+import { probes } from '../../system/probes.ts';
 import { ApiError } from './ApiError.ts';
+import { setBodyTimeout } from './bodyLimits.ts';
 import { createApiRouter } from './createApiRouter.ts';
 import { createErrorHandler } from './createErrorHandler.ts';
+import { createRequestObserver } from './createRequestObserver.ts';
 import type { RouteHandler } from './implementRoute.ts';
+import { getClientNetwork } from './rateLimits.ts';
+import { securityHeaders } from './securityHeaders.ts';
+
+/** A share link that a messenger cut short or extended: anything under /s but one token. */
+const MALFORMED_LINK_PATTERN = /^\/s(?!\/[\w-]+\/?$)(?:\/.*)?$/;
 
 export function createExpressApp(
   services: Services,
   routes: RouteHandler[],
   webHandler: RequestHandler,
 ): Express {
+  const { config, logger, requestLimiter, transport } = services;
   const app = express();
   app.set('etag', false);
-  app.set('trust proxy', services.config.TRUSTED_PROXIES);
-  app.use(createRequestLogger(services.logger));
-  app.use(
-    helmet({
-      contentSecurityPolicy: {
-        directives: {
-          // expo-audio hands a recording over as a blob: URL.
-          'connect-src': ["'self'", 'blob:'],
-          'font-src': ["'self'"],
-          'frame-src': ['blob:'],
-          'img-src': ["'self'", 'blob:', 'data:'],
-          'style-src': ["'self'", "'unsafe-inline'"],
-          'upgrade-insecure-requests': null,
-        },
-      },
-    }),
-  );
+  app.set('trust proxy', config.TRUSTED_PROXIES);
+  app.use(createRequestObserver(services), securityHeaders);
+  app.use((request, _response, next) => {
+    const isAllowed =
+      transport.isSecureRequest(request) ||
+      probes.some(({ route }) => route.path === request.path);
+    if (isAllowed) return next();
+    throw new ApiError(
+      'https_required',
+      'request must come from one of TRUSTED_PROXIES, with X-Forwarded-Proto: https',
+    );
+  });
+  app.get(MALFORMED_LINK_PATTERN, (_request, response) => sendUnknownLinkPage(response));
   app.use(createApiRouter(services, routes));
+  app.use(async (request, _response, next) => {
+    setBodyTimeout(request);
+    await requestLimiter.countRequest('bulk', getClientNetwork(request));
+    next();
+  });
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use(webHandler);
   app.use(() => {
     throw new ApiError('not_found', 'path was not found');
   });
-  app.use(createErrorHandler(services.logger));
+  app.use(createErrorHandler(logger));
   return app;
-}
-
-/** Logs the route's pattern, not the URL, which may hold a token. */
-function createRequestLogger(logger: Logger): RequestHandler {
-  return (_request, response, next) => {
-    const startTime = performance.now();
-    response.once('finish', () => {
-      const route = response.locals.route as RouteDefinition | undefined;
-      if (!route) return;
-      logger.info(
-        {
-          route: `${route.method} ${route.path}`,
-          status: response.statusCode,
-          durationMs: Math.round(performance.now() - startTime),
-        },
-        'request',
-      );
-    });
-    next();
-  };
 }

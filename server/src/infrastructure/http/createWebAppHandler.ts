@@ -3,7 +3,7 @@ import { LINK_PAGE_SCRIPT_PATH } from '@sagitta/core/sharing/rules.ts';
 import compression from 'compression';
 import express, { type Router } from 'express';
 
-const WEB_DIRECTORY = path.join(
+export const WEB_DIRECTORY = path.join(
   import.meta.dirname,
   '../../../../app/dist/web',
 );

@@ -1,7 +1,7 @@
 import { createTransport } from 'nodemailer';
+import { isLoopbackHost } from '../isLoopbackHost.ts';
 import type { Mailer, MailMessage } from './Mailer.ts';
 
-const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 const TIMEOUT_MS = 10_000;
 
 export class SmtpMailer implements Mailer {
@@ -10,8 +10,11 @@ export class SmtpMailer implements Mailer {
   constructor(smtpUrl: string, from: string) {
     // nodemailer reads transport options from the URL's query.
     const url = new URL(smtpUrl);
+    const isRemote = !isLoopbackHost(url.hostname);
     const defaultOptions = {
-      requireTLS: !LOOPBACK_HOSTNAMES.includes(url.hostname),
+      requireTLS: isRemote,
+      // A local mail server offers STARTTLS with a certificate for another name.
+      'tls.rejectUnauthorized': isRemote,
       connectionTimeout: TIMEOUT_MS,
       greetingTimeout: TIMEOUT_MS,
       socketTimeout: TIMEOUT_MS,

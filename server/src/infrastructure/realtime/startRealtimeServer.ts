@@ -1,35 +1,55 @@
-import type { Server as HttpServer } from 'node:http';
+import type { Server as HttpServer, IncomingMessage } from 'node:http';
 import { isDeepStrictEqual } from 'node:util';
+import proxyAddress from 'proxy-addr';
 import { Server } from 'socket.io';
 import type { Services } from '../../services.ts';
 import { ApiError } from '../http/ApiError.ts';
 import type { Caller } from '../http/authenticate.ts';
+import { getClientNetwork } from '../http/rateLimits.ts';
 import {
   authorizeSocket,
   type CallerSocket,
   type RealtimeServer,
 } from './authorizeSocket.ts';
 import { deliverEvent, handleCaseRoomRequests } from './caseRooms.ts';
+import { isAllowedOrigin } from './isAllowedOrigin.ts';
 import { listenToChannel } from './listenToChannel.ts';
 import { REALTIME_CHANNEL, type RealtimeCommand } from './publish.ts';
 import { rooms } from './rooms.ts';
 
-const SHUTDOWN_TIMEOUT_MS = 5000;
+const MAX_MESSAGE_BYTES = 4096;
+/** How long a connection may stay open without a valid token. */
+const HANDSHAKE_TIMEOUT_MS = 20_000;
 /** A session also locks through inactivity alone, which publishes nothing. */
 const REAUTHORIZATION_INTERVAL_MS = 60_000;
 
-/** Disposing of the result closes `httpServer` too. */
+/** Disposing of the result closes the sockets, whose clients reconnect to another process. */
 export async function startRealtimeServer(
   services: Services,
   httpServer: HttpServer,
 ): Promise<AsyncDisposable> {
+  const { config, metrics, requestLimiter, transport } = services;
+  const isTrustedProxy = proxyAddress.compile(config.TRUSTED_PROXIES);
+  const getClient = (request: IncomingMessage): { ip: string } => ({
+    ip: proxyAddress(request, isTrustedProxy),
+  });
   const io: RealtimeServer = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
-    maxHttpBufferSize: 4096,
+    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    connectTimeout: HANDSHAKE_TIMEOUT_MS,
+    allowRequest(request, respond) {
+      if (!transport.isSecureRequest(request)) return respond('https_required', false);
+      if (!isAllowedOrigin(request, config.PUBLIC_URL)) return respond('forbidden', false);
+      requestLimiter.countRequest('standard', getClientNetwork(getClient(request))).then(
+        () => respond(null, true),
+        () => respond('rate_limited', false),
+      );
+    },
   });
+  metrics.addGauge('sockets', 'Open WebSocket connections', () => io.engine.clientsCount);
   const listener = await listenToChannel(
-    services.config.DATABASE_URL,
+    config.DATABASE_URL,
     REALTIME_CHANNEL,
     {
       onMessage(message) {
@@ -42,7 +62,13 @@ export async function startRealtimeServer(
   );
 
   io.use((socket, next) => {
-    authorizeSocket(services, socket).then(
+    requestLimiter.admitCaller(
+      'standard',
+      getClient(socket.request),
+      socket.handshake.auth.token,
+      () => authorizeSocket(services, socket),
+      (caller) => caller.session.sessionId,
+    ).then(
       (caller) => {
         socket.data = caller;
         if (listener.isConnected()) next();
@@ -58,13 +84,8 @@ export async function startRealtimeServer(
 
   return {
     async [Symbol.asyncDispose]() {
+      io.engine.close();
       await listener[Symbol.asyncDispose]();
-      const timer = setTimeout(
-        () => httpServer.closeAllConnections(),
-        SHUTDOWN_TIMEOUT_MS,
-      );
-      await io.close();
-      clearTimeout(timer);
     },
   };
 }
@@ -108,6 +129,15 @@ function handleConnection(services: Services, socket: CallerSocket): void {
   socket.on('disconnect', () => {
     clearTimeout(expiryTimer);
     clearInterval(reauthorizationTimer);
+  });
+  socket.use((_event, next) => {
+    services.requestLimiter.countRequest('standard', session.sessionId).then(
+      () => next(),
+      ({ context }: ApiError) => {
+        socket.emit('socket:rateLimited', context.details);
+        closeSocket();
+      },
+    );
   });
   handleCaseRoomRequests(services, socket);
 }

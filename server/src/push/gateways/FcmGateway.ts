@@ -5,6 +5,7 @@ import {
 } from '@sagitta/core/notifications/alertMessage.ts';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
+import { secureUrlSchema } from '../../config.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
 import {
   PUSH_TIMEOUT_MS,
@@ -20,7 +21,7 @@ export const serviceAccountSchema = z.object({
   project_id: z.string(),
   client_email: z.string(),
   private_key: z.string().transform((pem) => createPrivateKey(pem)),
-  token_uri: z.url(),
+  token_uri: secureUrlSchema,
 });
 type ServiceAccount = z.infer<typeof serviceAccountSchema>;
 

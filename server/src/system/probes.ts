@@ -1,0 +1,15 @@
+import { systemRoutes } from '@sagitta/core/system/routes.ts';
+import type { HealthMonitor } from './HealthMonitor.ts';
+
+/** Served on `PORT` and on `METRICS_PORT`, also over plain HTTP. */
+export const probes = [
+  {
+    route: systemRoutes.getHealth,
+    check: (health: HealthMonitor) => health.checkHealth(),
+  },
+  {
+    route: systemRoutes.getReadiness,
+    check: (health: HealthMonitor) => health.checkReadiness(),
+  },
+  { route: systemRoutes.getLiveness, check: () => Promise.resolve() },
+];
