@@ -37,18 +37,29 @@ const settingsSchema = z.object({
       try {
         return requireVerifiedTls(url);
       } catch {
-        context.addIssue('malformed, or a certificate file that it names is unreadable');
+        context.addIssue(
+          'malformed, or a certificate file that it names is unreadable',
+        );
         return z.NEVER;
       }
     }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(16),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema,
-  PROCESS_ROLE: z.string().toLowerCase().pipe(z.enum(['all', 'api', 'worker'])).default('all'),
+  PROCESS_ROLE: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['all', 'api', 'worker']))
+    .default('all'),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
   SHUTDOWN_DELAY_SECONDS: z.coerce.number().min(0).max(600).default(0),
-  SHUTDOWN_TIMEOUT_SECONDS: z.coerce.number().int().min(1).max(86_400).default(25),
+  SHUTDOWN_TIMEOUT_SECONDS: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(86_400)
+    .default(25),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(12_000),
   BULK_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(300_000),
   PUBLIC_URL: z
@@ -147,33 +158,54 @@ export class SettingsError extends StartupError {
 }
 
 /** Receives the settings that are well-formed. Returns its problems, or throws SettingsError. */
-export type SettingsCheck = (config: Partial<Config>) => SettingsProblems | void;
+export type SettingsCheck = (
+  config: Partial<Config>,
+) => SettingsProblems | void;
 
 type SettingName = keyof Config;
 
 /** Any setting of a group makes its `required` ones necessary. */
-const SETTING_GROUPS: { required: SettingName[]; optional?: SettingName[] }[] = [
-  { required: ['TLS_CERTIFICATE_FILE', 'TLS_KEY_FILE'] },
-  { required: ['METRICS_PORT'], optional: ['METRICS_HOST'] },
-  { required: ['TRANSCRIBER_URL'], optional: ['TRANSCRIBER_MODEL', 'TRANSCRIBER_API_KEY'] },
-  { required: ['IMAGE_ANALYZER_URL'], optional: ['IMAGE_ANALYZER_MODEL', 'IMAGE_ANALYZER_API_KEY'] },
-  { required: ['VAPID_PRIVATE_KEY', 'VAPID_SUBJECT'] },
-  { required: ['APNS_URL', 'APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'] },
-  { required: ['FCM_URL', 'FCM_KEY_FILE'] },
-];
+const SETTING_GROUPS: { required: SettingName[]; optional?: SettingName[] }[] =
+  [
+    { required: ['TLS_CERTIFICATE_FILE', 'TLS_KEY_FILE'] },
+    { required: ['METRICS_PORT'], optional: ['METRICS_HOST'] },
+    {
+      required: ['TRANSCRIBER_URL'],
+      optional: ['TRANSCRIBER_MODEL', 'TRANSCRIBER_API_KEY'],
+    },
+    {
+      required: ['IMAGE_ANALYZER_URL'],
+      optional: ['IMAGE_ANALYZER_MODEL', 'IMAGE_ANALYZER_API_KEY'],
+    },
+    { required: ['VAPID_PRIVATE_KEY', 'VAPID_SUBJECT'] },
+    {
+      required: [
+        'APNS_URL',
+        'APNS_KEY_FILE',
+        'APNS_KEY_ID',
+        'APNS_TEAM_ID',
+        'APNS_BUNDLE_ID',
+      ],
+    },
+    { required: ['FCM_URL', 'FCM_KEY_FILE'] },
+  ];
 
 function checkGroups(settings: Environment): SettingsProblems {
   const problems: SettingsProblems = {};
   for (const { required, optional = [] } of SETTING_GROUPS) {
     const givenName = [...required, ...optional].find((name) => settings[name]);
     for (const name of required) {
-      if (givenName && !settings[name]) problems[name] = `not set, but ${givenName} needs it`;
+      if (givenName && !settings[name])
+        problems[name] = `not set, but ${givenName} needs it`;
     }
   }
   return problems;
 }
 
-function runCheck(check: SettingsCheck, config: Partial<Config>): SettingsProblems {
+function runCheck(
+  check: SettingsCheck,
+  config: Partial<Config>,
+): SettingsProblems {
   try {
     return check(config) ?? {};
   } catch (error) {
@@ -198,11 +230,17 @@ export function parseConfig(
   const problems: SettingsProblems = {};
   for (const [name, schema] of Object.entries(configSchema.shape)) {
     const { data, error } = schema.safeParse(settings[name]);
-    if (error) problems[name] = settings[name] ? error.issues[0]?.message : 'not set';
+    if (error)
+      problems[name] = settings[name] ? error.issues[0]?.message : 'not set';
     else Object.assign(config, { [name]: data });
   }
-  const results = [checkGroups(settings), ...checks.map((check) => runCheck(check, config))];
-  for (const [name, message] of results.flatMap((result) => Object.entries(result))) {
+  const results = [
+    checkGroups(settings),
+    ...checks.map((check) => runCheck(check, config)),
+  ];
+  for (const [name, message] of results.flatMap((result) =>
+    Object.entries(result),
+  )) {
     problems[name] ||= message;
   }
   if (Object.values(problems).some(Boolean)) throw new SettingsError(problems);

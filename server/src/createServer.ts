@@ -7,7 +7,10 @@ import { createPool } from './infrastructure/database/createPool.ts';
 import { Database } from './infrastructure/database/Database.ts';
 import { migrateDatabase } from './infrastructure/database/migrateDatabase.ts';
 import { RequestLimiter } from './infrastructure/http/RequestLimiter.ts';
-import { startApiServer, type ApiServer } from './infrastructure/http/startApiServer.ts';
+import {
+  startApiServer,
+  type ApiServer,
+} from './infrastructure/http/startApiServer.ts';
 import { startScheduler } from './infrastructure/jobs/scheduler.ts';
 import { startJobWorker } from './infrastructure/jobs/startJobWorker.ts';
 import { PdfRenderer } from './infrastructure/pdf/PdfRenderer.ts';
@@ -20,7 +23,9 @@ import { Metrics } from './system/Metrics.ts';
 import { startMetricsServer } from './system/startMetricsServer.ts';
 
 /** A worker has no `url` or `httpServer`. */
-export interface RunningServer extends Partial<Pick<ApiServer, 'url' | 'httpServer'>> {
+export interface RunningServer extends Partial<
+  Pick<ApiServer, 'url' | 'httpServer'>
+> {
   metricsUrl?: string;
   services: Services;
   /** Fails the readiness probe, then waits for the requests and jobs in flight. */
@@ -55,7 +60,9 @@ export async function createServer(
     adapters.blobStore,
     createTenantKeyLoader(keyDatabase, config.STORAGE_ENCRYPTION_KEY),
   );
-  const monitorPool = createPool(config.DATABASE_URL, logger, { maxConnections: 1 });
+  const monitorPool = createPool(config.DATABASE_URL, logger, {
+    maxConnections: 1,
+  });
   resources.defer(() => monitorPool.end());
   const services: Services = {
     ...adapters,
@@ -70,14 +77,24 @@ export async function createServer(
   };
 
   const jobs = domainModules.flatMap((module) => module.jobs ?? []);
-  const metricsServer = config.METRICS_PORT === undefined ? undefined : resources.use(
-    await startMetricsServer(services, config.METRICS_PORT, monitorPool, jobs.map((job) => job.name)),
-  );
+  const metricsServer =
+    config.METRICS_PORT === undefined
+      ? undefined
+      : resources.use(
+          await startMetricsServer(
+            services,
+            config.METRICS_PORT,
+            monitorPool,
+            jobs.map((job) => job.name),
+          ),
+        );
 
   // They stop in parallel, so that none takes new work while another finishes.
   const workSources: AsyncDisposable[] = [];
   resources.defer(async () => {
-    await Promise.all(workSources.map(async (source) => source[Symbol.asyncDispose]()));
+    await Promise.all(
+      workSources.map(async (source) => source[Symbol.asyncDispose]()),
+    );
   });
   if (config.PROCESS_ROLE !== 'api') {
     const checks = domainModules.flatMap((module) => module.checks ?? []);

@@ -8,6 +8,7 @@ import { createLogger } from './infrastructure/logger.ts';
 import { SmtpMailer } from './infrastructure/mail/SmtpMailer.ts';
 import { runProcess } from './infrastructure/runProcess.ts';
 import { createBlobStore } from './infrastructure/storage/createBlobStore.ts';
+import { productionChecks } from './productionChecks.ts';
 import { createPushSender } from './push/createPushSender.ts';
 import { LOAD_BALANCER_REQUIREMENTS } from './system/loadBalancerRequirements.ts';
 
@@ -15,7 +16,7 @@ import { LOAD_BALANCER_REQUIREMENTS } from './system/loadBalancerRequirements.ts
 const EXIT_GRACE_SECONDS = 2;
 
 await runProcess(async (resources) => {
-  const config = parseConfig(process.env);
+  const config = parseConfig(process.env, {}, productionChecks);
   const logger = createLogger(config.LOG_LEVEL);
   const server = await createServer(
     config,
@@ -32,9 +33,14 @@ await runProcess(async (resources) => {
   );
   resources.defer(async () => {
     logger.info('server stopping');
-    const timeoutSeconds = config.SHUTDOWN_DELAY_SECONDS + config.SHUTDOWN_TIMEOUT_SECONDS + EXIT_GRACE_SECONDS;
+    const timeoutSeconds =
+      config.SHUTDOWN_DELAY_SECONDS +
+      config.SHUTDOWN_TIMEOUT_SECONDS +
+      EXIT_GRACE_SECONDS;
     setTimeout(() => {
-      logger.error('server stopped at SHUTDOWN_TIMEOUT_SECONDS, unfinished jobs will run again');
+      logger.error(
+        'server stopped at SHUTDOWN_TIMEOUT_SECONDS, unfinished jobs will run again',
+      );
       process.exit(1);
     }, timeoutSeconds * 1000);
     await server.close();
@@ -42,7 +48,12 @@ await runProcess(async (resources) => {
   });
   const { url, metricsUrl } = server;
   logger.info(
-    { role: config.PROCESS_ROLE, url, metricsUrl, loadBalancer: url && LOAD_BALANCER_REQUIREMENTS },
+    {
+      role: config.PROCESS_ROLE,
+      url,
+      metricsUrl,
+      loadBalancer: url && LOAD_BALANCER_REQUIREMENTS,
+    },
     'server started',
   );
 });

@@ -11,13 +11,20 @@ import { createPushSender } from './push/createPushSender.ts';
 const MIN_DISTINCT_KEY_VALUES = 16;
 
 /** Public name servers, which are nobody's proxy: a list that covers one is far too wide. They are only compared. */
-const PUBLIC_ADDRESSES = ['9.9.9.9', '170.247.170.2', '198.41.0.4', '2001:503:ba3e::2:30'];
+const PUBLIC_ADDRESSES = [
+  '9.9.9.9',
+  '170.247.170.2',
+  '198.41.0.4',
+  '2001:503:ba3e::2:30',
+];
 
 function checkEncryptionKey({
   STORAGE_ENCRYPTION_KEY: key,
 }: Partial<Config>): SettingsProblems {
   if (!key) return {};
-  const isText = key.every((byte) => byte === 0x0a || (byte >= 0x20 && byte < 0x7f));
+  const isText = key.every(
+    (byte) => byte === 0x0a || (byte >= 0x20 && byte < 0x7f),
+  );
   const steps = key.map((byte, index) => byte - (key[index - 1] ?? 0));
   const isPattern = [key, steps].some(
     (values) => new Set(values).size < MIN_DISTINCT_KEY_VALUES,
@@ -77,7 +84,10 @@ function checkStorageDirectory({
   try {
     mkdirSync(STORAGE_DIRECTORY, { recursive: true, mode: 0o700 });
     // A trial write would keep a server with a full disk from serving what it has.
-    accessSync(STORAGE_DIRECTORY, constants.R_OK | constants.W_OK | constants.X_OK);
+    accessSync(
+      STORAGE_DIRECTORY,
+      constants.R_OK | constants.W_OK | constants.X_OK,
+    );
     return {};
   } catch (error) {
     const { code } = error as NodeJS.ErrnoException;

@@ -23,7 +23,8 @@ export const systemRoutes = {
   getReadiness: defineRoute({
     ...probeDefinition,
     path: '/health/ready',
-    summary: "Check that the process reaches the database and isn't shutting down",
+    summary:
+      "Check that the process reaches the database and isn't shutting down",
   }),
   getOpenApiDocument: defineRoute({
     method: 'GET',

@@ -25,6 +25,16 @@ export function serializeError(error: unknown): Record<string, unknown> {
   };
 }
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
-  return pino({ level, serializers: { error: serializeError }, mixin: () => ({ requestId: requestIdStorage.getStore() }) }, destination);
+export function createLogger(
+  level: string,
+  destination?: DestinationStream,
+): Logger {
+  return pino(
+    {
+      level,
+      serializers: { error: serializeError },
+      mixin: () => ({ requestId: requestIdStorage.getStore() }),
+    },
+    destination,
+  );
 }

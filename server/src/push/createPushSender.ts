@@ -18,7 +18,9 @@ function createGateway<Name extends keyof Config, Gateway>(
   try {
     return create(config as Record<Name, string>);
   } catch {
-    throw new SettingsError({ [names[0]]: 'the key is unreadable or malformed' });
+    throw new SettingsError({
+      [names[0]]: 'the key is unreadable or malformed',
+    });
   }
 }
 

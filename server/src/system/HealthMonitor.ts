@@ -43,7 +43,10 @@ function createSharedCheck(
     (activeRun ??= check()
       .catch((error: unknown) => {
         logger.error({ error, dependency }, 'health check failed');
-        throw new ApiError('service_unavailable', `${dependency} is unavailable`);
+        throw new ApiError(
+          'service_unavailable',
+          `${dependency} is unavailable`,
+        );
       })
       .finally(() => (activeRun = undefined)));
 }

@@ -32,8 +32,17 @@ export async function collectBacklogMetrics(
   now: Date,
 ): Promise<Registry> {
   const registry = new Registry();
-  const createGauge = (name: string, help: string, labelNames: string[] = []): Gauge =>
-    new Gauge({ name: `sagitta_${name}`, help, labelNames, registers: [registry] });
+  const createGauge = (
+    name: string,
+    help: string,
+    labelNames: string[] = [],
+  ): Gauge =>
+    new Gauge({
+      name: `sagitta_${name}`,
+      help,
+      labelNames,
+      registers: [registry],
+    });
 
   const jobCounts = createGauge('jobs', 'Jobs in the queue', ['task', 'state']);
   const jobAges = createGauge(
@@ -51,9 +60,15 @@ export async function collectBacklogMetrics(
     if (state === 'due') jobAges.set({ task }, ageSeconds);
   }
 
-  const cases = await ownerPool.query<{ count: number; queuedAt: string | null }>(UNREAD_STAT_QUERY);
+  const cases = await ownerPool.query<{
+    count: number;
+    queuedAt: string | null;
+  }>(UNREAD_STAT_QUERY);
   const { count = 0, queuedAt } = cases.rows[0] ?? {};
-  createGauge('unread_stat_cases', 'Uploaded STAT cases without a signed report').set(count);
+  createGauge(
+    'unread_stat_cases',
+    'Uploaded STAT cases without a signed report',
+  ).set(count);
   createGauge(
     'oldest_unread_stat_case_age_seconds',
     'Time since the upload of the oldest STAT case without a signed report',

@@ -12,7 +12,12 @@ export interface MetricsServer extends Disposable {
   url: string;
 }
 
-function addProcessMetrics({ config, database: { pool }, metrics, transport }: Services): void {
+function addProcessMetrics({
+  config,
+  database: { pool },
+  metrics,
+  transport,
+}: Services): void {
   collectDefaultMetrics({ register: metrics.registry });
   metrics.addGauge(
     'database_pool_busy_connections',
@@ -48,16 +53,26 @@ export async function startMetricsServer(
   const { clock, config, health, logger, metrics } = services;
   addProcessMetrics(services);
   let isDatabaseUp = false;
-  metrics.addGauge('database_up', 'Whether this scrape reached the database', () => Number(isDatabaseUp));
+  metrics.addGauge(
+    'database_up',
+    'Whether this scrape reached the database',
+    () => Number(isDatabaseUp),
+  );
 
   const app = express().disable('x-powered-by').disable('etag');
   app.get('/metrics', async (_request, response) => {
     // The process's own metrics matter most while the database is down.
-    const backlog = await collectBacklogMetrics(ownerPool, taskNames, clock.now()).catch(
-      (error: unknown) => logger.warn({ error }, 'backlog metrics failed'),
+    const backlog = await collectBacklogMetrics(
+      ownerPool,
+      taskNames,
+      clock.now(),
+    ).catch((error: unknown) =>
+      logger.warn({ error }, 'backlog metrics failed'),
     );
     isDatabaseUp = Boolean(backlog);
-    const registry = backlog ? Registry.merge([metrics.registry, backlog]) : metrics.registry;
+    const registry = backlog
+      ? Registry.merge([metrics.registry, backlog])
+      : metrics.registry;
     response.type(registry.contentType).send(await registry.metrics());
   });
   for (const { route, check } of probes) {
@@ -69,7 +84,12 @@ export async function startMetricsServer(
   app.use(createErrorHandler(logger));
 
   const server = createServer(app);
-  const address = await startListening(server, config.METRICS_HOST, port, 'METRICS_HOST and METRICS_PORT');
+  const address = await startListening(
+    server,
+    config.METRICS_HOST,
+    port,
+    'METRICS_HOST and METRICS_PORT',
+  );
   return {
     url: `http://${address}`,
     [Symbol.dispose]: () => server.close().closeAllConnections(),

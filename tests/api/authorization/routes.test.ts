@@ -158,7 +158,9 @@ test.for(Object.keys(allRoutes))(
       );
       const text = await response.text();
       await caller.restoreState?.();
-      expect(response.headers.get('Cache-Control'), callerName).toBe('no-store');
+      expect(response.headers.get('Cache-Control'), callerName).toBe(
+        'no-store',
+      );
       statuses[callerName] = response.ok ? 200 : response.status;
       for (const secret of listSecrets(callerName, tenant)) {
         expect(text, callerName).not.toContain(secret);

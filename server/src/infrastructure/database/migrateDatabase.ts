@@ -39,7 +39,9 @@ export async function connectToDatabase(
 
 /** Code that predates a migration could write rows that the newer schema misreads. */
 async function rejectNewerSchema(client: pg.Client): Promise<void> {
-  const { rowCount } = await client.query("SELECT WHERE to_regclass('public.migrations') IS NOT NULL");
+  const { rowCount } = await client.query(
+    "SELECT WHERE to_regclass('public.migrations') IS NOT NULL",
+  );
   if (!rowCount) return;
   const fileNames = await readdir(MIGRATIONS_DIRECTORY);
   const { rows } = await client.query<{ name: string }>(

@@ -14,7 +14,11 @@ import {
 import type { Services } from '../../services.ts';
 import { ApiError } from './ApiError.ts';
 import { authorizeRequest } from './authorizeRequest.ts';
-import { checkContentLength, checkJsonDepth, setBodyTimeout } from './bodyLimits.ts';
+import {
+  checkContentLength,
+  checkJsonDepth,
+  setBodyTimeout,
+} from './bodyLimits.ts';
 import type { RouteHandler } from './implementRoute.ts';
 
 export function createApiRouter(
@@ -43,8 +47,11 @@ function createRequestHandler(
   services: Services,
   { route, handle }: RouteHandler,
 ): RequestHandler {
-  const { maxBodyBytes = DEFAULT_MAX_BODY_BYTES, rateClass = 'standard' } = route;
-  const readJsonBody = promisify(express.json({ limit: maxBodyBytes, type: () => true }));
+  const { maxBodyBytes = DEFAULT_MAX_BODY_BYTES, rateClass = 'standard' } =
+    route;
+  const readJsonBody = promisify(
+    express.json({ limit: maxBodyBytes, type: () => true }),
+  );
   return async (request, response) => {
     response.locals.route = route;
     response.set('Cache-Control', 'no-store');
@@ -102,7 +109,9 @@ function createRequestHandler(
   };
 }
 
-function getCallerId(caller: Awaited<ReturnType<typeof authorizeRequest>>): string | undefined {
+function getCallerId(
+  caller: Awaited<ReturnType<typeof authorizeRequest>>,
+): string | undefined {
   if (!caller) return undefined;
   if ('session' in caller) return caller.session.sessionId;
   return 'link' in caller ? caller.link.shareLinkId : undefined;

@@ -34,7 +34,9 @@ export function createExpressApp(
       'request must come from one of TRUSTED_PROXIES, with X-Forwarded-Proto: https',
     );
   });
-  app.get(MALFORMED_LINK_PATTERN, (_request, response) => sendUnknownLinkPage(response));
+  app.get(MALFORMED_LINK_PATTERN, (_request, response) =>
+    sendUnknownLinkPage(response),
+  );
   app.use(createApiRouter(services, routes));
   app.use(async (request, _response, next) => {
     setBodyTimeout(request);

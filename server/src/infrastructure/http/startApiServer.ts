@@ -54,7 +54,10 @@ export async function startApiServer(
       await setTimeout(DRAIN_POLL_INTERVAL_MS);
     }
     if (activeResponses.size > 0) {
-      logger.warn({ requestCount: activeResponses.size }, 'requests aborted at SHUTDOWN_TIMEOUT_SECONDS');
+      logger.warn(
+        { requestCount: activeResponses.size },
+        'requests aborted at SHUTDOWN_TIMEOUT_SECONDS',
+      );
     }
     httpServer.closeAllConnections();
   }
@@ -62,7 +65,12 @@ export async function startApiServer(
   await using resources = new AsyncDisposableStack();
   resources.defer(drainRequests);
   resources.use(await startRealtimeServer(services, httpServer));
-  const address = await startListening(httpServer, config.HOST, config.PORT, 'HOST and PORT');
+  const address = await startListening(
+    httpServer,
+    config.HOST,
+    config.PORT,
+    'HOST and PORT',
+  );
   resources.defer(() => void httpServer.close());
   return Object.assign(resources.move(), {
     url: `${transport.protocol}://${address}`,

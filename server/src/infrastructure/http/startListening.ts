@@ -12,7 +12,9 @@ export async function startListening(
 ): Promise<string> {
   server.listen(port, host);
   await once(server, 'listening').catch((error: Error) => {
-    throw new StartupError(`Cannot listen on ${settingNames}: ${error.message}`);
+    throw new StartupError(
+      `Cannot listen on ${settingNames}: ${error.message}`,
+    );
   });
   const address = server.address() as AddressInfo;
   return `${isIPv6(host) ? `[${host}]` : host}:${address.port}`;

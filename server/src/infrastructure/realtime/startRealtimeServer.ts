@@ -39,15 +39,23 @@ export async function startRealtimeServer(
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     connectTimeout: HANDSHAKE_TIMEOUT_MS,
     allowRequest(request, respond) {
-      if (!transport.isSecureRequest(request)) return respond('https_required', false);
-      if (!isAllowedOrigin(request, config.PUBLIC_URL)) return respond('forbidden', false);
-      requestLimiter.countRequest('standard', getClientNetwork(getClient(request))).then(
-        () => respond(null, true),
-        () => respond('rate_limited', false),
-      );
+      if (!transport.isSecureRequest(request))
+        return respond('https_required', false);
+      if (!isAllowedOrigin(request, config.PUBLIC_URL))
+        return respond('forbidden', false);
+      requestLimiter
+        .countRequest('standard', getClientNetwork(getClient(request)))
+        .then(
+          () => respond(null, true),
+          () => respond('rate_limited', false),
+        );
     },
   });
-  metrics.addGauge('sockets', 'Open WebSocket connections', () => io.engine.clientsCount);
+  metrics.addGauge(
+    'sockets',
+    'Open WebSocket connections',
+    () => io.engine.clientsCount,
+  );
   const listener = await listenToChannel(
     config.DATABASE_URL,
     REALTIME_CHANNEL,
@@ -62,23 +70,25 @@ export async function startRealtimeServer(
   );
 
   io.use((socket, next) => {
-    requestLimiter.admitCaller(
-      'standard',
-      getClient(socket.request),
-      socket.handshake.auth.token,
-      () => authorizeSocket(services, socket),
-      (caller) => caller.session.sessionId,
-    ).then(
-      (caller) => {
-        socket.data = caller;
-        if (listener.isConnected()) next();
-        else next(new Error('service_unavailable'));
-      },
-      (error: unknown) => {
-        const isRefusal = error instanceof ApiError;
-        next(new Error(isRefusal ? error.code : 'service_unavailable'));
-      },
-    );
+    requestLimiter
+      .admitCaller(
+        'standard',
+        getClient(socket.request),
+        socket.handshake.auth.token,
+        () => authorizeSocket(services, socket),
+        (caller) => caller.session.sessionId,
+      )
+      .then(
+        (caller) => {
+          socket.data = caller;
+          if (listener.isConnected()) next();
+          else next(new Error('service_unavailable'));
+        },
+        (error: unknown) => {
+          const isRefusal = error instanceof ApiError;
+          next(new Error(isRefusal ? error.code : 'service_unavailable'));
+        },
+      );
   });
   io.on('connection', (socket) => handleConnection(services, socket));
 
