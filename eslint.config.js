@@ -4,7 +4,7 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'app/tests/**'];
-const CONFIG_FILES = ['**/*.config.{js,ts,mts}', '**/*.{js,cjs}'];
+const CONFIG_FILES = ['**/*.config.ts', '**/*.{js,cjs,mts}'];
 
 /** Forbids the source of `directory` to import the named top-level directories. */
 function restrictImports(directory, forbiddenDirectories, patterns = []) {

@@ -26,6 +26,7 @@ module.exports = {
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => {
     const { transform } = require(`jest-expo/${platform}/jest-preset`);
+    const [transformer, options] = transform['\\.[jt]sx?$'];
     return {
       displayName: platform,
       preset: `jest-expo/${platform}`,
@@ -33,7 +34,14 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver',
       setupFiles: ['react-native-gesture-handler/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/tests/support/mockNativeModules.ts'],
-      transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+      transform: {
+        '\\.mjs$': [transformer, options],
+        // Metro implements import(); Jest does only for ES modules.
+        '/app/src/.+\\.tsx?$': [
+          transformer,
+          { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] },
+        ],
+      },
       transformIgnorePatterns: [
         `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       ],

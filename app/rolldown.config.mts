@@ -5,5 +5,11 @@ export default defineConfig({
   input: 'src/linkPage/main.ts',
   platform: 'browser',
   transform: { target: 'es2022' },
-  output: { dir: 'dist/linkPage', format: 'iife', minify: true },
+  output: {
+    dir: 'dist/linkPage',
+    cleanDir: true,
+    entryFileNames: 'main-[hash].js',
+    format: 'iife',
+    minify: true,
+  },
 });

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { LINK_PAGE_SCRIPT_PATH } from '@sagitta/core/sharing/rules.ts';
+import { LINK_PAGE_FILES_PATH } from '@sagitta/core/sharing/rules.ts';
 import { createServer } from '@sagitta/server/createServer.ts';
 import { systemClock } from '@sagitta/server/infrastructure/clock.ts';
 import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
@@ -55,7 +55,7 @@ await runProcess(async (resources) => {
 
   const webHandler = express.Router();
   webHandler.get('/dev/mailbox', createMailboxHandler(mailReceiver.messages));
-  webHandler.get(LINK_PAGE_SCRIPT_PATH, sendLinkPageScript);
+  webHandler.get(`${LINK_PAGE_FILES_PATH}/:fileName`, sendLinkPageScript);
   if (expo) webHandler.use(expo.proxyHandler);
   const server = await createServer(config, adapters, webHandler);
   resources.defer(server.close);

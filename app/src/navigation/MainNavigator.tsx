@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hasPermission } from '@sagitta/core/tenants/permissions.ts';
-import type { ComponentType, ReactNode } from 'react';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -15,6 +15,7 @@ import { ApiError } from '../services/api/ApiError.ts';
 import { useMember, type CurrentMember } from '../store/memberContext.ts';
 import { useIsDesktop } from '../utils/useLayout.ts';
 import { BannerLayout } from './BannerLayout.tsx';
+import { preloadChunks } from './preloadChunks.ts';
 import {
   findParentSection,
   sectionScreens,
@@ -90,6 +91,7 @@ function SectionNavigator(): ReactNode {
 export function MainNavigator(): ReactNode {
   const member = useMember();
   const isDesktop = useIsDesktop();
+  useEffect(() => preloadChunks(), []);
   const permittedSections = sectionScreens
     .filter((screen) => isPermitted(member, screen))
     .map((screen) => screen.name);

@@ -5,6 +5,7 @@ import polish from 'i18n-iso-countries/langs/pl.json';
 import i18next from 'i18next';
 import type { Option } from '../components/OptionSheet.tsx';
 import { joinLabels } from './caseLabels.ts';
+import { getDeviceTimezone } from './getDeviceTimezone.ts';
 
 // The lists come from packages, because Hermes has neither Intl.DisplayNames
 // nor Intl.supportedValuesOf.
@@ -76,10 +77,6 @@ export function listTimezoneOptions(country: string): Option<string>[] {
       ...listOffsetSpellings(zone.rawOffsetInMinutes),
     ],
   }));
-}
-
-export function getDeviceTimezone(): string {
-  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 /** The country of `timezone`, or '' for a zone such as UTC. */

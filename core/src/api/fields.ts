@@ -37,6 +37,9 @@ export function createRequiredTextSchema(maxLength: number): z.ZodString {
 
 export const searchQuerySchema = createTextSchema(200);
 
+/** A phone number as typed. It becomes E.164 once the location's country is known. */
+export const phoneInputSchema = createTextSchema(40).nullish();
+
 function isTimezoneName(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat('en', { timeZone });

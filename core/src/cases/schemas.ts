@@ -4,12 +4,12 @@ import {
   createTextSchema,
   dateSchema,
   idSchema,
+  phoneInputSchema,
   searchQuerySchema,
   timestampSchema,
 } from '../api/fields.ts';
 import { seriesSchema } from '../imaging/series.ts';
 import { patientSummarySchema } from '../patients/schemas.ts';
-import { phoneInputSchema } from '../text/phoneNumbers.ts';
 import { CASE_STATUSES } from './status.ts';
 
 export const MODALITIES = [

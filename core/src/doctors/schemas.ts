@@ -3,9 +3,9 @@ import {
   createRequiredTextSchema,
   createTextSchema,
   idSchema,
+  phoneInputSchema,
 } from '../api/fields.ts';
 import { revisionSchema } from '../api/revisions.ts';
-import { phoneInputSchema } from '../text/phoneNumbers.ts';
 
 export const doctorSchema = z.object({
   id: idSchema,

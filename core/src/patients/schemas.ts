@@ -5,10 +5,10 @@ import {
   dateSchema,
   emailSchema,
   idSchema,
+  phoneInputSchema,
   searchQuerySchema,
 } from '../api/fields.ts';
 import { revisionSchema } from '../api/revisions.ts';
-import { phoneInputSchema } from '../text/phoneNumbers.ts';
 import { calendarDateSchema } from '../time/calendarDates.ts';
 
 export const SEXES = ['F', 'M', 'O', 'U'] as const;

@@ -7,7 +7,8 @@ export const PIN_LENGTH = 6;
 /** Over a link's whole lifetime. */
 export const MAX_FAILED_PIN_COUNT = 10;
 
-export const LINK_PAGE_SCRIPT_PATH = '/link-page/main.js';
+/** The URL of the directory that holds the page's script. */
+export const LINK_PAGE_FILES_PATH = '/link-page';
 
 export const LINK_PATHS = {
   unlock: '/shared/unlock',

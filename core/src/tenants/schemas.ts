@@ -4,12 +4,12 @@ import {
   createTextSchema,
   emailSchema,
   idSchema,
+  phoneInputSchema,
   timestampSchema,
   timezoneSchema,
 } from '../api/fields.ts';
 import { revisionSchema } from '../api/revisions.ts';
 import { createIntegerInputSchema } from '../text/numberInput.ts';
-import { phoneInputSchema } from '../text/phoneNumbers.ts';
 import { accessSchema } from './access.ts';
 import { COUNTRY_CODES, CURRENCY_CODES } from './currencies.ts';
 import { ROLES } from './permissions.ts';

@@ -4,10 +4,6 @@ import {
   parsePhoneNumberFromString,
   type CountryCode,
 } from 'libphonenumber-js/min';
-import { createTextSchema } from '../api/fields.ts';
-
-/** A phone number as typed. It becomes E.164 once the location's country is known. */
-export const phoneInputSchema = createTextSchema(40).nullish();
 
 function getCountryCode(country: string | null): CountryCode | undefined {
   return country !== null && isSupportedCountry(country) ? country : undefined;

@@ -1,7 +1,7 @@
 import { ERROR_STATUSES, type ErrorCode } from '@sagitta/core/api/errors.ts';
-import { LINK_PAGE_SCRIPT_PATH } from '@sagitta/core/sharing/rules.ts';
 import type { Response } from 'express';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
+import { LINK_PAGE_SCRIPT_PATH } from '../infrastructure/http/createWebAppHandler.ts';
 import type { Services } from '../services.ts';
 import { authenticateLink } from './linkAccess.ts';
 

@@ -12,12 +12,14 @@ interface EmptyStateProps {
   /** One sentence. */
   message: string;
   action?: ButtonProps | false;
+  secondaryAction?: ButtonProps;
 }
 
 export function EmptyState({
   icon: Icon,
   message,
   action,
+  secondaryAction,
 }: EmptyStateProps): ReactNode {
   const theme = useTheme();
   return (
@@ -32,6 +34,9 @@ export function EmptyState({
         {message}
       </Text>
       {action && <Button isCompact {...action} />}
+      {secondaryAction && (
+        <Button isCompact variant="text" {...secondaryAction} />
+      )}
     </Column>
   );
 }

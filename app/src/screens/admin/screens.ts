@@ -1,37 +1,42 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen.tsx';
 import type { ScreenDefinition } from '../../navigation/types.ts';
-import { AdminScreen } from './AdminScreen.tsx';
-import { AuditLogScreen } from './audit/AuditLogScreen.tsx';
-import { LocationFormScreen } from './locations/LocationFormScreen.tsx';
-import { LocationsScreen } from './locations/LocationsScreen.tsx';
-import { InvitationFormScreen } from './team/InvitationFormScreen.tsx';
-import { MemberScreen } from './team/MemberScreen.tsx';
-import { TeamScreen } from './team/TeamScreen.tsx';
-import { TenantSettingsScreen } from './TenantSettingsScreen.tsx';
 
 const screens: ScreenDefinition[] = [
-  { name: 'Admin', path: 'admin', component: AdminScreen },
-  { name: 'Team', path: 'admin/team', component: TeamScreen },
+  { name: 'Admin', path: 'admin', component: createLazyScreen('AdminScreen') },
+  {
+    name: 'Team',
+    path: 'admin/team',
+    component: createLazyScreen('TeamScreen'),
+  },
   {
     name: 'InvitationForm',
     path: 'admin/invite',
-    component: InvitationFormScreen,
+    component: createLazyScreen('InvitationFormScreen'),
   },
-  { name: 'Member', path: 'admin/team/:membershipId', component: MemberScreen },
-  { name: 'Locations', path: 'admin/locations', component: LocationsScreen },
+  {
+    name: 'Member',
+    path: 'admin/team/:membershipId',
+    component: createLazyScreen('MemberScreen'),
+  },
+  {
+    name: 'Locations',
+    path: 'admin/locations',
+    component: createLazyScreen('LocationsScreen'),
+  },
   {
     name: 'LocationForm',
     path: 'admin/location/:locationId?',
-    component: LocationFormScreen,
+    component: createLazyScreen('LocationFormScreen'),
   },
   {
     name: 'TenantSettings',
     path: 'admin/settings',
-    component: TenantSettingsScreen,
+    component: createLazyScreen('TenantSettingsScreen'),
   },
   {
     name: 'AuditLog',
     path: 'admin/audit',
-    component: AuditLogScreen,
+    component: createLazyScreen('AuditLogScreen'),
     permission: 'audit:read',
   },
 ];

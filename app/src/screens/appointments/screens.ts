@@ -1,24 +1,22 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen.tsx';
 import type { ScreenDefinition } from '../../navigation/types.ts';
-import { AppointmentFormScreen } from './AppointmentFormScreen.tsx';
-import { AppointmentScreen } from './AppointmentScreen.tsx';
-import { AppointmentsScreen } from './AppointmentsScreen.tsx';
 
 export const appointmentScreens: ScreenDefinition[] = [
   {
     name: 'Appointments',
     path: 'appointments',
-    component: AppointmentsScreen,
+    component: createLazyScreen('AppointmentsScreen'),
     permission: 'records:write',
   },
   {
     name: 'AppointmentForm',
     path: 'appointments/form',
-    component: AppointmentFormScreen,
+    component: createLazyScreen('AppointmentFormScreen'),
     permission: 'records:write',
   },
   {
     name: 'Appointment',
     path: 'appointments/:appointmentId',
-    component: AppointmentScreen,
+    component: createLazyScreen('AppointmentScreen'),
   },
 ];

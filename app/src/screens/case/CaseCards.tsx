@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import { formatPatientName } from '@sagitta/core/patients/names.ts';
-import { formatPhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import {
   formatDateTime,
   formatDuration,
 } from '../../utils/dateFormats.ts';
+import { useFormattedPhone } from '../secondaryChunk.ts';
 import { formatAgeAndSex } from './formatAgeAndSex.ts';
 
 interface CaseCardProps {
@@ -72,6 +72,7 @@ export function PatientCard({
 
 export function StudyCard({ caseDetail }: CaseCardProps): ReactNode {
   const { t } = useTranslation();
+  const formattedPhone = useFormattedPhone(caseDetail.referrerPhone);
   const { uploadedAt, finalizedAt, referrerPhone, locationTimezone } =
     caseDetail;
   return (
@@ -94,7 +95,7 @@ export function StudyCard({ caseDetail }: CaseCardProps): ReactNode {
           },
           {
             label: t('caseFields.referrerPhone'),
-            value: referrerPhone && formatPhoneNumber(referrerPhone),
+            value: formattedPhone,
           },
           {
             label: t('caseFields.sinceUpload'),

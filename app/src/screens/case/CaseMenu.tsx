@@ -11,7 +11,7 @@ import { IconButton } from '../../components/IconButton.tsx';
 import { OptionSheet } from '../../components/OptionSheet.tsx';
 import { useOpenSection } from '../../navigation/sections.ts';
 import { useCasePermission, usePermission } from '../../store/memberContext.ts';
-import { MoveCaseSheet } from '../upload/patientCheck/MoveCaseSheet.tsx';
+import { LazyMoveCaseSheet } from '../upload/patientCheck/LazyMoveCaseSheet.tsx';
 import { useCaseActions } from '../worklist/actions/useCaseActions.tsx';
 
 /** The less frequent actions on a case. */
@@ -70,7 +70,7 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
         />
       )}
       {openSheet === 'move' && (
-        <MoveCaseSheet caseDetail={caseDetail} onDismiss={closeSheet} />
+        <LazyMoveCaseSheet caseDetail={caseDetail} onDismiss={closeSheet} />
       )}
       {caseActions.sheet}
     </>

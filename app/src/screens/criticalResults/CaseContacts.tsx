@@ -1,5 +1,4 @@
 import type { CaseContact } from '@sagitta/core/criticalResults/schemas.ts';
-import { formatPhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +12,7 @@ import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
 import { showErrorToast } from '../../utils/toasts.ts';
 import { useLocation } from '../../utils/useLocation.ts';
 import { formatPatientIdentity } from '../report/formatPatientIdentity.ts';
+import { useFormattedPhone } from '../secondaryChunk.ts';
 
 interface CaseContactProps {
   caseContact: CaseContact;
@@ -62,6 +62,7 @@ function ContactRow({
   phone: string | null | undefined;
 }): ReactNode {
   const { t } = useTranslation();
+  const formattedPhone = useFormattedPhone(phone ?? null);
   return (
     <Row>
       <Column grows>
@@ -70,7 +71,7 @@ function ContactRow({
         </Text>
         {phone ? (
           <Text selectable variant="bodyStrong">
-            {formatPhoneNumber(phone)}
+            {formattedPhone}
           </Text>
         ) : (
           <Text color="muted">

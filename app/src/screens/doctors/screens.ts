@@ -1,15 +1,19 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen.tsx';
 import type { ScreenDefinition } from '../../navigation/types.ts';
-import { DoctorFormScreen } from './DoctorFormScreen.tsx';
-import { DoctorsScreen } from './DoctorsScreen.tsx';
 
 const permission = 'doctors:manage';
 
 export const doctorScreens: ScreenDefinition[] = [
-  { name: 'Doctors', path: 'doctors', component: DoctorsScreen, permission },
+  {
+    name: 'Doctors',
+    path: 'doctors',
+    component: createLazyScreen('DoctorsScreen'),
+    permission,
+  },
   {
     name: 'DoctorForm',
     path: 'doctors/form',
-    component: DoctorFormScreen,
+    component: createLazyScreen('DoctorFormScreen'),
     permission,
   },
 ];

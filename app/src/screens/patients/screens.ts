@@ -1,16 +1,22 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen.tsx';
 import type { ScreenDefinition } from '../../navigation/types.ts';
 import { SearchScreen } from '../search/SearchScreen.tsx';
-import { PatientFormScreen } from './PatientFormScreen.tsx';
-import { PatientScreen } from './PatientScreen.tsx';
-import { PatientsScreen } from './PatientsScreen.tsx';
 
 export const patientScreens: ScreenDefinition[] = [
-  { name: 'Patients', path: 'patients', component: PatientsScreen },
-  { name: 'Patient', path: 'patients/:patientId', component: PatientScreen },
+  {
+    name: 'Patients',
+    path: 'patients',
+    component: createLazyScreen('PatientsScreen'),
+  },
+  {
+    name: 'Patient',
+    path: 'patients/:patientId',
+    component: createLazyScreen('PatientScreen'),
+  },
   {
     name: 'PatientForm',
     path: 'patients/form',
-    component: PatientFormScreen,
+    component: createLazyScreen('PatientFormScreen'),
     permission: 'records:write',
   },
   { name: 'Search', path: 'search', component: SearchScreen },

@@ -1,16 +1,22 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen.tsx';
 import type { ScreenDefinition } from '../../navigation/types.ts';
-import { ChangePasswordScreen } from './ChangePasswordScreen.tsx';
-import { DevicesScreen } from './DevicesScreen.tsx';
-import { ProfileScreen } from './ProfileScreen.tsx';
 import { SettingsScreen } from './SettingsScreen.tsx';
 
 export const profileScreens: ScreenDefinition[] = [
   { name: 'Settings', path: 'settings', component: SettingsScreen },
-  { name: 'Profile', path: 'settings/profile', component: ProfileScreen },
+  {
+    name: 'Profile',
+    path: 'settings/profile',
+    component: createLazyScreen('ProfileScreen'),
+  },
   {
     name: 'ChangePassword',
     path: 'settings/password',
-    component: ChangePasswordScreen,
+    component: createLazyScreen('ChangePasswordScreen'),
   },
-  { name: 'Devices', path: 'settings/devices', component: DevicesScreen },
+  {
+    name: 'Devices',
+    path: 'settings/devices',
+    component: createLazyScreen('DevicesScreen'),
+  },
 ];

@@ -1,6 +1,5 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen.tsx';
 import type { ScreenDefinition } from '../../navigation/types.ts';
-import { TemplateFormScreen } from '../templates/TemplateFormScreen.tsx';
-import { TemplatesScreen } from '../templates/TemplatesScreen.tsx';
 import { ReportScreen } from './ReportScreen.tsx';
 
 export const reportScreens: ScreenDefinition[] = [
@@ -8,13 +7,13 @@ export const reportScreens: ScreenDefinition[] = [
   {
     name: 'Templates',
     path: 'admin/templates',
-    component: TemplatesScreen,
+    component: createLazyScreen('TemplatesScreen'),
     permission: 'templates:manage',
   },
   {
     name: 'TemplateForm',
     path: 'admin/templates/edit/:templateId?',
-    component: TemplateFormScreen,
+    component: createLazyScreen('TemplateFormScreen'),
     permission: 'templates:manage',
   },
 ];

@@ -1,20 +1,22 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen.tsx';
 import type { ScreenDefinition } from '../../navigation/types.ts';
-import { ActiveLinksScreen } from './ActiveLinksScreen.tsx';
-import { SharedCasesScreen } from './SharedCasesScreen.tsx';
-import { ShareScreen } from './ShareScreen.tsx';
 
 export const sharingScreens: ScreenDefinition[] = [
   {
     name: 'Share',
     path: 'cases/:caseId/share',
-    component: ShareScreen,
+    component: createLazyScreen('ShareScreen'),
     permission: 'cases:share',
   },
-  { name: 'SharedCases', path: 'shared', component: SharedCasesScreen },
+  {
+    name: 'SharedCases',
+    path: 'shared',
+    component: createLazyScreen('SharedCasesScreen'),
+  },
   {
     name: 'ActiveLinks',
     path: 'admin/share-links',
-    component: ActiveLinksScreen,
+    component: createLazyScreen('ActiveLinksScreen'),
     permission: 'tenant:manage',
   },
 ];

@@ -4,13 +4,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../components/Callout.tsx';
 import { ConfirmationHost } from '../../components/ConfirmationHost.tsx';
+import { ChunkContent } from '../../components/states/ChunkContent.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
-import { CardSkeletons } from '../../components/states/Skeleton.tsx';
+import {
+  CardSkeletons,
+  FormSkeleton,
+} from '../../components/states/Skeleton.tsx';
 import { useOwnInvitationsQuery } from '../../services/tenantService.ts';
 import { AuthLayout } from '../auth/AuthLayout.tsx';
 import { SignOutButton } from '../auth/PendingGate.tsx';
+import { secondaryChunk } from '../secondaryChunk.ts';
 import { TenantList } from './TenantList.tsx';
-import { TenantSetupSteps } from './TenantSetupSteps.tsx';
 
 interface TenantChoiceProps {
   profile: UserProfile;
@@ -28,7 +32,11 @@ export function TenantChoice({
   if (isCreating) {
     return (
       <AuthLayout isCompact title={t('tenants.create')}>
-        <TenantSetupSteps onCancel={() => setIsCreating(false)} />
+        <ChunkContent chunk={secondaryChunk} skeleton={<FormSkeleton />}>
+          {({ TenantSetupSteps }) => (
+            <TenantSetupSteps onCancel={() => setIsCreating(false)} />
+          )}
+        </ChunkContent>
       </AuthLayout>
     );
   }

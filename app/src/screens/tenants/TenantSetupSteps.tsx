@@ -20,11 +20,8 @@ import { useZodForm } from '../../components/forms/useZodForm.ts';
 import { Column } from '../../components/Layout.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useCreateTenantMutation } from '../../services/tenantService.ts';
-import {
-  findTimezoneCountry,
-  getDeviceTimezone,
-  suggestTimezone,
-} from '../../utils/regions.ts';
+import { getDeviceTimezone } from '../../utils/getDeviceTimezone.ts';
+import { findTimezoneCountry, suggestTimezone } from '../../utils/regions.ts';
 import { ROLE_ICONS } from '../admin/accessLabels.ts';
 import { ProgressDots } from './ProgressDots.tsx';
 

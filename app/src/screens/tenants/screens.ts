@@ -1,8 +1,15 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen.tsx';
 import type { ScreenDefinition } from '../../navigation/types.ts';
-import { NewTenantScreen } from './NewTenantScreen.tsx';
-import { TenantsScreen } from './TenantsScreen.tsx';
 
 export const tenantScreens: ScreenDefinition[] = [
-  { name: 'Tenants', path: 'organisations', component: TenantsScreen },
-  { name: 'NewTenant', path: 'organisations/new', component: NewTenantScreen },
+  {
+    name: 'Tenants',
+    path: 'organisations',
+    component: createLazyScreen('TenantsScreen'),
+  },
+  {
+    name: 'NewTenant',
+    path: 'organisations/new',
+    component: createLazyScreen('NewTenantScreen'),
+  },
 ];

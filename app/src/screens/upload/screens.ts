@@ -1,18 +1,17 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen.tsx';
 import type { ScreenDefinition } from '../../navigation/types.ts';
-import { UploadQueueScreen } from './queue/UploadQueueScreen.tsx';
-import { UploadScreen } from './selection/UploadScreen.tsx';
 
 export const uploadScreens: ScreenDefinition[] = [
   {
     name: 'Upload',
     path: 'upload',
-    component: UploadScreen,
+    component: createLazyScreen('UploadScreen'),
     permission: 'cases:write',
   },
   {
     name: 'UploadQueue',
     path: 'uploads',
-    component: UploadQueueScreen,
+    component: createLazyScreen('UploadQueueScreen'),
     permission: 'cases:write',
   },
 ];

@@ -1,22 +1,27 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen.tsx';
 import type { ScreenDefinition } from '../../navigation/types.ts';
-import { OrderFormScreen } from './OrderFormScreen.tsx';
-import { VisitFormScreen } from './VisitFormScreen.tsx';
-import { VisitScreen } from './VisitScreen.tsx';
-import { VisitsScreen } from './VisitsScreen.tsx';
 
 export const visitScreens: ScreenDefinition[] = [
-  { name: 'Visits', path: 'visits', component: VisitsScreen },
-  { name: 'Visit', path: 'visits/:visitId', component: VisitScreen },
+  {
+    name: 'Visits',
+    path: 'visits',
+    component: createLazyScreen('VisitsScreen'),
+  },
+  {
+    name: 'Visit',
+    path: 'visits/:visitId',
+    component: createLazyScreen('VisitScreen'),
+  },
   {
     name: 'VisitForm',
     path: 'visits/form',
-    component: VisitFormScreen,
+    component: createLazyScreen('VisitFormScreen'),
     permission: 'records:write',
   },
   {
     name: 'OrderForm',
     path: 'orders/form',
-    component: OrderFormScreen,
+    component: createLazyScreen('OrderFormScreen'),
     permission: 'cases:write',
   },
 ];

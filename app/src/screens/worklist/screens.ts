@@ -1,8 +1,8 @@
+import { createLazyScreen } from '../../navigation/createLazyScreen.tsx';
 import type { ScreenDefinition } from '../../navigation/types.ts';
 import { DashboardScreen } from '../dashboard/DashboardScreen.tsx';
 import { MoreScreen } from '../more/MoreScreen.tsx';
 import { NotificationsScreen } from '../notifications/NotificationsScreen.tsx';
-import { ReadersScreen } from './readers/ReadersScreen.tsx';
 import { WorklistScreen } from './WorklistScreen.tsx';
 
 export const worklistScreens: ScreenDefinition[] = [
@@ -16,7 +16,7 @@ export const worklistScreens: ScreenDefinition[] = [
   {
     name: 'Readers',
     path: 'admin/duty',
-    component: ReadersScreen,
+    component: createLazyScreen('ReadersScreen'),
     permission: 'cases:manage',
   },
   { name: 'More', path: 'more', component: MoreScreen },

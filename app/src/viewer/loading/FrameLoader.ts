@@ -82,6 +82,11 @@ export class FrameLoader {
     this.#decodeFrame = decodeFrame;
   }
 
+  /** No viewport is on screen, and no frame is on its way. */
+  get isIdle(): boolean {
+    return this.#targets.size + this.#requests.size === 0;
+  }
+
   /** `onChange` identifies a viewport, and is called when its frame arrives or fails. */
   setTarget(onChange: () => void, { stack, frameIndex }: LoadTarget): void {
     const previous = this.#targets.get(onChange);

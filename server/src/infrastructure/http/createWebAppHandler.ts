@@ -1,25 +1,37 @@
+import { globSync } from 'node:fs';
 import path from 'node:path';
-import { LINK_PAGE_SCRIPT_PATH } from '@sagitta/core/sharing/rules.ts';
-import compression from 'compression';
+import { LINK_PAGE_FILES_PATH } from '@sagitta/core/sharing/rules.ts';
 import express, { type Router } from 'express';
+import serveCompressedFiles from 'express-static-gzip';
 
-export const WEB_DIRECTORY = path.join(
-  import.meta.dirname,
-  '../../../../app/dist/web',
-);
+const BUILD_DIRECTORY = path.join(import.meta.dirname, '../../../../app/dist');
+export const WEB_DIRECTORY = path.join(BUILD_DIRECTORY, 'web');
+const LINK_PAGE_DIRECTORY = path.join(BUILD_DIRECTORY, 'linkPage');
+
+/** By URL. The names of their files hold a content hash. */
+const IMMUTABLE_DIRECTORIES = {
+  '/app/_expo': path.join(WEB_DIRECTORY, '_expo'),
+  '/app/assets': path.join(WEB_DIRECTORY, 'assets'),
+  [LINK_PAGE_FILES_PATH]: LINK_PAGE_DIRECTORY,
+};
+
+// The API also runs without a web build.
+const [linkPageScriptName = 'main.js'] = globSync('main-*.js', {
+  cwd: LINK_PAGE_DIRECTORY,
+});
+export const LINK_PAGE_SCRIPT_PATH = `${LINK_PAGE_FILES_PATH}/${linkPageScriptName}`;
 
 /** Serves the output of `npm run build` under /app, and the script of the share link's page. */
 export function createWebAppHandler(): Router {
   const router = express.Router();
-  router.use('/app', compression());
-  // File names in these directories hold a content hash.
-  for (const directory of ['_expo', 'assets']) {
+  for (const [url, directory] of Object.entries(IMMUTABLE_DIRECTORIES)) {
     router.use(
-      `/app/${directory}`,
-      express.static(path.join(WEB_DIRECTORY, directory), {
-        immutable: true,
-        maxAge: '1y',
-        fallthrough: false,
+      url,
+      serveCompressedFiles(directory, {
+        enableBrotli: true,
+        orderPreference: ['br'],
+        index: false,
+        serveStatic: { immutable: true, maxAge: '1y', fallthrough: false },
       }),
     );
   }
@@ -27,11 +39,6 @@ export function createWebAppHandler(): Router {
   router.get('/favicon.ico', express.static(WEB_DIRECTORY));
   router.get('/app/*page', (_request, response) => {
     response.sendFile('index.html', { root: WEB_DIRECTORY });
-  });
-  router.get(LINK_PAGE_SCRIPT_PATH, compression(), (_request, response) => {
-    response.sendFile('main.js', {
-      root: path.join(WEB_DIRECTORY, '../linkPage'),
-    });
   });
   return router;
 }

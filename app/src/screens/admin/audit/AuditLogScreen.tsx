@@ -15,7 +15,8 @@ import {
   useAuditEventsQuery,
   useAuditExportMutation,
 } from '../../../services/auditService.ts';
-import { formatTimezone, getDeviceTimezone } from '../../../utils/regions.ts';
+import { getDeviceTimezone } from '../../../utils/getDeviceTimezone.ts';
+import { formatTimezone } from '../../../utils/regions.ts';
 import { useIsDesktop } from '../../../utils/useLayout.ts';
 import { AuditEventRow } from './AuditEventRow.tsx';
 import { AuditFilterFields } from './AuditFilterFields.tsx';

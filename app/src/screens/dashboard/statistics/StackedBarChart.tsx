@@ -5,6 +5,7 @@ import { Row } from '../../../components/Layout.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { useTheme } from '../../../constants/theme.ts';
 import { typography } from '../../../constants/tokens.ts';
+import { MAX_LABELLED_BAR_COUNT } from './chartLimits.ts';
 
 const PLOT_HEIGHT = 140;
 /** The library's space above and below the plot. */
@@ -12,8 +13,6 @@ const PLOT_MARGIN = 24;
 const AXIS_WIDTH = 52;
 const SECTION_COUNT = 4;
 const MAX_BAR_WIDTH = 48;
-/** With more bars, only the first and the last have a label. */
-export const MAX_LABELLED_BAR_COUNT = 5;
 
 interface StackedBarChartProps {
   /** The text alternative. */

@@ -6,9 +6,16 @@ import { Card } from '../../../components/Card.tsx';
 import { FieldPair } from '../../../components/forms/FieldPair.tsx';
 import { IconButton } from '../../../components/IconButton.tsx';
 import { Column } from '../../../components/Layout.tsx';
+import { ChunkContent } from '../../../components/states/ChunkContent.tsx';
+import {
+  Skeleton,
+  SkeletonBlock,
+} from '../../../components/states/Skeleton.tsx';
 import { Text } from '../../../components/Text.tsx';
+import { createChunk } from '../../../services/chunks.ts';
 import { describeTurnaround } from '../turnaroundLabels.ts';
-import { TurnaroundChart, VolumeChart } from './charts.tsx';
+
+const chartChunk = createChunk(() => import('./charts.tsx'));
 
 interface StatisticsCardProps {
   title: string;
@@ -54,14 +61,24 @@ export function StatisticsCard({
         ))
       ) : (
         <>
-          <FieldPair>
-            <Column gap="sm">
-              <VolumeChart groups={chartedGroups} />
-            </Column>
-            <Column gap="sm">
-              <TurnaroundChart groups={chartedGroups} />
-            </Column>
-          </FieldPair>
+          <ChunkContent
+            chunk={chartChunk}
+            skeleton={
+              <Skeleton>
+                <SkeletonBlock height={220} />
+              </Skeleton>
+            }>
+            {({ TurnaroundChart, VolumeChart }) => (
+              <FieldPair>
+                <Column gap="sm">
+                  <VolumeChart groups={chartedGroups} />
+                </Column>
+                <Column gap="sm">
+                  <TurnaroundChart groups={chartedGroups} />
+                </Column>
+              </FieldPair>
+            )}
+          </ChunkContent>
           {groups.length > maxBarCount && (
             <Text variant="caption" color="secondary">
               {t('dashboard.busiest', {

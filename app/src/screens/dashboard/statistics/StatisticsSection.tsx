@@ -20,8 +20,8 @@ import {
   useStatisticsQuery,
 } from '../../../services/worklistService.ts';
 import { formatTimestamp } from '../../../utils/dateFormats.ts';
-import { getDeviceTimezone } from '../../../utils/regions.ts';
-import { MAX_LABELLED_BAR_COUNT } from './StackedBarChart.tsx';
+import { getDeviceTimezone } from '../../../utils/getDeviceTimezone.ts';
+import { MAX_LABELLED_BAR_COUNT } from './chartLimits.ts';
 import { StatisticsCard } from './StatisticsCard.tsx';
 
 const DAY_COUNTS = [7, 14, 30, 90];

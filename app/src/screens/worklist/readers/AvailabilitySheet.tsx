@@ -12,7 +12,7 @@ import { useSubmit } from '../../../components/forms/useSubmit.ts';
 import { useZodForm } from '../../../components/forms/useZodForm.ts';
 import { Sheet } from '../../../components/Sheet.tsx';
 import { useAvailabilityMutation } from '../../../services/allocationService.ts';
-import { getDeviceTimezone } from '../../../utils/regions.ts';
+import { getDeviceTimezone } from '../../../utils/getDeviceTimezone.ts';
 import { formatAvailability } from './availabilityLabels.ts';
 
 interface AvailabilitySheetProps {

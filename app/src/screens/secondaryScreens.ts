@@ -1,0 +1,42 @@
+// What reading a case doesn't need. It is one chunk, because Expo moves a module
+// that two chunks share, such as the time zones or the phone metadata, into the
+// first download. Only secondaryChunk.ts imports this file.
+export { formatPhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
+export { AdminScreen } from './admin/AdminScreen.tsx';
+export { AuditLogScreen } from './admin/audit/AuditLogScreen.tsx';
+export { LocationFormScreen } from './admin/locations/LocationFormScreen.tsx';
+export { LocationsScreen } from './admin/locations/LocationsScreen.tsx';
+export { InvitationFormScreen } from './admin/team/InvitationFormScreen.tsx';
+export { MemberScreen } from './admin/team/MemberScreen.tsx';
+export { TeamScreen } from './admin/team/TeamScreen.tsx';
+export { TenantSettingsScreen } from './admin/TenantSettingsScreen.tsx';
+export { AppointmentFormScreen } from './appointments/AppointmentFormScreen.tsx';
+export { AppointmentScreen } from './appointments/AppointmentScreen.tsx';
+export { AppointmentsScreen } from './appointments/AppointmentsScreen.tsx';
+export { BillingScreen } from './billing/BillingScreen.tsx';
+export { InvoiceFormScreen } from './billing/InvoiceFormScreen.tsx';
+export { InvoiceScreen } from './billing/InvoiceScreen.tsx';
+export { DoctorFormScreen } from './doctors/DoctorFormScreen.tsx';
+export { DoctorsScreen } from './doctors/DoctorsScreen.tsx';
+export { PatientFormScreen } from './patients/PatientFormScreen.tsx';
+export { PatientScreen } from './patients/PatientScreen.tsx';
+export { PatientsScreen } from './patients/PatientsScreen.tsx';
+export { ChangePasswordScreen } from './profile/ChangePasswordScreen.tsx';
+export { DevicesScreen } from './profile/DevicesScreen.tsx';
+export { ProfileScreen } from './profile/ProfileScreen.tsx';
+export { ActiveLinksScreen } from './sharing/ActiveLinksScreen.tsx';
+export { SharedCasesScreen } from './sharing/SharedCasesScreen.tsx';
+export { ShareScreen } from './sharing/ShareScreen.tsx';
+export { TemplateFormScreen } from './templates/TemplateFormScreen.tsx';
+export { TemplatesScreen } from './templates/TemplatesScreen.tsx';
+export { NewTenantScreen } from './tenants/NewTenantScreen.tsx';
+export { TenantSetupSteps } from './tenants/TenantSetupSteps.tsx';
+export { TenantsScreen } from './tenants/TenantsScreen.tsx';
+export { MoveCaseSheet } from './upload/patientCheck/MoveCaseSheet.tsx';
+export { UploadQueueScreen } from './upload/queue/UploadQueueScreen.tsx';
+export { UploadScreen } from './upload/selection/UploadScreen.tsx';
+export { OrderFormScreen } from './visits/OrderFormScreen.tsx';
+export { VisitFormScreen } from './visits/VisitFormScreen.tsx';
+export { VisitScreen } from './visits/VisitScreen.tsx';
+export { VisitsScreen } from './visits/VisitsScreen.tsx';
+export { ReadersScreen } from './worklist/readers/ReadersScreen.tsx';

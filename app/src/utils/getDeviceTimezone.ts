@@ -1,0 +1,3 @@
+export function getDeviceTimezone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
