@@ -3,12 +3,17 @@ declare module 'dcmjs' {
 
   class DicomDict {
     constructor(meta: Dataset);
+    meta: Dataset;
     dict: Dataset;
-    write(options: { allowInvalidVRLength: boolean }): ArrayBuffer;
+    write(options: {
+      allowInvalidVRLength: boolean;
+      fragmentMultiframe?: boolean;
+    }): ArrayBuffer;
   }
 
   export const data: {
     DicomDict: typeof DicomDict;
+    DicomMessage: { readFile(buffer: ArrayBuffer): DicomDict };
     DicomMetaDictionary: {
       nameMap: Record<string, { vr: string } | undefined>;
       denaturalizeDataset(dataset: Dataset): Dataset;
