@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { requireVerifiedTls } from './infrastructure/database/requireVerifiedTls.ts';
 import { isLoopbackHost } from './infrastructure/isLoopbackHost.ts';
+import {
+  androidPackageSchema,
+  fingerprintSchema,
+  iosAppIdSchema,
+} from './appLinks/settings.ts';
 
 const listSchema = z
   .string()
@@ -104,6 +109,9 @@ const settingsSchema = z.object({
   APNS_BUNDLE_ID: z.string().optional(),
   FCM_URL: secureUrlSchema.optional(),
   FCM_KEY_FILE: z.string().optional(),
+  IOS_APP_ID: iosAppIdSchema.optional(),
+  ANDROID_PACKAGE: androidPackageSchema.default('app.sagitta'),
+  ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema)),
   LOG_LEVEL: z
     .enum(['silent', 'error', 'warn', 'info', 'debug'])
     .default('info'),

@@ -1,4 +1,5 @@
 import { allocationModule } from './allocation/module.ts';
+import { appLinkModule } from './appLinks/module.ts';
 import { appointmentModule } from './appointments/module.ts';
 import { attachmentModule } from './attachments/module.ts';
 import { auditModule } from './audit/module.ts';
@@ -30,6 +31,7 @@ import type { DomainModule } from './services.ts';
 
 export const domainModules: DomainModule[] = [
   allocationModule,
+  appLinkModule,
   appointmentModule,
   attachmentModule,
   auditModule,

@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { getRequestedUrl } from '../services/platform/location';
-import { getServerUrl } from '../services/platform/serverUrl';
+import { acceptLink } from '../services/server/acceptLink.ts';
 import { sectionScreens, stackScreens } from './screenRegistry.ts';
 import type { ScreenDefinition, StackParamList } from './types.ts';
 
@@ -10,7 +10,8 @@ function mapPaths(screens: ScreenDefinition[]): Record<string, string> {
 }
 
 export const linking: LinkingOptions<StackParamList> = {
-  prefixes: [createURL('/'), getServerUrl()],
+  prefixes: [createURL('/'), 'https://*', 'http://*'],
+  filter: acceptLink,
   getInitialURL: getRequestedUrl,
   config: {
     path: 'app',

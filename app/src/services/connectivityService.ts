@@ -3,21 +3,23 @@ import { systemRoutes } from '@sagitta/core/system/routes.ts';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { getServerUrl } from './platform/serverUrl';
+import { observeServerUrl } from './platform/serverUrl';
 
-// By default NetInfo probes a Google address, and trusts Android's own probe,
-// which fails on a hospital network without internet access.
-NetInfo.configure({
-  reachabilityUrl: getServerUrl() + systemRoutes.getHealth.path,
-  reachabilityTest: (response) => Promise.resolve(response.ok),
-  useNativeReachability: false,
+observeServerUrl((serverUrl) => {
+  // By default NetInfo probes a Google address, and trusts Android's own probe,
+  // which fails on a hospital network without internet access.
+  NetInfo.configure({
+    reachabilityUrl: serverUrl + systemRoutes.getHealth.path,
+    reachabilityTest: (response) => Promise.resolve(response.ok),
+    useNativeReachability: false,
+  });
+  // Configuring removes NetInfo's listeners.
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+      setOnline(isConnected !== false && isInternetReachable !== false);
+    }),
+  );
 });
-
-onlineManager.setEventListener((setOnline) =>
-  NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
-    setOnline(isConnected !== false && isInternetReachable !== false);
-  }),
-);
 
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) => {

@@ -105,11 +105,6 @@ jest.mock('expo/fetch', () => ({
   fetch: require('node:vm').runInThisContext('fetch'),
 }));
 
-// renderApp points this at the test server.
-jest.mock('../../src/services/platform/serverUrl', () => ({
-  getServerUrl: jest.fn(() => 'http://127.0.0.1'),
-}));
-
 // @gorhom/bottom-sheet passes dependency arrays, which Reanimated warns about on every hook.
 const reanimated = require('react-native-reanimated');
 reanimated.configureReanimatedLogger({

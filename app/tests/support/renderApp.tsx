@@ -1,8 +1,9 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure, render } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '../../App.tsx';
 import { queryClient } from '../../src/services/api/queryClient.ts';
-import { getServerUrl } from '../../src/services/platform/serverUrl';
+import { restoreServerUrl } from '../../src/services/platform/serverUrl';
 import { clearSession, useSessionStore } from '../../src/store/sessionStore.ts';
 
 const requireOutsideJest = process
@@ -19,10 +20,17 @@ export const fixtures = { server: undefined, tenant: undefined };
 
 configure({ asyncUtilTimeout: 20_000 });
 
+/** Acts as the first start of a build for `serverUrl`, which may be empty. */
+export async function installBuild(serverUrl) {
+  process.env.EXPO_PUBLIC_SERVER_URL = serverUrl;
+  await AsyncStorage.clear();
+  await restoreServerUrl();
+}
+
 beforeAll(async () => {
   const { startTestServer } = requireDevModule('startTestServer.ts');
   fixtures.server = await startTestServer();
-  getServerUrl.mockReturnValue(fixtures.server.url);
+  await installBuild(fixtures.server.url);
   // Responses and socket events arrive on their own, outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });

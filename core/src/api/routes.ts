@@ -1,4 +1,5 @@
 import { allocationRoutes } from '../allocation/routes.ts';
+import { appLinkRoutes } from '../appLinks/routes.ts';
 import { appointmentRoutes } from '../appointments/routes.ts';
 import { attachmentRoutes } from '../attachments/routes.ts';
 import { auditRoutes } from '../audit/routes.ts';
@@ -34,6 +35,7 @@ import type { RouteDefinition } from './defineRoute.ts';
 /** Every route by its operation id. */
 export const allRoutes: Record<string, RouteDefinition> = {
   ...allocationRoutes,
+  ...appLinkRoutes,
   ...appointmentRoutes,
   ...attachmentRoutes,
   ...auditRoutes,

@@ -1,10 +1,12 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { BackHandler, Platform } from 'react-native';
+import { useServerUrl } from '../../services/platform/serverUrl';
 import { getPreviousStep, type AuthStep } from './authSteps.ts';
 import { CodeScreen } from './CodeScreen.tsx';
 import { RegisterScreen } from './RegisterScreen.tsx';
 import { RequestResetScreen } from './RequestResetScreen.tsx';
 import { ResetPasswordScreen } from './ResetPasswordScreen.tsx';
+import { ServerScreen } from './ServerScreen.tsx';
 import { SignInScreen } from './SignInScreen.tsx';
 
 interface AuthFlowProps {
@@ -14,6 +16,7 @@ interface AuthFlowProps {
 
 /** The signed-out pages. They have no URLs, so the address keeps the page that was asked for. */
 export function AuthFlow({ expiredEmail }: AuthFlowProps): ReactNode {
+  const serverUrl = useServerUrl();
   const [step, setStep] = useState<AuthStep>({
     name: 'signIn',
     email: expiredEmail ?? '',
@@ -37,6 +40,9 @@ export function AuthFlow({ expiredEmail }: AuthFlowProps): ReactNode {
     onStepChange: setStep,
     onBack: () => setStep(getPreviousStep),
   };
+  if (serverUrl === null || step.name === 'server') {
+    return <ServerScreen onBack={actions.onBack} />;
+  }
   switch (step.name) {
     case 'signIn':
       return <SignInScreen step={step} {...actions} />;

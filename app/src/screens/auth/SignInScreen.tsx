@@ -1,4 +1,5 @@
 import { credentialsSchema } from '@sagitta/core/auth/schemas.ts';
+import Server from 'lucide-react-native/icons/server';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
@@ -6,6 +7,11 @@ import { Callout } from '../../components/Callout.tsx';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
 import { Column } from '../../components/Layout.tsx';
 import { startSignIn } from '../../services/authService.ts';
+import {
+  canChangeServer,
+  useServerUrl,
+} from '../../services/platform/serverUrl';
+import { formatServerUrl } from '../../services/server/serverAddress.ts';
 import { useIsDesktop } from '../../utils/useLayout.ts';
 import { EmailField, PasswordField } from './AccountFields.tsx';
 import { AuthLayout } from './AuthLayout.tsx';
@@ -19,6 +25,7 @@ export function SignInScreen({
 }: StepProps<'signIn'>): ReactNode {
   const { t } = useTranslation();
   const isDesktop = useIsDesktop();
+  const serverAddress = formatServerUrl(useServerUrl() ?? '');
   const form = useZodForm(credentialsSchema, { email, password: '' });
   const { submitForm, isSubmitting, error } = useAccountSubmit(
     form,
@@ -31,7 +38,7 @@ export function SignInScreen({
       });
     },
   );
-  const openStep = (name: 'register' | 'requestReset'): void =>
+  const openStep = (name: 'register' | 'requestReset' | 'server'): void =>
     onStepChange({ name, email: form.getValues('email') });
 
   return (
@@ -74,6 +81,16 @@ export function SignInScreen({
           onPress={() => openStep('register')}
         />
       </Column>
+      {canChangeServer && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={Server}
+          label={serverAddress}
+          aria-label={t('server.changeFrom', { address: serverAddress })}
+          onPress={() => openStep('server')}
+        />
+      )}
     </AuthLayout>
   );
 }

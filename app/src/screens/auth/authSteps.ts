@@ -15,6 +15,11 @@ interface RequestResetStep {
   email: string;
 }
 
+interface ServerStep {
+  name: 'server';
+  email: string;
+}
+
 type FormStep = SignInStep | RegisterStep | RequestResetStep;
 
 interface ChallengeStep<Name> {
@@ -25,7 +30,10 @@ interface ChallengeStep<Name> {
 }
 
 export type AuthStep =
-  FormStep | ChallengeStep<'code'> | ChallengeStep<'resetPassword'>;
+  | FormStep
+  | ServerStep
+  | ChallengeStep<'code'>
+  | ChallengeStep<'resetPassword'>;
 
 export interface StepProps<Name extends AuthStep['name']> {
   step: Extract<AuthStep, { name: Name }>;

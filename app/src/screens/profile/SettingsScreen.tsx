@@ -3,6 +3,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LogOut from 'lucide-react-native/icons/log-out';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import Server from 'lucide-react-native/icons/server';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
@@ -12,6 +13,11 @@ import { Screen } from '../../components/screen/Screen.tsx';
 import { SettingsGroup, SettingsRow } from '../../components/SettingsGroup.tsx';
 import { Text } from '../../components/Text.tsx';
 import { signOut } from '../../services/authService.ts';
+import {
+  canChangeServer,
+  getServerUrl,
+} from '../../services/platform/serverUrl';
+import { formatServerUrl } from '../../services/server/serverAddress.ts';
 import { lockSession } from '../../services/session/userActivity.ts';
 import { requestConfirmation } from '../../store/confirmationStore.ts';
 import { useMember } from '../../store/memberContext.ts';
@@ -72,6 +78,13 @@ export function SettingsScreen(): ReactNode {
         />
       </SettingsGroup>
       <SettingsGroup>
+        {canChangeServer && (
+          <SettingsRow
+            icon={Server}
+            label={t('server.title')}
+            caption={formatServerUrl(getServerUrl())}
+          />
+        )}
         <SettingsRow
           icon={ShieldCheck}
           label={t('disclaimer.title')}

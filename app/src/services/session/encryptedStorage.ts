@@ -4,6 +4,7 @@ import { base64 } from '@scure/base';
 import { getRandomValues } from 'expo-crypto';
 import { useSessionStore, waitForSession } from '../../store/sessionStore.ts';
 import { ApiError } from '../api/ApiError.ts';
+import { getStorageKeySuffix } from '../platform/serverUrl';
 
 // The cipher is synchronous, unlike WebCrypto, so a page that is closing can
 // still save. An item is "<nonce>.<ciphertext>" in base64, bound to its path.
@@ -92,7 +93,7 @@ async function writeAfterUnlock(path: string, text: string): Promise<void> {
 
 function createEncryptedStorage(area: StorageArea): EncryptedStorage {
   const buildPath = (name: string): string =>
-    `sagitta.${area}.${getUserId()}.${name}`;
+    `sagitta.${area}.${getUserId()}${getStorageKeySuffix()}.${name}`;
   return {
     async readItem(name) {
       const path = buildPath(name);

@@ -14,6 +14,7 @@ import {
   subscribeToOtherWindows,
   windowStorage,
 } from '../platform/secureStorage';
+import { restoreServerUrl } from '../platform/serverUrl';
 import { createStoredRecord } from './createStoredRecord.ts';
 import { clearCacheStorage } from './encryptedStorage.ts';
 import { isIdleInEveryWindow, lockSession } from './userActivity.ts';
@@ -116,6 +117,7 @@ async function followOtherWindow(): Promise<void> {
 
 /** Reads the stored session. From then on, changes are stored and follow between windows. */
 export async function restoreSession(): Promise<void> {
+  await restoreServerUrl();
   const [shared, stored, isIdle] = await Promise.all([
     sharedRecord.read(),
     windowRecord.read(),
