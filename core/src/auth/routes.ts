@@ -64,6 +64,22 @@ export const authRoutes = {
     access: 'public',
     body: challengeSchema.extend({ language }),
   }),
+  getUnblockPage: defineRoute({
+    method: 'GET',
+    path: '/auth/unblock/:token',
+    summary: 'Get the page of an e-mailed unblock link',
+    access: 'public',
+    params: z.object({ token: z.string() }),
+    responseContentType: 'text/html',
+  }),
+  confirmUnblockLink: defineRoute({
+    method: 'POST',
+    path: '/auth/unblock/:token',
+    summary: "Exempt the caller's network from an account's public rate limits",
+    access: 'public',
+    params: z.object({ token: z.string() }),
+    responseContentType: 'text/html',
+  }),
   requestPasswordReset: defineRoute({
     method: 'POST',
     path: '/auth/reset',

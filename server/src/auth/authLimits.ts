@@ -12,6 +12,8 @@ function defineLimit(
   return { name, maxAttempts, windowSeconds: windowMinutes * 60 };
 }
 
+export const MAX_ATTEMPTS_PER_CLIENT = 10;
+
 /**
  * Requests that anyone can make never share a per-account counter with those
  * that need the password or a session, so a stranger can't block a signature
@@ -22,7 +24,7 @@ function defineLimit(
 export const AUTH_LIMITS = {
   // Wrong passwords
   signInsPerNetwork: defineLimit('sign_ins_per_network', 500, 15),
-  signInsPerClient: defineLimit('sign_ins_per_account_and_network', 10, 15),
+  signInsPerClient: defineLimit('sign_ins_per_account_and_network', MAX_ATTEMPTS_PER_CLIENT, 15),
   signInsPerAccount: defineLimit('sign_ins_per_account', 30, 15),
   passwordChecksPerUser: defineLimit('password_checks_per_user', 10, 15),
 
@@ -31,7 +33,7 @@ export const AUTH_LIMITS = {
   signInCodesPerAccount: defineLimit('sign_in_codes_per_account', 25, 24 * 60),
   publicCodesPerClient: defineLimit(
     'public_codes_per_account_and_network',
-    10,
+    MAX_ATTEMPTS_PER_CLIENT,
     24 * 60,
   ),
   publicCodesPerAccount: defineLimit('public_codes_per_account', 25, 24 * 60),
@@ -41,11 +43,18 @@ export const AUTH_LIMITS = {
   signInMailsPerAccount: defineLimit('sign_in_mails_per_account', 20, 60),
   publicMailsPerClient: defineLimit(
     'public_mails_per_account_and_network',
-    10,
+    MAX_ATTEMPTS_PER_CLIENT,
     60,
   ),
   publicMailsPerAccount: defineLimit('public_mails_per_account', 25, 60),
 };
+
+/** Several networks together can exhaust these, so an e-mailed link exempts the owner from them. */
+export const PUBLIC_ACCOUNT_LIMITS = [
+  AUTH_LIMITS.signInsPerAccount,
+  AUTH_LIMITS.publicCodesPerAccount,
+  AUTH_LIMITS.publicMailsPerAccount,
+];
 
 function listPublicCounters(
   prefix: 'signIns' | 'publicCodes' | 'publicMails',

@@ -102,12 +102,18 @@ function buildPolishTexts(code: string, appUrl: string): MailTexts {
 
 const TEXT_BUILDERS = { en: buildEnglishTexts, pl: buildPolishTexts };
 
+const UNBLOCK_TEXTS: Record<Language, string> = {
+  en: 'If Sagitta tells you that there were too many attempts, open this link on the same device. It works for a day. Don’t share it with anyone.',
+  pl: 'Jeśli Sagitta informuje o zbyt wielu próbach, otwórz ten link na tym samym urządzeniu. Link jest ważny przez dobę. Nie udostępniaj go nikomu.',
+};
+
 /** Holds no text from the requester, who may not own the address. */
 export function buildChallengeMail(
   kind: ChallengeKind,
   language: Language,
-  { code, appUrl }: { code: string; appUrl: string },
+  { code, appUrl, unblockUrl }: { code: string; appUrl: string; unblockUrl?: string },
 ): Omit<MailMessage, 'to'> {
   const [subject, ...paragraphs] = TEXT_BUILDERS[language](code, appUrl)[kind];
+  if (unblockUrl) paragraphs.push(`${UNBLOCK_TEXTS[language]}\n${unblockUrl}`);
   return { subject, text: paragraphs.join('\n\n') };
 }

@@ -5,7 +5,6 @@ import type { Challenges } from '../infrastructure/database/schema.generated.ts'
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import {
   limitFailures,
-  type RateCounter,
 } from '../infrastructure/http/rateLimits.ts';
 import { hashToken } from '../infrastructure/tokens.ts';
 import type { Services } from '../services.ts';
@@ -13,6 +12,7 @@ import { recordFailedSignIn } from './accountEvents.ts';
 import { AUTH_LIMITS, listAccountCodeCounters } from './authLimits.ts';
 import type { ChallengeKind } from './challengeMails.ts';
 import { hashCode } from './issueChallenge.ts';
+import { omitUnblockedCounters } from './unblockLinks.ts';
 
 /**
  * Deletes and returns the challenge if the code is right. Counting the attempt
@@ -45,10 +45,10 @@ export async function consumeChallenge(
 
   const { kind, email } = attempted;
   // These counters span challenges, so asking for new codes adds no guesses.
-  const counters: RateCounter[] = [
+  const counters = await omitUnblockedCounters({ database, clock }, { email, network }, [
     [AUTH_LIMITS.codesPerNetwork, network],
     ...listAccountCodeCounters(kind, email, network),
-  ];
+  ]);
   return limitFailures(database, counters, async () => {
     const challenge = await database.db
       .deleteFrom('challenges')

@@ -26,6 +26,7 @@ import {
   REGISTRATION_KINDS,
   resolveRegistrationKind,
 } from './resolveRegistrationKind.ts';
+import { createUnblockLinkIfNeeded, omitUnblockedCounters } from './unblockLinks.ts';
 
 /** How long a challenge's code can be resent. */
 const RESEND_WINDOW_MS = 60 * 60_000;
@@ -60,11 +61,12 @@ export function hashCode({ challengeId, code }: ChallengeResponse): Buffer {
  * time nor a mail failure shows whether the address has an account.
  */
 async function sendCode(
-  { database, mailer, config, clock, logger }: Services,
+  services: Services,
   { challengeId, kind, email }: Challenge & NewChallenge,
   { network, language }: Requester,
 ): Promise<CodeColumns> {
-  const accountCounters = listAccountMailCounters(kind, email, network);
+  const { database, mailer, config, clock, logger } = services;
+  const accountCounters = await omitUnblockedCounters(services, { email, network }, listAccountMailCounters(kind, email, network));
   await consumeAttempt(database, [
     [AUTH_LIMITS.mailsPerNetwork, network],
     ...accountCounters,
@@ -72,10 +74,11 @@ async function sendCode(
 
   const code = `${randomInt(10 ** CODE_LENGTH)}`.padStart(CODE_LENGTH, '0');
   const appUrl = `${config.PUBLIC_URL}/app/`;
+  const unblockUrl = kind === 'sign_in' ? undefined : await createUnblockLinkIfNeeded(services, email);
   try {
     await mailer.sendMail({
       to: email,
-      ...buildChallengeMail(kind, language, { code, appUrl }),
+      ...buildChallengeMail(kind, language, { code, appUrl, unblockUrl }),
     });
   } catch (error) {
     logger.error({ error }, 'code e-mail was not sent');

@@ -22,8 +22,10 @@ import {
 } from './passwordChanges.ts';
 import { createReauthToken } from './reauthTokens.ts';
 import { startRegistration } from './registration.ts';
+import { sendUnblockPage } from './sendUnblockPage.ts';
 import { endSession, listSessions } from './sessions.ts';
 import { completeSignIn, startSignIn } from './signIn.ts';
+import { confirmUnblockLink } from './unblockLinks.ts';
 import {
   acceptDisclaimer,
   getProfile,
@@ -56,6 +58,11 @@ const signInRoutes = [
       getClientNetwork(request),
     ),
   ),
+  implementRoute(authRoutes.getUnblockPage, (call) => sendUnblockPage(call, 'unconfirmed')),
+  implementRoute(authRoutes.confirmUnblockLink, async (call) => {
+    const isConfirmed = await confirmUnblockLink(call.services, call.params.token, getClientNetwork(call.request));
+    sendUnblockPage(call, isConfirmed ? 'confirmed' : 'expired');
+  }),
   implementRoute(authRoutes.resendCode, (call) =>
     resendCode(call.services, call.body.challengeId, getRequester(call)),
   ),

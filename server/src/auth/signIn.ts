@@ -19,6 +19,7 @@ import type { Device } from './describeDevice.ts';
 import { issueChallenge, type Requester } from './issueChallenge.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
 import { createSession } from './sessions.ts';
+import { omitUnblockedCounters } from './unblockLinks.ts';
 import {
   findUserByEmail,
   getUnlockedSession,
@@ -52,12 +53,14 @@ export async function startSignIn(
   requester: Requester,
 ): Promise<Challenge> {
   const { email } = credentials;
+  const { network } = requester;
+  const counters = await omitUnblockedCounters(services, { email, network }, [
+    [AUTH_LIMITS.signInsPerNetwork, network],
+    ...listAccountSignInCounters(email, network),
+  ]);
   const passwordHash = await limitFailures(
     services.database,
-    [
-      [AUTH_LIMITS.signInsPerNetwork, requester.network],
-      ...listAccountSignInCounters(email, requester.network),
-    ],
+    counters,
     () => checkCredentials(services, credentials),
   );
   return issueChallenge(

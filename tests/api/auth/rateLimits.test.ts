@@ -168,3 +168,41 @@ test('checks 25 wrong codes across challenges and networks', async () => {
     { rate_limited: 5 },
   ]);
 });
+
+function findUnblockUrl() {
+  const { text } = server.mailer.messages.find(({ to }) => to === user.email);
+  return text.match(/\S+\/auth\/unblock\/\S+/)?.[0];
+}
+
+function openLinkFrom(clientAddress, url, method) {
+  return fetch(url, { method, headers: { 'X-Forwarded-For': clientAddress } });
+}
+
+test('lets the owner past every limit that other networks exhausted, through an e-mailed link', async () => {
+  const ownerAddress = '198.51.100.1';
+  await requestResetFrom(ownerAddress);
+  expect(findUnblockUrl()).toBeUndefined();
+  for (const address of ['192.0.2.1', '192.0.2.2', '192.0.2.3']) {
+    await submitWrongCodesFrom(address);
+    await submitWrongCodesFrom(address);
+    await countOutcomes(8, () => requestResetFrom(address));
+    await countOutcomes(10, () => signInFrom(address, user.email));
+  }
+  const url = findUnblockUrl();
+  expect((await openLinkFrom(ownerAddress, url, 'GET')).status).toBe(200);
+  expect(await getOutcome(requestResetFrom(ownerAddress))).toBe('rate_limited');
+
+  expect((await openLinkFrom(ownerAddress, url, 'POST')).status).toBe(200);
+  expect(await getOutcome(requestResetFrom('192.0.2.4'))).toBe('rate_limited');
+  await signInFrom(ownerAddress, user.email, TEST_PASSWORD);
+  await confirmResetFrom(ownerAddress, await requestResetFrom(ownerAddress));
+
+  // The network's own limit remains.
+  await submitWrongCodesFrom(ownerAddress);
+  await submitWrongCodesFrom(ownerAddress);
+  expect(await submitWrongCodesFrom(ownerAddress)).toEqual({ rate_limited: 5 });
+
+  server.clock.advanceClock(24 * 60 * 60_000);
+  expect((await openLinkFrom(ownerAddress, url, 'POST')).status).toBe(404);
+  expect(await getOutcome(requestResetFrom(ownerAddress))).toBe('rate_limited');
+});

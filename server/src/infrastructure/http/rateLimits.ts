@@ -71,6 +71,14 @@ export async function consumeAttempt(
   }
 }
 
+export async function getAttemptCount(
+  database: Database,
+  [limit, subject]: RateCounter,
+): Promise<number> {
+  const state = await getLimiter(database, limit).get(buildKey(subject));
+  return state?.consumedPoints ?? 0;
+}
+
 export async function refundAttempt(
   database: Database,
   counters: RateCounter[],

@@ -1,3 +1,4 @@
+import { generateToken, hashToken } from '@sagitta/server/infrastructure/tokens.ts';
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import {
   createTestUser,
@@ -31,6 +32,19 @@ function createChallengeInputBuilder(operationId) {
   };
 }
 
+async function buildUnblockInput({ server, tenant }) {
+  const token = generateToken();
+  await server.ownerDb
+    .insertInto('unblockLinks')
+    .values({
+      tokenHash: hashToken(token),
+      email: tenant.staff.email,
+      expiresAt: new Date(server.clock.now().getTime() + 3_600_000),
+    })
+    .execute();
+  return { params: { token } };
+}
+
 export default {
   register: { expected: ANYONE, buildInput: buildNewAccountInput },
   signIn: { expected: ANYONE, buildInput: buildCredentialsInput },
@@ -38,6 +52,8 @@ export default {
     expected: ANYONE,
     buildInput: createChallengeInputBuilder('signIn'),
   },
+  getUnblockPage: { expected: ANYONE, buildInput: buildUnblockInput },
+  confirmUnblockLink: { expected: ANYONE, buildInput: buildUnblockInput },
   resendCode: {
     expected: ANYONE,
     buildInput: createChallengeInputBuilder('requestPasswordReset'),
