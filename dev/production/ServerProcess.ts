@@ -10,6 +10,8 @@ const START_TIMEOUT_MS = 180_000;
 export class ServerProcess implements AsyncDisposable {
   /** A change takes effect at the next start. */
   readonly environment: Environment;
+  /** The checkout to run. A change takes effect at the next start. */
+  projectDirectory = PROJECT_DIRECTORY;
   /** The lines of stdout and stderr, of every start. */
   readonly logLines: string[] = [];
   /** The address that it has logged at its start. */
@@ -35,7 +37,7 @@ export class ServerProcess implements AsyncDisposable {
   async start(): Promise<void> {
     const firstLineIndex = this.logLines.length;
     const child = spawn(process.execPath, ['server/src/main.ts'], {
-      cwd: PROJECT_DIRECTORY,
+      cwd: this.projectDirectory,
       stdio: ['ignore', 'pipe', 'pipe'],
       env: this.environment,
     });

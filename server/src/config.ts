@@ -33,7 +33,7 @@ const modelServerUrlSchema = secureUrlSchema
   .regex(/^[^@?#]+$/, 'expected a URL without credentials or a query')
   .optional();
 
-const settingsSchema = z.object({
+const configSchema = z.object({
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'expected a postgresql:// URL')
@@ -117,33 +117,6 @@ const settingsSchema = z.object({
     .default('info'),
 });
 
-function checkStorageSettings(
-  settings: z.infer<typeof settingsSchema>,
-  context: z.RefinementCtx,
-): void {
-  const addProblem = (name: string, message: string): void =>
-    context.addIssue({ code: 'custom', path: [name], message });
-  const s3Names = [
-    'S3_ENDPOINT',
-    'S3_BUCKET',
-    'S3_ACCESS_KEY_ID',
-    'S3_SECRET_ACCESS_KEY',
-  ] as const;
-  const unsetNames = s3Names.filter((name) => !settings[name]);
-  if (unsetNames.length === s3Names.length) {
-    if (!settings.STORAGE_DIRECTORY)
-      addProblem('STORAGE_DIRECTORY', 'not set, and neither is S3_ENDPOINT');
-  } else if (settings.STORAGE_DIRECTORY) {
-    addProblem('STORAGE_DIRECTORY', 'expected either it or S3_ENDPOINT');
-  } else {
-    for (const name of unsetNames) addProblem(name, 'not set');
-  }
-}
-
-const configSchema = settingsSchema.superRefine(checkStorageSettings, {
-  when: () => true,
-});
-
 export type Config = z.infer<typeof configSchema>;
 export type Environment = Record<string, string | undefined>;
 
@@ -185,6 +158,14 @@ const SETTING_GROUPS: { required: SettingName[]; optional?: SettingName[] }[] =
       required: ['IMAGE_ANALYZER_URL'],
       optional: ['IMAGE_ANALYZER_MODEL', 'IMAGE_ANALYZER_API_KEY'],
     },
+    {
+      required: [
+        'S3_ENDPOINT',
+        'S3_BUCKET',
+        'S3_ACCESS_KEY_ID',
+        'S3_SECRET_ACCESS_KEY',
+      ],
+    },
     { required: ['VAPID_PRIVATE_KEY', 'VAPID_SUBJECT'] },
     {
       required: [
@@ -208,6 +189,19 @@ function checkGroups(settings: Environment): SettingsProblems {
     }
   }
   return problems;
+}
+
+function checkStorageChoice({
+  STORAGE_DIRECTORY,
+  S3_ENDPOINT,
+  S3_BUCKET,
+}: Environment): SettingsProblems {
+  const hasBucket = Boolean(S3_ENDPOINT ?? S3_BUCKET);
+  return {
+    STORAGE_DIRECTORY: STORAGE_DIRECTORY
+      ? hasBucket && 'expected either it or S3_ENDPOINT'
+      : !hasBucket && 'not set, and neither is S3_ENDPOINT',
+  };
 }
 
 function runCheck(
@@ -244,6 +238,7 @@ export function parseConfig(
   }
   const results = [
     checkGroups(settings),
+    checkStorageChoice(settings),
     ...checks.map((check) => runCheck(check, config)),
   ];
   for (const [name, message] of results.flatMap((result) =>

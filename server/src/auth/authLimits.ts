@@ -24,7 +24,11 @@ export const MAX_ATTEMPTS_PER_CLIENT = 10;
 export const AUTH_LIMITS = {
   // Wrong passwords
   signInsPerNetwork: defineLimit('sign_ins_per_network', 500, 15),
-  signInsPerClient: defineLimit('sign_ins_per_account_and_network', MAX_ATTEMPTS_PER_CLIENT, 15),
+  signInsPerClient: defineLimit(
+    'sign_ins_per_account_and_network',
+    MAX_ATTEMPTS_PER_CLIENT,
+    15,
+  ),
   signInsPerAccount: defineLimit('sign_ins_per_account', 30, 15),
   passwordChecksPerUser: defineLimit('password_checks_per_user', 10, 15),
 

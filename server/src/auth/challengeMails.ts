@@ -111,7 +111,11 @@ const UNBLOCK_TEXTS: Record<Language, string> = {
 export function buildChallengeMail(
   kind: ChallengeKind,
   language: Language,
-  { code, appUrl, unblockUrl }: { code: string; appUrl: string; unblockUrl?: string },
+  {
+    code,
+    appUrl,
+    unblockUrl,
+  }: { code: string; appUrl: string; unblockUrl?: string },
 ): Omit<MailMessage, 'to'> {
   const [subject, ...paragraphs] = TEXT_BUILDERS[language](code, appUrl)[kind];
   if (unblockUrl) paragraphs.push(`${UNBLOCK_TEXTS[language]}\n${unblockUrl}`);

@@ -3,9 +3,7 @@ import type { ChallengeResponse } from '@sagitta/core/auth/schemas.ts';
 import type { Selectable } from 'kysely';
 import type { Challenges } from '../infrastructure/database/schema.generated.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
-import {
-  limitFailures,
-} from '../infrastructure/http/rateLimits.ts';
+import { limitFailures } from '../infrastructure/http/rateLimits.ts';
 import { hashToken } from '../infrastructure/tokens.ts';
 import type { Services } from '../services.ts';
 import { recordFailedSignIn } from './accountEvents.ts';
@@ -45,10 +43,14 @@ export async function consumeChallenge(
 
   const { kind, email } = attempted;
   // These counters span challenges, so asking for new codes adds no guesses.
-  const counters = await omitUnblockedCounters({ database, clock }, { email, network }, [
-    [AUTH_LIMITS.codesPerNetwork, network],
-    ...listAccountCodeCounters(kind, email, network),
-  ]);
+  const counters = await omitUnblockedCounters(
+    { database, clock },
+    { email, network },
+    [
+      [AUTH_LIMITS.codesPerNetwork, network],
+      ...listAccountCodeCounters(kind, email, network),
+    ],
+  );
   return limitFailures(database, counters, async () => {
     const challenge = await database.db
       .deleteFrom('challenges')

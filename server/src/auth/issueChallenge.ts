@@ -26,7 +26,10 @@ import {
   REGISTRATION_KINDS,
   resolveRegistrationKind,
 } from './resolveRegistrationKind.ts';
-import { createUnblockLinkIfNeeded, omitUnblockedCounters } from './unblockLinks.ts';
+import {
+  createUnblockLinkIfNeeded,
+  omitUnblockedCounters,
+} from './unblockLinks.ts';
 
 /** How long a challenge's code can be resent. */
 const RESEND_WINDOW_MS = 60 * 60_000;
@@ -66,7 +69,11 @@ async function sendCode(
   { network, language }: Requester,
 ): Promise<CodeColumns> {
   const { database, mailer, config, clock, logger } = services;
-  const accountCounters = await omitUnblockedCounters(services, { email, network }, listAccountMailCounters(kind, email, network));
+  const accountCounters = await omitUnblockedCounters(
+    services,
+    { email, network },
+    listAccountMailCounters(kind, email, network),
+  );
   await consumeAttempt(database, [
     [AUTH_LIMITS.mailsPerNetwork, network],
     ...accountCounters,
@@ -74,7 +81,10 @@ async function sendCode(
 
   const code = `${randomInt(10 ** CODE_LENGTH)}`.padStart(CODE_LENGTH, '0');
   const appUrl = `${config.PUBLIC_URL}/app/`;
-  const unblockUrl = kind === 'sign_in' ? undefined : await createUnblockLinkIfNeeded(services, email);
+  const unblockUrl =
+    kind === 'sign_in'
+      ? undefined
+      : await createUnblockLinkIfNeeded(services, email);
   try {
     await mailer.sendMail({
       to: email,

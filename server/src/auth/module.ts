@@ -58,9 +58,15 @@ const signInRoutes = [
       getClientNetwork(request),
     ),
   ),
-  implementRoute(authRoutes.getUnblockPage, (call) => sendUnblockPage(call, 'unconfirmed')),
+  implementRoute(authRoutes.getUnblockPage, (call) =>
+    sendUnblockPage(call, 'unconfirmed'),
+  ),
   implementRoute(authRoutes.confirmUnblockLink, async (call) => {
-    const isConfirmed = await confirmUnblockLink(call.services, call.params.token, getClientNetwork(call.request));
+    const isConfirmed = await confirmUnblockLink(
+      call.services,
+      call.params.token,
+      getClientNetwork(call.request),
+    );
     sendUnblockPage(call, isConfirmed ? 'confirmed' : 'expired');
   }),
   implementRoute(authRoutes.resendCode, (call) =>

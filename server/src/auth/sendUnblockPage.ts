@@ -2,7 +2,10 @@ import type { Language } from '@sagitta/core/auth/schemas.ts';
 import type { Request, Response } from 'express';
 
 type PageState = 'unconfirmed' | 'confirmed' | 'expired';
-type PageTexts = Record<PageState, [heading: string, body: string, action: string]>;
+type PageTexts = Record<
+  PageState,
+  [heading: string, body: string, action: string]
+>;
 
 const TEXTS: Record<Language, PageTexts> = {
   en: {

@@ -58,10 +58,8 @@ export async function startSignIn(
     [AUTH_LIMITS.signInsPerNetwork, network],
     ...listAccountSignInCounters(email, network),
   ]);
-  const passwordHash = await limitFailures(
-    services.database,
-    counters,
-    () => checkCredentials(services, credentials),
+  const passwordHash = await limitFailures(services.database, counters, () =>
+    checkCredentials(services, credentials),
   );
   return issueChallenge(
     services,

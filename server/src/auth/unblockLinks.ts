@@ -7,7 +7,10 @@ import {
 } from '../infrastructure/http/rateLimits.ts';
 import { generateToken, hashToken } from '../infrastructure/tokens.ts';
 import type { Services } from '../services.ts';
-import { MAX_ATTEMPTS_PER_CLIENT, PUBLIC_ACCOUNT_LIMITS } from './authLimits.ts';
+import {
+  MAX_ATTEMPTS_PER_CLIENT,
+  PUBLIC_ACCOUNT_LIMITS,
+} from './authLimits.ts';
 
 /** As long as the longest window of `PUBLIC_ACCOUNT_LIMITS`. */
 const LINK_LIFETIME_MS = 24 * 60 * 60_000;
@@ -22,18 +25,30 @@ export async function createUnblockLinkIfNeeded(
   email: string,
 ): Promise<string | undefined> {
   const attemptCounts = await Promise.all(
-    PUBLIC_ACCOUNT_LIMITS.map((limit) => getAttemptCount(database, [limit, email])),
+    PUBLIC_ACCOUNT_LIMITS.map((limit) =>
+      getAttemptCount(database, [limit, email]),
+    ),
   );
   if (Math.max(...attemptCounts) <= MAX_ATTEMPTS_PER_CLIENT) return undefined;
 
   const token = generateToken();
   const now = clock.now().toISOString();
-  await database.db.deleteFrom('unblockLinks').where('expiresAt', '<=', now).execute();
+  await database.db
+    .deleteFrom('unblockLinks')
+    .where('expiresAt', '<=', now)
+    .execute();
   await database.db
     .insertInto('unblockLinks')
-    .values({ tokenHash: hashToken(token), email, expiresAt: addMilliseconds(now, LINK_LIFETIME_MS) })
+    .values({
+      tokenHash: hashToken(token),
+      email,
+      expiresAt: addMilliseconds(now, LINK_LIFETIME_MS),
+    })
     .execute();
-  return config.PUBLIC_URL + buildRoutePath(authRoutes.getUnblockPage, { params: { token } });
+  return (
+    config.PUBLIC_URL +
+    buildRoutePath(authRoutes.getUnblockPage, { params: { token } })
+  );
 }
 
 /** Returns false for an unknown or expired token. */

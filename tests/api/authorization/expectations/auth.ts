@@ -1,4 +1,7 @@
-import { generateToken, hashToken } from '@sagitta/server/infrastructure/tokens.ts';
+import {
+  generateToken,
+  hashToken,
+} from '@sagitta/server/infrastructure/tokens.ts';
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import {
   createTestUser,
