@@ -32,6 +32,7 @@ function restrictImports(directory, forbiddenDirectories, patterns = []) {
 export default defineConfig(
   globalIgnores([
     'app/{dist,.expo,android,ios}',
+    'gateway/dist',
     '.data',
     'test-results',
     'playwright-report',
@@ -88,6 +89,7 @@ export default defineConfig(
       },
     ],
   ),
+  restrictImports('gateway', ['app', 'server', 'dev', 'tests', 'bench']),
   restrictImports('dev', ['app', 'tests', 'bench']),
   {
     files: [...TEST_FILES, ...CONFIG_FILES],

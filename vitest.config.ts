@@ -6,8 +6,9 @@ export default defineConfig({
   test: {
     // In app/, *.test.ts is platform-free logic; *.test.tsx runs under jest-expo.
     include: [
-      '{core,server,app}/src/**/*.test.ts',
+      '{core,server,app,gateway}/src/**/*.test.ts',
       '{dev,bench}/**/*.test.ts',
+      'tests/gateway/**/*.test.ts',
       'tests/api/**/*.test.ts',
     ],
     setupFiles: ['tests/support/configurePropertyTests.ts'],
