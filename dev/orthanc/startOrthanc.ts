@@ -5,8 +5,8 @@ import { mkdtempDisposable, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-import getPort from 'get-port';
 import which from 'which';
+import { findFreePort } from '../production/findFreePort.ts';
 
 export type OrthancPlugin =
   'DicomWeb' | 'PostgreSQLIndex' | 'PostgreSQLStorage';
@@ -33,22 +33,20 @@ const START_TIMEOUT_MS = 60_000;
 const MAX_LOG_LENGTH = 4000;
 
 // Debian installs it in /usr/sbin, which an ordinary user's PATH lacks.
-const executablePath = which.sync('Orthanc', {
+export const orthancPath = which.sync('Orthanc', {
   path: [process.env.PATH, '/usr/sbin'].join(path.delimiter),
   nothrow: true,
 });
 
 function getPluginPath(plugin: OrthancPlugin): string {
   return path.join(
-    executablePath ?? '',
+    orthancPath ?? '',
     `../../share/orthanc/plugins/libOrthanc${plugin}.so`,
   );
 }
 
 export function hasOrthanc(plugins: OrthancPlugin[] = []): boolean {
-  return (
-    executablePath !== null && plugins.map(getPluginPath).every(existsSync)
-  );
+  return orthancPath !== null && plugins.map(getPluginPath).every(existsSync);
 }
 
 /** Runs Orthanc on a temporary directory. It cannot bind to loopback, so it refuses remote HTTP clients instead. */
@@ -56,14 +54,13 @@ export async function startOrthanc({
   configuration = {},
   plugins = [],
 }: OrthancOptions = {}): Promise<Orthanc> {
-  if (!executablePath)
-    throw new Error('Orthanc is not on PATH or in /usr/sbin');
+  if (!orthancPath) throw new Error('Orthanc is not on PATH or in /usr/sbin');
   await using resources = new AsyncDisposableStack();
   const directory = resources.use(
     await mkdtempDisposable(path.join(tmpdir(), 'sagitta-orthanc-')),
   );
-  const httpPort = await getPort();
-  const dicomPort = await getPort();
+  const httpPort = await findFreePort();
+  const dicomPort = await findFreePort();
   const storageDirectory = path.join(directory.path, 'storage');
   const configurationPath = path.join(directory.path, 'orthanc.json');
   await writeFile(
@@ -87,7 +84,7 @@ export async function startOrthanc({
     processId: NaN,
     stop: () => Promise.resolve(),
     start: async () => {
-      const child = spawn(executablePath, [configurationPath], {
+      const child = spawn(orthancPath, [configurationPath], {
         stdio: ['ignore', 'ignore', 'pipe'],
       });
       const closed = once(child, 'close');

@@ -1,0 +1,84 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+
+const START_TIMEOUT_MS = 180_000;
+
+export interface NodeProcessOptions {
+  /** The script and its arguments. */
+  commandLine: string[];
+  workingDirectory: string;
+  environment: NodeJS.ProcessEnv;
+  /** The `msg` of the log line that ends the start. */
+  startMessage: string;
+  onLogLine?: (line: string) => void;
+}
+
+/** A Node program that logs JSON lines, and can be started again after it has exited. */
+export class NodeProcess implements AsyncDisposable {
+  /** A change takes effect at the next start. */
+  readonly environment: NodeJS.ProcessEnv;
+  /** The lines of stdout and stderr, of every start. */
+  readonly logLines: string[] = [];
+  readonly #options: NodeProcessOptions;
+  #child?: ChildProcess;
+  #closed?: Promise<unknown>;
+
+  constructor(options: NodeProcessOptions) {
+    this.environment = options.environment;
+    this.#options = options;
+  }
+
+  get processId(): number {
+    return this.#child?.pid ?? NaN;
+  }
+
+  get isRunning(): boolean {
+    return this.#child?.exitCode === null && this.#child.signalCode === null;
+  }
+
+  /** Resolves once the process has logged its start, so `LOG_LEVEL` must be info or debug. */
+  async start(): Promise<void> {
+    const { commandLine, workingDirectory, startMessage, onLogLine } =
+      this.#options;
+    const firstLineIndex = this.logLines.length;
+    const child = spawn(process.execPath, commandLine, {
+      cwd: workingDirectory,
+      stdio: ['ignore', 'pipe', 'pipe'],
+      env: this.environment,
+    });
+    this.#child = child;
+    const started = Promise.withResolvers<boolean>();
+    this.#closed = once(child, 'close').finally(() => started.resolve(false));
+    for (const input of [child.stdout, child.stderr]) {
+      createInterface({ input }).on('line', (line) => {
+        this.logLines.push(line);
+        onLogLine?.(line);
+        if (line.includes(`"msg":"${startMessage}"`)) started.resolve(true);
+      });
+    }
+    const timer = setTimeout(() => child.kill('SIGKILL'), START_TIMEOUT_MS);
+    if (!(await started.promise.finally(() => clearTimeout(timer)))) {
+      const output = this.logLines.slice(firstLineIndex).join('\n');
+      throw new Error(
+        `${commandLine[0]} exited with ${child.exitCode ?? child.signalCode} before it started:\n${output}`,
+      );
+    }
+  }
+
+  /** Returns the exit code, or null if the signal ended the process. */
+  async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+    this.#child?.kill(signal);
+    await this.#closed;
+    return this.#child?.exitCode ?? null;
+  }
+
+  async restart(signal?: NodeJS.Signals): Promise<void> {
+    await this.stop(signal);
+    await this.start();
+  }
+
+  async [Symbol.asyncDispose](): Promise<void> {
+    await this.stop('SIGKILL');
+  }
+}

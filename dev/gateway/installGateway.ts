@@ -1,0 +1,76 @@
+import { mkdtempDisposable, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { setTimeout } from 'node:timers/promises';
+import { build, type BuildOptions } from 'rolldown';
+import bundlerConfig from '../../gateway/rolldown.config.ts';
+import { NodeProcess } from '../NodeProcess.ts';
+
+const SCRIPT_NAME = 'sagitta-gateway.mjs';
+
+let bundle: Promise<string> | undefined;
+
+async function buildBundle(): Promise<string> {
+  const { output } = await build({
+    ...(bundlerConfig as BuildOptions),
+    write: false,
+  });
+  return output[0].code;
+}
+
+export class GatewayProcess extends NodeProcess {
+  /** Holds the script, `gateway.env` and `state/`. */
+  readonly directory: { path: string } & AsyncDisposable;
+
+  constructor(directory: GatewayProcess['directory']) {
+    super({
+      commandLine: [path.join(directory.path, SCRIPT_NAME)],
+      workingDirectory: tmpdir(),
+      environment: {},
+      startMessage: 'gateway started',
+    });
+    this.directory = directory;
+  }
+
+  listLogEntries(message: string): Record<string, unknown>[] {
+    return this.logLines
+      .filter((line) => line.includes(`"msg":"${message}`))
+      .map((line) => JSON.parse(line) as Record<string, unknown>);
+  }
+
+  /** Waits until `count` lines, over all starts, have a `msg` that begins with `message`. */
+  async waitForLog(
+    message: string,
+    { count = 1, timeoutMs = 90_000 } = {},
+  ): Promise<void> {
+    const deadline = Date.now() + timeoutMs;
+    while (this.listLogEntries(message).length < count) {
+      if (!this.isRunning || Date.now() > deadline) {
+        const output = this.logLines.slice(-20).join('\n');
+        throw new Error(`gateway did not log "${message}":\n${output}`);
+      }
+      await setTimeout(20);
+    }
+  }
+
+  override async [Symbol.asyncDispose](): Promise<void> {
+    await super[Symbol.asyncDispose]();
+    await this.directory[Symbol.asyncDispose]();
+  }
+}
+
+/** Puts the built gateway and its settings file in a temporary directory, far from node_modules. */
+export async function installGateway(
+  settings: Record<string, string | undefined>,
+): Promise<GatewayProcess> {
+  const code = await (bundle ??= buildBundle());
+  const directory = await mkdtempDisposable(
+    path.join(tmpdir(), 'sagitta-gateway-'),
+  );
+  await writeFile(path.join(directory.path, SCRIPT_NAME), code);
+  await writeFile(
+    path.join(directory.path, 'gateway.env'),
+    Object.entries(settings).map(([name, value = '']) => `${name}=${value}\n`),
+  );
+  return new GatewayProcess(directory);
+}

@@ -1,0 +1,164 @@
+import { request, type Dispatcher } from 'undici';
+import { z } from 'zod';
+import type { Config } from '../config.ts';
+import { createDispatcher } from '../createDispatcher.ts';
+import { HttpStatusError, isOrthancStatusError } from '../errors.ts';
+
+/** A SHA-1 hash, so it is safe in a log and as a file name. */
+export const orthancIdSchema = z.string().regex(/^[\da-f-]{44}$/);
+
+const changePageSchema = z.object({
+  Changes: z.array(
+    z.object({
+      Seq: z.int(),
+      ChangeType: z.string(),
+      ID: orthancIdSchema,
+      /** In UTC, such as 20260115T093000. */
+      Date: z.string(),
+    }),
+  ),
+  Done: z.boolean(),
+  /** On an empty page, the highest sequence number ever used. */
+  Last: z.int(),
+});
+export type ChangePage = z.infer<typeof changePageSchema>;
+export type Change = ChangePage['Changes'][number];
+
+const instanceSchema = z
+  .object({
+    ID: orthancIdSchema,
+    ParentSeries: orthancIdSchema,
+    FileUuid: z.string(),
+    FileSize: z.int(),
+    MainDicomTags: z.object({ SOPInstanceUID: z.string() }),
+  })
+  .transform((instance) => ({
+    id: instance.ID,
+    seriesId: instance.ParentSeries,
+    /** Changes when the instance is overwritten. */
+    fileId: instance.FileUuid,
+    byteCount: instance.FileSize,
+    sopInstanceUid: instance.MainDicomTags.SOPInstanceUID,
+  }));
+export type OrthancInstance = z.infer<typeof instanceSchema>;
+const instanceListSchema = z.array(instanceSchema);
+
+const studySchema = z
+  .object({
+    IsStable: z.boolean(),
+    MainDicomTags: z.object({ StudyInstanceUID: z.string() }),
+  })
+  .transform((study) => ({
+    isStable: study.IsStable,
+    studyInstanceUid: study.MainDicomTags.StudyInstanceUID,
+  }));
+type OrthancStudy = z.infer<typeof studySchema>;
+
+const parentStudyIdSchema = z
+  .object({ ParentStudy: orthancIdSchema })
+  .transform((series) => series.ParentStudy);
+
+const requestedPrioritySchema = z
+  .object({ '0040,1003': z.string().trim().catch('') })
+  .transform((tags) => tags['0040,1003']);
+
+/** Orthanc's REST API. A `find` method returns null for a deleted resource. */
+export class OrthancClient implements AsyncDisposable {
+  readonly #url: string;
+  readonly #headers: Record<string, string> = {};
+  readonly #dispatcher: Dispatcher;
+
+  constructor(config: Config) {
+    this.#url = config.ORTHANC_URL;
+    this.#dispatcher = createDispatcher(config);
+    if (config.ORTHANC_USERNAME) {
+      const credentials = `${config.ORTHANC_USERNAME}:${config.ORTHANC_PASSWORD}`;
+      this.#headers.Authorization = `Basic ${Buffer.from(credentials).toString('base64')}`;
+    }
+  }
+
+  async #sendRequest(
+    path: string,
+    method = 'GET',
+  ): Promise<Dispatcher.ResponseData['body']> {
+    const { statusCode, body } = await request(this.#url + path, {
+      method,
+      headers: this.#headers,
+      dispatcher: this.#dispatcher,
+    });
+    if (statusCode === 200) return body;
+    await body.dump();
+    throw new HttpStatusError('Orthanc', statusCode);
+  }
+
+  async #findResource<Resource>(
+    path: string,
+    schema: z.ZodType<Resource>,
+  ): Promise<Resource | null> {
+    try {
+      return schema.parse(await (await this.#sendRequest(path)).json());
+    } catch (error) {
+      if (!isOrthancStatusError(error) || error.status !== 404) throw error;
+      // A reverse proxy may answer 404 to everything while Orthanc is down.
+      await this.getTime();
+      return null;
+    }
+  }
+
+  /** Orthanc's clock, in the format of a change's `Date`. */
+  async getTime(): Promise<string> {
+    return (await this.#sendRequest('/tools/now')).text();
+  }
+
+  async listChanges(afterSequence: number): Promise<ChangePage> {
+    const body = await this.#sendRequest(`/changes?since=${afterSequence}`);
+    return changePageSchema.parse(await body.json());
+  }
+
+  /** Unlike `/changes?last`, this does not decrease when resources are deleted. */
+  async getLastSequence(): Promise<number> {
+    return (await this.listChanges(Number.MAX_SAFE_INTEGER)).Last;
+  }
+
+  findInstance(instanceId: string): Promise<OrthancInstance | null> {
+    return this.#findResource(`/instances/${instanceId}`, instanceSchema);
+  }
+
+  /** RequestedProcedurePriority, or an empty string. */
+  findRequestedPriority(instanceId: string): Promise<string | null> {
+    return this.#findResource(
+      `/instances/${instanceId}/tags?short`,
+      requestedPrioritySchema,
+    );
+  }
+
+  findParentStudyId(seriesId: string): Promise<string | null> {
+    return this.#findResource(`/series/${seriesId}`, parentStudyIdSchema);
+  }
+
+  findStudy(studyId: string): Promise<OrthancStudy | null> {
+    return this.#findResource(`/studies/${studyId}`, studySchema);
+  }
+
+  findStudyInstances(studyId: string): Promise<OrthancInstance[] | null> {
+    return this.#findResource(
+      `/studies/${studyId}/instances`,
+      instanceListSchema,
+    );
+  }
+
+  async *readFile(instanceId: string): AsyncGenerator<Uint8Array> {
+    yield* await this.#sendRequest(`/instances/${instanceId}/file`);
+  }
+
+  async deleteInstance(instanceId: string): Promise<void> {
+    await (
+      await this.#sendRequest(`/instances/${instanceId}`, 'DELETE')
+    ).dump();
+  }
+
+  /** Aborts the requests in progress. */
+  [Symbol.asyncDispose](): Promise<void> {
+    return this.#dispatcher.destroy();
+  }
+}

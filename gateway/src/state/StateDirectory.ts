@@ -1,0 +1,149 @@
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+} from 'node:fs';
+import path from 'node:path';
+import { MAX_REPORTED_REFUSALS } from '@sagitta/core/reception/limits.ts';
+import type { InstanceRefusalReason } from '@sagitta/core/reception/schemas.ts';
+import { lock } from 'proper-lockfile';
+import writeFileAtomic from 'write-file-atomic';
+import type { z } from 'zod';
+import { StartupError } from '../errors.ts';
+import {
+  cursorSchema,
+  refusalsSchema,
+  studyRecordSchema,
+  type Cursor,
+  type Refusals,
+  type StudyRecord,
+} from './schemas.ts';
+
+/** A killed gateway's lock expires after this long. */
+const LOCK_STALE_MS = 10_000;
+const LOCK_RETRY_MS = 500;
+
+/** Creates and locks `directory`. If another process takes the lock over, this one exits. */
+export async function lockDirectory(
+  directory: string,
+): Promise<AsyncDisposable> {
+  try {
+    mkdirSync(directory, { recursive: true });
+    const release = await lock(directory, {
+      lockfilePath: path.join(directory, 'lock'),
+      stale: LOCK_STALE_MS,
+      update: 2000,
+      retries: {
+        retries: LOCK_STALE_MS / LOCK_RETRY_MS + 4,
+        minTimeout: LOCK_RETRY_MS,
+        factor: 1,
+      },
+    });
+    return { [Symbol.asyncDispose]: release };
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new StartupError(
+      code === 'ELOCKED'
+        ? `Another gateway is using STATE_DIRECTORY ${directory}`
+        : `Cannot write to STATE_DIRECTORY ${directory} (${code})`,
+    );
+  }
+}
+
+/**
+ * What survives a restart: the cursor, the refusals, and one small file per open
+ * study, so that no write grows with the backlog. The server knows which
+ * instances it has. Writes are synchronous to keep them in order.
+ */
+export class StateDirectory {
+  readonly #directory: string;
+  #cursor: Cursor | undefined;
+  #refusals: Refusals;
+
+  constructor(directory: string) {
+    this.#directory = directory;
+    mkdirSync(path.join(directory, 'studies'), { recursive: true });
+    this.#cursor = this.#readOptionalFile('cursor.json', cursorSchema);
+    this.#refusals = this.#readOptionalFile(
+      'refusals.json',
+      refusalsSchema,
+    ) ?? { refusedInstanceCount: 0, recentRefusals: [] };
+  }
+
+  #readFile<Content>(name: string, schema: z.ZodType<Content>): Content {
+    const filePath = path.join(this.#directory, name);
+    try {
+      return schema.parse(JSON.parse(readFileSync(filePath, 'utf8')));
+    } catch {
+      // Starting afresh would silently drop the backlog.
+      throw new StartupError(
+        `Cannot read ${filePath}. Check its permissions; if it is damaged, empty STATE_DIRECTORY and set FORWARD_SINCE to the last day on which the backlog was empty.`,
+      );
+    }
+  }
+
+  #readOptionalFile<Content>(
+    name: string,
+    schema: z.ZodType<Content>,
+  ): Content | undefined {
+    return existsSync(path.join(this.#directory, name))
+      ? this.#readFile(name, schema)
+      : undefined;
+  }
+
+  #writeFile(name: string, content: unknown): void {
+    writeFileAtomic.sync(
+      path.join(this.#directory, name),
+      JSON.stringify(content),
+    );
+  }
+
+  get cursor(): Cursor | undefined {
+    return this.#cursor;
+  }
+
+  saveCursor(cursor: Cursor): void {
+    this.#writeFile('cursor.json', cursor);
+    this.#cursor = cursor;
+  }
+
+  /** Oldest first. */
+  listStudies(): StudyRecord[] {
+    return readdirSync(path.join(this.#directory, 'studies'))
+      .filter((name) => name.endsWith('.json'))
+      .map((name) => this.#readFile(`studies/${name}`, studyRecordSchema))
+      .sort((a, b) => a.openedAtMs - b.openedAtMs);
+  }
+
+  saveStudy({ id, priority, openedAtMs, stage }: StudyRecord): void {
+    this.#writeFile(`studies/${id}.json`, { id, priority, openedAtMs, stage });
+  }
+
+  deleteStudy(studyId: string): void {
+    rmSync(path.join(this.#directory, `studies/${studyId}.json`), {
+      force: true,
+    });
+  }
+
+  get refusals(): Refusals {
+    return this.#refusals;
+  }
+
+  /** A repeated refusal of a recent instance is counted once. */
+  addRefusal(orthancId: string, reason: InstanceRefusalReason): void {
+    const { refusedInstanceCount, recentRefusals } = this.#refusals;
+    const entries = [
+      { at: new Date().toISOString(), reason, orthancId },
+      ...recentRefusals.filter((entry) => entry.orthancId !== orthancId),
+    ];
+    const refusals = {
+      refusedInstanceCount:
+        refusedInstanceCount + entries.length - recentRefusals.length,
+      recentRefusals: entries.slice(0, MAX_REPORTED_REFUSALS),
+    };
+    this.#writeFile('refusals.json', refusals);
+    this.#refusals = refusals;
+  }
+}
