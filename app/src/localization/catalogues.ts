@@ -8,6 +8,7 @@ import commonEn from './languages/en/common.json';
 import communicationEn from './languages/en/communication.json';
 import imagingEn from './languages/en/imaging.json';
 import patientsEn from './languages/en/patients.json';
+import receptionEn from './languages/en/reception.json';
 import reportEn from './languages/en/report.json';
 import reportingAidsEn from './languages/en/reportingAids.json';
 import sharingEn from './languages/en/sharing.json';
@@ -24,6 +25,7 @@ import commonPl from './languages/pl/common.json';
 import communicationPl from './languages/pl/communication.json';
 import imagingPl from './languages/pl/imaging.json';
 import patientsPl from './languages/pl/patients.json';
+import receptionPl from './languages/pl/reception.json';
 import reportPl from './languages/pl/report.json';
 import reportingAidsPl from './languages/pl/reportingAids.json';
 import sharingPl from './languages/pl/sharing.json';
@@ -43,6 +45,7 @@ export const catalogues = [
   { en: communicationEn, pl: communicationPl },
   { en: imagingEn, pl: imagingPl },
   { en: patientsEn, pl: patientsPl },
+  { en: receptionEn, pl: receptionPl },
   { en: reportEn, pl: reportPl },
   { en: reportingAidsEn, pl: reportingAidsPl },
   { en: sharingEn, pl: sharingPl },

@@ -6,6 +6,7 @@ import { chatScreens } from '../screens/chat/screens.ts';
 import { doctorScreens } from '../screens/doctors/screens.ts';
 import { patientScreens } from '../screens/patients/screens.ts';
 import { profileScreens } from '../screens/profile/screens.ts';
+import { receptionScreens } from '../screens/reception/screens.ts';
 import { reportScreens } from '../screens/report/screens.ts';
 import { sharingScreens } from '../screens/sharing/screens.ts';
 import { tenantScreens } from '../screens/tenants/screens.ts';
@@ -25,6 +26,7 @@ const screens: ScreenDefinition[] = [
   ...doctorScreens,
   ...patientScreens,
   ...profileScreens,
+  ...receptionScreens,
   ...reportScreens,
   ...sharingScreens,
   ...tenantScreens,

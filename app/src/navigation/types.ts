@@ -52,6 +52,12 @@ export type StackParamList = {
   Upload: { caseId?: string; patientId?: string } | undefined;
   UploadQueue: { caseId?: string } | undefined;
 
+  // Scanners
+  Reception: undefined;
+  LocationReception: { locationId: string };
+  StudyReviews: undefined;
+  StudyReview: { studyReviewId: string };
+
   // Patients and visits
   Patient: { patientId: string };
   PatientForm: { patientId?: string; locationId?: string } | undefined;

@@ -46,7 +46,7 @@ interface PatientFieldProps extends PatientOptionsProps, Partial<FieldProps> {
   disabled?: boolean;
 }
 
-function PatientOptions({
+export function PatientOptions({
   locationId,
   onChange,
 }: PatientOptionsProps): ReactNode {

@@ -24,8 +24,8 @@ const NAME_INPUT_PROPS = {
   autoCorrect: false,
 } as const;
 
-/** Name, birth date, sex, MRN and the centre's own ID. The caller sets the form's `locationId`. */
-export function PatientIdentityFields(props: DuplicateWarningProps): ReactNode {
+/** Name, birth date and sex, with a warning if such a patient exists. */
+export function DemographicFields(props: DuplicateWarningProps): ReactNode {
   const { t } = useTranslation();
   const { control } = props.form;
   return (
@@ -57,6 +57,17 @@ export function PatientIdentityFields(props: DuplicateWarningProps): ReactNode {
         label={t('patientFields.sex')}
         options={SEXES.map((value) => ({ value, label: t(`sex.${value}`) }))}
       />
+    </Column>
+  );
+}
+
+/** The demographics, MRN and the centre's own ID. The caller sets the form's `locationId`. */
+export function PatientIdentityFields(props: DuplicateWarningProps): ReactNode {
+  const { t } = useTranslation();
+  const { control } = props.form;
+  return (
+    <Column gap="lg">
+      <DemographicFields {...props} />
       <FieldPair>
         <MrnField form={props.form} />
         <FormTextField

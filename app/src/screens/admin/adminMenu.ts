@@ -3,6 +3,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import Building from 'lucide-react-native/icons/building';
 import FileText from 'lucide-react-native/icons/file-text';
 import Link from 'lucide-react-native/icons/link';
+import ScanLine from 'lucide-react-native/icons/scan-line';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
@@ -35,6 +36,12 @@ export const ADMIN_MENU = [
     icon: Building,
     title: 'admin.locations.title',
     description: 'admin.locations.description',
+  },
+  {
+    screen: 'Reception',
+    icon: ScanLine,
+    title: 'reception.title',
+    description: 'reception.description',
   },
   {
     screen: 'Templates',

@@ -6,6 +6,7 @@ import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { useDashboardQuery } from '../../services/worklistService.ts';
 import { useMember, usePermission } from '../../store/memberContext.ts';
 import { TodayAppointments } from '../appointments/TodayAppointments.tsx';
+import { ReviewNotice } from '../reception/review/ReviewNotice.tsx';
 import { HeaderSearchButton } from '../search/HeaderSearchButton.tsx';
 import { OwnInvitations } from '../tenants/OwnInvitations.tsx';
 import { SetupChecklist } from '../tenants/SetupChecklist.tsx';
@@ -28,6 +29,7 @@ export function DashboardScreen(): ReactNode {
       subtitle={tenantName}
       actions={<HeaderSearchButton />}
       primaryAction={uploadAction}>
+      <ReviewNotice />
       <OwnInvitations />
       <SetupChecklist />
       {canManage && (

@@ -3,11 +3,13 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/Layout.tsx';
+import { MeasuredRow } from '../../components/lists/MeasuredRow.tsx';
 import { PagedList } from '../../components/lists/PagedList.tsx';
 import { StableRowsArea } from '../../components/lists/StableRowsArea.tsx';
 import { useStableRows } from '../../components/lists/useStableRows.ts';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
+import { spacing } from '../../constants/tokens.ts';
 import { useWorklistQuery } from '../../services/worklistService.ts';
 import {
   replaceWorklistFilter,
@@ -15,6 +17,7 @@ import {
 } from '../../store/worklistFilterStore.ts';
 import { useDebouncedValue } from '../../utils/useDebouncedValue.ts';
 import { useIsWorkspace } from '../../utils/useLayout.ts';
+import { ReviewNotice } from '../reception/review/ReviewNotice.tsx';
 import { useCaseActions } from './actions/useCaseActions.tsx';
 import { CasePane } from './CasePane.tsx';
 import { CaseRow } from './CaseRow.tsx';
@@ -82,6 +85,11 @@ export function WorklistScreen(): ReactNode {
             label={t('worklist.cases')}
             query={{ ...worklistQuery, data: stableRows.rows }}
             table={table}
+            header={
+              <MeasuredRow>
+                <ReviewNotice style={{ marginBottom: spacing.sm }} />
+              </MeasuredRow>
+            }
             renderRow={(item) => (
               <CaseRow
                 caseSummary={item}

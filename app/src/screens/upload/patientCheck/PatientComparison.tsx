@@ -1,6 +1,4 @@
 import type { DicomPatient } from '@sagitta/core/dicom/header.ts';
-import { formatPersonName } from '@sagitta/core/dicom/personNames.ts';
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import {
   DEMOGRAPHIC_FIELDS,
   type DemographicField,
@@ -14,7 +12,10 @@ import { Text } from '../../../components/Text.tsx';
 import { useTheme } from '../../../constants/theme.ts';
 import { radii, spacing } from '../../../constants/tokens.ts';
 import { joinLabels } from '../../../utils/caseLabels.ts';
-import { formatCalendarDate } from '../../../utils/dateFormats.ts';
+import {
+  formatFileDemographics,
+  formatRecordDemographics,
+} from './demographicLabels.ts';
 
 interface PatientComparisonProps {
   filePatient: DicomPatient;
@@ -30,17 +31,10 @@ export function PatientComparison({
 }: PatientComparisonProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
-  const values: Record<DemographicField, (string | null)[]> = {
-    name: [formatPersonName(filePatient.name), formatPatientName(record)],
-    birthDate: [filePatient, record].map(
-      ({ birthDate }) => birthDate && formatCalendarDate(birthDate),
-    ),
-    sex: [filePatient, record].map(({ sex }) => sex && t(`sex.${sex}`)),
-    externalId: [
-      filePatient.externalId,
-      record.externalIds.join(', ') || record.mrn,
-    ],
-  };
+  const columns = [
+    formatFileDemographics(filePatient),
+    formatRecordDemographics(record),
+  ];
   const headings = [
     t('upload.mismatch.inFiles'),
     t('upload.mismatch.inRecord'),
@@ -64,9 +58,7 @@ export function PatientComparison({
           t(`patientFields.${field}`),
           isMismatched && t('upload.mismatch.different'),
         );
-        const texts = values[field].map(
-          (value) => value || t('upload.mismatch.notStated'),
-        );
+        const texts = columns.map((values) => values[field]);
         return (
           <Column
             key={field}

@@ -1,0 +1,51 @@
+import type { DicomPatient } from '@sagitta/core/dicom/header.ts';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.tsx';
+import { Checkbox } from '../../../components/Checkbox.tsx';
+import { Dialog } from '../../../components/Dialog.tsx';
+import { PatientComparison } from '../../upload/patientCheck/PatientComparison.tsx';
+import type { Candidate } from './useCandidates.ts';
+
+interface MatchDialogProps {
+  filePatient: DicomPatient;
+  candidate: Candidate;
+  isBusy: boolean;
+  onConfirm: () => void;
+  onDismiss: () => void;
+}
+
+export function MatchDialog({
+  filePatient,
+  candidate: { patient, mismatchedFields, order },
+  isBusy,
+  onConfirm,
+  onDismiss,
+}: MatchDialogProps): ReactNode {
+  const { t } = useTranslation();
+  const [isAttested, setIsAttested] = useState(false);
+  return (
+    <Dialog
+      title={t('upload.mismatch.title')}
+      maxWidth={480}
+      onDismiss={onDismiss}>
+      <PatientComparison
+        filePatient={filePatient}
+        record={patient}
+        mismatchedFields={mismatchedFields}
+      />
+      <Checkbox
+        label={t('upload.mismatch.attestation')}
+        caption={t('upload.mismatch.audited')}
+        value={isAttested}
+        onChange={setIsAttested}
+      />
+      <Button
+        label={t(order ? 'studyReview.addToOrder' : 'studyReview.createCase')}
+        disabled={!isAttested}
+        isBusy={isBusy}
+        onPress={onConfirm}
+      />
+    </Dialog>
+  );
+}
