@@ -33,6 +33,11 @@ const modelServerUrlSchema = secureUrlSchema
   .regex(/^[^@?#]+$/, 'expected a URL without credentials or a query')
   .optional();
 
+const encryptionKeySchema = z
+  .base64()
+  .transform((text) => Buffer.from(text, 'base64'))
+  .refine((key) => key.length === 32, 'expected 32 bytes in base64');
+
 const configSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -83,11 +88,9 @@ const configSchema = z.object({
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
   S3_ADDRESSING_STYLE: z.enum(['path', 'virtual']).default('path'),
-  S3_TIMEOUT_SECONDS: z.coerce.number().positive().default(20),
-  STORAGE_ENCRYPTION_KEY: z
-    .base64()
-    .transform((text) => Buffer.from(text, 'base64'))
-    .refine((key) => key.length === 32, 'expected 32 bytes in base64'),
+  S3_TIMEOUT_SECONDS: z.coerce.number().positive().default(10),
+  STORAGE_ENCRYPTION_KEY: encryptionKeySchema,
+  STORAGE_PREVIOUS_ENCRYPTION_KEY: encryptionKeySchema.optional(),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().regex(/\S@\S/, 'expected an e-mail address'),
   SIGNUP_ALLOWLIST: listSchema,

@@ -15,8 +15,8 @@ import { startScheduler } from './infrastructure/jobs/scheduler.ts';
 import { startJobWorker } from './infrastructure/jobs/startJobWorker.ts';
 import { PdfRenderer } from './infrastructure/pdf/PdfRenderer.ts';
 import { startRealtimeServer } from './infrastructure/realtime/startRealtimeServer.ts';
-import { EncryptedStore } from './infrastructure/storage/EncryptedStore.ts';
-import { createTenantKeyLoader } from './infrastructure/storage/tenantKeys.ts';
+import { openEncryptedStore } from './infrastructure/storage/openEncryptedStore.ts';
+import { startCleanup } from './maintenance/startCleanup.ts';
 import type { Adapters, Services } from './services.ts';
 import { HealthMonitor } from './system/HealthMonitor.ts';
 import { Metrics } from './system/Metrics.ts';
@@ -53,12 +53,8 @@ export async function createServer(
     config.DATABASE_POOL_SIZE,
   );
   resources.defer(() => database.close());
-  // Its own connection, so that a key can be loaded from inside a transaction.
-  const keyDatabase = new Database(config.DATABASE_URL, clock, logger, 1);
-  resources.defer(() => keyDatabase.close());
-  const encryptedStore = new EncryptedStore(
-    adapters.blobStore,
-    createTenantKeyLoader(keyDatabase, config.STORAGE_ENCRYPTION_KEY),
+  const encryptedStore = resources.use(
+    await openEncryptedStore(config, adapters),
   );
   const monitorPool = createPool(config.DATABASE_URL, logger, {
     maxConnections: 1,
@@ -100,6 +96,7 @@ export async function createServer(
     const checks = domainModules.flatMap((module) => module.checks ?? []);
     workSources.push(await startJobWorker(services, jobs));
     workSources.push(startScheduler(services, checks));
+    workSources.push(startCleanup(services));
   }
   let apiServer: ApiServer | undefined;
   if (config.PROCESS_ROLE !== 'worker') {

@@ -33,6 +33,7 @@ import {
 
 /** How long a challenge's code can be resent. */
 const RESEND_WINDOW_MS = 60 * 60_000;
+export const CHALLENGE_LIFETIME_MS = RESEND_WINDOW_MS + CODE_LIFETIME_MS;
 
 /** The origin of a request that has no session. */
 export interface Requester {
@@ -117,8 +118,6 @@ export async function issueChallenge(
     requester,
   );
   const now = services.clock.now().toISOString();
-  const cutoff = addMilliseconds(now, -RESEND_WINDOW_MS - CODE_LIFETIME_MS);
-  await db.deleteFrom('challenges').where('createdAt', '<', cutoff).execute();
   await db
     .insertInto('challenges')
     .values({

@@ -15,22 +15,15 @@ import type { Device } from './describeDevice.ts';
 import { publishAccountUpdate } from './users.ts';
 
 /** Such a session is kept and listed after its expiry, so that the user can revoke its push. */
-const hasPushSubscription = sql<boolean>`EXISTS (SELECT FROM push_subscriptions WHERE session_id = sessions.id)`;
+export const hasPushSubscription = sql<boolean>`EXISTS (SELECT FROM push_subscriptions WHERE session_id = sessions.id)`;
 
-/** Returns the bearer token of the new session. Also deletes the user's expired sessions. */
+/** Returns the bearer token of the new session. */
 export async function createSession(
   { db, userId, now }: Pick<AccountContext, 'db' | 'userId' | 'now'>,
   device?: Device,
 ): Promise<string> {
   const token = generateToken();
   await db
-    .with('expired', (query) =>
-      query
-        .deleteFrom('sessions')
-        .where('userId', '=', userId)
-        .where('expiresAt', '<=', now)
-        .where((eb) => eb.not(hasPushSubscription)),
-    )
     .insertInto('sessions')
     .values({
       userId,

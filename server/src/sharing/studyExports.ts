@@ -23,11 +23,6 @@ export async function createStudyExport(
 ): Promise<{ token: string }> {
   const { db, tenantId, userId, now } = context;
   await lockCase(context, caseId);
-  await db
-    .deleteFrom('studyExports')
-    .where((eb) => eb.and({ tenantId, userId }))
-    .where('expiresAt', '<=', now)
-    .execute();
   const token = generateToken();
   await db
     .insertInto('studyExports')

@@ -10,6 +10,7 @@ import {
   type TenantContext,
 } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
+import type { MasterKeys } from '../infrastructure/storage/MasterKey.ts';
 import { createTenantKey } from '../infrastructure/storage/tenantKeys.ts';
 import { createDefaultTemplates } from '../reports/templates/createDefaultTemplates.ts';
 import { listLocations, updateLocation } from './locations.ts';
@@ -22,7 +23,7 @@ import { updateMembership } from './updateMembership.ts';
 export async function createTenant(
   accountContext: AccountContext,
   { id: tenantId = randomUUID(), ...fields }: NewTenant,
-  masterKey: Buffer,
+  masterKeys: MasterKeys,
 ): Promise<Tenant> {
   const { db, now, userId } = accountContext;
   const { name, location, canSignReports } = fields;
@@ -37,7 +38,7 @@ export async function createTenant(
       .executeTakeFirst();
     if (!tenant) return applyRetry(context, fields);
 
-    await createTenantKey(context, masterKey);
+    await createTenantKey(context, masterKeys);
     await createDefaultTemplates(context);
     await db
       .insertInto('locations')

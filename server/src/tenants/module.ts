@@ -6,6 +6,7 @@ import {
   implementRoute,
   implementTenantRoute,
 } from '../infrastructure/http/implementRoute.ts';
+import { listMasterKeys } from '../infrastructure/storage/MasterKey.ts';
 import type { DomainModule } from '../services.ts';
 import { createTenant } from './createTenant.ts';
 import {
@@ -30,7 +31,7 @@ export const tenantModule: DomainModule = {
     implementAccountRoute(
       tenantRoutes.createTenant,
       (context, { services, body }) =>
-        createTenant(context, body, services.config.STORAGE_ENCRYPTION_KEY),
+        createTenant(context, body, listMasterKeys(services.config)),
     ),
     implementTenantRoute(tenantRoutes.getTenant, getTenant),
     implementTenantRoute(tenantRoutes.updateTenant, (context, { body }) =>

@@ -35,6 +35,17 @@ const RULES = [
       CREATE POLICY member_read ON faulty USING (tenant_id = get_current_tenant_id())`,
   },
   {
+    rule: 'no policy hides a row from the owner, who makes backups and deletes orphaned files',
+    query: `SELECT relname FROM relations t
+      WHERE relforcerowsecurity AND (
+        NOT EXISTS (SELECT FROM pg_policy WHERE polrelid = t.oid AND polname = 'owner_access')
+        OR EXISTS (SELECT FROM pg_policy
+          WHERE polrelid = t.oid AND NOT polpermissive AND polcmd IN ('r', '*')))`,
+    violation: `CREATE TABLE faulty (tenant_id uuid);
+      CALL enable_tenant_isolation('faulty');
+      CREATE POLICY own_read ON faulty AS RESTRICTIVE TO sagitta_member USING (false)`,
+  },
+  {
     rule: 'every foreign key to tenant data includes tenant_id',
     query: `SELECT child.relname FROM pg_constraint
       JOIN relations child ON child.oid = conrelid

@@ -13,8 +13,10 @@ let store;
 
 beforeEach(async () => {
   directory = await mkdtemp(path.join(tmpdir(), 'sagitta-store-'));
-  store = new EncryptedStore(new DiskBlobStore(directory), async (tenantId) =>
-    Buffer.alloc(32, tenantId),
+  store = new EncryptedStore(
+    new DiskBlobStore(directory),
+    async (tenantId) => Buffer.alloc(32, tenantId),
+    async () => 'objects',
   );
   return () => rm(directory, { recursive: true });
 });

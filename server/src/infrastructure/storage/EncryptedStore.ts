@@ -16,13 +16,16 @@ const FORMAT_VERSION = 1;
 export class EncryptedStore {
   readonly #blobStore: BlobStore;
   readonly #loadTenantKey: (tenantId: string) => Promise<Buffer>;
+  readonly #allocateDirectory: () => Promise<string>;
 
   constructor(
     blobStore: BlobStore,
     loadTenantKey: (tenantId: string) => Promise<Buffer>,
+    allocateDirectory: () => Promise<string>,
   ) {
     this.#blobStore = blobStore;
     this.#loadTenantKey = loadTenantKey;
+    this.#allocateDirectory = allocateDirectory;
   }
 
   /** Resolves once the object is durable. */
@@ -31,7 +34,7 @@ export class EncryptedStore {
     source: ByteSource,
   ): Promise<StoredObject> {
     const name = randomBytes(16).toString('hex');
-    const objectKey = `${name.slice(0, 2)}/${name}.v${FORMAT_VERSION}`;
+    const objectKey = `${await this.#allocateDirectory()}/${name}.v${FORMAT_VERSION}`;
     const key = await this.#deriveKey(tenantId, objectKey);
     let byteCount = 0;
     async function* countBytes(): AsyncGenerator<Uint8Array> {

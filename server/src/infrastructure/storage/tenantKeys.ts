@@ -1,47 +1,58 @@
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
+import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { StartupError } from '../../config.ts';
 import type { TenantContext } from '../database/contexts.ts';
-import type { Database } from '../database/Database.ts';
+import type { QueryBuilder } from '../database/createPool.ts';
+import type { MasterKeys } from './MasterKey.ts';
 
-// AES Key Wrap with its default initial value (RFC 3394, 2.2.3.1).
-const WRAP_ALGORITHM = 'id-aes256-wrap';
-const WRAP_INITIAL_VALUE = Buffer.alloc(8, 0xa6);
+export class EncryptionKeyMismatchError extends StartupError {
+  constructor(subject = 'this database') {
+    super(
+      `STORAGE_ENCRYPTION_KEY is not the key of ${subject}. Set the original key; to replace it, follow the rotation steps in docs/storage.md.`,
+    );
+  }
+}
 
+/** Uses the master key that the database names, which every running process has. */
 export async function createTenantKey(
   { db, tenantId }: TenantContext,
-  masterKey: Buffer,
+  masterKeys: MasterKeys,
 ): Promise<void> {
-  const cipher = createCipheriv(WRAP_ALGORITHM, masterKey, WRAP_INITIAL_VALUE);
-  const wrappedKey = Buffer.concat([
-    cipher.update(randomBytes(32)),
-    cipher.final(),
-  ]);
+  const { fingerprint } = await db
+    .selectNoFrom(sql<string>`lock_master_key_fingerprint()`.as('fingerprint'))
+    .executeTakeFirstOrThrow();
+  const masterKey = masterKeys.find((key) => key.fingerprint === fingerprint);
+  if (!masterKey) throw new EncryptionKeyMismatchError();
+  const wrappedKey = masterKey.wrapKey(randomBytes(32));
   await db.insertInto('tenantKeys').values({ tenantId, wrappedKey }).execute();
+}
+
+export function unwrapTenantKey(
+  masterKeys: MasterKeys,
+  { tenantId, wrappedKey }: { tenantId: string; wrappedKey: Buffer },
+): Buffer {
+  const tenantKey = masterKeys
+    .map((key) => key.unwrapKey(wrappedKey))
+    .find(Boolean);
+  if (!tenantKey) throw new EncryptionKeyMismatchError(`tenant ${tenantId}`);
+  return tenantKey;
 }
 
 /** A tenant's key never changes, so each process caches it. */
 export function createTenantKeyLoader(
-  database: Database,
-  masterKey: Buffer,
+  ownerDb: QueryBuilder,
+  masterKeys: MasterKeys,
 ): (tenantId: string) => Promise<Buffer> {
   const cache = new LRUCache<string, Buffer>({
     max: 10_000,
     async fetchMethod(tenantId) {
-      const { wrappedKey } = await database.runInSystemTransaction(
-        tenantId,
-        ({ db }) =>
-          db
-            .selectFrom('tenantKeys')
-            .select('wrappedKey')
-            .where('tenantId', '=', tenantId)
-            .executeTakeFirstOrThrow(),
-      );
-      const decipher = createDecipheriv(
-        WRAP_ALGORITHM,
-        masterKey,
-        WRAP_INITIAL_VALUE,
-      );
-      return Buffer.concat([decipher.update(wrappedKey), decipher.final()]);
+      const row = await ownerDb
+        .selectFrom('tenantKeys')
+        .selectAll()
+        .where('tenantId', '=', tenantId)
+        .executeTakeFirstOrThrow();
+      return unwrapTenantKey(masterKeys, row);
     },
   });
   return (tenantId) => cache.forceFetch(tenantId);

@@ -1,0 +1,23 @@
+import { StartupError } from '../config.ts';
+import { listMasterKeys } from '../infrastructure/storage/MasterKey.ts';
+import { rotateMasterKey } from '../infrastructure/storage/masterKeyRegistry.ts';
+import type { Command } from './Command.ts';
+
+export const rotateKeyCommand: Command = {
+  options: {},
+  async run({ config, ownerDb }, _options, printLine) {
+    const masterKeys = listMasterKeys(config);
+    const [newKey, previousKey = newKey] = masterKeys;
+    if (newKey.fingerprint === previousKey.fingerprint) {
+      throw new StartupError(
+        'Set STORAGE_ENCRYPTION_KEY to a new key, and STORAGE_PREVIOUS_ENCRYPTION_KEY to the one that it replaces.',
+      );
+    }
+    const tenantCount = await rotateMasterKey(ownerDb, masterKeys);
+    printLine(`Tenant keys wrapped by the new key: ${tenantCount}`);
+    printLine(
+      'Remove STORAGE_PREVIOUS_ENCRYPTION_KEY from the settings. Keep its value for as long as you keep older database backups.',
+    );
+    return 0;
+  },
+};

@@ -1,0 +1,33 @@
+import type { Config } from '../../config.ts';
+import type { Adapters } from '../../services.ts';
+import { createPool, createQueryBuilder } from '../database/createPool.ts';
+import { requireOwnerAccess } from '../database/requireOwnerAccess.ts';
+import { EncryptedStore } from './EncryptedStore.ts';
+import { listMasterKeys } from './MasterKey.ts';
+import { registerMasterKeys } from './masterKeyRegistry.ts';
+import { createDirectoryAllocator } from './objectDirectories.ts';
+import { createTenantKeyLoader } from './tenantKeys.ts';
+
+/** Throws a StartupError unless the settings hold the database's master key. */
+export async function openEncryptedStore(
+  config: Config,
+  { blobStore, logger }: Pick<Adapters, 'blobStore' | 'logger'>,
+): Promise<EncryptedStore & AsyncDisposable> {
+  await using resources = new AsyncDisposableStack();
+  // Its own connection, so that the store can be used from inside a transaction.
+  const pool = createPool(config.DATABASE_URL, logger, { maxConnections: 1 });
+  resources.defer(() => pool.end());
+  const ownerDb = createQueryBuilder(pool);
+  await requireOwnerAccess(ownerDb);
+  const masterKeys = listMasterKeys(config);
+  resources.use(await registerMasterKeys(ownerDb, masterKeys, logger));
+  const store = new EncryptedStore(
+    blobStore,
+    createTenantKeyLoader(ownerDb, masterKeys),
+    createDirectoryAllocator(ownerDb),
+  );
+  const ownedResources = resources.move();
+  return Object.assign(store, {
+    [Symbol.asyncDispose]: () => ownedResources.disposeAsync(),
+  });
+}

@@ -1,0 +1,52 @@
+import { setTimeout } from 'node:timers/promises';
+import {
+  createPool,
+  createQueryBuilder,
+} from '../infrastructure/database/createPool.ts';
+import type { Services } from '../services.ts';
+import { deleteExpiredRecords } from './deleteExpiredRecords.ts';
+import { deleteOrphanedObjects } from './deleteOrphanedObjects.ts';
+
+const CLEANUP_INTERVAL_MS = 60 * 60_000;
+
+async function runCleanup(
+  services: Services,
+  signal: AbortSignal,
+): Promise<void> {
+  const { config, logger } = services;
+  const pool = createPool(config.DATABASE_URL, logger, { maxConnections: 1 });
+  const maintenanceServices = {
+    ...services,
+    ownerDb: createQueryBuilder(pool),
+  };
+  try {
+    await deleteExpiredRecords(maintenanceServices);
+    const orphans = await deleteOrphanedObjects(maintenanceServices, {
+      signal,
+    });
+    logger.info({ orphans }, 'clean-up finished');
+  } catch (error) {
+    logger.error({ error }, 'clean-up failed');
+  } finally {
+    await pool.end();
+  }
+}
+
+/** Runs now and then hourly. Each step is idempotent, so processes don't coordinate. */
+export function startCleanup(services: Services): AsyncDisposable {
+  const abortController = new AbortController();
+  const { signal } = abortController;
+  async function runUntilAborted(): Promise<void> {
+    while (!signal.aborted) {
+      await runCleanup(services, signal);
+      await setTimeout(CLEANUP_INTERVAL_MS, null, { signal }).catch(() => null);
+    }
+  }
+  const stopped = runUntilAborted();
+  return {
+    async [Symbol.asyncDispose]() {
+      abortController.abort();
+      await stopped;
+    },
+  };
+}

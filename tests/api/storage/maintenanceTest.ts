@@ -1,0 +1,29 @@
+import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
+import { addTestAttachment } from '../../../dev/fixtures/attachments.ts';
+import { uploadFiles, uploadTestStudy } from '../../../dev/fixtures/studies.ts';
+import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
+
+export async function runCommand(server, command, options = {}) {
+  const lines = [];
+  const exitCode = await command.run(
+    { ...server.services, ownerDb: server.ownerDb },
+    options,
+    (line) => lines.push(line),
+  );
+  return { exitCode, lines };
+}
+
+/** Stores three originals, and one object of every other kind. Returns their case. */
+export async function storeEveryObjectKind(server, tenant) {
+  const { files, studyInstanceUid } = buildTestStudy({ series: [{}] });
+  const study = await uploadTestStudy(tenant, files);
+  const otherPatientStudy = buildTestStudy({
+    studyInstanceUid,
+    patient: { lastName: 'Other', birthDate: '1990-01-01' },
+    series: [{ sliceCount: 1 }],
+  });
+  await uploadFiles(tenant.staff.api, study.id, otherPatientStudy.files);
+  await addTestAttachment(tenant.staff.api, study.id);
+  await waitForJobs(server);
+  return study;
+}
