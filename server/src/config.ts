@@ -94,6 +94,7 @@ const configSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().regex(/\S@\S/, 'expected an e-mail address'),
   SIGNUP_ALLOWLIST: listSchema,
+  STOW_INACTIVITY_SECONDS: z.coerce.number().int().min(1).max(3600).default(60),
   TRANSCRIBER_URL: modelServerUrlSchema,
   TRANSCRIBER_MODEL: z.string().optional(),
   TRANSCRIBER_API_KEY: z.string().optional(),

@@ -65,6 +65,7 @@ export async function createServer(
     config,
     database,
     encryptedStore,
+    startedAt: clock.now().toISOString(),
     pdfRenderer: resources.use(new PdfRenderer()),
     transcoder: resources.use(new Transcoder()),
     health: new HealthMonitor(monitorPool, adapters.blobStore, logger),

@@ -18,6 +18,7 @@ import { messageModule } from './messages/module.ts';
 import { notificationModule } from './notifications/module.ts';
 import { patientModule } from './patients/module.ts';
 import { pushModule } from './push/module.ts';
+import { receptionModule } from './reception/module.ts';
 import { reportModule } from './reports/module.ts';
 import { reportPdfModule } from './reports/pdf/module.ts';
 import { searchModule } from './search/module.ts';
@@ -50,6 +51,7 @@ export const domainModules: DomainModule[] = [
   notificationModule,
   patientModule,
   pushModule,
+  receptionModule,
   reportModule,
   reportPdfModule,
   searchModule,

@@ -39,6 +39,8 @@ export interface Services extends Adapters {
   encryptedStore: EncryptedStore;
   pdfRenderer: PdfRenderer;
   transcoder: Transcoder;
+  /** When this process started, by `clock`. */
+  startedAt: string;
   health: HealthMonitor;
   metrics: Metrics;
   requestLimiter: RequestLimiter;

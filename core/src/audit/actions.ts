@@ -76,6 +76,15 @@ export const AUDIT_ACTIONS = [
   'attachment_added',
   'attachment_removed',
 
+  // Receiving from scanners
+  'api_key_created',
+  'api_key_revoked',
+  'receiver_updated',
+  'study_received',
+  'study_review_opened',
+  'study_review_resolved',
+  'study_review_discarded',
+
   // Critical results
   'critical_result_flagged',
   'findings_changed_flagged',

@@ -26,6 +26,7 @@ export interface DicomHeader {
   sopClassUid: string;
   sopInstanceUid: string;
   patient: DicomPatient;
+  patientIdIssuer: string;
   studyInstanceUid: string;
   studyDate: string | null;
   studyTime: string | null;
@@ -55,15 +56,29 @@ function parseTime(text: string): string | null {
   return hours ? `${hours}:${minutes}:${seconds}` : null;
 }
 
+/** Where a scanner copies the order from its modality worklist. */
+function findRequestItem(dataSet: DataSet): DataSet | undefined {
+  try {
+    return dataSet.getItems('RequestAttributesSequence')[0];
+  } catch (error) {
+    // The images are readable without it.
+    if (error instanceof DicomError) return undefined;
+    throw error;
+  }
+}
+
 export function buildDicomHeader(
   meta: FileMeta,
   dataSet: DataSet,
 ): DicomHeader {
-  const getText = (keyword: Keyword, vr?: 'PN'): string =>
-    dataSet
+  const getText = (keyword: Keyword, vr?: 'PN', source = dataSet): string =>
+    source
       .getText(keyword, vr)
       .slice(0, MAX_VALUE_LENGTH)
       .replace(/[\ud800-\udbff]$/, '');
+  const request = findRequestItem(dataSet);
+  const getRequestText = (keyword: Keyword): string =>
+    getText(keyword) || getText(keyword, undefined, request);
   const sopInstanceUid = getText('SOPInstanceUID') || meta.sopInstanceUid;
   const studyInstanceUid = getText('StudyInstanceUID');
   if (!sopInstanceUid || !studyInstanceUid) {
@@ -84,6 +99,7 @@ export function buildDicomHeader(
       birthDate: parseDate(getText('PatientBirthDate')),
       sex: SEXES.find((sex) => sex === sexCode) ?? null,
     },
+    patientIdIssuer: getText('IssuerOfPatientID'),
     studyInstanceUid,
     studyDate: parseDate(getText('StudyDate')),
     studyTime: parseTime(getText('StudyTime')),
@@ -92,8 +108,9 @@ export function buildDicomHeader(
     referrerName: getText('ReferringPhysicianName', 'PN'),
     history:
       dataSet.getText('AdditionalPatientHistory', 'LT') ||
-      getText('ReasonForTheRequestedProcedure'),
-    requestedPriority: getText('RequestedProcedurePriority'),
+      getRequestText('ReasonForTheRequestedProcedure') ||
+      getText('ReasonForStudy'),
+    requestedPriority: getRequestText('RequestedProcedurePriority'),
     seriesInstanceUid: getText('SeriesInstanceUID') || sopInstanceUid,
     // VR IS is a signed 32-bit integer.
     seriesNumber:

@@ -15,6 +15,7 @@ interface AlertTexts {
   waitingTitles: Record<Priority, string>;
   body: string;
   statBody: string;
+  bodyWithoutCase: string;
 }
 
 const TEXTS: Record<Language, AlertTexts> = {
@@ -36,6 +37,10 @@ const TEXTS: Record<Language, AlertTexts> = {
       stat_awaiting_images: 'STAT case has no images yet',
       stat_upload_stalled: 'STAT upload stalled',
       stat_not_started: 'STAT case not started',
+      study_needs_review: 'Received study needs review',
+      study_incomplete: 'Received study isn’t ready to read',
+      stat_needs_review: 'STAT study still needs review',
+      gateway_offline: 'Gateway offline',
     },
     waitingTitles: {
       stat: 'STAT case waiting',
@@ -44,6 +49,7 @@ const TEXTS: Record<Language, AlertTexts> = {
     },
     body: 'Open Sagitta to see the case.',
     statBody: 'Open Sagitta to see the STAT case.',
+    bodyWithoutCase: 'Open Sagitta to see the details.',
   },
   pl: {
     titles: {
@@ -63,6 +69,10 @@ const TEXTS: Record<Language, AlertTexts> = {
       stat_awaiting_images: 'Badanie CITO wciąż bez obrazów',
       stat_upload_stalled: 'Przesyłanie CITO zatrzymane',
       stat_not_started: 'Nierozpoczęte badanie CITO',
+      study_needs_review: 'Odebrane badanie wymaga weryfikacji',
+      study_incomplete: 'Odebrane badanie nie jest gotowe do opisu',
+      stat_needs_review: 'Badanie CITO wciąż czeka na weryfikację',
+      gateway_offline: 'Brak połączenia z bramką',
     },
     waitingTitles: {
       stat: 'Czeka badanie CITO',
@@ -71,6 +81,7 @@ const TEXTS: Record<Language, AlertTexts> = {
     },
     body: 'Otwórz aplikację Sagitta, aby zobaczyć badanie.',
     statBody: 'Otwórz aplikację Sagitta, aby zobaczyć badanie CITO.',
+    bodyWithoutCase: 'Otwórz aplikację Sagitta, aby zobaczyć szczegóły.',
   },
 };
 
@@ -96,9 +107,11 @@ export function buildAlertMessage(
   alert: AlertSubject & AlertTarget,
   language: Language,
 ): AlertMessage {
+  const texts = TEXTS[language];
+  const caseBody = alert.priority === 'stat' ? texts.statBody : texts.body;
   return {
     title: getAlertTitle(alert, language),
-    body: TEXTS[language][alert.priority === 'stat' ? 'statBody' : 'body'],
+    body: alert.caseId ? caseBody : texts.bodyWithoutCase,
     isAlarm: isAlarm(alert),
     target: alertTargetSchema.parse(alert),
     path: buildAlertPath(alert),

@@ -8,6 +8,8 @@ export const ADMIN_ALERT_KINDS = [
   'stat_upload_stalled',
   'stat_not_started',
   'critical_escalated',
+  'stat_needs_review',
+  'gateway_offline',
 ] as const;
 export type AdminAlertKind = (typeof ADMIN_ALERT_KINDS)[number];
 
@@ -24,6 +26,8 @@ export const NOTIFICATION_KINDS = [
   'case_shared',
   'critical_result',
   'findings_changed',
+  'study_needs_review',
+  'study_incomplete',
   ...ADMIN_ALERT_KINDS,
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
@@ -34,12 +38,19 @@ const CRITICAL_KINDS: NotificationKind[] = [
   'critical_escalated',
 ];
 
+/** A study waits without a case. Its resolution marks these as read. */
+const REVIEW_KINDS: NotificationKind[] = [
+  'study_needs_review',
+  'stat_needs_review',
+];
+
 /** The kinds that say that a case waits, each with the statuses in which it does. */
 export const WAITING_STATUSES = {
   new: ['assigned'],
   urgent: ['uploading', 'unassigned', 'assigned'],
   pending: ['assigned', 'in_progress'],
   overdue: ['unassigned', 'assigned', 'in_progress', 'preliminary'],
+  study_incomplete: ['uploading'],
   stat_awaiting_images: ['uploading'],
   stat_upload_stalled: ['uploading'],
   stat_not_started: ['unassigned', 'assigned'],
@@ -59,13 +70,14 @@ export interface AlertSubject {
 export function isAlarm({ kind, priority }: AlertSubject): boolean {
   return (
     CRITICAL_KINDS.includes(kind) ||
-    (priority === 'stat' && isWaitingKind(kind))
+    (priority === 'stat' &&
+      (isWaitingKind(kind) || REVIEW_KINDS.includes(kind)))
   );
 }
 
 /** False once the case has moved on, such as a STAT case that a colleague has started. */
 export function isActiveAlarm(
-  alert: AlertSubject & { caseStatus: CaseStatus },
+  alert: AlertSubject & { caseStatus: CaseStatus | null },
 ): boolean {
   const { kind, caseStatus } = alert;
   return (

@@ -3,22 +3,32 @@ import { idSchema, timestampSchema } from '../api/fields.ts';
 import { caseSummarySchema } from '../cases/schemas.ts';
 import { NOTIFICATION_KINDS } from './kinds.ts';
 
-export const notificationSchema = caseSummarySchema
-  .pick({ patient: true, modality: true, bodyPart: true, priority: true })
-  .extend({
-    id: idSchema,
-    kind: z.enum(NOTIFICATION_KINDS),
-    caseId: idSchema,
-    read: z.boolean(),
-    createdAt: timestampSchema,
-  });
+/** It concerns a case, a study that needs review or, with neither id, a location's gateway. */
+export const notificationSchema = z.object({
+  id: idSchema,
+  kind: z.enum(NOTIFICATION_KINDS),
+  caseId: idSchema.nullable(),
+  studyReviewId: idSchema.nullable(),
+  priority: caseSummarySchema.shape.priority,
+  /** These three are null without a case. */
+  patient: caseSummarySchema.shape.patient.nullable(),
+  modality: caseSummarySchema.shape.modality.nullable(),
+  bodyPart: z.string().nullable(),
+  /** Null for a case. */
+  locationName: z.string().nullable(),
+  /** Of a study that needs review, with the separators of VR PN. */
+  filePatientName: z.string().nullable(),
+  read: z.boolean(),
+  createdAt: timestampSchema,
+});
 export type CaseNotification = z.infer<typeof notificationSchema>;
 
 /** What a tap on a notification opens. */
 export const alertTargetSchema = z.object({
   notificationId: idSchema,
   tenantId: idSchema,
-  caseId: idSchema,
+  caseId: idSchema.nullish(),
+  studyReviewId: idSchema.nullish(),
 });
 export type AlertTarget = z.infer<typeof alertTargetSchema>;
 
@@ -34,6 +44,6 @@ export type Alert = z.infer<typeof alertSchema>;
 
 export const unreadAlertSchema = alertSchema.extend({
   tenantName: z.string(),
-  caseStatus: caseSummarySchema.shape.status,
+  caseStatus: caseSummarySchema.shape.status.nullable(),
 });
 export type UnreadAlert = z.infer<typeof unreadAlertSchema>;

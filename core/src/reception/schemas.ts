@@ -12,6 +12,10 @@ import { DEMOGRAPHIC_FIELDS } from '../uploads/demographics.ts';
 import { MAX_CASE_FILES } from '../uploads/limits.ts';
 import { MAX_REPORTED_REFUSALS, MAX_SCANNERS } from './limits.ts';
 
+/** What a received study awaits before it is complete. */
+export type TransferStatus =
+  'awaiting_gateway' | 'awaiting_timeout' | 'complete';
+
 // The gateway
 
 /** The error codes of `receiveInstance` after which sending the file again is useless. */
@@ -113,9 +117,9 @@ const aeTitleSchema = createRequiredTextSchema(16).regex(
   'invalid_ae_title',
 );
 
-const hostSchema = createRequiredTextSchema(253).refine(
-  (host) =>
-    (/^[\d.]+$/.test(host) ? z.ipv4() : z.hostname()).safeParse(host).success,
+/** Orthanc compares it with the caller's IPv4 address, and resolves no name. */
+const hostSchema = createRequiredTextSchema(253).regex(
+  z.regexes.ipv4,
   'invalid_host',
 );
 
@@ -125,11 +129,28 @@ export const scannerSchema = z.object({
 });
 export type Scanner = z.infer<typeof scannerSchema>;
 
+/** Of two scanners with one AE title, Orthanc accepts only the first. */
+const scannerListSchema = z
+  .array(scannerSchema)
+  .max(MAX_SCANNERS)
+  .superRefine((scanners, context) => {
+    const titles = scanners.map(({ aeTitle }) => aeTitle.toUpperCase());
+    const index = titles.findIndex(
+      (title, titleIndex) => titles.indexOf(title) < titleIndex,
+    );
+    if (index < 0) return;
+    context.addIssue({
+      code: 'custom',
+      message: 'duplicate_ae_title',
+      path: [index, 'aeTitle'],
+    });
+  });
+
 /** A location's Orthanc, and the scanners that may send to it. */
 export const receiverSchema = z.object({
   aeTitle: aeTitleSchema,
   port: z.int().min(1).max(65_535),
-  scanners: z.array(scannerSchema).max(MAX_SCANNERS),
+  scanners: scannerListSchema,
 });
 export type Receiver = z.infer<typeof receiverSchema>;
 
@@ -156,11 +177,11 @@ export const REVIEW_REASONS = [
   'demographics_mismatch',
   /** An open order has the accession number, but is for another patient. */
   'order_patient_mismatch',
-  /** Several open orders fit, or one may fit but has another accession number or modality. */
+  /** Several open orders fit, or one may fit but the study has no accession number. */
   'ambiguous_order',
   /** Several patients fit, or one is similar but lacks this PatientID. */
   'ambiguous_patient',
-  /** The files lack a PatientID, a name or a birth date. */
+  /** The files state too little to identify or register a patient. */
   'incomplete_demographics',
   /** Other files of the study state another patient. */
   'mixed_patients',
@@ -168,6 +189,9 @@ export const REVIEW_REASONS = [
   'case_cancelled',
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];
+
+const REVIEW_STATUSES = ['waiting', 'resolved', 'discarded'] as const;
+export type ReviewStatus = (typeof REVIEW_STATUSES)[number];
 
 export const studyReviewSummarySchema = z.object({
   id: idSchema,
@@ -191,7 +215,7 @@ export type StudyReviewSummary = z.infer<typeof studyReviewSummarySchema>;
 const mismatchedFieldsSchema = z.array(z.enum(DEMOGRAPHIC_FIELDS));
 
 export const studyReviewSchema = studyReviewSummarySchema.extend({
-  status: z.enum(['waiting', 'resolved', 'discarded']),
+  status: z.enum(REVIEW_STATUSES),
   /** Set once it is resolved. */
   caseId: idSchema.nullable(),
   /** IssuerOfPatientID (0010,0021). */

@@ -47,7 +47,7 @@ function isSameName(name: PersonName, record: PatientRecord): boolean {
   );
 }
 
-function foldIdentifier(identifier: string): string {
+export function foldIdentifier(identifier: string): string {
   return identifier.trim().toLowerCase();
 }
 

@@ -13,7 +13,10 @@ import {
   implementJob,
 } from '../infrastructure/jobs/defineJob.ts';
 import { buildAlertMail } from './buildAlertMail.ts';
-import { createNotifications } from './createNotifications.ts';
+import {
+  createNotifications,
+  type NotificationSubject,
+} from './createNotifications.ts';
 
 const alertMailJob = defineJob({
   name: 'send_alert_mail',
@@ -29,7 +32,7 @@ const alertMailJob = defineJob({
 export function alertAdmins(
   callerContext: TenantContext,
   kind: AdminAlertKind,
-  caseId: string,
+  subject: NotificationSubject,
 ): Promise<void> {
   const { tenantId } = callerContext;
   return runAsSystem(callerContext, tenantId, async (context) => {
@@ -39,7 +42,7 @@ export function alertAdmins(
       .where((eb) => eb.and({ tenantId, role: 'admin', active: true }))
       .execute();
     const userIds = admins.map((admin) => admin.userId);
-    const ids = await createNotifications(context, kind, caseId, userIds);
+    const ids = await createNotifications(context, kind, subject, userIds);
     for (const notificationId of ids) {
       await enqueueJob(context, alertMailJob, { notificationId, kind });
     }
@@ -58,7 +61,13 @@ export const alertMailHandler = implementJob(
           .innerJoin('tenants', 'tenants.id', 'notifications.tenantId')
           .innerJoin('users', 'users.id', 'notifications.userId')
           .innerJoin('memberships', 'memberships.userId', 'users.id')
-          .select(['email', 'language', 'caseId', 'tenants.name as tenantName'])
+          .select([
+            'email',
+            'language',
+            'caseId',
+            'studyReviewId',
+            'tenants.name as tenantName',
+          ])
           .where('notifications.tenantId', '=', tenantId)
           .where('notifications.id', '=', payload.notificationId)
           .where('memberships.tenantId', '=', tenantId)

@@ -6,6 +6,7 @@ import type { MailMessage } from '../infrastructure/mail/Mailer.ts';
 
 interface MailTexts {
   kinds: Record<AdminAlertKind, [subject: string, explanation: string]>;
+  caseLinkLabel: string;
   linkLabel: string;
   footer: string;
 }
@@ -33,8 +34,17 @@ const TEXTS: Record<Language, MailTexts> = {
         'A critical result is unacknowledged',
         'The imaging centre hasn’t acknowledged a critical result. Call the centre or the referrer.',
       ],
+      stat_needs_review: [
+        'A STAT study still needs review',
+        'A STAT study has arrived, but no radiologist sees it until someone confirms its patient. Review it, or call the imaging centre.',
+      ],
+      gateway_offline: [
+        'A gateway is offline',
+        'An imaging centre’s gateway has stopped reporting, so its studies may not be arriving. Contact the centre.',
+      ],
     },
-    linkLabel: 'Open the case:',
+    caseLinkLabel: 'Open the case:',
+    linkLabel: 'See the details:',
     footer: 'You get this message as an admin of this organisation on Sagitta.',
   },
   pl: {
@@ -59,8 +69,17 @@ const TEXTS: Record<Language, MailTexts> = {
         'Wynik krytyczny bez potwierdzenia',
         'Pracownia nie potwierdziła odbioru wyniku krytycznego. Zadzwoń do pracowni lub do lekarza kierującego.',
       ],
+      stat_needs_review: [
+        'Badanie CITO wciąż czeka na weryfikację',
+        'Dotarło badanie CITO, ale radiolog zobaczy je dopiero po potwierdzeniu pacjenta. Zweryfikuj je lub zadzwoń do pracowni.',
+      ],
+      gateway_offline: [
+        'Brak połączenia z bramką',
+        'Bramka jednej z pracowni przestała się zgłaszać, więc badania mogą nie docierać. Skontaktuj się z pracownią.',
+      ],
     },
-    linkLabel: 'Otwórz badanie:',
+    caseLinkLabel: 'Otwórz badanie:',
+    linkLabel: 'Zobacz szczegóły:',
     footer:
       'Otrzymujesz tę wiadomość jako administrator tej organizacji w aplikacji Sagitta.',
   },
@@ -77,9 +96,9 @@ export function buildAlertMail(
   alert: AdminAlert,
   publicUrl: string,
 ): MailMessage {
-  const { kinds, linkLabel, footer } = TEXTS[alert.language];
+  const { kinds, caseLinkLabel, linkLabel, footer } = TEXTS[alert.language];
   const [subject, explanation] = kinds[alert.kind];
-  const link = `${linkLabel}\n${publicUrl}${buildAlertPath(alert)}`;
+  const link = `${alert.caseId ? caseLinkLabel : linkLabel}\n${publicUrl}${buildAlertPath(alert)}`;
   return {
     to: alert.email,
     subject: `${subject} (${alert.tenantName})`,

@@ -11,6 +11,12 @@ import { rooms } from '../infrastructure/realtime/rooms.ts';
 import { enqueuePushes } from '../push/pushJob.ts';
 import { listUnreadAlerts } from './listUnreadAlerts.ts';
 
+/** A case's id, a study that needs review, or the location of a gateway. */
+export type NotificationSubject =
+  string | { studyReviewId: string } | { locationId: string };
+
+type SubjectColumn = 'caseId' | 'studyReviewId' | 'locationId';
+
 async function deliverAlerts(
   context: TenantContext,
   ids: string[],
@@ -29,27 +35,30 @@ async function deliverAlerts(
 
 /**
  * Returns the notifications' ids. A recipient's unread notification of the same
- * case and kind is replaced.
+ * subject and kind is replaced.
  */
 export async function createNotifications(
   callerContext: TenantContext,
   kind: NotificationKind,
-  caseId: string,
+  subject: NotificationSubject,
   userIds: string[],
 ): Promise<string[]> {
   if (userIds.length === 0) return [];
   const { tenantId, now: createdAt } = callerContext;
+  const subjectIds =
+    typeof subject === 'string' ? { caseId: subject } : subject;
+  const subjectColumns = Object.keys(subjectIds) as SubjectColumn[];
   // A fixed order keeps concurrent upserts from deadlocking.
   const rows = [...new Set(userIds)]
     .sort()
-    .map((userId) => ({ tenantId, userId, kind, caseId, createdAt }));
+    .map((userId) => ({ tenantId, userId, kind, createdAt, ...subjectIds }));
   return runAsSystem(callerContext, tenantId, async (context) => {
     const notifications = await context.db
       .insertInto('notifications')
       .values(rows)
       .onConflict((conflict) =>
         conflict
-          .columns(['tenantId', 'userId', 'caseId', 'kind'])
+          .columns(['tenantId', 'userId', 'kind', ...subjectColumns])
           .where(sql<boolean>`NOT read`)
           .doUpdateSet({ createdAt }),
       )

@@ -3,35 +3,33 @@ import { sql } from 'kysely';
 import { isOnDuty } from '../allocation/readers.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import type { Database } from '../infrastructure/database/Database.ts';
+import { selectNotifications } from './selectNotifications.ts';
 
 const MAX_UNREAD_COUNT = 100;
 
 /** Lists unread notifications of active members, newest first, without patient data. */
 export function listUnreadAlerts(
-  { db, tenantId, now }: TenantContext,
+  context: TenantContext,
   filter: { ids: string[] } | { userId: string },
 ): Promise<(UnreadAlert & { userId: string })[]> {
-  const query = db
-    .selectFrom('notifications')
+  const { tenantId, now } = context;
+  const query = selectNotifications(context)
     .innerJoin('tenants', 'tenants.id', 'notifications.tenantId')
-    .innerJoin('cases', 'cases.id', 'notifications.caseId')
     .innerJoin('memberships', 'memberships.userId', 'notifications.userId')
     .select([
       'notifications.id as notificationId',
       'notifications.tenantId',
       'notifications.userId',
       'notifications.caseId',
+      'notifications.studyReviewId',
       'notifications.kind',
       'notifications.createdAt',
-      'cases.priority',
       'cases.status as caseStatus',
       'tenants.name as tenantName',
       sql<boolean>`can_sign_reports AND NOT (${isOnDuty(now)})`.as(
         'isSilenced',
       ),
     ])
-    .where('notifications.tenantId', '=', tenantId)
-    .where('cases.tenantId', '=', tenantId)
     .where('memberships.tenantId', '=', tenantId)
     .where('memberships.active', '=', true)
     .where('notifications.read', '=', false)

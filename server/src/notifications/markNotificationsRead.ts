@@ -6,21 +6,29 @@ import {
 import { publishEvent } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
 
-/** A user's notifications, or a case's. An absent field matches everything. */
+/** A user's notifications, a case's or a review's. An absent field matches everything. */
 type NotificationFilter = (
-  { userId: string; caseId?: string } | { userId?: string; caseId: string }
-) & { id?: string; kinds?: NotificationKind[] };
+  { userId: string } | { caseId: string } | { studyReviewId: string }
+) & {
+  id?: string;
+  userId?: string;
+  caseId?: string;
+  studyReviewId?: string;
+  kinds?: NotificationKind[];
+};
 
 export function markNotificationsRead(
   callerContext: TenantContext,
-  { id, userId, caseId, kinds }: NotificationFilter,
+  { id, userId, caseId, studyReviewId, kinds }: NotificationFilter,
 ): Promise<void> {
   const { tenantId } = callerContext;
   return runAsSystem(callerContext, tenantId, async (context) => {
     let query = context.db
       .updateTable('notifications')
       .set({ read: true })
-      .where((eb) => eb.and({ tenantId, id, userId, caseId, read: false }));
+      .where((eb) =>
+        eb.and({ tenantId, id, userId, caseId, studyReviewId, read: false }),
+      );
     if (kinds) query = query.where('kind', 'in', kinds);
     const rows = await query.returning('userId').execute();
     for (const recipientId of new Set(rows.map((row) => row.userId))) {

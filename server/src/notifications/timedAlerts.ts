@@ -11,7 +11,7 @@ import type { ScheduledCheck } from '../infrastructure/jobs/scheduler.ts';
 import { alertAdmins } from './alertAdmins.ts';
 import { createNotifications } from './createNotifications.ts';
 
-const STAT_TIMEOUT_MS = 10 * 60_000;
+export const STAT_TIMEOUT_MS = 10 * 60_000;
 
 type CaseCondition = (now: string) => RawBuilder<boolean>;
 type CaseHandler = (

@@ -3,7 +3,7 @@ import type {
   NewPatientRequest,
   Patient,
 } from '@sagitta/core/patients/schemas.ts';
-import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { getLocation, getOnlyLocationId } from '../tenants/locations.ts';
 import { normalizePhoneField } from '../tenants/normalizePhoneField.ts';
 import { getPatient, selectPatientListItems } from './patientQueries.ts';
@@ -16,7 +16,7 @@ import { recordPatientChange } from './recordPatientChange.ts';
 
 /** A repeated `id` returns the stored patient unchanged. */
 export async function createPatient(
-  context: MemberContext,
+  context: TenantContext,
   { id = randomUUID(), locationId, externalId, ...fields }: NewPatientRequest,
 ): Promise<Patient> {
   const { db, tenantId, now } = context;

@@ -1,12 +1,12 @@
 import type { Location } from '@sagitta/core/tenants/schemas.ts';
 import { getZonedDate } from '@sagitta/core/time/zonedTime.ts';
 import { sql } from 'kysely';
-import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError, createFieldError } from '../infrastructure/http/ApiError.ts';
 
 /** A child born today at the location may be born tomorrow in UTC. */
 export function checkBirthDate(
-  { now }: MemberContext,
+  { now }: TenantContext,
   birthDate: string,
   { timezone }: Location,
 ): void {
@@ -17,7 +17,7 @@ export function checkBirthDate(
 
 /** Says only whether the caller can see the MRN's owner, and nothing of that patient. */
 export async function createMrnError(
-  { db, tenantId }: MemberContext,
+  { db, tenantId }: TenantContext,
   mrn: string,
 ): Promise<ApiError> {
   const visibleOwner = await db
@@ -32,7 +32,7 @@ export async function createMrnError(
 }
 
 export async function addExternalId(
-  { db, tenantId }: MemberContext,
+  { db, tenantId }: TenantContext,
   identifier: { patientId: string; locationId: string; externalId: string },
 ): Promise<void> {
   const row = { ...identifier, tenantId };

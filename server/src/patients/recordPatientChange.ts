@@ -2,12 +2,12 @@ import {
   recordAuditEvent,
   type AuditSubject,
 } from '../audit/recordAuditEvent.ts';
-import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { publishLocationEvent } from '../infrastructure/realtime/publish.ts';
 
 /** Writes the audit event and tells the clients at the patient's locations. */
 export async function recordPatientChange(
-  context: MemberContext,
+  context: TenantContext,
   action:
     | 'patient_created'
     | 'patient_updated'

@@ -1,5 +1,6 @@
 import {
   TENANT_HEADER,
+  type RouteAccess,
   type RouteDefinition,
 } from '@sagitta/core/api/defineRoute.ts';
 import { errorResponseSchema } from '@sagitta/core/api/errors.ts';
@@ -12,6 +13,14 @@ import {
   type ZodOpenApiPathsObject,
 } from 'zod-openapi';
 import packageJson from '../../package.json' with { type: 'json' };
+
+/** Alternatives. A route that names a permission takes a session. */
+const SECURITY_SCHEMES: Partial<Record<RouteAccess, string[]>> = {
+  public: [],
+  link: ['link'],
+  apiKey: ['apiKey', 'apiKeyPassword'],
+  session: ['session'],
+};
 
 export function buildOpenApiDocument(): { openapi: string } {
   const paths: ZodOpenApiPathsObject = {};
@@ -31,6 +40,8 @@ export function buildOpenApiDocument(): { openapi: string } {
         securitySchemes: {
           session: { type: 'http', scheme: 'bearer' },
           link: { type: 'http', scheme: 'bearer' },
+          apiKey: { type: 'http', scheme: 'bearer' },
+          apiKeyPassword: { type: 'http', scheme: 'basic' },
         },
       },
       paths,
@@ -40,15 +51,14 @@ export function buildOpenApiDocument(): { openapi: string } {
 }
 
 function buildOperation(route: RouteDefinition): ZodOpenApiOperationObject {
-  const isPublic = route.access === 'public';
-  const isLink = route.access === 'link';
-  const needsTenant = !isPublic && !isLink && route.access !== 'session';
+  const schemes = SECURITY_SCHEMES[route.access];
+  const needsTenant = !schemes;
   const request = buildContent(route.body, route.bodyContentType);
   const response = buildContent(route.response, route.responseContentType);
   return {
     summary: route.summary,
     description: needsTenant ? `Permission: \`${route.access}\`` : undefined,
-    security: isPublic ? [] : [{ [isLink ? 'link' : 'session']: [] }],
+    security: (schemes ?? ['session']).map((name) => ({ [name]: [] })),
     requestParams: {
       ...(route.params && { path: route.params }),
       ...(route.query && { query: route.query }),

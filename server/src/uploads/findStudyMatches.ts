@@ -1,22 +1,38 @@
 import { parsePersonNames } from '@sagitta/core/dicom/personNames.ts';
-import { findMismatchedFields } from '@sagitta/core/uploads/demographics.ts';
+import type { PatientSummary } from '@sagitta/core/patients/schemas.ts';
+import {
+  findMismatchedFields,
+  type DemographicField,
+} from '@sagitta/core/uploads/demographics.ts';
 import type {
   StudyLookup,
   StudyMatches,
 } from '@sagitta/core/uploads/schemas.ts';
 import { sql } from 'kysely';
 import { selectCaseSummaries } from '../cases/caseQueries.ts';
-import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import type {
+  MemberContext,
+  TenantContext,
+} from '../infrastructure/database/contexts.ts';
 import { patientSummaryColumn } from '../patients/patientSummaryColumn.ts';
 import { getLocation } from '../tenants/locations.ts';
 
 const MAX_MATCHES = 10;
 
-/** Offers those who have the file's PatientID, as their own or as their MRN, or its name. */
-async function findPatients(
-  { db, tenantId }: MemberContext,
-  { locationId, patient: filePatient }: StudyLookup,
-): Promise<StudyMatches['patients']> {
+export interface PatientCandidate {
+  patient: PatientSummary & { externalIds: string[] };
+  mismatchedFields: DemographicField[];
+  hasSameId: boolean;
+}
+
+/** Those who have the file's PatientID, as their own or as their MRN, or its name. Best first. */
+export async function findPatientCandidates(
+  { db, tenantId }: TenantContext,
+  {
+    locationId,
+    patient: filePatient,
+  }: Pick<StudyLookup, 'locationId' | 'patient'>,
+): Promise<PatientCandidate[]> {
   const { externalId, birthDate } = filePatient;
   const [name] = parsePersonNames(filePatient.name);
   const nameQuery = name
@@ -40,7 +56,7 @@ async function findPatients(
     .execute();
   return candidates
     .map(({ patient, externalIds }) => ({
-      patient,
+      patient: { ...patient, externalIds },
       mismatchedFields: findMismatchedFields(filePatient, {
         ...patient,
         externalIds,
@@ -57,8 +73,7 @@ async function findPatients(
       (a, b) =>
         a.mismatchedFields.length - b.mismatchedFields.length ||
         Number(b.hasSameId) - Number(a.hasSameId),
-    )
-    .slice(0, MAX_MATCHES);
+    );
 }
 
 export async function findStudyMatches(
@@ -78,7 +93,10 @@ export async function findStudyMatches(
     .orderBy('cases.createdAt', 'desc')
     .limit(1)
     .executeTakeFirst();
-  const patients = await findPatients(context, lookup);
+  const patients = (await findPatientCandidates(context, lookup)).slice(
+    0,
+    MAX_MATCHES,
+  );
   const patientIds = patients.map(({ patient }) => patient.id);
   const hasAccessionNumber = sql<boolean>`(cases.accession_number <> ''
     AND lower(cases.accession_number) = lower(${accessionNumber}))`;

@@ -86,6 +86,32 @@ async function* takeWithheldFiles(
   }
 }
 
+/** Adds files whose senders have had their response, so a refused one is listed as omitted. */
+export async function addStoredFiles(
+  context: TenantContext,
+  lockedCase: CaseRow,
+  files: ReceivedFile[],
+): Promise<void> {
+  const results = await addFiles(context, lockedCase, files);
+  const conflicts = files.filter(
+    (_, index) => results[index] instanceof ApiError,
+  );
+  await insertOmissions(
+    context,
+    lockedCase.id,
+    conflicts.map(({ fileName, header: { sopInstanceUid } }) => ({
+      fileName,
+      sopInstanceUid,
+      reason: 'instance_conflict',
+    })),
+  );
+  const unusedFiles = files.filter((_, index) => {
+    const result = results[index];
+    return result instanceof ApiError || result?.uploadStatus !== 'stored';
+  });
+  await enqueueObjectDeletion(context, unusedFiles);
+}
+
 /** Adds a group's files to the case, as if they arrived now. */
 export async function confirmMismatch(
   context: TenantContext,
@@ -100,24 +126,7 @@ export async function confirmMismatch(
     lockedCase,
     mismatchId,
   )) {
-    const results = await addFiles(context, lockedCase, files);
-    const conflicts = files.filter(
-      (_, index) => results[index] instanceof ApiError,
-    );
-    await insertOmissions(
-      context,
-      lockedCase.id,
-      conflicts.map(({ fileName, header: { sopInstanceUid } }) => ({
-        fileName,
-        sopInstanceUid,
-        reason: 'instance_conflict',
-      })),
-    );
-    const unusedFiles = files.filter((_, index) => {
-      const result = results[index];
-      return result instanceof ApiError || result?.uploadStatus !== 'stored';
-    });
-    await enqueueObjectDeletion(context, unusedFiles);
+    await addStoredFiles(context, lockedCase, files);
   }
   await recordAuditEvent(context, 'patient_mismatch_confirmed', {
     entityId: lockedCase.id,

@@ -1,11 +1,14 @@
-import type { Case } from '@sagitta/core/cases/schemas.ts';
+import type { Case, CaseOrder } from '@sagitta/core/cases/schemas.ts';
 import { isCaseOpen } from '@sagitta/core/cases/status.ts';
 import type { NewOrder, OrderUpdate } from '@sagitta/core/visits/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { getCase } from '../cases/caseQueries.ts';
-import { lockCase, updateCase } from '../cases/caseUpdates.ts';
+import { lockCase, updateCase, type CaseRow } from '../cases/caseUpdates.ts';
 import { createCase } from '../cases/createCase.ts';
-import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import type {
+  MemberContext,
+  TenantContext,
+} from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
 import {
@@ -43,6 +46,33 @@ export async function orderStudy(
   });
 }
 
+/** Audits the changes, and alerts the readers if the case became more urgent. */
+export async function saveOrderChanges(
+  context: TenantContext,
+  lockedCase: CaseRow,
+  changes: Partial<CaseOrder> & { revision: number },
+): Promise<void> {
+  const caseId = lockedCase.id;
+  const updatedCase = await updateCase(context, lockedCase, changes);
+  await recordAuditEvent(context, 'order_updated', {
+    entityId: caseId,
+    patientId: lockedCase.patientId,
+    details: {
+      previousPriority: lockedCase.priority,
+      priority: updatedCase.priority,
+    },
+  });
+  if (updatedCase.priorityRank < lockedCase.priorityRank) {
+    await notifyOfUrgentCase(context, updatedCase);
+    // The assignee may belong to another location, whose readers aren't alerted.
+    if (updatedCase.assigneeId) {
+      await createNotifications(context, 'urgent', caseId, [
+        updatedCase.assigneeId,
+      ]);
+    }
+  }
+}
+
 export async function updateOrder(
   context: MemberContext,
   caseId: string,
@@ -58,7 +88,7 @@ export async function updateOrder(
     await checkAccessionNumber(context, lockedCase, accessionNumber);
   }
   const { country } = await getLocation(context, lockedCase.locationId);
-  const updatedCase = await updateCase(context, lockedCase, {
+  await saveOrderChanges(context, lockedCase, {
     ...update,
     revision,
     accessionNumber,
@@ -68,22 +98,5 @@ export async function updateOrder(
       country,
     ),
   });
-  await recordAuditEvent(context, 'order_updated', {
-    entityId: caseId,
-    patientId: lockedCase.patientId,
-    details: {
-      previousPriority: lockedCase.priority,
-      priority: update.priority,
-    },
-  });
-  if (updatedCase.priorityRank < lockedCase.priorityRank) {
-    await notifyOfUrgentCase(context, updatedCase);
-    // The assignee may belong to another location, whose readers aren't alerted.
-    if (updatedCase.assigneeId) {
-      await createNotifications(context, 'urgent', caseId, [
-        updatedCase.assigneeId,
-      ]);
-    }
-  }
   return getCase(context, caseId);
 }

@@ -6,11 +6,13 @@
 //   nonMember                     the same person, naming this tenant
 //   locked, deactivated           an allowed member, after that change
 //   link, otherLink               a share link's token, to the input's case or to another
+//   apiKey                        an API key of the first location
 
 export const REFUSED_WITHOUT_MEMBERSHIP = {
   anonymous: 401,
   link: 401,
   otherLink: 401,
+  apiKey: 401,
   locked: 423,
   deactivated: 403,
   nonMember: 403,
@@ -34,6 +36,7 @@ export const ANYONE = {
   anonymous: 200,
   link: 200,
   otherLink: 200,
+  apiKey: 200,
   locked: 200,
 };
 

@@ -10,6 +10,7 @@ import {
 import { ApiClient } from '../../../dev/ApiClient.ts';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import { TEST_PATIENT } from '../../../dev/fixtures/patients.ts';
+import { createTestApiKey } from '../../../dev/fixtures/reception.ts';
 import { createTestTenant } from '../../../dev/fixtures/tenants.ts';
 import { renewSession } from '../../../dev/fixtures/users.ts';
 import { expect, test } from '../../support/apiTest.ts';
@@ -17,6 +18,7 @@ import { ANY_MEMBER } from './outcomes.ts';
 
 const LOCATION_MEMBER_NAMES = ['admin', 'radiologist', 'staff'];
 const LINK_NAMES = ['link', 'otherLink'];
+const SESSIONLESS_NAMES = ['anonymous', 'apiKey', ...LINK_NAMES];
 
 const expectations = Object.assign(
   {},
@@ -55,6 +57,10 @@ async function insertLink(callerName, { server, tenant: { tenantId, admin } }) {
 async function createCaller(callerName, expected, fixtures) {
   const { server, tenant, foreignTenant } = fixtures;
   if (callerName === 'anonymous') return { api: new ApiClient(server.url) };
+  if (callerName === 'apiKey') {
+    const { secret } = fixtures.apiKey;
+    return { api: new ApiClient(server.url, secret, tenant.tenantId) };
+  }
   if (LINK_NAMES.includes(callerName)) {
     const token = await insertLink(callerName, fixtures);
     return { api: new ApiClient(server.url, token, tenant.tenantId) };
@@ -94,7 +100,7 @@ function listSecrets(callerName, { tenantId, location, admin, staff }) {
   const patientData = [TEST_PATIENT.lastName, TEST_PATIENT.birthDate];
   const centreData = [...patientData, location.id, staff.userId, staff.email];
   if (callerName === 'otherStaff') return centreData;
-  return ['anonymous', 'foreignAdmin', 'nonMember', ...LINK_NAMES].includes(
+  return ['foreignAdmin', 'nonMember', ...SESSIONLESS_NAMES].includes(
     callerName,
   )
     ? [...centreData, tenantId, admin.userId, admin.email]
@@ -137,6 +143,7 @@ test.for(Object.keys(allRoutes))(
       server,
       tenant,
       foreignTenant: await createTestTenant(server),
+      apiKey: await createTestApiKey(tenant),
     };
     // The case of otherLink.
     await createTestCase(tenant);
@@ -150,7 +157,7 @@ test.for(Object.keys(allRoutes))(
     for (const callerName of callerNames) {
       input ??= await buildInput?.(fixtures);
       const caller = await createCaller(callerName, expected, fixtures);
-      if (caller.api.token && !LINK_NAMES.includes(callerName))
+      if (!SESSIONLESS_NAMES.includes(callerName))
         await prepareSession?.(server, caller.api);
       const response = await caller.api.fetchRoute(
         allRoutes[operationId],

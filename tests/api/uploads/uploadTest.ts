@@ -36,7 +36,12 @@ export async function listAuditActions(server, entityId) {
 /** Stored objects to which no row refers. */
 export async function listOrphanedObjects({ ownerDb, blobStore }) {
   const keys = new Set(blobStore.blobs.keys());
-  for (const table of ['instances', 'withheldFiles', 'framePacks']) {
+  for (const table of [
+    'instances',
+    'withheldFiles',
+    'reviewFiles',
+    'framePacks',
+  ]) {
     const rows = await ownerDb.selectFrom(table).select('objectKey').execute();
     for (const { objectKey } of rows) keys.delete(objectKey);
   }

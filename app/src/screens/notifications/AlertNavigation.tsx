@@ -50,6 +50,7 @@ export function AlertCaseOpener(): ReactNode {
     const { caseId, notificationId } = target;
     clearRequestedTarget();
     markNotificationsRead(tenantId, notificationId);
+    if (!caseId) return;
     const route = navigation.getState()?.routes.at(-1);
     const isOpen =
       route?.name === 'Case' &&

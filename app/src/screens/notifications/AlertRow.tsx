@@ -51,6 +51,10 @@ const KIND_ICONS: Record<NotificationKind, LucideIcon> = {
   stat_awaiting_images: ImageOff,
   stat_upload_stalled: CloudOff,
   stat_not_started: Siren,
+  study_needs_review: UserCheck,
+  study_incomplete: ImageOff,
+  stat_needs_review: Siren,
+  gateway_offline: CloudOff,
 };
 
 interface AlertRowProps {

@@ -1,4 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { formatPersonName } from '@sagitta/core/dicom/personNames.ts';
+import type { CaseNotification } from '@sagitta/core/notifications/schemas.ts';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
@@ -23,6 +25,19 @@ import { hideAlarmToast } from '../../utils/toasts.ts';
 import { AlertRow } from './AlertRow.tsx';
 import { OtherTenantAlerts } from './OtherTenantAlerts.tsx';
 import { PermissionPrompt } from './PermissionPrompt.tsx';
+
+function formatSubject(notification: CaseNotification): string {
+  const { patient, modality, bodyPart, filePatientName } = notification;
+  return patient && modality && bodyPart
+    ? joinLabels(
+        formatStudyName({ modality, bodyPart }),
+        formatPatientReference(patient),
+      )
+    : joinLabels(
+        formatPersonName(filePatientName ?? ''),
+        notification.locationName,
+      );
+}
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -68,14 +83,12 @@ export function NotificationsScreen(): ReactNode {
         renderRow={(item) => (
           <AlertRow
             alert={item}
-            caption={joinLabels(
-              formatStudyName(item),
-              formatPatientReference(item.patient),
-            )}
+            caption={formatSubject(item)}
             onPress={() =>
               openAlert({
                 tenantId,
                 caseId: item.caseId,
+                studyReviewId: item.studyReviewId,
                 notificationId: item.id,
               })
             }

@@ -9,6 +9,10 @@ import {
   recordDeactivatedAccess,
   recordMissingPermission,
 } from '../../audit/refusals.ts';
+import {
+  authenticateApiKey,
+  type ApiKeyIdentity,
+} from '../../reception/authenticateApiKey.ts';
 import type { Services } from '../../services.ts';
 import {
   authenticateLink,
@@ -22,7 +26,12 @@ export async function authorizeRequest(
   services: Services,
   route: RouteDefinition,
   request: Request,
-): Promise<Caller | { link: LinkIdentity; member: null } | null> {
+): Promise<
+  | Caller
+  | { link: LinkIdentity; member: null }
+  | { apiKey: ApiKeyIdentity; member: null }
+  | null
+> {
   const { access } = route;
   if (access === 'public') return null;
   const token = /^Bearer +(\S+)$/i.exec(
@@ -32,7 +41,8 @@ export async function authorizeRequest(
     return { link: await authenticateLink(services, token), member: null };
   }
   if (access === 'apiKey') {
-    throw new ApiError('unauthenticated', 'API key is unknown or revoked');
+    const apiKey = await authenticateApiKey(services, request, token);
+    return { apiKey, member: null };
   }
 
   const caller = await authenticateCaller(

@@ -5,12 +5,14 @@ import type {
 } from '@sagitta/core/api/defineRoute.ts';
 import type { Permission } from '@sagitta/core/tenants/permissions.ts';
 import type { Request, Response } from 'express';
+import type { ApiKeyIdentity } from '../../reception/authenticateApiKey.ts';
 import type { Services } from '../../services.ts';
 import type { LinkIdentity } from '../../sharing/linkAccess.ts';
 import type {
   AccountContext,
   Member,
   MemberContext,
+  TenantContext,
 } from '../database/contexts.ts';
 import type { Session } from './authenticate.ts';
 
@@ -19,9 +21,11 @@ type RouteCaller<Route extends RouteDefinition> =
     ? unknown
     : Route['access'] extends 'link'
       ? { link: LinkIdentity }
-      : Route['access'] extends 'session'
-        ? { session: Session }
-        : { session: Session; member: Member };
+      : Route['access'] extends 'apiKey'
+        ? { apiKey: ApiKeyIdentity }
+        : Route['access'] extends 'session'
+          ? { session: Session }
+          : { session: Session; member: Member };
 
 /** An authorized request with validated input. */
 export type RouteCall<Route extends RouteDefinition> = ParsedRouteInput<Route> &
@@ -65,6 +69,26 @@ export function implementTenantRoute<
     handle: (call: RouteCall<Route> & { member: Member }) =>
       call.services.database.runInTenantTransaction(call.member, (context) =>
         handle(context, call),
+      ),
+  };
+}
+
+/** Binds a handler that runs in one system transaction. It must keep to the key's location itself. */
+export function implementApiKeyRoute<
+  Route extends RouteDefinition & { access: 'apiKey' },
+>(
+  route: Route,
+  handle: (
+    context: TenantContext,
+    call: RouteCall<Route>,
+  ) => Promise<RouteOutput<Route>>,
+): RouteHandler {
+  return {
+    route,
+    handle: (call: RouteCall<Route> & { apiKey: ApiKeyIdentity }) =>
+      call.services.database.runInSystemTransaction(
+        call.apiKey.tenantId,
+        (context) => handle(context, call),
       ),
   };
 }

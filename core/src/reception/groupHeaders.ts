@@ -1,0 +1,73 @@
+import type { CaseOrder } from '../cases/schemas.ts';
+import type { DicomHeader, DicomPatient } from '../dicom/header.ts';
+import { parsePersonNames } from '../dicom/personNames.ts';
+import { getDemographicsKey } from '../uploads/demographics.ts';
+import { buildOrderFields } from '../uploads/prefill.ts';
+
+/** Of the files of one study that state one patient: the first header, and each that added something. */
+export type GroupHeaders = DicomHeader[];
+
+export type ReceivedOrder = Omit<CaseOrder, 'referrerPhone'>;
+
+/** A case needs a body part, and its readers may use any language. */
+export const UNKNOWN_BODY_PART = '—';
+
+/** Takes each field from the first patient that states it. */
+export function mergePatients(patients: DicomPatient[]): DicomPatient {
+  return {
+    name:
+      patients.find(({ name }) => parsePersonNames(name).length > 0)?.name ??
+      '',
+    externalId: patients.find(({ externalId }) => externalId)?.externalId ?? '',
+    birthDate: patients.find(({ birthDate }) => birthDate)?.birthDate ?? null,
+    sex: patients.find(({ sex }) => sex && sex !== 'U')?.sex ?? null,
+  };
+}
+
+export function getGroupPatient(headers: GroupHeaders): DicomPatient {
+  return mergePatients(headers.map(({ patient }) => patient));
+}
+
+/** True unless a field that both state differs. */
+export function isPatientOfGroup(
+  headers: GroupHeaders,
+  patient: DicomPatient,
+): boolean {
+  const groupPatient = getGroupPatient(headers);
+  return (
+    getDemographicsKey(mergePatients([groupPatient, patient])) ===
+    getDemographicsKey(mergePatients([patient, groupPatient]))
+  );
+}
+
+function truncateText(text: string, maxLength: number): string {
+  return text
+    .normalize('NFC')
+    .slice(0, maxLength)
+    .replace(/[\ud800-\udbff]$/, '');
+}
+
+/** The order that the headers state, within the limits of `caseOrderSchema`. */
+export function buildReceivedOrder(headers: GroupHeaders): ReceivedOrder {
+  const order = buildOrderFields(headers);
+  return {
+    ...order,
+    bodyPart: truncateText(order.bodyPart, 120) || UNKNOWN_BODY_PART,
+    history: truncateText(order.history, 10_000),
+    accessionNumber: truncateText(order.accessionNumber, 64),
+    referrerName: truncateText(order.referrerName, 200),
+  };
+}
+
+/** Whether `header` says nothing about the patient or the order that the group's headers don't. */
+export function isHeaderRedundant(
+  headers: GroupHeaders,
+  header: DicomHeader,
+): boolean {
+  const key = getDemographicsKey(header.patient);
+  return (
+    headers.some(({ patient }) => getDemographicsKey(patient) === key) &&
+    JSON.stringify(buildOrderFields(headers)) ===
+      JSON.stringify(buildOrderFields([...headers, header]))
+  );
+}

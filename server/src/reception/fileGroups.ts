@@ -1,0 +1,179 @@
+import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
+import {
+  buildReceivedOrder,
+  isHeaderRedundant,
+  isPatientOfGroup,
+  type GroupHeaders,
+} from '@sagitta/core/reception/groupHeaders.ts';
+import { getDemographicsKey } from '@sagitta/core/uploads/demographics.ts';
+import { sql, type Selectable } from 'kysely';
+import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import { lockCase } from '../cases/caseUpdates.ts';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import type { FileGroups } from '../infrastructure/database/schema.generated.ts';
+import { ApiError } from '../infrastructure/http/ApiError.ts';
+import type { ApiKeyIdentity } from './authenticateApiKey.ts';
+import { applyOrderFields } from './matching/applyOrderFields.ts';
+import { claimDestination, lockMatching } from './matching/destinations.ts';
+import { matchHeader } from './matching/matchHeader.ts';
+import type { ReceivedStudy } from './receivedStudies.ts';
+import { announceReview } from './review/reviewAlerts.ts';
+
+export type FileGroup = Selectable<FileGroups>;
+
+/** Each distinct patient in a study's files is a review, and is compared with every further file. */
+const MAX_GROUPS_PER_STUDY = 50;
+
+/** Whether a row of `file_groups` still takes files. Its case may have been cancelled, or given up the study. */
+export const isActiveGroup = sql<boolean>`NOT is_closed AND (file_groups.case_id IS NULL OR EXISTS (
+  SELECT FROM cases WHERE tenant_id = file_groups.tenant_id AND id = file_groups.case_id
+    AND status <> 'cancelled' AND NOT is_entered_in_error
+    AND study_instance_uid = file_groups.headers -> 0 ->> 'studyInstanceUid' OFFSET 0))`;
+
+export function listFileGroups(
+  { db, tenantId }: TenantContext,
+  { id: receivedStudyId }: ReceivedStudy,
+): Promise<(FileGroup & { isActive: boolean })[]> {
+  return db
+    .selectFrom('fileGroups')
+    .selectAll()
+    .select(isActiveGroup.as('isActive'))
+    .where((eb) => eb.and({ tenantId, receivedStudyId }))
+    .orderBy('createdAt')
+    .execute();
+}
+
+function buildHeaderColumns(headers: GroupHeaders): {
+  headers: string;
+  priority: FileGroup['priority'];
+} {
+  return {
+    headers: JSON.stringify(headers),
+    priority: buildReceivedOrder(headers).priority,
+  };
+}
+
+async function createFileGroup(
+  context: TenantContext,
+  apiKey: ApiKeyIdentity,
+  lockedStudy: ReceivedStudy,
+  header: DicomHeader,
+  hasOtherPatient: boolean,
+): Promise<FileGroup> {
+  const { db, tenantId, now } = context;
+  const { id: receivedStudyId, locationId } = lockedStudy;
+  await lockMatching(context, locationId);
+  const match = await matchHeader(context, locationId, header, hasOtherPatient);
+  const group = await db
+    .insertInto('fileGroups')
+    .values({
+      tenantId,
+      receivedStudyId,
+      locationId,
+      createdAt: now,
+      ...buildHeaderColumns([header]),
+      ...(match.resolution === 'review'
+        ? { status: 'waiting', reviewReason: match.reason }
+        : {
+            status: 'resolved',
+            ...(await claimDestination(context, lockedStudy, [header], match)),
+          }),
+    })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  const lockedCase = group.caseId
+    ? await lockCase(context, group.caseId)
+    : undefined;
+  await recordAuditEvent(context, 'study_received', {
+    entityId: group.id,
+    patientId: lockedCase?.patientId,
+    details: {
+      name: apiKey.name,
+      apiKeyId: apiKey.id,
+      matchedCaseId: group.caseId,
+      reviewReason: group.reviewReason,
+    },
+  });
+  if (group.status === 'waiting') await announceReview(context, group);
+  return group;
+}
+
+async function addGroupHeader(
+  context: TenantContext,
+  group: FileGroup,
+  header: DicomHeader,
+): Promise<void> {
+  const { db, tenantId } = context;
+  const headers = [...group.headers, header];
+  const columns = buildHeaderColumns(headers);
+  await db
+    .updateTable('fileGroups')
+    .set(columns)
+    .where((eb) => eb.and({ tenantId, id: group.id }))
+    .execute();
+  if (group.caseId) {
+    await applyOrderFields(
+      context,
+      await lockCase(context, group.caseId),
+      buildReceivedOrder(group.headers),
+      buildReceivedOrder(headers),
+      group.isCaseCreated,
+    );
+  } else if (
+    group.status === 'waiting' &&
+    columns.priority !== group.priority
+  ) {
+    await announceReview(context, group);
+  }
+}
+
+function findOwnGroup(
+  activeGroups: FileGroup[],
+  { patient }: DicomHeader,
+): FileGroup | undefined {
+  const key = getDemographicsKey(patient);
+  const identicalGroup = activeGroups.find(({ headers }) =>
+    headers.some((header) => getDemographicsKey(header.patient) === key),
+  );
+  if (identicalGroup) return identicalGroup;
+  const [group, ...otherGroups] = activeGroups.filter(({ headers }) =>
+    isPatientOfGroup(headers, patient),
+  );
+  // A field that a case's files haven't stated has yet to be compared with its patient.
+  return otherGroups.length === 0 && !group?.caseId ? group : undefined;
+}
+
+/** Returns the group that a file belongs to. The first file of a group is matched. */
+export async function assignFileGroup(
+  context: TenantContext,
+  apiKey: ApiKeyIdentity,
+  lockedStudy: ReceivedStudy,
+  header: DicomHeader,
+): Promise<FileGroup> {
+  const { db, tenantId } = context;
+  const groups = await listFileGroups(context, lockedStudy);
+  const activeGroups = groups.filter(({ isActive }) => isActive);
+  const group = findOwnGroup(activeGroups, header);
+  if (group) {
+    if (!isHeaderRedundant(group.headers, header)) {
+      await addGroupHeader(context, group, header);
+    }
+    return group;
+  }
+  if (activeGroups.length >= MAX_GROUPS_PER_STUDY) {
+    throw new ApiError(
+      'case_too_large',
+      `study's files state more than ${MAX_GROUPS_PER_STUDY} patients`,
+    );
+  }
+  // A discarded study that is sent again must arrive whole.
+  for (const { id: fileGroupId, isClosed, headers } of groups) {
+    if (!isClosed || !isPatientOfGroup(headers, header.patient)) continue;
+    await db
+      .deleteFrom('discardedInstances')
+      .where((eb) => eb.and({ tenantId, fileGroupId }))
+      .execute();
+  }
+  const hasOtherPatient = groups.some(({ status }) => status === 'waiting');
+  return createFileGroup(context, apiKey, lockedStudy, header, hasOtherPatient);
+}

@@ -1,0 +1,177 @@
+import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
+import { hasDicomPreamble } from '@sagitta/core/dicom/fileMeta.ts';
+import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
+import { isHeaderRedundant } from '@sagitta/core/reception/groupHeaders.ts';
+import { DROP_REASONS } from '@sagitta/core/uploads/schemas.ts';
+import { sql } from 'kysely';
+import { ByteReader } from '../imaging/dicom/ByteReader.ts';
+import { peekFileMeta } from '../imaging/dicom/scanDicomFile.ts';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import { ApiError } from '../infrastructure/http/ApiError.ts';
+import { checkCaseSize } from '../uploads/caseRules.ts';
+import { commitFile } from '../uploads/commitFile.ts';
+import {
+  receiveFile,
+  type IncomingFile,
+  type ReceivedFile,
+} from '../uploads/receiveFile.ts';
+import {
+  assignFileGroup,
+  isActiveGroup,
+  type FileGroup,
+} from './fileGroups.ts';
+import {
+  openReceivedStudy,
+  recordRefusedInstances,
+  type Transfer,
+} from './receivedStudies.ts';
+import { holdReviewFile } from './review/reviewFiles.ts';
+
+/** A member changed the case or patient while the file was being matched. A retry matches it anew. */
+const CONCURRENT_CHANGE_CODES = [
+  'invalid_case_status',
+  'study_mismatch',
+  'order_not_open',
+  'external_id_exists',
+  'validation_failed',
+];
+
+/** Told what a file is as soon as that is known, so also if it is then refused. */
+export interface InstanceObserver {
+  visitMeta?: (meta: { sopClassUid: string; sopInstanceUid: string }) => void;
+  /** May throw to refuse the file. */
+  visitHeader?: (header: DicomHeader) => void;
+}
+
+/** The common path, which takes no lock: earlier files of this transfer have found the case. */
+async function findKnownCaseId(
+  { db, tenantId }: TenantContext,
+  { apiKey, transferStatus }: Transfer,
+  header: DicomHeader,
+): Promise<string | null | undefined> {
+  const { rows } = await sql<Pick<FileGroup, 'caseId' | 'headers'>>`
+    SELECT case_id, headers FROM file_groups
+    WHERE tenant_id = ${tenantId} AND ${isActiveGroup} AND received_study_id = (
+      SELECT id FROM received_studies
+      WHERE tenant_id = ${tenantId} AND study_instance_uid = ${header.studyInstanceUid}
+        AND transfer_status IN ('awaiting_gateway', ${transferStatus})
+        AND location_id = (
+          SELECT location_id FROM api_keys
+          WHERE tenant_id = ${tenantId} AND id = ${apiKey.id} AND revoked_at IS NULL))`.execute(
+    db,
+  );
+  return rows.find(({ headers }) => isHeaderRedundant(headers, header))?.caseId;
+}
+
+/** Returns the file's case. Without one, `isHeld` says whether a review has taken the object. */
+async function routeFile(
+  context: TenantContext,
+  transfer: Transfer,
+  file: ReceivedFile,
+): Promise<{ caseId?: string; isHeld?: boolean }> {
+  const { header } = file;
+  const caseId = await findKnownCaseId(context, transfer, header);
+  if (caseId) return { caseId };
+  const study = await openReceivedStudy(
+    context,
+    transfer,
+    header.studyInstanceUid,
+  );
+  const group = await assignFileGroup(context, transfer.apiKey, study, header);
+  return group.caseId
+    ? { caseId: group.caseId }
+    : { isHeld: await holdReviewFile(context, group, file) };
+}
+
+async function commitInstance(
+  transfer: Transfer,
+  file: ReceivedFile,
+): Promise<void> {
+  const { services } = transfer;
+  const { database, encryptedStore } = services;
+  const { tenantId } = transfer.apiKey;
+  try {
+    const { caseId, isHeld } = await database
+      .runInSystemTransaction(tenantId, (context) =>
+        routeFile(context, transfer, file),
+      )
+      .catch(async (error: unknown) => {
+        // After a lost connection the commit may have succeeded, so the object stays.
+        if (error instanceof ApiError) await encryptedStore.deleteObject(file);
+        throw error;
+      });
+    if (caseId) {
+      await commitFile(
+        services,
+        { databaseRole: 'sagitta_system', tenantId, userId: null },
+        caseId,
+        file,
+      );
+    } else if (!isHeld) {
+      await encryptedStore.deleteObject(file);
+    }
+  } catch (error) {
+    throw error instanceof ApiError &&
+      CONCURRENT_CHANGE_CODES.includes(error.code)
+      ? new ApiError('service_unavailable', 'send the instance again')
+      : error;
+  }
+}
+
+/**
+ * Takes one file from an API key. When it resolves, the file is durable in a
+ * case or a review. A refusal is an ApiError. Call it outside a transaction.
+ */
+export async function receiveInstance(
+  transfer: Transfer,
+  file: IncomingFile,
+  { visitMeta, visitHeader }: InstanceObserver = {},
+): Promise<void> {
+  const { database, encryptedStore } = transfer.services;
+  const { tenantId } = transfer.apiKey;
+  let acceptedHeader: DicomHeader | undefined;
+  await using reader = new ByteReader(file.chunks);
+  try {
+    if (!hasDicomPreamble(await reader.peekBytes(1024))) {
+      throw new ApiError('dicom_invalid', 'file is not in the PS3.10 format');
+    }
+    const meta = await peekFileMeta(reader);
+    visitMeta?.(meta);
+    const receivedFile = await receiveFile(
+      encryptedStore,
+      tenantId,
+      { ...file, chunks: reader.streamRemainder() },
+      meta,
+      {
+        checkByteCount: checkCaseSize,
+        checkHeader(header) {
+          visitHeader?.(header);
+          acceptedHeader = header;
+          checkCaseSize(file.byteCount ?? 0);
+        },
+      },
+    );
+    await commitInstance(transfer, receivedFile);
+  } catch (cause) {
+    const error =
+      cause instanceof DicomError
+        ? new ApiError(cause.code, cause.message)
+        : cause;
+    const reason = DROP_REASONS.find(
+      (code) => error instanceof ApiError && code === error.code,
+    );
+    // A gateway repeats a failed transfer; another sender may not.
+    const isLost = reason ?? transfer.transferStatus === 'awaiting_timeout';
+    if (acceptedHeader && isLost) {
+      const { studyInstanceUid, sopInstanceUid } = acceptedHeader;
+      await database.runInSystemTransaction(tenantId, async (context) =>
+        recordRefusedInstances(
+          context,
+          await openReceivedStudy(context, transfer, studyInstanceUid),
+          [{ sopInstanceUid, reason: reason ?? 'transfer_failed' }],
+        ),
+      );
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,362 @@
+import { isActiveAlarm } from '@sagitta/core/notifications/kinds.ts';
+import { notificationRoutes } from '@sagitta/core/notifications/routes.ts';
+import { receptionRoutes } from '@sagitta/core/reception/routes.ts';
+import { expect } from 'vitest';
+import { createTestCase } from '../../../dev/fixtures/cases.ts';
+import {
+  createTestPatient,
+  TEST_PATIENT,
+} from '../../../dev/fixtures/patients.ts';
+import {
+  forwardFiles,
+  forwardStudy,
+  storeFiles,
+} from '../../../dev/fixtures/reception.ts';
+import { changeMembership } from '../../../dev/fixtures/tenants.ts';
+import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
+import {
+  listAuditActions,
+  listOrphanedObjects,
+} from '../uploads/uploadTest.ts';
+import {
+  advanceTime,
+  buildStudy,
+  cancelCase,
+  PATIENT_ID,
+  test,
+} from './receptionTest.ts';
+
+const NO_BIRTH_DATE = { PatientBirthDate: '' };
+const NEW_PATIENT = { resolution: 'new_patient', patient: TEST_PATIENT };
+
+function completeStudy({ api }, { studyInstanceUid, files }) {
+  return api.callRoute(receptionRoutes.completeReceivedStudy, {
+    body: {
+      studyInstanceUid,
+      sopInstanceUids: files.map((file) => file.sopInstanceUid),
+    },
+  });
+}
+
+test('offers the candidates with the fields that differ, and puts the study on the chosen order', async ({
+  server,
+  tenant,
+  apiKey,
+  desk,
+}) => {
+  const patient = await createTestPatient(tenant, { externalId: PATIENT_ID });
+  const order = await createTestCase(tenant, { patientId: patient.id });
+  const study = buildStudy(
+    { PatientName: 'Lindquist^Ada', IssuerOfPatientID: 'RIS' },
+    { sliceCount: 3 },
+  );
+  await forwardStudy(apiKey, { ...study, files: study.files.slice(0, 2) });
+
+  const review = await desk.getFirstReview();
+  expect(review).toMatchObject({
+    status: 'waiting',
+    issuer: 'RIS',
+    filePatient: { name: 'Lindquist^Ada', externalId: PATIENT_ID },
+    patients: [
+      {
+        patient: { id: patient.id, externalIds: [PATIENT_ID] },
+        mismatchedFields: ['name'],
+      },
+    ],
+    orders: [{ order: { id: order.id }, mismatchedFields: ['name'] }],
+  });
+  expect(await desk.listNotifications()).toMatchObject([
+    {
+      kind: 'study_needs_review',
+      studyReviewId: review.id,
+      caseId: null,
+      patient: null,
+      filePatientName: 'Lindquist^Ada',
+      read: false,
+    },
+  ]);
+  for (const member of [tenant.otherStaff, tenant.radiologist]) {
+    expect(await desk.listNotifications(member)).toEqual([]);
+  }
+
+  await desk.resolveReview(review, { resolution: 'order', caseId: order.id });
+  expect(await desk.listCases()).toMatchObject([
+    { status: 'unassigned', storedFileCount: 2, studyRevision: 1 },
+  ]);
+  expect(await desk.listNotifications()).toMatchObject([{ read: true }]);
+
+  await forwardStudy(apiKey, study);
+  expect(await desk.listCases()).toMatchObject([
+    { storedFileCount: 3, withheldFileCount: 0, studyRevision: 2 },
+  ]);
+  expect(await desk.listReviews()).toEqual([]);
+  expect((await listAuditActions(server, review.id)).sort()).toEqual([
+    'study_received',
+    'study_review_opened',
+    'study_review_resolved',
+  ]);
+});
+
+test('loses no instance that arrives while the review is resolved, and waits for the sender', async ({
+  apiKey,
+  desk,
+}) => {
+  const study = buildStudy(NO_BIRTH_DATE, { sliceCount: 20 });
+  await forwardFiles(apiKey, study.files.slice(0, 2));
+  const [review] = await desk.listReviews();
+  expect(review).toMatchObject({
+    reason: 'incomplete_demographics',
+    isReceiving: true,
+  });
+
+  await Promise.all([
+    forwardFiles(apiKey, study.files),
+    desk.resolveReview(review, NEW_PATIENT),
+  ]);
+  expect(await desk.listCases()).toMatchObject([
+    { status: 'uploading', storedFileCount: 20, patient: TEST_PATIENT },
+  ]);
+  await completeStudy(apiKey, study);
+  expect(await desk.listCases()).toMatchObject([{ status: 'unassigned' }]);
+});
+
+test('leaves a PatientID with its owner when the study is of a new patient', async ({
+  tenant,
+  apiKey,
+  desk,
+}) => {
+  const owner = await createTestPatient(tenant, {
+    externalId: PATIENT_ID,
+    lastName: 'Novak',
+  });
+  await forwardStudy(apiKey, buildStudy());
+  await desk.resolveReview(await desk.getFirstReview(), NEW_PATIENT);
+  await forwardStudy(apiKey, buildStudy({ PatientName: 'Novak^Ada' }));
+  expect(await desk.listCases()).toMatchObject([
+    { patient: TEST_PATIENT, status: 'unassigned', storedFileCount: 2 },
+    { patientId: owner.id, status: 'unassigned' },
+  ]);
+});
+
+test('accepts a repeated resolution, and refuses a different one', async ({
+  apiKey,
+  desk,
+}) => {
+  await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE));
+  const [review] = await desk.listReviews();
+  const results = await Promise.all(
+    [1, 2].map(() => desk.resolveReview(review, NEW_PATIENT)),
+  );
+  expect(results[0]).toEqual(results[1]);
+  await expect(
+    desk.resolveReview(review, { resolution: 'discard' }),
+  ).rejects.toMatchObject({ code: 'review_closed' });
+  expect(await desk.listCases()).toMatchObject([
+    { id: results[0].caseId, storedFileCount: 2 },
+  ]);
+});
+
+test("refuses a cancelled order and another location's records, and keeps the study", async ({
+  tenant,
+  apiKey,
+  desk,
+}) => {
+  const cancelledCase = await cancelCase(tenant, await createTestCase(tenant));
+  const foreignCase = await createTestCase(tenant, {
+    locationId: tenant.otherLocation.id,
+  });
+  await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE));
+  const [{ id }] = await desk.listReviews();
+  for (const [member, body, code] of [
+    [
+      tenant.staff,
+      { resolution: 'order', caseId: cancelledCase.id },
+      'order_not_open',
+    ],
+    [
+      tenant.staff,
+      { resolution: 'order', caseId: foreignCase.id },
+      'not_found',
+    ],
+    [
+      tenant.staff,
+      { resolution: 'patient', patientId: foreignCase.patientId },
+      'not_found',
+    ],
+    [
+      tenant.admin,
+      { resolution: 'order', caseId: foreignCase.id },
+      'order_not_open',
+    ],
+    [
+      tenant.admin,
+      { resolution: 'patient', patientId: foreignCase.patientId },
+      'validation_failed',
+    ],
+  ]) {
+    await expect(
+      member.api.callRoute(receptionRoutes.resolveStudyReview, {
+        params: { id },
+        body,
+      }),
+    ).rejects.toMatchObject({ code });
+  }
+  expect(await desk.listReviews()).toMatchObject([{ id, instanceCount: 2 }]);
+});
+
+test('drops the rest of a discarded transfer, but reviews the study anew if it is sent again', async ({
+  server,
+  apiKey,
+  desk,
+}) => {
+  const study = buildStudy(NO_BIRTH_DATE);
+  const [firstFile, secondFile] = study.files;
+  await forwardFiles(apiKey, [firstFile, firstFile]);
+  await desk.resolveReview(await desk.getFirstReview(), {
+    resolution: 'discard',
+  });
+  await forwardFiles(apiKey, [secondFile]);
+  expect(await completeStudy(apiKey, study)).toEqual({
+    missingSopInstanceUids: [],
+  });
+  expect([await desk.listReviews(), await desk.listCases()]).toEqual([[], []]);
+  await waitForJobs(server);
+  expect(await listOrphanedObjects(server)).toEqual([]);
+
+  await forwardFiles(apiKey, [secondFile]);
+  expect(await completeStudy(apiKey, study)).toEqual({
+    missingSopInstanceUids: [firstFile.sopInstanceUid],
+  });
+  expect(await desk.listReviews()).toMatchObject([
+    { instanceCount: 1, isReceiving: true },
+  ]);
+});
+
+test.for([
+  [
+    'the same patient',
+    ({ orders }) => ({ resolution: 'order', caseId: orders[0].order.id }),
+    [5],
+  ],
+  [
+    'another patient',
+    () => ({ ...NEW_PATIENT, patient: { ...TEST_PATIENT, lastName: 'Novak' } }),
+    [2, 3],
+  ],
+  ['nobody', () => ({ resolution: 'discard' }), [2]],
+])(
+  "holds a study that states two patients until the second one's files go to %s",
+  async ([, buildResolution, fileCounts], { apiKey, desk }) => {
+    const { studyInstanceUid, files } = buildStudy();
+    await forwardFiles(apiKey, files);
+    await forwardStudy(
+      apiKey,
+      buildStudy(
+        { PatientName: 'Novak^Ada', PatientID: 'PID-2' },
+        { studyInstanceUid, sliceCount: 3 },
+      ),
+    );
+    expect(await desk.listCases()).toMatchObject([
+      { status: 'uploading', storedFileCount: 2 },
+    ]);
+    const review = await desk.getFirstReview();
+    expect(review).toMatchObject({
+      reason: 'mixed_patients',
+      instanceCount: 3,
+    });
+
+    await desk.resolveReview(review, buildResolution(review));
+    expect(await desk.listCases()).toMatchObject(
+      fileCounts.map((storedFileCount) => ({
+        status: 'unassigned',
+        storedFileCount,
+      })),
+    );
+  },
+);
+
+test('makes one review of files that only omit some demographics', async ({
+  apiKey,
+  desk,
+}) => {
+  const { studyInstanceUid, files } = buildStudy({
+    ...NO_BIRTH_DATE,
+    PatientSex: '',
+  });
+  await forwardFiles(apiKey, files);
+  await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE, { studyInstanceUid }));
+  expect(await desk.listReviews()).toMatchObject([
+    { instanceCount: 4, filePatient: { sex: 'F' } },
+  ]);
+});
+
+test('lists as missing what went to a case that was cancelled mid-study', async ({
+  server,
+  tenant,
+  apiKey,
+  desk,
+}) => {
+  const { files } = buildStudy({}, { sliceCount: 3 });
+  await storeFiles(apiKey, files.slice(0, 1));
+  const { patientId } = await cancelCase(tenant, (await desk.listCases())[0]);
+  await storeFiles(apiKey, files.slice(1));
+  await advanceTime(server, tenant, 61);
+  const review = await desk.getFirstReview();
+  expect(review.reason).toBe('case_cancelled');
+
+  await desk.resolveReview(review, { resolution: 'patient', patientId });
+  expect(await desk.listCases()).toMatchObject([
+    { status: 'cancelled' },
+    { status: 'unassigned', storedFileCount: 2, missingFileCount: 1 },
+  ]);
+});
+
+test('lists a STAT study first, raises an alarm, and escalates it once after 10 minutes', async ({
+  server,
+  tenant,
+  apiKey,
+  desk,
+}) => {
+  const { staff, admin } = tenant;
+  await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE));
+  await forwardStudy(
+    apiKey,
+    buildStudy({ ...NO_BIRTH_DATE, RequestedProcedurePriority: 'STAT' }),
+  );
+  const reviews = await desk.listReviews();
+  expect(reviews).toMatchObject([
+    { priority: 'stat' },
+    { priority: 'routine' },
+  ]);
+  expect(await staff.api.callRoute(receptionRoutes.countStudyReviews)).toEqual({
+    count: 2,
+    statCount: 1,
+  });
+  const alerts = await staff.api.callRoute(notificationRoutes.listOwnAlerts);
+  expect(alerts.items.map(isActiveAlarm)).toEqual([true, false]);
+
+  await advanceTime(server, tenant, 540);
+  expect(await desk.listNotifications(admin)).toEqual([]);
+  await advanceTime(server, tenant, 61);
+  await advanceTime(server, tenant, 61);
+  expect(await desk.listNotifications(admin)).toMatchObject([
+    { kind: 'stat_needs_review', studyReviewId: reviews[0].id },
+  ]);
+  const mails = server.mailer.messages.filter(({ text }) =>
+    text.includes(`studyReviewId=${reviews[0].id}`),
+  );
+  expect(mails).toMatchObject([{ to: admin.email }]);
+  expect(JSON.stringify([mails, alerts])).not.toContain(TEST_PATIENT.lastName);
+});
+
+test('notifies the admins of a location without staff', async ({
+  tenant,
+  apiKey,
+  desk,
+}) => {
+  await changeMembership(tenant.admin, tenant.staff, { active: false });
+  await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE));
+  expect(await desk.listNotifications(tenant.admin)).toMatchObject([
+    { kind: 'study_needs_review' },
+  ]);
+});
