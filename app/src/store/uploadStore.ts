@@ -38,7 +38,7 @@ function publishUploads(): void {
 }
 
 export function isUploadRunning({ phase }: UploadSnapshot): boolean {
-  return phase === 'sending' || phase === 'reconnecting';
+  return ['sending', 'reconnecting', 'awaitsStorage'].includes(phase);
 }
 
 export function isUploadUnfinished({ phase }: UploadSnapshot): boolean {

@@ -34,6 +34,8 @@ export const ERROR_STATUSES = {
   rate_limited: 429,
   internal_error: 500,
   service_unavailable: 503,
+  storage_unavailable: 503,
+  storage_full: 503,
   ...appointmentErrorStatuses,
   ...auditErrorStatuses,
   ...attachmentErrorStatuses,

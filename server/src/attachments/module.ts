@@ -1,9 +1,9 @@
-import { pipeline } from 'node:stream/promises';
 import { attachmentRoutes } from '@sagitta/core/attachments/routes.ts';
 import {
   implementRoute,
   implementTenantRoute,
 } from '../infrastructure/http/implementRoute.ts';
+import { sendStream } from '../infrastructure/http/sendStream.ts';
 import type { DomainModule } from '../services.ts';
 import { readUploadRequest } from '../uploads/readUploadRequest.ts';
 import { addAttachment } from './addAttachment.ts';
@@ -37,10 +37,7 @@ export const attachmentModule: DomainModule = {
           .attachment()
           .type(attachment.contentType)
           .set('Content-Length', `${attachment.byteCount}`);
-        await pipeline(
-          services.encryptedStore.streamObject(member.tenantId, attachment),
-          response,
-        );
+        await sendStream(response, services.encryptedStore.streamObject(member.tenantId, attachment));
       },
     ),
     implementTenantRoute(

@@ -1,8 +1,8 @@
-import { pipeline } from 'node:stream/promises';
 import type { FrameReference } from '@sagitta/core/imaging/frameInfo.ts';
 import { getFrameKey } from '@sagitta/core/imaging/frameList.ts';
 import type { FrameQuality } from '@sagitta/core/imaging/routes.ts';
 import type { Response } from 'express';
+import { sendStream } from '../infrastructure/http/sendStream.ts';
 import type { Services } from '../services.ts';
 import { findFrame } from './findFrames.ts';
 import { readFrame, readFrames } from './readFrames.ts';
@@ -50,10 +50,11 @@ export async function sendFrameBatch(
     (reference) => framesByKey.get(getFrameKey(reference)) ?? [],
   );
   const writer = startGzipBody(response);
-  await pipeline(async function* () {
+  async function* encodeFrames(): AsyncGenerator<Uint8Array> {
     for await (const frame of readFrames(services, series, sources, quality)) {
       yield* writer?.appendFrame(frame) ?? [await inflateFrame(frame)];
     }
     yield* writer?.finishMember() ?? [];
-  }, response);
+  }
+  await sendStream(response, encodeFrames());
 }

@@ -22,7 +22,7 @@ const analyzeCaseJob = defineJob({
   pool: 'analysis',
   payloadSchema: z.object({ insightId: z.uuid() }),
   // For a stopped process. A failed analysis is repeated only at a user's request.
-  maxAttempts: 3,
+  maxAttempts: 4,
 });
 
 async function publishInsightUpdate(
@@ -83,9 +83,10 @@ export function startAnalysis(
 }
 
 async function analyzeCase(
-  { services, tenantId, signal }: JobCall<unknown>,
+  { services, tenantId, signal, isLastAttempt }: JobCall<unknown>,
   caseId: string,
 ): Promise<Updateable<AiInsights>> {
+  if (isLastAttempt) throw new Error('every earlier attempt was interrupted');
   const { imageAnalyzer } = services;
   if (!imageAnalyzer) throw new Error('services.imageAnalyzer is null');
   const { keyFrames, ...sample } = await sampleStudy(
@@ -138,7 +139,7 @@ export const analyzeCaseHandler = implementJob(analyzeCaseJob, async (call) => {
 
   const result = await analyzeCase(call, insight.caseId).catch(
     (error: unknown) => {
-      if (signal.aborted && !call.isLastAttempt) throw error;
+      if (signal.aborted) throw error;
       logger.warn({ error }, 'analysis failed');
       return { status: 'failed' } as const;
     },

@@ -1,4 +1,3 @@
-import { pipeline } from 'node:stream/promises';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import { getCase } from '../cases/caseQueries.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
@@ -6,6 +5,7 @@ import {
   implementRoute,
   implementTenantRoute,
 } from '../infrastructure/http/implementRoute.ts';
+import { sendStream } from '../infrastructure/http/sendStream.ts';
 import type { DomainModule } from '../services.ts';
 import { getCaseFiles, listStoredFiles } from './caseFiles.ts';
 import { runWithLockedCase } from './caseRules.ts';
@@ -72,10 +72,7 @@ export const uploadModule: DomainModule = {
         (context) => openPdf(context, params.id),
       );
       response.attachment('document.pdf');
-      await pipeline(
-        streamPdf(services.encryptedStore, member.tenantId, file),
-        response,
-      );
+      await sendStream(response, streamPdf(services.encryptedStore, member.tenantId, file));
     }),
     implementTenantRoute(
       uploadRoutes.getPatientMismatches,

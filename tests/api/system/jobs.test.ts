@@ -6,6 +6,8 @@ import {
 } from '@sagitta/server/infrastructure/jobs/defineJob.ts';
 import { unlockAbandonedJobs } from '@sagitta/server/infrastructure/jobs/heartbeats.ts';
 import { startJobWorker } from '@sagitta/server/infrastructure/jobs/startJobWorker.ts';
+import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
+import { sql } from 'kysely';
 import { z } from 'zod';
 import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 import { expect, test } from '../../support/apiTest.ts';
@@ -84,3 +86,29 @@ test("unlocks a job once its worker's heartbeat is 60 s old", async ({
     })
     .toBe(0);
 });
+
+test.for([
+  ['3 s after its first failure', 0, 3],
+  ['an hour after it has failed for ten hours', 36_000, 3600],
+])(
+  'retries a job %s, with all its attempts',
+  async ([, failingSeconds, expectedDelay], { server, tenant }) => {
+    const name = `failing_job_${failingSeconds}`;
+    await using _worker = await startJobWorker(
+      { ...server.services, logger: createLogger('silent') },
+      [implementJob({ ...job, name }, () => Promise.reject(new Error('down')))],
+    );
+    const envelope = {
+      tenantId: tenant.tenantId,
+      payload: '',
+      ...(failingSeconds && { firstFailedAtMs: Date.now() - 1000 * failingSeconds }),
+    };
+    await sql`SELECT graphile_worker.add_job(${name}, ${JSON.stringify(envelope)}, max_attempts => 1)`.execute(server.ownerDb);
+    const query = sql`
+      SELECT attempts, extract(epoch FROM run_at - created_at)::float / ${expectedDelay} AS relative_delay
+      FROM graphile_worker.jobs WHERE task_identifier = ${name}`;
+    await expect
+      .poll(async () => (await query.execute(server.ownerDb)).rows)
+      .toEqual([{ attempts: 0, relativeDelay: expect.closeTo(1, 0) }]);
+  },
+);

@@ -263,8 +263,8 @@ test('acknowledges nothing when the store fails', async ({
     using _log = vi.spyOn(server.services.logger, 'error').mockReturnValue();
     using _write = vi
       .spyOn(server.blobStore, 'writeBlob')
-      .mockRejectedValue(new Error('disk is full'));
-    await expect(upload.sendFile(file)).rejects.toMatchObject({ status: 500 });
+      .mockRejectedValue(new Error('disk has failed'));
+    await expect(upload.sendFile(file)).rejects.toMatchObject({ status: 503, code: 'storage_unavailable' });
   }
   expect(await upload.sendFile(file)).toMatchObject({ uploadStatus: 'stored' });
 });

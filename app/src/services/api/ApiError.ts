@@ -39,10 +39,15 @@ export function isConnectionError(error: unknown): boolean {
   return hasErrorCode(error, 'network_error', 'timeout', 'service_unavailable');
 }
 
+export function isStorageError(error: unknown): boolean {
+  return hasErrorCode(error, 'storage_unavailable', 'storage_full');
+}
+
 /** Whether the same call may succeed later. */
 export function isTransientError(error: unknown): boolean {
   return (
     isConnectionError(error) ||
+    isStorageError(error) ||
     hasErrorCode(
       error,
       'internal_error',

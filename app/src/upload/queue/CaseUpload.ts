@@ -7,6 +7,7 @@ import {
 import {
   ApiError,
   hasErrorCode,
+  isStorageError,
   isTransientError,
 } from '../../services/api/ApiError.ts';
 import type { SelectedStudy } from '../selection/groupStudies.ts';
@@ -44,6 +45,8 @@ export class CaseUpload {
   #revision = 0;
   #isStepRunning = false;
   #isPaused = false;
+  /** Whether the last file failed because the server couldn't store it. */
+  #awaitsStorage = false;
   #outcome: 'complete' | 'discarded' | null = null;
   #error: unknown = null;
   #isAnnounced = false;
@@ -202,7 +205,8 @@ export class CaseUpload {
       return 'awaitsPatientCheck';
     if (this.#error !== null) return 'stopped';
     if (failedCount > 0 && !this.#hasUnsentFiles) return 'hasFailedFiles';
-    return this.#backoff.isWaiting ? 'reconnecting' : 'sending';
+    if (!this.#backoff.isWaiting) return 'sending';
+    return this.#awaitsStorage ? 'awaitsStorage' : 'reconnecting';
   }
 
   #listFailedEntries(fileId?: number): FileEntry[] {
@@ -273,6 +277,7 @@ export class CaseUpload {
     { uploadStatus, reason, isWithheld }: UploadResult,
   ): void {
     this.#backoff.resetDelay();
+    this.#awaitsStorage = false;
     // It had a DICOM header when it was selected, so it was misread since.
     if (uploadStatus === 'skipped')
       return this.#files.setStatus(entry, 'failed', 'unreadable');
@@ -310,8 +315,10 @@ export class CaseUpload {
     if (refusal) return this.#files.setStatus(entry, 'failed', refusal);
 
     if (isTransientError(error) || hasErrorCode(error, 'upload_corrupted')) {
+      this.#awaitsStorage = isStorageError(error);
       this.#backoff.startWaiting();
-      if (await this.#transport.isServerReady()) entry.failureCount++;
+      if (!this.#awaitsStorage && (await this.#transport.isServerReady()))
+        entry.failureCount++;
     } else {
       this.#error = error;
     }

@@ -132,6 +132,26 @@ test('waits out an outage of any length without sending, and has announced what 
   expect(server.omissions.size).toBe(0);
 });
 
+test.for(['storage_full', 'storage_unavailable'])(
+  'fails no file while a reachable server answers %s',
+  async (code) => {
+    const { link, server, addFiles } = createTestQueue();
+    link.getError = (operation) => operation === 'send' && new ApiError(code);
+    const upload = addFiles('a', 3);
+    await vi.advanceTimersByTimeAsync(120 * MINUTE_MS);
+    expect(upload.getSnapshot()).toMatchObject({
+      phase: 'awaitsStorage',
+      fileCounts: { queued: 3 },
+    });
+
+    link.getError = () => null;
+    await vi.advanceTimersByTimeAsync(MINUTE_MS);
+    expect(server.completions).toEqual([
+      { expectedFileCount: 3, storedCount: 3 },
+    ]);
+  },
+);
+
 test('completes only after each failed file is retried or dropped', async () => {
   const { link, server, addFiles } = createTestQueue();
   const errors = {

@@ -35,6 +35,7 @@ export interface FileState {
 export type UploadPhase =
   | 'sending'
   | 'reconnecting'
+  | 'awaitsStorage'
   | 'hasFailedFiles'
   | 'awaitsPatientCheck'
   | 'stopped'

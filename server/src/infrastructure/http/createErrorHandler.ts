@@ -5,6 +5,7 @@ import {
 import type { ErrorRequestHandler } from 'express';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { convertOutage } from '../outages/convertOutage.ts';
 import { ApiError } from './ApiError.ts';
 
 // SQLSTATEs of values that PostgreSQL can't take, such as a NUL character or a
@@ -51,7 +52,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
         request.socket.destroyed &&
         /ECONNRESET|ERR_STREAM_/.test((error as { code?: string }).code ?? '');
       if (!isClientAbort) logger.error({ error }, 'request failed');
-      apiError = new ApiError('internal_error', 'internal server error');
+      apiError = convertOutage(error) ?? new ApiError('internal_error', 'internal server error');
     }
     if (response.headersSent) {
       // A truncated body must not look complete.

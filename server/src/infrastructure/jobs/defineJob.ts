@@ -11,7 +11,7 @@ export interface JobDefinition<Payload> {
   pool: JobPool;
   /** Ids only, never patient data. */
   payloadSchema: z.ZodType<Payload>;
-  /** Attempt n + 1 starts e^n seconds after attempt n failed. */
+  /** Runs that a killed process or a lost database may interrupt before the next is delayed. */
   maxAttempts: number;
 }
 

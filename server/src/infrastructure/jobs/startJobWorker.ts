@@ -1,15 +1,9 @@
-import { EventEmitter } from 'node:events';
-import { run, type Task, type WorkerEvents } from 'graphile-worker';
-import { z } from 'zod';
+import { setTimeout } from 'node:timers/promises';
 import type { Services } from '../../services.ts';
 import { createPool } from '../database/createPool.ts';
+import { createTask } from './createTask.ts';
 import type { JobHandler, JobPool } from './defineJob.ts';
-import {
-  HEARTBEAT_INTERVAL_MS,
-  recordHeartbeats,
-  unlockAbandonedJobs,
-} from './heartbeats.ts';
-import { silentWorkerLogger } from './silentWorkerLogger.ts';
+import { startWorkerPools, type WorkerPools } from './startWorkerPools.ts';
 
 const CONCURRENCY_BY_POOL: Record<JobPool, number> = {
   imaging: 2,
@@ -17,65 +11,52 @@ const CONCURRENCY_BY_POOL: Record<JobPool, number> = {
   mail: 2,
   analysis: 2,
 };
+/** One for heartbeats and two for queries. */
+const SHARED_CONNECTION_COUNT = 3;
+const RESTART_DELAY_MS = 1000;
 
-const envelopeSchema = z.object({ tenantId: z.uuid(), payload: z.unknown() });
-
-/** Disposing of the result waits for the running jobs. */
+/** Replaces its worker pools after a database error. Disposing of the result waits for the running jobs. */
 export async function startJobWorker(
   services: Services,
   jobs: JobHandler[],
 ): Promise<AsyncDisposable> {
   const { config, logger } = services;
-  await using resources = new AsyncDisposableStack();
-  const pgPool = createPool(config.DATABASE_URL, logger, { maxConnections: 6 });
-  resources.defer(() => pgPool.end());
-
-  const workerPoolIds: string[] = [];
-  const events = new EventEmitter() as WorkerEvents;
-  events.on('pool:create', ({ workerPool }) => {
-    workerPoolIds.push(workerPool.id);
-  });
-  const maintainLocks = async (): Promise<void> => {
-    try {
-      await recordHeartbeats(pgPool, workerPoolIds);
-      await unlockAbandonedJobs(pgPool);
-    } catch (error) {
-      logger.warn({ error }, 'worker heartbeat failed');
-    }
-  };
-  resources.use(setInterval(() => void maintainLocks(), HEARTBEAT_INTERVAL_MS));
-
-  for (const [pool, handlers] of Map.groupBy(jobs, (job) => job.pool)) {
-    const runner = await run({
-      pgPool,
-      events,
-      logger: silentWorkerLogger,
-      noHandleSignals: true,
+  const pools = Array.from(
+    Map.groupBy(jobs, (job) => job.pool),
+    ([pool, handlers]) => ({
       concurrency: CONCURRENCY_BY_POOL[pool],
-      parsedCronItems: [],
       taskList: Object.fromEntries(
         handlers.map((job) => [job.name, createTask(services, job)]),
       ),
-    });
-    resources.defer(() => runner.stop());
-  }
-  await maintainLocks();
-  return resources.move();
-}
+    }),
+  );
+  await using resources = new AsyncDisposableStack();
+  const pgPool = createPool(config.DATABASE_URL, logger, {
+    maxConnections: pools.length + SHARED_CONNECTION_COUNT,
+  });
+  resources.defer(() => pgPool.end());
 
-function createTask(services: Services, handler: JobHandler): Task {
-  return async (envelope, { job, abortSignal }) => {
-    try {
-      await handler.run({
-        ...envelopeSchema.parse(envelope),
-        services,
-        signal: abortSignal,
-        isLastAttempt: job.attempts >= job.max_attempts,
-      });
-    } catch (error) {
-      services.logger.error({ error, job: handler.name }, 'job failed');
-      // The queue stores this message; the original one may quote patient data.
-      throw new Error(`job ${handler.name} failed`, { cause: error });
+  let isStopping = false;
+  const stopRequested = Promise.withResolvers<void>();
+  const logFailure = (error: unknown): void =>
+    logger.warn({ error }, 'job queue is unavailable');
+  async function runUntilFailure(startedPools: WorkerPools): Promise<void> {
+    await using workerPools = startedPools;
+    const error = await Promise.race([workerPools.failed, stopRequested.promise]);
+    if (error) logFailure(error);
+  }
+  async function supervisePools(firstPools: WorkerPools): Promise<void> {
+    await runUntilFailure(firstPools);
+    while (!isStopping) {
+      await setTimeout(RESTART_DELAY_MS);
+      await startWorkerPools(pgPool, pools).then(runUntilFailure, logFailure);
     }
-  };
+  }
+  const stopped = supervisePools(await startWorkerPools(pgPool, pools));
+  resources.defer(() => {
+    isStopping = true;
+    stopRequested.resolve();
+    return stopped;
+  });
+  return resources.move();
 }

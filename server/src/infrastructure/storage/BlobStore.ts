@@ -35,3 +35,5 @@ export interface BlobStore {
   /** Rejects unless the store is accessible. */
   checkHealth(): Promise<void>;
 }
+
+export type BlobAccess = Pick<BlobStore, 'writeBlob' | 'readBlob' | 'deleteBlob'>;

@@ -1,5 +1,5 @@
 import { hkdfSync, randomBytes } from 'node:crypto';
-import type { BlobStore, ByteRange, ByteSource } from './BlobStore.ts';
+import type { BlobAccess, ByteRange, ByteSource } from './BlobStore.ts';
 import { decryptRange, encryptStream } from './streamCipher.ts';
 
 /** What a row has to store to read an object back. */
@@ -14,12 +14,12 @@ const FORMAT_VERSION = 1;
 
 /** A tenant's files, encrypted under a key derived from the tenant's key and the object key. */
 export class EncryptedStore {
-  readonly #blobStore: BlobStore;
+  readonly #blobStore: BlobAccess;
   readonly #loadTenantKey: (tenantId: string) => Promise<Buffer>;
   readonly #allocateDirectory: () => Promise<string>;
 
   constructor(
-    blobStore: BlobStore,
+    blobStore: BlobAccess,
     loadTenantKey: (tenantId: string) => Promise<Buffer>,
     allocateDirectory: () => Promise<string>,
   ) {

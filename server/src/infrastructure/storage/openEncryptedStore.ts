@@ -2,6 +2,7 @@ import type { Config } from '../../config.ts';
 import type { Adapters } from '../../services.ts';
 import { createPool, createQueryBuilder } from '../database/createPool.ts';
 import { requireOwnerAccess } from '../database/requireOwnerAccess.ts';
+import { wrapStoreErrors } from '../outages/wrapStoreErrors.ts';
 import { EncryptedStore } from './EncryptedStore.ts';
 import { listMasterKeys } from './MasterKey.ts';
 import { registerMasterKeys } from './masterKeyRegistry.ts';
@@ -22,7 +23,7 @@ export async function openEncryptedStore(
   const masterKeys = listMasterKeys(config);
   resources.use(await registerMasterKeys(ownerDb, masterKeys, logger));
   const store = new EncryptedStore(
-    blobStore,
+    wrapStoreErrors(blobStore),
     createTenantKeyLoader(ownerDb, masterKeys),
     createDirectoryAllocator(ownerDb),
   );

@@ -31,6 +31,7 @@ import { computeSentFraction, PHASE_TONES } from './uploadLabels.ts';
 const PHASE_ICONS = {
   sending: CloudUpload,
   reconnecting: WifiOff,
+  awaitsStorage: CircleAlert,
   hasFailedFiles: CircleAlert,
   awaitsPatientCheck: ShieldAlert,
   stopped: CircleAlert,
@@ -60,7 +61,7 @@ export function UploadCard({
     receivedCount + fileCounts.queued + fileCounts.sending + fileCounts.failed;
   const isFinished = !isUploadUnfinished(upload);
   const canRetry =
-    fileCounts.failed > 0 || phase === 'reconnecting' || phase === 'stopped';
+    fileCounts.failed > 0 || ['reconnecting', 'awaitsStorage', 'stopped'].includes(phase);
   const retryUpload = (): void => uploadQueue.getUpload(caseId)?.retryFiles();
 
   async function removeUpload(): Promise<void> {

@@ -8,6 +8,7 @@ import type {
 export const PHASE_TONES: Record<UploadPhase, Tone> = {
   sending: 'accent',
   reconnecting: 'warning',
+  awaitsStorage: 'warning',
   hasFailedFiles: 'error',
   awaitsPatientCheck: 'warning',
   stopped: 'error',
