@@ -1,0 +1,14 @@
+import path from 'node:path';
+import { defineConfig } from 'vitest/config';
+import baseConfig from '../../vitest.config.ts';
+
+export default defineConfig({
+  test: {
+    ...baseConfig.test,
+    include: ['tests/faults/**/*.test.ts'],
+    testTimeout: 900_000,
+    expect: { poll: { timeout: 120_000, interval: 100 } },
+    // The server starts about 70 times, and strips its types only once with this.
+    env: { NODE_COMPILE_CACHE: path.resolve('.data/compile-cache') },
+  },
+});
