@@ -10,9 +10,16 @@ import {
   waitForAlertMail,
 } from './support/deployment.ts';
 import { assertNoLeaks } from './support/leaks.ts';
-import { isInitdbInstalled, startDatabaseCluster } from './support/startDatabaseCluster.ts';
+import {
+  isInitdbInstalled,
+  startDatabaseCluster,
+} from './support/startDatabaseCluster.ts';
 import { TrackedCase } from './support/TrackedCase.ts';
-import { blockFramePacks, blockWrites, installWriteBarriers } from './support/writeBarrier.ts';
+import {
+  blockFramePacks,
+  blockWrites,
+  installWriteBarriers,
+} from './support/writeBarrier.ts';
 
 test.skipIf(!isInitdbInstalled).for([
   ['a restart', 'fast'],
@@ -21,7 +28,10 @@ test.skipIf(!isInitdbInstalled).for([
   'recovers from %s of PostgreSQL during an upload, a job and a signature',
   async ([, stopMode]) => {
     await using cluster = await startDatabaseCluster();
-    await using deployment = await startDeployment({}, { databaseServerUrl: cluster.url });
+    await using deployment = await startDeployment(
+      {},
+      { databaseServerUrl: cluster.url },
+    );
     const { tenant, mainProcess } = deployment;
     const { api } = tenant.radiologist;
     await installWriteBarriers(deployment);
@@ -40,7 +50,10 @@ test.skipIf(!isInitdbInstalled).for([
     const { socket } = await connectSocket(api);
 
     await using fileBarrier = await blockWrites(deployment, 'instances');
-    await using signatureBarrier = await blockWrites(deployment, 'report_versions');
+    await using signatureBarrier = await blockWrites(
+      deployment,
+      'report_versions',
+    );
     const refusals = Promise.all([
       expectOutage(uploadingCase.uploadFiles(), 'service_unavailable'),
       expectOutage(signedCase.sendSignature(), 'service_unavailable'),
@@ -53,19 +66,33 @@ test.skipIf(!isInitdbInstalled).for([
     try {
       await refusals;
       await expectOutage(draftCase.saveDraft(), 'service_unavailable');
-      await expectOutage(draftCase.callAsReader(caseRoutes.getCase), 'service_unavailable');
-      await expectOutage(api.callRoute(systemRoutes.getHealth), 'service_unavailable');
+      await expectOutage(
+        draftCase.callAsReader(caseRoutes.getCase),
+        'service_unavailable',
+      );
+      await expectOutage(
+        api.callRoute(systemRoutes.getHealth),
+        'service_unavailable',
+      );
       await expect.poll(() => socket.connected).toBe(false);
       await expect(connectSocket(api)).rejects.toThrow('service_unavailable');
       // The outage outlasts an attempt of the worker to reconnect.
       await expect
-        .poll(() => mainProcess.logLines.filter((line) => line.includes('job queue is unavailable')).length)
+        .poll(
+          () =>
+            mainProcess.logLines.filter((line) =>
+              line.includes('job queue is unavailable'),
+            ).length,
+        )
         .toBeGreaterThan(1);
     } finally {
       await cluster.start();
     }
 
-    const { events } = await vi.waitFor(() => connectSocket(api), { timeout: 120_000, interval: 250 });
+    const { events } = await vi.waitFor(() => connectSocket(api), {
+      timeout: 120_000,
+      interval: 250,
+    });
     await signedCase.sendSignature();
     await uploadingCase.completeUpload();
     await expect

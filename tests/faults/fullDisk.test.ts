@@ -14,10 +14,14 @@ import { TrackedCase } from './support/TrackedCase.ts';
 
 async function fillDisk(filePath, freeByteCount) {
   const { bavail, bsize } = await statfs(path.dirname(filePath));
-  await writeFile(filePath, Buffer.alloc(bavail * bsize - freeByteCount), { flag: 'a' });
+  await writeFile(filePath, Buffer.alloc(bavail * bsize - freeByteCount), {
+    flag: 'a',
+  });
 }
 
-test('refuses files while the disk is full, keeps reading and signing, and recovers', async ({ skip }) => {
+test('refuses files while the disk is full, keeps reading and signing, and recovers', async ({
+  skip,
+}) => {
   await using disk = await createSmallDisk(16 * 1024 * 1024);
   skip(!disk, 'unshare cannot mount a tmpfs in a user namespace');
   const storageDirectory = path.join(disk.directory, 'storage');
@@ -36,10 +40,13 @@ test('refuses files while the disk is full, keeps reading and signing, and recov
   await expectOutage(uploadingCase.uploadFile(secondFile), 'storage_full');
   await fillDisk(fillerPath, 0);
   await expectOutage(uploadingCase.uploadFiles(), 'storage_full');
-  await expectOutage(addTestAttachment(deployment.tenant.staff.api, storedCase.id), 'storage_full');
-  expect(await Array.fromAsync(readDirectoryFiles(storageDirectory))).toHaveLength(
-    storedCase.files.length + 1,
+  await expectOutage(
+    addTestAttachment(deployment.tenant.staff.api, storedCase.id),
+    'storage_full',
   );
+  expect(
+    await Array.fromAsync(readDirectoryFiles(storageDirectory)),
+  ).toHaveLength(storedCase.files.length + 1);
 
   await deployment.startProcess({ PROCESS_ROLE: 'worker' });
   await waitForJobFailure(deployment, 'transcode_series');

@@ -10,12 +10,21 @@ import {
 } from './support/deployment.ts';
 import { assertNoLeaks } from './support/leaks.ts';
 import { TrackedCase } from './support/TrackedCase.ts';
-import { blockFramePacks, blockWrites, installWriteBarriers } from './support/writeBarrier.ts';
+import {
+  blockFramePacks,
+  blockWrites,
+  installWriteBarriers,
+} from './support/writeBarrier.ts';
 
 const SEED = process.env.FAULT_SEED ?? '1';
 const CASE_COUNT = 10;
 const SLICE_COUNT = 16;
-const SIGNATURE_TABLES = ['report_versions', 'reports', 'cases', 'audit_events'];
+const SIGNATURE_TABLES = [
+  'report_versions',
+  'reports',
+  'cases',
+  'audit_events',
+];
 
 const random = createRandom(SEED);
 const drawInteger = (limit) => Math.floor(random() * limit);
@@ -53,7 +62,11 @@ class ProcessKiller {
   async interruptTransaction(tableNames, sendRequest) {
     {
       const stage = drawItem(['write', 'commit']);
-      await using barrier = await blockWrites(this.#deployment, drawItem(tableNames), stage);
+      await using barrier = await blockWrites(
+        this.#deployment,
+        drawItem(tableNames),
+        stage,
+      );
       await this.interruptRequest(sendRequest(), barrier.waitForWriter);
     }
     await sendRequest();
@@ -68,7 +81,9 @@ class ProcessKiller {
       ? barrier.waitForWriter()
       : setTimeout(delayMs, await this.#findDecodingWorker()));
     await this.#killProcess(
-      this.#deployment.processes.find(({ environment }) => environment.PGAPPNAME === name),
+      this.#deployment.processes.find(
+        ({ environment }) => environment.PGAPPNAME === name,
+      ),
     );
   }
 
@@ -103,7 +118,10 @@ class ProcessKiller {
 /** One file stops at a random byte, and others are in flight behind an acknowledged one. */
 async function interruptFileTransfer(killer, trackedCase) {
   const [stalledFile, ...otherFiles] = trackedCase.unsentFiles.slice(0, 6);
-  const sentBytes = stalledFile.bytes.subarray(0, 1 + drawInteger(stalledFile.bytes.length));
+  const sentBytes = stalledFile.bytes.subarray(
+    0,
+    1 + drawInteger(stalledFile.bytes.length),
+  );
   const body = new ReadableStream({
     start: (controller) => controller.enqueue(sentBytes),
   });
@@ -136,7 +154,9 @@ test(`keeps every acknowledged file, draft and signature through 50 SIGKILLs (FA
         );
       } else {
         const files = trackedCase.unsentFiles.slice(0, 3);
-        await killer.interruptTransaction(['instances'], () => trackedCase.uploadFiles(files));
+        await killer.interruptTransaction(['instances'], () =>
+          trackedCase.uploadFiles(files),
+        );
         await killer.interruptDecoding(() => trackedCase.completeUpload());
       }
 
@@ -150,10 +170,14 @@ test(`keeps every acknowledged file, draft and signature through 50 SIGKILLs (FA
       ]);
       for (const step of steps) {
         if (step === 'draft') {
-          await killer.interruptTransaction(['reports'], () => trackedCase.saveDraft());
+          await killer.interruptTransaction(['reports'], () =>
+            trackedCase.saveDraft(),
+          );
         } else {
           await trackedCase.prepareSignature(step);
-          await killer.interruptTransaction(SIGNATURE_TABLES, () => trackedCase.sendSignature());
+          await killer.interruptTransaction(SIGNATURE_TABLES, () =>
+            trackedCase.sendSignature(),
+          );
         }
       }
     }

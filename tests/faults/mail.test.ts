@@ -19,11 +19,15 @@ import { TrackedCase } from './support/TrackedCase.ts';
 
 test('keeps working while SMTP is down, and then sends the alert that was due', async () => {
   using proxy = await startTcpProxy();
-  await using deployment = await startDeployment({ SMTP_URL: `smtp://${proxy.host}` });
+  await using deployment = await startDeployment({
+    SMTP_URL: `smtp://${proxy.host}`,
+  });
   const { tenant, mailReceiver } = deployment;
   const { api, email } = tenant.admin;
   const requestCode = () =>
-    api.callRoute(authRoutes.signIn, { body: { email, password: TEST_PASSWORD } });
+    api.callRoute(authRoutes.signIn, {
+      body: { email, password: TEST_PASSWORD },
+    });
   const trackedCase = await TrackedCase.create(deployment);
   await trackedCase.completeUpload();
   await makeCaseOverdue(deployment, trackedCase.id);
@@ -36,7 +40,9 @@ test('keeps working while SMTP is down, and then sends the alert that was due', 
   await expectOutage(requestCode(), 'code_not_sent');
   proxy.refuseConnections();
   await waitForJobFailure(deployment, 'send_alert_mail');
-  expect(await api.callRoute(notificationRoutes.listNotifications)).toMatchObject({
+  expect(
+    await api.callRoute(notificationRoutes.listNotifications),
+  ).toMatchObject({
     items: [{ kind: 'overdue' }],
   });
   await trackedCase.openDraft();
@@ -51,8 +57,12 @@ test('keeps working while SMTP is down, and then sends the alert that was due', 
     body: { ...challenge, code: findMailedCode(mailReceiver, email) },
   });
   api.token = session.token;
-  const { items: [invitation] } = await api.callRoute(invitationRoutes.listInvitations);
-  await api.callRoute(invitationRoutes.resendInvitation, { params: invitation });
+  const {
+    items: [invitation],
+  } = await api.callRoute(invitationRoutes.listInvitations);
+  await api.callRoute(invitationRoutes.resendInvitation, {
+    params: invitation,
+  });
   expect(mailReceiver.messages[0].to).toBe(invitation.email);
   await trackedCase.expectIntact(deployment);
   await assertNoLeaks(deployment);

@@ -13,12 +13,16 @@ import { startTcpProxy } from './support/startTcpProxy.ts';
 import { TrackedCase } from './support/TrackedCase.ts';
 
 const sendFindings = createChatReply({
-  findings: [{ image: 1, text: FINDING, box_2d: [100, 100, 300, 300], confidence: 0.9 }],
+  findings: [
+    { image: 1, text: FINDING, box_2d: [100, 100, 300, 300], confidence: 0.9 },
+  ],
 });
 
 function waitForInsight(trackedCase, insight) {
   return expect
-    .poll(() => trackedCase.callAsReader(insightRoutes.getInsight), { interval: 250 })
+    .poll(() => trackedCase.callAsReader(insightRoutes.getInsight), {
+      interval: 250,
+    })
     .toMatchObject({ insight });
 }
 
@@ -30,13 +34,18 @@ test('reads and signs while the model server is down, and uses it again afterwar
     TRANSCRIBER_URL: `http://${proxy.host}`,
   });
   const transcribeRecording = () =>
-    deployment.tenant.radiologist.api.callRoute(dictationRoutes.transcribeRecording, {
-      rawBody: TEST_RECORDING,
-    });
+    deployment.tenant.radiologist.api.callRoute(
+      dictationRoutes.transcribeRecording,
+      {
+        rawBody: TEST_RECORDING,
+      },
+    );
   const trackedCase = await TrackedCase.create(deployment, 2);
   await trackedCase.completeUpload();
   await waitForInsight(trackedCase, { status: 'failed' });
-  await expect(transcribeRecording()).rejects.toMatchObject({ code: 'transcription_failed' });
+  await expect(transcribeRecording()).rejects.toMatchObject({
+    code: 'transcription_failed',
+  });
   await trackedCase.openDraft();
   await trackedCase.signReport();
 
@@ -53,7 +62,9 @@ test('reads and signs while the model server is down, and uses it again afterwar
 
 test('repeats an analysis after a SIGKILL, and reports it as failed after three', async () => {
   await using modelServer = await startModelServer();
-  await using deployment = await startDeployment({ IMAGE_ANALYZER_URL: modelServer.url });
+  await using deployment = await startDeployment({
+    IMAGE_ANALYZER_URL: modelServer.url,
+  });
   const trackedCase = await TrackedCase.create(deployment, 2);
   await trackedCase.completeUpload();
   for (const requestCount of [1, 2, 3]) {

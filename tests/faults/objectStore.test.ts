@@ -2,8 +2,14 @@ import { attachmentRoutes } from '@sagitta/core/attachments/routes.ts';
 import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
 import { sharingRoutes } from '@sagitta/core/sharing/routes.ts';
 import { describe, expect, test as baseTest } from 'vitest';
-import { addTestAttachment, buildTextPdf } from '../../dev/fixtures/attachments.ts';
-import { isObjectStoreInstalled, startObjectStore } from '../../dev/startObjectStore.ts';
+import {
+  addTestAttachment,
+  buildTextPdf,
+} from '../../dev/fixtures/attachments.ts';
+import {
+  isObjectStoreInstalled,
+  startObjectStore,
+} from '../../dev/startObjectStore.ts';
 import { fetchBytes, fetchSeries } from '../api/imaging/frameRequests.ts';
 import { connectSocket } from '../support/sockets.ts';
 import {
@@ -27,11 +33,18 @@ const test = baseTest.extend({
 });
 
 describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
-  test('shows on one API process what was uploaded to another, with two workers', async ({ store }) => {
-    await using deployment = await startDeployment({ ...store.settings, PROCESS_ROLE: 'api' });
+  test('shows on one API process what was uploaded to another, with two workers', async ({
+    store,
+  }) => {
+    await using deployment = await startDeployment({
+      ...store.settings,
+      PROCESS_ROLE: 'api',
+    });
     const { staff, radiologist } = deployment.tenant;
     const [readerProcess, ...workers] = await Promise.all(
-      ['api', 'worker', 'worker'].map((PROCESS_ROLE) => deployment.startProcess({ PROCESS_ROLE })),
+      ['api', 'worker', 'worker'].map((PROCESS_ROLE) =>
+        deployment.startProcess({ PROCESS_ROLE }),
+      ),
     );
     radiologist.api.url = readerProcess.url;
     expect(radiologist.api.url).not.toBe(staff.api.url);
@@ -45,7 +58,8 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
       const caseId = trackedCase.id;
       const countReaderEvents = () =>
         readerSocket.events.filter(
-          ([name, payload]) => name === 'case:updated' && payload.caseId === caseId,
+          ([name, payload]) =>
+            name === 'case:updated' && payload.caseId === caseId,
         ).length;
       await expect.poll(countReaderEvents).toBe(1);
       await trackedCase.completeUpload();
@@ -56,15 +70,23 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
       await trackedCase.signReport();
       await expect
         .poll(() => staffSocket.events)
-        .toContainEqual(['notification:new', expect.objectContaining({ kind: 'final_signed', caseId })]);
+        .toContainEqual([
+          'notification:new',
+          expect.objectContaining({ kind: 'final_signed', caseId }),
+        ]);
       await trackedCase.expectIntact(deployment);
       await stoppedWorker?.start();
     }
     await assertNoLeaks(deployment, readBucketObjects(store));
   });
 
-  test('answers 503 while the store is down, keeps reporting, and recovers', async ({ store }) => {
-    await using deployment = await startDeployment({ ...store.settings, PROCESS_ROLE: 'api' });
+  test('answers 503 while the store is down, keeps reporting, and recovers', async ({
+    store,
+  }) => {
+    await using deployment = await startDeployment({
+      ...store.settings,
+      PROCESS_ROLE: 'api',
+    });
     const { api } = deployment.tenant.admin;
     const storedCase = await TrackedCase.create(deployment);
     const uploadingCase = await TrackedCase.create(deployment);
@@ -77,7 +99,10 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
     await store.stop();
     try {
       await expectOutage(uploadingCase.uploadFiles(), 'storage_unavailable');
-      await expectOutage(addTestAttachment(api, storedCase.id), 'storage_unavailable');
+      await expectOutage(
+        addTestAttachment(api, storedCase.id),
+        'storage_unavailable',
+      );
       const studyExport = await api.callRoute(sharingRoutes.createStudyExport, {
         params: { id: storedCase.id },
       });
@@ -88,7 +113,10 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
         [imagingRoutes.getSeriesThumbnail, { id }],
         [attachmentRoutes.getAttachmentContent, attachment],
       ]) {
-        await expectOutage(api.callRoute(route, { params, body }), 'storage_unavailable');
+        await expectOutage(
+          api.callRoute(route, { params, body }),
+          'storage_unavailable',
+        );
       }
       await storedCase.openDraft();
       await storedCase.saveDraft();
@@ -104,7 +132,9 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
     await storedCase.expectIntact(deployment);
     await uploadingCase.expectIntact(deployment);
     expect(
-      await fetchBytes(api, attachmentRoutes.getAttachmentContent, { params: attachment }),
+      await fetchBytes(api, attachmentRoutes.getAttachmentContent, {
+        params: attachment,
+      }),
     ).toEqual(new Uint8Array(pdf));
     await assertNoLeaks(deployment, readBucketObjects(store));
   });

@@ -1,7 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import { test as baseTest, expect } from '@playwright/test';
 import { sql } from 'kysely';
-import { buildTestStudy, getTestPixelValue } from '../../dev/dicom/buildTestStudy.ts';
+import {
+  buildTestStudy,
+  getTestPixelValue,
+} from '../../dev/dicom/buildTestStudy.ts';
 import { getTrustingChromiumOptions } from '../../dev/production/certificate.ts';
 import { startProductionServer } from '../../dev/production/startProductionServer.ts';
 import { matchDisplayValue, signAndReadReport } from '../e2e/reading/steps.ts';
@@ -10,7 +13,11 @@ import { clickButton, getTextbox } from '../support/patientForm.ts';
 import { readPdfPages } from '../support/readPdf.ts';
 import { getField, registerThroughUi } from '../support/signIn.ts';
 import { uploadStudy } from '../support/uploadSteps.ts';
-import { goToImage, readDisplayValues, waitForLosslessFrame } from '../support/viewer.ts';
+import {
+  goToImage,
+  readDisplayValues,
+  waitForLosslessFrame,
+} from '../support/viewer.ts';
 import { assertNoLeaks, FINDING, PATIENT } from './support/leaks.ts';
 
 const ADMIN_EMAIL = 'admin@sagitta.test';
@@ -34,7 +41,8 @@ async function openObservedPage(browser, { hosts, problems }) {
   context.on('request', recordHost);
   context.on('weberror', (event) => problems.push(event.error().message));
   context.on('console', (message) => {
-    if (/Content.Security.Policy/i.test(message.text())) problems.push(message.text());
+    if (/Content.Security.Policy/i.test(message.text()))
+      problems.push(message.text());
   });
   await context.addInitScript(() =>
     addEventListener('securitypolicyviolation', (event) =>
@@ -46,7 +54,9 @@ async function openObservedPage(browser, { hosts, problems }) {
   return (await context.newPage()).on('websocket', recordHost);
 }
 
-test('takes a study from registration to a shared report over HTTPS', async ({ browser }) => {
+test('takes a study from registration to a shared report over HTTPS', async ({
+  browser,
+}) => {
   await using server = await startProductionServer({
     LOG_LEVEL: 'debug',
     SIGNUP_ALLOWLIST: ADMIN_EMAIL,
@@ -115,14 +125,19 @@ test('takes a study from registration to a shared report over HTTPS', async ({ b
     await waitForLosslessFrame(reader);
     await goToImage(reader, 3);
     expect(await readDisplayValues(reader, [[32, 30]])).toEqual([
-      matchDisplayValue(getTestPixelValue(32, 30, 2), { center: 40, width: 400 }),
+      matchDisplayValue(getTestPixelValue(32, 30, 2), {
+        center: 40,
+        width: 400,
+      }),
     ]);
     await signAndReadReport(reader, admin, FINDING);
   });
 
   await test.step('share', async () => {
     await clickButton(admin, 'Share');
-    await admin.getByRole('checkbox', { name: 'Include the final report' }).click();
+    await admin
+      .getByRole('checkbox', { name: 'Include the final report' })
+      .click();
     await clickButton(admin, 'Create link');
     const recipient = await openObservedPage(browser, observations);
     await recipient.goto(await admin.getByText(/^https:.*\/s\//).textContent());
@@ -132,7 +147,9 @@ test('takes a study from registration to a shared report over HTTPS', async ({ b
     const download = recipient.waitForEvent('download');
     await clickButton(recipient, 'Download PDF');
     const pdf = await readFile(await (await download).path());
-    expect((await readPdfPages(pdf)).join().replace(/\s+/g, ' ')).toContain(FINDING);
+    expect((await readPdfPages(pdf)).join().replace(/\s+/g, ' ')).toContain(
+      FINDING,
+    );
   });
 
   expect(observations).toEqual({

@@ -37,7 +37,10 @@ export const attachmentModule: DomainModule = {
           .attachment()
           .type(attachment.contentType)
           .set('Content-Length', `${attachment.byteCount}`);
-        await sendStream(response, services.encryptedStore.streamObject(member.tenantId, attachment));
+        await sendStream(
+          response,
+          services.encryptedStore.streamObject(member.tenantId, attachment),
+        );
       },
     ),
     implementTenantRoute(

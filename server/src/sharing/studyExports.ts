@@ -75,7 +75,10 @@ export async function sendStudyExport(
   );
   // Once the archive has begun, a store that is down could only abort the download.
   if (originals[0])
-    await encryptedStore.readObject(tenantId, originals[0], { start: 0, end: 1 });
+    await encryptedStore.readObject(tenantId, originals[0], {
+      start: 0,
+      end: 1,
+    });
   // Uploaded names repeat across directories, and may hold a path or the patient's name.
   const entries = originals.map((original, index) => ({
     original,

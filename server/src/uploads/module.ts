@@ -72,7 +72,10 @@ export const uploadModule: DomainModule = {
         (context) => openPdf(context, params.id),
       );
       response.attachment('document.pdf');
-      await sendStream(response, streamPdf(services.encryptedStore, member.tenantId, file));
+      await sendStream(
+        response,
+        streamPdf(services.encryptedStore, member.tenantId, file),
+      );
     }),
     implementTenantRoute(
       uploadRoutes.getPatientMismatches,

@@ -101,9 +101,13 @@ test.for([
     const envelope = {
       tenantId: tenant.tenantId,
       payload: '',
-      ...(failingSeconds && { firstFailedAtMs: Date.now() - 1000 * failingSeconds }),
+      ...(failingSeconds && {
+        firstFailedAtMs: Date.now() - 1000 * failingSeconds,
+      }),
     };
-    await sql`SELECT graphile_worker.add_job(${name}, ${JSON.stringify(envelope)}, max_attempts => 1)`.execute(server.ownerDb);
+    await sql`SELECT graphile_worker.add_job(${name}, ${JSON.stringify(envelope)}, max_attempts => 1)`.execute(
+      server.ownerDb,
+    );
     const query = sql`
       SELECT attempts, extract(epoch FROM run_at - created_at)::float / ${expectedDelay} AS relative_delay
       FROM graphile_worker.jobs WHERE task_identifier = ${name}`;

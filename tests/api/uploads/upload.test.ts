@@ -264,7 +264,10 @@ test('acknowledges nothing when the store fails', async ({
     using _write = vi
       .spyOn(server.blobStore, 'writeBlob')
       .mockRejectedValue(new Error('disk has failed'));
-    await expect(upload.sendFile(file)).rejects.toMatchObject({ status: 503, code: 'storage_unavailable' });
+    await expect(upload.sendFile(file)).rejects.toMatchObject({
+      status: 503,
+      code: 'storage_unavailable',
+    });
   }
   expect(await upload.sendFile(file)).toMatchObject({ uploadStatus: 'stored' });
 });

@@ -12,9 +12,16 @@ import PQueue from 'p-queue';
 import { expect } from 'vitest';
 import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
-import { openTestDraft, prepareSignature } from '../../../dev/fixtures/reports.ts';
+import {
+  openTestDraft,
+  prepareSignature,
+} from '../../../dev/fixtures/reports.ts';
 import { uploadFile } from '../../../dev/fixtures/studies.ts';
-import { fetchBatch, fetchBytes, fetchSeries } from '../../api/imaging/frameRequests.ts';
+import {
+  fetchBatch,
+  fetchBytes,
+  fetchSeries,
+} from '../../api/imaging/frameRequests.ts';
 import { FINDING, PATIENT } from './leaks.ts';
 
 /** A file then has three encrypted segments. */
@@ -28,7 +35,11 @@ const hashBytes = (bytes) => hash('sha256', bytes);
 function hashExpectedPixels(sliceIndex) {
   return hashBytes(
     new Int16Array(IMAGE_SIZE ** 2).map((_value, index) =>
-      getPixelValue(index % IMAGE_SIZE, Math.floor(index / IMAGE_SIZE), sliceIndex),
+      getPixelValue(
+        index % IMAGE_SIZE,
+        Math.floor(index / IMAGE_SIZE),
+        sliceIndex,
+      ),
     ),
   );
 }
@@ -56,7 +67,9 @@ export class TrackedCase {
     this.id = id;
     this.files = buildTestStudy({
       patient: PATIENT,
-      series: [{ sliceCount, rows: IMAGE_SIZE, columns: IMAGE_SIZE, getPixelValue }],
+      series: [
+        { sliceCount, rows: IMAGE_SIZE, columns: IMAGE_SIZE, getPixelValue },
+      ],
     }).files.map((file) => ({
       ...file,
       name: `${PATIENT.lastName}/${file.name}`,
@@ -75,7 +88,10 @@ export class TrackedCase {
   }
 
   async uploadFile(file, bytes = file.bytes) {
-    const result = await uploadFile(this.#tenant.staff.api, this.id, { ...file, bytes });
+    const result = await uploadFile(this.#tenant.staff.api, this.id, {
+      ...file,
+      bytes,
+    });
     expect(result).toMatchObject({
       uploadStatus: expect.toBeOneOf(['stored', 'duplicate']),
       isWithheld: false,
@@ -128,7 +144,9 @@ export class TrackedCase {
   async expectIntact({ ownerDb }) {
     const { admin, radiologist } = this.#tenant;
     expect(await fetchOriginalHashes(admin.api, this.id)).toEqual(
-      Array.from(this.acknowledgedFiles, ({ bytes }) => hashBytes(bytes)).sort(),
+      Array.from(this.acknowledgedFiles, ({ bytes }) =>
+        hashBytes(bytes),
+      ).sort(),
     );
     const [series] = await fetchSeries(radiologist.api, this.id);
     const frames = await fetchBatch(radiologist.api, series.id, series.frames);
@@ -149,7 +167,9 @@ export class TrackedCase {
     if (status) {
       const { report } = await this.callAsReader(reportRoutes.getSignedReport);
       expect(report).toMatchObject({ status, bodyHtml });
-      expect(await this.callAsReader(caseRoutes.getCase)).toMatchObject({ status });
+      expect(await this.callAsReader(caseRoutes.getCase)).toMatchObject({
+        status,
+      });
     }
     if (this.#draftHtml && status !== 'final') await this.expectDraftSaved();
   }
@@ -178,10 +198,15 @@ async function fetchOriginalHashes(api, id) {
   const params = await api.callRoute(sharingRoutes.createStudyExport, {
     params: { id },
   });
-  const archive = await fetchBytes(api, sharingRoutes.downloadStudyExport, { params });
-  const reader = new ZipReader(new Uint8ArrayReader(archive), { useWebWorkers: false });
-  const hashes = await Array.fromAsync(await reader.getEntries(), async (entry) =>
-    hashBytes(await entry.getData(new Uint8ArrayWriter())),
+  const archive = await fetchBytes(api, sharingRoutes.downloadStudyExport, {
+    params,
+  });
+  const reader = new ZipReader(new Uint8ArrayReader(archive), {
+    useWebWorkers: false,
+  });
+  const hashes = await Array.fromAsync(
+    await reader.getEntries(),
+    async (entry) => hashBytes(await entry.getData(new Uint8ArrayWriter())),
   );
   return hashes.sort();
 }

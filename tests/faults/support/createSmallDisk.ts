@@ -17,7 +17,16 @@ export async function createSmallDisk(byteCount) {
   const script = 'mount -t tmpfs -o "size=$1" tmpfs "$2" && echo && exec cat';
   const child = spawn(
     'unshare',
-    ['--map-root-user', '--mount', 'sh', '-c', script, 'sh', `${byteCount}`, mountPoint],
+    [
+      '--map-root-user',
+      '--mount',
+      'sh',
+      '-c',
+      script,
+      'sh',
+      `${byteCount}`,
+      mountPoint,
+    ],
     { stdio: ['pipe', 'pipe', 'ignore'] },
   );
   const closed = once(child, 'close').then(

@@ -57,7 +57,12 @@ export async function startDatabaseCluster() {
   await start();
   resources.defer(() => stop('immediate'));
   const password = randomUUID();
-  const client = new pg.Client({ host: directory, port, user: 'postgres', database: 'postgres' });
+  const client = new pg.Client({
+    host: directory,
+    port,
+    user: 'postgres',
+    database: 'postgres',
+  });
   await client.connect();
   await client.query(
     `CREATE ROLE sagitta LOGIN CREATEDB CREATEROLE PASSWORD '${password}'`,

@@ -69,4 +69,5 @@ export async function blockWrites(deployment, tableName, stage = 'write') {
   };
 }
 
-export const blockFramePacks = (deployment) => blockWrites(deployment, 'series');
+export const blockFramePacks = (deployment) =>
+  blockWrites(deployment, 'series');

@@ -52,7 +52,9 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
         request.socket.destroyed &&
         /ECONNRESET|ERR_STREAM_/.test((error as { code?: string }).code ?? '');
       if (!isClientAbort) logger.error({ error }, 'request failed');
-      apiError = convertOutage(error) ?? new ApiError('internal_error', 'internal server error');
+      apiError =
+        convertOutage(error) ??
+        new ApiError('internal_error', 'internal server error');
     }
     if (response.headersSent) {
       // A truncated body must not look complete.

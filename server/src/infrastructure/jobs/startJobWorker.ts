@@ -42,7 +42,10 @@ export async function startJobWorker(
     logger.warn({ error }, 'job queue is unavailable');
   async function runUntilFailure(startedPools: WorkerPools): Promise<void> {
     await using workerPools = startedPools;
-    const error = await Promise.race([workerPools.failed, stopRequested.promise]);
+    const error = await Promise.race([
+      workerPools.failed,
+      stopRequested.promise,
+    ]);
     if (error) logFailure(error);
   }
   async function supervisePools(firstPools: WorkerPools): Promise<void> {

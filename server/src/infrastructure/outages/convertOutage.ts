@@ -25,7 +25,8 @@ function isConnectionError(error: unknown): boolean {
 
 /** Returns null unless `error` says that PostgreSQL or the store can't serve the request now. */
 export function convertOutage(error: unknown): ApiError | null {
-  if (error instanceof StoreError) return new ApiError(error.code, error.message);
+  if (error instanceof StoreError)
+    return new ApiError(error.code, error.message);
   const state = error instanceof pg.DatabaseError ? (error.code ?? '') : '';
   if (state === DISK_FULL_STATE) {
     return new ApiError('storage_full', "database's disk is full");

@@ -1,4 +1,8 @@
-import { BlobNotFoundError, type BlobAccess, type ByteSource } from '../storage/BlobStore.ts';
+import {
+  BlobNotFoundError,
+  type BlobAccess,
+  type ByteSource,
+} from '../storage/BlobStore.ts';
 
 /** Of a file system, of MinIO and of Ceph. */
 const FULL_STORE_CODES = [
@@ -48,7 +52,9 @@ export function wrapStoreErrors(store: BlobAccess): BlobAccess {
       });
     },
     readBlob: (key, range) =>
-      convertErrors(store.readBlob(key, range), (error) => error instanceof BlobNotFoundError ? error : new StoreError(error)),
+      convertErrors(store.readBlob(key, range), (error) =>
+        error instanceof BlobNotFoundError ? error : new StoreError(error),
+      ),
     deleteBlob: (key) =>
       store.deleteBlob(key).catch((error: unknown) => {
         throw new StoreError(error);

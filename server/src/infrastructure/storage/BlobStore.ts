@@ -36,4 +36,7 @@ export interface BlobStore {
   checkHealth(): Promise<void>;
 }
 
-export type BlobAccess = Pick<BlobStore, 'writeBlob' | 'readBlob' | 'deleteBlob'>;
+export type BlobAccess = Pick<
+  BlobStore,
+  'writeBlob' | 'readBlob' | 'deleteBlob'
+>;

@@ -61,7 +61,8 @@ export function UploadCard({
     receivedCount + fileCounts.queued + fileCounts.sending + fileCounts.failed;
   const isFinished = !isUploadUnfinished(upload);
   const canRetry =
-    fileCounts.failed > 0 || ['reconnecting', 'awaitsStorage', 'stopped'].includes(phase);
+    fileCounts.failed > 0 ||
+    ['reconnecting', 'awaitsStorage', 'stopped'].includes(phase);
   const retryUpload = (): void => uploadQueue.getUpload(caseId)?.retryFiles();
 
   async function removeUpload(): Promise<void> {
