@@ -70,6 +70,7 @@ export async function startDatabaseCluster() {
   await client.end();
   return Object.assign(resources.move(), {
     url: `postgresql://sagitta:${password}@127.0.0.1:${port}/postgres`,
+    superuserUrl: `postgresql:///postgres?user=postgres&host=${directory}&port=${port}`,
     start,
     stop,
   });
