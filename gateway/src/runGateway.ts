@@ -24,7 +24,7 @@ export async function runGateway(
   await using _lock = await lockDirectory(config.STATE_DIRECTORY);
   const state = new StateDirectory(config.STATE_DIRECTORY);
   const backlog = new Backlog(state, config.ORTHANC_STABLE_AGE_SECONDS * 1000);
-  const clients = new AsyncDisposableStack();
+  const clients = new DisposableStack();
   const orthanc = clients.use(new OrthancClient(config));
   const sagitta = clients.use(new SagittaClient(config));
   const services = { config, logger, orthanc, sagitta, state, backlog };
@@ -89,7 +89,7 @@ export async function runGateway(
   await Promise.all([
     changePoller.run(signal),
     firstPoll.then(() => heartbeatPoller.run(signal)),
-    aborted.then(() => clients.disposeAsync()),
+    aborted.then(() => clients.dispose()),
   ]);
   await runner.waitForTasks();
   logger.info('gateway stopped');

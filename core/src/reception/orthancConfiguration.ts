@@ -64,6 +64,8 @@ export function buildOrthancConfiguration(
     RemoteAccessAllowed: false,
     WebDavEnabled: false,
     HttpCompressionEnabled: false,
+    // Seconds. The gateway reads a large file only as fast as the link takes it.
+    HttpRequestTimeout: 600,
 
     StableAge: ORTHANC_STABLE_AGE_SECONDS,
     // Otherwise Orthanc silently drops a study that is sent again.

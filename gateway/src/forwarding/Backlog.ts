@@ -14,6 +14,8 @@ export interface UploadResult {
 /** A study from its first new instance until its completion. Maps are keyed by Orthanc's instance ID. */
 export interface OpenStudy extends StudyRecord {
   queuedInstances: Map<string, OrthancInstance>;
+  /** What an earlier process left unsent. The first reconciliation queues those that still exist. */
+  restoredInstanceIds: Set<string>;
   /** Of this process only. */
   results: Map<string, UploadResult>;
   activeTasks: Set<Task>;
@@ -70,6 +72,7 @@ export class Backlog extends EventEmitter<{
     const study: OpenStudy = {
       ...record,
       queuedInstances: new Map(),
+      restoredInstanceIds: this.#state.listUnsentInstanceIds(record.id),
       results: new Map(),
       activeTasks: new Set(),
       isReconciliationDue: false,
@@ -134,7 +137,9 @@ export class Backlog extends EventEmitter<{
     if (isMoreUrgent(priority, study.priority)) {
       this.updateRecord(study, { priority });
     }
+    this.#state.appendToJournal(id, 'queued', instance.id);
     this.restartInactivityTimer(study);
+    study.restoredInstanceIds.delete(instance.id);
     study.queuedInstances.set(instance.id, instance);
     this.#announceTask(study);
   }
@@ -154,6 +159,7 @@ export class Backlog extends EventEmitter<{
   }
 
   #requeueInstance(study: OpenStudy, instance: OrthancInstance): void {
+    study.restoredInstanceIds.delete(instance.id);
     // An entry that is already there describes a newer file.
     if (!study.queuedInstances.has(instance.id)) {
       study.queuedInstances.set(instance.id, instance);
@@ -221,9 +227,13 @@ export class Backlog extends EventEmitter<{
   }
 
   finishTask(task: Task): void {
-    task.study.activeTasks.delete(task);
-    task.study.failureCount = 0;
-    this.#announceTask(task.study);
+    const { study, instance } = task;
+    if (instance && !study.queuedInstances.has(instance.id)) {
+      this.#state.appendToJournal(study.id, 'sent', instance.id);
+    }
+    study.activeTasks.delete(task);
+    study.failureCount = 0;
+    this.#announceTask(study);
   }
 
   /** The task goes behind its study's others and the study waits, so a file that always fails blocks nothing else. */
@@ -242,9 +252,12 @@ export class Backlog extends EventEmitter<{
 
   countInstances(): number {
     let instanceCount = 0;
-    for (const { queuedInstances, activeTasks } of this.#studiesById.values()) {
-      const uploads = [...activeTasks].filter((task) => task.instance);
-      instanceCount += queuedInstances.size + uploads.length;
+    for (const study of this.#studiesById.values()) {
+      const uploads = [...study.activeTasks].filter((task) => task.instance);
+      instanceCount +=
+        study.queuedInstances.size +
+        study.restoredInstanceIds.size +
+        uploads.length;
     }
     return instanceCount;
   }

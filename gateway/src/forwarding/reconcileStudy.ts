@@ -13,6 +13,11 @@ async function deleteInstances(
   }
 }
 
+/** Its upload reports it as unreadable. The state holds no UID, so Orthanc's ID stands in for it. */
+function describeDeletedInstance(id: string): OrthancInstance {
+  return { id, sopInstanceUid: id, seriesId: '', fileId: '', byteCount: 0 };
+}
+
 /** What the server has of a deleted study may be half of it, so it is never completed. */
 function abandonStudy(
   { backlog, state, logger }: Services,
@@ -36,14 +41,24 @@ export async function reconcileStudy(
   const details = await orthanc.findStudy(study.id);
   if (!instances || !details) return abandonStudy(services, study);
 
-  const { results } = study;
+  const { results, restoredInstanceIds } = study;
   for (const { id, fileId } of instances) {
     if (results.get(id)?.instance.fileId !== fileId) results.delete(id);
   }
-  // The server answers by UID. Only an upload proves that it holds the bytes about to be deleted.
-  const unsentInstances = instances.filter(({ id }) => !results.has(id));
-  if (config.DELETE_AFTER_FORWARDING && unsentInstances.length > 0) {
+  // The server answers by UID, which says nothing of an overwritten file's bytes.
+  const unsentInstances = instances.filter(
+    ({ id }) =>
+      restoredInstanceIds.has(id) ||
+      (config.DELETE_AFTER_FORWARDING && !results.has(id)),
+  );
+  if (unsentInstances.length > 0) {
     return backlog.requeueInstances(study, unsentInstances);
+  }
+  if (restoredInstanceIds.size > 0) {
+    return backlog.requeueInstances(
+      study,
+      [...restoredInstanceIds].map(describeDeletedInstance),
+    );
   }
 
   const expectedInstances = instances.filter(

@@ -1,8 +1,8 @@
-import { request, type Dispatcher } from 'undici';
+import { json, text } from 'node:stream/consumers';
 import { z } from 'zod';
 import type { Config } from '../config.ts';
-import { createDispatcher } from '../createDispatcher.ts';
 import { HttpStatusError, isOrthancStatusError } from '../errors.ts';
+import { HttpClient, type HttpResponse } from '../HttpClient.ts';
 
 /** A SHA-1 hash, so it is safe in a log and as a file name. */
 export const orthancIdSchema = z.string().regex(/^[\da-f-]{44}$/);
@@ -63,32 +63,26 @@ const requestedPrioritySchema = z
   .transform((tags) => tags['0040,1003']);
 
 /** Orthanc's REST API. A `find` method returns null for a deleted resource. */
-export class OrthancClient implements AsyncDisposable {
-  readonly #url: string;
+export class OrthancClient implements Disposable {
   readonly #headers: Record<string, string> = {};
-  readonly #dispatcher: Dispatcher;
+  readonly #client: HttpClient;
 
   constructor(config: Config) {
-    this.#url = config.ORTHANC_URL;
-    this.#dispatcher = createDispatcher(config);
+    this.#client = new HttpClient(config.ORTHANC_URL, config);
     if (config.ORTHANC_USERNAME) {
       const credentials = `${config.ORTHANC_USERNAME}:${config.ORTHANC_PASSWORD}`;
       this.#headers.Authorization = `Basic ${Buffer.from(credentials).toString('base64')}`;
     }
   }
 
-  async #sendRequest(
-    path: string,
-    method = 'GET',
-  ): Promise<Dispatcher.ResponseData['body']> {
-    const { statusCode, body } = await request(this.#url + path, {
+  async #sendRequest(path: string, method = 'GET'): Promise<HttpResponse> {
+    const response = await this.#client.sendRequest(path, {
       method,
       headers: this.#headers,
-      dispatcher: this.#dispatcher,
     });
-    if (statusCode === 200) return body;
-    await body.dump();
-    throw new HttpStatusError('Orthanc', statusCode);
+    if (response.statusCode === 200) return response;
+    response.resume();
+    throw new HttpStatusError('Orthanc', response.statusCode);
   }
 
   async #findResource<Resource>(
@@ -96,7 +90,7 @@ export class OrthancClient implements AsyncDisposable {
     schema: z.ZodType<Resource>,
   ): Promise<Resource | null> {
     try {
-      return schema.parse(await (await this.#sendRequest(path)).json());
+      return schema.parse(await json(await this.#sendRequest(path)));
     } catch (error) {
       if (!isOrthancStatusError(error) || error.status !== 404) throw error;
       // A reverse proxy may answer 404 to everything while Orthanc is down.
@@ -107,12 +101,12 @@ export class OrthancClient implements AsyncDisposable {
 
   /** Orthanc's clock, in the format of a change's `Date`. */
   async getTime(): Promise<string> {
-    return (await this.#sendRequest('/tools/now')).text();
+    return text(await this.#sendRequest('/tools/now'));
   }
 
   async listChanges(afterSequence: number): Promise<ChangePage> {
-    const body = await this.#sendRequest(`/changes?since=${afterSequence}`);
-    return changePageSchema.parse(await body.json());
+    const response = await this.#sendRequest(`/changes?since=${afterSequence}`);
+    return changePageSchema.parse(await json(response));
   }
 
   /** Unlike `/changes?last`, this does not decrease when resources are deleted. */
@@ -152,13 +146,10 @@ export class OrthancClient implements AsyncDisposable {
   }
 
   async deleteInstance(instanceId: string): Promise<void> {
-    await (
-      await this.#sendRequest(`/instances/${instanceId}`, 'DELETE')
-    ).dump();
+    await text(await this.#sendRequest(`/instances/${instanceId}`, 'DELETE'));
   }
 
-  /** Aborts the requests in progress. */
-  [Symbol.asyncDispose](): Promise<void> {
-    return this.#dispatcher.destroy();
+  [Symbol.dispose](): void {
+    this.#client[Symbol.dispose]();
   }
 }

@@ -1,4 +1,5 @@
 import type { Readable } from 'node:stream';
+import { json } from 'node:stream/consumers';
 import type { RouteDefinition } from '@sagitta/core/api/defineRoute.ts';
 import { errorResponseSchema } from '@sagitta/core/api/errors.ts';
 import { receptionRoutes } from '@sagitta/core/reception/routes.ts';
@@ -8,22 +9,25 @@ import {
   type InstanceRefusalReason,
   type StudyCompletion,
 } from '@sagitta/core/reception/schemas.ts';
-import { request, type Dispatcher } from 'undici';
 import type { Config } from '../config.ts';
-import { createDispatcher } from '../createDispatcher.ts';
 import { HttpStatusError } from '../errors.ts';
+import { HttpClient } from '../HttpClient.ts';
 import type { EncodedFile } from './encodeFile.ts';
 
 /** Below the heartbeat timeout. */
 const MAX_RETRY_AFTER_SECONDS = 120;
 
-export class SagittaClient implements AsyncDisposable {
-  readonly #config: Config;
-  readonly #dispatcher: Dispatcher;
+export class SagittaClient implements Disposable {
+  readonly #apiKey: string;
+  readonly #client: HttpClient;
 
   constructor(config: Config) {
-    this.#config = config;
-    this.#dispatcher = createDispatcher(config, config.HTTPS_PROXY);
+    this.#apiKey = config.SAGITTA_API_KEY;
+    this.#client = new HttpClient(
+      config.SAGITTA_URL,
+      config,
+      config.HTTPS_PROXY,
+    );
   }
 
   async #callRoute(
@@ -31,17 +35,16 @@ export class SagittaClient implements AsyncDisposable {
     body: string | Readable,
     headers?: Record<string, string>,
   ): Promise<unknown> {
-    const response = await request(this.#config.SAGITTA_URL + route.path, {
+    const response = await this.#client.sendRequest(route.path, {
       method: route.method,
       headers: {
-        Authorization: `Bearer ${this.#config.SAGITTA_API_KEY}`,
+        Authorization: `Bearer ${this.#apiKey}`,
         'Content-Type': route.bodyContentType ?? 'application/json',
         ...headers,
       },
       body,
-      dispatcher: this.#dispatcher,
     });
-    const content = await response.body.json().catch(() => undefined);
+    const content = await json(response).catch(() => undefined);
     // Only the exact status counts: a captive portal answers 200 to everything.
     if (response.statusCode === (route.response ? 200 : 204)) return content;
     const retryAfterSeconds = Number(response.headers['retry-after']) || 0;
@@ -87,8 +90,7 @@ export class SagittaClient implements AsyncDisposable {
     );
   }
 
-  /** Aborts the requests in progress. */
-  [Symbol.asyncDispose](): Promise<void> {
-    return this.#dispatcher.destroy();
+  [Symbol.dispose](): void {
+    this.#client[Symbol.dispose]();
   }
 }

@@ -1,4 +1,5 @@
 import {
+  appendFileSync,
   existsSync,
   mkdirSync,
   readdirSync,
@@ -53,9 +54,9 @@ export async function lockDirectory(
 }
 
 /**
- * What survives a restart: the cursor, the refusals, and one small file per open
- * study, so that no write grows with the backlog. The server knows which
- * instances it has. Writes are synchronous to keep them in order.
+ * What survives a restart: the cursor, the refusals, and a record and a journal
+ * per open study, so that no write grows with the backlog. Writes are
+ * synchronous to keep them in order.
  */
 export class StateDirectory {
   readonly #directory: string;
@@ -121,7 +122,34 @@ export class StateDirectory {
     this.#writeFile(`studies/${id}.json`, { id, priority, openedAtMs, stage });
   }
 
+  #getJournalPath(studyId: string): string {
+    return path.join(this.#directory, `studies/${studyId}.log`);
+  }
+
+  /** Not flushed to disk: after a power cut, the server still knows which instances it lacks. */
+  appendToJournal(
+    studyId: string,
+    event: 'queued' | 'sent',
+    instanceId: string,
+  ): void {
+    appendFileSync(this.#getJournalPath(studyId), `${event} ${instanceId}\n`);
+  }
+
+  listUnsentInstanceIds(studyId: string): Set<string> {
+    const journal = readFileSync(this.#getJournalPath(studyId), {
+      encoding: 'utf8',
+      flag: 'a+',
+    });
+    const instanceIds = new Set<string>();
+    for (const [, event, id] of journal.matchAll(/(queued|sent) (\S{44})\n/g)) {
+      if (event === 'queued') instanceIds.add(id!);
+      else instanceIds.delete(id!);
+    }
+    return instanceIds;
+  }
+
   deleteStudy(studyId: string): void {
+    rmSync(this.#getJournalPath(studyId), { force: true });
     rmSync(path.join(this.#directory, `studies/${studyId}.json`), {
       force: true,
     });
