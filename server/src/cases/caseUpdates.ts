@@ -2,27 +2,34 @@ import {
   canTransitionCase,
   type CaseStatus,
 } from '@sagitta/core/cases/status.ts';
-import type { Selectable, Updateable } from 'kysely';
+import { sql, type Selectable, type Updateable } from 'kysely';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import type { Cases } from '../infrastructure/database/schema.generated.ts';
+import { executePrepared } from '../infrastructure/database/Transaction.ts';
 import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
 import { publishEvent } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
 
 export type CaseRow = Selectable<Cases>;
 
+// Not *, because a prepared statement fails once an upgrade adds a column to its result.
+const CASE_COLUMNS = sql.raw(`
+  accession_key, accession_number, acknowledged_study_revision, assigned_at, assignee_id,
+  body_part, cancellation_reason, cancelled_at, closed_at, created_at, due_at, finalized_at,
+  history, id, is_allocation_blocked, is_auto_allocated, is_entered_in_error, location_id,
+  modality, patient_id, priority, priority_rank, queued_at, referrer_name, referrer_phone,
+  revision, status, study_instance_uid, study_revision, tenant_id, uploaded_at, visit_id`);
+
 /** Locks a case until the transaction ends. A case that the caller may only read is not found. */
 export async function lockCase(
   { db, tenantId }: TenantContext,
   caseId: string,
 ): Promise<CaseRow> {
-  const row = await db
-    .selectFrom('cases')
-    .selectAll()
-    .where('tenantId', '=', tenantId)
-    .where('id', '=', caseId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+  const [row] = await executePrepared(
+    db,
+    sql<CaseRow>`SELECT ${CASE_COLUMNS} FROM cases
+      WHERE tenant_id = ${tenantId} AND id = ${caseId} FOR NO KEY UPDATE`,
+  );
   return requireRow(row, 'case');
 }
 

@@ -8,6 +8,7 @@ import {
 import { sql } from 'kysely';
 import type { CaseRow } from '../cases/caseUpdates.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import { executePrepared } from '../infrastructure/database/Transaction.ts';
 import { patientSummaryColumn } from '../patients/patientSummaryColumn.ts';
 
 interface AcceptedPatient extends DicomPatient {
@@ -61,14 +62,15 @@ export class StudyRecord {
     ]);
     const identifiers = sql`SELECT external_id FROM patient_identifiers
       WHERE tenant_id = ${tenantId} AND location_id = ${locationId}`;
-    const { rows } = await sql<StudyRow>`
+    const rows = await executePrepared(
+      db,
+      sql<StudyRow>`
       SELECT ${patientSummaryColumn}, file_count, byte_count, accepted_patients,
         ARRAY(${identifiers} AND patient_id = ${patientId}) AS own_ids,
         ARRAY(${identifiers} AND patient_id <> ${patientId} AND external_id = ANY (${fileIds})) AS foreign_ids
       FROM patients
       LEFT JOIN studies ON studies.tenant_id = ${tenantId} AND case_id = ${id}
-      WHERE patients.tenant_id = ${tenantId} AND patients.id = ${patientId}`.execute(
-      db,
+      WHERE patients.tenant_id = ${tenantId} AND patients.id = ${patientId}`,
     );
     return new StudyRecord(id, rows[0]!);
   }
@@ -120,7 +122,9 @@ export class StudyRecord {
 
   async saveRecord({ db, tenantId }: TenantContext): Promise<void> {
     const header = this.#header;
-    await sql`
+    await executePrepared(
+      db,
+      sql`
       INSERT INTO studies (
         tenant_id, case_id, file_count, byte_count, accepted_patients, study_date, study_time, description)
       VALUES (
@@ -133,8 +137,7 @@ export class StudyRecord {
         accepted_patients = excluded.accepted_patients,
         study_date = coalesce(studies.study_date, excluded.study_date),
         study_time = coalesce(studies.study_time, excluded.study_time),
-        description = coalesce(studies.description, excluded.description)`.execute(
-      db,
+        description = coalesce(studies.description, excluded.description)`,
     );
   }
 }

@@ -11,6 +11,7 @@ import {
   type CaseRow,
 } from '../cases/caseUpdates.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import { executePrepared } from '../infrastructure/database/Transaction.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { checkCaseSize, checkSameStudy } from './caseRules.ts';
 import { insertInstances } from './insertInstances.ts';
@@ -28,23 +29,23 @@ interface HeldFile {
   undisplayableReason: UndisplayableReason | null;
 }
 
-async function listHeldFiles(
+function listHeldFiles(
   { db, tenantId }: TenantContext,
   caseId: string,
   files: ReceivedFile[],
 ): Promise<HeldFile[]> {
   const isOfCase = sql`tenant_id = ${tenantId} AND case_id = ${caseId}`;
-  const { rows } = await sql<HeldFile>`
+  return executePrepared(
+    db,
+    sql<HeldFile>`
     SELECT sop_instance_uid, sha256, (content ->> 'checksum')::bigint AS checksum, undisplayable_reason
     FROM instances
     WHERE ${isOfCase} AND sop_instance_uid = ANY (${files.map(({ header }) => header.sopInstanceUid)})
     UNION ALL
     SELECT sop_instance_uid, sha256, NULL, NULL
     FROM withheld_files
-    WHERE ${isOfCase} AND sha256 = ANY (${files.map(({ sha256 }) => sha256)})`.execute(
-    db,
+    WHERE ${isOfCase} AND sha256 = ANY (${files.map(({ sha256 }) => sha256)})`,
   );
-  return rows;
 }
 
 /** Returns the file of which `file` is a duplicate. Throws if its UID is taken by other pixel data. */
@@ -105,8 +106,10 @@ export async function addFiles(
   files: ReceivedFile[],
 ): Promise<(UploadResult | ApiError)[]> {
   const patients = files.map(({ header }) => header.patient);
-  const study = await StudyRecord.loadRecord(context, lockedCase, patients);
-  const heldFiles = await listHeldFiles(context, lockedCase.id, files);
+  const [study, heldFiles] = await Promise.all([
+    StudyRecord.loadRecord(context, lockedCase, patients),
+    listHeldFiles(context, lockedCase.id, files),
+  ]);
   const acceptedFiles: ReceivedFile[] = [];
   const withheldFiles: ReceivedFile[] = [];
   let { studyInstanceUid } = lockedCase;
@@ -153,10 +156,13 @@ export async function addFiles(
   if (studyInstanceUid !== lockedCase.studyInstanceUid) {
     await updateCase(context, lockedCase, { studyInstanceUid });
   }
-  await study.saveRecord(context);
-  await insertInstances(context, lockedCase, acceptedFiles);
-  await withholdFiles(context, lockedCase, withheldFiles);
-  await clearOmissions(context, lockedCase.id, storedFiles);
+  // Sent together, these take one round trip.
+  await Promise.all([
+    study.saveRecord(context),
+    insertInstances(context, lockedCase, acceptedFiles),
+    withholdFiles(context, lockedCase, withheldFiles),
+    clearOmissions(context, lockedCase.id, storedFiles),
+  ]);
   if (
     lockedCase.status !== 'uploading' &&
     acceptedFiles.some(({ image }) => image)

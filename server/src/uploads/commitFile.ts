@@ -13,34 +13,6 @@ export interface Sender extends DatabaseIdentity {
   tenantId: string;
 }
 
-type PendingCommit = PromiseWithResolvers<UploadResult> & {
-  file: ReceivedFile;
-};
-
-const queuesByKey = new Map<string, PendingCommit[]>();
-
-async function commitBatch(
-  database: Database,
-  sender: Sender,
-  caseId: string,
-  batch: PendingCommit[],
-): Promise<void> {
-  const files = batch.map(({ file }) => file);
-  try {
-    const results = await database.runInTransaction(sender, (context) =>
-      runWithLockedCase(context, caseId, (systemContext, lockedCase) =>
-        addFiles(systemContext, lockedCase, files),
-      ),
-    );
-    for (const [index, result] of results.entries()) {
-      if (result instanceof ApiError) batch[index]?.reject(result);
-      else batch[index]?.resolve(result);
-    }
-  } catch (error) {
-    for (const { reject } of batch) reject(error);
-  }
-}
-
 /**
  * Group commit. A case's files take turns on its row lock anyway, so those that
  * arrive during one transaction share the next, and one connection serves all.
@@ -51,19 +23,16 @@ function enqueueCommit(
   caseId: string,
   file: ReceivedFile,
 ): Promise<UploadResult> {
-  const key = `${sender.tenantId}:${sender.userId}:${caseId}`;
-  const commit = { ...Promise.withResolvers<UploadResult>(), file };
-  const queue = queuesByKey.get(key) ?? [];
-  queue.push(commit);
-  const drainQueue = async (): Promise<void> => {
-    queuesByKey.set(key, queue);
-    while (queue.length > 0) {
-      await commitBatch(database, sender, caseId, queue.splice(0));
-    }
-    queuesByKey.delete(key);
-  };
-  if (!queuesByKey.has(key)) void drainQueue();
-  return commit.promise;
+  return database.batcher.addToBatch<ReceivedFile, UploadResult>(
+    `commit:${sender.tenantId}:${sender.userId}:${caseId}`,
+    file,
+    (files) =>
+      database.runInTransaction(sender, (context) =>
+        runWithLockedCase(context, caseId, (systemContext, lockedCase) =>
+          addFiles(systemContext, lockedCase, files),
+        ),
+      ),
+  );
 }
 
 /** Makes a received file part of a case, or deletes its object. */

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { publishCaseUpdate, type CaseRow } from '../cases/caseUpdates.ts';
 import { enqueueTranscoding } from '../imaging/packs/transcodeSeriesJob.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import { executePrepared } from '../infrastructure/database/Transaction.ts';
 import type { ReceivedFile } from './receiveFile.ts';
 
 /**
@@ -30,31 +31,67 @@ async function upsertSeries(
   const image =
     images.find(({ seriesKind }) => seriesKind === 'diagnostic') ?? images[0]!;
   const { spacing, windows: [window] = [] } = image.frames[0] ?? {};
-  const series = await db
-    .insertInto('series')
-    .values({
-      tenantId,
-      caseId,
-      seriesUid: header.seriesInstanceUid,
-      seriesNumber: header.seriesNumber,
-      description: header.seriesDescription,
-      modality: header.modality,
-      kind: image.seriesKind,
-      frameCount: addedCount,
-      pixelSpacingMm: spacing ? [spacing.row, spacing.column] : null,
-      defaultWindow: window?.width,
-      defaultLevel: window?.center,
-    })
-    .onConflict((conflict) =>
-      conflict.columns(['tenantId', 'caseId', 'seriesUid']).doUpdateSet({
-        frameCount: sql`series.frame_count + excluded.frame_count`,
-        instanceRevision: sql`series.instance_revision + 1`,
-        kind: image.seriesKind === 'diagnostic' ? 'diagnostic' : undefined,
-      }),
-    )
-    .returning(['id', 'frameCount'])
-    .executeTakeFirstOrThrow();
-  return { ...series, previousFrameCount: series.frameCount - addedCount };
+  const [series] = await executePrepared(
+    db,
+    sql<GrownSeries>`
+      INSERT INTO series (
+        tenant_id, case_id, series_uid, series_number, description, modality,
+        kind, frame_count, pixel_spacing_mm, default_window, default_level)
+      VALUES (
+        ${tenantId}, ${caseId}, ${header.seriesInstanceUid}, ${header.seriesNumber},
+        ${header.seriesDescription}, ${header.modality}, ${image.seriesKind}, ${addedCount},
+        ${spacing ? [spacing.row, spacing.column] : null}, ${window?.width ?? null}, ${window?.center ?? null})
+      ON CONFLICT (tenant_id, case_id, series_uid) DO UPDATE SET
+        frame_count = series.frame_count + excluded.frame_count,
+        instance_revision = series.instance_revision + 1,
+        kind = CASE excluded.kind WHEN 'diagnostic' THEN excluded.kind ELSE series.kind END
+      RETURNING id, frame_count, frame_count - ${addedCount} AS previous_frame_count`,
+  );
+  return series!;
+}
+
+function getSeriesUid({ header, image }: ReceivedFile): string | null {
+  return image?.pixelLayout ? header.seriesInstanceUid : null;
+}
+
+/** Send it after the statements that create the files' series. */
+async function insertRows(
+  { db, tenantId, now }: TenantContext,
+  caseId: string,
+  files: ReceivedFile[],
+): Promise<void> {
+  const rows = files.map((file) => ({
+    series_uid: getSeriesUid(file),
+    id: file.instanceId,
+    sop_instance_uid: file.header.sopInstanceUid,
+    sop_class_uid: file.header.sopClassUid,
+    is_image: file.image !== null,
+    may_show_identifiers: file.image?.mayShowIdentifiers ?? true,
+    undisplayable_reason: file.image?.undisplayableReason,
+    frame_count: file.image?.frames.length ?? 0,
+    frames: file.image?.frames ?? [],
+    pixel_layout: file.image?.pixelLayout,
+    title: file.title,
+    content: file.content,
+    file_name: file.fileName,
+    object_key: file.objectKey,
+    byte_count: file.byteCount,
+    sha256: file.sha256,
+  }));
+  const columns = sql.raw(
+    Object.keys(rows[0]!)
+      .filter((name) => name !== 'series_uid')
+      .join(),
+  );
+  await executePrepared(
+    db,
+    sql`
+      INSERT INTO instances (tenant_id, case_id, created_at, ${columns}, series_id)
+      SELECT ${tenantId}, ${caseId}, ${now}, ${columns}, (
+        SELECT id FROM series
+        WHERE tenant_id = ${tenantId} AND case_id = ${caseId} AND series_uid = file ->> 'series_uid')
+      FROM json_array_elements(${JSON.stringify(rows)}) file, json_populate_record(NULL::instances, file)`,
+  );
 }
 
 export async function insertInstances(
@@ -63,44 +100,19 @@ export async function insertInstances(
   files: ReceivedFile[],
 ): Promise<void> {
   if (files.length === 0) return;
-  const { db, tenantId, now } = context;
-  const getSeriesUid = ({ header, image }: ReceivedFile): string | null =>
-    image?.pixelLayout ? header.seriesInstanceUid : null;
-  const seriesByUid = new Map<string | null, GrownSeries>();
-  for (const [seriesUid, seriesFiles] of Map.groupBy(files, getSeriesUid)) {
-    if (seriesUid === null) continue;
-    seriesByUid.set(
-      seriesUid,
-      await upsertSeries(context, lockedCase.id, seriesFiles),
-    );
-  }
-  const rows = files.map((file) => ({
-    tenantId,
-    id: file.instanceId,
-    caseId: lockedCase.id,
-    seriesId: seriesByUid.get(getSeriesUid(file))?.id ?? null,
-    sopInstanceUid: file.header.sopInstanceUid,
-    sopClassUid: file.header.sopClassUid,
-    isImage: file.image !== null,
-    mayShowIdentifiers: file.image?.mayShowIdentifiers ?? true,
-    undisplayableReason: file.image?.undisplayableReason ?? null,
-    frameCount: file.image?.frames.length ?? 0,
-    frames: JSON.stringify(file.image?.frames ?? []),
-    pixelLayout: file.image?.pixelLayout
-      ? JSON.stringify(file.image.pixelLayout)
-      : null,
-    title: file.title,
-    content: JSON.stringify(file.content),
-    fileName: file.fileName,
-    objectKey: file.objectKey,
-    byteCount: file.byteCount,
-    sha256: file.sha256,
-    createdAt: now,
-  }));
-  await db.insertInto('instances').values(rows).execute();
+  const filesBySeries = Map.groupBy(files.filter(getSeriesUid), getSeriesUid);
+  const [grownSeries] = await Promise.all([
+    Promise.all(
+      filesBySeries
+        .values()
+        .map((seriesFiles) =>
+          upsertSeries(context, lockedCase.id, seriesFiles),
+        ),
+    ),
+    insertRows(context, lockedCase.id, files),
+  ]);
 
   const isLate = lockedCase.status !== 'uploading';
-  const grownSeries = [...seriesByUid.values()];
   const dueSeriesIds = grownSeries
     .filter(
       ({ frameCount, previousFrameCount }) =>

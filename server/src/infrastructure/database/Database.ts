@@ -1,9 +1,9 @@
-import { sql, type RawBuilder } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock.ts';
+import { Batcher } from './Batcher.ts';
 import {
-  buildIdentityStatements,
   type AccountContext,
   type DatabaseIdentity,
   type Member,
@@ -16,6 +16,7 @@ import {
   createQueryBuilder,
   type QueryBuilder,
 } from './createPool.ts';
+import { buildIdentityStatements, Transaction } from './Transaction.ts';
 
 /**
  * Opens transactions under the row policies. Never open one inside another:
@@ -26,6 +27,7 @@ export class Database {
   readonly pool: pg.Pool;
   /** For queries outside a transaction. They see no tenant data. */
   readonly db: QueryBuilder;
+  readonly batcher = new Batcher();
   readonly #clock: Clock;
 
   constructor(
@@ -37,6 +39,7 @@ export class Database {
     this.pool = createPool(databaseUrl, logger, {
       role: 'sagitta_account',
       maxConnections,
+      isPipelined: true,
     });
     this.db = createQueryBuilder(this.pool);
     this.#clock = clock;
@@ -76,38 +79,44 @@ export class Database {
     );
   }
 
-  runInTransaction<Identity extends DatabaseIdentity, Result>(
+  async runInTransaction<Identity extends DatabaseIdentity, Result>(
     identity: Identity,
     work: (context: Identity & TransactionContext) => Promise<Result>,
   ): Promise<Result> {
-    return this.db.connection().execute(async (db) => {
-      try {
-        await sql`BEGIN; ${buildIdentityStatements(identity)}`.execute(db);
-        const now = this.#clock.now().toISOString();
-        const result = await work({ ...identity, db, now });
-        // COMMIT alone would roll an aborted transaction back without an error.
-        await sql`SELECT; COMMIT`.execute(db);
-        return result;
-      } catch (error) {
-        // ROLLBACK fails only on a broken connection, which the pool discards.
-        await sql`ROLLBACK`.execute(db).catch(() => undefined);
-        throw error;
-      }
-    });
+    const client = await this.pool.connect();
+    const transaction = new Transaction(client, identity);
+    try {
+      const { db, setIdentity } = transaction;
+      const now = this.#clock.now().toISOString();
+      const result = await work({ ...identity, db, now, setIdentity });
+      await transaction.commitChanges();
+      client.release();
+      return result;
+    } catch (error) {
+      await transaction.rollBackChanges().then(
+        () => client.release(),
+        () => client.release(true),
+      );
+      throw error;
+    }
   }
 
   /**
-   * Runs one statement under the row policies in one round trip instead of
-   * three. It can't have parameters, and its column names aren't converted.
+   * Runs one reading statement under the row policies in one round trip, which
+   * concurrent callers share. It can't have parameters, and its column names
+   * aren't converted.
    */
-  async queryRow<Row extends pg.QueryResultRow>(
+  queryRow<Row extends pg.QueryResultRow>(
     identity: DatabaseIdentity,
     statement: RawBuilder<Row>,
-  ): Promise<Row | undefined> {
-    const query = sql`${buildIdentityStatements(identity)}; ${statement}`;
-    // Several statements are one implicit transaction, and give a result each.
-    const results = await this.pool.query<Row>(query.compile(this.db).sql);
-    return [results].flat().at(-1)?.rows[0];
+  ): Promise<Readonly<Row> | undefined> {
+    const text =
+      buildIdentityStatements(identity) + statement.compile(this.db).sql;
+    return this.batcher.shareRead(text, async () => {
+      // Several statements are one implicit transaction, and give a result each.
+      const results = await this.pool.query<Row>(text);
+      return [results].flat().at(-1)?.rows[0];
+    });
   }
 
   close(): Promise<void> {

@@ -1,4 +1,9 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import {
+  CamelCasePlugin,
+  Kysely,
+  PostgresDialect,
+  type PostgresPool,
+} from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { DB } from './schema.generated.ts';
@@ -16,16 +21,27 @@ types.setTypeParser(DATE, (text) => text);
 types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 types.setTypeParser(INT8, Number);
 
-/** Without `role`, connections have the privileges of the URL's user. */
+// Shared, because it caches the converted names.
+const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
+
+interface PoolOptions {
+  /** Without it, connections have the privileges of the URL's user. */
+  role?: string;
+  maxConnections: number;
+  /** Whether a client sends a query without waiting for the results of earlier ones. */
+  isPipelined?: boolean;
+}
+
 export function createPool(
   databaseUrl: string,
   logger: Logger,
-  { role, maxConnections }: { role?: string; maxConnections: number },
+  { role, maxConnections, isPipelined }: PoolOptions,
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: 15_000,
+    pipeline: isPipelined,
     types,
     // A startup parameter would be lost whenever the URL has its own `options`.
     // JIT is off because policy subplans inflate cost estimates past its threshold.
@@ -47,9 +63,9 @@ export function createPool(
   return pool;
 }
 
-export function createQueryBuilder(pool: pg.Pool): QueryBuilder {
+export function createQueryBuilder(pool: PostgresPool): QueryBuilder {
   return new Kysely<DB>({
     dialect: new PostgresDialect({ pool }),
-    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    plugins: [camelCasePlugin],
   });
 }

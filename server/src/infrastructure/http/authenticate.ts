@@ -1,5 +1,4 @@
 import { idSchema } from '@sagitta/core/api/fields.ts';
-import { sql } from 'kysely';
 import type { Services } from '../../services.ts';
 import type { Member } from '../database/contexts.ts';
 import { hashToken } from '../tokens.ts';
@@ -28,9 +27,17 @@ export async function authenticateCaller(
   if (typeof token !== 'string') {
     throw new ApiError('unauthenticated', 'session token is missing');
   }
-  const { rows } = await sql<SessionRow>`SELECT * FROM authenticate_session(
-    ${hashToken(token)}, ${idSchema.safeParse(tenantId).data ?? null}, ${clock.now()}
-  )`.execute(database.db);
+  const validTenantId = idSchema.safeParse(tenantId).data ?? null;
+  const { rows } = await database.batcher.shareRead(
+    `session:${validTenantId}:${token}`,
+    () =>
+      database.pool.query<SessionRow>({
+        name: 'authenticate_session',
+        text: `SELECT * FROM authenticate_session($1, $2, $3)
+          AS session ("sessionId", "userId", "expiresAt", "isLocked", membership)`,
+        values: [hashToken(token), validTenantId, clock.now()],
+      }),
+  );
   if (!rows[0]) {
     throw new ApiError(
       'unauthenticated',
