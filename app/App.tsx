@@ -5,12 +5,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ThemeProvider } from './src/components/ThemeProvider.tsx';
 import { Navigation } from './src/navigation/Navigation.tsx';
+import { preloadRequestedCase } from './src/screens/case/preloadCase.ts';
 import { TranscriberProvider } from './src/screens/dictation/TranscriberProvider.tsx';
 import { queryClient } from './src/services/api/queryClient.ts';
 import { startOfflineCache } from './src/services/offline/offlineCache.ts';
 import { restoreSession } from './src/services/session/sessionPersistence.ts';
 
-void restoreSession();
+void restoreSession().then(preloadRequestedCase);
 startOfflineCache();
 
 export function App(): ReactNode {

@@ -39,7 +39,7 @@ export async function waitForLosslessFrame(
 /** Presses a toolbar button by its name, whether or not it is under "More tools". */
 export async function runViewerCommand(page, name) {
   const toolbar = page.getByRole('toolbar', { name: 'Viewer tools' });
-  await toolbar.waitFor();
+  await toolbar.getByRole('button').first().waitFor();
   const button = toolbar.getByRole('button', { name, exact: true });
   if (await button.isVisible()) {
     await button.click();

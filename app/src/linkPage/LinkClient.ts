@@ -1,9 +1,17 @@
 import type { ErrorResponse } from '@sagitta/core/api/errors.ts';
 import { LINK_PATHS } from '@sagitta/core/sharing/rules.ts';
 import type {
+  FirstFrameRequest,
   FrameRequest,
   FrameTransport,
-} from '../viewer/loading/FrameLoader.ts';
+} from '../viewer/loading/FrameTransport.ts';
+
+declare global {
+  interface Window {
+    /** Started by the page's inline script, unless the link needs a PIN. */
+    firstFrameResponse?: Promise<Response>;
+  }
+}
 
 /** Since the last byte, not since the start: the connection may be slow. */
 const STALL_TIMEOUT_MS = 30_000;
@@ -67,15 +75,28 @@ export class LinkClient implements FrameTransport {
     return JSON.parse(new TextDecoder().decode(bytes)) as Result;
   }
 
-  streamFrames(
-    { seriesId, quality, frames }: FrameRequest,
+  streamFirstFrame(
+    _request: FirstFrameRequest,
     onChunk: ChunkHandler,
     signal: AbortSignal,
   ): Promise<void> {
-    const resource = frames ? 'frame-batch' : `frames/0?quality=${quality}`;
     return this.#streamResponse(
-      `${LINK_PATHS.series}/${seriesId}/${resource}`,
-      frames ? { quality, frames } : undefined,
+      LINK_PATHS.firstFrame,
+      undefined,
+      onChunk,
+      signal,
+      window.firstFrameResponse,
+    );
+  }
+
+  streamFrames(
+    { seriesId, ...body }: FrameRequest,
+    onChunk: ChunkHandler,
+    signal: AbortSignal,
+  ): Promise<void> {
+    return this.#streamResponse(
+      `${LINK_PATHS.series}/${seriesId}/frame-batch`,
+      body,
       onChunk,
       signal,
     );
@@ -90,21 +111,30 @@ export class LinkClient implements FrameTransport {
     body: object | undefined,
     onChunk: ChunkHandler,
     signal?: AbortSignal,
+    startedResponse?: Promise<Response>,
   ): Promise<void> {
     const controller = new AbortController();
     const abortRequest = (): void => controller.abort();
     signal?.addEventListener('abort', abortRequest);
     let stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+    // `startedResponse` was requested without the controller's signal.
+    const abortion = new Promise<never>((_resolve, reject) => {
+      controller.signal.onabort = () =>
+        reject(new Error(`request for ${path} was aborted`));
+    });
     try {
-      const response = await fetch(path, {
-        method: body ? 'POST' : 'GET',
-        headers: {
-          Authorization: `Bearer ${this.#bearerToken}`,
-          'Content-Type': 'application/json',
-        },
-        body: JSON.stringify(body),
-        signal: controller.signal,
-      });
+      const request =
+        startedResponse ??
+        fetch(path, {
+          method: body ? 'POST' : 'GET',
+          headers: {
+            Authorization: `Bearer ${this.#bearerToken}`,
+            'Content-Type': 'application/json',
+          },
+          body: JSON.stringify(body),
+          signal: controller.signal,
+        });
+      const response = await Promise.race([request, abortion]);
       if (response.status >= 500 || !response.body)
         throw new Error(`server answered ${response.status}`);
       if (!response.ok) {
@@ -114,16 +144,14 @@ export class LinkClient implements FrameTransport {
         if (isClosureCode(error.code)) this.#onClosed(error.code);
         throw error;
       }
-      const reader = response.body.getReader();
-      for (
-        let part = await reader.read();
-        !part.done;
-        part = await reader.read()
-      ) {
-        clearTimeout(stallTimer);
-        stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
-        onChunk(part.value);
-      }
+      const output = new WritableStream<Uint8Array<ArrayBuffer>>({
+        write(chunk) {
+          clearTimeout(stallTimer);
+          stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
+          onChunk(chunk);
+        },
+      });
+      await response.body.pipeTo(output, { signal: controller.signal });
     } finally {
       clearTimeout(stallTimer);
     }

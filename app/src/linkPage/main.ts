@@ -9,7 +9,6 @@ import {
 } from '../services/platform/frameDecoding.web.ts';
 import { createFrameCache } from '../viewer/loading/createFrameCache.ts';
 import { FrameLoader } from '../viewer/loading/FrameLoader.ts';
-import { findInitialSeries } from '../viewer/state/study.ts';
 import { createLinkViewer } from './createLinkViewer.ts';
 import { createButton, createElement, showBrandedPage } from './elements.ts';
 import { isClosureCode, LinkClient, type ClosureCode } from './LinkClient.ts';
@@ -48,16 +47,9 @@ function closePage(code: ClosureCode): void {
   );
 }
 
-async function fetchCase(): Promise<LinkedCase> {
-  const linkedCase = await client.fetchJson<LinkedCase>(LINK_PATHS.case);
-  const firstSeries = findInitialSeries(linkedCase.series, linkedCase.modality);
-  if (firstSeries) loader.preloadFirstFrame(firstSeries);
-  return linkedCase;
-}
-
 async function loadCase(): Promise<void> {
   const [linkedCase, manifest] = await Promise.all([
-    fetchCase(),
+    client.fetchJson<LinkedCase>(LINK_PATHS.case),
     client.fetchJson<Manifest>(LINK_PATHS.manifest),
   ]);
   if (isClosed) return;
@@ -85,6 +77,8 @@ function scheduleRevisionCheck(): void {
 }
 
 function openCase(): void {
+  // The token selects the case.
+  loader.preloadFirstFrame({ caseId: '' });
   showBrandedPage(
     createElement(
       'p',

@@ -12,6 +12,7 @@ import { Screen } from '../components/screen/Screen.tsx';
 import { IsRootScreenContext } from '../components/screen/ScreenHeader.tsx';
 import { ErrorState } from '../components/states/ErrorState.tsx';
 import { ApiError } from '../services/api/ApiError.ts';
+import { prefetchNextCase } from '../services/nextCasePrefetch.ts';
 import { useMember, type CurrentMember } from '../store/memberContext.ts';
 import { useIsDesktop } from '../utils/useLayout.ts';
 import { BannerLayout } from './BannerLayout.tsx';
@@ -92,6 +93,8 @@ export function MainNavigator(): ReactNode {
   const member = useMember();
   const isDesktop = useIsDesktop();
   useEffect(() => preloadChunks(), []);
+  const isReader = hasPermission(member, 'cases:claim');
+  useEffect(() => (isReader ? prefetchNextCase() : undefined), [isReader]);
   const permittedSections = sectionScreens
     .filter((screen) => isPermitted(member, screen))
     .map((screen) => screen.name);

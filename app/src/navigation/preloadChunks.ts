@@ -3,7 +3,7 @@ import { queryClient } from '../services/api/queryClient.ts';
 import { findMissingChunk } from '../services/chunks.ts';
 import { frameLoader } from '../services/imagingService.ts';
 
-const CHECK_INTERVAL_MS = 1000;
+const CHECK_INTERVAL_MS = 300;
 const RETRY_DELAY_MS = 30_000;
 
 /**

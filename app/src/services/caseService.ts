@@ -14,7 +14,7 @@ type Routes = typeof caseRoutes;
 /** With `enabled: false` it follows the cached case and sends no request. */
 export function useCaseQuery(
   caseId: string,
-  options?: { enabled: boolean },
+  options?: { enabled?: boolean; placeholderData?: Case },
 ): ApiQuery<Routes['getCase']> {
   return useApiQuery(
     caseRoutes.getCase,

@@ -10,15 +10,14 @@ import {
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { create } from 'zustand';
+import { findPrefetchedCase } from '../store/prefetchStore.ts';
 import {
   subscribeToScopeChange,
   useSessionStore,
 } from '../store/sessionStore.ts';
 import { createFrameCache } from '../viewer/loading/createFrameCache.ts';
-import {
-  FrameLoader,
-  type FrameTransport,
-} from '../viewer/loading/FrameLoader.ts';
+import { FrameLoader } from '../viewer/loading/FrameLoader.ts';
+import type { FrameTransport } from '../viewer/loading/FrameTransport.ts';
 import { isTransientError } from './api/ApiError.ts';
 import { callApi } from './api/client.ts';
 import { fetchBinary, streamBinary } from './api/fetchBinary.ts';
@@ -30,20 +29,20 @@ import { frameDecoder, hasDesktopMemory } from './platform/frameDecoding';
 const MANIFEST_RETRY_MS = 5000;
 
 const frameTransport: FrameTransport = {
-  streamFrames: ({ seriesId: id, quality, frames }, onChunk, signal) =>
-    frames
-      ? streamBinary(
-          imagingRoutes.getFrameBatch,
-          { params: { id }, body: { quality, frames } },
-          onChunk,
-          signal,
-        )
-      : streamBinary(
-          imagingRoutes.getFrame,
-          { params: { id, n: 0 }, query: { quality } },
-          onChunk,
-          signal,
-        ),
+  streamFirstFrame: ({ caseId: id, seriesId }, onChunk, signal) =>
+    streamBinary(
+      imagingRoutes.getFirstFrame,
+      { params: { id }, query: { seriesId } },
+      onChunk,
+      signal,
+    ),
+  streamFrames: ({ seriesId: id, ...body }, onChunk, signal) =>
+    streamBinary(
+      imagingRoutes.getFrameBatch,
+      { params: { id }, body },
+      onChunk,
+      signal,
+    ),
   isTransientError,
 };
 
@@ -85,7 +84,7 @@ onlineManager.subscribe((isOnline) => {
   sendOpenedSeries();
 });
 
-function getStudySignature({
+export function getStudySignature({
   studyRevision,
   series,
 }: Pick<Case, 'studyRevision' | 'series'>): string {
@@ -106,6 +105,10 @@ export function useManifestQuery(
     {
       enabled,
       refetchOnMount,
+      // Shown only while the request is under way, and gone if it fails.
+      placeholderData: enabled
+        ? findPrefetchedCase(caseId)?.manifest
+        : undefined,
       refetchOnWindowFocus: false,
       refetchOnReconnect: ({ state }) => state.error !== null,
       refetchInterval: ({ state }) =>

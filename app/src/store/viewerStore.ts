@@ -3,6 +3,8 @@ import type {
   VoiWindow,
 } from '@sagitta/core/imaging/frameInfo.ts';
 import { LRUCache } from 'lru-cache';
+import { createStore } from 'zustand';
+import { frameLoader } from '../services/imagingService.ts';
 import { viewerWindow } from '../services/platform/viewerWindow';
 import { requestDisplay } from '../viewer/state/arrangement.ts';
 import {
@@ -24,6 +26,16 @@ subscribeToScopeChange(() => viewerStores.clear());
 /** It outlives the screens, so that a reader who returns to a case finds it as they left it. */
 export function getViewerStore(caseId: string): ViewerStore {
   return viewerStores.memo(caseId);
+}
+
+/** The case of the focused screen. */
+export const activeCaseIdStore = createStore<string | null>(() => null);
+
+/** Requests the frame that the case's viewer will open on, unless it returns to another. */
+export function preloadFirstFrame(caseId: string): void {
+  const { viewports, pendingRequest } = getViewerStore(caseId).getState();
+  if (viewports[0] || pendingRequest?.frame) return;
+  frameLoader.preloadFirstFrame({ caseId, seriesId: pendingRequest?.seriesId });
 }
 
 function showInAllWindows(caseId: string, request: DisplayRequest): void {

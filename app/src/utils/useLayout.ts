@@ -7,10 +7,13 @@ function subscribeToDimensions(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
+function hasMinimumWidth(width: number): boolean {
+  return Dimensions.get('window').width >= width;
+}
+
 function useMinimumWidth(width: number): boolean {
-  return useSyncExternalStore(
-    subscribeToDimensions,
-    () => Dimensions.get('window').width >= width,
+  return useSyncExternalStore(subscribeToDimensions, () =>
+    hasMinimumWidth(width),
   );
 }
 
@@ -22,4 +25,8 @@ export function useIsDesktop(): boolean {
 /** A case opens as one workspace, and a list has room for a detail pane. */
 export function useIsWorkspace(): boolean {
   return useMinimumWidth(breakpoints.workspace);
+}
+
+export function isWorkspaceWidth(): boolean {
+  return hasMinimumWidth(breakpoints.workspace);
 }

@@ -1,4 +1,4 @@
-import { ByteQueue, createDataView } from './ByteQueue.ts';
+import { createDataView } from './ByteQueue.ts';
 import {
   decodeBytePlane,
   decodeRgbPlanes,
@@ -178,25 +178,48 @@ export function decodeFrame(bytes: Uint8Array): Frame {
   return frame;
 }
 
-/** Cuts the body of a batch into encoded frames as its chunks arrive. */
+/**
+ * Cuts the body of a batch into encoded frames. It copies each chunk as it arrives,
+ * because joining a mammogram's chunks at once would hold up a gesture.
+ */
 export class FrameSplitter {
-  readonly #queue = new ByteQueue();
+  /** The frame being received, or its header until that gives its length. */
+  #bytes = new Uint8Array(HEADER_BYTES);
+  #byteCount = 0;
 
   /** Returns the frames that `chunk` completes. */
   pushChunk(chunk: Uint8Array): Uint8Array[] {
-    const queue = this.#queue;
-    queue.pushBytes(chunk);
     const frames: Uint8Array[] = [];
-    while (queue.length >= HEADER_BYTES) {
-      const header = readFrameHeader(queue.peekBytes(HEADER_BYTES));
-      if (queue.length < getEncodedLength(header)) break;
-      frames.push(queue.takeBytes(getEncodedLength(header)));
+    for (let offset = 0; offset < chunk.length;) {
+      const bytes = this.#bytes;
+      const part = chunk.subarray(
+        offset,
+        offset + bytes.length - this.#byteCount,
+      );
+      bytes.set(part, this.#byteCount);
+      offset += part.length;
+      this.#byteCount += part.length;
+      if (this.#byteCount < bytes.length) break;
+      const encodedLength = getEncodedLength(readFrameHeader(bytes));
+      if (bytes.length < encodedLength) {
+        this.#bytes = new Uint8Array(encodedLength);
+        this.#bytes.set(bytes);
+      } else {
+        frames.push(bytes);
+        this.#bytes = new Uint8Array(HEADER_BYTES);
+        this.#byteCount = 0;
+      }
     }
     return frames;
   }
 
+  /** How much of the next frame has arrived. */
+  get pendingByteCount(): number {
+    return this.#byteCount;
+  }
+
   /** True at the end of a body that was cut short. */
   get hasPartialFrame(): boolean {
-    return this.#queue.length > 0;
+    return this.#byteCount > 0;
   }
 }

@@ -1,3 +1,4 @@
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildLookupTable, getDefaultVoi } from './lookupTable.ts';
 
@@ -38,6 +39,50 @@ test('keeps a window narrower than 1 continuous for fractional values', () => {
   const rescale = { slope: 0.001, intercept: 0 };
   const window = { center: 0.25, width: 0.5, function: 'LINEAR' };
   expect(mapValues([0, 100, 500], window, { rescale })).toEqual([0, 51, 255]);
+});
+
+test('gives each value the level that a table of that value alone gives it', async () => {
+  const createNumber = (min, max) =>
+    fc
+      .integer({ min: min * 1000, max: max * 1000 })
+      .map((value) => value / 1000);
+  const lutValues = fc.array(fc.nat(4095), { minLength: 1, maxLength: 50 });
+  const lut = fc.record({
+    firstValue: fc.integer({ min: -500, max: 500 }),
+    bitsPerEntry: fc.constant(12),
+    values: fc.oneof(
+      lutValues,
+      lutValues.map((values) => values.toSorted((a, b) => b - a)),
+    ),
+  });
+  const window = fc.record({
+    center: createNumber(-1000, 1000),
+    width: fc.oneof(createNumber(0.001, 2), createNumber(2, 9000)),
+    function: fc.constantFrom('LINEAR', 'LINEAR_EXACT', 'SIGMOID'),
+  });
+  const frameInfo = fc.record({
+    rescale: fc.record({
+      slope: createNumber(-3, 3),
+      intercept: createNumber(-1024, 1024),
+    }),
+    modalityLut: fc.oneof(fc.constant(null), lut),
+    isMinimumWhite: fc.boolean(),
+  });
+  await fc.assert(
+    fc.asyncProperty(
+      frameInfo,
+      fc.oneof(window, window, lut),
+      async (info, voi) => {
+        const buildValues = (minValue, maxValue) =>
+          buildLookupTable({ ...FRAME, minValue, maxValue }, info, voi).values;
+        const values = buildValues(-1000, 1000);
+        const expected = values.map(
+          (_, index) => buildValues(index - 1000, index - 1000)[0],
+        );
+        expect(values.join()).toBe(expected.join());
+      },
+    ),
+  );
 });
 
 test('prefers a Modality LUT to the rescale', () => {

@@ -102,6 +102,47 @@ function createVoiFunction(voi: Voi): (value: number) => number {
   return (value) => ((value - center) / width + 0.5) * 255;
 }
 
+const monotonicityByLut = new WeakMap<Lut, boolean>();
+
+/** Null stands for a rescale, which is monotonic like every window. */
+function isMonotonic(lut: Lut | null): boolean {
+  if (!lut) return true;
+  if (!monotonicityByLut.has(lut)) {
+    const { values } = lut;
+    const { length } = values;
+    const direction = values[length - 1]! < values[0]! ? -1 : 1;
+    let index = 1;
+    while (
+      index < length &&
+      (values[index]! - values[index - 1]!) * direction >= 0
+    )
+      index++;
+    monotonicityByLut.set(lut, index >= length);
+  }
+  return monotonicityByLut.get(lut)!;
+}
+
+/**
+ * Fills the entries between two known ones by bisection. With 256 levels, 65,536
+ * entries take about 2,000 calls of `computeEntry`, which a phone can afford per frame.
+ */
+function fillMonotonicRange(
+  values: Uint8Array,
+  firstIndex: number,
+  lastIndex: number,
+  computeEntry: (index: number) => number,
+): void {
+  if (lastIndex - firstIndex < 2) return;
+  if (values[firstIndex] === values[lastIndex]) {
+    values.fill(values[firstIndex]!, firstIndex, lastIndex);
+    return;
+  }
+  const middleIndex = (firstIndex + lastIndex) >> 1;
+  values[middleIndex] = computeEntry(middleIndex);
+  fillMonotonicRange(values, firstIndex, middleIndex, computeEntry);
+  fillMonotonicRange(values, middleIndex, lastIndex, computeEntry);
+}
+
 /**
  * Builds the table from `frame.pixels` to 8-bit display values. It spans only
  * the frame's range, about 4,000 entries for CT, so a window drag can rebuild it
@@ -121,12 +162,20 @@ export function buildLookupTable(
   const applyVoi = createVoiFunction(voi);
   const inversionMask = info.isMinimumWhite === isInverted ? 0 : 255;
   const values = new Uint8Array(lastIndex + 1);
-  for (let index = 0; index <= lastIndex; index++) {
+  function computeEntry(index: number): number {
     const level = applyVoi(
       convertToModalityValue(info, minValue + index * step),
     );
-    values[index] =
-      (level <= 0 ? 0 : level >= 255 ? 255 : level + 0.5) ^ inversionMask;
+    return (level <= 0 ? 0 : level >= 255 ? 255 : level + 0.5) ^ inversionMask;
+  }
+  if (isMonotonic(info.modalityLut) && (isVoiWindow(voi) || isMonotonic(voi))) {
+    values[0] = computeEntry(0);
+    values[lastIndex] = computeEntry(lastIndex);
+    fillMonotonicRange(values, 0, lastIndex, computeEntry);
+  } else {
+    for (let index = 0; index <= lastIndex; index++) {
+      values[index] = computeEntry(index);
+    }
   }
   return { firstValue: isQuantized ? 0 : minValue, values };
 }

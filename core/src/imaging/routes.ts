@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../api/defineRoute.ts';
-import { idParamsSchema } from '../api/fields.ts';
+import { idParamsSchema, idSchema } from '../api/fields.ts';
 import { FRAME_CONTENT_TYPE } from './frameFormat.ts';
 import { frameReferenceSchema } from './frameInfo.ts';
 import { manifestSchema } from './manifest.ts';
@@ -40,6 +40,17 @@ export const imagingRoutes = {
     /** Audited as `study_opened` or `study_prefetched`. */
     query: z.object({ purpose: z.enum(['view', 'prefetch']).default('view') }),
     response: manifestSchema,
+  }),
+  getFirstFrame: defineRoute({
+    method: 'GET',
+    path: '/cases/:id/first-frame',
+    summary:
+      'Get the frame that a viewer opens on: a preview for a radiograph, and an empty body without images',
+    access: 'cases:read',
+    rateClass: 'bulk',
+    params: idParamsSchema,
+    query: z.object({ seriesId: idSchema.optional() }),
+    responseContentType: FRAME_CONTENT_TYPE,
   }),
   getFrame: defineRoute({
     method: 'GET',

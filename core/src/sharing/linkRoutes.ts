@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineRoute } from '../api/defineRoute.ts';
+import { FRAME_CONTENT_TYPE } from '../imaging/frameFormat.ts';
 import { manifestSchema } from '../imaging/manifest.ts';
 import { imagingRoutes } from '../imaging/routes.ts';
 import { reportPdfRoutes } from '../reports/pdfRoutes.ts';
@@ -47,6 +48,13 @@ export const linkRoutes = {
     summary: "Get the manifest of the link's case",
     access: 'link',
     response: manifestSchema,
+  }),
+  getLinkedFirstFrame: defineRoute({
+    method: 'GET',
+    path: LINK_PATHS.firstFrame,
+    summary: imagingRoutes.getFirstFrame.summary,
+    access: 'link',
+    responseContentType: FRAME_CONTENT_TYPE,
   }),
   getLinkedFrame: defineRoute({
     ...imagingRoutes.getFrame,

@@ -15,6 +15,7 @@ export const LINK_PATHS = {
   case: '/shared/case',
   revision: '/shared/revision',
   manifest: '/shared/manifest',
+  firstFrame: '/shared/first-frame',
   series: '/shared/series',
   reportPdf: '/shared/report/pdf',
 } as const;

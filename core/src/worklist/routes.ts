@@ -2,7 +2,11 @@ import { z } from 'zod';
 import { defineRoute } from '../api/defineRoute.ts';
 import { idSchema } from '../api/fields.ts';
 import { createPageSchema, pageRequestShape } from '../api/pagination.ts';
-import { caseSummarySchema, worklistFilterSchema } from '../cases/schemas.ts';
+import {
+  caseSchema,
+  caseSummarySchema,
+  worklistFilterSchema,
+} from '../cases/schemas.ts';
 
 export const worklistRoutes = {
   listCases: defineRoute({
@@ -20,6 +24,14 @@ export const worklistRoutes = {
     access: 'cases:read',
     body: worklistFilterSchema.extend(pageRequestShape),
     response: createPageSchema(caseSummarySchema),
+  }),
+  getNextCase: defineRoute({
+    method: 'GET',
+    path: '/cases/next',
+    summary: "Get the caller's next case to read, without claiming it",
+    access: 'cases:claim',
+    query: z.object({ exceptCaseId: idSchema.optional() }),
+    response: z.object({ case: caseSchema.nullable() }),
   }),
   takeNextCase: defineRoute({
     method: 'POST',

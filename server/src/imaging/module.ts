@@ -5,6 +5,7 @@ import { implementRoute } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule, Services } from '../services.ts';
 import { deleteObjectsHandler } from './deleteObjectsJob.ts';
 import { getSeriesVersionOfInstance } from './findFrames.ts';
+import { findOpeningSeries, sendFirstFrame } from './firstFrame.ts';
 import { buildManifest, openStudy } from './manifest.ts';
 import { expirePacksHandler } from './packs/expirePacksJob.ts';
 import { transcodeSeriesHandler } from './packs/transcodeSeriesJob.ts';
@@ -46,6 +47,14 @@ export const imagingModule: DomainModule = {
         },
       );
       return buildManifest(services, study);
+    }),
+    implementRoute(imagingRoutes.getFirstFrame, async (call) => {
+      const { services, member, response, params, query } = call;
+      const series = await services.database.runInTenantTransaction(
+        member,
+        (context) => findOpeningSeries(context, params.id, query.seriesId),
+      );
+      await sendFirstFrame(services, response, series);
     }),
     implementRoute(imagingRoutes.getFrame, async (call) => {
       const { services, response, params, query } = call;

@@ -1,5 +1,6 @@
 import { linkRoutes } from '@sagitta/core/sharing/linkRoutes.ts';
 import { parseLinkToken } from '@sagitta/core/sharing/rules.ts';
+import { findOpeningSeries, sendFirstFrame } from '../imaging/firstFrame.ts';
 import { buildManifest } from '../imaging/manifest.ts';
 import { sendFrame, sendFrameBatch } from '../imaging/sendFrames.ts';
 import { querySeriesVersion } from '../imaging/seriesFrames.ts';
@@ -14,6 +15,7 @@ import {
   openLinkedCase,
   openLinkedStudy,
 } from './linkedCase.ts';
+import { recordSharingEvent } from './recordSharingEvent.ts';
 import { sendLinkPage } from './sendLinkPage.ts';
 import { unlockLink } from './unlockLink.ts';
 
@@ -36,6 +38,21 @@ export const linkHandlers: RouteHandler[] = [
       await services.database.runInTransaction(link, openLinkedStudy),
     ),
   ),
+  implementRoute(linkRoutes.getLinkedFirstFrame, async (call) => {
+    const { services, link, response } = call;
+    const { caseId, shareLinkId } = link;
+    const series = await services.database.runInTransaction(
+      link,
+      async (context) => {
+        // Unlike the other frames, this one needs no id from an audited request.
+        await recordSharingEvent(context, 'study_prefetched', caseId, {
+          shareLinkId,
+        });
+        return findOpeningSeries(context, caseId);
+      },
+    );
+    await sendFirstFrame(services, response, series);
+  }),
   implementRoute(linkRoutes.getLinkedFrame, async (call) => {
     const { services, link, response, params, query } = call;
     const series = await querySeriesVersion(services.database, link, params.id);

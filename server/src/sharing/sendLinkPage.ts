@@ -1,9 +1,17 @@
+import { hash } from 'node:crypto';
 import { ERROR_STATUSES, type ErrorCode } from '@sagitta/core/api/errors.ts';
+import { LINK_PATHS } from '@sagitta/core/sharing/rules.ts';
 import type { Response } from 'express';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { LINK_PAGE_SCRIPT_PATH } from '../infrastructure/http/createWebAppHandler.ts';
 import type { Services } from '../services.ts';
 import { authenticateLink } from './linkAccess.ts';
+
+/** Requests the first frame while the page's script downloads. Its LinkClient takes the response. */
+const FIRST_FRAME_SCRIPT = `window.firstFrameResponse = fetch('${LINK_PATHS.firstFrame}', {
+  headers: { Authorization: 'Bearer ' + location.pathname.split(/[^\\w-]/)[2] },
+}).catch(() => Response.error());`;
+const FIRST_FRAME_SCRIPT_SOURCE = `'sha256-${hash('sha256', FIRST_FRAME_SCRIPT, 'base64')}'`;
 
 /** Messengers fetch it for a preview, so it says nothing about the case and counts no opening. */
 function buildPageHtml(errorCode: ErrorCode | undefined): string {
@@ -15,6 +23,7 @@ function buildPageHtml(errorCode: ErrorCode | undefined): string {
 <meta name="referrer" content="no-referrer">
 <meta name="robots" content="noindex, nofollow, noarchive">
 <title>Sagitta</title>
+${errorCode ? '' : `<script>${FIRST_FRAME_SCRIPT}</script>`}
 <script defer src="${LINK_PAGE_SCRIPT_PATH}"></script>
 <body data-error-code="${errorCode ?? ''}">
 <noscript>Turn on JavaScript to open this link. <span lang="pl">Włącz JavaScript, aby otworzyć ten link.</span></noscript>
@@ -44,7 +53,11 @@ export function sendUnknownLinkPage(response: Response): void {
 function sendPage(response: Response, errorCode: ErrorCode | undefined): void {
   if (errorCode && errorCode !== 'link_pin_required')
     response.status(ERROR_STATUSES[errorCode]);
+  const policy = response
+    .get('Content-Security-Policy')
+    ?.replace("script-src 'self'", `$& ${FIRST_FRAME_SCRIPT_SOURCE}`);
   response
+    .set('Content-Security-Policy', policy)
     .set('X-Robots-Tag', 'noindex, nofollow, noarchive')
     .send(buildPageHtml(errorCode));
 }

@@ -1,8 +1,8 @@
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
 import { implementTenantRoute } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
+import { findNextCase, takeNextCase } from './nextCase.ts';
 import { searchWorklist } from './searchWorklist.ts';
-import { takeNextCase } from './takeNextCase.ts';
 
 export const worklistModule: DomainModule = {
   routes: [
@@ -11,6 +11,12 @@ export const worklistModule: DomainModule = {
     ),
     implementTenantRoute(worklistRoutes.searchCases, (context, { body }) =>
       searchWorklist(context, body),
+    ),
+    implementTenantRoute(
+      worklistRoutes.getNextCase,
+      async (context, { query }) => ({
+        case: await findNextCase(context, query.exceptCaseId),
+      }),
     ),
     implementTenantRoute(worklistRoutes.takeNextCase, takeNextCase),
   ],

@@ -18,6 +18,7 @@ import { expect, test } from '../../support/apiTest.ts';
 import { readPdfPages } from '../../support/readPdf.ts';
 import { fetchBytes, uploadSeries } from '../imaging/frameRequests.ts';
 import { buildSlices } from '../uploads/testFiles.ts';
+import { listAuditActions } from '../uploads/uploadTest.ts';
 
 const MINUTE_MS = 60_000;
 const PRELIMINARY = {
@@ -56,6 +57,22 @@ test("serves a member's pixels until the hour ends, then refuses page and frame"
     link.api.callRoute(linkRoutes.getLinkedFrame, input),
   ).rejects.toMatchObject({ status: 410, code: 'link_expired' });
   expect((await fetch(link.url.slice(0, -1))).status).toBe(404);
+});
+
+test('audits the first frame, and counts no opening for it', async ({
+  server,
+  tenant,
+}) => {
+  const { id, caseId } = await uploadSeries(tenant, buildSlices(2));
+  const link = await createTestLink(tenant.staff, caseId);
+  expect(await fetchBytes(link.api, linkRoutes.getLinkedFirstFrame)).toEqual(
+    await fetchBytes(tenant.staff.api, imagingRoutes.getFrame, {
+      params: { id, n: 0 },
+    }),
+  );
+  const actions = await listAuditActions(server, caseId);
+  expect(actions).toContain('study_prefetched');
+  expect(actions).not.toContain('share_link_opened');
 });
 
 test('lasts 24 hours by default, and 1 to 168 on request', async ({
@@ -220,6 +237,9 @@ test('removes the name from descriptions, and hides dose screens, without the re
     server.ownerDb,
   );
   expect((await openCase(link)).series).toEqual([]);
+  expect(
+    await fetchBytes(link.api, linkRoutes.getLinkedFirstFrame),
+  ).toHaveLength(0);
   const response = await link.api.fetchRoute(linkRoutes.getLinkedFrame, {
     params: { id: series[0].id, n: 0 },
   });

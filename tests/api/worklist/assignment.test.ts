@@ -123,6 +123,27 @@ test('takes the next case by priority, own cases first, and never a released one
   expect(await takeNextCase(radiologist)).toBe(ownId);
 });
 
+test('names the next case without claiming it, and skips the open one', async ({
+  server,
+  tenant,
+}) => {
+  const getNextCase = async (exceptCaseId) =>
+    (
+      await tenant.radiologist.api.callRoute(worklistRoutes.getNextCase, {
+        query: { exceptCaseId },
+      })
+    ).case;
+  await createWaitingCase(server, tenant, {
+    locationId: tenant.otherLocation.id,
+  });
+  expect(await getNextCase()).toBeNull();
+  const routineId = await createWaitingCase(server, tenant);
+  const statId = await createWaitingCase(server, tenant, { priority: 'stat' });
+  expect(await getNextCase()).toMatchObject({ id: statId });
+  expect(await getNextCase(statId)).toMatchObject({ id: routineId });
+  expect(await getNextCase()).toMatchObject({ id: statId, assigneeId: null });
+});
+
 test('gives simultaneous requests for the next case a case each', async ({
   server,
   tenant,

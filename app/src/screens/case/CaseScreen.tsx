@@ -1,6 +1,6 @@
 import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPatientCaption } from '../../components/patients/patientLabels.ts';
 import { Screen } from '../../components/screen/Screen.tsx';
@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../navigation/types.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { useManifestQuery } from '../../services/imagingService.ts';
 import { useCaseRoom } from '../../services/realtimeService.ts';
+import { findPrefetchedCase } from '../../store/prefetchStore.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
 import { useIsWorkspace } from '../../utils/useLayout.ts';
 import { ChatButton } from '../chat/ChatButtons.tsx';
@@ -23,20 +24,39 @@ import { CaseActionBar } from './CaseActionBar.tsx';
 import { CaseMenu } from './CaseMenu.tsx';
 import { CaseOverview } from './CaseOverview.tsx';
 import { CaseStateChips } from './CaseStateChips.tsx';
+import { preloadCase } from './preloadCase.ts';
+import { AfterFirstImage } from './workspace/AfterFirstImage.tsx';
 import { Workspace, WorkspaceSkeleton } from './workspace/Workspace.tsx';
 
 export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
   const { t } = useTranslation();
   const { caseId } = route.params;
-  const caseQuery = useCaseQuery(caseId);
   const isWide = useIsWorkspace();
+  const caseQuery = useCaseQuery(caseId, {
+    placeholderData: isWide
+      ? findPrefetchedCase(caseId)?.caseDetail
+      : undefined,
+  });
   // Requested beside the case, not after it.
+  useLayoutEffect(() => preloadCase(caseId), [caseId]);
   useManifestQuery(caseId, { enabled: isWide });
   useActiveCase(caseId);
   const visibleCase = getVisibleData(caseQuery);
   useCaseRoom(visibleCase?.id);
   const isWorkspace = isWide && visibleCase?.hasImages !== false;
   const Content = isWorkspace ? Workspace : CaseOverview;
+  const actions = visibleCase && (
+    <>
+      {isWorkspace && <CaseStateChips caseDetail={visibleCase} />}
+      {isWorkspace ? (
+        <FlagResultButton caseDetail={visibleCase} />
+      ) : (
+        <ChatButton caseId={caseId} />
+      )}
+      <ShareButton caseDetail={visibleCase} />
+      <CaseMenu key={caseId} caseDetail={visibleCase} />
+    </>
+  );
 
   return (
     <Screen
@@ -54,17 +74,12 @@ export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
       width={isWorkspace ? 'full' : 'page'}
       scrolls={!isWorkspace}
       actions={
-        visibleCase && (
-          <>
-            {isWorkspace && <CaseStateChips caseDetail={visibleCase} />}
-            {isWorkspace ? (
-              <FlagResultButton caseDetail={visibleCase} />
-            ) : (
-              <ChatButton caseId={caseId} />
-            )}
-            <ShareButton caseDetail={visibleCase} />
-            <CaseMenu key={caseId} caseDetail={visibleCase} />
-          </>
+        isWorkspace ? (
+          <AfterFirstImage key={caseId} caseId={caseId}>
+            {actions}
+          </AfterFirstImage>
+        ) : (
+          actions
         )
       }
       footer={

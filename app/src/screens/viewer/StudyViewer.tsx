@@ -30,7 +30,7 @@ function KeyedStudyViewer({ caseDetail }: { caseDetail: Case }): ReactNode {
   const { t } = useTranslation();
   const layout = useViewerLayout();
   const isFocused = useIsFocused();
-  const viewer = useViewer(caseDetail);
+  const viewer = useViewer(caseDetail.id);
   const manifestQuery = useStudy(viewer, caseDetail.id, caseDetail);
   const priorCaseIds = useStore(viewer.store, (state) => state.priorCaseIds);
   const stacks = useStore(

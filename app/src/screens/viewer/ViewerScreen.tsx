@@ -13,7 +13,7 @@ import { QueryContent } from '../../components/states/QueryContent.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { useManifestQuery } from '../../services/imagingService.ts';
-import { showSeries } from '../../store/viewerStore.ts';
+import { preloadFirstFrame, showSeries } from '../../store/viewerStore.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
 import { DiscussFrameButton } from '../chat/ChatButtons.tsx';
 import { StudyViewer } from './StudyViewer.tsx';
@@ -31,6 +31,7 @@ export function ViewerScreen({
   useManifestQuery(caseId);
   useLayoutEffect(() => {
     if (seriesId) showSeries(caseId, seriesId);
+    preloadFirstFrame(caseId);
   }, [caseId, seriesId]);
 
   const actions = (

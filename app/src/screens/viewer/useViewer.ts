@@ -20,25 +20,18 @@ import {
   useMeasurementActions,
   useMeasurementsQuery,
 } from '../../services/measurementService.ts';
-import { getViewerStore } from '../../store/viewerStore.ts';
+import { getViewerStore, preloadFirstFrame } from '../../store/viewerStore.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
 import { formatCalendarDate } from '../../utils/dateFormats.ts';
 import { setStudy } from '../../viewer/state/arrangement.ts';
-import { buildStacks, findInitialSeries } from '../../viewer/state/study.ts';
+import { buildStacks } from '../../viewer/state/study.ts';
 import type { Viewer } from '../../viewer/Viewer.ts';
 
-export function useViewer({ id: caseId, series, modality }: Case): Viewer {
+export function useViewer(caseId: string): Viewer {
   const measurementActions = useMeasurementActions();
   const store = getViewerStore(caseId);
 
-  useEffect(() => {
-    const { viewports, pendingRequest } = store.getState();
-    if (viewports[0] || pendingRequest?.frame) return;
-    const firstSeries =
-      series.find(({ id }) => id === pendingRequest?.seriesId) ??
-      findInitialSeries(series, modality);
-    if (firstSeries) frameLoader.preloadFirstFrame(firstSeries);
-  }, [store, series, modality]);
+  useEffect(() => preloadFirstFrame(caseId), [caseId]);
 
   const findings = useInsightQuery(caseId).data?.insight?.findings;
   useEffect(

@@ -21,6 +21,7 @@ import {
   formatStudyName,
 } from '../../utils/caseLabels.ts';
 import { useIsWorkspace } from '../../utils/useLayout.ts';
+import { preloadCase } from '../case/preloadCase.ts';
 import { UnreadMessageCount } from '../chat/UnreadMessageCount.tsx';
 import type { CaseActions } from './actions/useCaseActions.tsx';
 import { CaseAge } from './CaseAge.tsx';
@@ -56,7 +57,11 @@ export function useCaseTable({
     (canClaim ? CLAIM_BUTTON_WIDTH : 0) + (canWrite ? MIN_TOUCH_SIZE : 0);
   return {
     columns: useCaseColumns(!isWide || paneCaseId !== undefined),
-    onRowPress: ({ id }) => navigation.navigate('Case', { caseId: id }),
+    onRowPress: ({ id }) => {
+      // Rendering the screen would delay the request.
+      preloadCase(id);
+      navigation.navigate('Case', { caseId: id });
+    },
     isRowSelected: ({ id }) =>
       id === paneCaseId || Boolean(selection?.isSelected(id)),
     renderCheckbox:

@@ -1,7 +1,7 @@
 import {
   createSlicedDecoder,
   type FrameDecoder,
-} from '../../viewer/loading/createSlicedDecoder.ts';
+} from '@sagitta/core/imaging/createSlicedDecoder.ts';
 
 export const hasDesktopMemory: boolean = false;
 

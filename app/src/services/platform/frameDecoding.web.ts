@@ -1,5 +1,5 @@
 import { decodeFrame } from '@sagitta/core/imaging/frameFormat.ts';
-import type { FrameDecoder } from '../../viewer/loading/createSlicedDecoder.ts';
+import type { FrameDecoder } from '@sagitta/core/imaging/createSlicedDecoder.ts';
 
 export const hasDesktopMemory: boolean =
   !matchMedia('(pointer: coarse)').matches;

@@ -52,6 +52,11 @@ export class FrameCache {
     );
   }
 
+  deleteFrame(key: string): void {
+    this.#partitions.preview.delete(key);
+    this.#partitions.full.delete(key);
+  }
+
   clear(): void {
     this.#partitions.preview.clear();
     this.#partitions.full.clear();

@@ -1,3 +1,4 @@
+import { createSlicedDecoder } from '@sagitta/core/imaging/createSlicedDecoder.ts';
 import {
   allocateFrame,
   decodeFrame,
@@ -8,7 +9,6 @@ import {
   buildTestStack,
   listPositions,
 } from '../../../../tests/support/viewerStacks.ts';
-import { createSlicedDecoder } from './createSlicedDecoder.ts';
 import { FrameCache } from './FrameCache.ts';
 import { FrameLoader } from './FrameLoader.ts';
 
@@ -65,7 +65,12 @@ function createLoader({
   }
   const loader = new FrameLoader(
     new FrameCache(maxBytes),
-    { streamFrames, isTransientError: () => true },
+    {
+      streamFrames,
+      streamFirstFrame: (_request, ...rest) =>
+        streamFrames({ quality: 'full', frames: [server.firstFrame] }, ...rest),
+      isTransientError: () => true,
+    },
     decodeFrame,
   );
   const onChange = () => {};
@@ -156,6 +161,88 @@ test('retries after a network failure, but not a frame that the server leaves ou
   await vi.runAllTimersAsync();
   expect(loader.cache.getFrame(first.key, 'full')).toBeDefined();
   expect(loader.getFailure(second.key)).toBe('unavailable');
+});
+
+function countCachedFrames({ cache }, { frames }) {
+  return frames.filter(({ key }) => cache.getFrame(key, 'full')).length;
+}
+
+test('keeps the link busy for at least 95% of a series', async () => {
+  const { loader, showFrame } = createLoader({ bytesPerMs: 1000 });
+  const stack = buildTestStack(listPositions(300));
+  showFrame(stack, 0);
+  const transferMs = (300 * FRAME_BYTES * (1 + 1 / 16)) / 1000;
+  await vi.advanceTimersByTimeAsync(transferMs / 0.95);
+  expect(countCachedFrames(loader, stack)).toBe(300);
+});
+
+test('loads an upcoming case last, and deletes it on request', async () => {
+  const { loader, server, showFrame } = createLoader({ bytesPerMs: 3000 });
+  const [stack, upcomingStack] = ['current', 'next'].map((caseId) =>
+    buildTestStack(listPositions(200), { caseId }),
+  );
+  showFrame(stack, 0);
+  loader.setUpcomingStack(upcomingStack);
+  await vi.runAllTimersAsync();
+  const keys = server.sent.flatMap(({ quality, key }) =>
+    quality === 'full' ? key : [],
+  );
+  // The last batch of one case shares the link with the first of the next.
+  expect(
+    keys.findIndex((key) => upcomingStack.indexesByKey.has(key)),
+  ).toBeGreaterThan(170);
+  expect(countCachedFrames(loader, upcomingStack)).toBe(200);
+
+  loader.setUpcomingStack(null);
+  loader.deleteFrames(upcomingStack);
+  await vi.runAllTimersAsync();
+  expect(countCachedFrames(loader, upcomingStack)).toBe(0);
+  expect(countCachedFrames(loader, stack)).toBe(200);
+});
+
+test('evicts no frame of the visible case for an upcoming one', async () => {
+  const maxBytes = 200 * FRAME_BYTES;
+  const { loader, showFrame } = createLoader({ maxBytes, bytesPerMs: 30_000 });
+  const stack = buildTestStack(listPositions(100));
+  const upcomingStack = buildTestStack(listPositions(500), { caseId: 'next' });
+  showFrame(stack, 0);
+  loader.setUpcomingStack(upcomingStack);
+  await vi.runAllTimersAsync();
+  expect(countCachedFrames(loader, stack)).toBe(100);
+  expect(countCachedFrames(loader, upcomingStack)).toBeGreaterThan(0);
+  expect(loader.cache.byteCount).toBeLessThanOrEqual(maxBytes);
+});
+
+test("gives the link to another case's first frame, and requests that frame once", async () => {
+  const { loader, server, showFrame } = createLoader({ bytesPerMs: 3000 });
+  loader.setUpcomingStack(
+    buildTestStack(listPositions(500), { caseId: 'next' }),
+  );
+  await vi.advanceTimersByTimeAsync(1000);
+  expect(server.sent.splice(0)).not.toEqual([]);
+
+  const stack = buildTestStack(listPositions(3));
+  server.firstFrame = stack.frames[0];
+  loader.preloadFirstFrame({ caseId: stack.caseId });
+  loader.preloadFirstFrame({ caseId: stack.caseId });
+  showFrame(stack, 0);
+  await vi.runAllTimersAsync();
+  expect(
+    server.sent.findLastIndex(({ key }) => key === stack.frames[0].key),
+  ).toBe(0);
+});
+
+test('stops at the first failure of an upcoming case, which leaves no trace when it is opened', async () => {
+  const { loader, server, showFrame } = createLoader();
+  const stack = buildTestStack(listPositions(3), { caseId: 'next' });
+  server.isOffline = true;
+  loader.setUpcomingStack(stack);
+  await vi.runAllTimersAsync();
+  server.isOffline = false;
+  showFrame(stack, 0);
+  expect(loader.getFailure(stack.frames[0].key)).toBeNull();
+  await vi.runAllTimersAsync();
+  expect(countCachedFrames(loader, stack)).toBe(3);
 });
 
 test('keeps no frame that arrives after it was cleared', async () => {

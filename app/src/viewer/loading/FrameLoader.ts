@@ -1,18 +1,22 @@
+import type { FrameDecoder } from '@sagitta/core/imaging/createSlicedDecoder.ts';
 import {
   FrameSplitter,
   type Frame,
 } from '@sagitta/core/imaging/frameFormat.ts';
-import type { FrameReference } from '@sagitta/core/imaging/frameInfo.ts';
 import { getFrameKey } from '@sagitta/core/imaging/frameList.ts';
 import type { FrameQuality } from '@sagitta/core/imaging/routes.ts';
-import type { Series } from '@sagitta/core/imaging/series.ts';
 import type { Stack } from '../state/study.ts';
 import { getCurrentFrame } from '../state/viewerState.ts';
-import type { FrameDecoder } from './createSlicedDecoder.ts';
 import type { FrameCache } from './FrameCache.ts';
+import type {
+  FirstFrameRequest,
+  FrameRequest,
+  FrameTransport,
+} from './FrameTransport.ts';
 import {
   iteratePrefetchItems,
   listVisibleItems,
+  type LoadableStack,
   type LoadItem,
   type LoadTarget,
 } from './loadOrder.ts';
@@ -20,41 +24,34 @@ import { ThroughputMeter } from './ThroughputMeter.ts';
 
 /** Of HTTP/1.1's six connections, one stays free for saving a report. */
 const MAX_REQUESTS = 5;
-const MAX_PREFETCH_REQUESTS = 2;
+const MAX_PREFETCH_REQUESTS = 3;
 const MAX_FRAMES_PER_REQUEST = 128;
 const PREFETCH_DELAY_MS = 100;
+const TOP_UP_DELAY_MS = 50;
 const RETRY_DELAY_MS = 5000;
-const RADIOGRAPH_MODALITIES = ['CR', 'DX', 'MG'];
-
-export interface FrameRequest {
-  seriesId: string;
-  quality: FrameQuality;
-  /** Null asks for the series' first frame, whose identity isn't known before the manifest. */
-  frames: FrameReference[] | null;
-}
-
-export interface FrameTransport {
-  streamFrames(
-    request: FrameRequest,
-    onChunk: (chunk: Uint8Array) => void,
-    signal: AbortSignal,
-  ): Promise<void>;
-  isTransientError(error: unknown): boolean;
-}
 
 /** An `offline` frame is retried on a timer; an `unavailable` one only on request. */
 export type FrameFailure = 'offline' | 'unavailable';
 
 interface OpenRequest {
-  seriesId: string;
-  quality: FrameQuality;
-  purpose: 'first' | 'visible' | 'prefetch';
+  input: FirstFrameRequest | FrameRequest;
+  purpose: 'first' | 'visible' | 'prefetch' | 'upcoming';
   remainingItems: Map<string, LoadItem>;
+  splitter: FrameSplitter;
   controller: AbortController;
 }
 
-function sumBytes(items: Iterable<LoadItem>): number {
-  return [...items].reduce((sum, item) => sum + item.byteCount, 0);
+function countRemainingBytes({
+  remainingItems,
+  splitter,
+}: OpenRequest): number {
+  let byteCount = -splitter.pendingByteCount;
+  for (const item of remainingItems.values()) byteCount += item.byteCount;
+  return byteCount;
+}
+
+function isSpeculative({ purpose }: OpenRequest): boolean {
+  return purpose === 'prefetch' || purpose === 'upcoming';
 }
 
 /** Fills the cache with what the viewports show, and then with what they may show next. */
@@ -69,6 +66,9 @@ export class FrameLoader {
   /** The series of which a frame has arrived. */
   readonly #startedSeriesIds = new Set<string>();
   #backgroundStacks: Stack[] = [];
+  #upcomingStack: LoadableStack | null = null;
+  /** A click, the screen and its viewer each ask for the same first frame. */
+  #lastPreloadKey: string | undefined;
   #prefetchTimer: ReturnType<typeof setTimeout> | undefined;
   #retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -82,9 +82,9 @@ export class FrameLoader {
     this.#decodeFrame = decodeFrame;
   }
 
-  /** No viewport is on screen, and no frame is on its way. */
+  /** No viewport is on screen, and nobody waits for a frame. */
   get isIdle(): boolean {
-    return this.#targets.size + this.#requests.size === 0;
+    return this.#targets.size === 0 && [...this.#requests].every(isSpeculative);
   }
 
   /** `onChange` identifies a viewport, and is called when its frame arrives or fails. */
@@ -94,10 +94,7 @@ export class FrameLoader {
     if (previous?.stack === stack && previous.frameIndex === frameIndex) return;
     this.#requestVisibleFrames();
     // Walking a long series on each slice change would slow scrolling.
-    this.#prefetchTimer ??= setTimeout(() => {
-      this.#prefetchTimer = undefined;
-      this.#prefetchFrames();
-    }, PREFETCH_DELAY_MS);
+    this.#schedulePrefetch(previous?.stack === stack ? PREFETCH_DELAY_MS : 0);
   }
 
   removeTarget(onChange: () => void): void {
@@ -110,17 +107,32 @@ export class FrameLoader {
     this.#prefetchFrames();
   }
 
-  /** Requests a series' first frame while its manifest is still loading. */
-  preloadFirstFrame({ id, modality }: Series): void {
-    if (
-      this.#startedSeriesIds.has(id) ||
-      this.#findRequests((request) => request.seriesId === id).length > 0
-    )
-      return;
-    const quality = RADIOGRAPH_MODALITIES.includes(modality)
-      ? 'preview'
-      : 'full';
-    void this.#sendRequest('first', { seriesId: id, quality }, []);
+  /** Sets the series of another case to load last, also while no viewport is on screen. */
+  setUpcomingStack(stack: LoadableStack | null): void {
+    if (stack !== this.#upcomingStack) this.#abortUpcomingRequests();
+    this.#upcomingStack = stack;
+    this.#prefetchFrames();
+  }
+
+  deleteFrames({ frames }: LoadableStack): void {
+    for (const { key } of frames) this.cache.deleteFrame(key);
+    this.#continueLoading();
+  }
+
+  /** Requests a case's first frame before its manifest, and gives it the link to itself. */
+  preloadFirstFrame(input: FirstFrameRequest): void {
+    const { caseId, seriesId } = input;
+    const preloadKey = `${caseId} ${seriesId}`;
+    if (preloadKey === this.#lastPreloadKey) return;
+    this.#lastPreloadKey = preloadKey;
+    const upcoming = this.#upcomingStack;
+    const isCached =
+      upcoming?.caseId === caseId &&
+      upcoming.id === (seriesId ?? upcoming.id) &&
+      this.cache.getBestFrame(upcoming.frames[0]!.key);
+    this.#requests.forEach((request) => this.#abortRequest(request));
+    if (isCached) this.#schedulePrefetch(PREFETCH_DELAY_MS);
+    else void this.#sendRequest('first', input, []);
   }
 
   getFailure(frameKey: string): FrameFailure | null {
@@ -144,6 +156,8 @@ export class FrameLoader {
     this.#requests.forEach((request) => this.#abortRequest(request));
     this.#startedSeriesIds.clear();
     this.#backgroundStacks = [];
+    this.#upcomingStack = null;
+    this.#lastPreloadKey = undefined;
     this.cache.clear();
     this.retryFrames();
   }
@@ -163,6 +177,12 @@ export class FrameLoader {
     request.controller.abort();
   }
 
+  #abortUpcomingRequests(): void {
+    this.#findRequests(({ purpose }) => purpose === 'upcoming').forEach(
+      (request) => this.#abortRequest(request),
+    );
+  }
+
   #isVisible(frameKey: string): boolean {
     return [...this.#targets.values()].some(
       (target) => getCurrentFrame(target).key === frameKey,
@@ -170,9 +190,8 @@ export class FrameLoader {
   }
 
   #isRequested(frameKey: string, quality: FrameQuality): boolean {
-    for (const request of this.#requests) {
-      if (request.quality === quality && request.remainingItems.has(frameKey))
-        return true;
+    for (const { remainingItems } of this.#requests) {
+      if (remainingItems.get(frameKey)?.quality === quality) return true;
     }
     return false;
   }
@@ -193,11 +212,12 @@ export class FrameLoader {
       // A preview gets the link to itself, so that a radiograph appears early.
       const isWaiting =
         this.#findRequests(
-          ({ purpose, seriesId, remainingItems }) =>
-            (purpose === 'first' && seriesId === item.seriesId) ||
+          ({ purpose, remainingItems }) =>
+            purpose === 'first' ||
             (purpose === 'visible' && remainingItems.has(item.frame.key)),
         ).length > 0;
       if (isWaiting) continue;
+      this.#abortUpcomingRequests();
       this.#abortOversizedRequests();
       // Fast scrolling on a slow link skips the frames that it passes.
       const visibleCount = this.#findRequests(
@@ -208,41 +228,53 @@ export class FrameLoader {
         this.#requests.size >= MAX_REQUESTS
       )
         return;
-      void this.#sendRequest('visible', item, [item]);
+      this.#requestItems('visible', [item]);
     }
   }
 
   /** One mammogram can exceed the budget many times; it gives way once it is off screen. */
   #abortOversizedRequests(): void {
     this.#findRequests(
-      ({ remainingItems }) =>
-        sumBytes(remainingItems.values()) > 2 * this.#meter.budgetBytes &&
-        ![...remainingItems.keys()].some((key) => this.#isVisible(key)),
+      (request) =>
+        countRemainingBytes(request) > 2 * this.#meter.budgetBytes &&
+        ![...request.remainingItems.keys()].some((key) => this.#isVisible(key)),
     ).forEach((request) => this.#abortRequest(request));
   }
 
+  #schedulePrefetch(delayMs: number): void {
+    this.#prefetchTimer ??= setTimeout(() => {
+      this.#prefetchTimer = undefined;
+      this.#requestVisibleFrames();
+      this.#prefetchFrames();
+    }, delayMs);
+  }
+
+  /** Adds half the budget whenever half remains, so that the link never idles for a round trip. */
   #prefetchFrames(): void {
-    if (this.#targets.size === 0 || this.#retryTimer !== undefined) return;
-    const { budgetBytes } = this.#meter;
+    if (this.#retryTimer !== undefined) return;
+    const batchBytes = this.#meter.budgetBytes / 2;
     const requests = [...this.#requests];
     const isFirstImagePending = requests.some(
-      ({ purpose, seriesId }) =>
-        purpose !== 'prefetch' && !this.#startedSeriesIds.has(seriesId),
+      (request) =>
+        !isSpeculative(request) &&
+        !this.#startedSeriesIds.has(request.input.seriesId ?? ''),
     );
     if (
       isFirstImagePending ||
       requests.length >= MAX_REQUESTS ||
-      requests.filter(({ purpose }) => purpose === 'prefetch').length >=
-        MAX_PREFETCH_REQUESTS ||
-      sumBytes(
-        requests.flatMap(({ remainingItems }) => [...remainingItems.values()]),
-      ) >= budgetBytes
+      requests.filter(isSpeculative).length >= MAX_PREFETCH_REQUESTS ||
+      requests.reduce((sum, request) => sum + countRemainingBytes(request), 0) >
+        batchBytes
     ) {
       return;
     }
-    const batch = this.#collectBatch(budgetBytes / MAX_PREFETCH_REQUESTS);
+    const batch = this.#collectBatch(batchBytes);
     if (!batch[0]) return;
-    void this.#sendRequest('prefetch', batch[0], batch);
+    const { seriesId } = batch[0];
+    const isUpcoming =
+      seriesId === this.#upcomingStack?.id &&
+      ![...this.#targets.values()].some(({ stack }) => stack.id === seriesId);
+    this.#requestItems(isUpcoming ? 'upcoming' : 'prefetch', batch);
     this.#prefetchFrames();
   }
 
@@ -250,11 +282,12 @@ export class FrameLoader {
   #collectBatch(maxBytes: number): LoadItem[] {
     const batch: LoadItem[] = [];
     let byteCount = 0;
-    for (const item of iteratePrefetchItems(
-      this.cache,
-      [...this.#targets.values()],
-      this.#backgroundStacks,
-    )) {
+    const targets = [...this.#targets.values()];
+    const otherStacks = [
+      ...(targets.length > 0 ? this.#backgroundStacks : []),
+      ...(this.#upcomingStack ? [this.#upcomingStack] : []),
+    ];
+    for (const item of iteratePrefetchItems(this.cache, targets, otherStacks)) {
       if (!this.#isNeeded(item)) continue;
       const [firstItem = item] = batch;
       if (item.quality !== firstItem.quality) break;
@@ -270,23 +303,37 @@ export class FrameLoader {
     return batch;
   }
 
+  #requestItems(purpose: OpenRequest['purpose'], items: LoadItem[]): void {
+    const { seriesId, quality } = items[0]!;
+    const frames = items.map(({ frame: { instanceId, frameNumber } }) => ({
+      instanceId,
+      frameNumber,
+    }));
+    void this.#sendRequest(purpose, { seriesId, quality, frames }, items);
+  }
+
   async #sendRequest(
     purpose: OpenRequest['purpose'],
-    { seriesId, quality }: Pick<LoadItem, 'seriesId' | 'quality'>,
+    input: OpenRequest['input'],
     items: LoadItem[],
   ): Promise<void> {
     const remainingItems = new Map(items.map((item) => [item.frame.key, item]));
     const request = {
-      seriesId,
-      quality,
+      input,
       purpose,
       remainingItems,
+      splitter: new FrameSplitter(),
       controller: new AbortController(),
     };
     if (this.#requests.size === 0) this.#meter.endIdlePeriod();
     this.#requests.add(request);
     const failure = await this.#receiveFrames(request);
     if (!this.#requests.delete(request)) return;
+    // Nobody waits for these frames, so their case starts afresh when it is opened.
+    if (purpose === 'upcoming' && remainingItems.size > 0) {
+      this.#upcomingStack = null;
+      remainingItems.clear();
+    }
     for (const key of remainingItems.keys()) this.#failures.set(key, failure);
     if (failure === 'offline' && remainingItems.size > 0) {
       this.#retryTimer ??= setTimeout(
@@ -299,22 +346,18 @@ export class FrameLoader {
 
   /** Resolves with the failure of any frame that the response lacked. */
   async #receiveFrames(request: OpenRequest): Promise<FrameFailure> {
-    const { seriesId, quality, purpose, remainingItems, controller } = request;
-    const frames = [...remainingItems.values()].map(
-      ({ frame: { instanceId, frameNumber } }) => ({ instanceId, frameNumber }),
-    );
-    const splitter = new FrameSplitter();
+    const { input, splitter, controller } = request;
     const decodings: Promise<void>[] = [];
+    const onChunk = (chunk: Uint8Array): void => {
+      this.#meter.recordBytes(chunk.length);
+      for (const bytes of splitter.pushChunk(chunk))
+        decodings.push(this.#storeFrame(request, bytes));
+      this.#schedulePrefetch(TOP_UP_DELAY_MS);
+    };
     try {
-      await this.#transport.streamFrames(
-        { seriesId, quality, frames: purpose === 'first' ? null : frames },
-        (chunk) => {
-          this.#meter.recordBytes(chunk.length);
-          for (const bytes of splitter.pushChunk(chunk))
-            decodings.push(this.#storeFrame(request, bytes));
-        },
-        controller.signal,
-      );
+      await ('frames' in input
+        ? this.#transport.streamFrames(input, onChunk, controller.signal)
+        : this.#transport.streamFirstFrame(input, onChunk, controller.signal));
       return splitter.hasPartialFrame ? 'offline' : 'unavailable';
     } catch (error) {
       return this.#transport.isTransientError(error)
@@ -333,7 +376,8 @@ export class FrameLoader {
     if (request.controller.signal.aborted) return;
     const key = getFrameKey(frame);
     this.cache.addFrame(frame);
-    this.#startedSeriesIds.add(request.seriesId);
+    if (request.input.seriesId)
+      this.#startedSeriesIds.add(request.input.seriesId);
     request.remainingItems.delete(key);
     for (const [onChange, target] of this.#targets) {
       if (getCurrentFrame(target).key === key) onChange();

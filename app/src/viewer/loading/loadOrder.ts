@@ -10,6 +10,8 @@ const MIN_PREVIEWED_BYTES = 1_500_000;
 /** Leaves room for frames in flight, so that prefetching never evicts what it has planned. */
 const PLANNED_CACHE_FRACTION = 0.85;
 
+export type LoadableStack = Pick<Stack, 'id' | 'caseId' | 'frames'>;
+
 export interface LoadTarget {
   stack: Stack;
   frameIndex: number;
@@ -24,7 +26,7 @@ export interface LoadItem {
 }
 
 function createItem(
-  stack: Stack,
+  stack: LoadableStack,
   frame: StackFrame,
   quality: FrameQuality,
 ): LoadItem {
@@ -55,7 +57,7 @@ export function listVisibleItems(target: LoadTarget): LoadItem[] {
 }
 
 function* iterateOutward(
-  targets: LoadTarget[],
+  targets: { stack: LoadableStack; frameIndex: number }[],
   quality: FrameQuality,
   maxDistance = Math.max(0, ...targets.map(({ stack }) => stack.frames.length)),
 ): Generator<LoadItem> {
@@ -80,7 +82,7 @@ function* iterateOutward(
 export function* iteratePrefetchItems(
   cache: FrameCache,
   targets: LoadTarget[],
-  backgroundStacks: Stack[],
+  backgroundStacks: LoadableStack[],
 ): Generator<LoadItem> {
   const plannedBytes = { preview: 0, full: 0 };
   function* takeMissing(items: Iterable<LoadItem>): Generator<LoadItem> {

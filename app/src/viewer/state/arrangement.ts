@@ -1,8 +1,9 @@
 // Decides which stack each viewport shows.
 import { getFrameKey } from '@sagitta/core/imaging/frameList.ts';
+import { findInitialSeries } from '@sagitta/core/imaging/initialSeries.ts';
 import { fitView } from '../geometry/viewTransform.ts';
 import { followViewport, scrollToFrame } from './scrolling.ts';
-import { findComparableStack, findInitialSeries, type Stack } from './study.ts';
+import { findComparableStack, type Stack } from './study.ts';
 import {
   DEFAULT_PRESENTATION,
   getActiveViewport,

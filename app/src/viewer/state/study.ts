@@ -1,5 +1,6 @@
 import type { FrameInfo } from '@sagitta/core/imaging/frameInfo.ts';
 import { expandFrames, getFrameKey } from '@sagitta/core/imaging/frameList.ts';
+import { findBestMatch } from '@sagitta/core/imaging/initialSeries.ts';
 import type { Manifest } from '@sagitta/core/imaging/manifest.ts';
 import type { Series } from '@sagitta/core/imaging/series.ts';
 import {
@@ -32,6 +33,16 @@ export interface Stack extends Series {
   indexesByKey: Map<string, number>;
 }
 
+export function buildStackFrames({
+  frames,
+}: Manifest['series'][number]): StackFrame[] {
+  return expandFrames(frames).map((info) => ({
+    ...info,
+    key: getFrameKey(info),
+    plane: getImagePlane(info),
+  }));
+}
+
 export function buildStacks(
   manifest: Manifest,
   caption: StudyCaption,
@@ -39,11 +50,7 @@ export function buildStacks(
   return manifest.series
     .filter((series) => series.frames.length > 0)
     .map((series) => {
-      const frames = expandFrames(series.frames).map((info) => ({
-        ...info,
-        key: getFrameKey(info),
-        plane: getImagePlane(info),
-      }));
+      const frames = buildStackFrames(series);
       return {
         ...series,
         caseId: manifest.caseId,
@@ -65,28 +72,6 @@ export function formatSeriesName({
 
 export function getMiddleFrame({ frames }: Stack): StackFrame {
   return frames[Math.floor(frames.length / 2)]!;
-}
-
-/** The first item that meets the earliest criteria. */
-function findBestMatch<Item>(
-  items: Item[],
-  getCriteria: (item: Item) => boolean[],
-): Item | undefined {
-  const scores = items.map((item) =>
-    getCriteria(item).reduce((score, isMet) => score * 2 + Number(isMet), 0),
-  );
-  return items[scores.indexOf(Math.max(...scores))];
-}
-
-export function findInitialSeries<Item extends Series>(
-  seriesList: Item[],
-  modality: string,
-): Item | undefined {
-  return findBestMatch(seriesList, (series) => [
-    series.frameCount > 0,
-    series.kind === 'diagnostic',
-    series.modality === modality,
-  ]);
 }
 
 /** The stack of another study that compares best with `stack`. */

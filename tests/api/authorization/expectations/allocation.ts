@@ -26,6 +26,10 @@ export default {
       body: { isAvailable: true },
     }),
   },
+  getNextCase: {
+    expected: { ...ANY_MEMBER, ...ONLY_SIGNERS },
+    buildInput: () => ({}),
+  },
   takeNextCase: {
     expected: { ...ANY_MEMBER, ...ONLY_SIGNERS },
     buildInput: () => ({}),

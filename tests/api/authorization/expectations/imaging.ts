@@ -10,6 +10,9 @@ const createExpectation = (buildInput) => ({
 
 export default {
   getManifest: createExpectation(({ caseId }) => ({ params: { id: caseId } })),
+  getFirstFrame: createExpectation(({ caseId }) => ({
+    params: { id: caseId },
+  })),
   getFrame: createExpectation(({ id }) => ({ params: { id, n: 0 } })),
   getFrameBatch: createExpectation(({ id, frames }) => ({
     params: { id },

@@ -104,6 +104,10 @@ export default {
     ...createSeriesExpectation(() => ({})),
     expected: ANY_LINK,
   },
+  getLinkedFirstFrame: {
+    ...createSeriesExpectation(() => ({})),
+    expected: ANY_LINK,
+  },
   getLinkedFrame: createSeriesExpectation(({ id }) => ({
     params: { id, n: 0 },
   })),

@@ -7,6 +7,7 @@ import { useTheme } from '../../../constants/theme.ts';
 import { PanelScrollView } from '../../report/PanelScrollView.tsx';
 import { StudyViewer } from '../../viewer/StudyViewer.tsx';
 import { ViewportSkeleton } from '../../viewer/viewports/ViewportSkeleton.tsx';
+import { AfterFirstImage } from './AfterFirstImage.tsx';
 import { ResizablePanel } from './ResizablePanel.tsx';
 import { WorkspacePanels } from './WorkspacePanels.tsx';
 
@@ -15,21 +16,26 @@ export function Workspace({ caseDetail }: { caseDetail: Case }): ReactNode {
   return (
     <WorkspaceLayout
       viewer={<StudyViewer caseDetail={caseDetail} />}
-      panel={<WorkspacePanels caseDetail={caseDetail} />}
+      panel={
+        <AfterFirstImage caseId={caseDetail.id} skeleton={<PanelSkeleton />}>
+          <WorkspacePanels caseDetail={caseDetail} />
+        </AfterFirstImage>
+      }
     />
   );
 }
 
 export function WorkspaceSkeleton(): ReactNode {
   return (
-    <WorkspaceLayout
-      viewer={<ViewportSkeleton />}
-      panel={
-        <PanelScrollView>
-          <CardSkeletons count={3} minHeight={120} />
-        </PanelScrollView>
-      }
-    />
+    <WorkspaceLayout viewer={<ViewportSkeleton />} panel={<PanelSkeleton />} />
+  );
+}
+
+function PanelSkeleton(): ReactNode {
+  return (
+    <PanelScrollView>
+      <CardSkeletons count={3} minHeight={120} />
+    </PanelScrollView>
   );
 }
 

@@ -1,5 +1,5 @@
 import type { PriorCase } from '@sagitta/core/cases/schemas.ts';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
@@ -29,13 +29,15 @@ interface SeriesPickerProps {
 
 export function SeriesStrip({ viewer }: { viewer: Viewer }): ReactNode {
   const { t } = useTranslation();
+  // The first image is painted before the tiles render.
+  const showsTiles = useDeferredValue(true, false);
   return (
     <ScrollView
       role="group"
       aria-label={t('viewer.actions.series')}
       style={styles.strip}
       contentContainerStyle={styles.stripContent}>
-      <SeriesPicker viewer={viewer} />
+      {showsTiles && <SeriesPicker viewer={viewer} />}
     </ScrollView>
   );
 }

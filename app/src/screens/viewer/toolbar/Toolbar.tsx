@@ -1,5 +1,5 @@
 import Pause from 'lucide-react-native/icons/pause';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
@@ -12,7 +12,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { IconButton } from '../../../components/IconButton.tsx';
 import { OptionSheet } from '../../../components/OptionSheet.tsx';
 import { Text } from '../../../components/Text.tsx';
-import { spacing } from '../../../constants/tokens.ts';
+import { MIN_TOUCH_SIZE, spacing } from '../../../constants/tokens.ts';
 import { useCanSaveMeasurements } from '../../../services/measurementService.ts';
 import { viewerWindow } from '../../../services/platform/viewerWindow';
 import { joinLabels } from '../../../utils/caseLabels.ts';
@@ -80,6 +80,8 @@ export function Toolbar({
     (state) => getActiveViewport(state)?.stack.caseId ?? state.caseId,
   );
   const isDesktop = layout === 'desktop';
+  // The first image is painted before the desktop's row of buttons renders.
+  const showsButtons = useDeferredValue(true, !isDesktop);
   const availability: ActionFlags = {
     series: layout === 'landscape',
     toggleLink: useStore(store, (state) => state.viewportCount > 1),
@@ -171,7 +173,7 @@ export function Toolbar({
               )}
             </Text>
           )}
-          {lines}
+          {showsButtons && lines}
         </View>
       )}
       {OpenSheet && <OpenSheet viewer={viewer} onDismiss={closeSheet} />}
@@ -209,6 +211,7 @@ const styles = StyleSheet.create({
   desktop: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    minHeight: MIN_TOUCH_SIZE,
     columnGap: GROUP_GAP,
     marginHorizontal: spacing.sm,
     marginVertical: spacing.xs,

@@ -3,11 +3,12 @@ import {
   decodeFrameRows,
   readFrameHeader,
   type Frame,
-} from '@sagitta/core/imaging/frameFormat.ts';
+} from './frameFormat.ts';
 
-const SLICE_MS = 5;
+/** With one more step and a lookup table, it stays within half a 60 Hz frame. */
+const SLICE_MS = 4;
 /** About 1 ms of decoding without a JIT. */
-const PIXELS_PER_STEP = 12_000;
+const PIXELS_PER_STEP = 8000;
 
 export type FrameDecoder = (
   bytes: Uint8Array,
@@ -23,7 +24,9 @@ interface DecodeJob {
 }
 
 /** Decodes in row ranges, visible frames first, and yields to gestures every few milliseconds. */
-export function createSlicedDecoder(): FrameDecoder {
+export function createSlicedDecoder(
+  scheduleTask: (task: () => void) => unknown = (task) => setTimeout(task),
+): FrameDecoder {
   const jobs: DecodeJob[] = [];
 
   function decodeSlice(): void {
@@ -41,13 +44,13 @@ export function createSlicedDecoder(): FrameDecoder {
         job.resolve(job.frame);
       }
     } while (jobs.length > 0 && performance.now() < deadline);
-    if (jobs.length > 0) setTimeout(decodeSlice);
+    if (jobs.length > 0) scheduleTask(decodeSlice);
   }
 
   return (bytes, isVisible) =>
     new Promise((resolve) => {
       const frame = allocateFrame(readFrameHeader(bytes));
       jobs.push({ bytes, frame, nextRow: 0, isVisible, resolve });
-      if (jobs.length === 1) setTimeout(decodeSlice);
+      if (jobs.length === 1) scheduleTask(decodeSlice);
     });
 }

@@ -1,7 +1,10 @@
+import type { Case } from '@sagitta/core/cases/schemas.ts';
 import { CLAIMABLE_CASE_STATUSES } from '@sagitta/core/cases/status.ts';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { hasNoRelease, setAssignee } from '../cases/assigneeChanges.ts';
+import { getCase } from '../cases/caseQueries.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import type { DB } from '../infrastructure/database/schema.generated.ts';
 import { lockAssignee } from '../tenants/assignees.ts';
 import { isMemberLocation } from '../tenants/locations.ts';
 
@@ -9,15 +12,13 @@ import { isMemberLocation } from '../tenants/locations.ts';
  * Within a priority, the caller's own cases come before unclaimed ones, so a
  * repeated call returns the same case instead of claiming another.
  */
-export async function takeNextCase(
-  context: MemberContext,
-): Promise<{ caseId: string | null }> {
-  const { db, tenantId, userId } = context;
-  await lockAssignee(context, userId);
-  // If another reader wins the first row, PostgreSQL rechecks it and locks the next.
-  const lockedCase = await db
+function selectNextCase({
+  db,
+  tenantId,
+  userId,
+}: MemberContext): SelectQueryBuilder<DB, 'cases', object> {
+  return db
     .selectFrom('cases')
-    .selectAll()
     .where('tenantId', '=', tenantId)
     .where((eb) =>
       eb.or([
@@ -37,7 +38,28 @@ export async function takeNextCase(
     .orderBy(sql`assignee_id IS NULL`)
     .orderBy('queuedAt')
     .orderBy('id')
-    .limit(1)
+    .limit(1);
+}
+
+export async function findNextCase(
+  context: MemberContext,
+  exceptCaseId: string | undefined,
+): Promise<Case | null> {
+  const row = await selectNextCase(context)
+    .select('id')
+    .where('id', 'is distinct from', exceptCaseId ?? null)
+    .executeTakeFirst();
+  return row ? getCase(context, row.id) : null;
+}
+
+export async function takeNextCase(
+  context: MemberContext,
+): Promise<{ caseId: string | null }> {
+  const { userId } = context;
+  await lockAssignee(context, userId);
+  // If another reader wins the first row, PostgreSQL rechecks it and locks the next.
+  const lockedCase = await selectNextCase(context)
+    .selectAll()
     .forNoKeyUpdate()
     .executeTakeFirst();
   if (lockedCase?.assigneeId === null) {
