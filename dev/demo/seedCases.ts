@@ -1,5 +1,7 @@
 import { caseRoutes } from '@sagitta/core/cases/routes.ts';
+import type { Location } from '@sagitta/core/tenants/schemas.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
+import type { StudyFields } from '../phantoms/assembleStudy.ts';
 import { DEMO_CASES, type DemoCaseFields, type DemoCaseName } from './cases.ts';
 import {
   backdateClock,
@@ -25,6 +27,16 @@ export async function seedCases(
   return cases;
 }
 
+/** Dates a study at the clock's time in the location's zone. */
+export function buildStudyFields(server: Demo['server'], location: Location, accessionNumber: string): StudyFields {
+  // Swedish formats a time as ISO 8601 does: "2027-01-07 09:30:00".
+  const [date, time] = server.clock
+    .now()
+    .toLocaleString('sv', { timeZone: location.timezone })
+    .split(' ');
+  return { date, time, accessionNumber, institution: location.name };
+}
+
 async function seedCase(
   { server, tenant, patients }: Omit<Demo, 'cases'>,
   { patientName, ageMinutes, order, buildStudy, readerName }: DemoCaseFields,
@@ -47,14 +59,9 @@ async function seedCase(
     },
   });
 
-  // Swedish formats a time as ISO 8601 does: "2027-01-07 09:30:00".
-  const [date, time] = server.clock
-    .now()
-    .toLocaleString('sv', { timeZone: location.timezone })
-    .split(' ');
   const study = buildStudy?.({
     patient: { ...patient, patientId: patient.mrn },
-    study: { date, time, accessionNumber, institution: location.name },
+    study: buildStudyFields(server, location, accessionNumber),
   });
   if (study) {
     for (const file of study.files) {

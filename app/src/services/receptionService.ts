@@ -5,6 +5,7 @@ import { HEARTBEAT_INTERVAL_SECONDS } from '@sagitta/core/reception/limits.ts';
 import type { StudyReviewSummary } from '@sagitta/core/reception/schemas.ts';
 import { patientRoutes } from '@sagitta/core/patients/routes.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
+import { useEffect } from 'react';
 import { usePermission } from '../store/memberContext.ts';
 import {
   createMutationHook,
@@ -13,6 +14,7 @@ import {
   type ApiQuery,
   type PagedQuery,
 } from './api/hooks.ts';
+import { subscribeToServerEvent } from './realtimeService.ts';
 
 type Routes = typeof receptionRoutes;
 
@@ -20,7 +22,7 @@ const RECEPTION_OPTIONS = {
   invalidates: [receptionRoutes.listLocationReceptions],
 };
 
-/** Polls, because an ordinary heartbeat raises no event. */
+/** Polls, because the use of a key raises no event. */
 export function useLocationReceptionsQuery(): ApiQuery<
   Routes['listLocationReceptions']
 > {
@@ -72,18 +74,25 @@ export function useStudyReviewCountQuery(): ApiQuery<
   );
 }
 
+/** Each fetch is audited, so other reviews' events cause none. */
 export function useStudyReviewQuery(
   id: string,
 ): ApiQuery<Routes['getStudyReview']> {
-  return useApiQuery(
+  const query = useApiQuery(
     receptionRoutes.getStudyReview,
     { params: { id } },
-    {
-      meta: {
-        refetchOn: ['studyReview:updated', 'case:updated', 'patient:updated'],
-      },
-    },
+    // An empty list still refetches after a reconnect.
+    { refetchOnWindowFocus: false, staleTime: 0, meta: { refetchOn: [] } },
   );
+  const { refetch } = query;
+  useEffect(
+    () =>
+      subscribeToServerEvent('studyReview:updated', ({ studyReviewId }) => {
+        if (studyReviewId === id) void refetch();
+      }),
+    [id, refetch],
+  );
+  return query;
 }
 
 /** The cases that await images and match `mrn`. Idle without it. */

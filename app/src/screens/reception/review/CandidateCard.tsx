@@ -20,7 +20,7 @@ import {
   formatFileDemographics,
   formatRecordDemographics,
 } from '../../upload/patientCheck/demographicLabels.ts';
-import type { Candidate } from './useCandidates.ts';
+import { getCandidateKind, type Candidate } from './useCandidates.ts';
 
 interface Difference {
   label: string;
@@ -93,7 +93,7 @@ export function CandidateCard({
       <Row wraps gap="xs" style={styles.chips}>
         <Chip
           tone={order ? 'accent' : 'neutral'}
-          label={t(order ? 'studyReview.openOrder' : 'studyReview.newCase')}
+          label={t(`studyReview.${getCandidateKind(candidate)}`)}
         />
         {order && order.priority !== 'routine' && (
           <PriorityChip priority={order.priority} />

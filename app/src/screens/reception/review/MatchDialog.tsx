@@ -5,7 +5,10 @@ import { Button } from '../../../components/Button.tsx';
 import { Checkbox } from '../../../components/Checkbox.tsx';
 import { Dialog } from '../../../components/Dialog.tsx';
 import { PatientComparison } from '../../upload/patientCheck/PatientComparison.tsx';
-import type { Candidate } from './useCandidates.ts';
+import { getCandidateKind, type Candidate } from './useCandidates.ts';
+
+const CONFIRM_LABELS = {
+ openOrder: 'studyReview.addToOrder', existingCase: 'studyReview.addToCase', newCase: 'studyReview.createCase' } as const;
 
 interface MatchDialogProps {
   filePatient: DicomPatient;
@@ -17,7 +20,7 @@ interface MatchDialogProps {
 
 export function MatchDialog({
   filePatient,
-  candidate: { patient, mismatchedFields, order },
+  candidate,
   isBusy,
   onConfirm,
   onDismiss,
@@ -31,8 +34,8 @@ export function MatchDialog({
       onDismiss={onDismiss}>
       <PatientComparison
         filePatient={filePatient}
-        record={patient}
-        mismatchedFields={mismatchedFields}
+        record={candidate.patient}
+        mismatchedFields={candidate.mismatchedFields}
       />
       <Checkbox
         label={t('upload.mismatch.attestation')}
@@ -41,7 +44,7 @@ export function MatchDialog({
         onChange={setIsAttested}
       />
       <Button
-        label={t(order ? 'studyReview.addToOrder' : 'studyReview.createCase')}
+        label={t(CONFIRM_LABELS[getCandidateKind(candidate)])}
         disabled={!isAttested}
         isBusy={isBusy}
         onPress={onConfirm}

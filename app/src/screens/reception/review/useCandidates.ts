@@ -11,11 +11,16 @@ import { useOpenOrdersQuery } from '../../../services/receptionService.ts';
 
 type PatientMatch = StudyReview['patients'][number];
 
-/** An open order, or a patient for a new case. */
+/** An open order, the case that has the study's other files, or a patient for a new case. */
 export interface Candidate extends PatientMatch {
   /** The order's id, or else the patient's. */
   id: string;
   order?: CaseSummary;
+}
+
+export function getCandidateKind({ order }: Candidate): 'openOrder' | 'existingCase' | 'newCase' {
+  if (!order) return 'newCase';
+  return order.hasImages ? 'existingCase' : 'openOrder';
 }
 
 export function buildResolution({

@@ -34,17 +34,14 @@ export function ScannerDialog({
   const { t } = useTranslation();
   const saveReceiver = useSaveReceiver(props);
   const { scanners } = props.receiver;
-  // By value, because a colleague's change can move it while the dialog is open.
-  const findIndex = (target?: Scanner): number =>
-    scanners.findIndex(
-      ({ aeTitle, host }) =>
-        aeTitle === target?.aeTitle && host === target.host,
-    );
-  const editedIndex = findIndex(scanner);
+  // By title, because a colleague's change can move it while the dialog is open.
+  const editedIndex = scanners.findIndex(({ aeTitle }) => aeTitle === scanner?.aeTitle);
+  const otherScanners = scanners.filter((_, index) => index !== editedIndex);
   const form = useZodForm(scannerSchema, scanner ?? { aeTitle: '', host: '' });
   const submitForm = useSubmit(form, async (values) => {
-    if (![-1, editedIndex].includes(findIndex(values))) {
-      return form.setError('aeTitle', { message: 'duplicate_scanner' });
+    const aeTitle = values.aeTitle.toUpperCase();
+    if (otherScanners.some((other) => other.aeTitle.toUpperCase() === aeTitle)) {
+      return form.setError('aeTitle', { message: 'duplicate_ae_title' });
     }
     await saveReceiver({
       scanners:
@@ -66,9 +63,7 @@ export function ScannerDialog({
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await saveReceiver({
-      scanners: scanners.filter((_, index) => index !== editedIndex),
-    });
+    await saveReceiver({ scanners: otherScanners });
     onDismiss();
   }
 
