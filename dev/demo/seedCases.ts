@@ -28,7 +28,11 @@ export async function seedCases(
 }
 
 /** Dates a study at the clock's time in the location's zone. */
-export function buildStudyFields(server: Demo['server'], location: Location, accessionNumber: string): StudyFields {
+export function buildStudyFields(
+  server: Demo['server'],
+  location: Location,
+  accessionNumber: string,
+): StudyFields {
   // Swedish formats a time as ISO 8601 does: "2027-01-07 09:30:00".
   const [date, time] = server.clock
     .now()

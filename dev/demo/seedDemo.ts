@@ -10,6 +10,7 @@ import { seedFinishedCases } from './seedFinishedCases.ts';
 import { seedInvoices } from './seedInvoices.ts';
 import { seedMeasurements } from './seedMeasurements.ts';
 import { seedPatients } from './seedPatients.ts';
+import { seedReception } from './seedReception.ts';
 import { seedReports } from './seedReports.ts';
 import { seedSharing } from './seedSharing.ts';
 import { seedTeam } from './seedTeam.ts';
@@ -37,6 +38,7 @@ export async function seedDemo(server: FixtureTarget): Promise<Demo> {
   await seedReports(demo);
   await seedFinishedCases(demo);
   await seedSharing(demo);
+  await seedReception(demo);
   backdateClock(server, 0);
   return demo;
 }

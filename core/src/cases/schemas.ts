@@ -82,6 +82,10 @@ export const caseSchema = caseSummarySchema.extend({
   referrerName: z.string(),
   referrerPhone: z.string().nullable(),
   studyInstanceUid: z.string().nullable(),
+  /** Null unless a scanner sent the study and the caller is its location's staff or an admin. */
+  transferStatus: z
+    .enum(['awaiting_gateway', 'awaiting_timeout', 'complete'])
+    .nullable(),
   /** Raised by each edit of the order. */
   revision: z.int(),
   series: z.array(seriesSchema),

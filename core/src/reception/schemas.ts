@@ -5,7 +5,12 @@ import {
   idSchema,
   timestampSchema,
 } from '../api/fields.ts';
-import { caseSummarySchema, MODALITIES, PRIORITIES } from '../cases/schemas.ts';
+import {
+  caseSummarySchema,
+  MODALITIES,
+  PRIORITIES,
+  type Case,
+} from '../cases/schemas.ts';
 import { dicomPatientSchema, headerTextSchema } from '../dicom/header.ts';
 import { newPatientSchema, patientSummarySchema } from '../patients/schemas.ts';
 import { DEMOGRAPHIC_FIELDS } from '../uploads/demographics.ts';
@@ -13,8 +18,7 @@ import { MAX_CASE_FILES } from '../uploads/limits.ts';
 import { MAX_REPORTED_REFUSALS, MAX_SCANNERS } from './limits.ts';
 
 /** What a received study awaits before it is complete. */
-export type TransferStatus =
-  'awaiting_gateway' | 'awaiting_timeout' | 'complete';
+export type TransferStatus = NonNullable<Case['transferStatus']>;
 
 // The gateway
 

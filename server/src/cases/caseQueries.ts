@@ -86,6 +86,15 @@ export async function getCase(
       sql<boolean>`EXISTS (SELECT FROM patients WHERE tenant_id = cases.tenant_id AND id = cases.patient_id)`.as(
         'isPatientReadable',
       ),
+      sql<
+        Case['transferStatus']
+      >`(SELECT transfer_status FROM received_studies s
+        WHERE tenant_id = cases.tenant_id AND location_id = cases.location_id
+          AND study_instance_uid = cases.study_instance_uid
+          AND EXISTS (SELECT FROM file_groups
+            WHERE tenant_id = s.tenant_id AND received_study_id = s.id AND case_id = cases.id))`.as(
+        'transferStatus',
+      ),
     ])
     .where('cases.id', '=', caseId)
     .executeTakeFirst();

@@ -82,14 +82,16 @@ export function SignInScreen({
         />
       </Column>
       {canChangeServer && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon={Server}
-          label={serverAddress}
-          aria-label={t('server.changeFrom', { address: serverAddress })}
-          onPress={() => openStep('server')}
-        />
+        <Column align="center">
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Server}
+            label={serverAddress}
+            aria-label={t('server.changeFrom', { address: serverAddress })}
+            onPress={() => openStep('server')}
+          />
+        </Column>
       )}
     </AuthLayout>
   );

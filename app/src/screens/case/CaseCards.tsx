@@ -102,6 +102,10 @@ export function StudyCard({ caseDetail }: CaseCardProps): ReactNode {
             value: uploadedAt && formatDateTime(uploadedAt, locationTimezone),
           },
           {
+            label: t('reception.source'),
+            value: caseDetail.transferStatus && t('reception.sentByScanner'),
+          },
+          {
             label: t('case.turnaround'),
             value:
               uploadedAt &&

@@ -1,4 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import type { AlertTarget } from '@sagitta/core/notifications/schemas.ts';
+import { hashKey } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { useEffect, type ReactNode } from 'react';
 import {
@@ -39,7 +41,15 @@ export function AlertTenantSwitch(): ReactNode {
   return null;
 }
 
-/** Opens a tapped notification's case. It is mounted after the tenant's navigator. */
+function getTargetRoute({
+  caseId,
+  studyReviewId,
+}: AlertTarget): [name: keyof StackParamList, params?: object] {
+  if (caseId) return ['Case', { caseId }];
+  return studyReviewId ? ['StudyReview', { studyReviewId }] : ['Reception'];
+}
+
+/** Opens a tapped notification's subject. It is mounted after the tenant's navigator. */
 export function AlertCaseOpener(): ReactNode {
   const navigation = useNavigation();
   const { tenantId } = useMember();
@@ -47,16 +57,14 @@ export function AlertCaseOpener(): ReactNode {
   const target = useAlertStore((state) => state.requestedTarget);
   useEffect(() => {
     if (target?.tenantId !== tenantId || isLocked) return;
-    const { caseId, notificationId } = target;
     clearRequestedTarget();
-    markNotificationsRead(tenantId, notificationId);
-    if (!caseId) return;
+    markNotificationsRead(tenantId, target.notificationId);
+    const [name, params] = getTargetRoute(target);
     const route = navigation.getState()?.routes.at(-1);
     const isOpen =
-      route?.name === 'Case' &&
-      (route.params as StackParamList['Case']).caseId === caseId;
+      hashKey([route?.name, route?.params]) === hashKey([name, params]);
     // `navigate` would replace the case that the user is working on.
-    if (!isOpen) navigation.dispatch(StackActions.push('Case', { caseId }));
+    if (!isOpen) navigation.dispatch(StackActions.push(name, params));
   }, [target, tenantId, isLocked, navigation]);
   return null;
 }

@@ -15,10 +15,12 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Router from 'lucide-react-native/icons/router';
 import Share from 'lucide-react-native/icons/share-2';
 import Siren from 'lucide-react-native/icons/siren';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserCheck from 'lucide-react-native/icons/user-check';
+import UserSearch from 'lucide-react-native/icons/user-round-search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -30,6 +32,7 @@ import { Chip } from '../../components/Chip.tsx';
 import { Row } from '../../components/Layout.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { Text } from '../../components/Text.tsx';
+import type { Tone } from '../../constants/theme.ts';
 import { usePreferencesStore } from '../../store/preferencesStore.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 
@@ -51,10 +54,17 @@ const KIND_ICONS: Record<NotificationKind, LucideIcon> = {
   stat_awaiting_images: ImageOff,
   stat_upload_stalled: CloudOff,
   stat_not_started: Siren,
-  study_needs_review: UserCheck,
+  study_needs_review: UserSearch,
   study_incomplete: ImageOff,
   stat_needs_review: Siren,
-  gateway_offline: CloudOff,
+  gateway_offline: Router,
+};
+
+/** These keep studies from being read, whatever their priority. */
+const KIND_TONES: Partial<Record<NotificationKind, Tone>> = {
+  study_needs_review: 'warning',
+  study_incomplete: 'warning',
+  gateway_offline: 'error',
 };
 
 interface AlertRowProps {
@@ -70,7 +80,9 @@ export function AlertRow({
 }: AlertRowProps): ReactNode {
   const { t } = useTranslation();
   const language = usePreferencesStore((preferences) => preferences.language);
-  const unreadTone = isAlarm(alert) ? 'error' : PRIORITY_TONES[alert.priority];
+  const unreadTone = isAlarm(alert)
+    ? 'error'
+    : (KIND_TONES[alert.kind] ?? PRIORITY_TONES[alert.priority]);
   // The other kinds' titles name the priority.
   const hasPriorityChip =
     alert.priority !== 'routine' && !/^(urgent|stat_)/.test(alert.kind);

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { formatPersonName } from '@sagitta/core/dicom/personNames.ts';
+import { parsePersonNames } from '@sagitta/core/dicom/personNames.ts';
 import type { CaseNotification } from '@sagitta/core/notifications/schemas.ts';
+import { formatInitials } from '@sagitta/core/patients/names.ts';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
@@ -28,13 +29,18 @@ import { PermissionPrompt } from './PermissionPrompt.tsx';
 
 function formatSubject(notification: CaseNotification): string {
   const { patient, modality, bodyPart, filePatientName } = notification;
+  const [name] = parsePersonNames(filePatientName ?? '');
   return patient && modality && bodyPart
     ? joinLabels(
         formatStudyName({ modality, bodyPart }),
         formatPatientReference(patient),
       )
     : joinLabels(
-        formatPersonName(filePatientName ?? ''),
+        name &&
+          formatInitials({
+            firstName: name.givenName,
+            lastName: name.familyName,
+          }),
         notification.locationName,
       );
 }

@@ -8,7 +8,10 @@ import { PatientComparison } from '../../upload/patientCheck/PatientComparison.t
 import { getCandidateKind, type Candidate } from './useCandidates.ts';
 
 const CONFIRM_LABELS = {
- openOrder: 'studyReview.addToOrder', existingCase: 'studyReview.addToCase', newCase: 'studyReview.createCase' } as const;
+  openOrder: 'studyReview.addToOrder',
+  existingCase: 'studyReview.addToCase',
+  newCase: 'studyReview.createCase',
+} as const;
 
 interface MatchDialogProps {
   filePatient: DicomPatient;

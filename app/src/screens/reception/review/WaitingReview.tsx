@@ -76,7 +76,7 @@ export function WaitingReview({
       {...header}
       footer={
         <Button
-          label={t(selected ? 'common.continue' : 'studyReview.chooseFirst')}
+          label={t('common.continue')}
           disabled={!selected}
           style={isDesktop && styles.desktopButton}
           onPress={() => setOverlay('match')}

@@ -18,7 +18,9 @@ export interface Candidate extends PatientMatch {
   order?: CaseSummary;
 }
 
-export function getCandidateKind({ order }: Candidate): 'openOrder' | 'existingCase' | 'newCase' {
+export function getCandidateKind({
+  order,
+}: Candidate): 'openOrder' | 'existingCase' | 'newCase' {
   if (!order) return 'newCase';
   return order.hasImages ? 'existingCase' : 'openOrder';
 }

@@ -35,12 +35,16 @@ export function ScannerDialog({
   const saveReceiver = useSaveReceiver(props);
   const { scanners } = props.receiver;
   // By title, because a colleague's change can move it while the dialog is open.
-  const editedIndex = scanners.findIndex(({ aeTitle }) => aeTitle === scanner?.aeTitle);
+  const editedIndex = scanners.findIndex(
+    ({ aeTitle }) => aeTitle === scanner?.aeTitle,
+  );
   const otherScanners = scanners.filter((_, index) => index !== editedIndex);
   const form = useZodForm(scannerSchema, scanner ?? { aeTitle: '', host: '' });
   const submitForm = useSubmit(form, async (values) => {
     const aeTitle = values.aeTitle.toUpperCase();
-    if (otherScanners.some((other) => other.aeTitle.toUpperCase() === aeTitle)) {
+    if (
+      otherScanners.some((other) => other.aeTitle.toUpperCase() === aeTitle)
+    ) {
       return form.setError('aeTitle', { message: 'duplicate_ae_title' });
     }
     await saveReceiver({

@@ -62,6 +62,7 @@ function FileNotices({ caseDetail }: { caseDetail: Case }): ReactNode {
       {status === 'uploading' && (
         <UnfinishedUploadNotice
           caseId={id}
+          transferStatus={caseDetail.transferStatus}
           files={files}
           canUpload={canUpload}
         />

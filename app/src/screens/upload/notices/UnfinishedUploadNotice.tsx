@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { Case } from '@sagitta/core/cases/schemas.ts';
 import type { CaseFiles } from '@sagitta/core/uploads/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,10 +13,12 @@ import { NoticeActions } from './NoticeActions.tsx';
 /** For a case that is still `uploading`. */
 export function UnfinishedUploadNotice({
   caseId,
+  transferStatus,
   files,
   canUpload,
 }: {
   caseId: string;
+  transferStatus: Case['transferStatus'];
   files: CaseFiles;
   canUpload: boolean;
 }): ReactNode {
@@ -46,6 +49,25 @@ export function UnfinishedUploadNotice({
             onPress={() => navigation.navigate('UploadQueue', { caseId })}
           />
         </NoticeActions>
+      </Callout>
+    );
+  }
+  if (transferStatus && transferStatus !== 'complete') {
+    return (
+      <Callout
+        tone="info"
+        title={t('reception.arrivingTitle')}
+        message={t('reception.arrivingMessage')}>
+        {canUpload && (
+          <NoticeActions>
+            <Button
+              isCompact
+              variant="secondary"
+              label={t('reception.uploadInstead')}
+              onPress={() => navigation.navigate('Upload', { caseId })}
+            />
+          </NoticeActions>
+        )}
       </Callout>
     );
   }
