@@ -3,10 +3,11 @@ import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 
 /** Connects as the user of `api`, and collects `[eventName, payload]` in `events`. */
-export async function connectSocket({ url, token, tenantId }) {
+export async function connectSocket({ url, token, tenantId }, extraHeaders = {}) {
   const socket = io(url, {
     transports: ['websocket'],
     auth: { token, tenantId },
+    extraHeaders,
     reconnection: false,
     forceNew: true,
   });

@@ -63,6 +63,16 @@ test.for([
   ).rejects.toMatchObject({ status, code });
 });
 
+test.for(['/s', '/s/', '/s/a/b', '/s/a%'])(
+  'answers %s with the page for an unknown link',
+  async (path, { server }) => {
+    const response = await fetch(server.url + path);
+    expect(response.status).toBe(404);
+    expect(response.headers.get('Content-Type')).toContain('text/html');
+    expect(await response.text()).toContain('data-error-code="link_unknown"');
+  },
+);
+
 test('answers 404 for an id that is not a UUID', async ({ tenant }) => {
   await expect(
     tenant.staff.api.callRoute(caseRoutes.getCase, { params: { id: '1' } }),
