@@ -18,6 +18,11 @@ const EXIT_GRACE_SECONDS = 2;
 await runProcess(async (resources) => {
   const config = parseConfig(process.env, {}, productionChecks);
   const logger = createLogger(config.LOG_LEVEL);
+  // Node would print the error's message, which may quote patient data.
+  process.on('uncaughtException', (error) => {
+    logger.error({ error }, 'uncaught exception');
+    process.exit(1);
+  });
   const server = await createServer(
     config,
     {

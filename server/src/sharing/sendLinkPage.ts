@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto';
 import { ERROR_STATUSES, type ErrorCode } from '@sagitta/core/api/errors.ts';
 import { LINK_PATHS } from '@sagitta/core/sharing/rules.ts';
-import type { Response } from 'express';
+import type { ErrorRequestHandler, RequestHandler, Response } from 'express';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { LINK_PAGE_SCRIPT_PATH } from '../infrastructure/http/createWebAppHandler.ts';
 import type { Services } from '../services.ts';
@@ -46,9 +46,16 @@ export async function sendLinkPage(
   sendPage(response, errorCode);
 }
 
-export function sendUnknownLinkPage(response: Response): void {
+function sendUnknownLinkPage(response: Response): void {
   sendPage(response.set('Cache-Control', 'no-store'), 'link_unknown');
 }
+
+/** For a link that was cut short or extended, and for one whose percent-encoding is invalid. */
+export const malformedLinkHandlers: [RequestHandler, ErrorRequestHandler] = [
+  (_request, response) => sendUnknownLinkPage(response),
+  (error, _request, response, next) =>
+    error instanceof URIError ? sendUnknownLinkPage(response) : next(error),
+];
 
 function sendPage(response: Response, errorCode: ErrorCode | undefined): void {
   if (errorCode && errorCode !== 'link_pin_required')

@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { gzipSync } from 'node:zlib';
 import { buildRoutePath } from '@sagitta/core/api/buildRoutePath.ts';
 import { allRoutes } from '@sagitta/core/api/routes.ts';
+import { domainModules } from '@sagitta/server/domainModules.ts';
 import { ApiClient } from '../../../dev/ApiClient.ts';
 import { startTestServer } from '../../../dev/startTestServer.ts';
 import { expect, test } from '../../support/apiTest.ts';
@@ -9,7 +10,9 @@ import { connectSocket } from '../../support/sockets.ts';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import { sendRequestHead } from './sendRequestHead.ts';
 
-const routes = Object.entries(allRoutes);
+const routes = domainModules
+  .flatMap((module) => module.routes)
+  .map(({ route }) => [`${route.method} ${route.path}`, route]);
 const CLIENT_EVENT_NAMES = ['join', 'leave'];
 
 function buildParams({ params }, id = crypto.randomUUID()) {
@@ -31,7 +34,7 @@ async function listCallers({ admin, radiologist }) {
 test('refuses an oversized body on every route, without waiting for it', async ({ server, tenant }) => {
   const callers = await listCallers(tenant);
   const { id } = await createTestCase(tenant);
-  for (const [operationId, route] of routes) {
+  for (const [routeName, route] of routes) {
     const response = await callAsPermittedCaller(callers, (api) =>
       sendRequestHead(server.url + buildRoutePath(route, { params: buildParams(route, id) }), {
         method: route.method,
@@ -43,7 +46,7 @@ test('refuses an oversized body on every route, without waiting for it', async (
         },
       }),
     );
-    expect.soft(response?.status, `${operationId}: ${response?.body}`).toBe(413);
+    expect.soft(response?.status, `${routeName}: ${response?.body}`).toBe(413);
   }
 });
 
@@ -53,12 +56,12 @@ test('refuses deep nesting, and a body that inflates past its limit, on every JS
     body_too_deep: { rawBody: '{"a":['.repeat(30_000) + ']}'.repeat(30_000) },
     body_too_large: { rawBody: gzipSync(Buffer.alloc(32 * 1024 ** 2, ' ')), headers: { 'Content-Encoding': 'gzip' } },
   };
-  for (const [operationId, route] of routes.filter(([, { body }]) => body)) {
+  for (const [routeName, route] of routes.filter(([, { body }]) => body)) {
     for (const [code, input] of Object.entries(inputs)) {
       const response = await callAsPermittedCaller(callers, (api) =>
         api.fetchRoute(route, { ...input, params: buildParams(route) }),
       );
-      expect.soft([response?.status, (await response?.json())?.error.code], operationId).toEqual([413, code]);
+      expect.soft([response?.status, (await response?.json())?.error.code], routeName).toEqual([413, code]);
     }
   }
 });
@@ -88,9 +91,9 @@ const limitedTest = test.extend({
 });
 
 /** Repeats the request until it gets 429, and counts the others. */
-async function exhaustLimit(api, route, headers) {
+async function exhaustLimit(api, route, buildHeaders) {
   for (let count = 0; count <= 4 * RATE_LIMIT; count++) {
-    const response = await api.fetchRoute(route, { params: buildParams(route), headers: headers(count) });
+    const response = await api.fetchRoute(route, { params: buildParams(route), headers: buildHeaders() });
     const text = await response.text();
     if (response.status === 429) return { count, response, error: JSON.parse(text).error };
   }
@@ -98,12 +101,12 @@ async function exhaustLimit(api, route, headers) {
 
 limitedTest('limits the rate of every route, also with invented tokens', async ({ server }) => {
   const api = new ApiClient(server.url);
-  for (const [operationId, route] of routes) {
-    const refusal = await exhaustLimit(api, route, (count) => ({
+  for (const [routeName, route] of routes) {
+    const refusal = await exhaustLimit(api, route, () => ({
       'X-Forwarded-For': '192.0.2.1',
-      Authorization: `Bearer ${operationId}${count}`,
+      Authorization: `Bearer ${crypto.randomUUID()}`,
     }));
-    expect(refusal?.error.code, operationId).toBe('rate_limited');
+    expect(refusal?.error.code, routeName).toBe('rate_limited');
     const { retryAfterSeconds } = refusal.error.details;
     expect(retryAfterSeconds).toBeLessThanOrEqual(60);
     expect(refusal.response.headers.get('Retry-After')).toBe(`${retryAfterSeconds}`);

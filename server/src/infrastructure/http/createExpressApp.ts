@@ -1,6 +1,6 @@
 import express, { type Express, type RequestHandler } from 'express';
 import type { Services } from '../../services.ts';
-import { sendUnknownLinkPage } from '../../sharing/sendLinkPage.ts';
+import { malformedLinkHandlers } from '../../sharing/sendLinkPage.ts';
 import { probes } from '../../system/probes.ts';
 import { ApiError } from './ApiError.ts';
 import { setBodyTimeout } from './bodyLimits.ts';
@@ -10,9 +10,6 @@ import { createRequestObserver } from './createRequestObserver.ts';
 import type { RouteHandler } from './implementRoute.ts';
 import { getClientNetwork } from './rateLimits.ts';
 import { securityHeaders } from './securityHeaders.ts';
-
-/** A share link that a messenger cut short or extended: anything under /s but one token. */
-const MALFORMED_LINK_PATTERN = /^\/s(?!\/[\w-]+\/?$)(?:\/.*)?$/;
 
 export function createExpressApp(
   services: Services,
@@ -34,15 +31,13 @@ export function createExpressApp(
       'request must come from one of TRUSTED_PROXIES, with X-Forwarded-Proto: https',
     );
   });
-  app.get(MALFORMED_LINK_PATTERN, (_request, response) =>
-    sendUnknownLinkPage(response),
-  );
   app.use(createApiRouter(services, routes));
   app.use(async (request, _response, next) => {
     setBodyTimeout(request);
     await requestLimiter.countRequest('bulk', getClientNetwork(request));
     next();
   });
+  app.use('/s', malformedLinkHandlers);
   app.get('/', (_request, response) => response.redirect('/app/'));
   app.use(webHandler);
   app.use(() => {
