@@ -35,6 +35,8 @@ export interface RouteDefinition {
 }
 
 export const DEFAULT_MAX_BODY_BYTES = 256 * 1024;
+/** Of a declared `Content-Length`. It leaves room for several studies in one STOW-RS request. */
+export const MAX_STREAM_BODY_BYTES = 16 * 1024 ** 3;
 export const MAX_JSON_DEPTH = 32;
 export const REQUEST_ID_HEADER = 'X-Request-Id';
 export const CSV_CONTENT_TYPE = 'text/csv';

@@ -19,6 +19,7 @@ import { systemClock } from '@sagitta/server/infrastructure/clock.ts';
 import { createPushSender } from '@sagitta/server/push/createPushSender.ts';
 import { jwtVerify } from 'jose';
 import { expect, onTestFinished, test } from 'vitest';
+import { parseDevConfig } from '../../../dev/config.ts';
 import { generateVAPIDKeys } from 'web-push';
 
 const target = {
@@ -62,7 +63,7 @@ async function writeKeyFile(content) {
 }
 
 function createSender(settings) {
-  const sender = createPushSender(settings, systemClock);
+  const sender = createPushSender(parseDevConfig(settings), systemClock);
   onTestFinished(() => sender[Symbol.dispose]());
   return sender;
 }

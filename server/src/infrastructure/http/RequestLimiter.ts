@@ -64,8 +64,7 @@ export class RequestLimiter {
       knownCallerId ?? getClientNetwork(client),
     );
     const caller = await authenticate();
-    if (key && !knownCallerId)
-      this.#callerIds.set(key, getCallerId(caller) ?? key);
+    if (key && !knownCallerId) this.#callerIds.set(key, getCallerId(caller));
     return caller;
   }
 }

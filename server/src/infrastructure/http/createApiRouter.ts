@@ -1,6 +1,7 @@
 import { promisify } from 'node:util';
 import {
   DEFAULT_MAX_BODY_BYTES,
+  MAX_STREAM_BODY_BYTES,
   type RouteDefinition,
 } from '@sagitta/core/api/defineRoute.ts';
 import { getValidationCode } from '@sagitta/core/api/getValidationCode.ts';
@@ -55,8 +56,10 @@ function createRequestHandler(
   return async (request, response) => {
     response.locals.route = route;
     response.set('Cache-Control', 'no-store');
-    // A handler that reads a stream has its own limit.
-    if (!route.bodyContentType) {
+    if (route.bodyContentType) {
+      // The handler limits each file as it reads.
+      checkContentLength(request, MAX_STREAM_BODY_BYTES);
+    } else {
       setBodyTimeout(request);
       checkContentLength(request, maxBodyBytes);
     }
@@ -114,7 +117,7 @@ function getCallerId(
 ): string | undefined {
   if (!caller) return undefined;
   if ('session' in caller) return caller.session.sessionId;
-  return 'link' in caller ? caller.link.shareLinkId : undefined;
+  return 'link' in caller ? caller.link.shareLinkId : caller.apiKey.id;
 }
 
 function parseParams(route: RouteDefinition, params: unknown): unknown {
