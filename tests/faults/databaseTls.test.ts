@@ -26,18 +26,26 @@ test.skipIf(!isInitdbInstalled)(
       `${directory}/postgresql.conf`,
       `ssl = on\nssl_cert_file = '${certificateFile}'\nssl_key_file = '${keyFile}'\n`,
     );
-    await writeFile(`${directory}/pg_hba.conf`, 'hostssl all all 127.0.0.1/32 scram-sha-256\n');
+    await writeFile(
+      `${directory}/pg_hba.conf`,
+      'hostssl all all 127.0.0.1/32 scram-sha-256\n',
+    );
     await cluster.stop('fast');
     await cluster.start();
 
     // The server adds this parameter by itself for any host but loopback.
     await using server = await startProductionServer(
       {},
-      { databaseServerUrl: `${cluster.url}?sslmode=verify-full`, onLogLine: () => undefined },
+      {
+        databaseServerUrl: `${cluster.url}?sslmode=verify-full`,
+        onLogLine: () => undefined,
+      },
     );
     await uploadTestStudy(await createTestTenant(server));
     expect((await fetch(`${server.url}/health/ready`)).status).toBe(200);
-    await expect(server.startProcess({ NODE_EXTRA_CA_CERTS: undefined })).rejects.toThrow(
+    await expect(
+      server.startProcess({ NODE_EXTRA_CA_CERTS: undefined }),
+    ).rejects.toThrow(
       /Cannot connect to PostgreSQL at DATABASE_URL.*self-signed/,
     );
   },

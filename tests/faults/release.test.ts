@@ -1,6 +1,14 @@
 // Runs a copy of the project that has only what a release needs.
 import { existsSync } from 'node:fs';
-import { cp, glob, mkdir, mkdtempDisposable, readFile, rm, symlink } from 'node:fs/promises';
+import {
+  cp,
+  glob,
+  mkdir,
+  mkdtempDisposable,
+  readFile,
+  rm,
+  symlink,
+} from 'node:fs/promises';
 import { isBuiltin } from 'node:module';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -22,12 +30,18 @@ const WORKSPACES = ['core', 'server'];
 const resolvePath = (...segments) => path.join(PROJECT_DIRECTORY, ...segments);
 
 async function listDependencies(workspace) {
-  const manifest = await readFile(resolvePath(workspace, 'package.json'), 'utf8');
+  const manifest = await readFile(
+    resolvePath(workspace, 'package.json'),
+    'utf8',
+  );
   return Object.keys(JSON.parse(manifest).dependencies);
 }
 
 async function* readSourceFiles(patterns) {
-  for await (const name of glob(patterns, { cwd: PROJECT_DIRECTORY, exclude: ['**/*.test.ts'] })) {
+  for await (const name of glob(patterns, {
+    cwd: PROJECT_DIRECTORY,
+    exclude: ['**/*.test.ts'],
+  })) {
     yield [name, await readFile(resolvePath(name), 'utf8')];
   }
 }
@@ -45,7 +59,9 @@ async function copyRelease(directory) {
       const target =
         name === '@sagitta/core'
           ? path.join(directory, 'core')
-          : [workspace, '.'].map((parent) => resolvePath(parent, 'node_modules', name)).find(existsSync);
+          : [workspace, '.']
+              .map((parent) => resolvePath(parent, 'node_modules', name))
+              .find(existsSync);
       const link = path.join(directory, workspace, 'node_modules', name);
       await mkdir(path.dirname(link), { recursive: true });
       await symlink(target, link);
@@ -53,36 +69,63 @@ async function copyRelease(directory) {
   }
 }
 
-test.for(WORKSPACES)('%s imports only its own files and declared dependencies', async (workspace) => {
-  const packageNames = new Set();
-  for await (const [name, source] of readSourceFiles(`${workspace}/src/**/*.ts`)) {
-    for (const { fileName } of ts.preProcessFile(source, true, true).importedFiles) {
-      if (fileName.startsWith('.')) {
-        expect(path.join(name, '..', fileName), name).toMatch(new RegExp(`^${workspace}/`));
-      } else if (!isBuiltin(fileName)) {
-        packageNames.add(/^(@[^/]+\/)?[^/]+/.exec(fileName)[0]);
+test.for(WORKSPACES)(
+  '%s imports only its own files and declared dependencies',
+  async (workspace) => {
+    const packageNames = new Set();
+    for await (const [name, source] of readSourceFiles(
+      `${workspace}/src/**/*.ts`,
+    )) {
+      for (const { fileName } of ts.preProcessFile(source, true, true)
+        .importedFiles) {
+        if (fileName.startsWith('.')) {
+          expect(path.join(name, '..', fileName), name).toMatch(
+            new RegExp(`^${workspace}/`),
+          );
+        } else if (!isBuiltin(fileName)) {
+          packageNames.add(/^(@[^/]+\/)?[^/]+/.exec(fileName)[0]);
+        }
       }
     }
-  }
-  expect(packageNames).toContain('zod');
-  expect(packageNames.difference(new Set(await listDependencies(workspace)))).toEqual(new Set());
-});
+    expect(packageNames).toContain('zod');
+    expect(
+      packageNames.difference(new Set(await listDependencies(workspace))),
+    ).toEqual(new Set());
+  },
+);
 
 test('has no test login, mailbox or fake in the web build or the server', async () => {
-  const devTexts = [TEST_PASSWORD, '@sagitta.test', '/dev/mailbox', DEMO_TRANSCRIPT, DEMO_FINDING_TEXT];
+  const devTexts = [
+    TEST_PASSWORD,
+    '@sagitta.test',
+    '/dev/mailbox',
+    DEMO_TRANSCRIPT,
+    DEMO_FINDING_TEXT,
+  ];
   const files = await Array.fromAsync(
-    readSourceFiles(['app/dist/{web,linkPage}/**/*.{js,html,json}', '{core,server}/{src,migrations}/**/*.{ts,sql}']),
+    readSourceFiles([
+      'app/dist/{web,linkPage}/**/*.{js,html,json}',
+      '{core,server}/{src,migrations}/**/*.{ts,sql}',
+    ]),
   );
   expect(files.map(([name]) => name)).toContain('app/dist/web/index.html');
   for (const [name, source] of files) {
-    expect(devTexts.filter((text) => source.includes(text)), name).toEqual([]);
+    expect(
+      devTexts.filter((text) => source.includes(text)),
+      name,
+    ).toEqual([]);
   }
 });
 
 test('serves the app, images and reports without dev/, tests/, bench/ and development packages', async () => {
-  await using directory = await mkdtempDisposable(path.join(tmpdir(), 'sagitta-release-'));
+  await using directory = await mkdtempDisposable(
+    path.join(tmpdir(), 'sagitta-release-'),
+  );
   await copyRelease(directory.path);
-  await using server = await startProductionServer({}, { onLogLine: () => undefined });
+  await using server = await startProductionServer(
+    {},
+    { onLogLine: () => undefined },
+  );
   server.mainProcess.projectDirectory = directory.path;
   await server.mainProcess.restart();
 
@@ -98,16 +141,27 @@ test('serves the app, images and reports without dev/, tests/, bench/ and develo
   const tenant = await createTestTenant(server);
   const { api } = tenant.radiologist;
   const { id } = await uploadTestStudy(tenant);
-  const series = await server.ownerDb.selectFrom('series').select('id').executeTakeFirst();
-  const thumbnail = await api.fetchRoute(allRoutes.getSeriesThumbnail, { params: series });
+  const series = await server.ownerDb
+    .selectFrom('series')
+    .select('id')
+    .executeTakeFirst();
+  const thumbnail = await api.fetchRoute(allRoutes.getSeriesThumbnail, {
+    params: series,
+  });
   expect(thumbnail.headers.get('Content-Type')).toMatch(/^image\//);
   await signTestReport(tenant.radiologist, id);
-  const pdf = await api.fetchRoute(allRoutes.exportReportPdf, { params: { id } });
+  const pdf = await api.fetchRoute(allRoutes.exportReportPdf, {
+    params: { id },
+  });
   expect(await pdf.text()).toMatch(/^%PDF/);
   expect(await server.mainProcess.stop()).toBe(0);
 
   await rm(path.join(directory.path, 'app'), { recursive: true });
-  Object.assign(server.mainProcess.environment, { TLS_CERTIFICATE_FILE: '', TLS_KEY_FILE: '', SMTP_URL: '' });
+  Object.assign(server.mainProcess.environment, {
+    TLS_CERTIFICATE_FILE: '',
+    TLS_KEY_FILE: '',
+    SMTP_URL: '',
+  });
   await expect(server.mainProcess.start()).rejects.toThrow(
     /exited with 1.*\nInvalid settings\.\n {2}SMTP_URL: not set\n {2}TLS_CERTIFICATE_FILE: .*TRUSTED_PROXIES\n.*npm run build`$/,
   );

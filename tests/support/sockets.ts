@@ -3,7 +3,10 @@ import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 
 /** Connects as the user of `api`, and collects `[eventName, payload]` in `events`. */
-export async function connectSocket({ url, token, tenantId }, extraHeaders = {}) {
+export async function connectSocket(
+  { url, token, tenantId },
+  extraHeaders = {},
+) {
   const socket = io(url, {
     transports: ['websocket'],
     auth: { token, tenantId },

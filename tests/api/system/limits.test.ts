@@ -4,6 +4,7 @@ import { buildRoutePath } from '@sagitta/core/api/buildRoutePath.ts';
 import { allRoutes } from '@sagitta/core/api/routes.ts';
 import { hasPermission } from '@sagitta/core/tenants/permissions.ts';
 import { ApiClient } from '../../../dev/ApiClient.ts';
+import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import { createTestApiKey } from '../../../dev/fixtures/reception.ts';
 import { createTestLink } from '../../../dev/fixtures/sharing.ts';
@@ -11,7 +12,7 @@ import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { startTestServer } from '../../../dev/startTestServer.ts';
 import { expect, test } from '../../support/apiTest.ts';
 import { connectSocket } from '../../support/sockets.ts';
-import { sendRequestHead } from './sendRequestHead.ts';
+import { sendPartialRequest } from './sendPartialRequest.ts';
 
 const routes = Object.entries(allRoutes);
 const CLIENT_EVENT_NAMES = ['join', 'leave'];
@@ -44,13 +45,15 @@ test('refuses an oversized body on every route, without waiting for it', async (
 }) => {
   const getClient = await createClients(tenant);
   const { id } = await createTestCase(tenant);
+  const firstBytes = buildTestStudy().files[0].bytes;
   for (const [routeName, route] of routes) {
     // Past a case's 2 GiB. Only a scanner may send several studies at once.
     const gibibytes = route.access === 'apiKey' ? 17 : 3;
-    const { status, body } = await sendRequestHead(
+    const { status, body } = await sendPartialRequest(
       server.url + buildRoutePath(route, { params: buildParams(route, id) }),
       {
         method: route.method,
+        firstBytes,
         headers: {
           Authorization: `Bearer ${getClient(route).token}`,
           'X-Tenant-Id': tenant.tenantId,

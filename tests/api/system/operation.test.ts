@@ -24,27 +24,38 @@ import { connectSocket } from '../../support/sockets.ts';
 async function scrapeMetrics({ metricsUrl }) {
   const body = await (await fetch(`${metricsUrl}/metrics`)).text();
   return Object.fromEntries(
-    body.matchAll(/^(\w.*) (\S+)$/gm).map(([, name, value]) => [name, Number(value)]),
+    body
+      .matchAll(/^(\w.*) (\S+)$/gm)
+      .map(([, name, value]) => [name, Number(value)]),
   );
 }
 
 async function getStatuses(url) {
   const responses = await Promise.all(
-    ['/health', '/health/live', '/health/ready'].map((path) => fetch(url + path)),
+    ['/health', '/health/live', '/health/ready'].map((path) =>
+      fetch(url + path),
+    ),
   );
   return responses.map(({ status }) => status);
 }
 
 test('leaves jobs to a worker, which serves metrics and probes but no API', async () => {
-  await using server = await startTestServer({ settings: { PROCESS_ROLE: 'api', METRICS_PORT: '0' } });
+  await using server = await startTestServer({
+    settings: { PROCESS_ROLE: 'api', METRICS_PORT: '0' },
+  });
   await uploadTestStudy(await createTestTenant(server));
   const dueJobs = 'sagitta_jobs{task="analyze_case",state="due"}';
   const jobAge = 'sagitta_oldest_due_job_age_seconds{task="analyze_case"}';
-  await expect.poll(() => scrapeMetrics(server)).toMatchObject({ [dueJobs]: 1 });
+  await expect
+    .poll(() => scrapeMetrics(server))
+    .toMatchObject({ [dueJobs]: 1 });
   expect((await scrapeMetrics(server))[jobAge]).toBeGreaterThan(0);
 
   await using resources = new AsyncDisposableStack();
-  const worker = await createServer({ ...server.services.config, PROCESS_ROLE: 'worker' }, server.services);
+  const worker = await createServer(
+    { ...server.services.config, PROCESS_ROLE: 'worker' },
+    server.services,
+  );
   resources.defer(worker.close);
   expect(worker.url).toBeUndefined();
   await waitForJobs(server);
@@ -59,8 +70,13 @@ test('leaves jobs to a worker, which serves metrics and probes but no API', asyn
 });
 
 test('measures requests, sockets and the unread STAT cases of all tenants', async () => {
-  await using server = await startTestServer({ settings: { METRICS_PORT: '0' } });
-  const tenants = [await createTestTenant(server), await createTestTenant(server)];
+  await using server = await startTestServer({
+    settings: { METRICS_PORT: '0' },
+  });
+  const tenants = [
+    await createTestTenant(server),
+    await createTestTenant(server),
+  ];
   for (const [tenant, priority, status, ageHours] of [
     [tenants[0], 'stat', 'unassigned', 1],
     [tenants[1], 'stat', 'in_progress', 2],
@@ -83,7 +99,9 @@ test('measures requests, sockets and the unread STAT cases of all tenants', asyn
     sagitta_sockets: 1,
     sagitta_unread_stat_cases: 2,
   });
-  expect(samples.sagitta_oldest_unread_stat_case_age_seconds / 3600).toBeCloseTo(2, 1);
+  expect(
+    samples.sagitta_oldest_unread_stat_case_age_seconds / 3600,
+  ).toBeCloseTo(2, 1);
 
   const plan = await server.ownerDb.transaction().execute(async (db) => {
     await sql`SET LOCAL enable_seqscan = off`.execute(db);
@@ -94,17 +112,28 @@ test('measures requests, sockets and the unread STAT cases of all tenants', asyn
 
 test('stays ready without the blob store, and logs the failure with the request id', async () => {
   const entries = [];
-  const logger = createLogger('info', { write: (line) => entries.push(JSON.parse(line)) });
+  const logger = createLogger('info', {
+    write: (line) => entries.push(JSON.parse(line)),
+  });
   await using server = await startTestServer({ adapters: { logger } });
-  vi.spyOn(server.blobStore, 'checkHealth').mockRejectedValue(new Error('failed'));
+  vi.spyOn(server.blobStore, 'checkHealth').mockRejectedValue(
+    new Error('failed'),
+  );
   expect(await getStatuses(server.url)).toEqual([503, 200, 200]);
 
-  const requestId = (await fetch(`${server.url}/health`)).headers.get('X-Request-Id');
+  const requestId = (await fetch(`${server.url}/health`)).headers.get(
+    'X-Request-Id',
+  );
   await expect
     .poll(() => entries.filter((entry) => entry.requestId === requestId))
     .toMatchObject([
       { msg: 'health check failed', dependency: 'blob store' },
-      { msg: 'request', route: 'GET /health', status: 503, errorCode: 'service_unavailable' },
+      {
+        msg: 'request',
+        route: 'GET /health',
+        status: 503,
+        errorCode: 'service_unavailable',
+      },
     ]);
 });
 
@@ -126,7 +155,9 @@ async function startUpload(server, tenant) {
 }
 
 test('fails readiness, closes sockets and finishes an upload when it shuts down', async () => {
-  await using server = await startTestServer({ settings: { METRICS_PORT: '0', SHUTDOWN_TIMEOUT_SECONDS: '100' } });
+  await using server = await startTestServer({
+    settings: { METRICS_PORT: '0', SHUTDOWN_TIMEOUT_SECONDS: '100' },
+  });
   const tenant = await createTestTenant(server);
   const { socket } = await connectSocket(tenant.staff.api);
   const { request, remainingBytes } = await startUpload(server, tenant);
@@ -137,13 +168,19 @@ test('fails readiness, closes sockets and finishes an upload when it shuts down'
   expect(await getStatuses(server.metricsUrl)).toEqual([200, 200, 503]);
   const [response] = await once(request.end(remainingBytes), 'response');
   expect(response.headers.connection).toBe('close');
-  expect(JSON.parse(await text(response))).toMatchObject({ uploadStatus: 'stored' });
+  expect(JSON.parse(await text(response))).toMatchObject({
+    uploadStatus: 'stored',
+  });
   await restarted;
-  expect(await server.ownerDb.selectFrom('instances').select('id').execute()).toHaveLength(1);
+  expect(
+    await server.ownerDb.selectFrom('instances').select('id').execute(),
+  ).toHaveLength(1);
 });
 
 test('aborts a request that outlasts SHUTDOWN_TIMEOUT_SECONDS', async () => {
-  await using server = await startTestServer({ settings: { SHUTDOWN_TIMEOUT_SECONDS: '1', LOG_LEVEL: 'error' } });
+  await using server = await startTestServer({
+    settings: { SHUTDOWN_TIMEOUT_SECONDS: '1', LOG_LEVEL: 'error' },
+  });
   const { request } = await startUpload(server, await createTestTenant(server));
   const [[error]] = await Promise.all([once(request, 'error'), server.close()]);
   expect(error.code).toBe('ECONNRESET');
@@ -152,12 +189,22 @@ test('aborts a request that outlasts SHUTDOWN_TIMEOUT_SECONDS', async () => {
 test('applies each migration once when processes start together, and refuses a newer schema', async () => {
   await using database = await createTemporaryDatabase();
   const appliedNames = [];
-  const logger = createLogger('info', { write: (line) => appliedNames.push(`${JSON.parse(line).name}.sql`) });
-  await Promise.all(Array.from({ length: 4 }, () => migrateDatabase(database.url, logger)));
-  expect(appliedNames).toEqual(await readdir(new URL('../../../server/migrations', import.meta.url)));
+  const logger = createLogger('info', {
+    write: (line) => appliedNames.push(`${JSON.parse(line).name}.sql`),
+  });
+  await Promise.all(
+    Array.from({ length: 4 }, () => migrateDatabase(database.url, logger)),
+  );
+  expect(appliedNames).toEqual(
+    await readdir(new URL('../../../server/migrations', import.meta.url)),
+  );
 
   const client = await connectToDatabase(database.url);
-  await client.query("INSERT INTO migrations (name, run_on) VALUES ('9999_future', now())");
+  await client.query(
+    "INSERT INTO migrations (name, run_on) VALUES ('9999_future', now())",
+  );
   await client.end();
-  await expect(migrateDatabase(database.url, logger)).rejects.toThrow('newer version of Sagitta (9999_future)');
+  await expect(migrateDatabase(database.url, logger)).rejects.toThrow(
+    'newer version of Sagitta (9999_future)',
+  );
 });

@@ -31,30 +31,48 @@ function listProblems(overrides) {
     return [];
   } catch (error) {
     expect(error.message).toMatch(/^Invalid settings/);
-    return error.message.split('\n  ').slice(1).filter((line) => !line.startsWith('app/dist'));
+    return error.message
+      .split('\n  ')
+      .slice(1)
+      .filter((line) => !line.startsWith('app/dist'));
   }
 }
 
 async function writeCertificate(hostname, options) {
-  const { cert, private: key } = await generate([{ name: 'commonName', value: hostname }], {
-    keyType: 'ec',
-    algorithm: 'sha256',
-    extensions: [{ name: 'subjectAltName', altNames: [{ type: 2, value: hostname }] }],
-    ...options,
-  });
+  const { cert, private: key } = await generate(
+    [{ name: 'commonName', value: hostname }],
+    {
+      keyType: 'ec',
+      algorithm: 'sha256',
+      extensions: [
+        { name: 'subjectAltName', altNames: [{ type: 2, value: hostname }] },
+      ],
+      ...options,
+    },
+  );
   const prefix = path.join(directory.path, crypto.randomUUID());
   await writeFile(`${prefix}.crt`, cert);
   await writeFile(`${prefix}.key`, key);
-  return { TRUSTED_PROXIES: '', TLS_CERTIFICATE_FILE: `${prefix}.crt`, TLS_KEY_FILE: `${prefix}.key` };
+  return {
+    TRUSTED_PROXIES: '',
+    TLS_CERTIFICATE_FILE: `${prefix}.crt`,
+    TLS_KEY_FILE: `${prefix}.key`,
+  };
 }
 
-const buildKey = (getByte) => Buffer.from(Array.from({ length: 32 }, (_, index) => getByte(index))).toString('base64');
+const buildKey = (getByte) =>
+  Buffer.from(
+    Array.from({ length: 32 }, (_, index) => getByte(index)),
+  ).toString('base64');
 
 test.for([
   {},
   { TRUSTED_PROXIES: '10.0.0.0/8, fd00::/8 192.0.2.7' },
   { PROCESS_ROLE: 'Worker', PORT: '', TRUSTED_PROXIES: '' },
-  { TRANSCRIBER_URL: 'http://[::1]:8080', IMAGE_ANALYZER_URL: 'https://model.test' },
+  {
+    TRANSCRIBER_URL: 'http://[::1]:8080',
+    IMAGE_ANALYZER_URL: 'https://model.test',
+  },
 ])('accepts %j', (overrides) => {
   expect(listProblems(overrides)).toEqual([]);
 });
@@ -63,22 +81,48 @@ test.for([
   ['TLS_CERTIFICATE_FILE: not set', { TRUSTED_PROXIES: '' }],
   ['TLS_KEY_FILE: not set', { TLS_CERTIFICATE_FILE: 'a.crt' }],
   ['PUBLIC_URL: expected an https', { PUBLIC_URL: 'http://sagitta.test' }],
-  ...['*', 'true', '0.0.0.0/0', '::/0', '0.0.0.0/1', '128.0.0.0/1', '2000::/3', '::ffff:0:0/96'].map((list) => ['TRUSTED_PROXIES: ', { TRUSTED_PROXIES: list }]),
   ...[
-    parseDevConfig({ STORAGE_ENCRYPTION_KEY: '' }).STORAGE_ENCRYPTION_KEY.toString('base64'),
+    '*',
+    'true',
+    '0.0.0.0/0',
+    '::/0',
+    '0.0.0.0/1',
+    '128.0.0.0/1',
+    '2000::/3',
+    '::ffff:0:0/96',
+  ].map((list) => ['TRUSTED_PROXIES: ', { TRUSTED_PROXIES: list }]),
+  ...[
+    parseDevConfig({
+      STORAGE_ENCRYPTION_KEY: '',
+    }).STORAGE_ENCRYPTION_KEY.toString('base64'),
     buildKey(() => 0),
     buildKey((index) => index),
     buildKey((index) => [0xde, 0xad, 0xbe, 0xef][index % 4]),
-  ].map((key) => ['STORAGE_ENCRYPTION_KEY: expected random', { STORAGE_ENCRYPTION_KEY: key }]),
-  ['STORAGE_DIRECTORY: not a writable', { STORAGE_DIRECTORY: import.meta.filename }],
+  ].map((key) => [
+    'STORAGE_ENCRYPTION_KEY: expected random',
+    { STORAGE_ENCRYPTION_KEY: key },
+  ]),
+  [
+    'STORAGE_DIRECTORY: not a writable',
+    { STORAGE_DIRECTORY: import.meta.filename },
+  ],
   ['STORAGE_DIRECTORY: not set', { STORAGE_DIRECTORY: '' }],
   ['METRICS_PORT: not set', { METRICS_HOST: '10.0.0.5' }],
   ['VAPID_PRIVATE_KEY: not set', { VAPID_SUBJECT: 'mailto:a@sagitta.test' }],
   ['TRANSCRIBER_URL: not set', { TRANSCRIBER_API_KEY: 'key' }],
   ['TRANSCRIBER_URL: Invalid URL', { TRANSCRIBER_URL: 'model' }],
-  ['TRANSCRIBER_URL: expected an https', { TRANSCRIBER_URL: 'http://model.test' }],
-  ['IMAGE_ANALYZER_URL: expected an https', { IMAGE_ANALYZER_URL: 'http://127.0.0.1.test' }],
-  ['DATABASE_URL: malformed', { DATABASE_URL: 'postgresql://db.test/a?sslrootcert=missing.pem' }],
+  [
+    'TRANSCRIBER_URL: expected an https',
+    { TRANSCRIBER_URL: 'http://model.test' },
+  ],
+  [
+    'IMAGE_ANALYZER_URL: expected an https',
+    { IMAGE_ANALYZER_URL: 'http://127.0.0.1.test' },
+  ],
+  [
+    'DATABASE_URL: malformed',
+    { DATABASE_URL: 'postgresql://db.test/a?sslrootcert=missing.pem' },
+  ],
 ])('refuses with "%s" for %j', ([message, overrides]) => {
   expect(listProblems(overrides)).toEqual([expect.stringContaining(message)]);
 });
@@ -86,7 +130,9 @@ test.for([
 test('refuses to run without certificate checks', () => {
   onTestFinished(() => void vi.unstubAllEnvs());
   vi.stubEnv('NODE_TLS_REJECT_UNAUTHORIZED', '0');
-  expect(listProblems({})).toEqual([expect.stringMatching(/^NODE_TLS_REJECT_UNAUTHORIZED/)]);
+  expect(listProblems({})).toEqual([
+    expect.stringMatching(/^NODE_TLS_REJECT_UNAUTHORIZED/),
+  ]);
 });
 
 test('reports missing, malformed and weak settings at once', () => {
@@ -98,7 +144,12 @@ test('reports missing, malformed and weak settings at once', () => {
     FCM_URL: 'http://push.test',
   });
   expect(problems.map((line) => line.split(':')[0]).toSorted()).toEqual([
-    'FCM_KEY_FILE', 'FCM_URL', 'PORT', 'PUBLIC_URL', 'SMTP_URL', 'STORAGE_ENCRYPTION_KEY',
+    'FCM_KEY_FILE',
+    'FCM_URL',
+    'PORT',
+    'PUBLIC_URL',
+    'SMTP_URL',
+    'STORAGE_ENCRYPTION_KEY',
   ]);
 });
 
@@ -109,17 +160,31 @@ test("checks a certificate's name, dates, strength and key", async () => {
     notBeforeDate: new Date(Date.now() - 2 * DAY_MS),
     notAfterDate: new Date(Date.now() - DAY_MS),
   });
-  const weak = await writeCertificate('sagitta.test', { keyType: 'rsa', keySize: 1024 });
+  const weak = await writeCertificate('sagitta.test', {
+    keyType: 'rsa',
+    keySize: 1024,
+  });
   valid.PUBLIC_URL = 'https://app.sagitta.test:8443';
   expect(listProblems(valid)).toEqual([]);
-  expect(listProblems({ ...otherHost, TRUSTED_PROXIES: 'loopback' })).toEqual([]);
+  expect(listProblems({ ...otherHost, TRUSTED_PROXIES: 'loopback' })).toEqual(
+    [],
+  );
   for (const [overrides, message] of [
     [otherHost, 'TLS_CERTIFICATE_FILE: not issued for sagitta.test'],
     [expired, 'TLS_CERTIFICATE_FILE: expired at'],
     [weak, 'TLS_CERTIFICATE_FILE: its RSA key has 1024 bits'],
-    [{ ...valid, TLS_KEY_FILE: otherHost.TLS_KEY_FILE }, 'TLS_KEY_FILE: not the key'],
-    [{ ...valid, TLS_KEY_FILE: valid.TLS_CERTIFICATE_FILE }, 'TLS_KEY_FILE: expected its content in PEM'],
-    [{ ...valid, TLS_CERTIFICATE_FILE: 'missing.crt' }, 'TLS_CERTIFICATE_FILE: cannot read the file (ENOENT)'],
+    [
+      { ...valid, TLS_KEY_FILE: otherHost.TLS_KEY_FILE },
+      'TLS_KEY_FILE: not the key',
+    ],
+    [
+      { ...valid, TLS_KEY_FILE: valid.TLS_CERTIFICATE_FILE },
+      'TLS_KEY_FILE: expected its content in PEM',
+    ],
+    [
+      { ...valid, TLS_CERTIFICATE_FILE: 'missing.crt' },
+      'TLS_CERTIFICATE_FILE: cannot read the file (ENOENT)',
+    ],
   ]) {
     expect(listProblems(overrides)).toEqual([expect.stringContaining(message)]);
   }
@@ -138,5 +203,7 @@ test.for([
   ['postgresql://%2Frun%2Fpostgresql/a', false],
 ])('gives %s the TLS options %j', ([url, expectedOptions]) => {
   const { DATABASE_URL } = parseConfig({ ...SETTINGS, DATABASE_URL: url });
-  expect(new pg.Client({ connectionString: DATABASE_URL }).ssl).toEqual(expectedOptions);
+  expect(new pg.Client({ connectionString: DATABASE_URL }).ssl).toEqual(
+    expectedOptions,
+  );
 });

@@ -28,21 +28,35 @@ function generateUntrustedCertificate() {
   return generate([{ name: 'commonName', value: 'renewed' }], {
     keyType: 'ec',
     algorithm: 'sha256',
-    extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
+    extensions: [
+      { name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] },
+    ],
   });
 }
 
 test('serves only the probes to a request that the proxy did not receive over HTTPS', async () => {
   const settings = { TRUSTED_PROXIES: 'loopback' };
-  await using server = await startTestServer({ settings, adapters: { transport: createTransport(settings) } });
+  await using server = await startTestServer({
+    settings,
+    adapters: { transport: createTransport(settings) },
+  });
   const { api } = await createTestUser(server);
   const secureHeaders = { 'X-Forwarded-Proto': 'https' };
-  for (const headers of [{}, { 'X-Forwarded-Proto': 'http' }, { 'X-Forwarded-Proto': 'http, https' }]) {
+  for (const headers of [
+    {},
+    { 'X-Forwarded-Proto': 'http' },
+    { 'X-Forwarded-Proto': 'http, https' },
+  ]) {
     for (const urlPath of ['/me', '/app/', '/s/', '/openapi.json']) {
       const response = await fetch(server.url + urlPath, { headers });
-      expect([response.status, (await response.json()).error.code]).toEqual([403, 'https_required']);
+      expect([response.status, (await response.json()).error.code]).toEqual([
+        403,
+        'https_required',
+      ]);
     }
-    await expect(connectSocket(api, headers)).rejects.toThrow('websocket error');
+    await expect(connectSocket(api, headers)).rejects.toThrow(
+      'websocket error',
+    );
   }
   for (const urlPath of ['/health', '/health/live', '/health/ready']) {
     expect((await fetch(server.url + urlPath)).status).toBe(200);
@@ -52,27 +66,46 @@ test('serves only the probes to a request that the proxy did not receive over HT
   await connectSocket(api, secureHeaders);
 });
 
-test.for([['10.0.1.7', true], ['::ffff:10.0.1.7', true], ['10.0.2.7', false], [undefined, false]])(
-  'believes X-Forwarded-Proto from %s: %s',
-  ([remoteAddress, isSecure]) => {
-    const transport = createTransport({ TRUSTED_PROXIES: '10.0.1.0/24' });
-    const request = { socket: { remoteAddress }, headers: { 'x-forwarded-proto': 'https' } };
-    expect(transport.isSecureRequest(request)).toBe(isSecure);
-  },
-);
+test.for([
+  ['10.0.1.7', true],
+  ['::ffff:10.0.1.7', true],
+  ['10.0.2.7', false],
+  [undefined, false],
+])('believes X-Forwarded-Proto from %s: %s', ([remoteAddress, isSecure]) => {
+  const transport = createTransport({ TRUSTED_PROXIES: '10.0.1.0/24' });
+  const request = {
+    socket: { remoteAddress },
+    headers: { 'x-forwarded-proto': 'https' },
+  };
+  expect(transport.isSecureRequest(request)).toBe(isSecure);
+});
 
 test('keeps its certificate through half a renewal, then serves the new one', async () => {
-  await using directory = await mkdtempDisposable(path.join(tmpdir(), 'sagitta-'));
-  const { certificateFile, keyFile } = await writeTestCertificate(directory.path);
+  await using directory = await mkdtempDisposable(
+    path.join(tmpdir(), 'sagitta-'),
+  );
+  const { certificateFile, keyFile } = await writeTestCertificate(
+    directory.path,
+  );
   const logLines = [];
   const transport = createTransport(
-    { TLS_CERTIFICATE_FILE: certificateFile, TLS_KEY_FILE: keyFile, PUBLIC_URL: 'https://127.0.0.1' },
+    {
+      TLS_CERTIFICATE_FILE: certificateFile,
+      TLS_KEY_FILE: keyFile,
+      PUBLIC_URL: 'https://127.0.0.1',
+    },
     createLogger('info', { write: (line) => logLines.push(line) }),
   );
-  await using server = transport.createHttpServer({}, (_, response) => response.end());
+  await using server = transport.createHttpServer({}, (_, response) =>
+    response.end(),
+  );
   await once(server.listen(0, '127.0.0.1'), 'listening');
   async function getServedName(options) {
-    const socket = tls.connect({ host: '127.0.0.1', port: server.address().port, ...options });
+    const socket = tls.connect({
+      host: '127.0.0.1',
+      port: server.address().port,
+      ...options,
+    });
     await once(socket, 'secureConnect');
     const { subject } = socket.getPeerCertificate();
     socket.destroy();
@@ -82,7 +115,9 @@ test('keeps its certificate through half a renewal, then serves the new one', as
 
   const renewed = await generateUntrustedCertificate();
   await writeFile(certificateFile, renewed.cert);
-  await expect.poll(() => logLines.join()).toContain('TLS_KEY_FILE: not the key');
+  await expect
+    .poll(() => logLines.join())
+    .toContain('TLS_KEY_FILE: not the key');
   expect(await getServedName()).toBe('localhost');
   await writeFile(keyFile, renewed.private);
   await expect.poll(() => getServedName({ ca: renewed.cert })).toBe('renewed');
@@ -98,52 +133,73 @@ test.for([
   ['https://sagitta.test.other.test', 'sagitta.test', false],
   ['null', 'sagitta.test', false],
 ])('allows the origin %s on the host %s: %s', ([origin, host, isAllowed]) => {
-  expect(isAllowedOrigin({ headers: { origin, host } }, 'https://sagitta.test')).toBe(isAllowed);
+  expect(
+    isAllowedOrigin({ headers: { origin, host } }, 'https://sagitta.test'),
+  ).toBe(isAllowed);
 });
 
 test("refuses a socket from another site's page", async ({ server }) => {
   const { api } = await createTestUser(server);
-  await expect(connectSocket(api, { Origin: 'https://other.test' })).rejects.toThrow('websocket error');
+  await expect(
+    connectSocket(api, { Origin: 'https://other.test' }),
+  ).rejects.toThrow('websocket error');
   await connectSocket(api, { Origin: server.url });
 });
 
-test.for(['/health', '/me', '/s/unknown', '/missing'])('sends the security headers for %s', async (urlPath, { server }) => {
-  const { headers } = await fetch(server.url + urlPath);
-  expect(headers.get('Strict-Transport-Security')).toContain('max-age=31536000');
-  expect(headers.get('Permissions-Policy')).toContain('geolocation=()');
-  expect(headers.get('Cache-Control')).toBe('no-store');
-  const policy = headers.get('Content-Security-Policy');
-  expect(policy.split(';')).toEqual(
-    expect.arrayContaining(["default-src 'self'", "base-uri 'none'", "form-action 'self'", "frame-ancestors 'self'", "object-src 'none'"]),
-  );
-  expect(policy).not.toMatch(/script-src[^;]*'unsafe-|https?:|\*/);
-});
+test.for(['/health', '/me', '/s/unknown', '/missing'])(
+  'sends the security headers for %s',
+  async (urlPath, { server }) => {
+    const { headers } = await fetch(server.url + urlPath);
+    expect(headers.get('Strict-Transport-Security')).toContain(
+      'max-age=31536000',
+    );
+    expect(headers.get('Permissions-Policy')).toContain('geolocation=()');
+    expect(headers.get('Cache-Control')).toBe('no-store');
+    const policy = headers.get('Content-Security-Policy');
+    expect(policy.split(';')).toEqual(
+      expect.arrayContaining([
+        "default-src 'self'",
+        "base-uri 'none'",
+        "form-action 'self'",
+        "frame-ancestors 'self'",
+        "object-src 'none'",
+      ]),
+    );
+    expect(policy).not.toMatch(/script-src[^;]*'unsafe-|https?:|\*/);
+  },
+);
 
 test.for([
   ['no STARTTLS', ['AUTH', 'STARTTLS'], /STARTTLS/],
   ['an untrusted certificate', ['AUTH'], /self-signed/],
-])('sends mail to an SMTP server with %s only on loopback', async ([, disabledCommands, message]) => {
-  const { cert, private: key } = await generateUntrustedCertificate();
-  let messageCount = 0;
-  const smtpServer = new SMTPServer({
-    cert,
-    key,
-    disabledCommands,
-    disableReverseLookup: true,
-    closeTimeout: 100,
-    onData(stream, _session, callback) {
-      messageCount++;
-      stream.resume().on('end', callback);
-    },
-  }).on('error', () => undefined);
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
-  await once(listener, 'listening');
-  const sendMail = () =>
-    new SmtpMailer(`smtp://127.0.0.1:${listener.address().port}`, 'a@sagitta.test').sendMail({ to: 'b@sagitta.test', subject: 'Test', text: 'Test' });
+])(
+  'sends mail to an SMTP server with %s only on loopback',
+  async ([, disabledCommands, message]) => {
+    const { cert, private: key } = await generateUntrustedCertificate();
+    let messageCount = 0;
+    const smtpServer = new SMTPServer({
+      cert,
+      key,
+      disabledCommands,
+      disableReverseLookup: true,
+      closeTimeout: 100,
+      onData(stream, _session, callback) {
+        messageCount++;
+        stream.resume().on('end', callback);
+      },
+    }).on('error', () => undefined);
+    const listener = smtpServer.listen(0, '127.0.0.1');
+    onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
+    await once(listener, 'listening');
+    const sendMail = () =>
+      new SmtpMailer(
+        `smtp://127.0.0.1:${listener.address().port}`,
+        'a@sagitta.test',
+      ).sendMail({ to: 'b@sagitta.test', subject: 'Test', text: 'Test' });
 
-  vi.mocked(isLoopbackHost).mockReturnValueOnce(false);
-  await expect(sendMail()).rejects.toThrow(message);
-  await sendMail();
-  expect(messageCount).toBe(1);
-});
+    vi.mocked(isLoopbackHost).mockReturnValueOnce(false);
+    await expect(sendMail()).rejects.toThrow(message);
+    await sendMail();
+    expect(messageCount).toBe(1);
+  },
+);
