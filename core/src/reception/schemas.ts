@@ -189,7 +189,7 @@ export const REVIEW_REASONS = [
   'incomplete_demographics',
   /** Other files of the study state another patient. */
   'mixed_patients',
-  /** The study's case or order was cancelled. */
+  /** The study's case or order was cancelled, or its report was entered in error. */
   'case_cancelled',
 ] as const;
 export type ReviewReason = (typeof REVIEW_REASONS)[number];

@@ -1,8 +1,9 @@
-import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
+import type { DicomHeader, DicomPatient } from '@sagitta/core/dicom/header.ts';
 import {
   buildReceivedOrder,
   isHeaderRedundant,
   isPatientOfGroup,
+  mergePatients,
   type GroupHeaders,
 } from '@sagitta/core/reception/groupHeaders.ts';
 import { getDemographicsKey } from '@sagitta/core/uploads/demographics.ts';
@@ -12,6 +13,7 @@ import { lockCase } from '../cases/caseUpdates.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import type { FileGroups } from '../infrastructure/database/schema.generated.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
+import { StudyRecord } from '../uploads/StudyRecord.ts';
 import type { ApiKeyIdentity } from './authenticateApiKey.ts';
 import { applyOrderFields } from './matching/applyOrderFields.ts';
 import { claimDestination, lockMatching } from './matching/destinations.ts';
@@ -62,7 +64,6 @@ async function createFileGroup(
 ): Promise<FileGroup> {
   const { db, tenantId, now } = context;
   const { id: receivedStudyId, locationId } = lockedStudy;
-  await lockMatching(context, locationId);
   const match = await matchHeader(context, locationId, header, hasOtherPatient);
   const group = await db
     .insertInto('fileGroups')
@@ -127,20 +128,52 @@ async function addGroupHeader(
   }
 }
 
-function findOwnGroup(
+/** Whether the group's case takes `patient` too. A member's confirmation extends to a file that only states less. */
+async function admitPatient(
+  context: TenantContext,
+  { caseId, headers }: FileGroup,
+  patient: DicomPatient,
+): Promise<boolean> {
+  if (!caseId) return true;
+  const groupPatients = headers.map((header) => header.patient);
+  const record = await StudyRecord.loadRecord(
+    context,
+    await lockCase(context, caseId),
+    [...groupPatients, patient],
+  );
+  const isAccepted = (filePatient: DicomPatient): boolean =>
+    record.findMismatchedFields(filePatient).length === 0;
+  if (isAccepted(patient)) return true;
+  const addsField =
+    getDemographicsKey(mergePatients(groupPatients)) !==
+    getDemographicsKey(mergePatients([...groupPatients, patient]));
+  if (addsField || !groupPatients.every(isAccepted)) return false;
+  record.setConfirmation(patient, true);
+  await record.saveRecord(context);
+  return true;
+}
+
+/** Holds `lockMatching` if it finds none. */
+async function findOwnGroup(
+  context: TenantContext,
+  { locationId }: ReceivedStudy,
   activeGroups: FileGroup[],
-  { patient }: DicomHeader,
-): FileGroup | undefined {
+  patient: DicomPatient,
+): Promise<FileGroup | undefined> {
   const key = getDemographicsKey(patient);
   const identicalGroup = activeGroups.find(({ headers }) =>
     headers.some((header) => getDemographicsKey(header.patient) === key),
   );
   if (identicalGroup) return identicalGroup;
+  await lockMatching(context, locationId);
   const [group, ...otherGroups] = activeGroups.filter(({ headers }) =>
     isPatientOfGroup(headers, patient),
   );
-  // A field that a case's files haven't stated has yet to be compared with its patient.
-  return otherGroups.length === 0 && !group?.caseId ? group : undefined;
+  return group &&
+    otherGroups.length === 0 &&
+    (await admitPatient(context, group, patient))
+    ? group
+    : undefined;
 }
 
 /** Returns the group that a file belongs to. The first file of a group is matched. */
@@ -153,7 +186,12 @@ export async function assignFileGroup(
   const { db, tenantId } = context;
   const groups = await listFileGroups(context, lockedStudy);
   const activeGroups = groups.filter(({ isActive }) => isActive);
-  const group = findOwnGroup(activeGroups, header);
+  const group = await findOwnGroup(
+    context,
+    lockedStudy,
+    activeGroups,
+    header.patient,
+  );
   if (group) {
     if (!isHeaderRedundant(group.headers, header)) {
       await addGroupHeader(context, group, header);
@@ -167,8 +205,8 @@ export async function assignFileGroup(
     );
   }
   // A discarded study that is sent again must arrive whole.
-  for (const { id: fileGroupId, isClosed, headers } of groups) {
-    if (!isClosed || !isPatientOfGroup(headers, header.patient)) continue;
+  for (const { id: fileGroupId, isClosed } of groups) {
+    if (!isClosed) continue;
     await db
       .deleteFrom('discardedInstances')
       .where((eb) => eb.and({ tenantId, fileGroupId }))

@@ -1,6 +1,5 @@
 import { receptionRoutes } from '@sagitta/core/reception/routes.ts';
-import type { Request, Response } from 'express';
-import { ApiError } from '../infrastructure/http/ApiError.ts';
+import type { Request } from 'express';
 import {
   implementApiKeyRoute,
   implementRoute,
@@ -39,29 +38,18 @@ import {
 } from './review/reviewQueries.ts';
 import { storeInstances } from './stow/storeInstances.ts';
 
-const RETRY_AFTER_SECONDS = 10;
-
 interface TransferCall extends Omit<Transfer, 'transferStatus'> {
   request: Request;
-  response: Response;
 }
 
-/** Answers any fault of the server with 503, after which a PACS sends again. */
-async function runTransfer(
-  { services, apiKey, request, response }: TransferCall,
+function runTransfer(
+  { services, apiKey, request }: TransferCall,
   transferStatus: Transfer['transferStatus'],
   work: (transfer: Transfer) => Promise<void>,
 ): Promise<void> {
-  try {
-    await work({ services, apiKey, transferStatus });
-  } catch (error) {
-    if (error instanceof ApiError || request.socket.destroyed) throw error;
-    services.logger.error({ error }, 'instance cannot be stored');
-    response.set('Retry-After', String(RETRY_AFTER_SECONDS));
-    throw new ApiError('service_unavailable', 'send the request again');
-  } finally {
-    discardBody(request);
-  }
+  return work({ services, apiKey, transferStatus }).finally(() =>
+    discardBody(request),
+  );
 }
 
 export const receptionModule: DomainModule = {

@@ -29,6 +29,7 @@ test("tells a locked session of any tenant's alert, without patient data", async
     notificationId: expect.any(String),
     tenantId: secondTenant.tenantId,
     caseId,
+    studyReviewId: null,
     kind: 'urgent',
     priority: 'stat',
     createdAt: expect.any(String),

@@ -50,7 +50,12 @@ test("pushes fixed texts and ids in the device's language", async ({
       title: 'Czeka badanie CITO',
       body: 'Otwórz aplikację Sagitta, aby zobaczyć badanie CITO.',
       isAlarm: true,
-      target: { tenantId: tenant.tenantId, caseId: id, notificationId: id },
+      target: {
+        tenantId: tenant.tenantId,
+        caseId: id,
+        studyReviewId: null,
+        notificationId: id,
+      },
       path: expect.stringMatching(/^\/app\/([?&]\w+Id=[\da-f-]{36}){3}$/),
     },
   ]);

@@ -252,6 +252,25 @@ test('lists the instance that a lost connection cut short as missing', async ({
   ]);
 });
 
+test('stores nothing more of a request whose key is revoked', async ({
+  tenant,
+  apiKey,
+  desk,
+}) => {
+  const request = startStalledRequest(
+    apiKey,
+    buildStudy({}, LARGE_SLICES).files,
+  );
+  await expect
+    .poll(desk.listCases, POLL_OPTIONS)
+    .toMatchObject([{ storedFileCount: 1 }]);
+  await tenant.admin.api.callRoute(receptionRoutes.revokeApiKey, {
+    params: apiKey,
+  });
+  expect((await request.finishRequest()).status).toBe(401);
+  expect(await desk.listCases()).toMatchObject([{ storedFileCount: 1 }]);
+});
+
 test('continues the studies that a stopped process began', async ({
   server,
   tenant,
@@ -261,7 +280,7 @@ test('continues the studies that a stopped process began', async ({
   const [forwardedStudy, storedStudy] = [buildStudy(), buildStudy()];
   {
     await using firstServer = await startFixtureServer(
-      server.services.config,
+      { ...server.services.config, PORT: 0 },
       server.services,
     );
     const sender = { api: new ApiClient(firstServer.url, apiKey.secret) };

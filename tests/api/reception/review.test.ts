@@ -290,6 +290,39 @@ test('makes one review of files that only omit some demographics', async ({
   ]);
 });
 
+test('extends a confirmation to later files that state less, and not to those that state more', async ({
+  tenant,
+  apiKey,
+  desk,
+}) => {
+  const patient = await createTestPatient(tenant, {
+    externalId: PATIENT_ID,
+    lastName: 'Novak',
+  });
+  const study = buildStudy(NO_BIRTH_DATE);
+  const options = { studyInstanceUid: study.studyInstanceUid };
+  await forwardStudy(apiKey, study);
+  await desk.resolveReview(await desk.getFirstReview(), {
+    resolution: 'patient',
+    patientId: patient.id,
+  });
+
+  await forwardStudy(
+    apiKey,
+    buildStudy({ ...NO_BIRTH_DATE, PatientSex: '' }, options),
+  );
+  await forwardStudy(
+    apiKey,
+    buildStudy({ PatientBirthDate: '19990101' }, options),
+  );
+  expect(await desk.listCases()).toMatchObject([
+    { storedFileCount: 4, withheldFileCount: 0 },
+  ]);
+  expect(await desk.listReviews()).toMatchObject([
+    { reason: 'mixed_patients', filePatient: { birthDate: '1999-01-01' } },
+  ]);
+});
+
 test('lists as missing what went to a case that was cancelled mid-study', async ({
   server,
   tenant,

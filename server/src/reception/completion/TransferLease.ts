@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds } from '../../infrastructure/clock.ts';
 import type { TenantContext } from '../../infrastructure/database/contexts.ts';
+import { INACTIVITY_TIMEOUT_MS } from '../../infrastructure/http/startApiServer.ts';
 import {
   getInactivityTimeoutMs,
   openReceivedStudy,
@@ -9,8 +10,8 @@ import {
 import { enqueueInactivityJob } from './inactivityTimeout.ts';
 
 const RENEWAL_INTERVAL_MS = 30_000;
-/** Longer than the renewal interval plus the 120 s after which a silent socket is closed. */
-const LEASE_DURATION_MS = 180_000;
+/** Outlasts the longest silence of a request that is still open. */
+const LEASE_DURATION_MS = INACTIVITY_TIMEOUT_MS + 2 * RENEWAL_INTERVAL_MS;
 /** Jobs are scheduled by the database's clock, and the timeout ends by the server's. */
 const CLOCK_SKEW_MS = 250;
 

@@ -14,7 +14,7 @@ import { notifyStaff, publishReviewUpdate } from '../review/reviewAlerts.ts';
 /** `completeUpload` refuses with these until a member acts. */
 const BLOCKING_CODES = ['patient_mismatch', 'upload_has_no_images'];
 
-/** Instances that were refused, or that went to a case of the study that was then cancelled. */
+/** Instances that were refused or discarded, or that went to a case of the study that was then cancelled. */
 async function takeOmissions(
   { db, tenantId }: TenantContext,
   { id, locationId, studyInstanceUid }: ReceivedStudy,
@@ -24,6 +24,10 @@ async function takeOmissions(
       DELETE FROM refused_instances WHERE tenant_id = ${tenantId} AND received_study_id = ${id}
       RETURNING sop_instance_uid, reason)
     SELECT sop_instance_uid, reason, '' AS file_name FROM refused
+    UNION
+    SELECT sop_instance_uid, 'patient_mismatch', '' FROM discarded_instances
+    WHERE tenant_id = ${tenantId} AND file_group_id = ANY (ARRAY(
+      SELECT id FROM file_groups WHERE tenant_id = ${tenantId} AND received_study_id = ${id}))
     UNION
     SELECT sop_instance_uid, 'transfer_failed', '' FROM instances
     WHERE tenant_id = ${tenantId} AND case_id = ANY (ARRAY(
@@ -70,7 +74,12 @@ export async function finishStudy(
   services: Services,
   lockedStudy: ReceivedStudy,
 ): Promise<void> {
-  const { db, tenantId } = context;
+  const { db, tenantId, now } = context;
+  await db
+    .deleteFrom('transferLeases')
+    .where((eb) => eb.and({ tenantId, receivedStudyId: lockedStudy.id }))
+    .where('expiresAt', '<=', now)
+    .execute();
   await db
     .updateTable('receivedStudies')
     .set({ transferStatus: 'complete' })

@@ -61,12 +61,7 @@ export const finishInactiveStudyHandler = implementJob(
       if (context.now < addMilliseconds(services.startedAt, timeoutMs)) return;
       const study = await lockReceivedStudy(context, { id: receivedStudyId });
       const [inactiveId] = await listInactiveStudyIds(context, receivedStudyId);
-      if (!study || !inactiveId) return;
-      await context.db
-        .deleteFrom('transferLeases')
-        .where((eb) => eb.and({ tenantId, receivedStudyId }))
-        .execute();
-      await finishStudy(context, services, study);
+      if (study && inactiveId) await finishStudy(context, services, study);
     }),
 );
 

@@ -41,7 +41,7 @@ export async function findCandidates(
       sql<boolean>`(${hasSameStudy}) IS TRUE`.as('hasSameStudy'),
       hasSameAccessionNumber.as('hasSameAccessionNumber'),
       sql<CandidateCase['state']>`CASE WHEN ${isOpenOrder} THEN 'open'
-        WHEN status = 'cancelled' THEN 'cancelled' ELSE 'fulfilled' END`.as(
+        WHEN status = 'cancelled' OR is_entered_in_error THEN 'cancelled' ELSE 'fulfilled' END`.as(
         'state',
       ),
       sql<string[]>`ARRAY(SELECT external_id FROM patient_identifiers

@@ -140,11 +140,12 @@ export async function claimDestination(
   if (
     lockedCase.locationId !== locationId ||
     lockedCase.status === 'cancelled' ||
+    lockedCase.isEnteredInError ||
     (lockedCase.studyInstanceUid ?? studyInstanceUid) !== studyInstanceUid
   ) {
     throw new ApiError(
       'order_not_open',
-      'case is cancelled, is of another location or has another study',
+      'case is cancelled or entered in error, is of another location or has another study',
     );
   }
   await applyOrderFields(

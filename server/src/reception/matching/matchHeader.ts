@@ -27,8 +27,6 @@ export async function matchHeader(
   const studyCases = cases.filter(({ hasSameStudy }) => hasSameStudy);
   const activeCases = studyCases.filter(({ state }) => state !== 'cancelled');
   for (const studyCase of activeCases) {
-    // An addendum has said that the study isn't this patient's.
-    if (studyCase.isEnteredInError) continue;
     const record = await StudyRecord.loadRecord(context, studyCase, [
       filePatient,
     ]);
