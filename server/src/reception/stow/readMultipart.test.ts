@@ -4,11 +4,11 @@ import { readMultipart } from './readMultipart.ts';
 
 const PART_HEADERS = '\r\nContent-Type: application/dicom\r\n\r\n';
 
-function buildBody(contents, boundary) {
+function buildBody(contents, boundary, epilogue = '') {
   const parts = contents.map(
     (content) => `--${boundary}${PART_HEADERS}${content}\r\n`,
   );
-  return Buffer.from(`${parts.join('')}--${boundary}--\r\n`);
+  return Buffer.from(`${parts.join('')}--${boundary}--${epilogue}`);
 }
 
 function* splitBytes(bytes, chunkSizes) {
@@ -42,7 +42,8 @@ test('yields the same parts wherever the chunks end', async () => {
   await fc.assert(
     fc.asyncProperty(
       fc.array(content, { minLength: 1, maxLength: 4 }),
-      fc.constantFrom('ab', '--ab', 'ab--'),
+      fc.constantFrom('ab', '--ab', 'ab--', 'ab-'.repeat(24) + 'c'),
+      fc.constantFrom('', '\r\n', '\r\nepilogue'),
       fc.array(
         fc.oneof(
           fc.integer({ min: 1, max: 4 }),
@@ -50,8 +51,11 @@ test('yields the same parts wherever the chunks end', async () => {
         ),
         { minLength: 1 },
       ),
-      async (contents, boundary, chunkSizes) => {
-        const chunks = splitBytes(buildBody(contents, boundary), chunkSizes);
+      async (contents, boundary, epilogue, chunkSizes) => {
+        const chunks = splitBytes(
+          buildBody(contents, boundary, epilogue),
+          chunkSizes,
+        );
         expect(await readContents(chunks, boundary)).toEqual(contents);
       },
     ),
@@ -61,7 +65,7 @@ test('yields the same parts wherever the chunks end', async () => {
 
 test('refuses a body that ends anywhere before its close delimiter', async () => {
   const body = buildBody(['first', 'second'], 'ab');
-  for (let byteCount = 0; byteCount < body.length - 2; byteCount++) {
+  for (let byteCount = 0; byteCount < body.length; byteCount++) {
     await expect(
       readContents([body.subarray(0, byteCount)], 'ab'),
     ).rejects.toMatchObject({ code: 'malformed_request' });

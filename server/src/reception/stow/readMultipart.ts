@@ -47,9 +47,14 @@ async function* parseEvents(
     onError: ({ _tag }) => events.push(createSyntaxError(_tag)),
     onDone: () => events.push('bodyEnd'),
   });
-  for await (const chunk of deferTrailingHyphens(source)) {
+  await using chunks = deferTrailingHyphens(source);
+  for (let isDone = false; !isDone;) {
+    const result = await chunks.next();
+    isDone = result.done ?? false;
     try {
-      parser.write(chunk);
+      // The parser holds back a chunk that is shorter than the delimiter.
+      if (result.done) parser.end();
+      else parser.write(result.value);
     } catch {
       // It throws on an invalid `filename*` parameter.
       events.push(createSyntaxError('BadHeaders'));
