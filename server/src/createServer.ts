@@ -14,7 +14,6 @@ import {
 import { startScheduler } from './infrastructure/jobs/scheduler.ts';
 import { startJobWorker } from './infrastructure/jobs/startJobWorker.ts';
 import { PdfRenderer } from './infrastructure/pdf/PdfRenderer.ts';
-import { startRealtimeServer } from './infrastructure/realtime/startRealtimeServer.ts';
 import { openEncryptedStore } from './infrastructure/storage/openEncryptedStore.ts';
 import { startCleanup } from './maintenance/startCleanup.ts';
 import type { Adapters, Services } from './services.ts';
