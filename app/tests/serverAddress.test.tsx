@@ -1,5 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
+import { buildAlertPath } from '@sagitta/core/notifications/alertPath.ts';
 import { screen, userEvent } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Linking } from 'react-native';
@@ -22,8 +24,9 @@ import {
   requireDevModule,
 } from './support/renderApp.tsx';
 
+const { createTestCase } = requireDevModule('fixtures/cases.ts');
 const { findMailedCode } = requireDevModule('fixtures/findMailedCode.ts');
-const { TEST_PASSWORD } = requireDevModule('fixtures/users.ts');
+const { renewSession, TEST_PASSWORD } = requireDevModule('fixtures/users.ts');
 const { createProxyMiddleware } = process
   .getBuiltinModule('node:module')
   .createRequire(__filename)('http-proxy-middleware');
@@ -137,10 +140,7 @@ test("keeps one server's token, cache and drafts from another, and finds the dra
   await signOut();
   await saveServerUrl(fixtures.server.url);
   await screen.unmount();
-  await requireDevModule('fixtures/users.ts').renewSession(
-    fixtures.server,
-    radiologist,
-  );
+  await renewSession(fixtures.server, radiologist);
   await renderApp(radiologist, 'worklist');
   await screen.findAllByText('Worklist');
   expect(await draftStorage.readItem('note')).toBe('No acute findings');
@@ -176,5 +176,15 @@ test("opens its own server's links, and sends nothing for another server's", asy
 
   openLink(`${fixtures.server.url}/app/settings`);
   expect(await screen.findByText('Lock now')).toBeVisible();
+
+  const { tenantId } = fixtures.tenant;
+  const { id: caseId } = await createTestCase(fixtures.tenant, {
+    history: 'Chest pain',
+  });
+  openLink(
+    fixtures.server.url +
+      buildAlertPath({ tenantId, caseId, notificationId: randomUUID() }),
+  );
+  expect(await screen.findByText('Chest pain')).toBeVisible();
   expect(otherServer.requests).toEqual([]);
 });
