@@ -1,5 +1,6 @@
 import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
 import { addTestAttachment } from '../../../dev/fixtures/attachments.ts';
+import { createTestApiKey, forwardStudy } from '../../../dev/fixtures/reception.ts';
 import { uploadFiles, uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 
@@ -24,6 +25,11 @@ export async function storeEveryObjectKind(server, tenant) {
   });
   await uploadFiles(tenant.staff.api, study.id, otherPatientStudy.files);
   await addTestAttachment(tenant.staff.api, study.id);
+  // A study without a patient's name awaits review.
+  await forwardStudy(
+    await createTestApiKey(tenant),
+    buildTestStudy({ attributes: { PatientName: '' }, series: [{ sliceCount: 1 }] }),
+  );
   await waitForJobs(server);
   return study;
 }

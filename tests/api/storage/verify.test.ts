@@ -35,6 +35,7 @@ test('counts every kind of object, and exits with 0', async () => {
     'attachment: 1 intact, 0 missing, 0 damaged, 0 unreadable',
     'original: 3 intact, 0 missing, 0 damaged, 0 unreadable',
     'pack: 1 intact, 0 missing, 0 damaged, 0 unreadable',
+    'review: 1 intact, 0 missing, 0 damaged, 0 unreadable',
     'withheld: 1 intact, 0 missing, 0 damaged, 0 unreadable',
   ]);
 });

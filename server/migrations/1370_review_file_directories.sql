@@ -1,0 +1,3 @@
+-- Up Migration
+
+CALL index_object_directory('review_files');
