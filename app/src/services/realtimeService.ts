@@ -4,6 +4,7 @@ import type {
   ServerEventPayloads,
   ServerEvents,
 } from '@sagitta/core/api/realtimeEvents.ts';
+import { REFETCH_DELAY_MS, RefetchLimiter } from '@sagitta/core/api/refetchLimits.ts';
 import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { io, type Socket } from 'socket.io-client';
@@ -12,8 +13,6 @@ import { queryClient } from './api/queryClient.ts';
 import { recheckConnectivity } from './connectivityService.ts';
 import { getServerUrl } from './platform/serverUrl';
 
-/** Events within this time share one refetch. */
-const REFETCH_DELAY_MS = 200;
 const RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 
@@ -25,6 +24,7 @@ let tenantSocket: AppSocket | undefined;
 const caseScreenCounts = new Map<string, number>();
 
 const outdatedQueries = new Set<Query>();
+const refetchLimiters = new WeakMap<Query, RefetchLimiter>();
 let refetchTimer: ReturnType<typeof setTimeout> | undefined;
 
 type EventListener = (eventName: ServerEventName, payload: unknown) => void;
@@ -43,6 +43,19 @@ export function subscribeToServerEvent<Name extends ServerEventName>(
   return () => void eventListeners.delete(listener);
 }
 
+/** Returns false if an outdated query has to wait. */
+function admitRefetch(query: Query): boolean {
+  const { state, meta } = query;
+  // A response in flight may predate the event.
+  if (state.fetchStatus !== 'idle') return false;
+  if (meta?.caseId || !meta?.refetchOn?.includes('case:updated') || !query.isActive()) {
+    return true;
+  }
+  const limiter = refetchLimiters.get(query) ?? new RefetchLimiter();
+  refetchLimiters.set(query, limiter);
+  return limiter.takeToken(performance.now());
+}
+
 function scheduleRefetch(predicate: (query: Query) => boolean): void {
   // The connection that follows an unlock refetches everything.
   const { isLocked } = useSessionStore.getState();
@@ -56,10 +69,7 @@ function scheduleRefetch(predicate: (query: Query) => boolean): void {
     refetchTimer = undefined;
     const queries = new Set(outdatedQueries);
     outdatedQueries.clear();
-    // A response in flight may predate the event, so its query waits its turn.
-    scheduleRefetch(
-      (query) => query.state.fetchStatus !== 'idle' && queries.delete(query),
-    );
+    scheduleRefetch((query) => queries.has(query) && !admitRefetch(query) && queries.delete(query));
     void queryClient.invalidateQueries({
       predicate: (query) => queries.has(query),
     });
