@@ -23,7 +23,7 @@ import { ServerProcess } from './ServerProcess.ts';
 /** The settings in a developer's .env may name real services, so they aren't inherited. */
 const INHERITED_VARIABLE_PATTERN = /^(PATH|HOME|TMPDIR|NODE_\w+|PG\w+)$/;
 /** pino's levels up to warn. */
-const NON_ERROR_LINE_PATTERN = /^\{"level":([1-4]0|"(debug|info|warn)")/;
+export const NON_ERROR_LINE_PATTERN = /^\{"level":([1-4]0|"(debug|info|warn)")/;
 
 export interface ProductionServerOptions {
   /** The PostgreSQL server on which to create the database. By default, that of `DATABASE_URL`. */

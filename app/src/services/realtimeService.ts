@@ -4,7 +4,10 @@ import type {
   ServerEventPayloads,
   ServerEvents,
 } from '@sagitta/core/api/realtimeEvents.ts';
-import { REFETCH_DELAY_MS, RefetchLimiter } from '@sagitta/core/api/refetchLimits.ts';
+import {
+  REFETCH_DELAY_MS,
+  RefetchLimiter,
+} from '@sagitta/core/api/refetchLimits.ts';
 import { focusManager, onlineManager, type Query } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { io, type Socket } from 'socket.io-client';
@@ -48,7 +51,11 @@ function admitRefetch(query: Query): boolean {
   const { state, meta } = query;
   // A response in flight may predate the event.
   if (state.fetchStatus !== 'idle') return false;
-  if (meta?.caseId || !meta?.refetchOn?.includes('case:updated') || !query.isActive()) {
+  if (
+    meta?.caseId ||
+    !meta?.refetchOn?.includes('case:updated') ||
+    !query.isActive()
+  ) {
     return true;
   }
   const limiter = refetchLimiters.get(query) ?? new RefetchLimiter();
@@ -69,7 +76,10 @@ function scheduleRefetch(predicate: (query: Query) => boolean): void {
     refetchTimer = undefined;
     const queries = new Set(outdatedQueries);
     outdatedQueries.clear();
-    scheduleRefetch((query) => queries.has(query) && !admitRefetch(query) && queries.delete(query));
+    scheduleRefetch(
+      (query) =>
+        queries.has(query) && !admitRefetch(query) && queries.delete(query),
+    );
     void queryClient.invalidateQueries({
       predicate: (query) => queries.has(query),
     });

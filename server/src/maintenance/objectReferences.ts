@@ -14,7 +14,11 @@ const OBJECT_TABLES = {
     parentColumn: 'case_id',
     hasChecksum: true,
   },
-  review: { name: 'review_files', parentColumn: 'file_group_id', hasChecksum: true },
+  review: {
+    name: 'review_files',
+    parentColumn: 'file_group_id',
+    hasChecksum: true,
+  },
   attachment: {
     name: 'attachments',
     parentColumn: 'case_id',

@@ -1,6 +1,9 @@
 import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
 import { addTestAttachment } from '../../../dev/fixtures/attachments.ts';
-import { createTestApiKey, forwardStudy } from '../../../dev/fixtures/reception.ts';
+import {
+  createTestApiKey,
+  forwardStudy,
+} from '../../../dev/fixtures/reception.ts';
 import { uploadFiles, uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 
@@ -28,7 +31,10 @@ export async function storeEveryObjectKind(server, tenant) {
   // A study without a patient's name awaits review.
   await forwardStudy(
     await createTestApiKey(tenant),
-    buildTestStudy({ attributes: { PatientName: '' }, series: [{ sliceCount: 1 }] }),
+    buildTestStudy({
+      attributes: { PatientName: '' },
+      series: [{ sliceCount: 1 }],
+    }),
   );
   await waitForJobs(server);
   return study;
