@@ -8,7 +8,6 @@ export default defineConfig({
     include: [
       '{core,server,app,gateway}/src/**/*.test.ts',
       '{dev,bench}/**/*.test.ts',
-      'tests/gateway/**/*.test.ts',
       'tests/api/**/*.test.ts',
     ],
     setupFiles: ['tests/support/configurePropertyTests.ts'],

@@ -7,13 +7,13 @@ export interface StoredInstance {
 }
 
 export async function callOrthanc(
-  { url }: Pick<Orthanc, 'url'>,
+  orthanc: Orthanc,
   path: string,
   init?: RequestInit,
 ): Promise<unknown> {
-  const response = await fetch(url + path, init);
+  const response = await fetch(orthanc.url + path, init);
   if (response.ok) return response.json();
-  throw new Error(`${path} gave ${response.status}: ${await response.text()}`);
+  throw new Error(`${path} gave ${response.status}: ${await response.text()}\n${orthanc.log}`);
 }
 
 export function storeFiles(

@@ -23,6 +23,8 @@ export interface Orthanc extends AsyncDisposable {
   dicomPort: number;
   storageDirectory: string;
   processId: number;
+  /** The end of its log since the last start. */
+  log: string;
   /** Ends the process and keeps its data, which only disposal deletes. */
   stop: (signal?: NodeJS.Signals) => Promise<void>;
   /** Starts it again after `stop`, on the same ports. */
@@ -82,6 +84,7 @@ export async function startOrthanc({
     dicomPort,
     storageDirectory,
     processId: NaN,
+    log: '',
     stop: () => Promise.resolve(),
     start: async () => {
       const child = spawn(orthancPath, [configurationPath], {
@@ -93,14 +96,14 @@ export async function startOrthanc({
         child.kill(signal);
         await closed;
       };
-      let log = '';
+      orthanc.log = '';
       child.stderr.setEncoding('utf8').on('data', (text: string) => {
-        log = (log + text).slice(-MAX_LOG_LENGTH);
+        orthanc.log = (orthanc.log + text).slice(-MAX_LOG_LENGTH);
       });
       const deadline = Date.now() + START_TIMEOUT_MS;
-      while (!log.includes('Orthanc has started')) {
+      while (!orthanc.log.includes('Orthanc has started')) {
         if (child.stderr.closed || Date.now() > deadline) {
-          throw new Error(`Orthanc did not start:\n${log}`);
+          throw new Error(`Orthanc did not start:\n${orthanc.log}`);
         }
         await setTimeout(25);
       }
