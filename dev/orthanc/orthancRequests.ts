@@ -13,7 +13,9 @@ export async function callOrthanc(
 ): Promise<unknown> {
   const response = await fetch(orthanc.url + path, init);
   if (response.ok) return response.json();
-  throw new Error(`${path} gave ${response.status}: ${await response.text()}\n${orthanc.log}`);
+  throw new Error(
+    `${path} gave ${response.status}: ${await response.text()}\n${orthanc.log}`,
+  );
 }
 
 export function storeFiles(

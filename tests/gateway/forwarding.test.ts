@@ -298,7 +298,7 @@ describe.skipIf(!hasOrthanc())('the gateway', () => {
       names.filter((name) => name !== 'studies'),
       (name) => readFile(path.join(directory, name), 'utf8'),
     );
-    expect(contents).toHaveLength(4);
+    expect(contents).toHaveLength(5);
     const text = [...names, ...contents, ...gateway.logLines].join('\n');
     const secrets = [
       ...Object.values(attributes).flatMap((value) => value.split('^')),

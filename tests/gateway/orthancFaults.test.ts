@@ -59,6 +59,25 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
     });
   });
 
+  test('forwards what Orthanc received between its first start and its first contact', async ({
+    server,
+    tenant,
+    orthanc,
+    gateway,
+  }) => {
+    using orthancProxy = await startFaultProxy(orthanc.url);
+    orthancProxy.intercept = (_, response) => response.writeHead(401).end();
+    gateway.environment.ORTHANC_URL = orthancProxy.url;
+    await gateway.start();
+    await gateway.waitForLog('Orthanc is unavailable', { count: 3 });
+    const { files } = buildStudy(2);
+    await storeFiles(orthanc, files);
+    await gateway.stop();
+
+    await startGateway(gateway, { ORTHANC_URL: orthanc.url });
+    await expectCompleteCase(server, tenant, files);
+  });
+
   test('waits the stable age for a study that a restarted Orthanc calls stable at once', async ({
     server,
     tenant,
@@ -157,8 +176,18 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
     });
   });
 
-  test('reports an instance that was deleted while the gateway was stopped', async ({ server, tenant, orthanc, proxy, gateway }) => {
-    const { files, queuedInstance, release } = await startHeldStudy({ orthanc, proxy, gateway });
+  test('reports an instance that was deleted while the gateway was stopped', async ({
+    server,
+    tenant,
+    orthanc,
+    proxy,
+    gateway,
+  }) => {
+    const { files, queuedInstance, release } = await startHeldStudy({
+      orthanc,
+      proxy,
+      gateway,
+    });
     await gateway.stop();
     await deleteResource(orthanc, `/instances/${queuedInstance.ID}`);
     release();
@@ -171,7 +200,13 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
     ).toMatchObject({ missingFileCount: 1 });
   });
 
-  test('sends an overwritten instance after a restart, although the server has its UID', async ({ server, tenant, orthanc, proxy, gateway }) => {
+  test('sends an overwritten instance after a restart, although the server has its UID', async ({
+    server,
+    tenant,
+    orthanc,
+    proxy,
+    gateway,
+  }) => {
     await startGateway(gateway);
     const { files } = buildStudy(1);
     await storeFiles(orthanc, files);

@@ -41,7 +41,9 @@ describe.skipIf(!hasOrthanc())('the gateway, when the server fails', () => {
     await storeFiles(orthanc, files);
 
     await expectCompleteCase(server, tenant, files);
-    expect(gateway.listLogEntries('transfer failed').length).toBeGreaterThanOrEqual(faultCount);
+    expect(
+      gateway.listLogEntries('transfer failed').length,
+    ).toBeGreaterThanOrEqual(faultCount);
     expect(gateway.listLogEntries('instance refused')).toEqual([]);
     expect(proxy.requests.map(({ url }) => url)).not.toContain('/other');
   });

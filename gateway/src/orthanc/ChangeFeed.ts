@@ -12,6 +12,8 @@ interface Series {
 }
 
 const DAY_MS = 24 * 60 * 60 * 1000;
+/** Orthanc states times in whole seconds. */
+const TIME_TOLERANCE_MS = 2000;
 
 function formatOrthancTime(timeMs: number): string {
   return new Date(timeMs).toISOString().replace(/[-:]|\..*/g, '');
@@ -78,42 +80,46 @@ export class ChangeFeed {
   }
 
   async #getCursor(): Promise<Cursor> {
-    const { orthanc, state, config } = this.#services;
-    let { cursor } = state;
-    if (!cursor) {
-      const time = await orthanc.getTime();
-      const sequence = await orthanc.getLastSequence();
-      const { Changes } = await orthanc.listChanges(Math.max(sequence - 1, 0));
-      const lastChange = Changes.find(({ Seq }) => Seq === sequence);
-      const fingerprint = lastChange && getFingerprint(lastChange);
-      cursor = { sequence, fingerprint, time, earliestTime: time };
-      state.saveCursor(cursor);
-    }
+    const { state, config } = this.#services;
+    let cursor = state.cursor ?? (await this.#createFirstCursor());
     if (config.FORWARD_SINCE) {
-      const since = formatOrthancTime(
-        Date.parse(`${config.FORWARD_SINCE}T00:00`),
-      );
-      if (since < cursor.earliestTime) {
-        const lastSequence = await orthanc.getLastSequence();
-        cursor = {
-          sequence: 0,
-          time: since,
-          earliestTime: since,
-          replay: { since, lastSequence },
-        };
-        state.saveCursor(cursor);
+      const sinceMs = Date.parse(`${config.FORWARD_SINCE}T00:00`);
+      if (sinceMs < parseOrthancTime(cursor.earliestTime)) {
+        cursor = await this.#createReplayCursor(sinceMs);
       }
     }
+    if (cursor !== state.cursor) state.saveCursor(cursor);
     return cursor;
+  }
+
+  async #createFirstCursor(): Promise<Cursor> {
+    const { orthanc, state } = this.#services;
+    const time = await orthanc.getTime();
+    // Orthanc may have been receiving while the gateway could not reach it.
+    const missedMs = Date.now() - state.firstStartMs - TIME_TOLERANCE_MS;
+    if (missedMs > 0)
+      return this.#createReplayCursor(parseOrthancTime(time) - missedMs);
+
+    const sequence = await orthanc.getLastSequence();
+    const { Changes } = await orthanc.listChanges(Math.max(sequence - 1, 0));
+    const lastChange = Changes.find(({ Seq }) => Seq === sequence);
+    const fingerprint = lastChange && getFingerprint(lastChange);
+    return { sequence, fingerprint, time, earliestTime: time };
+  }
+
+  async #createReplayCursor(sinceMs: number): Promise<Cursor> {
+    const since = formatOrthancTime(sinceMs);
+    const lastSequence = await this.#services.orthanc.getLastSequence();
+    const replay = { since, lastSequence };
+    return { sequence: 0, time: since, earliestTime: since, replay };
   }
 
   /** A restored database holds studies that were forwarded long ago. One day allows for another clock. */
   async #rewindCursor({ time, earliestTime }: Cursor): Promise<Cursor> {
-    const since = formatOrthancTime(
+    const cursor = await this.#createReplayCursor(
       Math.max(parseOrthancTime(time) - DAY_MS, parseOrthancTime(earliestTime)),
     );
-    const lastSequence = await this.#services.orthanc.getLastSequence();
-    return { sequence: 0, time, earliestTime, replay: { since, lastSequence } };
+    return { ...cursor, earliestTime };
   }
 
   async #addInstance(instanceId: string): Promise<void> {

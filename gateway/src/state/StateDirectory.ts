@@ -15,6 +15,7 @@ import type { z } from 'zod';
 import { StartupError } from '../errors.ts';
 import {
   cursorSchema,
+  installationSchema,
   refusalsSchema,
   studyRecordSchema,
   type Cursor,
@@ -59,6 +60,7 @@ export async function lockDirectory(
  * synchronous to keep them in order.
  */
 export class StateDirectory {
+  readonly firstStartMs: number;
   readonly #directory: string;
   #cursor: Cursor | undefined;
   #refusals: Refusals;
@@ -66,6 +68,12 @@ export class StateDirectory {
   constructor(directory: string) {
     this.#directory = directory;
     mkdirSync(path.join(directory, 'studies'), { recursive: true });
+    const installation = this.#readOptionalFile(
+      'installation.json',
+      installationSchema,
+    ) ?? { firstStartMs: Date.now() };
+    this.#writeFile('installation.json', installation);
+    this.firstStartMs = installation.firstStartMs;
     this.#cursor = this.#readOptionalFile('cursor.json', cursorSchema);
     this.#refusals = this.#readOptionalFile(
       'refusals.json',

@@ -3,6 +3,8 @@ import { heartbeatSchema } from '@sagitta/core/reception/schemas.ts';
 import { z } from 'zod';
 import { orthancIdSchema } from '../orthanc/OrthancClient.ts';
 
+export const installationSchema = z.object({ firstStartMs: z.number() });
+
 /** Times are by Orthanc's clock and in its format, which sorts as text. */
 export const cursorSchema = z.object({
   /** Of the last change that was read, as are `fingerprint` and `time`. */
