@@ -3,7 +3,7 @@ import type { RequestHandler } from 'express';
 import type { Config } from './config.ts';
 import { domainModules } from './domainModules.ts';
 import { Transcoder } from './imaging/transcoding/Transcoder.ts';
-import { createPool } from './infrastructure/database/createPool.ts';
+import { createPool, INACTIVITY_TIMEOUT_MS } from './infrastructure/database/createPool.ts';
 import { Database } from './infrastructure/database/Database.ts';
 import { migrateDatabase } from './infrastructure/database/migrateDatabase.ts';
 import { RequestLimiter } from './infrastructure/http/RequestLimiter.ts';
@@ -57,6 +57,7 @@ export async function createServer(
   );
   const monitorPool = createPool(config.DATABASE_URL, logger, {
     maxConnections: 1,
+    inactivityTimeoutMs: INACTIVITY_TIMEOUT_MS,
   });
   resources.defer(() => monitorPool.end());
   const services: Services = {

@@ -148,10 +148,10 @@ test(`keeps every acknowledged file, draft and signature through 50 SIGKILLs (FA
       cases.push(trackedCase);
       await interruptFileTransfer(killer, trackedCase);
       if (index % 3 === 2) {
-        await killer.interruptDecoding(() => trackedCase.uploadFiles());
-        await killer.interruptTransaction(['cases', 'audit_events'], () =>
+        await trackedCase.uploadFiles();
+        await killer.interruptDecoding(() => killer.interruptTransaction(['cases', 'audit_events'], () =>
           trackedCase.completeUpload(),
-        );
+        ));
       } else {
         const files = trackedCase.unsentFiles.slice(0, 3);
         await killer.interruptTransaction(['instances'], () =>

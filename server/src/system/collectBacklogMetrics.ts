@@ -1,7 +1,7 @@
 import type pg from 'pg';
 import { Gauge, Registry } from 'prom-client';
 
-const JOB_STATES = ['due', 'running', 'scheduled', 'failed'] as const;
+const JOB_STATES = ['due', 'running', 'scheduled', 'retrying', 'failed'] as const;
 
 interface JobGroup {
   task: string;
@@ -15,6 +15,7 @@ const JOB_QUERY = `
   SELECT task_identifier AS task,
     CASE WHEN locked_at IS NOT NULL THEN 'running'
       WHEN attempts >= max_attempts THEN 'failed'
+      WHEN run_at > now() AND flags ? 'retry' THEN 'retrying'
       WHEN run_at > now() THEN 'scheduled'
       ELSE 'due' END AS state,
     count(*), extract(epoch FROM now() - min(run_at))::float8 AS "ageSeconds"

@@ -14,6 +14,7 @@ import {
 import {
   createPool,
   createQueryBuilder,
+  INACTIVITY_TIMEOUT_MS,
   type QueryBuilder,
 } from './createPool.ts';
 import { buildIdentityStatements, Transaction } from './Transaction.ts';
@@ -40,6 +41,7 @@ export class Database {
       role: 'sagitta_account',
       maxConnections,
       isPipelined: true,
+      inactivityTimeoutMs: INACTIVITY_TIMEOUT_MS,
     });
     this.db = createQueryBuilder(this.pool);
     this.#clock = clock;

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import {
   CamelCasePlugin,
   Kysely,
@@ -9,6 +10,9 @@ import type { Logger } from 'pino';
 import type { DB } from './schema.generated.ts';
 
 export type QueryBuilder = Kysely<DB>;
+
+/** Far longer than any query of a request or job. TCP alone would wait 15 minutes for a vanished host. */
+export const INACTIVITY_TIMEOUT_MS = 60_000;
 
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (
@@ -24,18 +28,24 @@ types.setTypeParser(INT8, Number);
 // Shared, because it caches the converted names.
 const camelCasePlugin = new CamelCasePlugin({ maintainNestedObjectKeys: true });
 
+/** The server ends the session of a vanished host after a minute, which frees its locks. */
+const KEEPALIVE_STATEMENTS = `SET tcp_keepalives_idle = 30; SET tcp_keepalives_interval = 10;
+  SET tcp_keepalives_count = 3; SET tcp_user_timeout = 60000`;
+
 interface PoolOptions {
   /** Without it, connections have the privileges of the URL's user. */
   role?: string;
   maxConnections: number;
   /** Whether a client sends a query without waiting for the results of earlier ones. */
   isPipelined?: boolean;
+  /** Closes a connection that is silent for this long. pg's `query_timeout` would keep it in the pool. */
+  inactivityTimeoutMs?: number;
 }
 
 export function createPool(
   databaseUrl: string,
   logger: Logger,
-  { role, maxConnections, isPipelined }: PoolOptions,
+  { role, maxConnections, isPipelined, inactivityTimeoutMs = 0 }: PoolOptions,
 ): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
@@ -43,12 +53,16 @@ export function createPool(
     connectionTimeoutMillis: 15_000,
     pipeline: isPipelined,
     types,
+    stream() {
+      const socket = new Socket();
+      return socket.setTimeout(inactivityTimeoutMs, () => socket.destroy());
+    },
     // A startup parameter would be lost whenever the URL has its own `options`.
     // JIT is off because policy subplans inflate cost estimates past its threshold.
     // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits this hook.
     onConnect: async (client) => {
       await client.query(
-        `SET jit = off; SET TIME ZONE 'UTC'; SET ROLE ${role ?? 'NONE'}`,
+        `${KEEPALIVE_STATEMENTS}; SET jit = off; SET TIME ZONE 'UTC'; SET ROLE ${role ?? 'NONE'}`,
       );
     },
   });

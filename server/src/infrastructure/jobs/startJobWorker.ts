@@ -1,6 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Services } from '../../services.ts';
-import { createPool } from '../database/createPool.ts';
+import { createPool, INACTIVITY_TIMEOUT_MS } from '../database/createPool.ts';
 import { createTask } from './createTask.ts';
 import type { JobHandler, JobPool } from './defineJob.ts';
 import { startWorkerPools, type WorkerPools } from './startWorkerPools.ts';
@@ -33,6 +33,7 @@ export async function startJobWorker(
   await using resources = new AsyncDisposableStack();
   const pgPool = createPool(config.DATABASE_URL, logger, {
     maxConnections: pools.length + SHARED_CONNECTION_COUNT,
+    inactivityTimeoutMs: INACTIVITY_TIMEOUT_MS,
   });
   resources.defer(() => pgPool.end());
 

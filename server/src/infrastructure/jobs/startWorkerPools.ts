@@ -43,6 +43,10 @@ export async function startWorkerPools(
   events.on('worker:getJob:error', ({ error }) => reportFailure(error));
   events.on('pool:fatalError', ({ error }) => reportFailure(error));
 
+  const listeners = new Set<pg.PoolClient>();
+  events.on('pool:listen:success', ({ client }) => listeners.add(client));
+  events.on('pool:listen:release', ({ client }) => listeners.delete(client));
+
   const { signal } = resources.adopt(new AbortController(), (controller) =>
     controller.abort(),
   );
@@ -88,6 +92,8 @@ export async function startWorkerPools(
     for await (const ids of ticks) {
       await recordHeartbeats(connection, ids);
       await unlockAbandonedJobs(pgPool);
+      // An idle LISTEN connection would reach the pool's inactivity timeout.
+      for (const listener of listeners) await listener.query('');
     }
   }
   maintainLocks().catch(reportFailure);

@@ -1,6 +1,6 @@
 import { createECDH } from 'node:crypto';
 import type { AlertMessage } from '@sagitta/core/notifications/alertMessage.ts';
-import { generateRequestDetails, type PushSubscription } from 'web-push';
+import type { PushSubscription } from 'web-push';
 import {
   PUSH_TIMEOUT_MS,
   PUSH_TTL_SECONDS,
@@ -26,6 +26,8 @@ export class WebPushGateway {
     subscription: PushSubscription,
     message: AlertMessage,
   ): Promise<PushOutcome> {
+    // Loaded on first use, to keep a restart short.
+    const { generateRequestDetails } = await import('web-push');
     const { endpoint, method, headers, body } = generateRequestDetails(
       subscription,
       JSON.stringify(message),
