@@ -3,7 +3,10 @@ import type { RequestHandler } from 'express';
 import type { Config } from './config.ts';
 import { domainModules } from './domainModules.ts';
 import { Transcoder } from './imaging/transcoding/Transcoder.ts';
-import { createPool, INACTIVITY_TIMEOUT_MS } from './infrastructure/database/createPool.ts';
+import {
+  createPool,
+  INACTIVITY_TIMEOUT_MS,
+} from './infrastructure/database/createPool.ts';
 import { Database } from './infrastructure/database/Database.ts';
 import { migrateDatabase } from './infrastructure/database/migrateDatabase.ts';
 import { RequestLimiter } from './infrastructure/http/RequestLimiter.ts';

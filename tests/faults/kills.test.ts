@@ -149,9 +149,11 @@ test(`keeps every acknowledged file, draft and signature through 50 SIGKILLs (FA
       await interruptFileTransfer(killer, trackedCase);
       if (index % 3 === 2) {
         await trackedCase.uploadFiles();
-        await killer.interruptDecoding(() => killer.interruptTransaction(['cases', 'audit_events'], () =>
-          trackedCase.completeUpload(),
-        ));
+        await killer.interruptDecoding(() =>
+          killer.interruptTransaction(['cases', 'audit_events'], () =>
+            trackedCase.completeUpload(),
+          ),
+        );
       } else {
         const files = trackedCase.unsentFiles.slice(0, 3);
         await killer.interruptTransaction(['instances'], () =>

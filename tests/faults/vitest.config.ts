@@ -6,6 +6,8 @@ export default defineConfig({
   test: {
     ...baseConfig.test,
     include: ['tests/faults/**/*.test.ts'],
+    // Four server processes take up to half of PostgreSQL's default 100 connections.
+    maxWorkers: 2,
     testTimeout: 900_000,
     expect: { poll: { timeout: 120_000, interval: 100 } },
     // The server starts about 70 times, and strips its types only once with this.

@@ -1,7 +1,13 @@
 import type pg from 'pg';
 import { Gauge, Registry } from 'prom-client';
 
-const JOB_STATES = ['due', 'running', 'scheduled', 'retrying', 'failed'] as const;
+const JOB_STATES = [
+  'due',
+  'running',
+  'scheduled',
+  'retrying',
+  'failed',
+] as const;
 
 interface JobGroup {
   task: string;

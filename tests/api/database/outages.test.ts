@@ -20,7 +20,9 @@ test('reports a silent connection as an outage, and replaces it', async () => {
   const getBackendId = async () =>
     (await pool.query('SELECT pg_backend_pid() AS id')).rows[0].id;
   const firstBackendId = await getBackendId();
-  expect(await pool.query('SELECT pg_sleep(30)').catch(convertOutage)).toMatchObject({
+  expect(
+    await pool.query('SELECT pg_sleep(30)').catch(convertOutage),
+  ).toMatchObject({
     code: 'service_unavailable',
   });
   expect(await getBackendId()).not.toBe(firstBackendId);

@@ -1,3 +1,4 @@
+import { mock } from 'node:test';
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
 import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
@@ -54,6 +55,29 @@ test('resumes by itself after a dropped connection and a server restart', async 
     storedFileCount: 12,
     problems: [],
   });
+  expect((await getCase(tenant.staff, caseId)).status).toBe('unassigned');
+});
+
+test('says that the server cannot store files, and resumes once it can @phone', async ({
+  page,
+  server,
+  tenant,
+}) => {
+  const { id: caseId } = await createTestCase(tenant);
+  await openApp(page, tenant.staff, `upload?caseId=${caseId}`);
+  await chooseFiles(page, buildTestStudy().files.slice(0, 1));
+  const writeBlob = mock.method(server.blobStore, 'writeBlob', () =>
+    Promise.reject(Object.assign(new Error(), { code: 'ENOSPC' })),
+  );
+  try {
+    await startUpload(page);
+    await expect(
+      page.getByText('The server can’t store files right now'),
+    ).toBeVisible();
+  } finally {
+    writeBlob.mock.restore();
+  }
+  await waitForUploadCompletion(page);
   expect((await getCase(tenant.staff, caseId)).status).toBe('unassigned');
 });
 

@@ -32,8 +32,13 @@ export async function startTcpProxy() {
     forwardConnections: (url) =>
       acceptConnections((socket) => {
         const target = connect(Number(new URL(url).port), '127.0.0.1');
+        sockets.add(target);
         pipeline(socket, target, socket, () => undefined);
       }),
+    /** Leaves the open connections silent in both directions, and still forwards new ones. */
+    freezeOpenConnections() {
+      for (const socket of sockets) socket.unpipe().pause();
+    },
     [Symbol.dispose]: refuseConnections,
   };
 }

@@ -20,7 +20,6 @@ export async function connectToDatabase(
     connectionString: databaseUrl,
     connectionTimeoutMillis: 15_000,
     keepAlive: true,
-    keepAliveInitialDelayMillis: 10_000,
   });
   try {
     await client.connect();

@@ -2,6 +2,7 @@ import type pg from 'pg';
 import { connectToDatabase } from '../database/migrateDatabase.ts';
 
 const RECONNECT_DELAY_MS = 1000;
+const PING_INTERVAL_MS = 20_000;
 
 export interface ChannelListener extends AsyncDisposable {
   isConnected: () => boolean;
@@ -11,6 +12,17 @@ interface ChannelCallbacks {
   onMessage: (payload: string) => void;
   /** Messages are lost from now until `isConnected()` is true again. */
   onConnectionLost: () => void;
+}
+
+/** Otherwise a connection to a vanished host would look like one without messages. */
+function endOnMissedPing(client: pg.Client): void {
+  let isAnswered = true;
+  const timer = setInterval(() => {
+    if (!isAnswered) return void client.end();
+    isAnswered = false;
+    client.query('', () => (isAnswered = true));
+  }, PING_INTERVAL_MS);
+  client.on('end', () => clearInterval(timer));
 }
 
 /** Holds a LISTEN connection, and reopens it when it breaks. */
@@ -41,6 +53,7 @@ export async function listenToChannel(
       scheduleReconnect();
     });
     client.on('notification', ({ payload }) => onMessage(payload ?? ''));
+    endOnMissedPing(client);
     await client.query(`LISTEN ${channel}`);
     activeClient = client;
     if (isDisposed) await client.end();
