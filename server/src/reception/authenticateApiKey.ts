@@ -28,9 +28,11 @@ export async function authenticateApiKey(
   bearerToken: string | undefined,
 ): Promise<ApiKeyIdentity> {
   const secret = bearerToken ?? readBasicPassword(request) ?? '';
-  const { rows } = await sql<ApiKeyIdentity>`
-    SELECT * FROM authenticate_api_key(${hashToken(secret)}, ${clock.now()})
-  `.execute(database.db);
+  const { rows } = await database.batcher.shareRead(`apiKey:${secret}`, () =>
+    sql<ApiKeyIdentity>`
+      SELECT * FROM authenticate_api_key(${hashToken(secret)}, ${clock.now()})
+    `.execute(database.db),
+  );
   if (rows[0]) return rows[0];
   // Some clients send their password only after this challenge.
   request.res?.set('WWW-Authenticate', [

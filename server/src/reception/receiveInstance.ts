@@ -6,7 +6,7 @@ import { DROP_REASONS } from '@sagitta/core/uploads/schemas.ts';
 import { sql } from 'kysely';
 import { ByteReader } from '../imaging/dicom/ByteReader.ts';
 import { peekFileMeta } from '../imaging/dicom/scanDicomFile.ts';
-import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import { executePrepared } from '../infrastructure/database/Transaction.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { checkCaseSize } from '../uploads/caseRules.ts';
 import { commitFile } from '../uploads/commitFile.ts';
@@ -45,42 +45,62 @@ export interface InstanceObserver {
 
 /** The common path, which takes no lock: earlier files of this transfer have found the case. */
 async function findKnownCaseId(
-  { db, tenantId }: TenantContext,
-  { apiKey, transferStatus }: Transfer,
+  { services: { database }, apiKey, transferStatus }: Transfer,
   header: DicomHeader,
 ): Promise<string | null | undefined> {
-  const { rows } = await sql<Pick<FileGroup, 'caseId' | 'headers'>>`
-    SELECT case_id, headers FROM file_groups
-    WHERE tenant_id = ${tenantId} AND ${isActiveGroup} AND received_study_id = (
-      SELECT id FROM received_studies
-      WHERE tenant_id = ${tenantId} AND study_instance_uid = ${header.studyInstanceUid}
-        AND transfer_status IN ('awaiting_gateway', ${transferStatus})
-        AND location_id = (
-          SELECT location_id FROM api_keys
-          WHERE tenant_id = ${tenantId} AND id = ${apiKey.id} AND revoked_at IS NULL))`.execute(
-    db,
+  const { tenantId } = apiKey;
+  const { studyInstanceUid } = header;
+  const groups = await database.batcher.shareRead(
+    `fileGroups:${apiKey.id}:${transferStatus}:${studyInstanceUid}`,
+    () =>
+      database.runInSystemTransaction(tenantId, ({ db }) =>
+        executePrepared(
+          db,
+          sql<Pick<FileGroup, 'caseId' | 'headers'>>`
+            SELECT case_id, headers FROM file_groups
+            WHERE tenant_id = ${tenantId} AND ${isActiveGroup} AND received_study_id = (
+              SELECT id FROM received_studies
+              WHERE tenant_id = ${tenantId} AND study_instance_uid = ${studyInstanceUid}
+                AND transfer_status IN ('awaiting_gateway', ${transferStatus})
+                AND location_id = (
+                  SELECT location_id FROM api_keys
+                  WHERE tenant_id = ${tenantId} AND id = ${apiKey.id} AND revoked_at IS NULL))`,
+        ),
+      ),
   );
-  return rows.find(({ headers }) => isHeaderRedundant(headers, header))?.caseId;
+  return groups.find(({ headers }) => isHeaderRedundant(headers, header))
+    ?.caseId;
 }
 
-/** Returns the file's case. Without one, `isHeld` says whether a review has taken the object. */
+/** Returns the file's case. Without one, a review has taken the file's object, or it is deleted. */
 async function routeFile(
-  context: TenantContext,
   transfer: Transfer,
   file: ReceivedFile,
-): Promise<{ caseId?: string; isHeld?: boolean }> {
+): Promise<string | null> {
+  const { services, apiKey } = transfer;
   const { header } = file;
-  const caseId = await findKnownCaseId(context, transfer, header);
-  if (caseId) return { caseId };
-  const study = await openReceivedStudy(
-    context,
-    transfer,
-    header.studyInstanceUid,
-  );
-  const group = await assignFileGroup(context, transfer.apiKey, study, header);
-  return group.caseId
-    ? { caseId: group.caseId }
-    : { isHeld: await holdReviewFile(context, group, file) };
+  const { caseId, isNeeded } = await services.database
+    .runInSystemTransaction(apiKey.tenantId, async (context) => {
+      const study = await openReceivedStudy(
+        context,
+        transfer,
+        header.studyInstanceUid,
+      );
+      const group = await assignFileGroup(context, apiKey, study, header);
+      return {
+        caseId: group.caseId,
+        isNeeded:
+          group.caseId !== null || (await holdReviewFile(context, group, file)),
+      };
+    })
+    .catch(async (error: unknown) => {
+      // After a lost connection the commit may have succeeded, so the object stays.
+      if (error instanceof ApiError)
+        await services.encryptedStore.deleteObject(file);
+      throw error;
+    });
+  if (!isNeeded) await services.encryptedStore.deleteObject(file);
+  return caseId;
 }
 
 async function commitInstance(
@@ -88,18 +108,11 @@ async function commitInstance(
   file: ReceivedFile,
 ): Promise<void> {
   const { services } = transfer;
-  const { database, encryptedStore } = services;
   const { tenantId } = transfer.apiKey;
   try {
-    const { caseId, isHeld } = await database
-      .runInSystemTransaction(tenantId, (context) =>
-        routeFile(context, transfer, file),
-      )
-      .catch(async (error: unknown) => {
-        // After a lost connection the commit may have succeeded, so the object stays.
-        if (error instanceof ApiError) await encryptedStore.deleteObject(file);
-        throw error;
-      });
+    const caseId =
+      (await findKnownCaseId(transfer, file.header)) ??
+      (await routeFile(transfer, file));
     if (caseId) {
       await commitFile(
         services,
@@ -107,8 +120,6 @@ async function commitInstance(
         caseId,
         file,
       );
-    } else if (!isHeld) {
-      await encryptedStore.deleteObject(file);
     }
   } catch (error) {
     throw error instanceof ApiError &&
