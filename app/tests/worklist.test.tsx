@@ -1,7 +1,8 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
 
-const { createTestCase } = requireDevModule('fixtures/cases.ts');
+const { createTestCase, setCaseColumns } =
+  requireDevModule('fixtures/cases.ts');
 const { signTestReport } = requireDevModule('fixtures/reports.ts');
 const { createWaitingCase } = requireDevModule('fixtures/worklist.ts');
 
@@ -30,6 +31,17 @@ test('opens the empty worklist from a deep link', async () => {
   expect(
     await screen.findByText('No cases yet — upload a study'),
   ).toBeVisible();
+});
+
+test('shows the last of more changes than a list refetches at once', async () => {
+  await renderApp(fixtures.tenant.staff, 'worklist');
+  const { id } = await createTestCase(fixtures.tenant);
+  for (let changeCount = 1; changeCount <= 12; changeCount++) {
+    const bodyPart = `Rib ${changeCount}`;
+    await setCaseColumns(fixtures.server, id, { bodyPart });
+    await createTestCase(fixtures.tenant);
+    expect(await screen.findByText(RegExp(`^CT ${bodyPart} `))).toBeVisible();
+  }
 });
 
 test('assigns a case that was selected by a long press', async () => {
