@@ -23,6 +23,7 @@ import type { Adapters, Services } from './services.ts';
 import { HealthMonitor } from './system/HealthMonitor.ts';
 import { Metrics } from './system/Metrics.ts';
 import { startMetricsServer } from './system/startMetricsServer.ts';
+import { createScanPool } from './uploads/createScanPool.ts';
 
 /** A worker has no `url` or `httpServer`. */
 export interface RunningServer extends Partial<
@@ -71,6 +72,7 @@ export async function createServer(
     startedAt: clock.now().toISOString(),
     pdfRenderer: resources.use(new PdfRenderer()),
     transcoder: resources.use(new Transcoder()),
+    scanPool: resources.adopt(createScanPool(), (pool) => pool.destroy()),
     health: new HealthMonitor(monitorPool, adapters.blobStore, logger),
     metrics: new Metrics(),
     requestLimiter: new RequestLimiter(config),

@@ -17,6 +17,7 @@ import type { ImageAnalyzer } from './insights/ImageAnalyzer.ts';
 import type { PushSender } from './push/PushSender.ts';
 import type { HealthMonitor } from './system/HealthMonitor.ts';
 import type { Metrics } from './system/Metrics.ts';
+import type { ScanPool } from './uploads/createScanPool.ts';
 
 /** The outside world, which an entry point hands to `createServer`. */
 export interface Adapters {
@@ -39,6 +40,7 @@ export interface Services extends Adapters {
   encryptedStore: EncryptedStore;
   pdfRenderer: PdfRenderer;
   transcoder: Transcoder;
+  scanPool: ScanPool;
   /** When this process started, by `clock`. */
   startedAt: string;
   health: HealthMonitor;

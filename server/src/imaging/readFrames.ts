@@ -1,11 +1,8 @@
 import type { FrameQuality } from '@sagitta/core/imaging/routes.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import type { Services } from '../services.ts';
-import {
-  getPackedFrames,
-  readPackedFrames,
-  type PackedFrame,
-} from './packs/framePacks.ts';
+import { getPackedFrames, type PackedFrame } from './packs/framePacks.ts';
+import { readPackedFrames } from './packs/readPackedFrames.ts';
 import type { SeriesFrame, SeriesVersion } from './seriesFrames.ts';
 import { transcodeSeriesFrames } from './transcodeSeriesFrames.ts';
 import type { DeflatedFrame } from './transcoding/deflatedFrames.ts';

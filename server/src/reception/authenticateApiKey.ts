@@ -28,7 +28,7 @@ export async function authenticateApiKey(
   bearerToken: string | undefined,
 ): Promise<ApiKeyIdentity> {
   const secret = bearerToken ?? readBasicPassword(request) ?? '';
-  const { rows } = await database.batcher.shareRead(`apiKey:${secret}`, () =>
+  const { rows } = await database.batcher.shareCall(`apiKey:${secret}`, () =>
     sql<ApiKeyIdentity>`
       SELECT * FROM authenticate_api_key(${hashToken(secret)}, ${clock.now()})
     `.execute(database.db),

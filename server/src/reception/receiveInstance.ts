@@ -50,7 +50,7 @@ async function findKnownCaseId(
 ): Promise<string | null | undefined> {
   const { tenantId } = apiKey;
   const { studyInstanceUid } = header;
-  const groups = await database.batcher.shareRead(
+  const groups = await database.batcher.shareCall(
     `fileGroups:${apiKey.id}:${transferStatus}:${studyInstanceUid}`,
     () =>
       database.runInSystemTransaction(tenantId, ({ db }) =>
@@ -138,7 +138,7 @@ export async function receiveInstance(
   file: IncomingFile,
   { visitMeta, visitHeader }: InstanceObserver = {},
 ): Promise<void> {
-  const { database, encryptedStore } = transfer.services;
+  const { database } = transfer.services;
   const { tenantId } = transfer.apiKey;
   let acceptedHeader: DicomHeader | undefined;
   await using reader = new ByteReader(file.chunks);
@@ -149,7 +149,7 @@ export async function receiveInstance(
     const meta = await peekFileMeta(reader);
     visitMeta?.(meta);
     const receivedFile = await receiveFile(
-      encryptedStore,
+      transfer.services,
       tenantId,
       { ...file, chunks: reader.streamRemainder() },
       meta,

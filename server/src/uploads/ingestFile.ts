@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import { hasDicomPreamble } from '@sagitta/core/dicom/fileMeta.ts';
+import { MAX_CASE_BYTES } from '@sagitta/core/uploads/limits.ts';
 import {
   DROP_REASONS,
   type OmittedFile,
@@ -57,7 +58,7 @@ export async function ingestFile(
   caseId: string,
   file: IncomingFile,
 ): Promise<UploadResult> {
-  const { database, encryptedStore } = services;
+  const { database } = services;
   const { fileName } = file;
   let sopInstanceUid = '';
   let firstBytes: Uint8Array = new Uint8Array();
@@ -80,23 +81,22 @@ export async function ingestFile(
 
   await using reader = new ByteReader(file.chunks);
   try {
-    firstBytes = await reader.peekBytes(1024);
+    firstBytes = new Uint8Array(await reader.peekBytes(1024));
     if (!hasDicomPreamble(firstBytes)) return await skipFile('not_dicom');
     const meta = await peekFileMeta(reader);
     if (meta.isMediaDirectory) return await skipFile('media_directory');
     sopInstanceUid = meta.sopInstanceUid;
 
-    const target = await getUploadTarget(
-      database,
-      sender,
-      caseId,
-      sopInstanceUid,
-    );
-    const checkByteCount = (byteCount: number): void =>
+    // Without a UID, concurrent files share the query. The UID matters only at the limit.
+    let target = await getUploadTarget(database, sender, caseId, '');
+    const checkByteCount = async (byteCount: number): Promise<void> => {
+      if (target.otherByteCount + byteCount <= MAX_CASE_BYTES) return;
+      target = await getUploadTarget(database, sender, caseId, sopInstanceUid);
       checkCaseSize(target.otherByteCount + byteCount);
-    checkByteCount(file.byteCount ?? 0);
+    };
+    await checkByteCount(file.byteCount ?? 0);
     const receivedFile = await receiveFile(
-      encryptedStore,
+      services,
       sender.tenantId,
       { ...file, chunks: reader.streamRemainder() },
       meta,

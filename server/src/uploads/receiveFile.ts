@@ -1,23 +1,20 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { PassThrough } from 'node:stream';
+import { randomUUID } from 'node:crypto';
+import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import type { FileMeta } from '@sagitta/core/dicom/fileMeta.ts';
 import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
-import { ByteReader } from '../imaging/dicom/ByteReader.ts';
-import {
-  scanDicomFile,
-  type ScannedFile,
-} from '../imaging/dicom/scanDicomFile.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
-import type {
-  EncryptedStore,
-  StoredObject,
-} from '../infrastructure/storage/EncryptedStore.ts';
+import type { Services } from '../services.ts';
 import { shortenFileName } from './omittedFiles.ts';
+import { streamFile, type FileIntake, type StoredFile } from './streamFile.ts';
+
+/** Below this size, a thread costs more than it saves. */
+const MIN_THREAD_FILE_BYTES = 128 * 1024;
+/** Above this size, a file isn't held in memory. */
+const MAX_THREAD_FILE_BYTES = 1024 * 1024;
 
 export interface IncomingFile {
   fileName: string;
-  /** The original bytes. */
+  /** The original bytes. A chunk that fills its buffer may be detached. */
   chunks: AsyncIterable<Uint8Array>;
   /** What the sender states, if anything. */
   sha256?: string;
@@ -25,72 +22,110 @@ export interface IncomingFile {
 }
 
 /** A file that is durable in the store, but not yet part of a case. */
-export interface ReceivedFile extends ScannedFile, StoredObject {
+export interface ReceivedFile extends StoredFile {
   instanceId: string;
   fileName: string;
-  sha256: string;
 }
 
 /** Either function throws to refuse the file before the rest of it is stored. */
 export interface StreamChecks {
   checkHeader: (header: DicomHeader) => void;
-  checkByteCount: (byteCount: number) => void;
+  checkByteCount: (byteCount: number) => void | Promise<void>;
 }
 
-/** Validates, hashes, encrypts and stores a file in one pass. Leaves no object behind if it throws. */
+type FileServices = Pick<Services, 'encryptedStore' | 'scanPool'>;
+
+/**
+ * Gives `wholeByteCount` if `source` ends within `MAX_THREAD_FILE_BYTES`. `chunks`
+ * yields all of it, and fails where it did, so a broken transfer's header is still read.
+ */
+async function readAhead(
+  source: AsyncGenerator<Uint8Array>,
+): Promise<{ wholeByteCount?: number; chunks: AsyncIterable<Uint8Array> }> {
+  const head: Uint8Array[] = [];
+  let byteCount = 0;
+  let pendingRead: Promise<IteratorResult<Uint8Array>>;
+  async function* replayChunks(): AsyncGenerator<Uint8Array> {
+    yield* head.splice(0);
+    await pendingRead;
+    yield* source;
+  }
+  while (byteCount <= MAX_THREAD_FILE_BYTES) {
+    pendingRead = source.next();
+    const result = await pendingRead.catch(() => null);
+    if (!result) break;
+    if (result.done)
+      return { wholeByteCount: byteCount, chunks: replayChunks() };
+    head.push(result.value);
+    byteCount += result.value.length;
+  }
+  return { chunks: replayChunks() };
+}
+
+/**
+ * Does what `streamFile` does, with the work on each byte on a worker thread.
+ * It leaves no buffer to the main thread's garbage collector, which would
+ * otherwise mark the whole heap after every 30 or so CT slices.
+ */
+async function storeWholeFile(
+  { encryptedStore, scanPool }: FileServices,
+  source: AsyncIterable<Uint8Array>,
+  { tenantId, instanceId, meta, checkHeader, checkSha256 }: FileIntake,
+): Promise<StoredFile> {
+  const chunks = await Array.fromAsync(source, (chunk) =>
+    chunk.length === chunk.buffer.byteLength ? chunk : new Uint8Array(chunk),
+  );
+  const byteCount = chunks.reduce((sum, { length }) => sum + length, 0);
+  const { objectKey, key } = await encryptedStore.allocateObject(tenantId);
+  const result = await scanPool.run(
+    { chunks, key, meta, instanceId },
+    { transferList: chunks.map(({ buffer }) => buffer as ArrayBuffer) },
+  );
+  checkSha256(result.sha256);
+  if (result.header) checkHeader(result.header);
+  if ('defect' in result) {
+    throw new DicomError(result.defect.code, result.defect.message);
+  }
+  const { ciphertext, ...scannedFile } = result;
+  await encryptedStore.writeCiphertext(objectKey, ciphertext);
+  for (const { buffer } of ciphertext) (buffer as ArrayBuffer).transfer(0);
+  return { ...scannedFile, objectKey, byteCount };
+}
+
+/** Validates, hashes, encrypts and stores a file. Leaves no object behind if it throws. */
 export async function receiveFile(
-  store: EncryptedStore,
+  services: FileServices,
   tenantId: string,
   file: IncomingFile,
   meta: FileMeta,
   { checkHeader, checkByteCount }: StreamChecks,
 ): Promise<ReceivedFile> {
-  const sink = new PassThrough({ objectMode: true, highWaterMark: 8 });
-  // The store receives the error when it reads, which may be later than it is raised.
-  sink.on('error', () => undefined);
-  const pendingObject = store.writeObject(tenantId, sink);
-  const writeEnded = pendingObject.catch((error: Error) => sink.destroy(error));
-
-  const hash = createHash('sha256');
-  async function* copyToSink(): AsyncGenerator<Uint8Array> {
+  async function* countBytes(): AsyncGenerator<Uint8Array> {
     let byteCount = 0;
     for await (const chunk of file.chunks) {
-      checkByteCount((byteCount += chunk.length));
-      hash.update(chunk);
-      if (sink.errored) throw sink.errored;
-      if (!sink.write(chunk)) await once(sink, 'drain');
+      await checkByteCount((byteCount += chunk.length));
       yield chunk;
     }
-    // Raised at the end of the stream, so a body cut short isn't taken for a truncated file.
-    if (file.sha256 && file.sha256 !== hash.copy().digest('hex')) {
-      throw new ApiError(
-        'upload_corrupted',
-        'SHA-256 differs from the stated one',
-      );
-    }
   }
-
-  try {
-    const instanceId = randomUUID();
-    await using reader = new ByteReader(copyToSink());
-    const scannedFile = await scanDicomFile(
-      reader,
-      meta,
-      instanceId,
-      checkHeader,
+  const checkSha256 = (sha256: string): void => {
+    if (!file.sha256 || file.sha256 === sha256) return;
+    throw new ApiError(
+      'upload_corrupted',
+      'SHA-256 differs from the stated one',
     );
-    sink.end();
-    return {
-      ...scannedFile,
-      ...(await pendingObject),
-      instanceId,
-      fileName: shortenFileName(file.fileName),
-      sha256: hash.digest('hex'),
-    };
-  } catch (error) {
-    sink.destroy(error as Error);
-    // A store that fails while reading aborts the sink, and its own error names the cause.
-    await ((error as Error).name === 'AbortError' ? pendingObject : writeEnded);
-    throw error;
-  }
+  };
+  const instanceId = randomUUID();
+  const intake = { tenantId, instanceId, meta, checkHeader, checkSha256 };
+
+  await using source = countBytes();
+  const { wholeByteCount = 0, chunks } = await readAhead(source);
+  const storedFile =
+    wholeByteCount >= MIN_THREAD_FILE_BYTES
+      ? await storeWholeFile(services, chunks, intake)
+      : await streamFile(services.encryptedStore, chunks, intake);
+  return {
+    ...storedFile,
+    instanceId,
+    fileName: shortenFileName(file.fileName),
+  };
 }

@@ -1,11 +1,12 @@
 import { createTestTenant } from '../../../dev/fixtures/tenants.ts';
 import { test as apiTest } from '../../support/apiTest.ts';
 
-let pendingTenant;
-
 /** The tests of a file share one tenant. `api` is its radiologist's. */
 export const test = apiTest.extend({
-  tenant: async ({ server }, use) =>
-    use(await (pendingTenant ??= createTestTenant(server))),
+  sharedTenant: [
+    async ({ server }, use) => use(await createTestTenant(server)),
+    { scope: 'file' },
+  ],
+  tenant: ({ sharedTenant }, use) => use(sharedTenant),
   api: ({ tenant }, use) => use(tenant.radiologist.api),
 });

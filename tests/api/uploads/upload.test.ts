@@ -89,45 +89,73 @@ test('stays uploading without an image, or with fewer files than expected', asyn
   ).toMatchObject({ status: 'unassigned' });
 });
 
-test('restores a transformed body, and stores the original encrypted', async ({
-  server,
-  tenant,
-  upload,
-}) => {
-  const [{ bytes }] = buildSlices(1, { series: { rows: 800, columns: 800 } });
-  const blocks = [
-    bytes.subarray(0, TRANSPORT_BLOCK_BYTES),
-    bytes.subarray(TRANSPORT_BLOCK_BYTES),
-  ];
-  const body = gzipSync(Buffer.concat(blocks.map(encodeTransportBlock)));
-  const sendBody = (rawBody, sha256 = hash('sha256', bytes)) =>
-    tenant.staff.api.callRoute(uploadRoutes.uploadFile, {
-      params: upload,
-      rawBody,
-      headers: {
-        'Content-Encoding': 'gzip',
-        [UPLOAD_HEADERS.transform]: 'delta16',
-        [UPLOAD_HEADERS.sha256]: sha256,
-      },
-    });
-  await expect(sendBody(body, '0'.repeat(64))).rejects.toMatchObject({
-    code: 'upload_corrupted',
-  });
-  await expect(sendBody(body.subarray(0, -20))).rejects.toMatchObject({
-    code: 'upload_corrupted',
-  });
-  await expect(sendBody(bytes)).rejects.toMatchObject({
-    code: 'upload_corrupted',
-  });
-  await expect(sendBody(body, '')).rejects.toMatchObject({
-    code: 'malformed_request',
-  });
-  expect(await sendBody(body)).toMatchObject({ uploadStatus: 'stored' });
+// A file of 512x512 goes to a worker thread; the smaller and the larger one are streamed.
+const IMAGE_SIZES = [8, 512, 800];
 
-  const [{ plaintext, ciphertext }] = await readOriginals(server, upload.id);
-  expect(plaintext.equals(bytes)).toBe(true);
-  expect(ciphertext.includes('DICM')).toBe(false);
-});
+test.for(IMAGE_SIZES)(
+  'refuses a truncated file of size %i by its UID, and one of another study',
+  async (size, { server, upload }) => {
+    const series = { rows: size, columns: size };
+    const [intact, damaged] = buildSlices(2, { series });
+    const [foreign] = buildSlices(1, { series, studyInstanceUid: '1.2.3' });
+    await upload.sendFile(intact);
+    await expect(
+      upload.sendFile(damaged.bytes.subarray(0, -1)),
+    ).rejects.toMatchObject({ code: 'dicom_truncated' });
+    expect(await upload.callRoute('getCaseFiles')).toMatchObject({
+      missingFileCount: 1,
+    });
+    await upload.sendFile(damaged);
+    expect(await upload.callRoute('getCaseFiles')).toMatchObject({
+      missingFileCount: 0,
+    });
+    await expect(upload.sendFile(foreign)).rejects.toMatchObject({
+      code: 'study_mismatch',
+    });
+    expect(await listOrphanedObjects(server)).toEqual([]);
+  },
+);
+
+test.for(IMAGE_SIZES)(
+  'restores a transformed body of size %i, and stores the original encrypted',
+  async (size, { server, tenant, upload }) => {
+    const [{ bytes }] = buildSlices(1, {
+      series: { rows: size, columns: size },
+    });
+    const blocks = [
+      bytes.subarray(0, TRANSPORT_BLOCK_BYTES),
+      bytes.subarray(TRANSPORT_BLOCK_BYTES),
+    ];
+    const body = gzipSync(Buffer.concat(blocks.map(encodeTransportBlock)));
+    const sendBody = (rawBody, sha256 = hash('sha256', bytes)) =>
+      tenant.staff.api.callRoute(uploadRoutes.uploadFile, {
+        params: upload,
+        rawBody,
+        headers: {
+          'Content-Encoding': 'gzip',
+          [UPLOAD_HEADERS.transform]: 'delta16',
+          [UPLOAD_HEADERS.sha256]: sha256,
+        },
+      });
+    await expect(sendBody(body, '0'.repeat(64))).rejects.toMatchObject({
+      code: 'upload_corrupted',
+    });
+    await expect(sendBody(body.subarray(0, -20))).rejects.toMatchObject({
+      code: 'upload_corrupted',
+    });
+    await expect(sendBody(bytes)).rejects.toMatchObject({
+      code: 'upload_corrupted',
+    });
+    await expect(sendBody(body, '')).rejects.toMatchObject({
+      code: 'malformed_request',
+    });
+    expect(await sendBody(body)).toMatchObject({ uploadStatus: 'stored' });
+
+    const [{ plaintext, ciphertext }] = await readOriginals(server, upload.id);
+    expect(plaintext.equals(bytes)).toBe(true);
+    expect(ciphertext.includes('DICM')).toBe(false);
+  },
+);
 
 test('stores one of several simultaneous copies', async ({
   server,
@@ -277,7 +305,7 @@ test('keeps nothing of a file whose connection drops', async ({
   tenant,
   upload,
 }) => {
-  const [file] = buildSlices(1, { series: { rows: 256, columns: 256 } });
+  const [file] = buildSlices(1, { series: { rows: 800, columns: 800 } });
   using writeObject = vi.spyOn(server.services.encryptedStore, 'writeObject');
   const findWrite = () =>
     writeObject.mock.calls.findIndex(([, source]) => !Array.isArray(source));
@@ -287,7 +315,7 @@ test('keeps nothing of a file whose connection drops', async ({
     params: upload,
     rawBody: readable,
   });
-  await writer.write(file.bytes.subarray(0, 50_000));
+  await writer.write(file.bytes.subarray(0, 1_200_000));
   await expect.poll(findWrite).not.toBe(-1);
   await Promise.allSettled([writer.abort(new Error('offline')), response]);
 

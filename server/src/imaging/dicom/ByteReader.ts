@@ -3,12 +3,14 @@ import { ByteQueue } from '@sagitta/core/imaging/ByteQueue.ts';
 
 /** Reads a stream by byte counts, holding only what the caller has asked to see. */
 export class ByteReader {
-  readonly #iterator: AsyncIterator<Uint8Array>;
+  readonly #iterator: AsyncIterator<Uint8Array> | Iterator<Uint8Array>;
   readonly #queue = new ByteQueue();
   #position = 0;
 
-  constructor(source: AsyncIterable<Uint8Array>) {
-    this.#iterator = source[Symbol.asyncIterator]();
+  constructor(source: AsyncIterable<Uint8Array> | Uint8Array[]) {
+    this.#iterator = Array.isArray(source)
+      ? source.values()
+      : source[Symbol.asyncIterator]();
   }
 
   /** The number of bytes consumed. */

@@ -5,7 +5,6 @@ import type {
   EncryptedStore,
   StoredObject,
 } from '../../infrastructure/storage/EncryptedStore.ts';
-import { SEGMENT_BYTES } from '../../infrastructure/storage/streamCipher.ts';
 import { createSeriesCache } from '../seriesFrames.ts';
 import type { DeflatedFrame } from '../transcoding/deflatedFrames.ts';
 import type { TranscodedFrame } from '../transcoding/transcodeWorker.ts';
@@ -68,39 +67,3 @@ export const getPackedFrames = createSeriesCache(
   queryPackedFrames,
   (frames) => frames.size,
 );
-
-/** Returns `frames` in their order, with one read for each run of neighbours. */
-export async function readPackedFrames(
-  store: EncryptedStore,
-  tenantId: string,
-  frames: PackedFrame[],
-  quality: FrameQuality,
-): Promise<DeflatedFrame[]> {
-  const runs: (ByteRange & { pack: StoredObject; frames: PackedFrame[] })[] =
-    [];
-  for (const [pack, packFrames] of Map.groupBy(frames, (frame) => frame.pack)) {
-    packFrames.sort((a, b) => a[quality].start - b[quality].start);
-    for (const frame of packFrames) {
-      const { start, end } = frame[quality];
-      const run = runs.at(-1);
-      if (run?.pack === pack && start - run.end < SEGMENT_BYTES) {
-        run.end = end;
-        run.frames.push(frame);
-      } else {
-        runs.push({ pack, start, end, frames: [frame] });
-      }
-    }
-  }
-  const results = new Map<PackedFrame, DeflatedFrame>();
-  await Promise.all(
-    runs.map(async (run) => {
-      const runBytes = await store.readObject(tenantId, run.pack, run);
-      for (const frame of run.frames) {
-        const { start, end, ...fields } = frame[quality];
-        const bytes = runBytes.subarray(start - run.start, end - run.start);
-        results.set(frame, { ...fields, bytes });
-      }
-    }),
-  );
-  return frames.map((frame) => results.get(frame)!);
-}

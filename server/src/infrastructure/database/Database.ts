@@ -2,7 +2,7 @@ import type { RawBuilder } from 'kysely';
 import type pg from 'pg';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock.ts';
-import { Batcher } from './Batcher.ts';
+import { Batcher } from '../Batcher.ts';
 import {
   type AccountContext,
   type DatabaseIdentity,
@@ -114,7 +114,7 @@ export class Database {
   ): Promise<Readonly<Row> | undefined> {
     const text =
       buildIdentityStatements(identity) + statement.compile(this.db).sql;
-    return this.batcher.shareRead(text, async () => {
+    return this.batcher.shareCall(text, async () => {
       // Several statements are one implicit transaction, and give a result each.
       const results = await this.pool.query<Row>(text);
       return [results].flat().at(-1)?.rows[0];

@@ -19,10 +19,21 @@ const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (
   text: string,
 ) => Date;
 
+const UTC_TIMESTAMP_PATTERN =
+  /^(\d{4}-\d\d-\d\d) ([\d:]{8})\.?(\d{0,3})\d*\+00$/;
+
+/** A page of cases holds 500 timestamps, and going through Date is slow. */
+function convertTimestamp(text: string): string {
+  const [, date, time, fraction] = UTC_TIMESTAMP_PATTERN.exec(text) ?? [];
+  return fraction === undefined
+    ? parseTimestamp(text).toISOString()
+    : `${date}T${time}.${fraction.padEnd(3, '0')}Z`;
+}
+
 // Rows use the API's representations: ISO strings, and no time zone for a date.
 const types = new pg.TypeOverrides();
 types.setTypeParser(DATE, (text) => text);
-types.setTypeParser(TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+types.setTypeParser(TIMESTAMPTZ, convertTimestamp);
 types.setTypeParser(INT8, Number);
 
 // Shared, because it caches the converted names.

@@ -28,7 +28,7 @@ export async function authenticateCaller(
     throw new ApiError('unauthenticated', 'session token is missing');
   }
   const validTenantId = idSchema.safeParse(tenantId).data ?? null;
-  const { rows } = await database.batcher.shareRead(
+  const { rows } = await database.batcher.shareCall(
     `session:${validTenantId}:${token}`,
     () =>
       database.pool.query<SessionRow>({

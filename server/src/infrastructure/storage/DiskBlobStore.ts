@@ -7,10 +7,10 @@ import {
   rm,
   rmdir,
   stat,
-  writeFile,
   type FileHandle,
 } from 'node:fs/promises';
 import path from 'node:path';
+import { Batcher } from '../Batcher.ts';
 import {
   BlobNotFoundError,
   type BlobEntry,
@@ -23,6 +23,7 @@ const READ_CHUNK_BYTES = 1024 * 1024;
 
 export class DiskBlobStore implements BlobStore {
   readonly #rootDirectory: string;
+  readonly #batcher = new Batcher();
 
   constructor(rootDirectory: string) {
     this.#rootDirectory = path.resolve(rootDirectory);
@@ -34,8 +35,10 @@ export class DiskBlobStore implements BlobStore {
     const directory = path.dirname(filePath);
     await using file = await createFile(filePath);
     try {
-      await writeFile(file, source);
-      await Promise.all([file.datasync(), syncDirectory(directory)]);
+      await Promise.all([
+        writeDurably(file, source),
+        this.#batcher.shareCall(directory, () => syncDirectory(directory)),
+      ]);
     } catch (error) {
       await this.deleteBlob(key);
       throw error;
@@ -92,6 +95,19 @@ function ignoreErrorCodes(
   return (error) => {
     if (!codes.includes(error.code!)) throw error;
   };
+}
+
+// writeFile would split each chunk into writes of 512 KiB.
+async function writeDurably(
+  file: FileHandle,
+  source: ByteSource,
+): Promise<void> {
+  for await (const chunk of source) {
+    for (let offset = 0; offset < chunk.length;) {
+      offset += (await file.write(chunk, offset)).bytesWritten;
+    }
+  }
+  await file.datasync();
 }
 
 async function createFile(filePath: string): Promise<FileHandle> {

@@ -33,9 +33,7 @@ export class EncryptedStore {
     tenantId: string,
     source: ByteSource,
   ): Promise<StoredObject> {
-    const name = randomBytes(16).toString('hex');
-    const objectKey = `${await this.#allocateDirectory()}/${name}.v${FORMAT_VERSION}`;
-    const key = await this.#deriveKey(tenantId, objectKey);
+    const { objectKey, key } = await this.allocateObject(tenantId);
     let byteCount = 0;
     async function* countBytes(): AsyncGenerator<Uint8Array> {
       for await (const chunk of source) {
@@ -43,9 +41,21 @@ export class EncryptedStore {
         yield chunk;
       }
     }
-    const ciphertext = encryptStream(key, countBytes());
-    await this.#blobStore.writeBlob(objectKey, ciphertext);
+    await this.writeCiphertext(objectKey, encryptStream(key, countBytes()));
     return { objectKey, byteCount };
+  }
+
+  /** Names a new object. `key` is for one call of `encryptStream`. */
+  async allocateObject(
+    tenantId: string,
+  ): Promise<{ objectKey: string; key: Buffer }> {
+    const name = randomBytes(16).toString('hex');
+    const objectKey = `${await this.#allocateDirectory()}/${name}.v${FORMAT_VERSION}`;
+    return { objectKey, key: await this.#deriveKey(tenantId, objectKey) };
+  }
+
+  writeCiphertext(objectKey: string, ciphertext: ByteSource): Promise<void> {
+    return this.#blobStore.writeBlob(objectKey, ciphertext);
   }
 
   async *streamObject(

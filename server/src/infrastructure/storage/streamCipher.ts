@@ -41,7 +41,7 @@ async function* splitIntoSegments(
 }
 
 export async function* encryptStream(
-  key: Buffer,
+  key: Uint8Array,
   plaintext: ByteSource,
 ): AsyncGenerator<Buffer> {
   const output: Buffer[] = [];

@@ -23,10 +23,10 @@ export class Batcher {
     return call.promise as Promise<Result>;
   }
 
-  /** Concurrent callers with one `key` share one call of `read`, and its result. */
-  shareRead<Result>(key: string, read: () => Promise<Result>): Promise<Result> {
+  /** Concurrent callers with one `key` share one call of `run`, and its result. */
+  shareCall<Result>(key: string, run: () => Promise<Result>): Promise<Result> {
     return this.addToBatch(key, null, async ({ length }) =>
-      Array<Result>(length).fill(await read()),
+      Array<Result>(length).fill(await run()),
     );
   }
 

@@ -28,21 +28,21 @@ test('never shares a read that started before the call', async () => {
     await released.promise;
     return state;
   };
-  const earlierRead = batcher.shareRead('key', readState);
+  const earlierRead = batcher.shareCall('key', readState);
   await started.promise;
   isRevoked = true;
-  const laterRead = batcher.shareRead('key', readState);
+  const laterRead = batcher.shareCall('key', readState);
   released.resolve();
   expect(await Promise.all([earlierRead, laterRead])).toEqual([false, true]);
 });
 
 test('keeps keys apart, and continues after a failed batch', async () => {
   const batcher = new Batcher();
-  const failedRead = batcher.shareRead('a', () =>
+  const failedRead = batcher.shareCall('a', () =>
     Promise.reject(new Error('connection lost')),
   );
-  const otherRead = batcher.shareRead('b', async () => 'b');
+  const otherRead = batcher.shareCall('b', async () => 'b');
   await expect(failedRead).rejects.toThrow('connection lost');
   expect(await otherRead).toBe('b');
-  expect(await batcher.shareRead('a', async () => 'a')).toBe('a');
+  expect(await batcher.shareCall('a', async () => 'a')).toBe('a');
 });
