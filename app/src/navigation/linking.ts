@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { getRequestedUrl } from '../services/platform/location';
-import { acceptLink } from '../services/server/acceptLink.ts';
+import { acceptLink } from '../services/serverSetting/acceptLink.ts';
 import { sectionScreens, stackScreens } from './screenRegistry.ts';
 import type { ScreenDefinition, StackParamList } from './types.ts';
 

@@ -9,11 +9,11 @@ import { useServerUrl } from '../../services/platform/serverUrl';
 import {
   changeServer,
   checkServer,
-} from '../../services/server/changeServer.ts';
+} from '../../services/serverSetting/changeServer.ts';
 import {
   createServerAddressSchema,
   formatServerUrl,
-} from '../../services/server/serverAddress.ts';
+} from '../../services/serverSetting/serverAddress.ts';
 import { AuthLayout } from './AuthLayout.tsx';
 import { SubmitButton } from './SubmitButton.tsx';
 import { useAccountSubmit } from './useAccountSubmit.ts';

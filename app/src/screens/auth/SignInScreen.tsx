@@ -11,7 +11,7 @@ import {
   canChangeServer,
   useServerUrl,
 } from '../../services/platform/serverUrl';
-import { formatServerUrl } from '../../services/server/serverAddress.ts';
+import { formatServerUrl } from '../../services/serverSetting/serverAddress.ts';
 import { useIsDesktop } from '../../utils/useLayout.ts';
 import { EmailField, PasswordField } from './AccountFields.tsx';
 import { AuthLayout } from './AuthLayout.tsx';

@@ -17,7 +17,7 @@ import {
   canChangeServer,
   getServerUrl,
 } from '../../services/platform/serverUrl';
-import { formatServerUrl } from '../../services/server/serverAddress.ts';
+import { formatServerUrl } from '../../services/serverSetting/serverAddress.ts';
 import { lockSession } from '../../services/session/userActivity.ts';
 import { requestConfirmation } from '../../store/confirmationStore.ts';
 import { useMember } from '../../store/memberContext.ts';

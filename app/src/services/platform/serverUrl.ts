@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { base64urlnopad } from '@scure/base';
 import { z } from 'zod';
 import { create } from 'zustand';
-import { createServerAddressSchema } from '../server/serverAddress.ts';
+import { createServerAddressSchema } from '../serverSetting/serverAddress.ts';
 import { createStoredRecord } from '../session/createStoredRecord.ts';
 
 const settingSchema = z.object({
