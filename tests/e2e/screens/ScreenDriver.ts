@@ -1,0 +1,158 @@
+import type { Page } from '@playwright/test';
+import { expect, openApp } from '../../support/browserTest.ts';
+import { catalogue, type Action, type CatalogueEntry } from './catalogue.ts';
+import { translations } from './translations.ts';
+
+const DESKTOP_WIDTH = 900;
+
+/** Runs in the page. True if nothing is loading and three frames pass without a DOM change. */
+async function checkRenderIdle() {
+  let hasChanged = false;
+  const observer = new MutationObserver(() => (hasChanged = true));
+  observer.observe(document, {
+    subtree: true,
+    childList: true,
+    attributes: true,
+  });
+  for (let index = 0; index < 3; index++)
+    await new Promise(requestAnimationFrame);
+  observer.disconnect();
+  const placeholders = document.querySelectorAll(
+    '[role=progressbar]:not([aria-valuenow]), [aria-busy=true]',
+  );
+  return (
+    !hasChanged &&
+    document.body.innerText !== '' &&
+    ![...placeholders].some((element) => element.checkVisibility())
+  );
+}
+
+/** Opens the catalogue's screens in one page, which loads the app once per user. */
+export class ScreenDriver {
+  readonly page: Page;
+  readonly server;
+  readonly seed;
+  language = 'en';
+  readonly t = (key, options?) =>
+    translations.t(key, { ...options, lng: this.language });
+
+  #userName;
+  #pendingRequests = new Set();
+
+  constructor(page, server, seed) {
+    this.page = page;
+    this.server = server;
+    this.seed = seed;
+    page.on('request', (request) => {
+      if (request.isNavigationRequest()) this.#pendingRequests.clear();
+      if (['fetch', 'xhr'].includes(request.resourceType()))
+        this.#pendingRequests.add(request);
+    });
+    for (const event of ['requestfinished', 'requestfailed'])
+      page.on(event, (request) => this.#pendingRequests.delete(request));
+  }
+
+  /** Takes effect when the app next loads. */
+  async setPreferences({ themeName = 'dark', language = 'en' }) {
+    this.language = language;
+    await this.page.emulateMedia({ colorScheme: themeName });
+    await this.page.addInitScript(
+      (state) => {
+        localStorage.setItem(
+          'sagitta.preferences',
+          JSON.stringify({ state, version: 0 }),
+        );
+        // The share link's page follows the browser's language.
+        Object.defineProperty(navigator, 'languages', {
+          value: [state.language, ...navigator.languages],
+          configurable: true,
+        });
+      },
+      { themeName, language },
+    );
+  }
+
+  /** Calls `onScreen(name)` on each screen and state of a user. One that doesn't open fails the test softly. */
+  async visitScreens(userName, onScreen, entryPattern = /./) {
+    for (const entry of catalogue[userName]) {
+      if (!entryPattern.test(entry.name)) continue;
+      await this.#visitEntry(userName, entry, onScreen).catch((error) => {
+        if (this.page.isClosed()) throw error;
+        expect.soft(error.message, `opening ${entry.name}`).toBeUndefined();
+        this.#userName = undefined;
+      });
+    }
+  }
+
+  async #visitEntry(userName, entry: CatalogueEntry, onScreen) {
+    await this.openPath(userName, entry.path);
+    await onScreen(entry.name);
+    const isDesktop = this.page.viewportSize().width >= DESKTOP_WIDTH;
+    for (const [stateName, action] of Object.entries({
+      ...(isDesktop ? entry.desktopStates : entry.phoneStates),
+      ...entry.states,
+    })) {
+      await this.closeDialog();
+      await this.runAction(action);
+      await onScreen(`${entry.name}, ${stateName}`);
+    }
+  }
+
+  async openPath(userName, pathPattern) {
+    const { page, seed, server } = this;
+    const path = pathPattern.replace(/:(\w+)/g, (_, name) => seed.ids[name]);
+    if (path.startsWith('/')) {
+      await page.goto(server.url + path);
+    } else if (userName === this.#userName) {
+      await this.closeDialog();
+      await page.evaluate((url) => {
+        history.replaceState(null, '', url);
+        dispatchEvent(new PopStateEvent('popstate'));
+      }, `/app/${path}`);
+    } else {
+      await openApp(page, seed[userName], path);
+    }
+    this.#userName = userName;
+    await this.waitUntilIdle();
+    expect(page.url()).toContain(path.split('?')[0]);
+  }
+
+  async runAction(action: Action) {
+    if (Array.isArray(action))
+      for (const key of action) await this.pressControl(key);
+    else await action(this);
+    await this.waitUntilIdle();
+  }
+
+  /** The first tab or button whose name starts with the text of `key`, in the open dialog if there is one. */
+  getControl(key, options?) {
+    const name = new RegExp(`^${RegExp.escape(this.t(key, options))}(?![a-z])`);
+    const scope = this.page.locator('body, [role=dialog]').last();
+    return scope
+      .getByRole('tab', { name })
+      .or(scope.getByRole('button', { name }))
+      .first();
+  }
+
+  async pressControl(key, options?) {
+    await this.getControl(key, options).click();
+    await this.waitUntilIdle();
+  }
+
+  async closeDialog() {
+    const dialog = this.page.locator('[role=dialog]');
+    if ((await dialog.count()) === 0) return;
+    await this.page.keyboard.press('Escape');
+    await expect(dialog).toHaveCount(0);
+  }
+
+  waitUntilIdle() {
+    const isIdle = async () =>
+      this.#pendingRequests.size === 0 &&
+      (await this.page.evaluate(checkRenderIdle)) &&
+      this.#pendingRequests.size === 0;
+    return expect
+      .poll(isIdle, { message: 'the screen has loaded', intervals: [20] })
+      .toBe(true);
+  }
+}

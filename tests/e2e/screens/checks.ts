@@ -1,0 +1,117 @@
+// Each check returns its findings as lines of text.
+import { AxeBuilder } from '@axe-core/playwright';
+import { translations } from './translations.ts';
+
+/** Applies all of axe's default rules, whatever their impact. */
+export async function findAxeViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    // The default mode opens a second page per run, to merge the results of cross-origin frames.
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
+  return violations.flatMap(({ id, impact, nodes }) =>
+    nodes.map(({ html, failureSummary }) =>
+      `axe ${id} (${impact}): ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)} ${failureSummary}`.replace(
+        /\s+/g,
+        ' ',
+      ),
+    ),
+  );
+}
+
+/** Returns a function that takes the errors and warnings logged since its last call. */
+export function recordConsoleProblems(page) {
+  const problems = [];
+  page.on('console', (message) => {
+    // Chromium logs the status of a page that is itself a refusal, such as a revoked link's 410.
+    const isPageStatus =
+      message.location().url === page.url() &&
+      /^Failed to load resource: .* 4\d\d /.test(message.text());
+    if (['error', 'warning'].includes(message.type()) && !isPageStatus)
+      problems.push(`console: ${message.text()} (${message.location().url})`);
+  });
+  return () => problems.splice(0);
+}
+
+/** Finds text and controls that extend past their card, button or window, where no scrolling reveals them. */
+export function findOverflow(page) {
+  return page.evaluate(() => {
+    const AXES = [
+      ['horizontal', 'overflowX', 'left', 'right'],
+      ['vertical', 'overflowY', 'top', 'bottom'],
+    ];
+    const TOLERANCE_PX = 1.5;
+
+    function measureOverflow(element, [, property, start, end]) {
+      const box = element.getBoundingClientRect();
+      for (let parent = element; (parent = parent.parentElement);) {
+        const style = getComputedStyle(parent);
+        if (/auto|scroll/.test(style[property])) return 0;
+        const isBoundary =
+          style[property] !== 'visible' ||
+          style.backgroundColor !== 'rgba(0, 0, 0, 0)';
+        if (!isBoundary || /inline|contents/.test(style.display)) continue;
+        const bounds = parent.getBoundingClientRect();
+        const excess = Math.max(
+          bounds[start] - box[start],
+          box[end] - bounds[end],
+        );
+        if (excess > TOLERANCE_PX) return Math.round(excess);
+      }
+      return 0;
+    }
+
+    const hasText = ({ childNodes }) =>
+      [...childNodes].some((node) => node instanceof Text && node.data.trim());
+    return [...document.body.querySelectorAll(':not(svg *)')]
+      .filter(
+        (element) =>
+          (hasText(element) ||
+            element.matches('button, input, textarea, [tabindex="0"]')) &&
+          element.checkVisibility({
+            opacityProperty: true,
+            visibilityProperty: true,
+          }) &&
+          getComputedStyle(element).display !== 'inline',
+      )
+      .flatMap((element) =>
+        AXES.flatMap((axis) => {
+          const excess = measureOverflow(element, axis);
+          const name = (element.ariaLabel ?? element.textContent).slice(0, 60);
+          return excess ? `${axis[0]} overflow of ${excess} px: ${name}` : [];
+        }),
+      );
+  });
+}
+
+const listTexts = (node) =>
+  typeof node === 'string' ? [node] : Object.values(node).flatMap(listTexts);
+const getBundle = (language) =>
+  translations.getResourceBundle(language, 'translation');
+
+/** i18next shows the key of a text that it lacks, and the placeholder of a value that it lacks. */
+const UNRESOLVED_PATTERN = new RegExp(
+  `(^|\\s)(${Object.keys(getBundle('en')).join('|')})\\.\\w|\\{\\{`,
+);
+
+/** Finds unresolved keys and placeholders, and English texts in another language's screen. */
+export async function findMissingTranslations(page, language) {
+  const englishOnlyTexts = new Set(listTexts(getBundle('en'))).difference(
+    new Set(listTexts(getBundle(language))),
+  );
+  const texts = await page.evaluate(() =>
+    [...document.body.querySelectorAll(':not(textarea)')]
+      .filter((element) => element.checkVisibility())
+      .flatMap((element) => [
+        ...[...element.childNodes].map((node) => node.nodeValue),
+        element.ariaLabel,
+        element.getAttribute('placeholder'),
+      ])
+      .filter(Boolean),
+  );
+  return texts
+    .filter(
+      (text) => UNRESOLVED_PATTERN.test(text) || englishOnlyTexts.has(text),
+    )
+    .map((text) => `missing translation: ${text}`);
+}
