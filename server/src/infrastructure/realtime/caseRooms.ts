@@ -2,19 +2,14 @@ import { idSchema } from '@sagitta/core/api/fields.ts';
 import { recordHiddenRecordAccess } from '../../audit/refusals.ts';
 import type { Services } from '../../services.ts';
 import type { Member } from '../database/contexts.ts';
-import {
-  authorizeSocket,
-  type CallerSocket,
-  type RealtimeServer,
-} from './authorizeSocket.ts';
-import type { EmitCommand } from './publish.ts';
+import { authorizeSocket, type CallerSocket } from './authorizeSocket.ts';
 import { parseCaseRoom, rooms } from './rooms.ts';
 
 const MAX_CASE_ROOMS = 100;
 const MAX_QUEUED_REQUESTS = 2 * MAX_CASE_ROOMS;
 
 /** Rejects if the socket's session has ended or is locked. */
-async function canReadCase(
+export async function canReadCase(
   services: Services,
   socket: CallerSocket,
   caseId: string,
@@ -83,36 +78,4 @@ export function handleCaseRoomRequests(
       if (member && id) await socket.leave(rooms.forCase(member.tenantId, id));
     }),
   );
-}
-
-/**
- * Emits an event once to each socket in its rooms. Access to a case can end
- * through a change of another case, so a socket that is reached only through a
- * case room is checked first, and leaves the room if it may no longer read it.
- */
-export function deliverEvent(
-  services: Services,
-  io: RealtimeServer,
-  { roomNames, eventName, payload }: EmitCommand,
-): void {
-  const memberRoomNames = roomNames.filter((name) => !parseCaseRoom(name));
-  if (memberRoomNames.length > 0)
-    io.in(memberRoomNames).emit(eventName, payload);
-
-  for (const roomName of roomNames) {
-    const caseId = parseCaseRoom(roomName);
-    if (!caseId) continue;
-    for (const socketId of io.sockets.adapter.rooms.get(roomName) ?? []) {
-      const socket = io.sockets.sockets.get(socketId);
-      if (!socket || memberRoomNames.some((name) => socket.rooms.has(name)))
-        continue;
-      canReadCase(services, socket, caseId)
-        .then(async (isReadable) => {
-          if (isReadable) return void socket.emit(eventName, payload);
-          await socket.leave(roomName);
-          socket.emit('case:left', { caseId });
-        })
-        .catch(() => socket.disconnect(true));
-    }
-  }
 }

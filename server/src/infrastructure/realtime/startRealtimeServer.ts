@@ -11,7 +11,8 @@ import {
   type CallerSocket,
   type RealtimeServer,
 } from './authorizeSocket.ts';
-import { deliverEvent, handleCaseRoomRequests } from './caseRooms.ts';
+import { handleCaseRoomRequests } from './caseRooms.ts';
+import { deliverEvent } from './deliverEvent.ts';
 import { isAllowedOrigin } from './isAllowedOrigin.ts';
 import { listenToChannel } from './listenToChannel.ts';
 import { REALTIME_CHANNEL, type RealtimeCommand } from './publish.ts';
