@@ -31,6 +31,18 @@ test('delivers a response that is read after the server has closed the connectio
   expect((await buffer(response)).equals(bytes)).toBe(true);
 });
 
+test("waits on a reused connection for longer than the server's keep-alive timeout", async () => {
+  const headers = { Connection: 'keep-alive', 'Keep-Alive': 'timeout=1' };
+  const sockets = new Set();
+  using service = await startService(({ socket }, response) => {
+    sockets.add(socket);
+    setTimeout(() => response.writeHead(200, headers).end(), 600);
+  });
+  await buffer(await service.sendRequest());
+  expect((await service.sendRequest()).statusCode).toBe(200);
+  expect(sockets.size).toBe(1);
+});
+
 test('fails a response that stalls halfway', async () => {
   using service = await startService((_, response) => response.write('a'), 0.2);
   await expect(service.sendRequest().then(buffer)).rejects.toThrow();

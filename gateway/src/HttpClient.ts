@@ -57,10 +57,10 @@ export class HttpClient implements Disposable {
       const request = this.#transport.request(this.#baseUrl + path, {
         ...options,
         agent: this.#agent,
-        timeout: this.#idleTimeoutMs,
       });
       request.on('error', reject);
-      request.on('timeout', () => {
+      // A reused socket would otherwise keep the server's keep-alive timeout.
+      request.setTimeout(this.#idleTimeoutMs, () => {
         const error = new Error(`no progress for ${this.#idleTimeoutMs} ms`);
         request.destroy(Object.assign(error, { code: 'ETIMEDOUT' }));
       });
