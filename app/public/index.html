@@ -30,8 +30,8 @@
         outline: 2px solid light-dark(#017986, #46b7c6);
         outline-offset: 1px;
       }
-      /* A field shows focus on its border, and a dialog isn't a control. */
-      :is(input, textarea, [role='dialog']):focus-visible {
+      /* A field shows focus on its border, and a dialog or title isn't a control. */
+      :is(input, textarea, h1, [role='dialog']):focus-visible {
         outline: none;
       }
     </style>

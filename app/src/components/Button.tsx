@@ -1,8 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../constants/theme.ts';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../constants/tokens.ts';
 import { Text } from './Text.tsx';
@@ -78,7 +77,7 @@ export function Button({
         />
       )}
       {isBusy ? (
-        <ActivityIndicator aria-hidden size={18} color={theme.text[color]} />
+        <ActivityIndicator aria-hidden color={theme.text[color]} />
       ) : (
         Icon && <Icon size={18} color={theme.text[color]} />
       )}
@@ -98,6 +97,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
+    maxWidth: '100%',
     minHeight: 55,
     paddingHorizontal: spacing.xl,
     paddingVertical: spacing.xs,

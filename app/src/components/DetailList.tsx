@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useFontScale } from '../utils/useLayout.ts';
 import { Column, Row } from './Layout.tsx';
 import { Text } from './Text.tsx';
 
@@ -10,12 +11,15 @@ export interface Detail {
 
 /** Labelled values in as many columns as fit. Empty values are left out. */
 export function DetailList({ details }: { details: Detail[] }): ReactNode {
+  // Beyond 2, one column would be wider than a phone.
+  const fontScale = Math.min(useFontScale(), 2);
+  const widthLimits = { minWidth: 130 * fontScale, maxWidth: 230 * fontScale };
   return (
     <Row wraps gap="md" align="flex-start">
       {details
         .filter(({ value }) => value)
         .map(({ label, value }) => (
-          <Column key={label} style={styles.detail}>
+          <Column key={label} style={[styles.detail, widthLimits]}>
             <Text variant="caption" color="secondary">
               {label}
             </Text>
@@ -27,5 +31,5 @@ export function DetailList({ details }: { details: Detail[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  detail: { width: '47%', minWidth: 130, maxWidth: 230 },
+  detail: { width: '47%' },
 });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme, type Tone } from '../constants/theme.ts';
 import { radii, spacing } from '../constants/tokens.ts';
+import { useIsNarrow } from '../utils/useLayout.ts';
 import { useCardStyle } from './Card.tsx';
 import { IconTile } from './IconTile.tsx';
 import { Column, Row } from './Layout.tsx';
@@ -38,10 +39,11 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const theme = useTheme();
   const cardStyle = useCardStyle();
+  const isNarrow = useIsNarrow();
   const content = (
-    <Row gap="md" style={styles.content}>
-      {icon && <IconTile icon={icon} tone={iconTone} />}
-      <Column grows style={styles.texts}>
+    <Row gap="md" wraps={isNarrow} style={styles.content}>
+      {icon && !isNarrow && <IconTile icon={icon} tone={iconTone} />}
+      <Column grows style={[styles.texts, isNarrow && styles.narrowMain]}>
         <Text variant="rowTitle" numberOfLines={showsFullText ? undefined : 2}>
           {title}
         </Text>
@@ -62,15 +64,15 @@ export function ListRow({
     </Row>
   );
   return (
-    <Row style={[cardStyle, styles.row, style]}>
+    <Row wraps={isNarrow} justify="flex-end" style={[cardStyle, styles.row, style]}>
       {props.onPress ? (
-        <Touchable style={styles.main} {...props}>
+        <Touchable style={[styles.main, isNarrow && styles.narrowMain]} {...props}>
           {content}
         </Touchable>
       ) : (
-        <Column grows>{content}</Column>
+        <Column grows style={isNarrow && styles.narrowMain}>{content}</Column>
       )}
-      {Boolean(action) && <Row style={styles.action}>{action}</Row>}
+      {Boolean(action) && <Row style={[styles.action, isNarrow && styles.narrowAction]}>{action}</Row>}
     </Row>
   );
 }
@@ -90,4 +92,7 @@ const styles = StyleSheet.create({
   },
   texts: { gap: 2 },
   action: { paddingRight: spacing.md },
+  // Whatever is wider than an icon button wraps below the text.
+  narrowMain: { minWidth: '78%' },
+  narrowAction: { paddingVertical: spacing.sm },
 });

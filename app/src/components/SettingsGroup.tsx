@@ -4,6 +4,7 @@ import { Children, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../constants/theme.ts';
 import { spacing } from '../constants/tokens.ts';
+import { useIsNarrow } from '../utils/useLayout.ts';
 import { SectionTitle, useCardStyle } from './Card.tsx';
 import { IconTile } from './IconTile.tsx';
 import { Column, Row } from './Layout.tsx';
@@ -61,24 +62,26 @@ export function SettingsRow({
   children,
 }: SettingsRowProps): ReactNode {
   const theme = useTheme();
+  const isNarrow = useIsNarrow();
   const content = (
-    <Row gap="md" style={styles.row}>
-      {icon && (
+    <Row gap="md" wraps={isNarrow} style={styles.row}>
+      {icon && !isNarrow && (
         <IconTile
           icon={icon}
           size={32}
           tone={isDestructive ? 'error' : 'accent'}
         />
       )}
-      <Column grows>
+      <Column grows style={isNarrow && styles.narrowTexts}>
         <Text color={isDestructive ? 'error' : 'primary'}>{label}</Text>
         {Boolean(caption) && (
           <Text variant="caption" color="secondary">
             {caption}
           </Text>
         )}
+        {Boolean(value) && isNarrow && <Text color="secondary">{value}</Text>}
       </Column>
-      {Boolean(value) && (
+      {Boolean(value) && !isNarrow && (
         <Text color="secondary" numberOfLines={1} style={styles.value}>
           {value}
         </Text>
@@ -108,5 +111,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
+  narrowTexts: { minWidth: '70%' },
   value: { maxWidth: '45%' },
 });

@@ -5,6 +5,7 @@ import {
 } from 'react-native';
 import { useTheme, type TextColor } from '../constants/theme.ts';
 import { typography } from '../constants/tokens.ts';
+import { applyBrowserFontScale } from './applyBrowserFontScale.ts';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -22,11 +23,11 @@ export function Text({
   const theme = useTheme();
   return (
     <NativeText
-      style={[
+      style={applyBrowserFontScale([
         typography[variant],
         { color: theme.text[color], textAlign: align ?? 'left', flexShrink: 1 },
         style,
-      ]}
+      ], props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier)}
       {...props}
     />
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge } from 'react-native-paper';
+import { CountBadge } from '../components/CountBadge.tsx';
 import { Text } from '../components/Text.tsx';
 import { Touchable } from '../components/Touchable.tsx';
 import { useTheme } from '../constants/theme.ts';
@@ -59,9 +59,7 @@ export function SectionButton({
         {label}
       </Text>
       {hasBadge && (
-        <Badge size={18} style={styles.badge}>
-          {unreadCount > 99 ? '99+' : unreadCount}
-        </Badge>
+        <CountBadge count={unreadCount} style={styles.badge} />
       )}
     </Touchable>
   );
@@ -79,12 +77,5 @@ const styles = StyleSheet.create({
   },
   tabBar: { flex: 1 },
   rail: { paddingHorizontal: 2 },
-  badge: {
-    position: 'absolute',
-    top: 2,
-    left: '50%',
-    marginLeft: spacing.xs,
-    fontSize: 11,
-    fontWeight: '600',
-  },
+  badge: { top: 2, left: '50%', marginLeft: spacing.xs },
 });

@@ -7,6 +7,7 @@ import {
 import { StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
 import { recordUserActivity } from '../../services/session/userActivity.ts';
+import { applyBrowserFontScale } from '../applyBrowserFontScale.ts';
 import { SheetTextInput } from './SheetTextInput';
 
 export const IsInSheetContext = createContext(false);
@@ -33,7 +34,7 @@ export function BaseTextInput({
         recordUserActivity();
         onChangeText?.(text);
       }}
-      style={[styles.input, { color: theme.text.primary }, style]}
+      style={applyBrowserFontScale([styles.input, { color: theme.text.primary }, style])}
       {...props}
     />
   );

@@ -41,7 +41,7 @@ const inputStyle: CSSProperties = {
   padding: 0,
   border: 'none',
   background: 'none',
-  fontSize: 16,
+  fontSize: '1rem',
   // react-native-web's font stack.
   fontFamily:
     '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',

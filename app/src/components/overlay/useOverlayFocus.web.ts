@@ -1,6 +1,16 @@
 import { createFocusTrap } from 'focus-trap';
 import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
 import { useSessionStore } from '../../store/sessionStore.ts';
+import { findFocusTarget } from '../findFocusTarget.web.ts';
+
+const openersByOverlay = new WeakMap<Element, (Element | null)[]>();
+
+/** The focused control, then the controls that opened the overlays which led to it. */
+function listOpeners(): (Element | null)[] {
+  const overlay = document.activeElement?.closest('[role=dialog]');
+  const earlierOpeners = overlay && openersByOverlay.get(overlay);
+  return [document.activeElement, ...(earlierOpeners ?? [])];
+}
 
 /** Keeps the keyboard focus inside an overlay, restores it afterwards, and dismisses on Escape. */
 export function useOverlayFocus(
@@ -8,21 +18,23 @@ export function useOverlayFocus(
   onDismiss: (() => void) | undefined,
 ): void {
   // Read during render, before a field with autoFocus takes the focus.
-  const [opener] = useState(document.activeElement);
+  const [openers] = useState(listOpeners);
   const dismissOverlay = useEffectEvent(() => onDismiss?.());
   const isLocked = useSessionStore((session) => session.isLocked);
   useEffect(() => {
     if (isLocked) return;
     const container = containerRef.current;
     if (!(container instanceof HTMLElement)) return;
+    openersByOverlay.set(container, openers);
     const focusTrap = createFocusTrap(container, {
       initialFocus: () =>
         !container.contains(document.activeElement) && container,
       fallbackFocus: container,
-      setReturnFocus: () =>
-        document.activeElement === document.body &&
-        opener instanceof HTMLElement &&
-        opener,
+      setReturnFocus() {
+        const target = findFocusTarget(openers);
+        // Otherwise a control has taken the focus since the overlay closed.
+        return target && document.activeElement?.contains(target) ? target : false;
+      },
       delayInitialFocus: false,
       preventScroll: true,
       allowOutsideClick: true,
@@ -47,5 +59,5 @@ export function useOverlayFocus(
       container.removeEventListener('keydown', handleFieldKey);
       focusTrap.deactivate();
     };
-  }, [containerRef, opener, isLocked]);
+  }, [containerRef, openers, isLocked]);
 }

@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { use, type ReactNode } from 'react';
+import { use, useRef, type ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -15,6 +15,7 @@ import { Column } from '../Layout.tsx';
 import { OfflineBanner } from '../states/OfflineBanner.tsx';
 import { FloatingButton, type ScreenAction } from './FloatingButton.tsx';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader.tsx';
+import { useScreenFocus } from './useScreenFocus';
 import { useScreenGutter } from './useScreenGutter.ts';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -50,9 +51,12 @@ export function Screen({
   const columnStyle = [widthStyle, { paddingHorizontal: useScreenGutter() }];
   const bannerHeight = useSafeAreaFrame().y;
   const floatingAction = !isDesktop && primaryAction;
+  const containerRef = useRef(null);
+  useScreenFocus(containerRef);
 
   return (
     <SafeAreaView
+ ref={containerRef}
       edges={isAboveTabBar ? ['top', 'left', 'right'] : undefined}
       style={[styles.fill, { backgroundColor: theme.groupedCanvas }]}>
       <KeyboardAvoidingView

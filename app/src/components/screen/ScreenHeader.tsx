@@ -3,13 +3,17 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/tokens.ts';
+import { useFontScale, useIsNarrow } from '../../utils/useLayout.ts';
 import { IconButton } from '../IconButton.tsx';
 import { IconTile } from '../IconTile.tsx';
 import { Column, Row } from '../Layout.tsx';
 import { Text } from '../Text.tsx';
 import { useScreenGutter } from './useScreenGutter.ts';
+
+/** Below it, the actions move to a second line. */
+const MIN_TITLE_WIDTH = 100;
 
 /** True in a section that the tab bar or side rail shows: it has a large title and no back button. */
 export const IsRootScreenContext = createContext(false);
@@ -31,8 +35,10 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
   const isRoot = use(IsRootScreenContext);
   const gutter = useScreenGutter();
+  const isNarrow = useIsNarrow();
+  const minWidth = MIN_TITLE_WIDTH * useFontScale();
   return (
-    <Row
+    <Row wraps={isNarrow} justify="flex-end"
       style={[
         styles.header,
         {
@@ -41,11 +47,12 @@ export function ScreenHeader({
         },
       ]}>
       {!isRoot && <BackButton />}
-      {!isRoot && icon && <IconTile icon={icon} size={32} />}
-      <Column grows>
+      {!isRoot && !isNarrow && icon && <IconTile icon={icon} size={32} />}
+      <Column grows style={isNarrow && { minWidth }}>
         <Text
           role="heading"
           aria-level={1}
+{...Platform.select({ web: { tabIndex: -1 } })}
           variant={isRoot ? 'title' : 'heading'}
           numberOfLines={1}>
           {title}

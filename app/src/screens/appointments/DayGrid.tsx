@@ -10,7 +10,6 @@ import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
-  useWindowDimensions,
   View,
 } from 'react-native';
 import { useCardStyle } from '../../components/Card.tsx';
@@ -20,7 +19,7 @@ import { useTheme } from '../../constants/theme.ts';
 import { spacing } from '../../constants/tokens.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { useCurrentTime } from '../../utils/useCurrentTime.ts';
-import { useIsDesktop } from '../../utils/useLayout.ts';
+import { useFontScale, useIsDesktop } from '../../utils/useLayout.ts';
 import { AppointmentBlock } from './AppointmentBlock.tsx';
 import { FreeBlock } from './FreeBlock.tsx';
 import { NowLine, TIME_AXIS_WIDTH, TimeAxis } from './TimeAxis.tsx';
@@ -53,7 +52,7 @@ export function DayGrid({
     date,
     timezone,
     columns.map((column) => column.appointments),
-    Math.max(useWindowDimensions().fontScale, 1),
+    useFontScale(),
   );
   const blocksByColumn = layout.columns.map((blocks, index) =>
     blocks.filter((block) => block.appointment ?? columns[index]?.isBookable),

@@ -4,7 +4,7 @@ import MessageCirclePlus from 'lucide-react-native/icons/message-circle-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from 'react-native-paper';
+import { CountBadge } from '../../components/CountBadge.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { useUnreadMessageCount } from '../../services/messageService.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
@@ -25,9 +25,7 @@ export function ChatButton({ caseId }: { caseId: string }): ReactNode {
         onPress={() => navigation.navigate('Chat', { caseId })}
       />
       {count > 0 && (
-        <Badge aria-hidden size={18} style={styles.badge}>
-          {count}
-        </Badge>
+        <CountBadge count={count} style={styles.badge} />
       )}
     </View>
   );
@@ -50,12 +48,5 @@ export function DiscussFrameButton({ caseId }: { caseId: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    fontSize: 11,
-    fontWeight: '600',
-    pointerEvents: 'none',
-  },
+  badge: { top: 0, right: 0 },
 });

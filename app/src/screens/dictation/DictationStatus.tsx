@@ -3,8 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button.tsx';
 import { Callout } from '../../components/Callout.tsx';
@@ -104,7 +103,7 @@ function StatusContent({ dictation }: { dictation: Dictation }): ReactNode {
         </>
       ) : (
         <Row grows role="status" style={styles.progress}>
-          <ActivityIndicator aria-hidden size={16} color={theme.text.accent} />
+          <ActivityIndicator aria-hidden color={theme.text.accent} />
           <Text color="secondary">
             {phase === 'starting'
               ? t('dictation.starting')

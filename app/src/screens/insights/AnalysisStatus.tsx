@@ -4,7 +4,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator } from 'react-native';
 import { Button } from '../../components/Button.tsx';
 import { Callout } from '../../components/Callout.tsx';
 import { Card } from '../../components/Card.tsx';
@@ -61,7 +61,7 @@ export function AnalysisStatus({
     return (
       <Card role="status">
         <Row>
-          <ActivityIndicator aria-hidden size={18} color={theme.text.ai} />
+          <ActivityIndicator aria-hidden color={theme.text.ai} />
           <Text color="secondary">{t('insights.pending')}</Text>
         </Row>
       </Card>

@@ -18,7 +18,8 @@ export function bindShortcuts(viewer: Viewer, onHelp: () => void): () => void {
       return;
     if (!(target instanceof Element) || target.closest(TEXT_TARGETS)) return;
     if (key.length > 1 && target.closest(ARROW_KEY_TARGETS)) return;
-    const runCommand = key === '?' ? onHelp : findShortcut(key);
+    const prefix = event.shiftKey && key.startsWith('Arrow') ? 'Shift+' : '';
+    const runCommand = key === '?' ? onHelp : findShortcut(prefix + key);
     if (!runCommand) return;
     event.preventDefault();
     runCommand(viewer);

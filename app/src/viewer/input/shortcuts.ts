@@ -1,7 +1,8 @@
+import { convertToWindow } from '@sagitta/core/imaging/lookupTable.ts';
 import { requestDisplay } from '../state/arrangement.ts';
 import { scrollByFrames } from '../state/scrolling.ts';
 import { getActiveViewport, TOOLS, type Tool } from '../state/viewerState.ts';
-import { CT_PRESETS, hasHounsfieldUnits } from '../state/windows.ts';
+import { CT_PRESETS, dragWindow, hasHounsfieldUnits } from '../state/windows.ts';
 import {
   COMMANDS,
   defineViewportCommand,
@@ -61,6 +62,13 @@ function defineSeriesCommand(step: number): Command {
   };
 }
 
+/** Acts as a window drag of 15 pixels in the direction [x, y]. */
+function defineWindowCommand(x: number, y: number): Command {
+  return defineViewportCommand(({ content }) =>
+    content ? { voi: dragWindow(convertToWindow(content.voi), [15 * x, 15 * y]) } : {},
+  );
+}
+
 type Shortcut = [key: string, command: Command];
 
 const SHORTCUTS: Shortcut[] = [
@@ -72,6 +80,10 @@ const SHORTCUTS: Shortcut[] = [
   ['Home', defineScrollCommand(-Infinity)],
   ['ArrowRight', defineSeriesCommand(1)],
   ['ArrowLeft', defineSeriesCommand(-1)],
+  ['Shift+ArrowRight', defineWindowCommand(1, 0)],
+  ['Shift+ArrowLeft', defineWindowCommand(-1, 0)],
+  ['Shift+ArrowDown', defineWindowCommand(0, 1)],
+  ['Shift+ArrowUp', defineWindowCommand(0, -1)],
   ['=', COMMANDS.zoomIn],
   ['0', (viewer) => selectVoi(viewer, null)],
   ...Object.values(CT_PRESETS).map((voi, index): Shortcut => [
@@ -90,7 +102,7 @@ const SHORTCUTS: Shortcut[] = [
   ]),
 ];
 
-/** `key` is a `KeyboardEvent.key`, in either case. */
+/** `key` is a `KeyboardEvent.key`, in either case. An arrow key can have the prefix `Shift+`. */
 export function findShortcut(key: string): Command | undefined {
   return SHORTCUTS.find(
     ([candidate]) => candidate.toLowerCase() === key.toLowerCase(),

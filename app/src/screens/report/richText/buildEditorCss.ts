@@ -1,6 +1,7 @@
 import { AI_SUGGESTED_ATTRIBUTE } from '@sagitta/core/reports/document/blocks.ts';
 import type { Theme } from '../../../constants/theme.ts';
 import { radii, spacing, typography } from '../../../constants/tokens.ts';
+import { browserFontScale } from '../../../services/platform/browserFontScale';
 
 export const FIELD_CLASS = 'report-field';
 
@@ -20,7 +21,7 @@ export function buildEditorCss(
       overflow-wrap: anywhere;
       color: ${theme.text.primary};
       caret-color: ${theme.text.accent};
-      font: ${note.fontSize}px/${note.lineHeight}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
+      font: ${note.fontSize * browserFontScale}px/${note.lineHeight * browserFontScale}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
     }
     ${selector} :is(p, div, ul, ol) { margin: 0 0 ${spacing.xs}px; }
     ${selector} :is(ul, ol) { padding-left: ${spacing.xl}px; }
@@ -48,7 +49,7 @@ export function buildEditorCss(
       content: ${JSON.stringify(aiLabel)};
       display: block;
       color: ${theme.text.ai};
-      font-size: ${label.fontSize}px;
+      font-size: ${label.fontSize * browserFontScale}px;
       font-weight: ${label.fontWeight};
     }`;
 }
