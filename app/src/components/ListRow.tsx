@@ -64,15 +64,26 @@ export function ListRow({
     </Row>
   );
   return (
-    <Row wraps={isNarrow} justify="flex-end" style={[cardStyle, styles.row, style]}>
+    <Row
+      wraps={isNarrow}
+      justify="flex-end"
+      style={[cardStyle, styles.row, style]}>
       {props.onPress ? (
-        <Touchable style={[styles.main, isNarrow && styles.narrowMain]} {...props}>
+        <Touchable
+          style={[styles.main, isNarrow && styles.narrowMain]}
+          {...props}>
           {content}
         </Touchable>
       ) : (
-        <Column grows style={isNarrow && styles.narrowMain}>{content}</Column>
+        <Column grows style={isNarrow && styles.narrowMain}>
+          {content}
+        </Column>
       )}
-      {Boolean(action) && <Row style={[styles.action, isNarrow && styles.narrowAction]}>{action}</Row>}
+      {Boolean(action) && (
+        <Row style={[styles.action, isNarrow && styles.narrowAction]}>
+          {action}
+        </Row>
+      )}
     </Row>
   );
 }

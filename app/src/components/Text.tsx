@@ -23,11 +23,18 @@ export function Text({
   const theme = useTheme();
   return (
     <NativeText
-      style={applyBrowserFontScale([
-        typography[variant],
-        { color: theme.text[color], textAlign: align ?? 'left', flexShrink: 1 },
-        style,
-      ], props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier)}
+      style={applyBrowserFontScale(
+        [
+          typography[variant],
+          {
+            color: theme.text[color],
+            textAlign: align ?? 'left',
+            flexShrink: 1,
+          },
+          style,
+        ],
+        props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier,
+      )}
       {...props}
     />
   );

@@ -59,7 +59,11 @@ export const springs = {
   gentle: { damping: 15, stiffness: 150, mass: 1 },
 } as const;
 
-export const breakpoints = { phone: 330, desktop: 900, workspace: 1200 } as const;
+export const breakpoints = {
+  phone: 330,
+  desktop: 900,
+  workspace: 1200,
+} as const;
 
 export const contentWidths = {
   form: 640,

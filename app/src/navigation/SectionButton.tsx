@@ -58,9 +58,7 @@ export function SectionButton({
         maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
-      {hasBadge && (
-        <CountBadge count={unreadCount} style={styles.badge} />
-      )}
+      {hasBadge && <CountBadge count={unreadCount} style={styles.badge} />}
     </Touchable>
   );
 }

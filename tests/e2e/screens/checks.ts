@@ -84,6 +84,37 @@ export function findOverflow(page) {
   });
 }
 
+/** Finds text that is broken or cut after about six letters, and scroll areas lower than two rows. */
+export function findCompressedContent(page) {
+  return page.evaluate(() => {
+    const MIN_TEXT_WIDTH_EM = 3;
+    const MIN_SCROLL_HEIGHT_PX = 88;
+    return [...document.body.querySelectorAll(':not(svg *, textarea)')].flatMap(
+      (element) => {
+        const { clientWidth, clientHeight, firstChild, textContent } = element;
+        if (!element.checkVisibility()) return [];
+        const { fontSize, overflowY, display } = getComputedStyle(element);
+        const name = textContent.slice(0, 60);
+        if (
+          overflowY === 'auto' &&
+          clientHeight <
+            Math.min(MIN_SCROLL_HEIGHT_PX, element.scrollHeight - 1)
+        )
+          return `scroll area only ${clientHeight} px high: ${name}`;
+        if (!(firstChild instanceof Text) || display === 'inline') return [];
+        const range = new Range();
+        range.selectNode(firstChild);
+        const isCut =
+          range.getClientRects().length > 1 ||
+          element.scrollWidth > clientWidth + 1;
+        return isCut && clientWidth < MIN_TEXT_WIDTH_EM * parseFloat(fontSize)
+          ? `text only ${clientWidth} px wide: ${name}`
+          : [];
+      },
+    );
+  });
+}
+
 const listTexts = (node) =>
   typeof node === 'string' ? [node] : Object.values(node).flatMap(listTexts);
 const getBundle = (language) =>

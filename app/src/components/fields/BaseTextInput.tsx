@@ -34,7 +34,11 @@ export function BaseTextInput({
         recordUserActivity();
         onChangeText?.(text);
       }}
-      style={applyBrowserFontScale([styles.input, { color: theme.text.primary }, style])}
+      style={applyBrowserFontScale([
+        styles.input,
+        { color: theme.text.primary },
+        style,
+      ])}
       {...props}
     />
   );

@@ -33,7 +33,9 @@ export function useOverlayFocus(
       setReturnFocus() {
         const target = findFocusTarget(openers);
         // Otherwise a control has taken the focus since the overlay closed.
-        return target && document.activeElement?.contains(target) ? target : false;
+        return target && document.activeElement?.contains(target)
+          ? target
+          : false;
       },
       delayInitialFocus: false,
       preventScroll: true,

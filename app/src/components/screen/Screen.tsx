@@ -56,7 +56,7 @@ export function Screen({
 
   return (
     <SafeAreaView
- ref={containerRef}
+      ref={containerRef}
       edges={isAboveTabBar ? ['top', 'left', 'right'] : undefined}
       style={[styles.fill, { backgroundColor: theme.groupedCanvas }]}>
       <KeyboardAvoidingView

@@ -38,7 +38,9 @@ export function ScreenHeader({
   const isNarrow = useIsNarrow();
   const minWidth = MIN_TITLE_WIDTH * useFontScale();
   return (
-    <Row wraps={isNarrow} justify="flex-end"
+    <Row
+      wraps={isNarrow}
+      justify="flex-end"
       style={[
         styles.header,
         {
@@ -52,7 +54,7 @@ export function ScreenHeader({
         <Text
           role="heading"
           aria-level={1}
-{...Platform.select({ web: { tabIndex: -1 } })}
+          {...Platform.select({ web: { tabIndex: -1 } })}
           variant={isRoot ? 'title' : 'heading'}
           numberOfLines={1}>
           {title}

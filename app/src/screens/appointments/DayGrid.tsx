@@ -7,11 +7,7 @@ import { isAppointmentActive } from '@sagitta/core/appointments/schemas.ts';
 import type { Location } from '@sagitta/core/tenants/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCardStyle } from '../../components/Card.tsx';
 import { Column } from '../../components/Layout.tsx';
 import { Text } from '../../components/Text.tsx';

@@ -24,9 +24,7 @@ export function ChatButton({ caseId }: { caseId: string }): ReactNode {
         )}
         onPress={() => navigation.navigate('Chat', { caseId })}
       />
-      {count > 0 && (
-        <CountBadge count={count} style={styles.badge} />
-      )}
+      {count > 0 && <CountBadge count={count} style={styles.badge} />}
     </View>
   );
 }

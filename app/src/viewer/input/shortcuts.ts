@@ -2,7 +2,11 @@ import { convertToWindow } from '@sagitta/core/imaging/lookupTable.ts';
 import { requestDisplay } from '../state/arrangement.ts';
 import { scrollByFrames } from '../state/scrolling.ts';
 import { getActiveViewport, TOOLS, type Tool } from '../state/viewerState.ts';
-import { CT_PRESETS, dragWindow, hasHounsfieldUnits } from '../state/windows.ts';
+import {
+  CT_PRESETS,
+  dragWindow,
+  hasHounsfieldUnits,
+} from '../state/windows.ts';
 import {
   COMMANDS,
   defineViewportCommand,
@@ -65,7 +69,9 @@ function defineSeriesCommand(step: number): Command {
 /** Acts as a window drag of 15 pixels in the direction [x, y]. */
 function defineWindowCommand(x: number, y: number): Command {
   return defineViewportCommand(({ content }) =>
-    content ? { voi: dragWindow(convertToWindow(content.voi), [15 * x, 15 * y]) } : {},
+    content
+      ? { voi: dragWindow(convertToWindow(content.voi), [15 * x, 15 * y]) }
+      : {},
   );
 }
 

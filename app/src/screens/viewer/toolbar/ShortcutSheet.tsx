@@ -58,7 +58,7 @@ export function ShortcutSheet({
               [t('shortcuts.tenImages'), 'PgUp / PgDn'],
               [t('shortcuts.firstOrLast'), 'Home / End'],
               [t('shortcuts.oneSeries'), '← / →'],
-[t('actions.window'), 'Shift + ↑ ↓ ← →'],
+              [t('actions.window'), 'Shift + ↑ ↓ ← →'],
             ]}
           />
         </Column>

@@ -1,0 +1,63 @@
+import { catalogue } from './catalogue.ts';
+import { findCompressedContent, findOverflow } from './checks.ts';
+import { expect, test } from './screenTest.ts';
+
+/** A 1440x900 window at 200% zoom, and the narrowest window of WCAG 1.4.10. */
+const ZOOMED_SIZES = [
+  { width: 720, height: 450 },
+  { width: 320, height: 568 },
+];
+
+async function expectUsableLayout(page, label) {
+  const findings = [
+    ...(await findOverflow(page)),
+    ...(await findCompressedContent(page)),
+  ];
+  expect.soft(findings, label).toEqual([]);
+}
+
+/** Sets the browser's own font size, which scales the app's text as a phone's setting does. */
+async function doubleFontSize(page) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+}
+
+test('follows the browser’s font size @desktop', async ({ page, driver }) => {
+  await doubleFontSize(page);
+  await driver.openPath('radiologist', 'cases/:caseId/report');
+  await expect(page.getByRole('textbox')).toHaveCSS('font-size', '30px');
+  await expectUsableLayout(page, 'Report');
+  await driver.openPath('radiologist', 'worklist');
+  await expect(page.getByRole('searchbox')).toHaveCSS('font-size', '32px');
+  await expect(page.getByText('Next case')).toHaveCSS('font-size', '30px');
+  await expectUsableLayout(page, 'Worklist');
+});
+
+for (const userName of Object.keys(catalogue)) {
+  test(`keeps the screens of ${userName} usable at 200% zoom @desktop`, async ({
+    page,
+    driver,
+  }) => {
+    test.slow();
+    await page.setViewportSize(ZOOMED_SIZES[0]);
+    await driver.setPreferences({ language: 'pl' });
+    await driver.visitScreens(userName, async (screenName) => {
+      for (const size of ZOOMED_SIZES) {
+        await page.setViewportSize(size);
+        await driver.waitUntilIdle();
+        await expectUsableLayout(page, `${screenName} at ${size.width}`);
+      }
+    });
+  });
+
+  test(`keeps the screens of ${userName} usable at 200% font size @phone`, async ({
+    page,
+    driver,
+  }) => {
+    test.slow();
+    await doubleFontSize(page);
+    await driver.visitScreens(userName, (screenName) =>
+      expectUsableLayout(page, screenName),
+    );
+  });
+}
