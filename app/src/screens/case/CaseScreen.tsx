@@ -14,6 +14,7 @@ import { useCaseQuery } from '../../services/caseService.ts';
 import { useManifestQuery } from '../../services/imagingService.ts';
 import { useCaseRoom } from '../../services/realtimeService.ts';
 import { findPrefetchedCase } from '../../store/prefetchStore.ts';
+import { preloadFirstFrame } from '../../store/viewerStore.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
 import { useIsWorkspace } from '../../utils/useLayout.ts';
 import { ChatButton } from '../chat/ChatButtons.tsx';
@@ -24,7 +25,6 @@ import { CaseActionBar } from './CaseActionBar.tsx';
 import { CaseMenu } from './CaseMenu.tsx';
 import { CaseOverview } from './CaseOverview.tsx';
 import { CaseStateChips } from './CaseStateChips.tsx';
-import { preloadCase } from './preloadCase.ts';
 import { AfterFirstImage } from './workspace/AfterFirstImage.tsx';
 import { Workspace, WorkspaceSkeleton } from './workspace/Workspace.tsx';
 
@@ -38,7 +38,9 @@ export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
       : undefined,
   });
   // Requested beside the case, not after it.
-  useLayoutEffect(() => preloadCase(caseId), [caseId]);
+  useLayoutEffect(() => {
+ if (isWide) preloadFirstFrame(caseId);
+}, [caseId, isWide]);
   useManifestQuery(caseId, { enabled: isWide });
   useActiveCase(caseId);
   const visibleCase = getVisibleData(caseQuery);

@@ -1,3 +1,6 @@
+import { caseRoutes } from '@sagitta/core/cases/routes.ts';
+import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
+import { startApiQuery } from '../../services/api/hooks.ts';
 import { getRequestedUrl } from '../../services/platform/location';
 import { useSessionStore } from '../../store/sessionStore.ts';
 import { preloadFirstFrame } from '../../store/viewerStore.ts';
@@ -7,7 +10,11 @@ const CASE_URL_PATTERN = /\/cases\/([\da-f-]{36})(\/viewer)?$/;
 
 /** Call it before opening the case's screen, which shows images only as a workspace. */
 export function preloadCase(caseId: string): void {
-  if (isWorkspaceWidth()) preloadFirstFrame(caseId);
+  if (!isWorkspaceWidth()) return;
+  const params = { id: caseId };
+  preloadFirstFrame(caseId);
+  startApiQuery(caseRoutes.getCase, { params });
+  startApiQuery(imagingRoutes.getManifest, { params, query: {} });
 }
 
 /** For a start on a case's URL: the frame downloads while the app opens the account. */
@@ -16,6 +23,5 @@ export async function preloadRequestedCase(): Promise<void> {
     CASE_URL_PATTERN.exec((await getRequestedUrl()) ?? '') ?? [];
   const { tenantId, isLocked } = useSessionStore.getState();
   if (!caseId || !tenantId || isLocked) return;
-  if (viewerPath) preloadFirstFrame(caseId);
-  else preloadCase(caseId);
+  if (viewerPath || isWorkspaceWidth()) preloadFirstFrame(caseId);
 }

@@ -18,7 +18,7 @@ import {
 import { useSessionStore } from '../../store/sessionStore.ts';
 import { showErrorToast } from '../../utils/toasts.ts';
 import { callApi } from './client.ts';
-import { buildQueryKey, invalidateRoutes } from './queryClient.ts';
+import { buildQueryKey, invalidateRoutes, queryClient } from './queryClient.ts';
 
 export type ApiQuery<Route extends RouteDefinition> = UseQueryResult<
   RouteOutput<Route>
@@ -44,6 +44,18 @@ export function useApiQuery<Route extends RouteDefinition>(
     queryFn: ({ signal }) => callApi(route, input, { signal, tenantId }),
     ...options,
   });
+}
+
+/** Starts the query that a screen is about to make, ahead of that screen's rendering. */
+export function startApiQuery<Route extends RouteDefinition>(
+  route: Route,
+  input: RouteInput<Route>,
+): void {
+  // The screen shows a failure.
+  queryClient.query({
+    queryKey: buildQueryKey(route, input),
+    queryFn: ({ signal }) => callApi(route, input, { signal }),
+  }).catch(() => undefined);
 }
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {

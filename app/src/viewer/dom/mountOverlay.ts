@@ -1,4 +1,3 @@
-import { shallow } from 'zustand/vanilla/shallow';
 import {
   FONT_SIZE,
   LINE_HEIGHT,
@@ -9,14 +8,22 @@ import {
 } from '../overlay/primitives.ts';
 
 const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
+const LABEL_STYLE_FIELDS = ['left', 'top', 'width', 'color', 'backgroundColor', 'textAlign'] as const;
+const PATH_ATTRIBUTES = [['d', 'data'], ['stroke', 'color'], ['stroke-width', 'strokeWidth']] as const;
 export const FILL_PARENT_STYLE =
   'position:absolute;left:0;top:0;width:100%;height:100%;';
 
-function updateLabel(element: HTMLElement, label: OverlayLabel): void {
-  const text =
-    element.querySelector('span') ??
-    element.appendChild(document.createElement('span'));
-  text.textContent = label.text;
+function createLabel(): HTMLElement {
+  const element = document.createElement('div');
+  element.appendChild(document.createElement('span')).append(new Text());
+  return element;
+}
+
+/** A slice change alters little but some texts, and then no style is recalculated. */
+function updateLabel(element: HTMLElement, label: OverlayLabel, previous?: OverlayLabel): void {
+  const text = element.firstChild as HTMLElement;
+  if (label.text !== previous?.text) text.firstChild!.nodeValue = label.text;
+  if (LABEL_STYLE_FIELDS.every((name) => label[name] === previous?.[name])) return;
   text.style.cssText = label.backgroundColor
     ? `padding:2px 3px;background:${label.backgroundColor}`
     : '';
@@ -25,30 +32,30 @@ function updateLabel(element: HTMLElement, label: OverlayLabel): void {
     color:${label.color};text-align:${label.textAlign}`;
 }
 
-function updatePath(element: SVGElement, path: OverlayPath): void {
-  element.setAttribute('d', path.data);
-  element.setAttribute('stroke', path.color);
-  element.setAttribute('stroke-width', `${path.strokeWidth}`);
+function updatePath(element: SVGElement, path: OverlayPath, previous?: OverlayPath): void {
+  for (const [attribute, name] of PATH_ATTRIBUTES) {
+    if (path[name] !== previous?.[name]) element.setAttribute(attribute, `${path[name]}`);
+  }
 }
 
-/** Returns a function that gives `parent` one child per item, and touches only those that changed. */
+/** Returns a function that gives `parent` one child per item. */
 function createChildUpdater<
   Item extends OverlayItem,
   Child extends HTMLElement | SVGElement,
 >(
   parent: Element,
   createChild: () => Child,
-  updateChild: (child: Child, item: Item) => void,
+  updateChild: (child: Child, item: Item, previous?: Item) => void,
 ): (items: Item[]) => void {
   const children: Child[] = [];
   let previousItems: Item[] = [];
   return (items) => {
     for (const child of children.splice(items.length)) child.remove();
     items.forEach((item, index) => {
-      if (shallow<Item | undefined>(item, previousItems[index])) return;
+      const previous = previousItems[index];
       const child = (children[index] ??= parent.appendChild(createChild()));
-      child.dataset.overlay = item.key;
-      updateChild(child, item);
+      if (item.key !== previous?.key) child.dataset.overlay = item.key;
+      updateChild(child, item, previous);
     });
     previousItems = items;
   };
@@ -74,7 +81,7 @@ export function mountOverlay(
   );
   const updateLabels = createChildUpdater(
     layer.appendChild(document.createElement('div')),
-    () => document.createElement('div'),
+    createLabel,
     updateLabel,
   );
   return (items) => {
