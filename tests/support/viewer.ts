@@ -80,7 +80,7 @@ export async function locateImagePixel(page, pixel) {
   return getViewport(page)
     .locator('canvas')
     .evaluate((canvas, [x, y]) => {
-      const { left, top } = canvas.getBoundingClientRect();
+      const { left, top } = canvas.parentElement.getBoundingClientRect();
       const point = new DOMMatrix(
         `matrix(${canvas.dataset.imageMatrix})`,
       ).transformPoint({ x: x + 0.5, y: y + 0.5 });
@@ -97,7 +97,7 @@ export async function dragOnImage(page, fromPixel, toPixel) {
   );
 }
 
-/** The canvas's [r, g, b] at each image pixel as it is displayed now; null outside the canvas. */
+/** The canvas's [r, g, b] at each image pixel as it is displayed now; null outside the viewport. */
 export async function readCanvasColors(page, pixels) {
   await waitForRender(page);
   return getViewport(page)
@@ -106,9 +106,18 @@ export async function readCanvasColors(page, pixels) {
       const matrix = new DOMMatrix(
         `scale(${devicePixelRatio}) matrix(${canvas.dataset.imageMatrix})`,
       );
-      const { data, width, height } = canvas
-        .getContext('2d')
-        .getImageData(0, 0, canvas.width, canvas.height);
+      const [width, height] = ['clientWidth', 'clientHeight'].map((name) =>
+        Math.floor(canvas.parentElement[name] * devicePixelRatio),
+      );
+      // Repeats the compositor's step, which engine.spec.ts checks on screenshots.
+      const { transform, imageRendering } = getComputedStyle(canvas);
+      const context = new OffscreenCanvas(width, height).getContext('2d');
+      context.imageSmoothingEnabled = imageRendering !== 'pixelated';
+      context.setTransform(
+        new DOMMatrix().scale(devicePixelRatio).multiply(new DOMMatrix(transform)).scale(1 / devicePixelRatio),
+      );
+      context.drawImage(canvas, 0, 0);
+      const { data } = context.getImageData(0, 0, width, height);
       return pixels.map(([column, row]) => {
         const { x, y } = matrix.transformPoint({
           x: column + 0.5,
@@ -129,7 +138,7 @@ export async function readDisplayValues(page, pixels) {
   const slider = getViewport(page).getByRole('slider');
   await slider.pressSequentially('on');
   let colors = await readCanvasColors(page, pixels);
-  const box = await getViewport(page).locator('canvas').boundingBox();
+  const box = await getViewport(page).locator(':has(> canvas)').boundingBox();
   const center = [box.x + box.width / 2, box.y + box.height / 2];
   for (const [index, pixel] of pixels.entries()) {
     if (colors[index]) continue;

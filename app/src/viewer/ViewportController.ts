@@ -82,7 +82,7 @@ export class ViewportController {
     });
   }
 
-  /** Renders at once, because a resized canvas is blank. A hidden viewport keeps its last size. */
+  /** Renders at once, so that the image follows a resize without a lag. A hidden viewport keeps its last size. */
   setSize(size: ViewportSize): void {
     if (size.width < 1 || size.height < 1) return;
     this.#viewer.store.setState(({ viewportSizes }) => ({

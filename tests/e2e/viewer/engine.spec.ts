@@ -1,6 +1,7 @@
 import { gzipSync } from 'node:zlib';
-import { expect, test } from '@playwright/test';
+import { chromium, expect, test } from '@playwright/test';
 import { build } from 'rolldown';
+import { getChromiumOptions } from '../../../dev/getChromiumOptions.ts';
 
 async function bundleModule(path, name) {
   const { output } = await build({
@@ -32,22 +33,30 @@ test('bundles for a page without React, zod or the session @desktop', async () =
 });
 
 // The phone's renderer, on Chromium's WebGL 2 instead of expo-gl's.
-test('draws every pixel type through its lookup table, in WebGL as in Canvas 2D @desktop', async ({
-  page,
-}) => {
+test('draws every pixel type through its lookup table, in WebGL as in Canvas 2D @desktop', async () => {
+  // The browser's own scaling, at a ratio and a position that aren't whole pixels.
+  const { args = [], ...options } = getChromiumOptions();
+  await using browser = await chromium.launch({ ...options, args: [...args, '--force-device-scale-factor=1.25'] });
+  const page = await browser.newPage({ viewport: null });
+  await page.setContent(
+    '<div style="position:absolute;left:10.3px;top:10.3px;width:208px;height:208px;contain:strict"></div>',
+  );
+  await page.exposeFunction('captureScreen', async () => (await page.screenshot()).toString('base64'));
   for (const name of ['GlRenderer', 'CanvasRenderer']) {
     await page.addScriptTag({
       content: (await bundleModule(`rendering/${name}.ts`, name)).code,
     });
   }
-  const maxErrors = await page.evaluate(() => {
+  const maxErrors = await page.evaluate(async () => {
     const SIZE = 260;
+    const HOST_OFFSET = 13;
     const createCanvas = () =>
       Object.assign(document.createElement('canvas'), {
         width: SIZE,
         height: SIZE,
       });
     const [glCanvas, canvas] = [createCanvas(), createCanvas()];
+    document.querySelector('div').append(canvas);
     const renderers = [
       [
         'gl',
@@ -66,9 +75,16 @@ test('draws every pixel type through its lookup table, in WebGL as in Canvas 2D 
       rotated: [[0, 1, -1, 0, rows, 0], (x, y) => [rows - 1 - y, x]],
       mirrored: [[-1, 0, 0, 1, columns, 0], (x, y) => [columns - 1 - x, y]],
     };
-    const readPixels = (source) => {
+    const readPixels = async (source) => {
       const context = createCanvas().getContext('2d');
-      context.drawImage(source, 0, 0);
+      if (source === glCanvas) {
+        context.drawImage(source, 0, 0);
+      } else {
+        const screenshot = new Image();
+        screenshot.src = `data:image/png;base64,${await window.captureScreen()}`;
+        await screenshot.decode();
+        context.drawImage(screenshot, -HOST_OFFSET, -HOST_OFFSET);
+      }
       return context.getImageData(0, 0, SIZE, SIZE).data;
     };
     const errors = {};
@@ -98,7 +114,7 @@ test('draws every pixel type through its lookup table, in WebGL as in Canvas 2D 
             SIZE,
             SIZE,
           );
-          const output = readPixels(source);
+          const output = await readPixels(source);
           errors[`${rendererName} ${pixelType} ${placementName}`] =
             pixels.reduce((maxError, sample, index) => {
               const pixelIndex = Math.floor(index / channelCount);
@@ -137,10 +153,22 @@ test('draws every pixel type through its lookup table, in WebGL as in Canvas 2D 
         SIZE,
         SIZE,
       );
-      errors[`${rendererName} reduced`] = Math.abs(readPixels(source)[0] - 10);
+      errors[`${rendererName} reduced`] = Math.abs((await readPixels(source))[0] - 10);
+      // Magnified 5 times, the centres of that pixel and of the next are at x = 2 and 7.
+      for (const [isSmoothed, expectedValues] of [
+        [false, [160, 160, 160, 0, 0, 0]],
+        [true, [160, 128, 96, 64, 32, 0]],
+      ]) {
+        renderer.drawLayer({ frame, lookupTable, matrix: [5, 0, 0, 5, 0, 0], isSmoothed }, SIZE, SIZE);
+        const output = await readPixels(source);
+        // Skia interpolates in sixteenths of a pixel.
+        errors[`${rendererName} magnified, isSmoothed ${isSmoothed}`] = expectedValues.filter(
+          (value, index) => Math.abs(output[(SIZE + 2 + index) * 4] - value) > (isSmoothed ? 160 / 16 : 0),
+        ).length;
+      }
     }
     return Object.entries(errors);
   });
-  expect(maxErrors).toHaveLength(34);
+  expect(maxErrors).toHaveLength(38);
   expect(maxErrors.filter(([, error]) => error !== 0)).toEqual([]);
 });

@@ -39,7 +39,7 @@ export function mountViewport(
   const host = parent.appendChild(document.createElement('div'));
   // Focusable, so that a click takes the keyboard away from the report editor.
   host.tabIndex = -1;
-  host.style.cssText = `${FILL_PARENT_STYLE}contain:strict;outline:none;touch-action:none;user-select:none;-webkit-user-select:none`;
+  host.style.cssText = `${FILL_PARENT_STYLE}contain:strict;background:#000;forced-color-adjust:none;outline:none;touch-action:none;user-select:none;-webkit-user-select:none`;
   const canvas = host.appendChild(document.createElement('canvas'));
   const renderer = new CanvasRenderer(canvas);
   const drawOverlay = mountOverlay(host);
@@ -52,11 +52,13 @@ export function mountViewport(
     'aria-valuemin': 1,
   });
 
+  let deviceWidth = 0;
+  let deviceHeight = 0;
   let drawnLayer: ImageLayer | null | undefined;
   let reportedFailure: FrameFailure | null | undefined;
 
   function drawOutput({ scene, layer, overlay }: ViewportOutput): void {
-    if (layer !== drawnLayer) renderer.drawLayer(layer);
+    if (layer !== drawnLayer) renderer.drawLayer(layer, deviceWidth, deviceHeight);
     drawnLayer = layer;
     drawOverlay(overlay);
     host.style.cursor = CURSORS[viewer.store.getState().tool] ?? 'crosshair';
@@ -81,15 +83,13 @@ export function mountViewport(
   function resetCanvas(): void {
     if (host.clientWidth === 0) return;
     const pixelRatio = devicePixelRatio;
-    canvas.width = Math.floor(host.clientWidth * pixelRatio);
-    canvas.height = Math.floor(host.clientHeight * pixelRatio);
-    // An exact multiple of device pixels, so that the browser doesn't resample the canvas.
+    deviceWidth = Math.floor(host.clientWidth * pixelRatio);
+    deviceHeight = Math.floor(host.clientHeight * pixelRatio);
     const size = {
-      width: canvas.width / pixelRatio,
-      height: canvas.height / pixelRatio,
+      width: deviceWidth / pixelRatio,
+      height: deviceHeight / pixelRatio,
       pixelRatio,
     };
-    canvas.style.cssText = `display:block;width:${size.width}px;height:${size.height}px`;
     drawnLayer = undefined;
     controller.setSize(size);
   }

@@ -1,7 +1,7 @@
 import type { Frame } from '@sagitta/core/imaging/frameFormat.ts';
 import type { LookupTable } from '@sagitta/core/imaging/lookupTable.ts';
 import { getBounds, type Bounds } from '../geometry/points.ts';
-import { invertMatrix, transformPoint } from '../geometry/viewTransform.ts';
+import { invertMatrix, transformPoint, type Matrix } from '../geometry/viewTransform.ts';
 import {
   getMinification,
   scaleMatrixInput,
@@ -39,32 +39,27 @@ function applyLookupTable(
   }
 }
 
-function getContext(canvas: HTMLCanvasElement): CanvasRenderingContext2D {
-  const context = canvas.getContext('2d', { alpha: false });
-  if (!context) throw new Error('canvas has no 2d context');
-  return context;
-}
-
 /**
- * Draws without a GPU. It converts only the visible part of the frame, reduced
+ * Draws without a GPU. The canvas holds only the visible part of the frame, reduced
  * to below twice the screen's resolution, so the cost follows the viewport's size.
+ * A CSS transform scales and turns it, which keeps that work off the main thread.
+ * Its parent must be black, and clip it.
  */
 export class CanvasRenderer {
   readonly #context: CanvasRenderingContext2D;
-  readonly #sourceContext = getContext(document.createElement('canvas'));
   #imageData: ImageData | undefined;
   #reduction: { original: Frame; factor: number; frame: Frame } | undefined;
+  #style = '';
 
   constructor(canvas: HTMLCanvasElement) {
-    this.#context = getContext(canvas);
+    const context = canvas.getContext('2d', { alpha: false });
+    if (!context) throw new Error('canvas has no 2d context');
+    this.#context = context;
   }
 
-  drawLayer(layer: ImageLayer | null): void {
-    const context = this.#context;
-    const { width, height } = context.canvas;
-    context.resetTransform();
-    context.clearRect(0, 0, width, height);
-    if (!layer) return;
+  /** The viewport's size is in device pixels. */
+  drawLayer(layer: ImageLayer | null, width: number, height: number): void {
+    if (!layer) return this.#clearCanvas();
 
     const factor = Math.max(1, Math.floor(getMinification(layer.matrix)));
     if (
@@ -91,7 +86,7 @@ export class CanvasRenderer {
       right: Math.min(frame.columns, Math.ceil(visible.right) + 1),
       bottom: Math.min(frame.rows, Math.ceil(visible.bottom) + 1),
     };
-    if (region.right <= region.left || region.bottom <= region.top) return;
+    if (region.right <= region.left || region.bottom <= region.top) return this.#clearCanvas();
     const imageData = this.#getImageData(
       region.right - region.left,
       region.bottom - region.top,
@@ -102,15 +97,38 @@ export class CanvasRenderer {
       region,
       new Int32Array(imageData.data.buffer),
     );
-    this.#sourceContext.putImageData(imageData, 0, 0);
-    context.imageSmoothingEnabled = layer.isSmoothed;
-    context.setTransform(...matrix);
-    context.drawImage(this.#sourceContext.canvas, region.left, region.top);
+    this.#context.putImageData(imageData, 0, 0);
+    const [a, b, c, d] = matrix;
+    const origin = transformPoint(matrix, [region.left, region.top]);
+    this.#positionCanvas([a, b, c, d, ...origin], layer.isSmoothed);
+  }
+
+  #clearCanvas(): void {
+    const { width, height } = this.#context.canvas;
+    this.#context.clearRect(0, 0, width, height);
+  }
+
+  /** `matrix` maps the canvas's pixels to device pixels. */
+  #positionCanvas([a, b, c, d, ...origin]: Matrix, isSmoothed: boolean): void {
+    const { canvas } = this.#context;
+    // At 1:1, interpolating a rounding error of the offset would change the values.
+    const isOneToOne = [Math.hypot(a, b), Math.hypot(c, d)].every(
+      (scale) => Math.abs(scale - 1) < 1e-6,
+    );
+    const offset = origin.map(
+      (value) => (isOneToOne ? Math.round(value) : value) / devicePixelRatio,
+    );
+    const style = `position:absolute;left:0;top:0;transform-origin:0 0;
+      width:${canvas.width / devicePixelRatio}px;height:${canvas.height / devicePixelRatio}px;
+      transform:matrix(${[a, b, c, d, ...offset].join()});
+      image-rendering:${isSmoothed && !isOneToOne ? 'auto' : 'pixelated'}`;
+    if (style !== this.#style) canvas.style.cssText = style;
+    this.#style = style;
   }
 
   #getImageData(width: number, height: number): ImageData {
     if (this.#imageData?.width !== width || this.#imageData.height !== height) {
-      Object.assign(this.#sourceContext.canvas, { width, height });
+      Object.assign(this.#context.canvas, { width, height });
       this.#imageData = new ImageData(width, height);
     }
     return this.#imageData;
