@@ -41,13 +41,17 @@ interface OpenRequest {
   controller: AbortController;
 }
 
-function countRemainingBytes({
-  remainingItems,
-  splitter,
-}: OpenRequest): number {
-  let byteCount = -splitter.pendingByteCount;
-  for (const item of remainingItems.values()) byteCount += item.byteCount;
+function countRemainingBytes(requests: OpenRequest[]): number {
+  let byteCount = 0;
+  for (const { remainingItems, splitter } of requests) {
+    for (const item of remainingItems.values()) byteCount += item.byteCount;
+    byteCount -= splitter.pendingByteCount;
+  }
   return byteCount;
+}
+
+function isForPreviews({ input }: OpenRequest): boolean {
+  return 'quality' in input && input.quality === 'preview';
 }
 
 function isSpeculative({ purpose }: OpenRequest): boolean {
@@ -236,7 +240,7 @@ export class FrameLoader {
   #abortOversizedRequests(): void {
     this.#findRequests(
       (request) =>
-        countRemainingBytes(request) > 2 * this.#meter.budgetBytes &&
+        countRemainingBytes([request]) > 2 * this.#meter.budgetBytes &&
         ![...request.remainingItems.keys()].some((key) => this.#isVisible(key)),
     ).forEach((request) => this.#abortRequest(request));
   }
@@ -263,14 +267,17 @@ export class FrameLoader {
       isFirstImagePending ||
       requests.length >= MAX_REQUESTS ||
       requests.filter(isSpeculative).length >= MAX_PREFETCH_REQUESTS ||
-      requests.reduce((sum, request) => sum + countRemainingBytes(request), 0) >
+      countRemainingBytes(requests) >
         batchBytes
     ) {
       return;
     }
     const batch = this.#collectBatch(batchBytes);
     if (!batch[0]) return;
-    const { seriesId } = batch[0];
+    const { seriesId, quality } = batch[0];
+    // Requests share the link evenly, so an early lossless batch would halve the previews' rate.
+    const previewBytes = countRemainingBytes(requests.filter(isForPreviews));
+    if (quality === 'full' && previewBytes > batchBytes / 4) return;
     const isUpcoming =
       seriesId === this.#upcomingStack?.id &&
       ![...this.#targets.values()].some(({ stack }) => stack.id === seriesId);
