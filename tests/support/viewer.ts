@@ -114,7 +114,10 @@ export async function readCanvasColors(page, pixels) {
       const context = new OffscreenCanvas(width, height).getContext('2d');
       context.imageSmoothingEnabled = imageRendering !== 'pixelated';
       context.setTransform(
-        new DOMMatrix().scale(devicePixelRatio).multiply(new DOMMatrix(transform)).scale(1 / devicePixelRatio),
+        new DOMMatrix()
+          .scale(devicePixelRatio)
+          .multiply(new DOMMatrix(transform))
+          .scale(1 / devicePixelRatio),
       );
       context.drawImage(canvas, 0, 0);
       const { data } = context.getImageData(0, 0, width, height);

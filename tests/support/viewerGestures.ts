@@ -52,7 +52,9 @@ export async function dragPointer(page, from, to) {
 }
 
 export async function getViewportCenter(page) {
-  const box = await page.locator('[aria-current=true] :has(> canvas)').boundingBox();
+  const box = await page
+    .locator('[aria-current=true] :has(> canvas)')
+    .boundingBox();
   return [box.x + box.width / 2, box.y + box.height / 2];
 }
 

@@ -8,7 +8,7 @@ const RETRY_DELAY_MS = 30_000;
 
 /**
  * Loads the missing chunks one by one, so that they open at once and offline. It
- * waits while data loads or images are on screen. Returns a function that stops it.
+ * waits while data loads or a gesture could stutter. Returns a function that stops it.
  */
 export function preloadChunks(): () => void {
   let isStopped = false;
@@ -17,7 +17,10 @@ export function preloadChunks(): () => void {
   async function loadNextChunk(): Promise<void> {
     const chunk = findMissingChunk();
     if (!chunk) return;
-    const isIdle = frameLoader.isIdle && queryClient.isFetching() === 0;
+    const isIdle =
+      (chunk.isForReading || !frameLoader.hasViewports) &&
+      !frameLoader.isLoadingVisibleFrame &&
+      queryClient.isFetching() === 0;
     if (isIdle && onlineManager.isOnline()) await chunk.load();
     if (isStopped) return;
     timer = setTimeout(

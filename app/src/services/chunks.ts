@@ -13,6 +13,8 @@ export interface Chunk<Exports> {
   store: StoreApi<ChunkState<Exports>>;
   /** Never rejects: the outcome is in `store`. */
   load: () => Promise<void>;
+  /** It is preloaded first, and also while images are on screen. */
+  isForReading: boolean;
 }
 
 /** In the order of preloading. */
@@ -20,7 +22,7 @@ const chunks: Chunk<unknown>[] = [];
 
 export function createChunk<Exports>(
   importModule: () => Promise<Exports>,
-  { isPreloadedFirst = false } = {},
+  { isForReading = false } = {},
 ): Chunk<Exports> {
   const store = createStore<ChunkState<Exports>>(() => ({
     exports: null,
@@ -35,8 +37,8 @@ export function createChunk<Exports>(
       store.setState({ hasFailed: true });
     }
   }
-  const chunk = { store, load };
-  chunks.splice(isPreloadedFirst ? 0 : chunks.length, 0, chunk);
+  const chunk = { store, load, isForReading };
+  chunks.splice(isForReading ? 0 : chunks.length, 0, chunk);
   return chunk;
 }
 

@@ -36,12 +36,17 @@ test('bundles for a page without React, zod or the session @desktop', async () =
 test('draws every pixel type through its lookup table, in WebGL as in Canvas 2D @desktop', async () => {
   // The browser's own scaling, at a ratio and a position that aren't whole pixels.
   const { args = [], ...options } = getChromiumOptions();
-  await using browser = await chromium.launch({ ...options, args: [...args, '--force-device-scale-factor=1.25'] });
+  await using browser = await chromium.launch({
+    ...options,
+    args: [...args, '--force-device-scale-factor=1.25'],
+  });
   const page = await browser.newPage({ viewport: null });
   await page.setContent(
     '<div style="position:absolute;left:10.3px;top:10.3px;width:208px;height:208px;contain:strict"></div>',
   );
-  await page.exposeFunction('captureScreen', async () => (await page.screenshot()).toString('base64'));
+  await page.exposeFunction('captureScreen', async () =>
+    (await page.screenshot()).toString('base64'),
+  );
   for (const name of ['GlRenderer', 'CanvasRenderer']) {
     await page.addScriptTag({
       content: (await bundleModule(`rendering/${name}.ts`, name)).code,
@@ -153,18 +158,27 @@ test('draws every pixel type through its lookup table, in WebGL as in Canvas 2D 
         SIZE,
         SIZE,
       );
-      errors[`${rendererName} reduced`] = Math.abs((await readPixels(source))[0] - 10);
+      errors[`${rendererName} reduced`] = Math.abs(
+        (await readPixels(source))[0] - 10,
+      );
       // Magnified 5 times, the centres of that pixel and of the next are at x = 2 and 7.
       for (const [isSmoothed, expectedValues] of [
         [false, [160, 160, 160, 0, 0, 0]],
         [true, [160, 128, 96, 64, 32, 0]],
       ]) {
-        renderer.drawLayer({ frame, lookupTable, matrix: [5, 0, 0, 5, 0, 0], isSmoothed }, SIZE, SIZE);
+        renderer.drawLayer(
+          { frame, lookupTable, matrix: [5, 0, 0, 5, 0, 0], isSmoothed },
+          SIZE,
+          SIZE,
+        );
         const output = await readPixels(source);
         // Skia interpolates in sixteenths of a pixel.
-        errors[`${rendererName} magnified, isSmoothed ${isSmoothed}`] = expectedValues.filter(
-          (value, index) => Math.abs(output[(SIZE + 2 + index) * 4] - value) > (isSmoothed ? 160 / 16 : 0),
-        ).length;
+        errors[`${rendererName} magnified, isSmoothed ${isSmoothed}`] =
+          expectedValues.filter(
+            (value, index) =>
+              Math.abs(output[(SIZE + 2 + index) * 4] - value) >
+              (isSmoothed ? 160 / 16 : 0),
+          ).length;
       }
     }
     return Object.entries(errors);

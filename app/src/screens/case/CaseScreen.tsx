@@ -39,8 +39,8 @@ export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
   });
   // Requested beside the case, not after it.
   useLayoutEffect(() => {
- if (isWide) preloadFirstFrame(caseId);
-}, [caseId, isWide]);
+    if (isWide) preloadFirstFrame(caseId);
+  }, [caseId, isWide]);
   useManifestQuery(caseId, { enabled: isWide });
   useActiveCase(caseId);
   const visibleCase = getVisibleData(caseQuery);

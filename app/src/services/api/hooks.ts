@@ -52,10 +52,12 @@ export function startApiQuery<Route extends RouteDefinition>(
   input: RouteInput<Route>,
 ): void {
   // The screen shows a failure.
-  queryClient.query({
-    queryKey: buildQueryKey(route, input),
-    queryFn: ({ signal }) => callApi(route, input, { signal }),
-  }).catch(() => undefined);
+  queryClient
+    .query({
+      queryKey: buildQueryKey(route, input),
+      queryFn: ({ signal }) => callApi(route, input, { signal }),
+    })
+    .catch(() => undefined);
 }
 
 function flattenPages<Item>({ pages }: InfiniteData<Page<Item>>): Item[] {

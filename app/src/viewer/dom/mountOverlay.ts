@@ -8,8 +8,19 @@ import {
 } from '../overlay/primitives.ts';
 
 const SVG_NAMESPACE = 'http://www.w3.org/2000/svg';
-const LABEL_STYLE_FIELDS = ['left', 'top', 'width', 'color', 'backgroundColor', 'textAlign'] as const;
-const PATH_ATTRIBUTES = [['d', 'data'], ['stroke', 'color'], ['stroke-width', 'strokeWidth']] as const;
+const LABEL_STYLE_FIELDS = [
+  'left',
+  'top',
+  'width',
+  'color',
+  'backgroundColor',
+  'textAlign',
+] as const;
+const PATH_ATTRIBUTES = [
+  ['d', 'data'],
+  ['stroke', 'color'],
+  ['stroke-width', 'strokeWidth'],
+] as const;
 export const FILL_PARENT_STYLE =
   'position:absolute;left:0;top:0;width:100%;height:100%;';
 
@@ -20,10 +31,15 @@ function createLabel(): HTMLElement {
 }
 
 /** A slice change alters little but some texts, and then no style is recalculated. */
-function updateLabel(element: HTMLElement, label: OverlayLabel, previous?: OverlayLabel): void {
+function updateLabel(
+  element: HTMLElement,
+  label: OverlayLabel,
+  previous?: OverlayLabel,
+): void {
   const text = element.firstChild as HTMLElement;
   if (label.text !== previous?.text) text.firstChild!.nodeValue = label.text;
-  if (LABEL_STYLE_FIELDS.every((name) => label[name] === previous?.[name])) return;
+  if (LABEL_STYLE_FIELDS.every((name) => label[name] === previous?.[name]))
+    return;
   text.style.cssText = label.backgroundColor
     ? `padding:2px 3px;background:${label.backgroundColor}`
     : '';
@@ -32,9 +48,14 @@ function updateLabel(element: HTMLElement, label: OverlayLabel, previous?: Overl
     color:${label.color};text-align:${label.textAlign}`;
 }
 
-function updatePath(element: SVGElement, path: OverlayPath, previous?: OverlayPath): void {
+function updatePath(
+  element: SVGElement,
+  path: OverlayPath,
+  previous?: OverlayPath,
+): void {
   for (const [attribute, name] of PATH_ATTRIBUTES) {
-    if (path[name] !== previous?.[name]) element.setAttribute(attribute, `${path[name]}`);
+    if (path[name] !== previous?.[name])
+      element.setAttribute(attribute, `${path[name]}`);
   }
 }
 

@@ -58,7 +58,8 @@ export function mountViewport(
   let reportedFailure: FrameFailure | null | undefined;
 
   function drawOutput({ scene, layer, overlay }: ViewportOutput): void {
-    if (layer !== drawnLayer) renderer.drawLayer(layer, deviceWidth, deviceHeight);
+    if (layer !== drawnLayer)
+      renderer.drawLayer(layer, deviceWidth, deviceHeight);
     drawnLayer = layer;
     drawOverlay(overlay);
     host.style.cursor = CURSORS[viewer.store.getState().tool] ?? 'crosshair';

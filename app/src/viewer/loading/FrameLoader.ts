@@ -86,9 +86,12 @@ export class FrameLoader {
     this.#decodeFrame = decodeFrame;
   }
 
-  /** No viewport is on screen, and nobody waits for a frame. */
-  get isIdle(): boolean {
-    return this.#targets.size === 0 && [...this.#requests].every(isSpeculative);
+  get hasViewports(): boolean {
+    return this.#targets.size > 0;
+  }
+
+  get isLoadingVisibleFrame(): boolean {
+    return ![...this.#requests].every(isSpeculative);
   }
 
   /** `onChange` identifies a viewport, and is called when its frame arrives or fails. */
@@ -267,8 +270,7 @@ export class FrameLoader {
       isFirstImagePending ||
       requests.length >= MAX_REQUESTS ||
       requests.filter(isSpeculative).length >= MAX_PREFETCH_REQUESTS ||
-      countRemainingBytes(requests) >
-        batchBytes
+      countRemainingBytes(requests) > batchBytes
     ) {
       return;
     }

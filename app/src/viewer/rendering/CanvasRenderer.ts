@@ -1,7 +1,11 @@
 import type { Frame } from '@sagitta/core/imaging/frameFormat.ts';
 import type { LookupTable } from '@sagitta/core/imaging/lookupTable.ts';
 import { getBounds, type Bounds } from '../geometry/points.ts';
-import { invertMatrix, transformPoint, type Matrix } from '../geometry/viewTransform.ts';
+import {
+  invertMatrix,
+  transformPoint,
+  type Matrix,
+} from '../geometry/viewTransform.ts';
 import {
   getMinification,
   scaleMatrixInput,
@@ -86,7 +90,8 @@ export class CanvasRenderer {
       right: Math.min(frame.columns, Math.ceil(visible.right) + 1),
       bottom: Math.min(frame.rows, Math.ceil(visible.bottom) + 1),
     };
-    if (region.right <= region.left || region.bottom <= region.top) return this.#clearCanvas();
+    if (region.right <= region.left || region.bottom <= region.top)
+      return this.#clearCanvas();
     const imageData = this.#getImageData(
       region.right - region.left,
       region.bottom - region.top,

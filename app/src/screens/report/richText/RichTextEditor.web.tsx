@@ -9,7 +9,7 @@ import { PanelScrollView } from '../PanelScrollView.tsx';
 import type { RichTextEditorProps } from './types.ts';
 
 const editorChunk = createChunk(() => import('./tiptap/TipTapEditor.tsx'), {
-  isPreloadedFirst: true,
+  isForReading: true,
 });
 
 export function RichTextEditor(props: RichTextEditorProps): ReactNode {
