@@ -1,10 +1,5 @@
 import { allocationRoutes } from '@sagitta/core/allocation/routes.ts';
-import {
-  useApiMutation,
-  useApiQuery,
-  type ApiMutation,
-  type ApiQuery,
-} from './api/hooks.ts';
+import { createMutationHook, useApiQuery, type ApiQuery } from './api/hooks.ts';
 
 type Routes = typeof allocationRoutes;
 
@@ -26,13 +21,12 @@ export function useOwnAvailabilityQuery(
   );
 }
 
-export function useAvailabilityMutation(): ApiMutation<
-  Routes['setAvailability']
-> {
-  return useApiMutation(allocationRoutes.setAvailability, {
+export const useAvailabilityMutation = createMutationHook(
+  allocationRoutes.setAvailability,
+  {
     invalidates: [
       allocationRoutes.getOwnAvailability,
       allocationRoutes.getCoverage,
     ],
-  });
-}
+  },
+);

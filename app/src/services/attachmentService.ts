@@ -7,7 +7,7 @@ import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useMember } from '../store/memberContext.ts';
-import { retainPickedFiles } from '../upload/files/retainPickedFiles.ts';
+import { pickFileIntoMemory } from '../upload/files/pickFileIntoMemory.ts';
 import {
   createMemoryFile,
   createSourceFile,
@@ -17,7 +17,6 @@ import {
 import { prepareBody } from '../upload/transport/prepareBody';
 import { sendBody } from '../upload/transport/sendBody.ts';
 import { showErrorToast } from '../utils/toasts.ts';
-import { ApiError } from './api/ApiError.ts';
 import { fetchBinary } from './api/fetchBinary.ts';
 import { createMutationHook, useApiQuery, type ApiQuery } from './api/hooks.ts';
 import { buildQueryKey, invalidateRoutes } from './api/queryClient.ts';
@@ -65,22 +64,6 @@ export function useDocumentQuery({
   });
 }
 
-/** Read at once, so that a retry needs neither the picker's grant nor another photo. */
-async function readIntoMemory(
-  pickFile: () => Promise<PickedFile[]>,
-): Promise<PickedFile | undefined> {
-  const releaseFile = retainPickedFiles();
-  try {
-    const [file] = await pickFile();
-    if (!file) return undefined;
-    if (file.byteCount > MAX_ATTACHMENT_BYTES)
-      throw new ApiError('attachment_too_large');
-    return createMemoryFile(file.name, await file.readRange(0, file.byteCount));
-  } finally {
-    releaseFile();
-  }
-}
-
 interface AttachmentUpload {
   /** From 0 to 1, or null while nothing is being sent. */
   progress: number | null;
@@ -113,8 +96,12 @@ export function useAttachmentUpload(caseId: string): AttachmentUpload {
   return {
     progress,
     attachFile: (pickFile) =>
-      void readIntoMemory(pickFile).then(
-        (file) => file && sendFile(file),
+      void pickFileIntoMemory(
+        pickFile,
+        MAX_ATTACHMENT_BYTES,
+        'attachment_too_large',
+      ).then(
+        (file) => file && sendFile(createMemoryFile(file.name, file.bytes)),
         showErrorToast,
       ),
   };

@@ -1,12 +1,7 @@
 import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
-import {
-  useApiMutation,
-  useApiQuery,
-  type ApiMutation,
-  type ApiQuery,
-} from './api/hooks.ts';
+import { createMutationHook, useApiQuery, type ApiQuery } from './api/hooks.ts';
 import { buildQueryKey, queryClient, setRouteData } from './api/queryClient.ts';
 
 type Routes = typeof caseRoutes;
@@ -44,31 +39,31 @@ export function cacheCase(caseDetail: Case): void {
   setRouteData(caseRoutes.getCase, { params }, caseDetail);
 }
 
-export function useClaimCaseMutation(): ApiMutation<Routes['claimCase']> {
-  return useApiMutation(caseRoutes.claimCase, {
-    invalidates: [worklistRoutes.searchCases],
-    onSuccess: cacheCase,
-  });
-}
+export const useClaimCaseMutation = createMutationHook(caseRoutes.claimCase, {
+  invalidates: [worklistRoutes.searchCases],
+  onSuccess: cacheCase,
+});
 
 const CASE_ACTION_OPTIONS = {
   invalidates: [worklistRoutes.searchCases, caseRoutes.getCase],
 };
 
-export function useAssignCasesMutation(): ApiMutation<Routes['assignCases']> {
-  return useApiMutation(caseRoutes.assignCases, CASE_ACTION_OPTIONS);
-}
+export const useAssignCasesMutation = createMutationHook(
+  caseRoutes.assignCases,
+  CASE_ACTION_OPTIONS,
+);
 
-export function useReleaseCaseMutation(): ApiMutation<Routes['releaseCase']> {
-  return useApiMutation(caseRoutes.releaseCase, CASE_ACTION_OPTIONS);
-}
+export const useReleaseCaseMutation = createMutationHook(
+  caseRoutes.releaseCase,
+  CASE_ACTION_OPTIONS,
+);
 
-export function useCancelCaseMutation(): ApiMutation<Routes['cancelCase']> {
-  return useApiMutation(caseRoutes.cancelCase, CASE_ACTION_OPTIONS);
-}
+export const useCancelCaseMutation = createMutationHook(
+  caseRoutes.cancelCase,
+  CASE_ACTION_OPTIONS,
+);
 
-export function useCasePriorityMutation(): ApiMutation<
-  Routes['setCasePriority']
-> {
-  return useApiMutation(caseRoutes.setCasePriority, CASE_ACTION_OPTIONS);
-}
+export const useCasePriorityMutation = createMutationHook(
+  caseRoutes.setCasePriority,
+  CASE_ACTION_OPTIONS,
+);

@@ -9,10 +9,9 @@ import {
 } from '@sagitta/core/patients/schemas.ts';
 import { callApi } from './api/client.ts';
 import {
-  useApiMutation,
+  createMutationHook,
   useApiQuery,
   usePagedQuery,
-  type ApiMutation,
   type ApiQuery,
   type PagedQuery,
 } from './api/hooks.ts';
@@ -96,24 +95,22 @@ export function useDuplicatePatients(
   return data?.items ?? [];
 }
 
-export function useCreatePatientMutation(): ApiMutation<
-  Routes['createPatient']
-> {
-  return useApiMutation(patientRoutes.createPatient, MUTATION_OPTIONS);
-}
+export const useCreatePatientMutation = createMutationHook(
+  patientRoutes.createPatient,
+  MUTATION_OPTIONS,
+);
 
-export function useUpdatePatientMutation(): ApiMutation<
-  Routes['updatePatient']
-> {
-  return useApiMutation(patientRoutes.updatePatient, MUTATION_OPTIONS);
-}
+export const useUpdatePatientMutation = createMutationHook(
+  patientRoutes.updatePatient,
+  MUTATION_OPTIONS,
+);
 
-export function useLinkPatientMutation(): ApiMutation<Routes['linkPatient']> {
-  return useApiMutation(patientRoutes.linkPatient, MUTATION_OPTIONS);
-}
+export const useLinkPatientMutation = createMutationHook(
+  patientRoutes.linkPatient,
+  MUTATION_OPTIONS,
+);
 
-export function useUnlinkPatientMutation(): ApiMutation<
-  Routes['unlinkPatient']
-> {
-  return useApiMutation(patientRoutes.unlinkPatient, MUTATION_OPTIONS);
-}
+export const useUnlinkPatientMutation = createMutationHook(
+  patientRoutes.unlinkPatient,
+  MUTATION_OPTIONS,
+);

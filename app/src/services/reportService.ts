@@ -14,10 +14,9 @@ import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
 import { hasErrorCode } from './api/ApiError.ts';
 import { callApi } from './api/client.ts';
 import {
-  useApiMutation,
+  createMutationHook,
   useApiQuery,
   usePagedQuery,
-  type ApiMutation,
   type ApiQuery,
   type PagedQuery,
 } from './api/hooks.ts';
@@ -114,12 +113,13 @@ export function createDraftApi(
   };
 }
 
-export function useSignAddendumMutation(): ApiMutation<Routes['signAddendum']> {
-  return useApiMutation(reportRoutes.signAddendum, {
+export const useSignAddendumMutation = createMutationHook(
+  reportRoutes.signAddendum,
+  {
     invalidates: [caseRoutes.getCase, worklistRoutes.searchCases],
     onSuccess: cacheSignedReport,
-  });
-}
+  },
+);
 
 export function useTemplatesQuery(): PagedQuery<ReportTemplate> {
   return usePagedQuery(reportRoutes.listTemplates, {});
@@ -142,23 +142,20 @@ export function fetchTemplate(id: string): Promise<ReportTemplate> {
 
 const TEMPLATE_MUTATION = { invalidates: [reportRoutes.listTemplates] };
 
-export function useCreateTemplateMutation(): ApiMutation<
-  Routes['createTemplate']
-> {
-  return useApiMutation(reportRoutes.createTemplate, TEMPLATE_MUTATION);
-}
+export const useCreateTemplateMutation = createMutationHook(
+  reportRoutes.createTemplate,
+  TEMPLATE_MUTATION,
+);
 
-export function useUpdateTemplateMutation(): ApiMutation<
-  Routes['updateTemplate']
-> {
-  return useApiMutation(reportRoutes.updateTemplate, TEMPLATE_MUTATION);
-}
+export const useUpdateTemplateMutation = createMutationHook(
+  reportRoutes.updateTemplate,
+  TEMPLATE_MUTATION,
+);
 
-export function useDeleteTemplateMutation(): ApiMutation<
-  Routes['deleteTemplate']
-> {
-  return useApiMutation(reportRoutes.deleteTemplate, TEMPLATE_MUTATION);
-}
+export const useDeleteTemplateMutation = createMutationHook(
+  reportRoutes.deleteTemplate,
+  TEMPLATE_MUTATION,
+);
 
 export function useMacrosQuery(): PagedQuery<Macro> {
   return usePagedQuery(reportRoutes.listMacros, {});
@@ -166,10 +163,12 @@ export function useMacrosQuery(): PagedQuery<Macro> {
 
 const MACRO_MUTATION = { invalidates: [reportRoutes.listMacros] };
 
-export function useSaveMacroMutation(): ApiMutation<Routes['saveMacro']> {
-  return useApiMutation(reportRoutes.saveMacro, MACRO_MUTATION);
-}
+export const useSaveMacroMutation = createMutationHook(
+  reportRoutes.saveMacro,
+  MACRO_MUTATION,
+);
 
-export function useDeleteMacroMutation(): ApiMutation<Routes['deleteMacro']> {
-  return useApiMutation(reportRoutes.deleteMacro, MACRO_MUTATION);
-}
+export const useDeleteMacroMutation = createMutationHook(
+  reportRoutes.deleteMacro,
+  MACRO_MUTATION,
+);

@@ -10,10 +10,9 @@ import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
 import { keepPreviousData } from '@tanstack/react-query';
 import { usePreferencesStore } from '../store/preferencesStore.ts';
 import {
-  useApiMutation,
+  createMutationHook,
   useApiQuery,
   usePagedQuery,
-  type ApiMutation,
   type ApiQuery,
   type PagedQuery,
 } from './api/hooks.ts';
@@ -35,13 +34,12 @@ export function useWorklistQuery(
   );
 }
 
-export function useNextCaseMutation(): ApiMutation<
-  typeof worklistRoutes.takeNextCase
-> {
-  return useApiMutation(worklistRoutes.takeNextCase, {
+export const useNextCaseMutation = createMutationHook(
+  worklistRoutes.takeNextCase,
+  {
     invalidates: [worklistRoutes.searchCases, caseRoutes.getCase],
-  });
-}
+  },
+);
 
 export function useDashboardQuery(): ApiQuery<
   typeof dashboardRoutes.getDashboard

@@ -73,11 +73,6 @@ export function clearSession(): void {
   updateSession(SIGNED_OUT);
 }
 
-/** Also resolves on sign-out, so check the scope before continuing. */
-export function waitUntilUnlocked(): Promise<void> {
-  return waitForSession((session) => !session.isLocked);
-}
-
 export function waitForSession(
   predicate: (session: SessionState) => boolean,
 ): Promise<void> {

@@ -10,6 +10,7 @@ import { UploadQueue } from '../upload/queue/UploadQueue.ts';
 import type { SelectedStudy } from '../upload/selection/groupStudies.ts';
 import { createCaseTransport } from '../upload/transport/createCaseTransport.ts';
 import { formatStudyName } from '../utils/caseLabels.ts';
+import { createResourceToggle } from '../utils/createResourceToggle.ts';
 import { showInfoToast, showSuccessToast } from '../utils/toasts.ts';
 import {
   hasUserChanged,
@@ -76,17 +77,10 @@ export function useHasUnfinishedUpload(caseId: string): boolean {
 /** Holds a resource for as long as any upload satisfies `predicate`. */
 function holdResourceWhile(
   predicate: (upload: UploadSnapshot) => boolean,
-  acquire: () => () => void,
+  acquireResource: () => () => void,
 ): void {
-  let release: (() => void) | undefined;
-  useUploadStore.subscribe(({ uploads }) => {
-    if (uploads.some(predicate)) {
-      release ??= acquire();
-    } else {
-      release?.();
-      release = undefined;
-    }
-  });
+  const setHeld = createResourceToggle(acquireResource);
+  useUploadStore.subscribe(({ uploads }) => setHeld(uploads.some(predicate)));
 }
 
 holdResourceWhile(isUploadUnfinished, blockPageUnload);

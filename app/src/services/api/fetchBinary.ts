@@ -4,6 +4,7 @@ import type {
   RouteInput,
 } from '@sagitta/core/api/defineRoute.ts';
 import { PDF_RENDER_TIMEOUT_MS } from '@sagitta/core/api/pdfLimits.ts';
+import { ByteQueue } from '@sagitta/core/imaging/ByteQueue.ts';
 import { fetch } from 'expo/fetch';
 import { getServerUrl } from '../platform/serverUrl';
 import { ApiError } from './ApiError.ts';
@@ -32,7 +33,7 @@ export async function streamBinary<Route extends RouteDefinition>(
   if (signal?.aborted) abortRequest();
   signal?.addEventListener('abort', abortRequest);
 
-  async function awaitNetwork<Result>(
+  async function waitForNetwork<Result>(
     step: Promise<Result>,
     extraTimeoutMs = 0,
   ): Promise<Result> {
@@ -53,7 +54,7 @@ export async function streamBinary<Route extends RouteDefinition>(
   }
 
   try {
-    const response = await awaitNetwork(
+    const response = await waitForNetwork(
       fetch(getServerUrl() + buildRoutePath(route, urlInput), {
         method: route.method,
         headers: body
@@ -67,14 +68,14 @@ export async function streamBinary<Route extends RouteDefinition>(
         : 0,
     );
     if (!response.ok || !response.body) {
-      const errorBody: unknown = await awaitNetwork(response.json()).catch(
+      const errorBody: unknown = await waitForNetwork(response.json()).catch(
         () => null,
       );
       throw handleErrorResponse(errorBody, headers);
     }
     const reader = response.body.getReader();
     for (;;) {
-      const { done, value } = await awaitNetwork(reader.read());
+      const { done, value } = await waitForNetwork(reader.read());
       if (done) return;
       onChunk(value);
     }
@@ -91,15 +92,7 @@ export async function fetchBinary<Route extends RouteDefinition>(
   input: RouteInput<Route>,
   signal?: AbortSignal,
 ): Promise<Bytes> {
-  const chunks: Bytes[] = [];
-  await streamBinary(route, input, (chunk) => chunks.push(chunk), signal);
-  const bytes = new Uint8Array(
-    chunks.reduce((byteCount, chunk) => byteCount + chunk.length, 0),
-  );
-  let offset = 0;
-  for (const chunk of chunks) {
-    bytes.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return bytes;
+  const queue = new ByteQueue();
+  await streamBinary(route, input, (chunk) => queue.pushBytes(chunk), signal);
+  return queue.takeBytes(queue.length) as Bytes;
 }

@@ -8,6 +8,7 @@ import {
   subscribeToScopeChange,
   useSessionStore,
 } from '../../store/sessionStore.ts';
+import { createResourceToggle } from '../../utils/createResourceToggle.ts';
 import { hasErrorCode, isTransientError } from '../api/ApiError.ts';
 import { callApi } from '../api/client.ts';
 import { buildQueryKey, queryClient } from '../api/queryClient.ts';
@@ -31,7 +32,7 @@ export const useOutboxStore = create<Record<string, PendingChange>>()(
 
 const sendingIds = new Set<string>();
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
-let allowPageUnload: (() => void) | undefined;
+const setUnloadBlocked = createResourceToggle(blockPageUnload);
 let isRestored = false;
 
 function getStorageName(measurementId = ''): string {
@@ -152,8 +153,5 @@ useSessionStore.subscribe(({ tenantId, storageKey }) => {
 onlineManager.subscribe((isOnline) => isOnline && retryChanges());
 
 useOutboxStore.subscribe((changes) => {
-  allowPageUnload?.();
-  allowPageUnload = Object.values(changes).some(({ error }) => error)
-    ? blockPageUnload()
-    : undefined;
+  setUnloadBlocked(Object.values(changes).some(({ error }) => error));
 });

@@ -7,6 +7,7 @@ import type {
 } from '@sagitta/core/messages/schemas.ts';
 import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
+import createLimit from 'p-limit';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
@@ -46,7 +47,7 @@ const useOutboxStore = create<{ messages: OutgoingMessage[] }>()(() => ({
 }));
 
 let retryTimer: ReturnType<typeof setTimeout> | undefined;
-let sendQueue = Promise.resolve();
+const enqueueTask = createLimit(1);
 
 function getStorageName(messageId = ''): string {
   return `message.${useSessionStore.getState().tenantId}.${messageId}`;
@@ -101,7 +102,7 @@ async function sendMessage({
 
 /** Sends one message at a time, except those that the server has refused. */
 function flushOutbox(): void {
-  sendQueue = sendQueue.then(async () => {
+  void enqueueTask(async () => {
     clearTimeout(retryTimer);
     while (!useSessionStore.getState().isLocked) {
       const message = listUnsentMessages().find(

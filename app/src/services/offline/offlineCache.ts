@@ -7,6 +7,7 @@ import type {
   Query,
   QueryCacheNotifyEvent,
 } from '@tanstack/react-query';
+import createLimit from 'p-limit';
 import { create } from 'zustand';
 import { useSessionStore } from '../../store/sessionStore.ts';
 import { hasErrorCode, isConnectionError } from '../api/ApiError.ts';
@@ -24,7 +25,7 @@ const MAX_STORED_PAGES = 4;
 
 const recordCache = new RecordCache(cacheStorage, MEMBERSHIPS_KEY);
 const restoredQueries = new Set<Query>();
-let queue: Promise<unknown> = Promise.resolve();
+const enqueueTask = createLimit(1);
 
 /** Whether a mounted screen shows a stored record. */
 export const useShowsStoredRecords = create<boolean>()(() => false);
@@ -44,9 +45,9 @@ function enqueueOperation(
     useSessionStore.getState().token === token;
   const isSessionOpen = (): boolean =>
     isSameSession() && useSessionStore.getState().storageKey !== null;
-  queue = queue
-    .then(() => isSameSession() && operation(isSessionOpen))
-    .catch(() => undefined);
+  enqueueTask(async () => {
+    if (isSameSession()) await operation(isSessionOpen);
+  }).catch(() => undefined);
 }
 
 function serializeData(data: unknown): string {

@@ -1,3 +1,4 @@
+import createLimit from 'p-limit';
 import type { z } from 'zod';
 import type { StateStorage } from 'zustand/middleware';
 
@@ -19,14 +20,12 @@ export function createStoredRecord<Value>(
   key: string,
   schema: z.ZodType<Value>,
 ): StoredRecord<Value> {
-  let queue: Promise<unknown> = Promise.resolve();
+  const enqueueTask = createLimit(1);
 
   function enqueueOperation<Result>(
     operation: () => Promise<Result>,
   ): Promise<Result | null> {
-    const result = queue.then(operation).catch(() => null);
-    queue = result;
-    return result;
+    return enqueueTask(operation).catch(() => null);
   }
 
   async function readValue(): Promise<Value | null> {

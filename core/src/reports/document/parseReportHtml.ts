@@ -31,13 +31,13 @@ export class ElementDepthError extends Error {}
 /** Handles the events of htmlparser2. */
 class BlockCollector {
   readonly blocks: ReportBlock[] = [];
-  private readonly elements: OpenElement[] = [];
-  private runs: TextRun[] = [];
-  private isAfterWhitespace = true;
-  private listMarker = '';
+  readonly #elements: OpenElement[] = [];
+  #runs: TextRun[] = [];
+  #isAfterWhitespace = true;
+  #listMarker = '';
 
-  private get element(): OpenElement {
-    return this.elements.at(-1) ?? ROOT_ELEMENT;
+  get #element(): OpenElement {
+    return this.#elements.at(-1) ?? ROOT_ELEMENT;
   }
 
   onopentag(
@@ -45,16 +45,16 @@ class BlockCollector {
     attributes: Record<string, string>,
     isImplied: boolean,
   ): void {
-    if (this.elements.length >= MAX_ELEMENT_DEPTH) {
+    if (this.#elements.length >= MAX_ELEMENT_DEPTH) {
       throw new ElementDepthError(`element depth exceeds ${MAX_ELEMENT_DEPTH}`);
     }
-    if (BLOCK_TAG.test(tagName)) this.endBlock();
+    if (BLOCK_TAG.test(tagName)) this.#endBlock();
     const element: OpenElement = {
-      ...this.element,
-      style: computeElementStyle(this.element.style, tagName, attributes),
+      ...this.#element,
+      style: computeElementStyle(this.#element.style, tagName, attributes),
       blockCount: isImplied ? undefined : this.blocks.length,
     };
-    this.elements.push(element);
+    this.#elements.push(element);
     if (element.style.isHidden) return;
 
     if (/^h[1-6]$/.test(tagName)) {
@@ -74,64 +74,64 @@ class BlockCollector {
     } else if (tagName === 'td' || tagName === 'th') {
       element.isInTableCell = true;
       if (element.tableRow && element.tableRow.cellCount++ > 0) {
-        this.appendText(' | ', []);
+        this.#appendText(' | ', []);
       }
     } else if (tagName === 'br') {
-      this.appendText('\n', element.style.marks);
+      this.#appendText('\n', element.style.marks);
     }
   }
 
   ontext(source: string): void {
-    const { style, isPreformatted } = this.element;
+    const { style, isPreformatted } = this.#element;
     if (style.isHidden) return;
     const text = decodeSymbolFont(source, style.fontFamily)
       .replace(CONTROL_CHARACTERS, '')
       .replace(isPreformatted ? /[^\S\n]+/g : /\s+/g, ' ')
       .replaceAll('\n ', '\n');
-    if (style.isListMarker) this.listMarker += text.trim();
-    else this.appendText(text, style.marks);
+    if (style.isListMarker) this.#listMarker += text.trim();
+    else this.#appendText(text, style.marks);
   }
 
   onclosetag(tagName: string, isImplied: boolean): void {
     if (BLOCK_TAG.test(tagName)) {
-      const { blockCount, style } = this.element;
+      const { blockCount, style } = this.#element;
       const isBlankLine =
         !isImplied &&
         !style.isHidden &&
         blockCount === this.blocks.length &&
         (tagName === 'p' || tagName === 'li');
-      this.endBlock(isBlankLine);
+      this.#endBlock(isBlankLine);
     }
-    this.elements.pop();
+    this.#elements.pop();
   }
 
   onend(): void {
-    this.endBlock();
+    this.#endBlock();
   }
 
-  private appendText(source: string, marks: readonly TextMark[]): void {
-    const text = this.isAfterWhitespace ? source.replace(/^ /, '') : source;
+  #appendText(source: string, marks: readonly TextMark[]): void {
+    const text = this.#isAfterWhitespace ? source.replace(/^ /, '') : source;
     if (!text) return;
-    this.isAfterWhitespace = /\s/.test(text.slice(-1));
-    const lastRun = this.runs.at(-1);
+    this.#isAfterWhitespace = /\s/.test(text.slice(-1));
+    const lastRun = this.#runs.at(-1);
     if (lastRun?.marks.join() === marks.join()) lastRun.text += text;
-    else this.runs.push({ text, marks });
+    else this.#runs.push({ text, marks });
   }
 
-  private endBlock(keepsEmptyBlock = false): void {
+  #endBlock(keepsEmptyBlock = false): void {
     // A table row becomes one line.
-    if (this.element.isInTableCell) return this.appendText(' ', []);
-    if (this.runs.length > 0 || keepsEmptyBlock) {
-      this.blocks.push(this.buildBlock(trimTrailingWhitespace(this.runs)));
+    if (this.#element.isInTableCell) return this.#appendText(' ', []);
+    if (this.#runs.length > 0 || keepsEmptyBlock) {
+      this.blocks.push(this.#buildBlock(trimTrailingWhitespace(this.#runs)));
     }
-    this.runs = [];
-    this.isAfterWhitespace = true;
-    this.listMarker = '';
+    this.#runs = [];
+    this.#isAfterWhitespace = true;
+    this.#listMarker = '';
   }
 
-  private buildBlock(runs: TextRun[]): ReportBlock {
-    const { isHeading, listItem } = this.element;
-    const marker = this.listMarker;
+  #buildBlock(runs: TextRun[]): ReportBlock {
+    const { isHeading, listItem } = this.#element;
+    const marker = this.#listMarker;
     if (isHeading && runs.length > 0) return { kind: 'heading', runs };
     if (listItem && !listItem.hasBlock) {
       listItem.hasBlock = true;

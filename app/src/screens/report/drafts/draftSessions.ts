@@ -8,6 +8,7 @@ import {
   subscribeToUnlock,
   useSessionStore,
 } from '../../../store/sessionStore.ts';
+import { createResourceToggle } from '../../../utils/createResourceToggle.ts';
 import { DraftSession } from './DraftSession.ts';
 import { isRefused, isWriteDenial, type DraftState } from './draftState.ts';
 import { createLocalRecordStore } from './localRecords.ts';
@@ -16,7 +17,7 @@ import { subscribeToForeground } from './subscribeToForeground';
 const sessionsByCaseId = new Map<string, DraftSession>();
 const writeDenialListeners = new Set<() => void>();
 let authorId: string | undefined;
-let allowPageUnload: (() => void) | undefined;
+const setUnloadBlocked = createResourceToggle(blockPageUnload);
 
 function saveAllDrafts(): Promise<unknown> {
   return Promise.all(
@@ -28,11 +29,10 @@ function saveAllDrafts(): Promise<unknown> {
 
 /** The browser asks before closing only while a text is stored nowhere. */
 function updateUnloadGuard(): void {
-  allowPageUnload?.();
   const hasUnstoredText = [...sessionsByCaseId.values()].some(
     ({ state }) => !state.isSynced && state.localCopy === 'failed',
   );
-  allowPageUnload = hasUnstoredText ? blockPageUnload() : undefined;
+  setUnloadBlocked(hasUnstoredText);
 }
 
 export function subscribeToWriteDenial(listener: () => void): () => void {

@@ -1,4 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
+import createLimit from 'p-limit';
 import { useEffect, useState } from 'react';
 import { isTransientError } from '../../../services/api/ApiError.ts';
 import { createDraftApi } from '../../../services/reportService.ts';
@@ -65,7 +66,7 @@ export function useDraftOutbox(): DeniedDraft[] {
 
   useEffect(() => {
     let isMounted = true;
-    let queue = Promise.resolve();
+    const enqueueTask = createLimit(1);
     let isQueued = false;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -90,7 +91,7 @@ export function useDraftOutbox(): DeniedDraft[] {
     function flushOutbox(): void {
       if (isQueued) return;
       isQueued = true;
-      queue = queue.then(sendDrafts).catch(() => {
+      enqueueTask(sendDrafts).catch(() => {
         if (isInScope()) retryTimer = setTimeout(flushOutbox, RETRY_DELAY_MS);
       });
     }
