@@ -4,7 +4,7 @@ import { createRequire } from 'node:module';
 import type { Socket } from 'node:net';
 import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-import { StartupError } from '@sagitta/server/config.ts';
+import { StartupError } from '@sagitta/server/infrastructure/startupErrors.ts';
 import type { RequestHandler } from 'express';
 import getPort from 'get-port';
 import { createProxyMiddleware } from 'http-proxy-middleware';

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
-import { StartupError } from '@sagitta/server/config.ts';
 import { connectToDatabase } from '@sagitta/server/infrastructure/database/migrateDatabase.ts';
+import { StartupError } from '@sagitta/server/infrastructure/startupErrors.ts';
 import pg from 'pg';
 import { parseDevConfig } from '../config.ts';
 

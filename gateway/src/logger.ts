@@ -1,3 +1,4 @@
+import { listStackFrames } from '@sagitta/core/system/listStackFrames.ts';
 import { destination, pino, stdTimeFunctions, type Logger } from 'pino';
 import { HttpStatusError } from './errors.ts';
 
@@ -17,13 +18,10 @@ function serializeError(error: NodeJS.ErrnoException): Record<string, unknown> {
     const hint = HINTS_BY_RESPONSE[`${service} ${status}`];
     return { service, status, code, hint };
   }
-  const { name, code, syscall, stack, message } = error;
+  const { name, code, syscall } = error;
   return code
     ? { code, syscall }
-    : {
-        type: name,
-        frames: stack?.replace(message, '').match(/(?<=^ {4}at ).+/gm),
-      };
+    : { type: name, frames: listStackFrames(error) };
 }
 
 export function createLogger(level: string): Logger {

@@ -1,10 +1,11 @@
 import { accessSync, constants, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import proxyAddress from 'proxy-addr';
-import type { Config, SettingsCheck, SettingsProblems } from './config.ts';
+import type { Config, SettingsCheck } from './config.ts';
 import { systemClock } from './infrastructure/clock.ts';
 import { WEB_DIRECTORY } from './infrastructure/http/createWebAppHandler.ts';
 import { loadCertificate } from './infrastructure/http/loadCertificate.ts';
+import { type SettingsProblems } from './infrastructure/startupErrors.ts';
 import { createPushSender } from './push/createPushSender.ts';
 
 /** 32 random bytes have about 30 distinct values, and fewer than 16 less often than once in 10^17. */

@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { parseConfig, StartupError } from '../config.ts';
+import { parseConfig } from '../config.ts';
 import { systemClock as clock } from '../infrastructure/clock.ts';
 import {
   createPool,
@@ -8,6 +8,7 @@ import {
 import { Database } from '../infrastructure/database/Database.ts';
 import { connectToDatabase } from '../infrastructure/database/migrateDatabase.ts';
 import { createLogger } from '../infrastructure/logger.ts';
+import { StartupError } from '../infrastructure/startupErrors.ts';
 import { createBlobStore } from '../infrastructure/storage/createBlobStore.ts';
 import { openEncryptedStore } from '../infrastructure/storage/openEncryptedStore.ts';
 import type { Command } from './Command.ts';

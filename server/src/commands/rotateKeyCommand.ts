@@ -1,4 +1,4 @@
-import { StartupError } from '../config.ts';
+import { StartupError } from '../infrastructure/startupErrors.ts';
 import { listMasterKeys } from '../infrastructure/storage/MasterKey.ts';
 import { rotateMasterKey } from '../infrastructure/storage/masterKeyRegistry.ts';
 import type { Command } from './Command.ts';

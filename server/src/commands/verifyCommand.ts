@@ -1,4 +1,4 @@
-import { StartupError } from '../config.ts';
+import { StartupError } from '../infrastructure/startupErrors.ts';
 import type {
   ObjectKind,
   ObjectReference,

@@ -1,4 +1,5 @@
 import { ESCALATION_DELAY_MINUTES } from '@sagitta/core/criticalResults/schemas.ts';
+import { addMinutes } from '@sagitta/core/time/zonedTime.ts';
 import { sql, type RawBuilder } from 'kysely';
 import { lockCase, type CaseRow } from '../cases/caseUpdates.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
@@ -9,9 +10,7 @@ import { getCriticalResult } from './criticalResultQueries.ts';
 import { recordResultEvent } from './recordResultEvent.ts';
 
 export function computeEscalationTime(alertedAt: string): string {
-  return new Date(
-    Date.parse(alertedAt) + ESCALATION_DELAY_MINUTES * 60_000,
-  ).toISOString();
+  return addMinutes(alertedAt, ESCALATION_DELAY_MINUTES);
 }
 
 /** Alerts the admins, and the author, who is best placed to make the call. */

@@ -1,4 +1,8 @@
 import type { FrameInfo, Vector3 } from '@sagitta/core/imaging/frameInfo.ts';
+import {
+  computeCrossProduct,
+  computeDotProduct,
+} from '@sagitta/core/imaging/vectors.ts';
 
 const SAME_POSITION_MM = 0.01;
 /** The cosine of about 2.5 degrees. */
@@ -9,14 +13,8 @@ type OrderedFields = Pick<
   'instanceNumber' | 'position' | 'orientation'
 >;
 
-function computeDotProduct(a: Vector3, b: Vector3): number {
-  return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
-}
-
 function computeUnitNormal([a, b]: [Vector3, Vector3]): Vector3 {
-  const x = a[1] * b[2] - a[2] * b[1];
-  const y = a[2] * b[0] - a[0] * b[2];
-  const z = a[0] * b[1] - a[1] * b[0];
+  const [x, y, z] = computeCrossProduct(a, b);
   const length = Math.hypot(x, y, z);
   return [x / length, y / length, z / length];
 }

@@ -1,4 +1,5 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
+import { listStackFrames } from '@sagitta/core/system/listStackFrames.ts';
 import { pino, type DestinationStream, type Logger } from 'pino';
 
 /** Every line that is logged on behalf of a request carries its id. */
@@ -20,7 +21,7 @@ export function serializeError(error: unknown): Record<string, unknown> {
     column,
     routine,
     syscall,
-    frames: error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).+/gm),
+    frames: listStackFrames(error),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),
   };
 }

@@ -1,4 +1,4 @@
-import { StartupError } from '../config.ts';
+import { StartupError } from './startupErrors.ts';
 
 /** Runs `start`, then releases what it registered on SIGINT, SIGTERM or its own failure. */
 export async function runProcess(

@@ -1,8 +1,9 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { PUSH_PLATFORMS } from '@sagitta/core/push/schemas.ts';
-import { SettingsError, type Config } from '../config.ts';
+import type { Config } from '../config.ts';
 import type { Clock } from '../infrastructure/clock.ts';
+import { SettingsError } from '../infrastructure/startupErrors.ts';
 import { ApnsGateway } from './gateways/ApnsGateway.ts';
 import { FcmGateway, serviceAccountSchema } from './gateways/FcmGateway.ts';
 import { WebPushGateway } from './gateways/WebPushGateway.ts';

@@ -13,8 +13,7 @@ import {
   requireRow,
 } from '../infrastructure/http/ApiError.ts';
 import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
-import { publishEvent } from '../infrastructure/realtime/publish.ts';
-import { rooms } from '../infrastructure/realtime/rooms.ts';
+import { publishLocationEvent } from '../infrastructure/realtime/publish.ts';
 import { validateLogoId } from '../logos/logos.ts';
 import { lockAdministrationAsAdmin } from './administrationLock.ts';
 import { normalizePhoneField } from './normalizePhoneField.ts';
@@ -155,10 +154,5 @@ function publishLocationUpdate(
   context: TenantContext,
   locationId: string,
 ): Promise<void> {
-  const { tenantId } = context;
-  const roomNames = [
-    rooms.forAdmins(tenantId),
-    rooms.forLocation(tenantId, locationId),
-  ];
-  return publishEvent(context, roomNames, 'tenant:updated', {});
+  return publishLocationEvent(context, [locationId], 'tenant:updated', {});
 }

@@ -22,7 +22,7 @@ import { StudyRecord } from './StudyRecord.ts';
 
 type Mismatch = PatientMismatches['mismatches'][number];
 
-const RELEASE_BATCH_SIZE = 200;
+export const RELEASE_BATCH_SIZE = 200;
 
 export async function getPatientMismatches(
   context: TenantContext,

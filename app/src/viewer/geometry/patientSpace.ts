@@ -1,4 +1,9 @@
 import type { FrameInfo, Vector3 } from '@sagitta/core/imaging/frameInfo.ts';
+import {
+  addVectors,
+  computeCrossProduct,
+  computeDotProduct,
+} from '@sagitta/core/imaging/vectors.ts';
 import { getBoundsOutline, type Point } from './points.ts';
 
 /** Planes within 30 degrees count as parallel: gantry tilt differs that much between studies. */
@@ -17,22 +22,6 @@ export interface ImagePlane {
   columns: number;
 }
 
-export function addVectors(a: Vector3, b: Vector3, scale = 1): Vector3 {
-  return [a[0] + b[0] * scale, a[1] + b[1] * scale, a[2] + b[2] * scale];
-}
-
-function getDotProduct(a: Vector3, b: Vector3): number {
-  return a[0] * b[0] + a[1] * b[1] + a[2] * b[2];
-}
-
-function getCrossProduct(a: Vector3, b: Vector3): Vector3 {
-  return [
-    a[1] * b[2] - a[2] * b[1],
-    a[2] * b[0] - a[0] * b[2],
-    a[0] * b[1] - a[1] * b[0],
-  ];
-}
-
 function convertToPatientPoint(
   { origin, xStep, yStep }: Pick<ImagePlane, 'origin' | 'xStep' | 'yStep'>,
   [x, y]: Point,
@@ -43,7 +32,7 @@ function convertToPatientPoint(
 function convertToImagePoint(plane: ImagePlane, point: Vector3): Point {
   const offset = addVectors(point, plane.origin, -1);
   const countSteps = (step: Vector3): number =>
-    getDotProduct(offset, step) / getDotProduct(step, step);
+    computeDotProduct(offset, step) / computeDotProduct(step, step);
   return [countSteps(plane.xStep), countSteps(plane.yStep)];
 }
 
@@ -65,28 +54,28 @@ export function getImagePlane(info: FrameInfo): ImagePlane | null {
       columns / 2,
       rows / 2,
     ]),
-    normal: getCrossProduct(...orientation),
+    normal: computeCrossProduct(...orientation),
     rows,
     columns,
   };
 }
 
 export function arePlanesParallel(a: ImagePlane, b: ImagePlane): boolean {
-  return Math.abs(getDotProduct(a.normal, b.normal)) >= MIN_PARALLEL_COSINE;
+  return Math.abs(computeDotProduct(a.normal, b.normal)) >= MIN_PARALLEL_COSINE;
 }
 
 /** Signed, along the plane's normal. */
 export function getPlaneDistance(plane: ImagePlane, point: Vector3): number {
   return (
-    getDotProduct(point, plane.normal) -
-    getDotProduct(plane.origin, plane.normal)
+    computeDotProduct(point, plane.normal) -
+    computeDotProduct(plane.origin, plane.normal)
   );
 }
 
 /** The position along the normal, signed like the nearest patient axis: z for an axial slice. */
 export function getSlicePosition({ origin, normal }: ImagePlane): number {
   const sign = Math.max(...normal) >= -Math.min(...normal) ? 1 : -1;
-  return sign * getDotProduct(origin, normal);
+  return sign * computeDotProduct(origin, normal);
 }
 
 /** The segment in which `source` cuts `target`, in the image coordinates of `target`. */

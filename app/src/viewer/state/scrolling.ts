@@ -1,6 +1,6 @@
 import type { Vector3 } from '@sagitta/core/imaging/frameInfo.ts';
+import { addVectors } from '@sagitta/core/imaging/vectors.ts';
 import {
-  addVectors,
   arePlanesParallel,
   getPlaneDistance,
   type ImagePlane,

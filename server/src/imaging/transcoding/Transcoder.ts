@@ -1,6 +1,7 @@
 import { availableParallelism } from 'node:os';
 import PQueue from 'p-queue';
-import { Piscina } from 'piscina';
+import type { Piscina } from 'piscina';
+import { createWorkerPool } from '../../infrastructure/createWorkerPool.ts';
 import type { TranscodedFrame, TranscodeTask } from './transcodeWorker.ts';
 
 export const TRANSCODER_THREAD_COUNT = Math.min(4, availableParallelism());
@@ -21,16 +22,11 @@ export class Transcoder {
     timeoutMs = 60_000,
   } = {}) {
     this.#timeoutMs = timeoutMs;
-    this.#pool = new Piscina({
-      filename: workerUrl.href,
-      minThreads: 0,
+    this.#pool = createWorkerPool(workerUrl, {
       maxThreads: TRANSCODER_THREAD_COUNT,
-      idleTimeout: 300_000,
       // Frames are outside the heap, and a small young generation frees them sooner.
       resourceLimits: { maxYoungGenerationSizeMb: 4 },
     });
-    // Emitted when an idle thread fails. The pool replaces it.
-    this.#pool.on('error', () => undefined);
   }
 
   /** Returns null if the frame is at fault, and rejects if the pool is. */

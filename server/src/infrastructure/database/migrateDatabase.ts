@@ -4,8 +4,8 @@ import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { StartupError } from '../../config.ts';
 import { silentWorkerLogger } from '../jobs/silentWorkerLogger.ts';
+import { StartupError } from '../startupErrors.ts';
 
 const MIGRATIONS_DIRECTORY = path.join(
   import.meta.dirname,

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { StartupError } from '../../config.ts';
+import { StartupError } from '../startupErrors.ts';
 import type { QueryBuilder } from './createPool.ts';
 
 /**

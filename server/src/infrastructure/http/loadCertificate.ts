@@ -1,7 +1,8 @@
 import { createPrivateKey, X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { checkServerIdentity } from 'node:tls';
-import { SettingsError, type Config } from '../../config.ts';
+import type { Config } from '../../config.ts';
+import { SettingsError } from '../startupErrors.ts';
 
 const MIN_RSA_BITS = 2048;
 

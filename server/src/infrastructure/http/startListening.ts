@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import type { Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
-import { StartupError } from '../../config.ts';
+import { StartupError } from '../startupErrors.ts';
 
 /** Returns `host:port`, which is new information if `port` is 0. */
 export async function startListening(

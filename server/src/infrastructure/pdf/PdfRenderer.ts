@@ -1,5 +1,5 @@
 import { PDF_RENDER_TIMEOUT_MS } from '@sagitta/core/api/pdfLimits.ts';
-import { Piscina } from 'piscina';
+import { createWorkerPool } from '../createWorkerPool.ts';
 import { ApiError } from '../http/ApiError.ts';
 import type { PdfDocument } from './pdfDocument.ts';
 
@@ -8,17 +8,10 @@ const MAX_QUEUE_SIZE = 100;
 
 /** Renders PDFs on worker threads, so that layout never blocks other requests. */
 export class PdfRenderer {
-  readonly #pool = new Piscina<PdfDocument, Uint8Array>({
-    filename: new URL('pdfWorker.ts', import.meta.url).href,
-    minThreads: 0,
-    maxThreads: THREAD_COUNT,
-    idleTimeout: 600_000,
-  });
-
-  constructor() {
-    // Emitted when an idle thread fails. The pool replaces it.
-    this.#pool.on('error', () => undefined);
-  }
+  readonly #pool = createWorkerPool<PdfDocument, Uint8Array>(
+    new URL('pdfWorker.ts', import.meta.url),
+    { maxThreads: THREAD_COUNT, idleTimeout: 600_000 },
+  );
 
   /** Call it outside a transaction, which would hold a connection meanwhile. */
   async renderPdf(document: PdfDocument): Promise<Buffer> {

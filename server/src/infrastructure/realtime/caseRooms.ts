@@ -1,4 +1,5 @@
 import { idSchema } from '@sagitta/core/api/fields.ts';
+import PQueue from 'p-queue';
 import { recordHiddenRecordAccess } from '../../audit/refusals.ts';
 import type { Services } from '../../services.ts';
 import type { Member } from '../database/contexts.ts';
@@ -53,15 +54,16 @@ export function handleCaseRoomRequests(
   socket: CallerSocket,
 ): void {
   const { member } = socket.data;
-  let queue: Promise<unknown> = Promise.resolve();
-  let queuedCount = 0;
+  const queue = new PQueue({ concurrency: 1 });
 
   function enqueueRequest(handleRequest: () => Promise<void>): void {
-    if (++queuedCount > MAX_QUEUED_REQUESTS) socket.disconnect(true);
-    queue = queue
-      .then(() => (socket.connected ? handleRequest() : undefined))
-      .catch(() => socket.disconnect(true))
-      .finally(() => queuedCount--);
+    if (queue.size + queue.pending >= MAX_QUEUED_REQUESTS)
+      socket.disconnect(true);
+    queue
+      .add(async () => {
+        if (socket.connected) await handleRequest();
+      })
+      .catch(() => socket.disconnect(true));
   }
 
   socket.on('join', (caseId, acknowledge) =>

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { hostname } from 'node:os';
 import { sql } from 'kysely';
 import type { Logger } from 'pino';
-import { StartupError } from '../../config.ts';
 import type { QueryBuilder } from '../database/createPool.ts';
+import { StartupError } from '../startupErrors.ts';
 import type { MasterKey, MasterKeys } from './MasterKey.ts';
 import { EncryptionKeyMismatchError, unwrapTenantKey } from './tenantKeys.ts';
 

@@ -1,9 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { StartupError } from '../../config.ts';
 import type { TenantContext } from '../database/contexts.ts';
 import type { QueryBuilder } from '../database/createPool.ts';
+import { StartupError } from '../startupErrors.ts';
 import type { MasterKeys } from './MasterKey.ts';
 
 export class EncryptionKeyMismatchError extends StartupError {

@@ -5,7 +5,7 @@ import {
 } from '@sagitta/core/notifications/alertMessage.ts';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
-import { secureUrlSchema } from '../../config.ts';
+import { secureUrlSchema } from '../../configSchema.ts';
 import type { Clock } from '../../infrastructure/clock.ts';
 import {
   PUSH_TIMEOUT_MS,

@@ -3,14 +3,15 @@ import { lockCase } from '../../cases/caseUpdates.ts';
 import { enqueueObjectDeletion } from '../../imaging/deleteObjectsJob.ts';
 import type { TenantContext } from '../../infrastructure/database/contexts.ts';
 import { checkCaseSize } from '../../uploads/caseRules.ts';
-import { addStoredFiles } from '../../uploads/patientMismatches.ts';
+import {
+  addStoredFiles,
+  RELEASE_BATCH_SIZE,
+} from '../../uploads/patientMismatches.ts';
 import type { ReceivedFile } from '../../uploads/receiveFile.ts';
 import { StudyRecord } from '../../uploads/StudyRecord.ts';
 import type { FileGroup } from '../fileGroups.ts';
 
 // These functions run as sagitta_system, under the lock of the group's study.
-
-const RELEASE_BATCH_SIZE = 200;
 
 /** Returns false if the object isn't needed: it is a duplicate, or its group was discarded. */
 export async function holdReviewFile(
