@@ -1,6 +1,7 @@
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import type { PatientSummary } from '@sagitta/core/patients/schemas.ts';
 import type { Location } from '@sagitta/core/tenants/schemas.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import type { TestTenant } from '../fixtures/tenants.ts';
 import type { TestUser } from '../fixtures/users.ts';
 import type { PhantomStudy } from '../phantoms/assembleStudy.ts';
@@ -31,7 +32,7 @@ export interface Demo {
 
 /** Makes the server date the following calls `ageMinutes` ago. */
 export function backdateClock(server: FixtureTarget, ageMinutes: number): void {
-  server.clock.setTime(new Date(Date.now() - ageMinutes * 60_000));
+  server.clock.setTime(new Date(Date.now() - ageMinutes * MINUTE_MS));
 }
 
 /** Creates one record per definition, in order, because they share the server's clock. */

@@ -9,13 +9,14 @@ import {
   rankTemplates,
   renderTemplate,
 } from '@sagitta/core/reports/templates.ts';
+import { MINUTES_PER_DAY } from '@sagitta/core/time/durations.ts';
 import { addMinutes } from '@sagitta/core/time/zonedTime.ts';
 import { setCaseColumns } from '../fixtures/cases.ts';
 import { createTestPatient } from '../fixtures/patients.ts';
 import { createRandom } from '../phantoms/createRandom.ts';
 import { backdateClock, type Demo } from './Demo.ts';
 
-const PERIOD_MINUTES = 14 * 24 * 60;
+const PERIOD_MINUTES = 14 * MINUTES_PER_DAY;
 const FIRST_NAMES = ['Alicja', 'Daniel', 'Emma', 'Filip', 'Hana', 'Omar'];
 const LAST_NAMES = ['Bauer', 'Costa', 'Haddad', 'Lis', 'Mazur', 'Reid', 'Sato'];
 

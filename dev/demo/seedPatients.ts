@@ -1,8 +1,9 @@
+import { MINUTES_PER_DAY } from '@sagitta/core/time/durations.ts';
 import { createTestPatient } from '../fixtures/patients.ts';
 import { backdateClock, seedRecords, type Demo } from './Demo.ts';
 import { DEMO_PATIENTS } from './patients.ts';
 
-const REGISTRATION_AGE_MINUTES = 200 * 24 * 60;
+const REGISTRATION_AGE_MINUTES = 200 * MINUTES_PER_DAY;
 
 export function seedPatients({
   server,

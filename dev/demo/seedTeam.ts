@@ -1,12 +1,11 @@
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
+import { MINUTES_PER_DAY } from '@sagitta/core/time/durations.ts';
 import {
   changeMembership,
   createTestInvitation,
   createTestMember,
 } from '../fixtures/tenants.ts';
 import { backdateClock, type Demo } from './Demo.ts';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Completes the settings and locations, and adds an expired and a pending invitation and a former member. */
 export async function seedTeam({

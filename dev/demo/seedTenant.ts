@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@sagitta/core/time/durations.ts';
 import {
   createTestTenant,
   type TestMemberName,
@@ -9,7 +10,7 @@ import { DEMO_ACCOUNTS } from './accounts.ts';
 import { backdateClock } from './Demo.ts';
 
 /** Greater than the age of every other record of the demo. */
-const TENANT_AGE_MINUTES = 365 * 24 * 60;
+const TENANT_AGE_MINUTES = 365 * MINUTES_PER_DAY;
 
 export async function seedTenant(server: FixtureTarget): Promise<TestTenant> {
   backdateClock(server, TENANT_AGE_MINUTES);

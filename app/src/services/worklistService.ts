@@ -5,7 +5,7 @@ import type {
 import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import { dashboardRoutes } from '@sagitta/core/dashboard/routes.ts';
 import type { StatisticsFilter } from '@sagitta/core/dashboard/schemas.ts';
-import { MINUTE_MS } from '@sagitta/core/time/zonedTime.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
 import { keepPreviousData } from '@tanstack/react-query';
 import { usePreferencesStore } from '../store/preferencesStore.ts';

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../time/zonedTime.ts';
+import { MINUTE_MS } from '../time/durations.ts';
 import {
   isAppointmentActive,
   MIN_DURATION_MINUTES,

@@ -1,4 +1,5 @@
-import { getDayBounds, MINUTE_MS } from '../time/zonedTime.ts';
+import { MINUTE_MS } from '../time/durations.ts';
+import { getDayBounds } from '../time/zonedTime.ts';
 import {
   isOverlapping,
   listMainCells,

@@ -1,9 +1,10 @@
+import { DAY_MS } from '../time/durations.ts';
+
 export interface Age {
   unit: 'days' | 'months' | 'years';
   count: number;
 }
 
-const DAY_MS = 86_400_000;
 const MAX_AGE_IN_MONTHS = 23;
 
 function countMonths(date: string): number {

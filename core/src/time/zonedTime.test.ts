@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
 import { addDays, getMonthStart, listMonthWeeks } from './calendarDates.ts';
+import { HOUR_MS, MINUTE_MS } from './durations.ts';
 import { getDayBounds, getWallClock, listInstants } from './zonedTime.ts';
 
 describe.each([
@@ -48,7 +49,7 @@ describe.each([
     (timeZone, date, expectedStart, hourCount) => {
       const { start, end } = getDayBounds(date, timeZone);
       expect(start).toBe(`${expectedStart}:00.000Z`);
-      expect((Date.parse(end) - Date.parse(start)) / 3_600_000).toBe(hourCount);
+      expect((Date.parse(end) - Date.parse(start)) / HOUR_MS).toBe(hourCount);
     },
   );
 
@@ -58,7 +59,7 @@ describe.each([
         fc.constantFrom(...Intl.supportedValuesOf('timeZone')),
         fc.integer({ min: 25_000_000, max: 35_000_000 }),
         (timeZone, epochMinutes) => {
-          const instant = new Date(epochMinutes * 60_000).toISOString();
+          const instant = new Date(epochMinutes * MINUTE_MS).toISOString();
           const wallClock = getWallClock(instant, timeZone);
           const { start, end } = getDayBounds(wallClock.date, timeZone);
           expect(listInstants(wallClock, timeZone)).toContain(instant);

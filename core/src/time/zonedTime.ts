@@ -2,9 +2,7 @@
 // device's zone. They use Intl.DateTimeFormat alone: dayjs's timezone plugin
 // can't report a skipped or repeated time, and is reported to fail on Hermes.
 import { addDays } from './calendarDates.ts';
-
-export const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS } from './durations.ts';
 
 /** ISO 8601, or ms since the epoch. */
 type Instant = string | number;

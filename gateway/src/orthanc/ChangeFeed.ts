@@ -1,4 +1,5 @@
 import type { Priority } from '@sagitta/core/cases/schemas.ts';
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import { getRequestedPriority } from '@sagitta/core/uploads/prefill.ts';
 import { LRUCache } from 'lru-cache';
 import { isOrthancStatusError } from '../errors.ts';
@@ -11,7 +12,6 @@ interface Series {
   priority: Priority;
 }
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 /** Orthanc states times in whole seconds. */
 const TIME_TOLERANCE_MS = 2000;
 

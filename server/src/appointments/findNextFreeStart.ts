@@ -1,5 +1,6 @@
 import { ACTIVE_APPOINTMENT_STATUSES } from '@sagitta/core/appointments/schemas.ts';
 import { findFreeStart, type Slot } from '@sagitta/core/appointments/slots.ts';
+import { MINUTES_PER_DAY } from '@sagitta/core/time/durations.ts';
 import { addMinutes } from '@sagitta/core/time/zonedTime.ts';
 import {
   runAsSystem,
@@ -7,7 +8,7 @@ import {
 } from '../infrastructure/database/contexts.ts';
 import { endsAfter } from './appointmentQueries.ts';
 
-const SEARCH_WINDOW_MINUTES = 24 * 60;
+const SEARCH_WINDOW_MINUTES = MINUTES_PER_DAY;
 
 /**
  * The first start, from `appointment.start` on, at which its doctor is free at

@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@sagitta/core/time/durations.ts';
 import type {
   RateCounter,
   RateLimit,
@@ -34,13 +35,21 @@ export const AUTH_LIMITS = {
 
   // Wrong codes
   codesPerNetwork: defineLimit('codes_per_network', 500, 15),
-  signInCodesPerAccount: defineLimit('sign_in_codes_per_account', 25, 24 * 60),
+  signInCodesPerAccount: defineLimit(
+    'sign_in_codes_per_account',
+    25,
+    MINUTES_PER_DAY,
+  ),
   publicCodesPerClient: defineLimit(
     'public_codes_per_account_and_network',
     MAX_ATTEMPTS_PER_CLIENT,
-    24 * 60,
+    MINUTES_PER_DAY,
   ),
-  publicCodesPerAccount: defineLimit('public_codes_per_account', 25, 24 * 60),
+  publicCodesPerAccount: defineLimit(
+    'public_codes_per_account',
+    25,
+    MINUTES_PER_DAY,
+  ),
 
   // E-mails
   mailsPerNetwork: defineLimit('mails_per_network', 1000, 60),

@@ -1,5 +1,6 @@
 import { CODE_LIFETIME_MS } from '@sagitta/core/auth/codeLimits.ts';
 import type { Language } from '@sagitta/core/auth/schemas.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import type { MailMessage } from '../infrastructure/mail/Mailer.ts';
 
 /** A decoy answers like a real challenge, but its e-mail explains why it has no code. */
@@ -14,7 +15,7 @@ export type ChallengeKind =
 
 type MailTexts = Record<ChallengeKind, [subject: string, ...body: string[]]>;
 
-const LIFETIME_MINUTES = CODE_LIFETIME_MS / 60_000;
+const LIFETIME_MINUTES = CODE_LIFETIME_MS / MINUTE_MS;
 
 function buildEnglishTexts(code: string, appUrl: string): MailTexts {
   const validity = `It works once, for ${LIFETIME_MINUTES} minutes. Don’t share it with anyone.`;

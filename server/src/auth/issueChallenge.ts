@@ -8,6 +8,7 @@ import type {
   ChallengeResponse,
   Language,
 } from '@sagitta/core/auth/schemas.ts';
+import { HOUR_MS } from '@sagitta/core/time/durations.ts';
 import { addMilliseconds } from '../infrastructure/clock.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import {
@@ -32,7 +33,7 @@ import {
 } from './unblockLinks.ts';
 
 /** How long a challenge's code can be resent. */
-const RESEND_WINDOW_MS = 60 * 60_000;
+const RESEND_WINDOW_MS = HOUR_MS;
 export const CHALLENGE_LIFETIME_MS = RESEND_WINDOW_MS + CODE_LIFETIME_MS;
 
 /** The origin of a request that has no session. */

@@ -1,5 +1,6 @@
 import { buildRoutePath } from '@sagitta/core/api/buildRoutePath.ts';
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import { addMilliseconds } from '../infrastructure/clock.ts';
 import {
   getAttemptCount,
@@ -13,7 +14,7 @@ import {
 } from './authLimits.ts';
 
 /** As long as the longest window of `PUBLIC_ACCOUNT_LIMITS`. */
-const LINK_LIFETIME_MS = 24 * 60 * 60_000;
+const LINK_LIFETIME_MS = DAY_MS;
 
 /**
  * Returns a URL for an e-mail to `email`, or undefined while its account has

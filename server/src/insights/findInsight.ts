@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import type { Selectable } from 'kysely';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import type { AiInsights } from '../infrastructure/database/schema.generated.ts';
 
 /** After this long, a pending analysis reads as failed, so that a lost job can be retried. */
-const MAX_PENDING_MS = 30 * 60_000;
+const MAX_PENDING_MS = 30 * MINUTE_MS;
 
 export async function findInsight(
   { db, tenantId, now }: TenantContext,

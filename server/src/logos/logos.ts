@@ -1,4 +1,5 @@
 import { LOGO_CONTENT_TYPES } from '@sagitta/core/logos/routes.ts';
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import sharp from 'sharp';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError, createFieldError } from '../infrastructure/http/ApiError.ts';
@@ -8,7 +9,7 @@ import { lockAdministrationAsAdmin } from '../tenants/administrationLock.ts';
 const PRINT_SIZE = { width: 700, height: 240 };
 const MAX_INPUT_PIXELS = 50_000_000;
 /** No form stays open longer than a session. */
-const UNUSED_LOGO_LIFETIME_MS = 24 * 3_600_000;
+const UNUSED_LOGO_LIFETIME_MS = DAY_MS;
 
 /** Returns an upright PNG on white, as it is printed, without the file's metadata. */
 export async function convertLogo(bytes: Buffer): Promise<Buffer> {

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import { sql } from 'kysely';
 import { CHALLENGE_LIFETIME_MS } from '../auth/issueChallenge.ts';
 import { hasPushSubscription } from '../auth/sessions.ts';
@@ -5,7 +6,7 @@ import { addMilliseconds } from '../infrastructure/clock.ts';
 import type { MaintenanceServices } from './MaintenanceServices.ts';
 
 /** Until then, the team's page lists an expired invitation and offers to resend it. */
-const EXPIRED_INVITATION_RETENTION_MS = 90 * 24 * 3_600_000;
+const EXPIRED_INVITATION_RETENTION_MS = 90 * DAY_MS;
 const FAILED_JOB_RETENTION_DAYS = 30;
 
 export async function deleteExpiredRecords({

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import { sql } from 'kysely';
 import { requireOwnerAccess } from '../infrastructure/database/requireOwnerAccess.ts';
 import { databaseIncarnation } from '../infrastructure/storage/objectDirectories.ts';
@@ -8,7 +9,7 @@ import {
 } from './objectReferences.ts';
 
 /** An object is unreferenced while it is being uploaded, which can take hours. */
-const GRACE_PERIOD_MS = 7 * 24 * 3_600_000;
+const GRACE_PERIOD_MS = 7 * DAY_MS;
 
 export interface OrphanCounts {
   deletedCount: number;

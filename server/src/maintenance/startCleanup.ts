@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import { HOUR_MS } from '@sagitta/core/time/durations.ts';
 import {
   createPool,
   createQueryBuilder,
@@ -7,7 +8,7 @@ import type { Services } from '../services.ts';
 import { deleteExpiredRecords } from './deleteExpiredRecords.ts';
 import { deleteOrphanedObjects } from './deleteOrphanedObjects.ts';
 
-const CLEANUP_INTERVAL_MS = 60 * 60_000;
+const CLEANUP_INTERVAL_MS = HOUR_MS;
 
 async function runCleanup(
   services: Services,

@@ -2,6 +2,7 @@ import {
   WAITING_STATUSES,
   type WaitingKind,
 } from '@sagitta/core/notifications/kinds.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { sql, type RawBuilder } from 'kysely';
 import { revokeAllocation } from '../allocation/allocateCase.ts';
 import { lockCase, type CaseRow } from '../cases/caseUpdates.ts';
@@ -11,7 +12,7 @@ import type { ScheduledCheck } from '../infrastructure/jobs/scheduler.ts';
 import { alertAdmins } from './alertAdmins.ts';
 import { createNotifications } from './createNotifications.ts';
 
-export const STAT_TIMEOUT_MS = 10 * 60_000;
+export const STAT_TIMEOUT_MS = 10 * MINUTE_MS;
 
 type CaseCondition = (now: string) => RawBuilder<boolean>;
 type CaseHandler = (

@@ -4,6 +4,7 @@ import {
   type Invitation,
   type NewInvitation,
 } from '@sagitta/core/tenants/schemas.ts';
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { listFieldChanges } from '../audit/fieldChanges.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
@@ -21,7 +22,7 @@ import { lockAdministrationAsAdmin } from './administrationLock.ts';
 import { publishTeamUpdate } from './publishTeamUpdate.ts';
 import { validateAccess } from './validateAccess.ts';
 
-const LIFETIME_MS = INVITATION_LIFETIME_DAYS * 24 * 60 * 60_000;
+const LIFETIME_MS = INVITATION_LIFETIME_DAYS * DAY_MS;
 
 export type InvitationRow = Invitation & Pick<NewInvitation, 'language'>;
 

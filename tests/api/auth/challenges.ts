@@ -5,7 +5,6 @@ import { findMailedCode } from '../../../dev/fixtures/findMailedCode.ts';
 import { TEST_PASSWORD } from '../../../dev/fixtures/users.ts';
 
 export const NEW_PASSWORD = 'coronal reformat 42';
-export const MINUTE_MS = 60_000;
 
 export function createEmail(domain = 'sagitta.test') {
   return `${randomUUID()}@${domain}`;

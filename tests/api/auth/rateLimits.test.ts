@@ -1,4 +1,5 @@
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { createTestUser, TEST_PASSWORD } from '../../../dev/fixtures/users.ts';
 import { startTestServer } from '../../../dev/startTestServer.ts';
@@ -202,7 +203,7 @@ test('lets the owner past every limit that other networks exhausted, through an 
   await submitWrongCodesFrom(ownerAddress);
   expect(await submitWrongCodesFrom(ownerAddress)).toEqual({ rate_limited: 5 });
 
-  server.clock.advanceClock(24 * 60 * 60_000);
+  server.clock.advanceClock(DAY_MS);
   expect((await openLinkFrom(ownerAddress, url, 'POST')).status).toBe(404);
   expect(await getOutcome(requestResetFrom(ownerAddress))).toBe('rate_limited');
 });

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { ApiClient } from '../../../dev/ApiClient.ts';
 import { createTestUser, TEST_PASSWORD } from '../../../dev/fixtures/users.ts';
 import { describe, expect, test } from '../../support/apiTest.ts';
@@ -8,7 +9,6 @@ import { connectSocket } from '../../support/sockets.ts';
 import {
   callAnonymously,
   getOutcome,
-  MINUTE_MS,
   NEW_PASSWORD,
   replaceWithWrongCode,
   startChallenge,

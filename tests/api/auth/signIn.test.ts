@@ -1,4 +1,5 @@
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { sql } from 'kysely';
 import { ApiClient } from '../../../dev/ApiClient.ts';
 import { findMailedCode } from '../../../dev/fixtures/findMailedCode.ts';
@@ -9,7 +10,6 @@ import {
   countOutcomes,
   createEmail,
   getOutcome,
-  MINUTE_MS,
   replaceWithWrongCode,
   startChallenge,
 } from './challenges.ts';

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { auditRoutes } from '@sagitta/core/audit/routes.ts';
 import { criticalResultRoutes } from '@sagitta/core/criticalResults/routes.ts';
 import { reportRoutes } from '@sagitta/core/reports/routes.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import {
   acknowledgeTestResult,
@@ -25,8 +26,6 @@ import { startFixtureServer } from '../../../dev/startFixtureServer.ts';
 import { test as apiTest, expect } from '../../support/apiTest.ts';
 import { listUnreadRecipients } from '../../support/listUnreadRecipients.ts';
 import { readPdfPages } from '../../support/readPdf.ts';
-
-const MINUTE_MS = 60_000;
 
 const test = apiTest.extend({
   caseId: async ({ server, tenant }, use) => {

@@ -1,6 +1,7 @@
 import { gunzipSync } from 'node:zlib';
 import { decodeFrame } from '@sagitta/core/imaging/frameFormat.ts';
 import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import {
   deflateFrame,
   GzipMemberWriter,
@@ -23,8 +24,6 @@ import {
   uploadSeries,
 } from './frameRequests.ts';
 import { test } from './sharedTenantTest.ts';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 const buildPixels = (sliceIndex) =>
   new Int16Array(64).map((_, index) =>

@@ -1,4 +1,5 @@
 import { insightRoutes } from '@sagitta/core/insights/routes.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { HttpImageAnalyzer } from '@sagitta/server/insights/HttpImageAnalyzer.ts';
 import sharp from 'sharp';
 import { afterEach, vi } from 'vitest';
@@ -176,7 +177,7 @@ test('transcodes while every analysis worker waits, and lets an overdue analysis
 
   await server.ownerDb
     .updateTable('aiInsights')
-    .set({ createdAt: new Date(server.clock.now() - 31 * 60_000) })
+    .set({ createdAt: new Date(server.clock.now() - 31 * MINUTE_MS) })
     .where('caseId', '=', id)
     .execute();
   expect((await getInsight(tenant, { id })).status).toBe('failed');

@@ -1,4 +1,5 @@
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { createServer } from '@sagitta/server/createServer.ts';
 import { domainModules } from '@sagitta/server/domainModules.ts';
 import {
@@ -14,8 +15,6 @@ import { uploadFile } from '../../../dev/fixtures/studies.ts';
 import { renewSession, TEST_PASSWORD } from '../../../dev/fixtures/users.ts';
 import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 import { describe, expect, test } from '../../support/apiTest.ts';
-
-const MINUTE_MS = 60_000;
 
 /** Creates a case whose upload completed just now. */
 async function createUploadedCase(

@@ -2,6 +2,7 @@ import { allocationRoutes } from '@sagitta/core/allocation/routes.ts';
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import { pushRoutes } from '@sagitta/core/push/routes.ts';
 import { pushDestinationSchema } from '@sagitta/core/push/schemas.ts';
+import { HOUR_MS } from '@sagitta/core/time/durations.ts';
 import { vi } from 'vitest';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import { subscribeTestDevice } from '../../../dev/fixtures/push.ts';
@@ -33,7 +34,7 @@ async function revokeOtherDevices({ api }) {
 }
 
 async function expireSessions(server, { admin, radiologist }) {
-  server.clock.advanceClock(25 * 3_600_000);
+  server.clock.advanceClock(25 * HOUR_MS);
   await renewSession(server, admin);
   await renewSession(server, radiologist);
 }

@@ -2,6 +2,7 @@ import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
 import { linkRoutes } from '@sagitta/core/sharing/linkRoutes.ts';
 import { sharingRoutes } from '@sagitta/core/sharing/routes.ts';
+import { HOUR_MS, MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import { authenticateLink } from '@sagitta/server/sharing/linkAccess.ts';
 import { sql } from 'kysely';
@@ -20,7 +21,6 @@ import { fetchBytes, uploadSeries } from '../imaging/frameRequests.ts';
 import { buildSlices } from '../uploads/testFiles.ts';
 import { listAuditActions } from '../uploads/uploadTest.ts';
 
-const MINUTE_MS = 60_000;
 const PRELIMINARY = {
   status: 'preliminary',
   bodyHtml: '<h2>Impression</h2><p>Tentative text.</p>',
@@ -81,7 +81,7 @@ test('lasts 24 hours by default, and 1 to 168 on request', async ({
 }) => {
   const { id } = await createAssignedCase(server, tenant);
   const { expiresAt } = await createTestLink(tenant.staff, id);
-  expect((Date.parse(expiresAt) - server.clock.now()) / 3_600_000).toBeCloseTo(
+  expect((Date.parse(expiresAt) - server.clock.now()) / HOUR_MS).toBeCloseTo(
     24,
     1,
   );

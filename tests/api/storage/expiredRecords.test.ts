@@ -1,5 +1,6 @@
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import { sharingRoutes } from '@sagitta/core/sharing/routes.ts';
+import { HOUR_MS } from '@sagitta/core/time/durations.ts';
 import { deleteExpiredRecords } from '@sagitta/server/maintenance/deleteExpiredRecords.ts';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import { subscribeTestDevice } from '../../../dev/fixtures/push.ts';
@@ -25,7 +26,7 @@ test('deletes each kind of record once it is of no further use', async ({
   await subscribeTestDevice(radiologist.api);
   const expectedCounts = {};
   async function expectCountsAfter(hourCount, changedCounts) {
-    server.clock.advanceClock(hourCount * 3_600_000);
+    server.clock.advanceClock(hourCount * HOUR_MS);
     await deleteExpiredRecords({ ...server.services, ownerDb });
     Object.assign(expectedCounts, changedCounts);
     for (const [table, count] of Object.entries(expectedCounts)) {
@@ -57,7 +58,7 @@ test('deletes the rate counters whose window has ended', async ({ server }) => {
     .insertInto('rateLimits')
     .values([
       { key: 'ended', expire: Date.now() - 1000 },
-      { key: 'open', expire: Date.now() + 3_600_000 },
+      { key: 'open', expire: Date.now() + HOUR_MS },
     ])
     .execute();
   await deleteExpiredRecords({ ...server.services, ownerDb });

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import { deleteOrphansCommand } from '@sagitta/server/commands/deleteOrphansCommand.ts';
 import { deleteOrphanedObjects } from '@sagitta/server/maintenance/deleteOrphanedObjects.ts';
 import { requireListedObjectColumns } from '@sagitta/server/maintenance/objectReferences.ts';
@@ -7,8 +8,6 @@ import { createTestTenant } from '../../../dev/fixtures/tenants.ts';
 import { startTestServer } from '../../../dev/startTestServer.ts';
 import { test as apiTest, expect } from '../../support/apiTest.ts';
 import { runCommand, storeEveryObjectKind } from './maintenanceTest.ts';
-
-const DAY_MS = 24 * 3_600_000;
 
 async function writeOrphan({ services }, { tenantId }) {
   const object = await services.encryptedStore.writeObject(tenantId, [

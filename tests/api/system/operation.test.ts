@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
 import http from 'node:http';
 import { text } from 'node:stream/consumers';
+import { HOUR_MS } from '@sagitta/core/time/durations.ts';
 import { createServer } from '@sagitta/server/createServer.ts';
 import {
   connectToDatabase,
@@ -85,7 +86,7 @@ test('measures requests, sockets and the unread STAT cases of all tenants', asyn
     [tenants[0], 'urgent', 'unassigned', 5],
   ]) {
     const { id } = await createTestCase(tenant, { priority });
-    const uploadedAt = new Date(server.clock.now() - ageHours * 3_600_000);
+    const uploadedAt = new Date(server.clock.now() - ageHours * HOUR_MS);
     await setCaseColumns(server, id, { status, uploadedAt });
   }
   await connectSocket(tenants[0].staff.api);

@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdtempDisposable, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import { parseConfig } from '@sagitta/server/config.ts';
 import { productionChecks } from '@sagitta/server/productionChecks.ts';
 import pg from 'pg';
@@ -9,7 +10,6 @@ import { generate } from 'selfsigned';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { parseDevConfig } from '../../../dev/config.ts';
 
-const DAY_MS = 86_400_000;
 const directory = await mkdtempDisposable(path.join(tmpdir(), 'sagitta-'));
 afterAll(() => directory.remove());
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { invitationRoutes as routes } from '@sagitta/core/tenants/invitationRoutes.ts';
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
+import { HOUR_MS } from '@sagitta/core/time/durations.ts';
 import { consumeAttempt } from '@sagitta/server/infrastructure/http/rateLimits.ts';
 import { hasPendingInvitation } from '@sagitta/server/tenants/ownInvitations.ts';
 import { INVITATION_RATE_LIMIT } from '@sagitta/server/tenants/sendInvitation.ts';
@@ -13,8 +14,6 @@ import {
 import { createTestUser, renewSession } from '../../../dev/fixtures/users.ts';
 import { expect, test } from '../../support/apiTest.ts';
 import { connectSocket } from '../../support/sockets.ts';
-
-const HOUR_MS = 3_600_000;
 
 const listItems = async ({ api }, route) => (await api.callRoute(route)).items;
 const acceptInvitation = ({ api }, tenant) =>

@@ -1,4 +1,5 @@
 import { allocationRoutes } from '@sagitta/core/allocation/routes.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { addMinutes } from '@sagitta/core/time/zonedTime.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
@@ -139,7 +140,7 @@ test('releases only unstarted cases, at the off-duty time', async ({
   await runScheduledChecks(server, tenant);
   expect(await listCaseIds(radiologist, { isMine: true })).toHaveLength(2);
 
-  server.clock.advanceClock(5 * 60_000);
+  server.clock.advanceClock(5 * MINUTE_MS);
   expect(
     await radiologist.api.callRoute(allocationRoutes.getOwnAvailability),
   ).toMatchObject({ isAvailable: false });

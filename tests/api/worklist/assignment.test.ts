@@ -1,3 +1,4 @@
+import { MINUTES_PER_DAY } from '@sagitta/core/time/durations.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import {
@@ -183,7 +184,7 @@ test('sets dueAt from the upload and the target of the current priority', async 
       60_000
     );
   }
-  expect(await setPriority('routine')).toBe(24 * 60);
+  expect(await setPriority('routine')).toBe(MINUTES_PER_DAY);
   expect(await setPriority('stat')).toBe(30);
   expect(await listNotifiedCaseIds(tenant.radiologist, 'urgent')).toEqual([
     caseId,

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import { createTestCase, setCaseColumns } from '../../../dev/fixtures/cases.ts';
 import {
   changeMembership,
@@ -58,7 +59,7 @@ test('resends an expired invitation, and revokes it @phone', async ({
   mailbox,
   tenant,
 }) => {
-  server.clock.advanceClock(-8 * 86_400_000);
+  server.clock.advanceClock(-8 * DAY_MS);
   const { email } = await createTestInvitation(tenant);
   server.clock.setTime(new Date());
   await openApp(page, tenant.admin, 'admin/team');

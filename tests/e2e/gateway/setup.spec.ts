@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { ApiClient } from '../../../dev/ApiClient.ts';
 import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
 import {
@@ -135,7 +136,7 @@ test("follows a gateway's heartbeats, and opens its status from the outage alert
   await expect(page.getByText(orthancId)).toBeVisible();
   await clickButton(page.getByRole('dialog'), 'Close');
 
-  server.clock.setTime(new Date(Date.now() + 6 * 60_000));
+  server.clock.setTime(new Date(Date.now() + 6 * MINUTE_MS));
   await runScheduledChecks(server, tenant);
   await expect(gateway).toContainText('Offline');
 

@@ -1,4 +1,5 @@
 import { sharingRoutes } from '@sagitta/core/sharing/routes.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import {
   signTestAddendum,
   signTestReport,
@@ -58,7 +59,7 @@ test('shows "expired" 61 minutes after a one-hour link was copied', async ({
     (await (await scriptResponse).request().sizes()).responseBodySize,
   ).toBeLessThan(100_000);
 
-  server.clock.advanceClock(61 * 60_000);
+  server.clock.advanceClock(61 * MINUTE_MS);
   expect((await recipientPage.reload()).status()).toBe(410);
   await expect(recipientPage.getByRole('heading')).toHaveText(
     'This link has expired',

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@sagitta/core/time/zonedTime.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

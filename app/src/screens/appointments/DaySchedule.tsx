@@ -5,7 +5,7 @@ import {
 } from '@sagitta/core/appointments/dayColumns.ts';
 import type { DayBlock } from '@sagitta/core/appointments/dayLayout.ts';
 import type { Location } from '@sagitta/core/tenants/schemas.ts';
-import { MINUTE_MS } from '@sagitta/core/time/zonedTime.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterTabs } from '../../components/FilterTabs.tsx';

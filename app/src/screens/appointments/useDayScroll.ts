@@ -1,5 +1,5 @@
 import type { DayLayout } from '@sagitta/core/appointments/dayLayout.ts';
-import { MINUTE_MS } from '@sagitta/core/time/zonedTime.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import {
   useEffect,
   useEffectEvent,

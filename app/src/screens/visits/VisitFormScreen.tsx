@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@sagitta/core/time/zonedTime.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
 import type { CaseSummary } from '@sagitta/core/cases/schemas.ts';
 import { isCaseOpen } from '@sagitta/core/cases/status.ts';
-import { MINUTE_MS } from '@sagitta/core/time/zonedTime.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

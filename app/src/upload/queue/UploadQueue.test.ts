@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import * as fc from 'fast-check';
 import { expect, test, vi } from 'vitest';
 import { ApiError } from '../../services/api/ApiError.ts';
@@ -12,7 +13,6 @@ const PATIENT = {
   sex: null,
 };
 const LATENCY_MS = 100;
-const MINUTE_MS = 60_000;
 const MEGABYTE = 1024 ** 2;
 
 /** A queue on a server in memory. `link.getError(operation, fileName)` injects failures. */

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { lockCase } from '../../cases/caseUpdates.ts';
@@ -9,7 +10,6 @@ import {
 } from '../../infrastructure/jobs/defineJob.ts';
 import { enqueueObjectDeletion } from '../deleteObjectsJob.ts';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const PACK_LIFETIME_MS = 30 * DAY_MS;
 /** A job's delay is a 32-bit number of milliseconds, which is under 25 days. */
 const MAX_DELAY_MS = 20 * DAY_MS;

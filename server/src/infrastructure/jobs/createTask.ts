@@ -1,3 +1,4 @@
+import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import type { Task } from 'graphile-worker';
 import { z } from 'zod';
 import type { Services } from '../../services.ts';
@@ -5,7 +6,7 @@ import type { JobHandler } from './defineJob.ts';
 
 const MIN_RETRY_DELAY_MS = 3000;
 /** Covers an outage that lasts a long weekend, in about 100 runs. */
-const RETRY_PERIOD_MS = 4 * 24 * 60 * 60_000;
+const RETRY_PERIOD_MS = 4 * DAY_MS;
 
 const envelopeSchema = z.object({
   tenantId: z.uuid(),

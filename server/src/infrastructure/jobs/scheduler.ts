@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { sql } from 'kysely';
 import PQueue from 'p-queue';
 import type { Services } from '../../services.ts';
@@ -54,7 +55,7 @@ export async function runCheckIfDue(
     logger.error({ error, check: name }, 'scheduled check failed');
   const nowMs = clock.now().getTime();
   const periodStart = new Date(
-    nowMs - (nowMs % (intervalMinutes * 60_000)),
+    nowMs - (nowMs % (intervalMinutes * MINUTE_MS)),
   ).toISOString();
   const { rows } = await sql<{ tenantId: string }>`
     SELECT list_due_tenant_ids(${name}, ${periodStart}) AS tenant_id

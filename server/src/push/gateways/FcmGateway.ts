@@ -3,6 +3,7 @@ import {
   getAndroidChannelId,
   type AlertMessage,
 } from '@sagitta/core/notifications/alertMessage.ts';
+import { HOUR_MS } from '@sagitta/core/time/durations.ts';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
 import { secureUrlSchema } from '../../configSchema.ts';
@@ -42,7 +43,7 @@ async function fetchAccessToken(
     .setIssuer(account.client_email)
     .setAudience(account.token_uri)
     .setIssuedAt(now)
-    .setExpirationTime(new Date(now.getTime() + 3_600_000))
+    .setExpirationTime(new Date(now.getTime() + HOUR_MS))
     .sign(account.private_key);
   const response = await fetch(account.token_uri, {
     method: 'POST',

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { LRUCache } from 'lru-cache';
 
 /** APNs accepts a renewal after 20 to 60 minutes, and Google's tokens last 60. */
-const TOKEN_TTL_MS = 40 * 60_000;
+const TOKEN_TTL_MS = 40 * MINUTE_MS;
 
 export interface TokenCache {
   getToken: () => Promise<string>;

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@sagitta/core/time/durations.ts';
 import {
   generateToken,
   hashToken,
@@ -42,7 +43,7 @@ async function buildUnblockInput({ server, tenant }) {
     .values({
       tokenHash: hashToken(token),
       email: tenant.staff.email,
-      expiresAt: new Date(server.clock.now().getTime() + 3_600_000),
+      expiresAt: new Date(server.clock.now().getTime() + HOUR_MS),
     })
     .execute();
   return { params: { token } };

@@ -1,0 +1,5 @@
+export const MINUTES_PER_DAY = 24 * 60;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
