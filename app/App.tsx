@@ -9,8 +9,10 @@ import { preloadRequestedCase } from './src/screens/case/preloadCase.ts';
 import { TranscriberProvider } from './src/screens/dictation/TranscriberProvider.tsx';
 import { queryClient } from './src/services/api/queryClient.ts';
 import { startOfflineCache } from './src/services/offline/offlineCache.ts';
+import { deleteLeftoverFiles } from './src/services/platform/deleteLeftoverFiles';
 import { restoreSession } from './src/services/session/sessionPersistence.ts';
 
+deleteLeftoverFiles();
 void restoreSession().then(preloadRequestedCase);
 startOfflineCache();
 

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTheme } from '../constants/theme.ts';
 import { radii, spacing } from '../constants/tokens.ts';
+import { useKeyboardHeight } from '../services/platform/keyboard';
 import { Overlay } from './overlay/Overlay.tsx';
 import {
   OverlayHeader,
@@ -21,9 +22,10 @@ export function Dialog({
   ...header
 }: DialogProps): ReactNode {
   const theme = useTheme();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <Overlay label={header.title} onDismiss={header.onDismiss}>
-      <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+      <View style={[styles.layer, { paddingBottom: keyboardHeight }]}>
         <SafeAreaView style={[styles.layer, styles.centered]}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -40,7 +42,7 @@ export function Dialog({
             {children}
           </ScrollView>
         </SafeAreaView>
-      </KeyboardAvoidingView>
+      </View>
     </Overlay>
   );
 }

@@ -1,4 +1,4 @@
-/** React Native's setImmediate is a microtask, so it would not yield. */
+/** React Native's setImmediate is a microtask, and its timers wait for the next frame. */
 export function waitForNextTask(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
+  return new Promise((resolve) => requestIdleCallback(() => resolve()));
 }

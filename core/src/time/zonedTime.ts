@@ -35,12 +35,11 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
 
 function getUtcOffsetMs(epochMs: number, timeZone: string): number {
   const wholeSecondMs = Math.floor(epochMs / 1000) * 1000;
-  const [month, day, year, ...timeParts] =
+  const [month, day, year, hour, minute, second] =
     getFormatter(timeZone).format(wholeSecondMs).match(/\d+/g) ?? [];
-  return (
-    Date.parse(`${year}-${month}-${day}T${timeParts.join(':')}Z`) -
-    wholeSecondMs
-  );
+  // For h23, Hermes on Android requests ICU's cycle of 1 to 24.
+  const time = `${hour === '24' ? '00' : hour}:${minute}:${second}`;
+  return Date.parse(`${year}-${month}-${day}T${time}Z`) - wholeSecondMs;
 }
 
 export function getWallClock(instant: Instant, timeZone: string): WallClock {

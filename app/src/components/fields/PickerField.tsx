@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
 import { Text } from '../Text.tsx';
 import { Touchable } from '../Touchable.tsx';
@@ -37,10 +37,7 @@ export function PickerField({
         aria-expanded={isOpen}
         disabled={disabled}
         style={frameStyle}
-        onPress={() => {
-          if (Platform.OS !== 'web') Keyboard.dismiss();
-          setIsOpen(true);
-        }}>
+        onPress={() => setIsOpen(true)}>
         {Icon && <Icon size={20} color={theme.text.muted} />}
         <Text
           color={valueText ? 'primary' : 'muted'}

@@ -56,6 +56,8 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          // iOS scrolls a form to the cursor only if the field itself doesn't scroll.
+          scrollEnabled={false}
           style={[props.multiline && styles.multiline, style]}
           {...props}
         />

@@ -9,6 +9,7 @@ import {
   formatTime,
   getLocale,
 } from '../../utils/dateFormats.ts';
+import { getDeviceTimezone } from '../../utils/getDeviceTimezone.ts';
 import { Button } from '../Button.tsx';
 import { Dialog } from '../Dialog.tsx';
 import { PickerField } from './PickerField.tsx';
@@ -49,11 +50,10 @@ function PlatformPicker({
 }: WallClockFieldProps & { onDismiss: () => void }): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
-  const [selection, setSelection] = useState(() =>
-    value
-      ? new Date(part === 'date' ? value : convertTimeToTimestamp(value))
-      : new Date(),
-  );
+  const [selection, setSelection] = useState(() => {
+    const text = value || getWallClock(Date.now(), getDeviceTimezone())[part];
+    return new Date(part === 'date' ? text : convertTimeToTimestamp(text));
+  });
   const pickerProps = {
     mode: part,
     value: selection,

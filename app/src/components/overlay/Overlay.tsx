@@ -1,7 +1,8 @@
-import { useRef, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useTheme } from '../../constants/theme.ts';
+import { dismissKeyboard } from '../../services/platform/keyboard';
 import { useOverlayFocus } from './useOverlayFocus';
 
 interface OverlayProps {
@@ -18,6 +19,8 @@ interface OverlayProps {
  * children therefore see the host's React contexts, not the screen's.
  */
 export function Overlay(props: OverlayProps): ReactNode {
+  // It would cover a sheet. A field in the portal mounts later, and can open it again.
+  useLayoutEffect(() => dismissKeyboard(), []);
   return (
     <Portal>
       <OverlayLayer {...props} />

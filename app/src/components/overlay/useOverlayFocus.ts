@@ -1,23 +1,10 @@
-import { useEffect, useEffectEvent, type RefObject } from 'react';
-import { BackHandler } from 'react-native';
-import { useSessionStore } from '../../store/sessionStore.ts';
+import type { RefObject } from 'react';
+import { useBackButton } from '../../services/platform/useBackButton';
 
 /** Gives an overlay the platform's dismiss key: Android's back button. */
 export function useOverlayFocus(
   _containerRef: RefObject<unknown>,
   onDismiss: (() => void) | undefined,
 ): void {
-  const dismissOverlay = useEffectEvent(() => onDismiss?.());
-  const isLocked = useSessionStore((session) => session.isLocked);
-  useEffect(() => {
-    if (isLocked) return;
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        dismissOverlay();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [isLocked]);
+  useBackButton(() => onDismiss?.());
 }

@@ -1,6 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useState, type ReactNode } from 'react';
 import { useServerUrl } from '../../services/platform/serverUrl';
+import { useBackButton } from '../../services/platform/useBackButton';
 import { getPreviousStep, type AuthStep } from './authSteps.ts';
 import { CodeScreen } from './CodeScreen.tsx';
 import { RegisterScreen } from './RegisterScreen.tsx';
@@ -23,23 +23,13 @@ export function AuthFlow({ expiredEmail }: AuthFlowProps): ReactNode {
     notice: expiredEmail ? 'sessionEnded' : undefined,
   });
 
-  const canGoBack = step.name !== 'signIn';
-  useEffect(() => {
-    if (!canGoBack || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener(
-      'hardwareBackPress',
-      () => {
-        setStep(getPreviousStep);
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, [canGoBack]);
-
   const actions = {
     onStepChange: setStep,
     onBack: () => setStep(getPreviousStep),
   };
+  useBackButton(step.name === 'signIn' ? undefined : actions.onBack, {
+    allowsLockedSession: true,
+  });
   if (serverUrl === null || step.name === 'server') {
     return <ServerScreen onBack={actions.onBack} />;
   }

@@ -19,6 +19,7 @@ import { useSubmit } from '../../components/forms/useSubmit.ts';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
 import { Column } from '../../components/Layout.tsx';
 import { Text } from '../../components/Text.tsx';
+import { useBackButton } from '../../services/platform/useBackButton';
 import { useCreateTenantMutation } from '../../services/tenantService.ts';
 import { getDeviceTimezone } from '../../utils/getDeviceTimezone.ts';
 import { findTimezoneCountry, suggestTimezone } from '../../utils/regions.ts';
@@ -77,6 +78,9 @@ export function TenantSetupSteps({
   );
   const step = STEPS[stepIndex] ?? STEPS[0];
   const isLastStep = stepIndex === STEPS.length - 1;
+  const leaveStep =
+    stepIndex > 0 ? (): void => setStepIndex(stepIndex - 1) : onCancel;
+  useBackButton(leaveStep);
 
   async function completeStep(): Promise<void> {
     if (isLastStep) submitForm();
@@ -163,7 +167,7 @@ export function TenantSetupSteps({
           isCompact
           variant="text"
           label={t(stepIndex > 0 ? 'tenants.setup.previous' : 'common.cancel')}
-          onPress={stepIndex > 0 ? () => setStepIndex(stepIndex - 1) : onCancel}
+          onPress={leaveStep}
         />
       </Column>
     </Column>

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
 import { Text } from '../../components/Text.tsx';
+import { useBackButton } from '../../services/platform/useBackButton';
 import type { CaseSelection } from './useCaseSelection.ts';
 
 interface SelectionBarProps {
@@ -17,6 +18,7 @@ export function SelectionBar({
   onAssign,
 }: SelectionBarProps): ReactNode {
   const { t } = useTranslation();
+  useBackButton(selection.clearSelection);
   return (
     <Row gap="xs">
       <IconButton

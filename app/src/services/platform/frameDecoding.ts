@@ -5,4 +5,6 @@ import {
 
 export const hasDesktopMemory: boolean = false;
 
-export const frameDecoder: FrameDecoder = createSlicedDecoder();
+// React Native's timers wait for the next frame, which would leave the decoder mostly idle.
+export const frameDecoder: FrameDecoder =
+  createSlicedDecoder(requestIdleCallback);

@@ -4,17 +4,8 @@ import {
   requestRecordingPermissionsAsync,
   type AudioRecorder,
 } from 'expo-audio';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { AppState } from 'react-native';
-
-/** Where expo-audio records on Android and on iOS. */
-const RECORDING_DIRECTORY_NAMES = ['Audio', 'ExpoAudio'];
-
-// A process that was killed while recording leaves patient data there.
-for (const name of RECORDING_DIRECTORY_NAMES) {
-  const directory = new Directory(Paths.cache, name);
-  if (directory.exists) directory.delete();
-}
 
 /** Reports whether access is denied, now and after each possible change. It never prompts. */
 export function subscribeToMicrophoneDenial(
@@ -34,8 +25,11 @@ export async function prepareMicrophone(
   recorder: AudioRecorder,
 ): Promise<boolean> {
   const { granted } = await requestRecordingPermissionsAsync();
-  if (granted) await recorder.prepareToRecordAsync();
-  return granted;
+  if (!granted) return false;
+  // After a failed start, such as during a call, Android refuses to prepare the recorder again.
+  if (recorder.getStatus().canRecord) await recorder.stop();
+  await recorder.prepareToRecordAsync();
+  return true;
 }
 
 /** Moves a finished recording into memory, so that no unencrypted copy stays. */

@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import {
   enableAppSwitcherProtectionAsync,
   preventScreenCaptureAsync,
@@ -9,7 +10,8 @@ import { Platform } from 'react-native';
  * JavaScript runs. Android's FLAG_SECURE blocks screenshots as well.
  */
 export function protectAppSwitcher(): void {
+  // A recreated activity has a new window, and the library skips a key that it has seen.
   void (Platform.OS === 'ios'
     ? enableAppSwitcherProtectionAsync(1)
-    : preventScreenCaptureAsync());
+    : preventScreenCaptureAsync(randomUUID()));
 }

@@ -7,14 +7,12 @@ import type { SavedFile } from './SavedFile.ts';
 /** Android reports the chooser's result before the receiving app has opened the file. */
 const ANDROID_DELETE_DELAY_MS = 60_000;
 
+/** Listed in deleteLeftoverFiles.ts. */
 const exportDirectory = new Directory(Paths.cache, 'exports');
 
 function deleteDirectory(directory: Directory): void {
   if (directory.exists) directory.delete();
 }
-
-// Files are left over if the process ended while the share sheet was open.
-deleteDirectory(exportDirectory);
 
 /** Opens the share sheet. Its plaintext copy of the file is deleted afterwards. */
 export async function saveFile({

@@ -1,10 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
+/** Listed in deleteLeftoverFiles.ts. */
 const directory = new Directory(Paths.cache, 'transfers');
-
-// A process that was killed leaves patient data here.
-if (directory.exists) directory.delete();
 
 /** Creates an empty file on a phone. The caller deletes it. */
 export function createTemporaryFile(): File {

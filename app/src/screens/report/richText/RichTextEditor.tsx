@@ -4,7 +4,9 @@ import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RichEditor } from 'react-native-pell-rich-editor';
 import { useTheme } from '../../../constants/theme.ts';
+import { subscribeToKeyboardDismissal } from '../../../services/platform/keyboard';
 import { recordUserActivity } from '../../../services/session/userActivity.ts';
+import { useSessionStore } from '../../../store/sessionStore.ts';
 import { buildEditorCss } from './buildEditorCss.ts';
 import {
   buildPageCommand,
@@ -32,6 +34,13 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
   );
 
   useEffect(() => () => detachRef.current?.(), []);
+  useEffect(
+    () =>
+      subscribeToKeyboardDismissal(() =>
+        editorRef.current?.blurContentEditor(),
+      ),
+    [],
+  );
 
   function runCommand(name: PageCommandName, ...parameters: unknown[]): void {
     editorRef.current?.command(buildPageCommand(name, ...parameters));
@@ -41,6 +50,8 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
     return {
       readText: () => textRef.current,
       selectRange(range) {
+        // A page that reloads behind the lock would take the password's keystrokes.
+        if (useSessionStore.getState().isLocked) return;
         editorRef.current?.focusContentEditor();
         runCommand('selectRange', range);
       },
@@ -93,6 +104,8 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
       key={`${crashCount} ${cssText}`}
       ref={editorRef}
       useContainer={false}
+      // Its Done button is the only way to close an iPhone's keyboard.
+      hideKeyboardAccessoryView={false}
       pasteAsPlainText
       autoCapitalize="sentences"
       editorStyle={editorStyle}

@@ -1,0 +1,2 @@
+/** The web app writes no temporary files. */
+export function deleteLeftoverFiles(): void {}
