@@ -6,6 +6,7 @@ import { auditModule } from './audit/module.ts';
 import { authModule } from './auth/module.ts';
 import { billingModule } from './billing/module.ts';
 import { caseModule } from './cases/module.ts';
+import { correctionModule } from './corrections/module.ts';
 import { criticalResultModule } from './criticalResults/module.ts';
 import { dashboardModule } from './dashboard/module.ts';
 import { dictationModule } from './dictation/module.ts';
@@ -39,6 +40,7 @@ export const domainModules: DomainModule[] = [
   authModule,
   billingModule,
   caseModule,
+  correctionModule,
   criticalResultModule,
   dashboardModule,
   dictationModule,

@@ -6,6 +6,7 @@ import billingEn from './languages/en/billing.json';
 import caseEn from './languages/en/case.json';
 import commonEn from './languages/en/common.json';
 import communicationEn from './languages/en/communication.json';
+import correctionsEn from './languages/en/corrections.json';
 import imagingEn from './languages/en/imaging.json';
 import patientsEn from './languages/en/patients.json';
 import receptionEn from './languages/en/reception.json';
@@ -23,6 +24,7 @@ import billingPl from './languages/pl/billing.json';
 import casePl from './languages/pl/case.json';
 import commonPl from './languages/pl/common.json';
 import communicationPl from './languages/pl/communication.json';
+import correctionsPl from './languages/pl/corrections.json';
 import imagingPl from './languages/pl/imaging.json';
 import patientsPl from './languages/pl/patients.json';
 import receptionPl from './languages/pl/reception.json';
@@ -43,6 +45,7 @@ export const catalogues = [
   { en: caseEn, pl: casePl },
   { en: commonEn, pl: commonPl },
   { en: communicationEn, pl: communicationPl },
+  { en: correctionsEn, pl: correctionsPl },
   { en: imagingEn, pl: imagingPl },
   { en: patientsEn, pl: patientsPl },
   { en: receptionEn, pl: receptionPl },

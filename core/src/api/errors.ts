@@ -5,6 +5,7 @@ import { authErrorStatuses } from '../auth/errors.ts';
 import { billingErrorStatuses } from '../billing/errors.ts';
 import { appointmentErrorStatuses } from '../appointments/errors.ts';
 import { caseErrorStatuses } from '../cases/errors.ts';
+import { correctionErrorStatuses } from '../corrections/errors.ts';
 import { dictationErrorStatuses } from '../dictation/errors.ts';
 import { imagingErrorStatuses } from '../imaging/errors.ts';
 import { insightErrorStatuses } from '../insights/errors.ts';
@@ -42,6 +43,7 @@ export const ERROR_STATUSES = {
   ...authErrorStatuses,
   ...billingErrorStatuses,
   ...caseErrorStatuses,
+  ...correctionErrorStatuses,
   ...dictationErrorStatuses,
   ...imagingErrorStatuses,
   ...insightErrorStatuses,

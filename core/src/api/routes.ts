@@ -6,6 +6,7 @@ import { auditRoutes } from '../audit/routes.ts';
 import { authRoutes } from '../auth/routes.ts';
 import { billingRoutes } from '../billing/routes.ts';
 import { caseRoutes } from '../cases/routes.ts';
+import { correctionRoutes } from '../corrections/routes.ts';
 import { criticalResultRoutes } from '../criticalResults/routes.ts';
 import { dashboardRoutes } from '../dashboard/routes.ts';
 import { dictationRoutes } from '../dictation/routes.ts';
@@ -42,6 +43,7 @@ export const allRoutes: Record<string, RouteDefinition> = {
   ...authRoutes,
   ...billingRoutes,
   ...caseRoutes,
+  ...correctionRoutes,
   ...criticalResultRoutes,
   ...dashboardRoutes,
   ...dictationRoutes,

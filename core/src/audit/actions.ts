@@ -52,6 +52,14 @@ export const AUDIT_ACTIONS = [
   'invoice_pdf_exported',
   'invoices_exported',
 
+  // Corrections
+  'patient_deleted',
+  'patient_merged',
+  'appointment_deleted',
+  'visit_deleted',
+  'case_deleted',
+  'invoice_deleted',
+
   // Cases
   'case_created',
   'case_claimed',

@@ -32,6 +32,13 @@ export function isCaseMovable(status: CaseStatus): boolean {
   return isCaseOpen(status) && status !== 'preliminary';
 }
 
+/** Whether the case has never been on the worklist to be read. Files or messages also prevent a deletion. */
+export function isCaseDeletable(caseState: {
+  uploadedAt: string | null;
+}): boolean {
+  return caseState.uploadedAt === null;
+}
+
 export const OPEN_CASE_STATUSES = CASE_STATUSES.filter(isCaseOpen);
 
 /** Whether the case's assignee can change. */

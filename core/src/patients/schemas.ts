@@ -35,7 +35,16 @@ export type PatientListItem = z.infer<typeof patientListItemSchema>;
 
 export const patientSchema = patientListItemSchema.extend({
   email: z.string().nullable(),
+  /** Those of the first of `locationIds`. Each location keeps its own. */
   notes: z.string(),
+  /** Those of the caller's other locations, or of every other for the patient's radiologist. */
+  otherNotes: z.array(
+    z.object({
+      locationId: idSchema,
+      locationName: z.string(),
+      text: z.string(),
+    }),
+  ),
   /** The centres' own patient IDs, at the caller's locations. */
   identifiers: z.array(
     z.object({ locationId: idSchema, externalId: z.string() }),
@@ -54,7 +63,7 @@ const mrnSchema = z
 const externalIdSchema = createTextSchema(64);
 
 const patientFieldsSchema = z.object({
-  /** Gives the phone's country, the current date, and the issuer of `externalId`. */
+  /** Gives the phone's country, the current date, and the owner of `externalId` and `notes`. */
   locationId: idSchema,
   mrn: mrnSchema,
   externalId: externalIdSchema.optional(),

@@ -22,6 +22,7 @@ const PERMISSION_RULES = {
   'records:read': isMember,
   'records:write': isAdminOrStaff,
   'patients:link': isAdmin,
+  'patients:merge': isAdmin,
   'doctors:manage': isAdmin,
   'billing:manage': isAdminOrStaff,
   'cases:read': isMember,

@@ -11,6 +11,7 @@ import type { RouteCall } from '../infrastructure/http/implementRoute.ts';
 import { sendCsv, type CsvRow } from '../infrastructure/http/sendCsv.ts';
 import { recordAuditEvent } from './recordAuditEvent.ts';
 import {
+  listFilteredPatientIds,
   searchAuditEvents,
   selectAuditEvents,
   type AuditEntry,
@@ -54,7 +55,8 @@ async function recordExport(
   context: TenantContext,
   filter: AuditFilter,
 ): Promise<void> {
-  const excessEvent = await selectAuditEvents(context, filter)
+  const patientIds = await listFilteredPatientIds(context, filter);
+  const excessEvent = await selectAuditEvents(context, filter, patientIds)
     .select('at')
     .offset(MAX_EXPORTED_AUDIT_EVENTS)
     .limit(1)

@@ -21,10 +21,11 @@ export async function loadAuditNames(
   { db, tenantId }: TenantContext,
   events: EventIds[],
 ): Promise<AuditNames> {
-  const isReferencedBy = (...keys: (keyof EventIds)[]): RawBuilder<boolean> => {
-    const ids = keys.flatMap((key) => events.flatMap((row) => row[key] ?? []));
-    return sql`id = ANY (${[...new Set(ids)]}::uuid[])`;
-  };
+  const listIds = (key: keyof EventIds): string[] => [
+    ...new Set(events.flatMap((row) => row[key] ?? [])),
+  ];
+  const isReferencedBy = (...keys: (keyof EventIds)[]): RawBuilder<boolean> =>
+    sql`id = ANY (${keys.flatMap(listIds)}::uuid[])`;
   const users = await db
     .selectFrom('users')
     .select(['id', 'displayName', 'email'])
@@ -35,6 +36,13 @@ export async function loadAuditNames(
     .select(patientSummaryColumn)
     .where('tenantId', '=', tenantId)
     .where(isReferencedBy('patientId'))
+    .unionAll(
+      db
+        .selectFrom('patientTombstones')
+        .select(sql<PatientSummary>`patient::json`.as('patient'))
+        .where('tenantId', '=', tenantId)
+        .where(sql<boolean>`patient_id = ANY (${listIds('patientId')}::uuid[])`),
+    )
     .execute();
   const isEntity = sql`tenant_id = ${tenantId} AND ${isReferencedBy('entityId', 'caseId')}`;
   const { rows: entities } = await sql<{ id: string; name: string }>`

@@ -17,13 +17,28 @@ export interface AuditEntry extends AuditEvent {
   otherDetails: Record<string, unknown>;
 }
 
+/** The filter's patient and the duplicates that were merged into them. */
+export async function listFilteredPatientIds(
+  { db, tenantId }: TenantContext,
+  { patientId }: AuditFilter,
+): Promise<string[]> {
+  if (!patientId) return [];
+  const tombstones = await db
+    .selectFrom('patientTombstones')
+    .select('patientId')
+    .where((eb) => eb.and({ tenantId, successorId: patientId }))
+    .execute();
+  return [patientId, ...tombstones.map((tombstone) => tombstone.patientId)];
+}
+
 export function selectAuditEvents(
   { db, tenantId }: TenantContext,
-  { userId, patientId, action, since, until }: AuditFilter,
+  { userId, action, since, until }: AuditFilter,
+  patientIds: string[],
 ): SelectQueryBuilder<DB, 'auditEvents', object> {
   let query = db.selectFrom('auditEvents').where('tenantId', '=', tenantId);
   if (userId) query = query.where('userId', '=', userId);
-  if (patientId) query = query.where('patientId', '=', patientId);
+  if (patientIds.length > 0) query = query.where('patientId', 'in', patientIds);
   if (action) query = query.where('action', '=', action);
   if (since) query = query.where('at', '>=', since);
   if (until) query = query.where('at', '<', until);
@@ -34,8 +49,9 @@ export async function searchAuditEvents(
   context: TenantContext,
   request: AuditFilter & PageRequest,
 ): Promise<Page<AuditEntry>> {
+  const patientIds = await listFilteredPatientIds(context, request);
   const page = await fetchPage(
-    selectAuditEvents(context, request).selectAll(),
+    selectAuditEvents(context, request, patientIds).selectAll(),
     { columns: ['at', 'id'], direction: 'desc' },
     request,
   );

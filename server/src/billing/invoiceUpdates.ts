@@ -30,6 +30,7 @@ export async function createInvoice(
       .selectFrom('visits')
       .select(['patientId', 'locationId'])
       .where((eb) => eb.and({ tenantId, id: visitId }))
+      .forKeyShare()
       .executeTakeFirst(),
     'visit',
   );
@@ -103,7 +104,7 @@ function buildAmountColumns(
   return { lines: JSON.stringify(lines), taxPct, subtotal, total };
 }
 
-function publishInvoiceUpdate(
+export function publishInvoiceUpdate(
   context: MemberContext,
   { id, locationId }: Invoice,
 ): Promise<void> {

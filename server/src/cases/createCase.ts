@@ -49,6 +49,7 @@ async function checkVisit(
     .selectFrom('visits')
     .select('id')
     .where((eb) => eb.and({ tenantId, patientId, locationId, id: visitId }))
+    .forKeyShare()
     .executeTakeFirst();
   requireRow(visit, 'visit');
 }

@@ -10,19 +10,22 @@ import { getPatient, selectPatientListItems } from './patientQueries.ts';
 import {
   addExternalId,
   checkBirthDate,
+  checkMrnIsNotRetired,
   createMrnError,
+  saveNotes,
 } from './patientRules.ts';
 import { recordPatientChange } from './recordPatientChange.ts';
 
 /** A repeated `id` returns the stored patient unchanged. */
 export async function createPatient(
   context: TenantContext,
-  { id = randomUUID(), locationId, externalId, ...fields }: NewPatientRequest,
+  { id = randomUUID(), locationId, externalId, notes, ...fields }: NewPatientRequest,
 ): Promise<Patient> {
   const { db, tenantId, now } = context;
   locationId ??= await getOnlyLocationId(context, 'locationId');
   const location = await getLocation(context, locationId);
   checkBirthDate(context, fields.birthDate, location);
+  await checkMrnIsNotRetired(context, id, fields.mrn);
   const inserted = await db
     .insertInto('patients')
     .values({
@@ -40,6 +43,7 @@ export async function createPatient(
     if (externalId) {
       await addExternalId(context, { patientId: id, locationId, externalId });
     }
+    if (notes) await saveNotes(context, { patientId: id, locationId, text: notes });
     await recordPatientChange(context, 'patient_created', inserted);
   } else {
     const storedPatient = await selectPatientListItems(context)

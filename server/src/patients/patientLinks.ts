@@ -1,13 +1,13 @@
 import type { Patient } from '@sagitta/core/patients/schemas.ts';
 import { sql } from 'kysely';
-import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import type { MemberContext, TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
 import { getLocation } from '../tenants/locations.ts';
 import { getPatient, selectPatientListItems } from './patientQueries.ts';
 import { recordPatientChange } from './recordPatientChange.ts';
 
-/** For an admin, who sees all locations. The lock excludes that of `requirePatientAtLocation`. */
-async function lockLocationIds(
+/** Returns the caller's locations of the patient. The lock excludes that of `requirePatientAtLocation`. */
+export async function lockLocationIds(
   context: MemberContext,
   patientId: string,
 ): Promise<string[]> {
@@ -18,8 +18,21 @@ async function lockLocationIds(
   return requireRow(patient, 'patient').locationIds;
 }
 
-async function setLocationIds(
-  { db, tenantId }: MemberContext,
+/** The caller's locations that have an appointment, visit or case of the patient. */
+export async function listRecordLocationIds(
+  { db }: MemberContext,
+  patientId: string,
+): Promise<string[]> {
+  const { locationIds } = await db
+    .selectNoFrom(
+      sql<string[]>`list_patient_record_locations(${patientId})`.as('locationIds'),
+    )
+    .executeTakeFirstOrThrow();
+  return locationIds;
+}
+
+export async function setLocationIds(
+  { db, tenantId }: TenantContext,
   patientId: string,
   locationIds: string[],
 ): Promise<void> {
@@ -57,13 +70,7 @@ export async function unlinkPatient(
   const { db, tenantId } = context;
   const locationIds = await lockLocationIds(context, patientId);
   if (!locationIds.includes(locationId)) return getPatient(context, patientId);
-  const { recordLocationIds } = await db
-    .selectNoFrom(
-      sql<string[]>`list_patient_record_locations(${patientId})`.as(
-        'recordLocationIds',
-      ),
-    )
-    .executeTakeFirstOrThrow();
+  const recordLocationIds = await listRecordLocationIds(context, patientId);
   if (locationIds.length === 1 || recordLocationIds.includes(locationId)) {
     throw new ApiError(
       'patient_location_in_use',

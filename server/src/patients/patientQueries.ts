@@ -43,7 +43,7 @@ export async function getPatient(
   patientId: string,
 ): Promise<Patient> {
   const patient = await selectPatientListItems(context)
-    .select(['email', 'notes', 'revision'])
+    .select(['email', 'revision'])
     .select(
       jsonArrayFrom(sql<Patient['identifiers'][number]>`(
         SELECT location_id AS "locationId", external_id AS "externalId"
@@ -52,9 +52,26 @@ export async function getPatient(
         ORDER BY external_id
       )`).as('identifiers'),
     )
+    .select(
+      jsonArrayFrom(sql<Patient['otherNotes'][number]>`(
+        SELECT l.id AS "locationId", l.name AS "locationName", n.text
+        FROM patient_notes n JOIN locations l ON l.tenant_id = n.tenant_id AND l.id = n.location_id
+        WHERE n.tenant_id = patients.tenant_id AND n.patient_id = patients.id
+          AND n.location_id = ANY (patients.location_ids) AND n.text <> ''
+        ORDER BY l.name
+      )`).as('locationNotes'),
+    )
     .where('id', '=', patientId)
     .executeTakeFirst();
-  return requireRow(patient, 'patient');
+  const { locationNotes, ...fields } = requireRow(patient, 'patient');
+  const firstNotes = locationNotes.find(
+    ({ locationId }) => locationId === fields.locationIds[0],
+  );
+  return {
+    ...fields,
+    notes: firstNotes?.text ?? '',
+    otherNotes: locationNotes.filter((notes) => notes !== firstNotes),
+  };
 }
 
 /** For a record that is about to be written at `locationId`. The lock delays an unlinking. */

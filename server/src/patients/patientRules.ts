@@ -1,7 +1,7 @@
 import type { Location } from '@sagitta/core/tenants/schemas.ts';
 import { getZonedDate } from '@sagitta/core/time/zonedTime.ts';
 import { sql } from 'kysely';
-import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import { runAsSystem, type TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError, createFieldError } from '../infrastructure/http/ApiError.ts';
 
 /** A child born today at the location may be born tomorrow in UTC. */
@@ -29,6 +29,42 @@ export async function createMrnError(
   return new ApiError('mrn_exists', 'MRN already exists', {
     fields: { mrn: visibleOwner ? 'mrn_exists' : 'mrn_exists_elsewhere' },
   });
+}
+
+/** The MRN of a merged duplicate can only go to the patient whom it was merged into. */
+export async function checkMrnIsNotRetired(
+  context: TenantContext,
+  patientId: string,
+  mrn: string,
+): Promise<void> {
+  const tombstone = await runAsSystem(context, context.tenantId, ({ db, tenantId }) =>
+    db
+      .selectFrom('patientTombstones')
+      .select('patientId')
+      .where('tenantId', '=', tenantId)
+      .where('retiredMrnKey', '=', sql<string>`fold_mrn(${mrn})`)
+      .where('successorId', '<>', patientId)
+      .executeTakeFirst(),
+  );
+  if (!tombstone) return;
+  throw new ApiError('mrn_exists', 'MRN belongs to a merged patient', {
+    fields: { mrn: 'mrn_retired' },
+  });
+}
+
+export async function saveNotes(
+  { db, tenantId }: TenantContext,
+  notes: { patientId: string; locationId: string; text: string },
+): Promise<void> {
+  await db
+    .insertInto('patientNotes')
+    .values({ ...notes, tenantId })
+    .onConflict((conflict) =>
+      conflict
+        .columns(['tenantId', 'patientId', 'locationId'])
+        .doUpdateSet({ text: notes.text }),
+    )
+    .execute();
 }
 
 export async function addExternalId(

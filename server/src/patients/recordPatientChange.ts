@@ -12,7 +12,9 @@ export async function recordPatientChange(
     | 'patient_created'
     | 'patient_updated'
     | 'patient_linked'
-    | 'patient_unlinked',
+    | 'patient_unlinked'
+    | 'patient_deleted'
+    | 'patient_merged',
   { id: patientId, locationIds }: { id: string; locationIds: string[] },
   details?: AuditSubject['details'],
 ): Promise<void> {

@@ -14,7 +14,9 @@ import { getPatient, selectPatientListItems } from './patientQueries.ts';
 import {
   addExternalId,
   checkBirthDate,
+  checkMrnIsNotRetired,
   createMrnError,
+  saveNotes,
 } from './patientRules.ts';
 import { recordPatientChange } from './recordPatientChange.ts';
 
@@ -31,7 +33,7 @@ async function lockPatient(
 }
 
 /** Shows corrected demographics to whoever is reading one of the patient's cases. */
-async function publishOpenCases(
+export async function publishOpenCases(
   context: MemberContext,
   patientId: string,
 ): Promise<void> {
@@ -55,6 +57,7 @@ export async function updatePatient(
     locationId = lockedPatient.locationIds[0],
     externalId,
     previousExternalId,
+    notes,
     ...changes
   } = update;
   changes.revision = getNextRevision(lockedPatient, update.revision);
@@ -70,6 +73,7 @@ export async function updatePatient(
       location.country,
     );
   }
+  if (changes.mrn) await checkMrnIsNotRetired(context, patientId, changes.mrn);
 
   // Built first, because a unique violation aborts the transaction.
   const mrnError = await createMrnError(
@@ -102,6 +106,7 @@ export async function updatePatient(
       await addExternalId(context, { patientId, locationId, externalId });
     }
   }
+  if (notes !== undefined) await saveNotes(context, { patientId, locationId, text: notes });
   await recordPatientChange(context, 'patient_updated', updatedPatient);
   await publishOpenCases(context, patientId);
   return getPatient(context, patientId);

@@ -4,10 +4,12 @@ import type {
   Visit,
   VisitUpdate,
 } from '@sagitta/core/visits/schemas.ts';
+import type { Selectable } from 'kysely';
 import { linkAppointmentToVisit } from '../appointments/linkAppointmentToVisit.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { requireActiveDoctor } from '../doctors/doctorQueries.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import type { Visits } from '../infrastructure/database/schema.generated.ts';
 import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
 import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
 import { publishLocationEvent } from '../infrastructure/realtime/publish.ts';
@@ -15,9 +17,9 @@ import { requirePatientAtLocation } from '../patients/patientQueries.ts';
 import { getLocation } from '../tenants/locations.ts';
 import { getVisit } from './visitQueries.ts';
 
-async function recordVisitChange(
+export async function recordVisitChange(
   context: MemberContext,
-  action: 'visit_created' | 'visit_updated',
+  action: 'visit_created' | 'visit_updated' | 'visit_deleted',
   { id, patientId, locationId }: Pick<Visit, 'id' | 'patientId' | 'locationId'>,
 ): Promise<void> {
   await recordAuditEvent(context, action, { entityId: id, patientId });
@@ -59,21 +61,26 @@ export async function createVisit(
   return visit;
 }
 
+export async function lockVisit(
+  { db, tenantId }: MemberContext,
+  visitId: string,
+): Promise<Selectable<Visits>> {
+  const visit = await db
+    .selectFrom('visits')
+    .selectAll()
+    .where((eb) => eb.and({ tenantId, id: visitId }))
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  return requireRow(visit, 'visit');
+}
+
 export async function updateVisit(
   context: MemberContext,
   visitId: string,
   update: VisitUpdate,
 ): Promise<Visit> {
   const { db, tenantId } = context;
-  const lockedVisit = requireRow(
-    await db
-      .selectFrom('visits')
-      .selectAll()
-      .where((eb) => eb.and({ tenantId, id: visitId }))
-      .forNoKeyUpdate()
-      .executeTakeFirst(),
-    'visit',
-  );
+  const lockedVisit = await lockVisit(context, visitId);
   const revision = getNextRevision(lockedVisit, update.revision);
   if (update.doctorId && update.doctorId !== lockedVisit.doctorId) {
     await requireActiveDoctor(context, update.doctorId, lockedVisit.locationId);

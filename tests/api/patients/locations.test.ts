@@ -5,18 +5,13 @@ import { createTestAppointment } from '../../../dev/fixtures/appointments.ts';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import {
   createTestPatient,
+  linkTestPatient,
   TEST_PATIENT,
 } from '../../../dev/fixtures/patients.ts';
 import { createTestVisit } from '../../../dev/fixtures/visits.ts';
 import { expect, test } from '../../support/apiTest.ts';
 
 const RESTRICT_VIOLATION = '23001';
-
-const linkPatient = (tenant, patient) =>
-  tenant.admin.api.callRoute(patientRoutes.linkPatient, {
-    params: patient,
-    body: { locationId: tenant.otherLocation.id },
-  });
 
 const unlinkPatient = (tenant, { id }, location) =>
   tenant.admin.api.callRoute(patientRoutes.unlinkPatient, {
@@ -46,8 +41,8 @@ test('links a patient once, and shows the admin both locations', async ({
   tenant,
 }) => {
   const patient = await createTestPatient(tenant);
-  await linkPatient(tenant, patient);
-  expect((await linkPatient(tenant, patient)).locationIds).toEqual([
+  await linkTestPatient(tenant, patient);
+  expect((await linkTestPatient(tenant, patient)).locationIds).toEqual([
     tenant.location.id,
     tenant.otherLocation.id,
   ]);
@@ -60,7 +55,7 @@ test('tells the second centre nothing of the first', async ({ tenant }) => {
     patientId: patient.id,
     accessionNumber: 'ACC-771',
   });
-  await linkPatient(tenant, patient);
+  await linkTestPatient(tenant, patient);
   const { api } = tenant.otherStaff;
   const input = {
     params: patient,
@@ -116,7 +111,7 @@ test("leaves the first centre's ID alone when the second edits its own", async (
   tenant,
 }) => {
   const patient = await createTestPatient(tenant, { externalId: 'P1' });
-  await linkPatient(tenant, patient);
+  await linkTestPatient(tenant, patient);
   await tenant.otherStaff.api.callRoute(patientRoutes.updatePatient, {
     params: patient,
     body: { revision: 1, externalId: 'P2', previousExternalId: 'P1' },
@@ -135,7 +130,7 @@ test("unlinks a patient with the centre's ID, but not from the last location", a
   tenant,
 }) => {
   const patient = await createTestPatient(tenant, { externalId: 'P1' });
-  await linkPatient(tenant, patient);
+  await linkTestPatient(tenant, patient);
   expect(await unlinkPatient(tenant, patient, tenant.location)).toMatchObject({
     locationIds: [tenant.otherLocation.id],
     identifiers: [],
@@ -157,7 +152,7 @@ test('refuses to unlink a location that has a record of the patient', async ({
     createTestVisit,
   ]) {
     const patient = await createTestPatient(tenant);
-    await linkPatient(tenant, patient);
+    await linkTestPatient(tenant, patient);
     await createRecord(tenant, { patientId: patient.id });
     await expect(
       unlinkPatient(tenant, patient, tenant.location),
@@ -171,7 +166,7 @@ test('accepts only one of a simultaneous visit and unlinking', async ({
   const { doctorId } = await createTestVisit(tenant);
   for (let runIndex = 0; runIndex < 5; runIndex++) {
     const patient = await createTestPatient(tenant);
-    await linkPatient(tenant, patient);
+    await linkTestPatient(tenant, patient);
     const results = await Promise.allSettled([
       createTestVisit(tenant, { patientId: patient.id, doctorId }),
       unlinkPatient(tenant, patient, tenant.location),

@@ -81,7 +81,9 @@ test('opens the data of version 0.1.0 whole, and only with its key', async () =>
   const client = await connectToDatabase(url);
   resources.defer(() => client.end());
   await loadReleasedDatabase(client, url);
-  const { migrations, ...releasedRows } = await selectRowsByTable(client);
+  await client.query(`UPDATE patients SET notes = 'Has a pacemaker',
+    location_ids = ARRAY(SELECT id FROM locations WHERE tenant_id = patients.tenant_id ORDER BY id)`);
+  const { migrations, patients, ...releasedRows } = await selectRowsByTable(client);
   expect(migrations).toHaveLength(37);
 
   const blobStore = new MemoryBlobStore();
@@ -111,7 +113,13 @@ test('opens the data of version 0.1.0 whole, and only with its key', async () =>
   );
   const migratedRows = await selectRowsByTable(client);
   expect(migratedRows.migrations.length).toBeGreaterThan(migrations.length);
-  expect(migratedRows).toMatchObject(releasedRows);
+  expect(migratedRows).toMatchObject({
+    ...releasedRows,
+    patients: patients.map(({ notes, ...columns }) => columns),
+    patient_notes: patients.flatMap(({ id, location_ids, notes }) =>
+      location_ids.map((location_id) => ({ patient_id: id, location_id, text: notes })),
+    ),
+  });
 
   const server = resources.use(await startServer(release.encryptionKey));
   const api = new ApiClient(server.url, undefined, release.tenantId);

@@ -49,15 +49,18 @@ interface PatientFieldProps extends PatientOptionsProps, Partial<FieldProps> {
 export function PatientOptions({
   locationId,
   onChange,
-}: PatientOptionsProps): ReactNode {
+  initialQuery = '',
+  excludedId,
+}: PatientOptionsProps & { initialQuery?: string; excludedId?: string }): ReactNode {
   const { t } = useTranslation();
   const isDesktop = useIsDesktop();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialQuery);
   const query = useDebouncedValue(text);
   const patientsQuery = usePatientsQuery(
     { query, locationId: locationId || undefined },
     OPTION_COUNT,
   );
+  const options = patientsQuery.data?.filter(({ id }) => id !== excludedId);
   return (
     <Column gap="sm" style={styles.options}>
       <SearchField
@@ -67,7 +70,7 @@ export function PatientOptions({
         autoFocus={isDesktop}
       />
       <QueryContent
-        query={patientsQuery}
+        query={{ ...patientsQuery, data: options }}
         skeleton={<CardSkeletons count={4} />}>
         {(patients) =>
           patients.length === 0 ? (

@@ -116,6 +116,7 @@ export function PatientContactFields({
         control={control}
         name="notes"
         label={t('patientFields.notes')}
+        hint={location && t('patients.notesHint', { location: location.name })}
       />
     </Column>
   );

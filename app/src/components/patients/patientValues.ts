@@ -9,12 +9,17 @@ import { formatCalendarDate } from '../../utils/dateFormats.ts';
 
 type FieldName = Exclude<keyof PatientFormValues, 'id' | 'locationId'>;
 
+function getNotes(patient: Patient, locationId: string): string {
+  if (locationId === patient.locationIds[0]) return patient.notes;
+  return patient.otherNotes.find((row) => row.locationId === locationId)?.text ?? '';
+}
+
 /** The form's values for editing `patient` as registered at `locationId`. */
 export function buildPatientValues(
   patient: Patient,
   locationId: string,
 ): PatientFormValues {
-  const { firstName, lastName, birthDate, sex, mrn, phone, notes } = patient;
+  const { firstName, lastName, birthDate, sex, mrn, phone } = patient;
   const identifier = patient.identifiers.find(
     (row) => row.locationId === locationId,
   );
@@ -28,7 +33,7 @@ export function buildPatientValues(
     externalId: identifier?.externalId ?? '',
     phone: formatPhoneNumber(phone ?? ''),
     email: patient.email ?? '',
-    notes,
+    notes: getNotes(patient, locationId),
   };
 }
 

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, use, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/tokens.ts';
+import { useGoBack } from '../../navigation/useGoBack.ts';
 import { useFontScale, useIsNarrow } from '../../utils/useLayout.ts';
 import { IconButton } from '../IconButton.tsx';
 import { IconTile } from '../IconTile.tsx';
@@ -75,17 +75,13 @@ export function ScreenHeader({
 
 export function BackButton(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const goBack = useGoBack('Dashboard');
   return (
     <IconButton
       isPlain
       icon={ChevronLeft}
       label={t('common.back')}
-      onPress={() =>
-        navigation.canGoBack()
-          ? navigation.goBack()
-          : navigation.navigate('Sections', { screen: 'Dashboard' })
-      }
+      onPress={goBack}
     />
   );
 }

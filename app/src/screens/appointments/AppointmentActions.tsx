@@ -4,14 +4,16 @@ import {
   type Appointment,
   type AppointmentStatus,
 } from '@sagitta/core/appointments/schemas.ts';
+import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button.tsx';
@@ -21,18 +23,23 @@ import {
   useUpdateAppointmentMutation,
 } from '../../services/appointmentService.ts';
 import { usePermission } from '../../store/memberContext.ts';
+import { joinLabels } from '../../utils/caseLabels.ts';
+import { formatDateTime } from '../../utils/dateFormats.ts';
 import { showErrorToast } from '../../utils/toasts.ts';
+import { DeleteRecordDialog } from '../corrections/DeleteRecordDialog.tsx';
 import { OverlapNotice } from './OverlapNotice.tsx';
 
 interface AppointmentActionsProps {
   appointment: Appointment;
   onNavigate?: () => void;
+  onDeleted: () => void;
 }
 
 /** The next step, above the other actions. Each change of status can be undone, so none asks first. */
 export function AppointmentActions({
   appointment,
   onNavigate,
+  onDeleted,
 }: AppointmentActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -40,6 +47,7 @@ export function AppointmentActions({
   const mutation = useUpdateAppointmentMutation();
   const { id, revision, visitId, patientId, doctorId, locationId } =
     appointment;
+  const [isDeleting, setIsDeleting] = useState(false);
   const nextFreeStart = getNextFreeStart(mutation.error);
 
   function changeStatus(status: AppointmentStatus, start?: string): void {
@@ -74,6 +82,7 @@ export function AppointmentActions({
       ];
     }
     if (!canWrite) return [];
+    const deleteAction = { label: t('deletion.appointment.action'), icon: Trash, onPress: () => setIsDeleting(true) };
     if (!isAppointmentActive(appointment)) {
       const params = {
         patientId,
@@ -92,6 +101,7 @@ export function AppointmentActions({
           icon: Undo2,
           ...bindStatus('booked'),
         },
+        deleteAction,
       ];
     }
     const params = { appointmentId: id };
@@ -133,6 +143,7 @@ export function AppointmentActions({
         icon: CalendarX,
         ...bindStatus('cancelled'),
       },
+      deleteAction,
     ];
   }
 
@@ -160,6 +171,9 @@ export function AppointmentActions({
           />
         ))}
       </Row>
+      {isDeleting && (
+        <DeleteRecordDialog kind="appointment" recordId={id} recordName={joinLabels(formatPatientName(appointment.patient), formatDateTime(appointment.start, appointment.locationTimezone))} onDeleted={onDeleted} onDismiss={() => setIsDeleting(false)} />
+      )}
     </Column>
   );
 }

@@ -21,11 +21,13 @@ interface AppointmentDetailsProps {
   appointmentId: string;
   /** Called before another screen opens. */
   onNavigate?: () => void;
+  onDeleted: () => void;
 }
 
 export function AppointmentDetails({
   appointmentId,
   onNavigate,
+  onDeleted,
 }: AppointmentDetailsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -73,7 +75,7 @@ export function AppointmentDetails({
             <AppointmentActions
               key={appointment.id}
               appointment={appointment}
-              onNavigate={onNavigate}
+              onNavigate={onNavigate} onDeleted={onDeleted}
             />
           </>
         );

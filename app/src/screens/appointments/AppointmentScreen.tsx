@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
+import { useGoBack } from '../../navigation/useGoBack.ts';
 import { useAppointmentQuery } from '../../services/appointmentService.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import { AppointmentDetails } from './AppointmentDetails.tsx';
@@ -18,6 +19,7 @@ export function AppointmentScreen({
   const appointment = useAppointmentQuery(appointmentId).data;
   const canWrite = usePermission('records:write');
   const showInSchedule = useShowInSchedule();
+  const goBack = useGoBack('Appointments');
   return (
     <Screen
       title={t('appointments.appointment')}
@@ -33,7 +35,7 @@ export function AppointmentScreen({
           />
         )
       }>
-      <AppointmentDetails appointmentId={appointmentId} />
+      <AppointmentDetails appointmentId={appointmentId} onDeleted={goBack} />
     </Screen>
   );
 }

@@ -132,7 +132,7 @@ export function DaySchedule({
         <Sheet title={t('appointments.appointment')} onDismiss={closeSheet}>
           <AppointmentDetails
             appointmentId={openedId}
-            onNavigate={closeSheet}
+            onNavigate={closeSheet} onDeleted={closeSheet}
           />
         </Sheet>
       )}

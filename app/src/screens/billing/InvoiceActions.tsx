@@ -1,22 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Invoice } from '@sagitta/core/billing/schemas.ts';
-import { isInvoiceLocked } from '@sagitta/core/billing/status.ts';
+import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import Ban from 'lucide-react-native/icons/ban';
 import Banknote from 'lucide-react-native/icons/banknote';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import FileDown from 'lucide-react-native/icons/file-down';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button.tsx';
 import { Row } from '../../components/Layout.tsx';
+import { useGoBack } from '../../navigation/useGoBack.ts';
 import {
   useInvoicePdfDownload,
   useUpdateInvoiceMutation,
 } from '../../services/billingService.ts';
 import { requestConfirmation } from '../../store/confirmationStore.ts';
+import { joinLabels } from '../../utils/caseLabels.ts';
+import { formatMoney } from '../../utils/moneyFormats.ts';
 import { showSuccessToast } from '../../utils/toasts.ts';
+import { DeleteRecordDialog } from '../corrections/DeleteRecordDialog.tsx';
 import { PaymentSheet } from './PaymentSheet.tsx';
 
 /** Issues a draft, or takes the payment of an issued invoice. */
@@ -68,6 +73,8 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }): ReactNode {
   const navigation = useNavigation();
   const pdfDownload = useInvoicePdfDownload(invoice);
   const mutation = useUpdateInvoiceMutation();
+  const goBack = useGoBack('Billing');
+  const [isDeleting, setIsDeleting] = useState(false);
   const { id, revision, visitId } = invoice;
 
   async function confirmVoiding(): Promise<void> {
@@ -94,7 +101,13 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }): ReactNode {
         label={t('appointments.openVisit')}
         onPress={() => navigation.navigate('Visit', { visitId }, { pop: true })}
       />
-      {!isInvoiceLocked(invoice.status) && (
+      {invoice.status === 'draft' && (
+        <ActionButton icon={Trash} label={t('deletion.invoice.action')} onPress={() => setIsDeleting(true)} />
+      )}
+      {isDeleting && (
+        <DeleteRecordDialog kind="invoice" recordId={id} recordName={joinLabels(formatPatientName(invoice.parties.patient), formatMoney(invoice.total, invoice.currency))} onDeleted={goBack} onDismiss={() => setIsDeleting(false)} />
+      )}
+      {invoice.status === 'issued' && (
         <ActionButton
           icon={Ban}
           label={t('billing.void')}

@@ -1,16 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Case } from '@sagitta/core/cases/schemas.ts';
-import { isCaseMovable, isCaseOpen } from '@sagitta/core/cases/status.ts';
+import { isCaseDeletable, isCaseMovable, isCaseOpen } from '@sagitta/core/cases/status.ts';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton.tsx';
 import { OptionSheet } from '../../components/OptionSheet.tsx';
 import { useOpenSection } from '../../navigation/sections.ts';
+import { useGoBack } from '../../navigation/useGoBack.ts';
 import { useCasePermission, usePermission } from '../../store/memberContext.ts';
+import { formatCaseReference } from '../../utils/caseLabels.ts';
+import { DeleteRecordDialog } from '../corrections/DeleteRecordDialog.tsx';
 import { LazyMoveCaseSheet } from '../upload/patientCheck/LazyMoveCaseSheet.tsx';
 import { useCaseActions } from '../worklist/actions/useCaseActions.tsx';
 
@@ -20,15 +24,16 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
   const navigation = useNavigation();
   const canWrite = useCasePermission('cases:write', caseDetail);
   const canManage = usePermission('cases:manage');
-  const [openSheet, setOpenSheet] = useState<'menu' | 'move'>();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'move' | 'delete'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const { id: caseId, status } = caseDetail;
   const openSection = useOpenSection();
+  const goBack = useGoBack('Worklist');
   const caseActions = useCaseActions({
     onReleased: () => openSection('Worklist'),
   });
 
-  const recordActions = [
+  const actions = [
     {
       isAvailable: canWrite && isCaseOpen(status),
       label: t('case.editOrder'),
@@ -47,8 +52,15 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
       icon: ArrowRightLeft,
       onPress: () => setOpenSheet('move'),
     },
+    ...caseActions.listActions(caseDetail).map((action) => ({ ...action, isAvailable: true })),
+    {
+      isAvailable: canWrite && isCaseDeletable(caseDetail),
+      label: t('deletion.case.action'),
+      icon: Trash,
+      tone: 'error' as const,
+      onPress: () => setOpenSheet('delete'),
+    },
   ].filter((action) => action.isAvailable);
-  const actions = [...recordActions, ...caseActions.listActions(caseDetail)];
   if (actions.length === 0) return null;
 
   return (
@@ -71,6 +83,9 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
       )}
       {openSheet === 'move' && (
         <LazyMoveCaseSheet caseDetail={caseDetail} onDismiss={closeSheet} />
+      )}
+      {openSheet === 'delete' && (
+        <DeleteRecordDialog kind="case" recordId={caseId} recordName={formatCaseReference(caseDetail)} onDeleted={goBack} onDismiss={closeSheet} />
       )}
       {caseActions.sheet}
     </>

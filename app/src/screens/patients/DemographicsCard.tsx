@@ -6,6 +6,7 @@ import { Card } from '../../components/Card.tsx';
 import { DetailList } from '../../components/DetailList.tsx';
 import { LongDetail } from '../../components/LongDetail.tsx';
 import { formatAge } from '../../components/patients/patientLabels.ts';
+import { joinLabels } from '../../utils/caseLabels.ts';
 import { useCurrentTime } from '../../utils/useCurrentTime.ts';
 import { useLocation } from '../../utils/useLocation.ts';
 import {
@@ -16,8 +17,10 @@ import {
 export function DemographicsCard({ patient }: { patient: Patient }): ReactNode {
   const { t } = useTranslation();
   const [locationId = ''] = patient.locationIds;
-  const timezone = useLocation(locationId)?.timezone ?? 'UTC';
-  const today = getZonedDate(useCurrentTime(), timezone);
+  const location = useLocation(locationId);
+  const today = getZonedDate(useCurrentTime(), location?.timezone ?? 'UTC');
+  const { otherNotes, locationIds } = patient;
+  const hasOtherLocations = locationIds.length > 1 || otherNotes.length > 0;
   const {
     firstName,
     lastName,
@@ -51,7 +54,17 @@ export function DemographicsCard({ patient }: { patient: Patient }): ReactNode {
         ]}
       />
       <LongDetail {...email} />
-      <LongDetail {...notes} />
+      <LongDetail
+        label={joinLabels(notes.label, hasOtherLocations && location?.name)}
+        value={notes.value}
+      />
+      {otherNotes.map((row) => (
+        <LongDetail
+          key={row.locationId}
+          label={joinLabels(notes.label, row.locationName)}
+          value={row.text}
+        />
+      ))}
     </Card>
   );
 }

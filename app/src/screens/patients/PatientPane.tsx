@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailPane } from '../../components/screen/DetailPane.tsx';
 import { getVisibleData } from '../../components/states/QueryContent.tsx';
 import { usePatientQuery } from '../../services/patientService.ts';
+import { PatientMenu } from '../corrections/PatientMenu.tsx';
 import { EditPatientButton } from './PatientActions.tsx';
 import { PatientOverview } from './PatientOverview.tsx';
 
@@ -27,7 +28,7 @@ export function PatientPane({
       title={patient && formatPatientName(patient)}
       icon={User}
       width={580}
-      actions={patient && <EditPatientButton patientId={patientId} />}
+      actions={patient && <><EditPatientButton patientId={patientId} /><PatientMenu key={patientId} patient={patient} onDeleted={onClose} /></>}
       onClose={onClose}>
       <PatientOverview patientId={patientId} patientQuery={patientQuery} />
     </DetailPane>

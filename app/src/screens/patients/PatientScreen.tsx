@@ -6,7 +6,9 @@ import { formatPatientCaption } from '../../components/patients/patientLabels.ts
 import { Screen } from '../../components/screen/Screen.tsx';
 import { getVisibleData } from '../../components/states/QueryContent.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
+import { useGoBack } from '../../navigation/useGoBack.ts';
 import { usePatientQuery } from '../../services/patientService.ts';
+import { PatientMenu } from '../corrections/PatientMenu.tsx';
 import { EditPatientButton } from './PatientActions.tsx';
 import { PatientOverview } from './PatientOverview.tsx';
 
@@ -15,13 +17,14 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactNode {
   const { patientId } = route.params;
   const patientQuery = usePatientQuery(patientId);
   const patient = getVisibleData(patientQuery);
+  const goBack = useGoBack('Patients');
   return (
     <Screen
       title={patient ? formatPatientName(patient) : t('patients.overview')}
       subtitle={patient && formatPatientCaption(patient)}
       icon={User}
       scrolls={false}
-      actions={patient && <EditPatientButton patientId={patientId} />}>
+      actions={patient && <><EditPatientButton patientId={patientId} /><PatientMenu key={patientId} patient={patient} onDeleted={goBack} /></>}>
       <PatientOverview
         key={patientId}
         patientId={patientId}

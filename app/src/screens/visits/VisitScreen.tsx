@@ -1,6 +1,8 @@
+import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import type { ReactNode } from 'react';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card.tsx';
 import { DetailList } from '../../components/DetailList.tsx';
@@ -14,10 +16,13 @@ import {
 } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
+import { useGoBack } from '../../navigation/useGoBack.ts';
 import { useVisitQuery } from '../../services/visitService.ts';
 import { usePermission } from '../../store/memberContext.ts';
+import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 import { VisitInvoices } from '../billing/VisitInvoices.tsx';
+import { DeleteRecordDialog } from '../corrections/DeleteRecordDialog.tsx';
 import { VisitStudies } from './VisitStudies.tsx';
 
 export function VisitScreen({
@@ -29,6 +34,8 @@ export function VisitScreen({
   const canWrite = usePermission('records:write');
   const visitQuery = useVisitQuery(visitId);
   const visit = getVisibleData(visitQuery);
+  const goBack = useGoBack('Visits');
+  const [isDeleting, setIsDeleting] = useState(false);
   return (
     <Screen
       title={t('timeline.kinds.visit')}
@@ -38,11 +45,11 @@ export function VisitScreen({
       actions={
         visit &&
         canWrite && (
-          <IconButton
+          <><IconButton
             icon={Pencil}
             label={t('visits.edit')}
             onPress={() => navigation.navigate('VisitForm', { visitId })}
-          />
+          /><IconButton icon={Trash} label={t('deletion.visit.action')} onPress={() => setIsDeleting(true)} /></>
         )
       }>
       <QueryContent
@@ -68,6 +75,9 @@ export function VisitScreen({
             </Card>
             <VisitStudies visitId={visitId} />
             <VisitInvoices visitId={visitId} />
+            {isDeleting && (
+              <DeleteRecordDialog kind="visit" recordId={visitId} recordName={joinLabels(formatPatientName(patient), reason)} onDeleted={goBack} onDismiss={() => setIsDeleting(false)} />
+            )}
           </>
         )}
       </QueryContent>
