@@ -1,10 +1,16 @@
 import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
-import { createMutationHook, useApiQuery, type ApiQuery } from './api/hooks.ts';
+import { useQueries, type QueryMeta } from '@tanstack/react-query';
+import { useSessionStore } from '../store/sessionStore.ts';
+import { buildQueryOptions, createMutationHook, useApiQuery, type ApiQuery } from './api/hooks.ts';
 import { buildQueryKey, queryClient, setRouteData } from './api/queryClient.ts';
 
 type Routes = typeof caseRoutes;
+
+function buildCaseMeta(caseId: string): QueryMeta {
+  return { refetchOn: ['case:updated'], caseId };
+}
 
 /** With `enabled: false` it follows the cached case and sends no request. */
 export function useCaseQuery(
@@ -14,8 +20,23 @@ export function useCaseQuery(
   return useApiQuery(
     caseRoutes.getCase,
     { params: { id: caseId } },
-    { ...options, meta: { refetchOn: ['case:updated'], caseId } },
+    { ...options, meta: buildCaseMeta(caseId) },
   );
+}
+
+/** Follows several cases. An unchanged result of `combine` keeps its identity. */
+export function useCaseQueries<Result>(
+  caseIds: string[],
+  combine: (queries: ApiQuery<Routes['getCase']>[]) => Result,
+): Result {
+  const tenantId = useSessionStore((session) => session.tenantId);
+  return useQueries({
+    queries: caseIds.map((caseId) => ({
+      ...buildQueryOptions(caseRoutes.getCase, { params: { id: caseId } }, tenantId),
+      meta: buildCaseMeta(caseId),
+    })),
+    combine,
+  });
 }
 
 export function usePriorCasesQuery(

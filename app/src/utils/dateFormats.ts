@@ -67,13 +67,17 @@ export function formatDateTime(timestamp: string, timeZone?: string): string {
   });
 }
 
-/** Such as "12 min", "3 h 5 min" or "2 d 4 h". */
+/** Such as "12 min", "2 h", "3 h 5 min" or "2 d 4 h". */
 export function formatDuration(durationMinutes: number): string {
   const total = Math.max(0, Math.floor(durationMinutes));
   const days = Math.floor(total / MINUTES_PER_DAY);
   const hours = Math.floor((total % MINUTES_PER_DAY) / 60);
   const minutes = total % 60;
-  if (days > 0) return i18next.t('duration.days', { days, hours });
-  if (hours > 0) return i18next.t('duration.hours', { hours, minutes });
-  return i18next.t('duration.minutes', { minutes });
+  return [
+    days > 0 && i18next.t('duration.days', { days }),
+    hours > 0 && i18next.t('duration.hours', { hours }),
+    days === 0 && (minutes > 0 || hours === 0) && i18next.t('duration.minutes', { minutes }),
+  ]
+    .filter(Boolean)
+    .join(' ');
 }

@@ -51,5 +51,5 @@ test('says how long a rate limit lasts @desktop', async ({
   await getField(page, 'E-mail').fill(email);
   await getButton(page, 'Forgot your password?').click();
   await getButton(page, 'Send code').click();
-  await expect(page.getByText(/Try again in (1 h 0|5\d) min\./)).toBeVisible();
+  await expect(page.getByText(/Try again in (1 h|5\d min)\./)).toBeVisible();
 });

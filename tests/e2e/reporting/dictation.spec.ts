@@ -1,3 +1,4 @@
+import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import {
   createAssignedCase,
   saveTestDraft,
@@ -140,6 +141,56 @@ test('stops on leaving, and never inserts into another case @desktop', async ({
   await expect(getReportEditor(page)).toHaveText('Other patient.');
   await navigateInApp(page, draft.path);
   await expect(getReportEditor(page)).toContainText('Dictated words.');
+});
+
+test('transcribes what was said before the microphone was unplugged @desktop', async ({
+  page,
+  draft,
+}) => {
+  await draft.openEditor(page);
+  await page.evaluate(() => {
+    window.MediaRecorder = class extends MediaRecorder {
+      start() {
+        super.start();
+        [window.microphoneTrack] = this.stream.getTracks();
+      }
+    };
+  });
+  await startDictation(page);
+  await page.evaluate(() => window.microphoneTrack.stop());
+  await expect(getReportEditor(page)).toContainText(DEMO_TRANSCRIPT);
+});
+
+test('keeps a recording within reach after its case is cancelled', async ({
+  page,
+  tenant,
+  draft,
+}) => {
+  await draft.openEditor(page);
+  await page.route('**/transcribe', (route) =>
+    route.request().method() === 'POST' ? route.abort() : route.continue(),
+  );
+  await startDictation(page);
+  await getButton(page, 'Stop dictating').click();
+  await expect(page.getByText('is kept on this device')).toBeVisible();
+  await page.unroute('**/transcribe');
+  await tenant.admin.api.callRoute(caseRoutes.cancelCase, {
+    params: { id: draft.caseId },
+    body: { reason: 'Sent twice' },
+  });
+  const banner = getButton(page, 'Some of your report text wasn’t sent');
+  await expect(banner).toBeVisible();
+
+  await page.goto(`${tenant.admin.api.url}/app/worklist`);
+  await banner.click();
+  await getButton(page, 'Show the transcript').click();
+  await expect(page.getByRole('dialog')).toContainText(DEMO_TRANSCRIPT);
+  await getButton(page, 'Discard').click();
+  await getButton(page.getByLabel(/^Discard/), 'Discard').click();
+  await expect(banner).toBeHidden();
+  await expect
+    .poll(() => page.evaluate(() => Object.keys(localStorage).join()))
+    .not.toContain('dictation');
 });
 
 test('discards on request, and stops by itself after 5 minutes @desktop', async ({

@@ -1,5 +1,6 @@
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import { setCaseColumns } from '../../../dev/fixtures/cases.ts';
+import { signTestReport } from '../../../dev/fixtures/reports.ts';
 import { changeMembership } from '../../../dev/fixtures/tenants.ts';
 import { renewSession } from '../../../dev/fixtures/users.ts';
 import { getReportEditor, typeInSection } from '../../support/reportSteps.ts';
@@ -12,6 +13,7 @@ import {
   blockSaves,
   DRAFT_URL,
   expect,
+  openApp,
   saveDraft,
   test,
   waitForSaveStatus,
@@ -225,4 +227,31 @@ test('shows both versions after a second tab has saved, and keeps the chosen one
 
   await secondPage.evaluate(() => window.dispatchEvent(new Event('focus')));
   await expect(getReportEditor(secondPage)).toContainText(EXPECTED_TEXT);
+});
+
+test('keeps an unsigned addendum within reach after access to its case has ended', async ({
+  page,
+  server,
+  tenant,
+  draft,
+}) => {
+  await signTestReport(tenant.radiologist, draft.caseId);
+  await setCaseColumns(server, draft.caseId, { assigneeId: tenant.otherRadiologist.userId });
+  await openApp(page, tenant.radiologist, draft.path);
+  await getButton(page, 'Add addendum').click();
+  await page.getByLabel('Addendum text').fill('A small effusion was missed.');
+  const banner = getButton(page, 'Some of your report text wasn’t sent');
+  await expect(banner).toBeHidden();
+  await changeMembership(tenant.admin, tenant.radiologist, {
+    locationIds: [tenant.otherLocation.id],
+  });
+  await expect(banner).toBeVisible();
+
+  await page.goto(`${server.url}/app/worklist`);
+  await banner.click();
+  const addendum = page.getByRole('region', { name: 'Unsigned addendum' });
+  await expect(addendum).toContainText('A small effusion was missed.');
+  await getButton(addendum, 'Discard').click();
+  await getButton(page.getByLabel(/^Discard/), 'Discard').click();
+  await expect(banner).toBeHidden();
 });

@@ -137,3 +137,23 @@ for (const [title, removeAccess] of Object.entries(REFUSALS)) {
     }
   });
 }
+
+test('offers no addendum offline, and says to phone a critical result @phone', async ({
+  page,
+  context,
+  server,
+  tenant,
+}) => {
+  const { id } = await createAssignedCase(server, tenant, { referrerPhone: '020 7946 0321' });
+  await signTestReport(tenant.radiologist, id);
+  await openApp(page, tenant.radiologist, `cases/${id}/report`);
+  await expect(getButton(page, 'Add addendum')).toBeEnabled();
+  await context.setOffline(true);
+  await expect(getButton(page, 'Add addendum')).toBeDisabled();
+
+  await getButton(page, 'Flag critical result').click();
+  await expect(page.getByRole('dialog')).toContainText(/Phone them now.*7946 0321/);
+  await expect(getButton(page, 'Alert the centre')).toBeDisabled();
+  await context.setOffline(false);
+  await expect(getButton(page, 'Alert the centre')).toBeEnabled();
+});

@@ -300,3 +300,29 @@ test('opens a clicked notification in the main window, not the viewer window @de
   await expect(page).toHaveURL(new RegExp(`/cases/${id}`));
   await expect(viewerPage).toHaveURL(/\/app\/images$/);
 });
+
+test('leaves an alarm to the main window while the images have their own @desktop', async ({
+  page,
+  context,
+  server,
+  tenant,
+}) => {
+  await context.addInitScript(countSounds);
+  await openApp(page, tenant.radiologist, 'notifications');
+  await page.getByRole('tab', { name: 'Worklist' }).click();
+  const imagesPage = await context.newPage();
+  await Promise.all([waitForSocket(imagesPage), imagesPage.goto(`${server.url}/app/images`)]);
+  // A page may play a sound only after a click.
+  await imagesPage.getByRole('main').getByRole('status').click();
+
+  await Promise.all([
+    imagesPage.waitForResponse(async (response) =>
+      (await response.text().catch(() => '')).includes('"priority":"stat"'),
+    ),
+    createTestCase(tenant, { priority: 'stat' }),
+  ]);
+  await expect(getButton(page, 'Open')).toBeVisible();
+  await expect.poll(() => getSoundCount(page)).toBe(1);
+  expect(await getButton(imagesPage, 'Open').count()).toBe(0);
+  expect(await getSoundCount(imagesPage)).toBe(0);
+});

@@ -38,15 +38,15 @@ function useReportAction(caseDetail: Case): ButtonProps | null {
   const isOffline = useIsOffline();
   const { id, status } = caseDetail;
   if (!canSignCase(caseDetail, member)) return null;
+  const onPress = (): void => navigation.navigate('Report', { caseId: id });
   if (isCaseClaimable(caseDetail)) {
     return {
-      label: t('worklist.claim'),
+      label: t('case.claimAndReport'),
       disabled: isOffline,
       isBusy: claimMutation.isPending,
-      onPress: () => claimMutation.mutate({ params: { id } }),
+      onPress: () => claimMutation.mutate({ params: { id } }, { onSuccess: onPress }),
     };
   }
-  const onPress = (): void => navigation.navigate('Report', { caseId: id });
   if (!canWriteReport(caseDetail, member.userId)) {
     return { label: t('case.openReport'), onPress };
   }

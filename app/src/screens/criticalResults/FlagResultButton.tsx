@@ -18,6 +18,7 @@ import { useGuardedDismiss } from '../../components/forms/useUnsavedChangesGuard
 import { useZodForm } from '../../components/forms/useZodForm.ts';
 import { IconButton } from '../../components/IconButton.tsx';
 import { useCriticalResultMutation } from '../../services/criticalResultService.ts';
+import { useIsOffline } from '../../services/offline/useIsOffline.ts';
 import { useMember } from '../../store/memberContext.ts';
 import { showSuccessToast } from '../../utils/toasts.ts';
 import { CaseContacts, CaseIdentity } from './CaseContacts.tsx';
@@ -72,6 +73,8 @@ function FlagResultDialog({
     useWatch({ control, name: 'recipientName' })?.trim(),
   );
   const mutation = useCriticalResultMutation('flagCriticalResult');
+  // The dialog still opens offline, because it has the numbers to call.
+  const isOffline = useIsOffline();
   const { getAttemptId } = useAttemptId();
   const submitForm = useSubmit(form, async (values) => {
     await mutation.mutateAsync({
@@ -95,6 +98,7 @@ function FlagResultDialog({
       maxWidth={440}
       onDismiss={useGuardedDismiss(formState.isDirty, onDismiss)}>
       <CaseIdentity caseContact={caseContact} />
+      {isOffline && <Callout tone="error" message={t('criticalResults.offline')} />}
       <FormTextField
         control={control}
         name="finding"
@@ -121,6 +125,7 @@ function FlagResultDialog({
         label={t(
           isPhoned ? 'criticalResults.saveCall' : 'criticalResults.alertCentre',
         )}
+        disabled={isOffline}
         isBusy={formState.isSubmitting}
         onPress={submitForm}
       />

@@ -50,6 +50,10 @@ export class Dictation {
     this.#options = options;
   }
 
+  get tenantId(): string | null {
+    return this.#options.tenantId;
+  }
+
   get usesMicrophone(): boolean {
     return this.#audio === undefined;
   }
@@ -103,16 +107,20 @@ export class Dictation {
     await this.transcribeAudio();
   }
 
+  async fetchTranscript(): Promise<string> {
+    const { transcriber, tenantId } = this.#options;
+    const { signal } = this.#discardController;
+    if (!this.#audio) throw new Error('recording has not stopped');
+    return transcriber.transcribeRecording(this.#audio, { tenantId, signal });
+  }
+
   async transcribeAudio(): Promise<void> {
-    const { transcriber, tenantId, insertText, onEnd } = this.#options;
+    const { insertText, onEnd } = this.#options;
     const { signal } = this.#discardController;
     if (!this.#audio || this.store.getState().phase === 'transcribing') return;
     this.store.setState({ phase: 'transcribing', error: undefined });
     try {
-      const text = await transcriber.transcribeRecording(this.#audio, {
-        tenantId,
-        signal,
-      });
+      const text = await this.fetchTranscript();
       if (signal.aborted) return;
       if (await insertText(text)) return onEnd('inserted');
       this.store.setState({ phase: 'failed' });

@@ -16,15 +16,11 @@ import { requestConfirmation } from '../../store/confirmationStore.ts';
 import { getErrorMessage } from '../../utils/errorMessages.ts';
 import type { Dictation } from './Dictation.ts';
 import { restoreDictation, useDictation } from './dictationStore.ts';
+import { formatTimer } from './formatTimer.ts';
 import { useTranscriber } from './TranscriberProvider.tsx';
 
 const BAR_WIDTH = 3;
 const METER_HEIGHT = 28;
-
-function formatTimer(durationMs: number): string {
-  const seconds = Math.floor(durationMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
 
 /** The timer and level meter, then the wait for the transcript, or its failure with a retry. */
 export function DictationStatus({ caseId }: { caseId: string }): ReactNode {

@@ -1,3 +1,11 @@
+/** Five minutes take 900 kB. */
+export const BIT_RATE = 24_000;
+const SILENCE_DBFS = -60;
+
+export function computeLevel(dbfs = SILENCE_DBFS): number {
+  return Math.min(1, Math.max(0, 1 - dbfs / SILENCE_DBFS));
+}
+
 export interface RecordingStatus {
   /** False after a phone call or an unplugged microphone has interrupted it. */
   isRecording: boolean;

@@ -1,7 +1,6 @@
-import { useAudioRecorder } from 'expo-audio';
-import { createContext, use, useMemo, type ReactNode } from 'react';
-import { createTranscriber, RECORDING_OPTIONS } from './createTranscriber.ts';
+import { createContext, use, type ReactNode } from 'react';
 import type { Transcriber } from './Transcriber.ts';
+import { useDeviceTranscriber } from './useDeviceTranscriber';
 
 const TranscriberContext = createContext<Transcriber | null>(null);
 
@@ -11,8 +10,7 @@ export function TranscriberProvider({
 }: {
   children: ReactNode;
 }): ReactNode {
-  const recorder = useAudioRecorder(RECORDING_OPTIONS);
-  const transcriber = useMemo(() => createTranscriber(recorder), [recorder]);
+  const transcriber = useDeviceTranscriber();
   return (
     <TranscriberContext value={transcriber}>{children}</TranscriberContext>
   );

@@ -10,6 +10,8 @@ const MAX_AUDIO_BYTES = 1_000_000;
 
 export interface StoredRecording extends Recording {
   point: InsertionPoint | null;
+  /** A recording without one is offered in each of its author's tenants. */
+  tenantId?: string | null;
 }
 
 /** Returns the item's name, which ends in the audio's size, or null if there is no room. */
@@ -45,6 +47,17 @@ export async function findStoredRecording(
     audio: string;
   };
   return { ...fields, name, audio: base64.decode(fields.audio) };
+}
+
+export async function listRecordedCaseIds(tenantId: string): Promise<string[]> {
+  const caseIds: string[] = [];
+  for (const name of await draftStorage.listNames(NAME_PREFIX)) {
+    const [, caseId = ''] = name.split('.');
+    const recording = await findStoredRecording(caseId);
+    if (recording && (recording.tenantId ?? tenantId) === tenantId)
+      caseIds.push(caseId);
+  }
+  return caseIds;
 }
 
 export async function removeStoredRecording(

@@ -6,6 +6,7 @@ import { useIsOnline } from '../../services/connectivityService.ts';
 import { useUnreadAlerts } from '../../services/notificationService.ts';
 import { playAlarm } from '../../services/platform/playAlarm';
 import { systemNotifications } from '../../services/platform/systemNotifications';
+import { viewerWindow } from '../../services/platform/viewerWindow';
 import { subscribeToServerEvent } from '../../services/realtimeService.ts';
 import { openAlert, useAlertStore } from '../../store/alertStore.ts';
 import { usePreferencesStore } from '../../store/preferencesStore.ts';
@@ -28,7 +29,7 @@ function hasDialog({ kind, tenantId }: Alert): boolean {
 function announceAlert(alert: Alert, announcedKeys: Set<string>): void {
   if (announcedKeys.has(getAlertKey(alert))) return;
   announcedKeys.add(getAlertKey(alert));
-  if (alert.isSilenced) return;
+  if (alert.isSilenced || viewerWindow.isSecondWindow()) return;
 
   const { permission, isPushActive } = useAlertStore.getState();
   const { isLocked } = useSessionStore.getState();

@@ -8,17 +8,42 @@ import { Dialog } from '../../components/Dialog.tsx';
 import { Row } from '../../components/Layout.tsx';
 import { Text } from '../../components/Text.tsx';
 import { contentWidths } from '../../constants/tokens.ts';
+import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
+import { OrphanedRecordingCard } from '../dictation/OrphanedRecordingCard.tsx';
+import { createLocalRecordStore } from './drafts/localRecords.ts';
 import { useDraftOutbox, type DeniedDraft } from './drafts/useDraftOutbox.ts';
+import { useOrphanedAddenda, useOrphanedRecordings } from './drafts/useOrphanedWork.ts';
 import { UnsentDraftCard } from './UnsentDraftCard.tsx';
+import { UnsentWorkCard } from './UnsentWorkCard.tsx';
 
-/** Keeps unsent report text within reach after its author has lost the case, or access to it. */
+/** Keeps unsent text and recordings within reach after their author has lost the case, or access to it. */
 export function UnsentDraftsBanner(): ReactNode {
+  const { t } = useTranslation();
   const drafts = useDraftOutbox();
-  return drafts.length > 0 && <DeniedDrafts drafts={drafts} />;
+  const addenda = useOrphanedAddenda();
+  const recordings = useOrphanedRecordings();
+  if (drafts.length + addenda.length + recordings.length === 0) return null;
+  return (
+    <DeniedDrafts drafts={drafts}>
+      {addenda.map(({ editorId, caseId, caseName, storedAt, text }) => (
+        <UnsentWorkCard
+          key={editorId}
+          title={t('report.unsent.addendum')}
+          caption={joinLabels(caseName, formatDateTime(new Date(storedAt).toISOString()))}
+          text={text}
+          onDiscard={() => createLocalRecordStore('addendum', caseId).removeRecord(editorId)}>
+          <Text selectable variant="note">{text}</Text>
+        </UnsentWorkCard>
+      ))}
+      {recordings.map(({ caseId, ...props }) => (
+        <OrphanedRecordingCard key={caseId} {...props} />
+      ))}
+    </DeniedDrafts>
+  );
 }
 
-function DeniedDrafts({ drafts }: { drafts: DeniedDraft[] }): ReactNode {
+function DeniedDrafts({ drafts, children }: { drafts: DeniedDraft[]; children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
@@ -62,6 +87,7 @@ function DeniedDrafts({ drafts }: { drafts: DeniedDraft[] }): ReactNode {
               </Row>
             </UnsentDraftCard>
           ))}
+          {children}
         </Dialog>
       )}
     </>

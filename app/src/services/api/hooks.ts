@@ -33,17 +33,24 @@ export type ApiMutation<Route extends RouteDefinition> = UseMutationResult<
 type PageItem<Route extends RouteDefinition> =
   RouteOutput<Route> extends Page<infer Item> ? Item : never;
 
+export function buildQueryOptions<Route extends RouteDefinition>(
+  route: Route,
+  input: RouteInput<Route>,
+  tenantId: string | null,
+): Pick<UseQueryOptions<RouteOutput<Route>>, 'queryKey' | 'queryFn'> {
+  return {
+    queryKey: buildQueryKey(route, input),
+    queryFn: ({ signal }) => callApi(route, input, { signal, tenantId }),
+  };
+}
+
 export function useApiQuery<Route extends RouteDefinition>(
   route: Route,
   input: RouteInput<Route>,
   options: Omit<UseQueryOptions<RouteOutput<Route>>, 'queryKey'> = {},
 ): ApiQuery<Route> {
   const tenantId = useSessionStore((session) => session.tenantId);
-  return useQuery({
-    queryKey: buildQueryKey(route, input),
-    queryFn: ({ signal }) => callApi(route, input, { signal, tenantId }),
-    ...options,
-  });
+  return useQuery({ ...buildQueryOptions(route, input, tenantId), ...options });
 }
 
 /** Starts the query that a screen is about to make, ahead of that screen's rendering. */

@@ -12,6 +12,7 @@ export interface ViewerWindowListener {
 
 /** A second window for the images. Only ids pass between the windows. */
 export interface ViewerWindow {
+  isSecondWindow: () => boolean;
   canOpen: () => boolean;
   /** Returns false if the browser blocked it. */
   openWindow: () => boolean;

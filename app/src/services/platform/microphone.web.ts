@@ -1,5 +1,3 @@
-import type { AudioRecorder } from 'expo-audio';
-
 /** expo-audio's getRecordingPermissionsAsync would prompt in a browser. */
 export function subscribeToMicrophoneDenial(
   listener: (isDenied: boolean) => void,
@@ -17,26 +15,4 @@ export function subscribeToMicrophoneDenial(
     () => undefined,
   );
   return () => controller.abort();
-}
-
-/** requestRecordingPermissionsAsync would report a missing microphone as a denial. */
-export async function prepareMicrophone(
-  recorder: AudioRecorder,
-): Promise<boolean> {
-  try {
-    await recorder.prepareToRecordAsync();
-    return true;
-  } catch (error) {
-    if (error instanceof DOMException && error.name === 'NotAllowedError')
-      return false;
-    throw error;
-  }
-}
-
-export async function takeRecordingBytes(uri: string): Promise<Uint8Array> {
-  try {
-    return new Uint8Array(await (await fetch(uri)).arrayBuffer());
-  } finally {
-    URL.revokeObjectURL(uri);
-  }
 }

@@ -2,6 +2,7 @@ import type { ViewerWindow } from './ViewerWindow.types.ts';
 
 /** A phone app has one window. */
 export const viewerWindow: ViewerWindow = {
+  isSecondWindow: () => false,
   canOpen: () => false,
   openWindow: () => false,
   announceCase: () => undefined,

@@ -76,6 +76,7 @@ window.addEventListener('pagehide', () => {
 });
 
 export const viewerWindow: ViewerWindow = {
+  isSecondWindow: () => !isMainWindow(),
   canOpen: isMainWindow,
   openWindow() {
     publishActiveCase();

@@ -7,7 +7,7 @@ import { Column, Row } from '../../../components/Layout.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { spacing } from '../../../constants/tokens.ts';
 import { CodeText } from './CodeText.tsx';
-import { copyToClipboard } from './textExports.ts';
+import { copyToClipboard } from '../../../utils/copyToClipboard.ts';
 
 /** A row of a SettingsGroup, with a technical value and its copy button. */
 export function CopyRow({

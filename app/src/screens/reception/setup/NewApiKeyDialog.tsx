@@ -16,10 +16,10 @@ import { useSubmit } from '../../../components/forms/useSubmit.ts';
 import { useGuardedDismiss } from '../../../components/forms/useUnsavedChangesGuard.ts';
 import { useZodForm } from '../../../components/forms/useZodForm.ts';
 import { useCreateApiKeyMutation } from '../../../services/receptionService.ts';
+import { copyToClipboard } from '../../../utils/copyToClipboard.ts';
 import { CodeText } from './CodeText.tsx';
 import {
   buildGatewaySettings,
-  copyToClipboard,
   saveTextFile,
 } from './textExports.ts';
 

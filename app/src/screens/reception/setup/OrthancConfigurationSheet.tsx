@@ -17,7 +17,8 @@ import type { Option } from '../../../components/OptionSheet.tsx';
 import { Sheet } from '../../../components/Sheet.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { CodeText } from './CodeText.tsx';
-import { copyToClipboard, saveTextFile } from './textExports.ts';
+import { copyToClipboard } from '../../../utils/copyToClipboard.ts';
+import { saveTextFile } from './textExports.ts';
 
 const FILE_NAME = 'orthanc.json';
 const PLATFORM_OPTIONS: Option<OrthancPlatform>[] = [
@@ -65,7 +66,7 @@ export function OrthancConfigurationSheet({
           isCompact
           variant="tinted"
           icon={Copy}
-          label={t('reception.copy')}
+          label={t('common.copy')}
           style={styles.button}
           onPress={() => copyToClipboard(text)}
         />

@@ -1,23 +1,10 @@
-import i18next from 'i18next';
 import { saveFile } from '../../../services/platform/saveFile';
 import { getServerUrl } from '../../../services/platform/serverUrl';
-import { copyText } from '../../../services/platform/shareChannels';
-import {
-  showErrorToast,
-  showInfoToast,
-  showSuccessToast,
-} from '../../../utils/toasts.ts';
+import { showErrorToast } from '../../../utils/toasts.ts';
 
 /** The content of gateway.env. */
 export function buildGatewaySettings(secret: string): string {
   return `SAGITTA_URL=${getServerUrl()}\nSAGITTA_API_KEY=${secret}`;
-}
-
-export function copyToClipboard(text: string): void {
-  copyText(text).then(
-    () => showSuccessToast(i18next.t('reception.copied')),
-    () => showInfoToast(i18next.t('reception.copyFailed')),
-  );
 }
 
 export function saveTextFile(name: string, text: string): void {

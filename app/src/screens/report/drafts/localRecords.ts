@@ -25,13 +25,22 @@ export function subscribeToRecordRemoval(
   return () => void removalListeners.delete(listener);
 }
 
+type WriteListener = (kind: RecordKind, caseId: string) => void;
+
+const writeListeners = new Set<WriteListener>();
+
+export function subscribeToRecordWrite(listener: WriteListener): () => void {
+  writeListeners.add(listener);
+  return () => void writeListeners.delete(listener);
+}
+
 function buildTenantPrefix(kind: RecordKind): string {
   return `${kind}.${useSessionStore.getState().tenantId}.`;
 }
 
-/** The current tenant's cases that have unsent report text. */
-export async function listDraftCaseIds(): Promise<Set<string>> {
-  const prefix = buildTenantPrefix('report');
+/** The current tenant's cases that have unsent text of `kind`. */
+export async function listRecordCaseIds(kind: RecordKind): Promise<Set<string>> {
+  const prefix = buildTenantPrefix(kind);
   const names = await draftStorage.listNames(prefix);
   return new Set(
     names.map((name) => name.slice(prefix.length, name.lastIndexOf('.'))),
@@ -52,8 +61,10 @@ export function createLocalRecordStore<Item extends LocalRecord>(
         .map((text) => JSON.parse(text) as Item)
         .sort((a, b) => b.storedAt - a.storedAt);
     },
-    writeRecord: (record) =>
-      draftStorage.writeItem(prefix + record.editorId, JSON.stringify(record)),
+    async writeRecord(record) {
+      await draftStorage.writeItem(prefix + record.editorId, JSON.stringify(record));
+      for (const listener of writeListeners) listener(kind, caseId);
+    },
     async removeRecord(editorId) {
       await draftStorage.removeItem(prefix + editorId);
       for (const listener of removalListeners) listener(editorId);

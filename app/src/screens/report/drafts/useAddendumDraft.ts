@@ -7,7 +7,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { showErrorToast } from '../../../utils/toasts.ts';
 import { createLocalRecordStore } from './localRecords.ts';
 
-interface LocalAddendum {
+export interface LocalAddendum {
   editorId: string;
   storedAt: number;
   text: string;

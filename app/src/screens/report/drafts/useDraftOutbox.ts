@@ -14,7 +14,7 @@ import { isWriteDenial } from './draftState.ts';
 import type { LocalDraft } from './draftVersions.ts';
 import {
   createLocalRecordStore,
-  listDraftCaseIds,
+  listRecordCaseIds,
   subscribeToRecordRemoval,
 } from './localRecords.ts';
 import { sendLocalDraft } from './sendLocalDraft.ts';
@@ -83,7 +83,7 @@ export function useDraftOutbox(): DeniedDraft[] {
       isQueued = false;
       clearTimeout(retryTimer);
       const drafts: DeniedDraft[] = [];
-      for (const caseId of await listDraftCaseIds())
+      for (const caseId of await listRecordCaseIds('report'))
         drafts.push(...(await sendCaseDrafts(tenantId, caseId, isInScope)));
       if (isInScope()) setDeniedDrafts(drafts);
     }

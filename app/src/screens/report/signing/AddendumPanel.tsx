@@ -21,6 +21,7 @@ import { useSubmit } from '../../../components/forms/useSubmit.ts';
 import { confirmDiscard } from '../../../components/forms/useUnsavedChangesGuard.ts';
 import { useZodForm } from '../../../components/forms/useZodForm.ts';
 import { Row } from '../../../components/Layout.tsx';
+import { useIsOffline } from '../../../services/offline/useIsOffline.ts';
 import { useSignAddendumMutation } from '../../../services/reportService.ts';
 import { showSuccessToast } from '../../../utils/toasts.ts';
 import { ActionBar } from '../ActionBar.tsx';
@@ -48,6 +49,7 @@ export function AddendumPanel({
     hasChangedFindings: false,
   });
   const signMutation = useSignAddendumMutation();
+  const isOffline = useIsOffline();
   const [isWriting, setIsWriting] = useState(false);
   const [addendumToSign, setAddendumToSign] = useState<Omit<
     NewAddendum,
@@ -139,6 +141,7 @@ export function AddendumPanel({
               icon={ShieldCheck}
               label={t('report.addendum.sign')}
               style={styles.signButton}
+              disabled={isOffline}
               onPress={submitForm}
             />
           </Row>
@@ -148,6 +151,7 @@ export function AddendumPanel({
             variant="secondary"
             icon={FilePlus}
             label={t('report.addendum.add')}
+            disabled={isOffline}
             onPress={() => setIsWriting(true)}
           />
         )}
