@@ -29,7 +29,7 @@ test('creates two tenants and switches between them', async () => {
   await renderApp(await createTestUser(fixtures.server));
   await pressButton(/^Create an organisation/);
   await createTenant('Baltic Radiology');
-  expect(await screen.findByText('0 of 4 done')).toBeVisible();
+  expect(await screen.findByText('0 of 5 done')).toBeVisible();
 
   await userEvent.press(screen.getByRole('tab', { name: 'More' }));
   await pressButton(/^Settings/);
@@ -40,7 +40,7 @@ test('creates two tenants and switches between them', async () => {
   await pressButton(/^Settings/);
   await pressButton(/^Switch organisation/);
   await userEvent.press(await screen.findByRole('radio', { name: /^Baltic/ }));
-  expect(await screen.findByText('0 of 4 done')).toBeVisible();
+  expect(await screen.findByText('0 of 5 done')).toBeVisible();
   expect(screen.getByText('Baltic Radiology')).toBeVisible();
 });
 

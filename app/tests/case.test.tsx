@@ -20,6 +20,8 @@ test("shows a case's series and prior, and claims it", async () => {
 
   await userEvent.press(await screen.findByText('Show its report'));
   expect(await screen.findByText(/igned by Amara Okafor/)).toBeVisible();
-  await userEvent.press(screen.getByRole('button', { name: 'Claim and report' }));
+  await userEvent.press(
+    screen.getByRole('button', { name: 'Claim and report' }),
+  );
   expect(await screen.findByText('Best match')).toBeVisible();
 });

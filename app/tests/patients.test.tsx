@@ -21,8 +21,7 @@ test('registers a patient, records a visit and orders a study', async () => {
 
   await pressText('Record visit');
   expect(await screen.findByText('Sukarno · NG-000001')).toBeVisible();
-  await userEvent.press(screen.getByLabelText('Doctor'));
-  await pressText('Dr Priya Raman');
+  expect(await screen.findByText('Dr Priya Raman')).toBeVisible();
   await pasteText('Reason', 'Headache');
   await pressText('Save');
 

@@ -3,7 +3,12 @@ import type { Case } from '@sagitta/core/cases/schemas.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
 import { useQueries, type QueryMeta } from '@tanstack/react-query';
 import { useSessionStore } from '../store/sessionStore.ts';
-import { buildQueryOptions, createMutationHook, useApiQuery, type ApiQuery } from './api/hooks.ts';
+import {
+  buildQueryOptions,
+  createMutationHook,
+  useApiQuery,
+  type ApiQuery,
+} from './api/hooks.ts';
 import { buildQueryKey, queryClient, setRouteData } from './api/queryClient.ts';
 
 type Routes = typeof caseRoutes;
@@ -32,7 +37,11 @@ export function useCaseQueries<Result>(
   const tenantId = useSessionStore((session) => session.tenantId);
   return useQueries({
     queries: caseIds.map((caseId) => ({
-      ...buildQueryOptions(caseRoutes.getCase, { params: { id: caseId } }, tenantId),
+      ...buildQueryOptions(
+        caseRoutes.getCase,
+        { params: { id: caseId } },
+        tenantId,
+      ),
       meta: buildCaseMeta(caseId),
     })),
     combine,

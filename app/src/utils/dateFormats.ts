@@ -76,7 +76,9 @@ export function formatDuration(durationMinutes: number): string {
   return [
     days > 0 && i18next.t('duration.days', { days }),
     hours > 0 && i18next.t('duration.hours', { hours }),
-    days === 0 && (minutes > 0 || hours === 0) && i18next.t('duration.minutes', { minutes }),
+    days === 0 &&
+      (minutes > 0 || hours === 0) &&
+      i18next.t('duration.minutes', { minutes }),
   ]
     .filter(Boolean)
     .join(' ');

@@ -63,6 +63,7 @@ export type TenantChanges = z.infer<typeof tenantChangesSchema>;
 export const setupProgressSchema = z.object({
   hasLocationDetails: z.boolean(),
   hasTeam: z.boolean(),
+  hasDoctor: z.boolean(),
   hasPatient: z.boolean(),
   hasStudy: z.boolean(),
 });

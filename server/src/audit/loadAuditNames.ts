@@ -41,7 +41,9 @@ export async function loadAuditNames(
         .selectFrom('patientTombstones')
         .select(sql<PatientSummary>`patient::json`.as('patient'))
         .where('tenantId', '=', tenantId)
-        .where(sql<boolean>`patient_id = ANY (${listIds('patientId')}::uuid[])`),
+        .where(
+          sql<boolean>`patient_id = ANY (${listIds('patientId')}::uuid[])`,
+        ),
     )
     .execute();
   const isEntity = sql`tenant_id = ${tenantId} AND ${isReferencedBy('entityId', 'caseId')}`;

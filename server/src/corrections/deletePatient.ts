@@ -44,7 +44,8 @@ export async function deletePatient(
         .$if(isShared, (query) => query.where('locationId', 'in', locationIds))
         .execute();
     }
-    if (isShared) await setLocationIds(systemContext, patientId, otherLocationIds);
+    if (isShared)
+      await setLocationIds(systemContext, patientId, otherLocationIds);
     else await replaceWithTombstone(systemContext, patientId, null);
     await recordPatientChange(
       systemContext,

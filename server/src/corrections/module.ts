@@ -12,11 +12,13 @@ import { mergePatients } from './mergePatients.ts';
 
 export const correctionModule: DomainModule = {
   routes: [
-    implementTenantRoute(correctionRoutes.deletePatient, (context, { params }) =>
-      deletePatient(context, params.id),
+    implementTenantRoute(
+      correctionRoutes.deletePatient,
+      (context, { params }) => deletePatient(context, params.id),
     ),
-    implementTenantRoute(correctionRoutes.deleteAppointment, (context, { params }) =>
-      deleteAppointment(context, params.id),
+    implementTenantRoute(
+      correctionRoutes.deleteAppointment,
+      (context, { params }) => deleteAppointment(context, params.id),
     ),
     implementTenantRoute(correctionRoutes.deleteVisit, (context, { params }) =>
       deleteVisit(context, params.id),
@@ -24,11 +26,14 @@ export const correctionModule: DomainModule = {
     implementTenantRoute(correctionRoutes.deleteCase, (context, { params }) =>
       deleteCase(context, params.id),
     ),
-    implementTenantRoute(correctionRoutes.deleteInvoice, (context, { params }) =>
-      deleteInvoice(context, params.id),
+    implementTenantRoute(
+      correctionRoutes.deleteInvoice,
+      (context, { params }) => deleteInvoice(context, params.id),
     ),
-    implementTenantRoute(correctionRoutes.mergePatients, (context, { params, body }) =>
-      mergePatients(context, params.id, body.duplicateId),
+    implementTenantRoute(
+      correctionRoutes.mergePatients,
+      (context, { params, body }) =>
+        mergePatients(context, params.id, body.duplicateId),
     ),
   ],
 };

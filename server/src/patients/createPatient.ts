@@ -19,7 +19,13 @@ import { recordPatientChange } from './recordPatientChange.ts';
 /** A repeated `id` returns the stored patient unchanged. */
 export async function createPatient(
   context: TenantContext,
-  { id = randomUUID(), locationId, externalId, notes, ...fields }: NewPatientRequest,
+  {
+    id = randomUUID(),
+    locationId,
+    externalId,
+    notes,
+    ...fields
+  }: NewPatientRequest,
 ): Promise<Patient> {
   const { db, tenantId, now } = context;
   locationId ??= await getOnlyLocationId(context, 'locationId');
@@ -43,7 +49,8 @@ export async function createPatient(
     if (externalId) {
       await addExternalId(context, { patientId: id, locationId, externalId });
     }
-    if (notes) await saveNotes(context, { patientId: id, locationId, text: notes });
+    if (notes)
+      await saveNotes(context, { patientId: id, locationId, text: notes });
     await recordPatientChange(context, 'patient_created', inserted);
   } else {
     const storedPatient = await selectPatientListItems(context)

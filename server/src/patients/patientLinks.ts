@@ -1,6 +1,9 @@
 import type { Patient } from '@sagitta/core/patients/schemas.ts';
 import { sql } from 'kysely';
-import type { MemberContext, TenantContext } from '../infrastructure/database/contexts.ts';
+import type {
+  MemberContext,
+  TenantContext,
+} from '../infrastructure/database/contexts.ts';
 import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
 import { getLocation } from '../tenants/locations.ts';
 import { getPatient, selectPatientListItems } from './patientQueries.ts';
@@ -25,7 +28,9 @@ export async function listRecordLocationIds(
 ): Promise<string[]> {
   const { locationIds } = await db
     .selectNoFrom(
-      sql<string[]>`list_patient_record_locations(${patientId})`.as('locationIds'),
+      sql<string[]>`list_patient_record_locations(${patientId})`.as(
+        'locationIds',
+      ),
     )
     .executeTakeFirstOrThrow();
   return locationIds;

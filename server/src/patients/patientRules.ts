@@ -1,7 +1,10 @@
 import type { Location } from '@sagitta/core/tenants/schemas.ts';
 import { getZonedDate } from '@sagitta/core/time/zonedTime.ts';
 import { sql } from 'kysely';
-import { runAsSystem, type TenantContext } from '../infrastructure/database/contexts.ts';
+import {
+  runAsSystem,
+  type TenantContext,
+} from '../infrastructure/database/contexts.ts';
 import { ApiError, createFieldError } from '../infrastructure/http/ApiError.ts';
 
 /** A child born today at the location may be born tomorrow in UTC. */
@@ -37,14 +40,17 @@ export async function checkMrnIsNotRetired(
   patientId: string,
   mrn: string,
 ): Promise<void> {
-  const tombstone = await runAsSystem(context, context.tenantId, ({ db, tenantId }) =>
-    db
-      .selectFrom('patientTombstones')
-      .select('patientId')
-      .where('tenantId', '=', tenantId)
-      .where('retiredMrnKey', '=', sql<string>`fold_mrn(${mrn})`)
-      .where('successorId', '<>', patientId)
-      .executeTakeFirst(),
+  const tombstone = await runAsSystem(
+    context,
+    context.tenantId,
+    ({ db, tenantId }) =>
+      db
+        .selectFrom('patientTombstones')
+        .select('patientId')
+        .where('tenantId', '=', tenantId)
+        .where('retiredMrnKey', '=', sql<string>`fold_mrn(${mrn})`)
+        .where('successorId', '<>', patientId)
+        .executeTakeFirst(),
   );
   if (!tombstone) return;
   throw new ApiError('mrn_exists', 'MRN belongs to a merged patient', {

@@ -106,7 +106,8 @@ export async function updatePatient(
       await addExternalId(context, { patientId, locationId, externalId });
     }
   }
-  if (notes !== undefined) await saveNotes(context, { patientId, locationId, text: notes });
+  if (notes !== undefined)
+    await saveNotes(context, { patientId, locationId, text: notes });
   await recordPatientChange(context, 'patient_updated', updatedPatient);
   await publishOpenCases(context, patientId);
   return getPatient(context, patientId);

@@ -61,6 +61,7 @@ export async function getSetupProgress({
     EXISTS (SELECT FROM locations WHERE ${isOwn} AND address <> '') AS has_location_details,
     EXISTS (SELECT FROM memberships WHERE ${isOwn} OFFSET 1)
       OR EXISTS (SELECT FROM invitations WHERE ${isOwn}) AS has_team,
+    EXISTS (SELECT FROM doctors WHERE ${isOwn}) AS has_doctor,
     EXISTS (SELECT FROM patients WHERE ${isOwn}) AS has_patient,
     EXISTS (SELECT FROM cases WHERE ${isOwn} AND uploaded_at IS NOT NULL) AS has_study
   `.execute(db);

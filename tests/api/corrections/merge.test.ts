@@ -41,11 +41,24 @@ test('moves every record, and leaves the signed report and the paid invoice as t
     externalId: 'P2',
   });
   const patientId = duplicate.id;
-  const { id: appointmentId } = await createTestAppointment(tenant, { patientId });
-  const { id: visitId } = await createTestVisit(tenant, { patientId, appointmentId });
-  const study = await uploadTestStudy(tenant, undefined, { patientId, visitId });
+  const { id: appointmentId } = await createTestAppointment(tenant, {
+    patientId,
+  });
+  const { id: visitId } = await createTestVisit(tenant, {
+    patientId,
+    appointmentId,
+  });
+  const study = await uploadTestStudy(tenant, undefined, {
+    patientId,
+    visitId,
+  });
   const report = await signTestReport(tenant.radiologist, study.id);
-  const invoice = await createTestInvoice(tenant, { visitId, status: 'paid' });
+  const invoice = await createTestInvoice(tenant, {
+    visitId,
+    status: 'paid',
+    paidOn: '2026-01-12',
+    paymentMethod: 'card',
+  });
   const recordIds = await listTimelineIds(tenant.admin, duplicate);
   expect(recordIds).toHaveLength(5);
 
@@ -58,8 +71,12 @@ test('moves every record, and leaves the signed report and the paid invoice as t
     identifiers: [{ externalId: 'P1' }, { externalId: 'P2' }],
   });
   expect(await listTimelineIds(tenant.admin, patient)).toEqual(recordIds);
-  expect(await api.callRoute(reportRoutes.getSignedReport, { params: study })).toEqual({ report });
-  expect(await api.callRoute(billingRoutes.getInvoice, { params: invoice })).toMatchObject({
+  expect(
+    await api.callRoute(reportRoutes.getSignedReport, { params: study }),
+  ).toEqual({ report });
+  expect(
+    await api.callRoute(billingRoutes.getInvoice, { params: invoice }),
+  ).toMatchObject({
     patientId: patient.id,
     status: 'paid',
     parties: invoice.parties,
@@ -73,11 +90,19 @@ test('moves every record, and leaves the signed report and the paid invoice as t
   ).rejects.toMatchObject({ status: 404 });
 });
 
-test("keeps two centres' records and notes apart after a merge", async ({ tenant }) => {
+test("keeps two centres' records and notes apart after a merge", async ({
+  tenant,
+}) => {
   const locationId = tenant.otherLocation.id;
   const patient = await createTestPatient(tenant, { notes: 'First' });
-  const duplicate = await createTestPatient(tenant, { locationId, notes: 'Second' });
-  const visit = await createTestVisit(tenant, { locationId, patientId: duplicate.id });
+  const duplicate = await createTestPatient(tenant, {
+    locationId,
+    notes: 'Second',
+  });
+  const visit = await createTestVisit(tenant, {
+    locationId,
+    patientId: duplicate.id,
+  });
   await mergePatients(tenant, patient, duplicate);
   for (const [member, notes, recordIds] of [
     [tenant.staff, 'First', []],
@@ -93,16 +118,27 @@ test("keeps two centres' records and notes apart after a merge", async ({ tenant
 test("gives the duplicate's MRN to no other person", async ({ tenant }) => {
   const { api } = tenant.staff;
   const patient = await createTestPatient(tenant, { mrn: 'NG-000001' });
-  await mergePatients(tenant, patient, await createTestPatient(tenant, { mrn: 'NG-000002' }));
+  await mergePatients(
+    tenant,
+    patient,
+    await createTestPatient(tenant, { mrn: 'NG-000002' }),
+  );
   expect(
-    await api.callRoute(patientRoutes.suggestMrn, { query: { locationId: tenant.location.id } }),
+    await api.callRoute(patientRoutes.suggestMrn, {
+      query: { locationId: tenant.location.id },
+    }),
   ).toEqual({ mrn: 'NG-000003' });
 
   const body = { mrn: 'ng-000002' };
-  const setMrn = (params) => api.callRoute(patientRoutes.updatePatient, { params, body });
+  const setMrn = (params) =>
+    api.callRoute(patientRoutes.updatePatient, { params, body });
   const expectedError = { code: 'mrn_exists', fields: { mrn: 'mrn_retired' } };
-  await expect(createTestPatient(tenant, body)).rejects.toMatchObject(expectedError);
-  await expect(setMrn(await createTestPatient(tenant))).rejects.toMatchObject(expectedError);
+  await expect(createTestPatient(tenant, body)).rejects.toMatchObject(
+    expectedError,
+  );
+  await expect(setMrn(await createTestPatient(tenant))).rejects.toMatchObject(
+    expectedError,
+  );
   expect(await setMrn(patient)).toMatchObject(body);
 });
 
@@ -114,10 +150,15 @@ test("lists the events of earlier duplicates in the remaining patient's audit lo
   );
   await mergePatients(tenant, second, first);
   await mergePatients(tenant, third, second);
-  const { items } = await tenant.admin.api.callRoute(auditRoutes.searchAuditEvents, {
-    body: { patientId: third.id },
-  });
-  expect(items.map(({ action, patient }) => `${action} ${patient.mrn}`).sort()).toEqual([
+  const { items } = await tenant.admin.api.callRoute(
+    auditRoutes.searchAuditEvents,
+    {
+      body: { patientId: third.id },
+    },
+  );
+  expect(
+    items.map(({ action, patient }) => `${action} ${patient.mrn}`).sort(),
+  ).toEqual([
     'patient_created A',
     'patient_created B',
     'patient_created C',
@@ -131,7 +172,9 @@ test('refuses a patient as their own duplicate, and the second of two opposite m
 }) => {
   const first = await createTestPatient(tenant);
   const second = await createTestPatient(tenant);
-  await expect(mergePatients(tenant, first, { id: first.id.toUpperCase() })).rejects.toMatchObject({
+  await expect(
+    mergePatients(tenant, first, { id: first.id.toUpperCase() }),
+  ).rejects.toMatchObject({
     fields: { duplicateId: 'same_patient' },
   });
   const results = await Promise.allSettled([

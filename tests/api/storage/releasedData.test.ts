@@ -83,7 +83,8 @@ test('opens the data of version 0.1.0 whole, and only with its key', async () =>
   await loadReleasedDatabase(client, url);
   await client.query(`UPDATE patients SET notes = 'Has a pacemaker',
     location_ids = ARRAY(SELECT id FROM locations WHERE tenant_id = patients.tenant_id ORDER BY id)`);
-  const { migrations, patients, ...releasedRows } = await selectRowsByTable(client);
+  const { migrations, patients, ...releasedRows } =
+    await selectRowsByTable(client);
   expect(migrations).toHaveLength(37);
 
   const blobStore = new MemoryBlobStore();
@@ -117,7 +118,11 @@ test('opens the data of version 0.1.0 whole, and only with its key', async () =>
     ...releasedRows,
     patients: patients.map(({ notes, ...columns }) => columns),
     patient_notes: patients.flatMap(({ id, location_ids, notes }) =>
-      location_ids.map((location_id) => ({ patient_id: id, location_id, text: notes })),
+      location_ids.map((location_id) => ({
+        patient_id: id,
+        location_id,
+        text: notes,
+      })),
     ),
   });
 

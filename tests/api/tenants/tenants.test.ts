@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { patientRoutes } from '@sagitta/core/patients/routes.ts';
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
+import { createTestDoctor } from '../../../dev/fixtures/doctors.ts';
 import { createTestPatient } from '../../../dev/fixtures/patients.ts';
 import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import {
@@ -163,6 +164,7 @@ test('reports each set-up step once it is done', async ({ server }) => {
         body: { address: 'Długa 1' },
       }),
     hasTeam: () => createTestInvitation(tenant),
+    hasDoctor: () => createTestDoctor(tenant),
     hasPatient: () => createTestPatient(tenant),
     hasStudy: () => uploadTestStudy(tenant),
   };

@@ -60,7 +60,7 @@ test('makes a new user the admin of a new tenant, with zero counts', async ({
     .click();
   await getField(page, 'Address').fill('Długa 1');
   await getButton(page, 'Save').click();
-  await expect(page.getByText('1 of 4 done')).toBeVisible();
+  await expect(page.getByText('1 of 5 done')).toBeVisible();
   await getButton(page, 'Hide the checklist').click();
   await expect(page.getByText('Finish setting up')).toBeHidden();
 

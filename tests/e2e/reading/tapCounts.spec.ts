@@ -50,7 +50,9 @@ for (const status of ['unassigned', 'assigned']) {
     tenant,
     isMobile,
   }) => {
-    const params = await uploadTestStudy(tenant, undefined, { priority: 'urgent' });
+    const params = await uploadTestStudy(tenant, undefined, {
+      priority: 'urgent',
+    });
     if (status === 'assigned') {
       await tenant.admin.api.callRoute(caseRoutes.assignCases, {
         body: { caseIds: [params.id], assigneeId: tenant.radiologist.userId },
@@ -66,7 +68,10 @@ for (const status of ['unassigned', 'assigned']) {
 
     if (isMobile) await tapButton(page, 'Back');
     const signingTapCount = await countTaps(page, async () => {
-      await tapButton(page, status === 'assigned' ? 'Start report' : /^Claim and/);
+      await tapButton(
+        page,
+        status === 'assigned' ? 'Start report' : /^Claim and/,
+      );
       await tapButton(page, /Best match/);
       await tapButton(page, 'Sign');
       await expect(getField(page, 'Password')).toBeFocused();

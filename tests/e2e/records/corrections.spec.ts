@@ -20,7 +20,10 @@ test('deletes each kind of record, and says why one cannot go yet', async ({
   tenant,
 }) => {
   const { id: appointmentId, patientId } = await createTestAppointment(tenant);
-  const { id: visitId } = await createTestVisit(tenant, { patientId, appointmentId });
+  const { id: visitId } = await createTestVisit(tenant, {
+    patientId,
+    appointmentId,
+  });
   await createTestCase(tenant, { patientId, visitId });
   await createTestInvoice(tenant, { visitId });
   await openApp(page, tenant.staff, `patients/${patientId}`);
@@ -53,7 +56,10 @@ test('deletes each kind of record, and says why one cannot go yet', async ({
   await expect(page.getByText('Add your first patient')).toBeVisible();
 });
 
-test('merges a duplicate once the admin has confirmed it', async ({ page, tenant }) => {
+test('merges a duplicate once the admin has confirmed it', async ({
+  page,
+  tenant,
+}) => {
   const patient = await createTestPatient(tenant, { mrn: 'NG-000001' });
   const duplicate = await createTestPatient(tenant, {
     mrn: 'NG-000002',
@@ -67,7 +73,9 @@ test('merges a duplicate once the admin has confirmed it', async ({ page, tenant
   const sheet = page.getByRole('dialog', { name: 'Merge a duplicate' });
   await sheet.getByRole('button', { name: 'Ada Lindqvist' }).click();
   await expect(sheet).toContainText('differ in: date of birth.');
-  await expect(sheet.getByRole('button', { name: 'Merge patients' })).toBeDisabled();
+  await expect(
+    sheet.getByRole('button', { name: 'Merge patients' }),
+  ).toBeDisabled();
   await sheet.getByRole('checkbox').click();
   await clickButton(sheet, 'Merge patients');
   await expect(page.getByText('Has a pacemaker')).toBeVisible();
@@ -88,6 +96,8 @@ test("edits one centre's notes without touching the other's @desktop", async ({
   await clickButton(page, 'Save');
   await expect(page.getByText(`Notes · ${name}`)).toBeVisible();
   expect(
-    await tenant.staff.api.callRoute(patientRoutes.getPatient, { params: patient }),
+    await tenant.staff.api.callRoute(patientRoutes.getPatient, {
+      params: patient,
+    }),
   ).toMatchObject({ notes: 'Owes us 200', otherNotes: [] });
 });

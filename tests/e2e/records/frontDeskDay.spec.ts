@@ -26,8 +26,7 @@ test('registers, books, marks arrived, records, orders, uploads, invoices and ma
 
   await test.step('book and mark arrived', async () => {
     await clickButton(page, 'Book appointment');
-    await clickButton(page, /^Doctor/);
-    await clickButton(page.getByRole('dialog'), /^Dr Priya Raman/);
+    await expect(page.getByLabel('Doctor: Dr Priya Raman')).toBeVisible();
     await page.getByLabel('Time', { exact: true }).fill('10:00');
     await clickButton(page, 'Book appointment');
     await clickButton(page, 'Mark arrived');

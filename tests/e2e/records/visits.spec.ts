@@ -15,7 +15,8 @@ test("records a walk-in visit in the location's time, edits it, and orders and e
 }) => {
   const locationId = tenant.otherLocation.id;
   await createTestPatient(tenant, { locationId });
-  await createTestDoctor(tenant, { locationIds: [locationId] });
+  for (const name of ['Dr Priya Raman', 'Dr Owen Hale'])
+    await createTestDoctor(tenant, { name, locationIds: [locationId] });
   await openApp(page, tenant.admin, 'visits');
   await clickButton(page, 'Record visit');
   await clickButton(page, 'Patient');

@@ -236,7 +236,9 @@ test('keeps an unsigned addendum within reach after access to its case has ended
   draft,
 }) => {
   await signTestReport(tenant.radiologist, draft.caseId);
-  await setCaseColumns(server, draft.caseId, { assigneeId: tenant.otherRadiologist.userId });
+  await setCaseColumns(server, draft.caseId, {
+    assigneeId: tenant.otherRadiologist.userId,
+  });
   await openApp(page, tenant.radiologist, draft.path);
   await getButton(page, 'Add addendum').click();
   await page.getByLabel('Addendum text').fill('A small effusion was missed.');

@@ -144,7 +144,9 @@ test('offers no addendum offline, and says to phone a critical result @phone', a
   server,
   tenant,
 }) => {
-  const { id } = await createAssignedCase(server, tenant, { referrerPhone: '020 7946 0321' });
+  const { id } = await createAssignedCase(server, tenant, {
+    referrerPhone: '020 7946 0321',
+  });
   await signTestReport(tenant.radiologist, id);
   await openApp(page, tenant.radiologist, `cases/${id}/report`);
   await expect(getButton(page, 'Add addendum')).toBeEnabled();
@@ -152,7 +154,9 @@ test('offers no addendum offline, and says to phone a critical result @phone', a
   await expect(getButton(page, 'Add addendum')).toBeDisabled();
 
   await getButton(page, 'Flag critical result').click();
-  await expect(page.getByRole('dialog')).toContainText(/Phone them now.*7946 0321/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /Phone them now.*7946 0321/,
+  );
   await expect(getButton(page, 'Alert the centre')).toBeDisabled();
   await context.setOffline(false);
   await expect(getButton(page, 'Alert the centre')).toBeEnabled();

@@ -311,7 +311,10 @@ test('leaves an alarm to the main window while the images have their own @deskto
   await openApp(page, tenant.radiologist, 'notifications');
   await page.getByRole('tab', { name: 'Worklist' }).click();
   const imagesPage = await context.newPage();
-  await Promise.all([waitForSocket(imagesPage), imagesPage.goto(`${server.url}/app/images`)]);
+  await Promise.all([
+    waitForSocket(imagesPage),
+    imagesPage.goto(`${server.url}/app/images`),
+  ]);
   // A page may play a sound only after a click.
   await imagesPage.getByRole('main').getByRole('status').click();
 

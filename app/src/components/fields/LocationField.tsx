@@ -1,14 +1,10 @@
 import Building from 'lucide-react-native/icons/building';
-import { useEffect, type ReactNode } from 'react';
-import type {
-  FieldValues,
-  Path,
-  PathValue,
-  UseFormReturn,
-} from 'react-hook-form';
+import type { ReactNode } from 'react';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLocationsQuery } from '../../services/tenantService.ts';
 import { useFormField } from '../forms/useFormField.ts';
+import { useOnlyOption } from '../forms/useOnlyOption.ts';
 import { QueryContent } from '../states/QueryContent.tsx';
 import { SelectField } from './SelectField.tsx';
 
@@ -21,28 +17,19 @@ interface LocationFieldProps<Values extends FieldValues, Output> {
 
 /** One of the member's locations. With only one to offer, it chooses that and shows nothing. */
 export function FormLocationField<Values extends FieldValues, Output>({
-  form: { control, resetField },
+  form,
   name,
   locationIds,
 }: LocationFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
-  const { field, error } = useFormField({ control, name });
+  const { field, error } = useFormField({ control: form.control, name });
   const locationsQuery = useLocationsQuery();
   const options = (locationsQuery.data?.items ?? [])
     .filter(({ id }) => locationIds?.includes(id) ?? true)
     .map((location) => ({ value: location.id, label: location.name }));
-  const onlyId = options.length === 1 ? options[0]?.value : undefined;
   const value: string | undefined = field.value;
-
-  useEffect(() => {
-    if (!onlyId || value === onlyId) return;
-    // As the default value, it doesn't count as an unsaved change.
-    resetField(name, {
-      defaultValue: onlyId as PathValue<Values, Path<Values>>,
-    });
-  }, [name, onlyId, resetField, value]);
-
-  if (onlyId && !error) return null;
+  useOnlyOption(form, name, options);
+  if (options.length === 1 && !error) return null;
   return (
     <QueryContent query={locationsQuery} skeleton={null}>
       {() => (

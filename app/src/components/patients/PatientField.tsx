@@ -51,7 +51,10 @@ export function PatientOptions({
   onChange,
   initialQuery = '',
   excludedId,
-}: PatientOptionsProps & { initialQuery?: string; excludedId?: string }): ReactNode {
+}: PatientOptionsProps & {
+  initialQuery?: string;
+  excludedId?: string;
+}): ReactNode {
   const { t } = useTranslation();
   const isDesktop = useIsDesktop();
   const [text, setText] = useState(initialQuery);

@@ -11,7 +11,9 @@ type FieldName = Exclude<keyof PatientFormValues, 'id' | 'locationId'>;
 
 function getNotes(patient: Patient, locationId: string): string {
   if (locationId === patient.locationIds[0]) return patient.notes;
-  return patient.otherNotes.find((row) => row.locationId === locationId)?.text ?? '';
+  return (
+    patient.otherNotes.find((row) => row.locationId === locationId)?.text ?? ''
+  );
 }
 
 /** The form's values for editing `patient` as registered at `locationId`. */

@@ -82,7 +82,11 @@ export function AppointmentActions({
       ];
     }
     if (!canWrite) return [];
-    const deleteAction = { label: t('deletion.appointment.action'), icon: Trash, onPress: () => setIsDeleting(true) };
+    const deleteAction = {
+      label: t('deletion.appointment.action'),
+      icon: Trash,
+      onPress: () => setIsDeleting(true),
+    };
     if (!isAppointmentActive(appointment)) {
       const params = {
         patientId,
@@ -172,7 +176,16 @@ export function AppointmentActions({
         ))}
       </Row>
       {isDeleting && (
-        <DeleteRecordDialog kind="appointment" recordId={id} recordName={joinLabels(formatPatientName(appointment.patient), formatDateTime(appointment.start, appointment.locationTimezone))} onDeleted={onDeleted} onDismiss={() => setIsDeleting(false)} />
+        <DeleteRecordDialog
+          kind="appointment"
+          recordId={id}
+          recordName={joinLabels(
+            formatPatientName(appointment.patient),
+            formatDateTime(appointment.start, appointment.locationTimezone),
+          )}
+          onDeleted={onDeleted}
+          onDismiss={() => setIsDeleting(false)}
+        />
       )}
     </Column>
   );

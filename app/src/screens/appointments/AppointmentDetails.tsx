@@ -75,7 +75,8 @@ export function AppointmentDetails({
             <AppointmentActions
               key={appointment.id}
               appointment={appointment}
-              onNavigate={onNavigate} onDeleted={onDeleted}
+              onNavigate={onNavigate}
+              onDeleted={onDeleted}
             />
           </>
         );

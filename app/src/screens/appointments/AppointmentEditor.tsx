@@ -130,7 +130,7 @@ export function AppointmentEditor({
         locationIds={fixedLocationId ? [fixedLocationId] : patient?.locationIds}
       />
       <FormDoctorField
-        control={control}
+        form={form}
         name="doctorId"
         locationId={locationId}
         currentName={appointment?.doctorName}

@@ -132,7 +132,8 @@ export function DaySchedule({
         <Sheet title={t('appointments.appointment')} onDismiss={closeSheet}>
           <AppointmentDetails
             appointmentId={openedId}
-            onNavigate={closeSheet} onDeleted={closeSheet}
+            onNavigate={closeSheet}
+            onDeleted={closeSheet}
           />
         </Sheet>
       )}

@@ -102,10 +102,23 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }): ReactNode {
         onPress={() => navigation.navigate('Visit', { visitId }, { pop: true })}
       />
       {invoice.status === 'draft' && (
-        <ActionButton icon={Trash} label={t('deletion.invoice.action')} onPress={() => setIsDeleting(true)} />
+        <ActionButton
+          icon={Trash}
+          label={t('deletion.invoice.action')}
+          onPress={() => setIsDeleting(true)}
+        />
       )}
       {isDeleting && (
-        <DeleteRecordDialog kind="invoice" recordId={id} recordName={joinLabels(formatPatientName(invoice.parties.patient), formatMoney(invoice.total, invoice.currency))} onDeleted={goBack} onDismiss={() => setIsDeleting(false)} />
+        <DeleteRecordDialog
+          kind="invoice"
+          recordId={id}
+          recordName={joinLabels(
+            formatPatientName(invoice.parties.patient),
+            formatMoney(invoice.total, invoice.currency),
+          )}
+          onDeleted={goBack}
+          onDismiss={() => setIsDeleting(false)}
+        />
       )}
       {invoice.status === 'issued' && (
         <ActionButton

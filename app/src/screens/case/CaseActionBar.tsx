@@ -44,7 +44,8 @@ function useReportAction(caseDetail: Case): ButtonProps | null {
       label: t('case.claimAndReport'),
       disabled: isOffline,
       isBusy: claimMutation.isPending,
-      onPress: () => claimMutation.mutate({ params: { id } }, { onSuccess: onPress }),
+      onPress: () =>
+        claimMutation.mutate({ params: { id } }, { onSuccess: onPress }),
     };
   }
   if (!canWriteReport(caseDetail, member.userId)) {

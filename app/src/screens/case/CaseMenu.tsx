@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Case } from '@sagitta/core/cases/schemas.ts';
-import { isCaseDeletable, isCaseMovable, isCaseOpen } from '@sagitta/core/cases/status.ts';
+import {
+  isCaseDeletable,
+  isCaseMovable,
+  isCaseOpen,
+} from '@sagitta/core/cases/status.ts';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
@@ -52,7 +56,9 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
       icon: ArrowRightLeft,
       onPress: () => setOpenSheet('move'),
     },
-    ...caseActions.listActions(caseDetail).map((action) => ({ ...action, isAvailable: true })),
+    ...caseActions
+      .listActions(caseDetail)
+      .map((action) => ({ ...action, isAvailable: true })),
     {
       isAvailable: canWrite && isCaseDeletable(caseDetail),
       label: t('deletion.case.action'),
@@ -85,7 +91,13 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
         <LazyMoveCaseSheet caseDetail={caseDetail} onDismiss={closeSheet} />
       )}
       {openSheet === 'delete' && (
-        <DeleteRecordDialog kind="case" recordId={caseId} recordName={formatCaseReference(caseDetail)} onDeleted={goBack} onDismiss={closeSheet} />
+        <DeleteRecordDialog
+          kind="case"
+          recordId={caseId}
+          recordName={formatCaseReference(caseDetail)}
+          onDeleted={goBack}
+          onDismiss={closeSheet}
+        />
       )}
       {caseActions.sheet}
     </>

@@ -18,7 +18,10 @@ interface PatientMenuProps {
   onDeleted: () => void;
 }
 
-export function PatientMenu({ patient, onDeleted }: PatientMenuProps): ReactNode {
+export function PatientMenu({
+  patient,
+  onDeleted,
+}: PatientMenuProps): ReactNode {
   const { t } = useTranslation();
   const canWrite = usePermission('records:write');
   const canMerge = usePermission('patients:merge');
@@ -26,7 +29,11 @@ export function PatientMenu({ patient, onDeleted }: PatientMenuProps): ReactNode
   const [openSheet, setOpenSheet] = useState<'menu' | 'merge' | 'delete'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   if (!canWrite) return null;
-  const mergeOption = { value: 'merge', label: t('merge.title'), icon: Merge } as const;
+  const mergeOption = {
+    value: 'merge',
+    label: t('merge.title'),
+    icon: Merge,
+  } as const;
   const deleteOption = {
     value: 'delete',
     label: t('deletion.patient.action'),

@@ -98,7 +98,9 @@ function FlagResultDialog({
       maxWidth={440}
       onDismiss={useGuardedDismiss(formState.isDirty, onDismiss)}>
       <CaseIdentity caseContact={caseContact} />
-      {isOffline && <Callout tone="error" message={t('criticalResults.offline')} />}
+      {isOffline && (
+        <Callout tone="error" message={t('criticalResults.offline')} />
+      )}
       <FormTextField
         control={control}
         name="finding"

@@ -32,7 +32,10 @@ export function OrphanedRecordingCard({
       text={transcription.data}
       onDiscard={() => dictation.discardRecording()}>
       {transcription.error && (
-        <Callout tone="warning" message={getErrorMessage(transcription.error)} />
+        <Callout
+          tone="warning"
+          message={getErrorMessage(transcription.error)}
+        />
       )}
       {transcription.isSuccess ? (
         <Text selectable variant="note">

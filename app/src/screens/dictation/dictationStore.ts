@@ -59,7 +59,11 @@ function addDictation(
     tenantId: session.tenantId,
     insertText: (text) => insertReportText(caseId, { text, point }),
     onRecorded(recording) {
-      storedName = storeRecording(caseId, { ...recording, point, tenantId: session.tenantId });
+      storedName = storeRecording(caseId, {
+        ...recording,
+        point,
+        tenantId: session.tenantId,
+      });
       void storedName.then((name) => {
         dictation.store.setState({ isStored: name !== null });
         if (name) allowPageUnload?.();

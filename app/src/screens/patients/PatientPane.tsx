@@ -28,7 +28,18 @@ export function PatientPane({
       title={patient && formatPatientName(patient)}
       icon={User}
       width={580}
-      actions={patient && <><EditPatientButton patientId={patientId} /><PatientMenu key={patientId} patient={patient} onDeleted={onClose} /></>}
+      actions={
+        patient && (
+          <>
+            <EditPatientButton patientId={patientId} />
+            <PatientMenu
+              key={patientId}
+              patient={patient}
+              onDeleted={onClose}
+            />
+          </>
+        )
+      }
       onClose={onClose}>
       <PatientOverview patientId={patientId} patientQuery={patientQuery} />
     </DetailPane>

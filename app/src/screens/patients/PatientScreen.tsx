@@ -24,7 +24,14 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactNode {
       subtitle={patient && formatPatientCaption(patient)}
       icon={User}
       scrolls={false}
-      actions={patient && <><EditPatientButton patientId={patientId} /><PatientMenu key={patientId} patient={patient} onDeleted={goBack} /></>}>
+      actions={
+        patient && (
+          <>
+            <EditPatientButton patientId={patientId} />
+            <PatientMenu key={patientId} patient={patient} onDeleted={goBack} />
+          </>
+        )
+      }>
       <PatientOverview
         key={patientId}
         patientId={patientId}

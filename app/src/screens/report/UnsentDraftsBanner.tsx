@@ -13,7 +13,10 @@ import { formatDateTime } from '../../utils/dateFormats.ts';
 import { OrphanedRecordingCard } from '../dictation/OrphanedRecordingCard.tsx';
 import { createLocalRecordStore } from './drafts/localRecords.ts';
 import { useDraftOutbox, type DeniedDraft } from './drafts/useDraftOutbox.ts';
-import { useOrphanedAddenda, useOrphanedRecordings } from './drafts/useOrphanedWork.ts';
+import {
+  useOrphanedAddenda,
+  useOrphanedRecordings,
+} from './drafts/useOrphanedWork.ts';
 import { UnsentDraftCard } from './UnsentDraftCard.tsx';
 import { UnsentWorkCard } from './UnsentWorkCard.tsx';
 
@@ -30,10 +33,17 @@ export function UnsentDraftsBanner(): ReactNode {
         <UnsentWorkCard
           key={editorId}
           title={t('report.unsent.addendum')}
-          caption={joinLabels(caseName, formatDateTime(new Date(storedAt).toISOString()))}
+          caption={joinLabels(
+            caseName,
+            formatDateTime(new Date(storedAt).toISOString()),
+          )}
           text={text}
-          onDiscard={() => createLocalRecordStore('addendum', caseId).removeRecord(editorId)}>
-          <Text selectable variant="note">{text}</Text>
+          onDiscard={() =>
+            createLocalRecordStore('addendum', caseId).removeRecord(editorId)
+          }>
+          <Text selectable variant="note">
+            {text}
+          </Text>
         </UnsentWorkCard>
       ))}
       {recordings.map(({ caseId, ...props }) => (
@@ -43,7 +53,13 @@ export function UnsentDraftsBanner(): ReactNode {
   );
 }
 
-function DeniedDrafts({ drafts, children }: { drafts: DeniedDraft[]; children: ReactNode }): ReactNode {
+function DeniedDrafts({
+  drafts,
+  children,
+}: {
+  drafts: DeniedDraft[];
+  children: ReactNode;
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);

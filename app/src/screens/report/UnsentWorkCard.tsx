@@ -49,9 +49,23 @@ export function UnsentWorkCard({
       {children}
       <Row>
         {text !== undefined && (
-          <Button isCompact variant="secondary" icon={Copy} label={t('common.copy')} style={styles.button} onPress={() => copyToClipboard(text)} />
+          <Button
+            isCompact
+            variant="secondary"
+            icon={Copy}
+            label={t('common.copy')}
+            style={styles.button}
+            onPress={() => copyToClipboard(text)}
+          />
         )}
-        <Button isCompact variant="secondary" icon={Trash} label={t('unsavedChanges.discard')} style={styles.button} onPress={() => void discardWork().catch(showErrorToast)} />
+        <Button
+          isCompact
+          variant="secondary"
+          icon={Trash}
+          label={t('unsavedChanges.discard')}
+          style={styles.button}
+          onPress={() => void discardWork().catch(showErrorToast)}
+        />
       </Row>
     </Card>
   );

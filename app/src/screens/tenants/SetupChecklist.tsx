@@ -5,6 +5,7 @@ import {
 } from '@sagitta/core/tenants/schemas.ts';
 import Building from 'lucide-react-native/icons/building';
 import Check from 'lucide-react-native/icons/check';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Upload from 'lucide-react-native/icons/upload';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
@@ -33,6 +34,7 @@ const STEPS = setupProgressSchema.keyof().options;
 const STEP_ICONS = {
   hasLocationDetails: Building,
   hasTeam: Users,
+  hasDoctor: Stethoscope,
   hasPatient: UserPlus,
   hasStudy: Upload,
 };
@@ -61,6 +63,7 @@ function ChecklistSteps({ progress }: { progress: SetupProgress }): ReactNode {
         ? navigation.navigate('LocationForm', { locationId })
         : navigation.navigate('Locations'),
     hasTeam: () => navigation.navigate('InvitationForm'),
+    hasDoctor: () => navigation.navigate('DoctorForm', { locationId }),
     hasPatient: () => navigation.navigate('PatientForm'),
     hasStudy: () => navigation.navigate('Upload'),
   };

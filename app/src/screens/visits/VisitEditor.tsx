@@ -108,7 +108,7 @@ export function VisitEditor({
         />
       )}
       <FormDoctorField
-        control={control}
+        form={form}
         name="doctorId"
         locationId={locationId}
         currentName={visit?.doctorName}

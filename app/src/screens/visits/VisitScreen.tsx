@@ -45,11 +45,18 @@ export function VisitScreen({
       actions={
         visit &&
         canWrite && (
-          <><IconButton
-            icon={Pencil}
-            label={t('visits.edit')}
-            onPress={() => navigation.navigate('VisitForm', { visitId })}
-          /><IconButton icon={Trash} label={t('deletion.visit.action')} onPress={() => setIsDeleting(true)} /></>
+          <>
+            <IconButton
+              icon={Pencil}
+              label={t('visits.edit')}
+              onPress={() => navigation.navigate('VisitForm', { visitId })}
+            />
+            <IconButton
+              icon={Trash}
+              label={t('deletion.visit.action')}
+              onPress={() => setIsDeleting(true)}
+            />
+          </>
         )
       }>
       <QueryContent
@@ -76,7 +83,13 @@ export function VisitScreen({
             <VisitStudies visitId={visitId} />
             <VisitInvoices visitId={visitId} />
             {isDeleting && (
-              <DeleteRecordDialog kind="visit" recordId={visitId} recordName={joinLabels(formatPatientName(patient), reason)} onDeleted={goBack} onDismiss={() => setIsDeleting(false)} />
+              <DeleteRecordDialog
+                kind="visit"
+                recordId={visitId}
+                recordName={joinLabels(formatPatientName(patient), reason)}
+                onDeleted={goBack}
+                onDismiss={() => setIsDeleting(false)}
+              />
             )}
           </>
         )}

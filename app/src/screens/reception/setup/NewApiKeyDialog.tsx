@@ -18,10 +18,7 @@ import { useZodForm } from '../../../components/forms/useZodForm.ts';
 import { useCreateApiKeyMutation } from '../../../services/receptionService.ts';
 import { copyToClipboard } from '../../../utils/copyToClipboard.ts';
 import { CodeText } from './CodeText.tsx';
-import {
-  buildGatewaySettings,
-  saveTextFile,
-} from './textExports.ts';
+import { buildGatewaySettings, saveTextFile } from './textExports.ts';
 
 interface NewApiKeyDialogProps {
   locationId: string;

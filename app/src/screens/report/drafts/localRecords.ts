@@ -39,7 +39,9 @@ function buildTenantPrefix(kind: RecordKind): string {
 }
 
 /** The current tenant's cases that have unsent text of `kind`. */
-export async function listRecordCaseIds(kind: RecordKind): Promise<Set<string>> {
+export async function listRecordCaseIds(
+  kind: RecordKind,
+): Promise<Set<string>> {
   const prefix = buildTenantPrefix(kind);
   const names = await draftStorage.listNames(prefix);
   return new Set(
@@ -62,7 +64,10 @@ export function createLocalRecordStore<Item extends LocalRecord>(
         .sort((a, b) => b.storedAt - a.storedAt);
     },
     async writeRecord(record) {
-      await draftStorage.writeItem(prefix + record.editorId, JSON.stringify(record));
+      await draftStorage.writeItem(
+        prefix + record.editorId,
+        JSON.stringify(record),
+      );
       for (const listener of writeListeners) listener(kind, caseId);
     },
     async removeRecord(editorId) {

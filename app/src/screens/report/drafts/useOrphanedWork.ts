@@ -36,7 +36,8 @@ function useDeniedCases(
   return useCaseQueries(caseIds, (queries) =>
     caseIds.flatMap((caseId, index): DeniedCase[] => {
       const { data, error } = queries[index] ?? {};
-      if (hasErrorCode(error, 'not_found')) return [{ caseId, caseName: undefined }];
+      if (hasErrorCode(error, 'not_found'))
+        return [{ caseId, caseName: undefined }];
       return data && !isAllowed(data)
         ? [{ caseId, caseName: formatCaseReference(data) }]
         : [];
@@ -50,7 +51,10 @@ export function useOrphanedAddenda(): (LocalAddendum & DeniedCase)[] {
   const [addenda, setAddenda] = useState<(LocalAddendum & DeniedCase)[]>([]);
   useEffect(() => {
     const loadCaseIds = (): void =>
-      void listRecordCaseIds('addendum').then((ids) => setCaseIds([...ids]), showErrorToast);
+      void listRecordCaseIds('addendum').then(
+        (ids) => setCaseIds([...ids]),
+        showErrorToast,
+      );
     loadCaseIds();
     const unsubscribers = [
       subscribeToRecordRemoval(loadCaseIds),
@@ -70,7 +74,10 @@ export function useOrphanedAddenda(): (LocalAddendum & DeniedCase)[] {
     let isCurrent = true;
     Promise.all(
       deniedCases.map(async (deniedCase) => {
-        const store = createLocalRecordStore<LocalAddendum>('addendum', deniedCase.caseId);
+        const store = createLocalRecordStore<LocalAddendum>(
+          'addendum',
+          deniedCase.caseId,
+        );
         const records = await store.listRecords();
         return records.map((record) => ({ ...record, ...deniedCase }));
       }),
@@ -82,7 +89,9 @@ export function useOrphanedAddenda(): (LocalAddendum & DeniedCase)[] {
   return addenda;
 }
 
-export function useOrphanedRecordings(): (DeniedCase & { dictation: Dictation })[] {
+export function useOrphanedRecordings(): (DeniedCase & {
+  dictation: Dictation;
+})[] {
   const { tenantId, userId } = useMember();
   const transcriber = useTranscriber();
   const dictations = useDictationStore((state) => state.dictationsByCaseId);
@@ -99,7 +108,8 @@ export function useOrphanedRecordings(): (DeniedCase & { dictation: Dictation })
     (caseDetail) => canWriteReport(caseDetail, userId),
   );
   useEffect(() => {
-    for (const { caseId } of deniedCases) void restoreDictation(transcriber, caseId);
+    for (const { caseId } of deniedCases)
+      void restoreDictation(transcriber, caseId);
   }, [deniedCases, transcriber]);
   return deniedCases.flatMap((deniedCase) => {
     const dictation = dictations[deniedCase.caseId];
