@@ -16,6 +16,7 @@ export { AppointmentsScreen } from './appointments/AppointmentsScreen.tsx';
 export { BillingScreen } from './billing/BillingScreen.tsx';
 export { InvoiceFormScreen } from './billing/InvoiceFormScreen.tsx';
 export { InvoiceScreen } from './billing/InvoiceScreen.tsx';
+export { DeleteRecordDialog } from './corrections/DeleteRecordDialog.tsx';
 export { DoctorFormScreen } from './doctors/DoctorFormScreen.tsx';
 export { DoctorsScreen } from './doctors/DoctorsScreen.tsx';
 export { PatientFormScreen } from './patients/PatientFormScreen.tsx';

@@ -18,7 +18,7 @@ import { useOpenSection } from '../../navigation/sections.ts';
 import { useGoBack } from '../../navigation/useGoBack.ts';
 import { useCasePermission, usePermission } from '../../store/memberContext.ts';
 import { formatCaseReference } from '../../utils/caseLabels.ts';
-import { DeleteRecordDialog } from '../corrections/DeleteRecordDialog.tsx';
+import { SecondaryDialog } from '../SecondaryDialog.tsx';
 import { LazyMoveCaseSheet } from '../upload/patientCheck/LazyMoveCaseSheet.tsx';
 import { useCaseActions } from '../worklist/actions/useCaseActions.tsx';
 
@@ -91,13 +91,17 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
         <LazyMoveCaseSheet caseDetail={caseDetail} onDismiss={closeSheet} />
       )}
       {openSheet === 'delete' && (
-        <DeleteRecordDialog
-          kind="case"
-          recordId={caseId}
-          recordName={formatCaseReference(caseDetail)}
-          onDeleted={goBack}
-          onDismiss={closeSheet}
-        />
+        <SecondaryDialog onDismiss={closeSheet}>
+          {({ DeleteRecordDialog }) => (
+            <DeleteRecordDialog
+              kind="case"
+              recordId={caseId}
+              recordName={formatCaseReference(caseDetail)}
+              onDeleted={goBack}
+              onDismiss={closeSheet}
+            />
+          )}
+        </SecondaryDialog>
       )}
       {caseActions.sheet}
     </>
