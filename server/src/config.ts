@@ -93,8 +93,11 @@ export function parseConfig(
   checks: SettingsCheck[] = [],
 ): Config {
   const settings = { ...defaults };
-  for (const [name, value] of Object.entries(environment)) {
-    if (value?.trim()) settings[name] = value.trim();
+  for (const variableName of Object.keys(environment)) {
+    // Node keeps the byte order mark of a .env file in its first name.
+    const name = variableName.trim();
+    const value = (environment[name] ?? environment[variableName])?.trim();
+    if (value) settings[name] = value;
   }
   if (settings.PROCESS_ROLE?.toLowerCase() === 'worker') settings.PORT ??= '0';
 

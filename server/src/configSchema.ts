@@ -38,6 +38,12 @@ const encryptionKeySchema = z
   .transform((text) => Buffer.from(text, 'base64'))
   .refine((key) => key.length === 32, 'expected 32 bytes in base64');
 
+const keywordSchema = z.string().toLowerCase();
+const numberSchema = z.coerce.number({
+  error: ({ input }) =>
+    Number.isNaN(input) ? 'expected a number, without a unit' : undefined,
+});
+
 export const configSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -53,32 +59,26 @@ export const configSchema = z.object({
         return z.NEVER;
       }
     }),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(16),
+  DATABASE_POOL_SIZE: numberSchema.int().min(2).default(16),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema,
-  PROCESS_ROLE: z
-    .string()
-    .toLowerCase()
+  PROCESS_ROLE: keywordSchema
     .pipe(z.enum(['all', 'api', 'worker']))
     .default('all'),
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
-  SHUTDOWN_DELAY_SECONDS: z.coerce.number().min(0).max(600).default(0),
-  SHUTDOWN_TIMEOUT_SECONDS: z.coerce
-    .number()
-    .int()
-    .min(1)
-    .max(86_400)
-    .default(25),
-  RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(12_000),
-  BULK_RATE_LIMIT_PER_MINUTE: z.coerce.number().int().min(1).default(300_000),
+  SHUTDOWN_DELAY_SECONDS: numberSchema.min(0).max(600).default(0),
+  SHUTDOWN_TIMEOUT_SECONDS: numberSchema.int().min(1).max(86_400).default(25),
+  RATE_LIMIT_PER_MINUTE: numberSchema.int().min(1).default(12_000),
+  BULK_RATE_LIMIT_PER_MINUTE: numberSchema.int().min(1).default(300_000),
   PUBLIC_URL: z
-    .url({ protocol: /^https?$/ })
+    .url({ protocol: /^https?$/, error: 'expected an https:// URL' })
     .transform((url) => new URL(url).origin),
   TLS_CERTIFICATE_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),
   TRUSTED_PROXIES: listSchema,
   STORAGE_DIRECTORY: z.string().optional(),
+  STORAGE_ALLOW_MISSING_FILES: z.stringbool().default(false),
   S3_ENDPOINT: serviceUrlSchema,
   S3_BUCKET: z
     .string()
@@ -87,14 +87,20 @@ export const configSchema = z.object({
   S3_REGION: z.string().default('us-east-1'),
   S3_ACCESS_KEY_ID: z.string().optional(),
   S3_SECRET_ACCESS_KEY: z.string().optional(),
-  S3_ADDRESSING_STYLE: z.enum(['path', 'virtual']).default('path'),
-  S3_TIMEOUT_SECONDS: z.coerce.number().positive().default(10),
+  S3_ADDRESSING_STYLE: keywordSchema
+    .pipe(z.enum(['path', 'virtual']))
+    .default('path'),
+  S3_TIMEOUT_SECONDS: numberSchema.positive().default(10),
   STORAGE_ENCRYPTION_KEY: encryptionKeySchema,
   STORAGE_PREVIOUS_ENCRYPTION_KEY: encryptionKeySchema.optional(),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    error:
+      'expected an smtp:// or smtps:// URL, with its password percent-encoded',
+  }),
   MAIL_FROM: z.string().regex(/\S@\S/, 'expected an e-mail address'),
   SIGNUP_ALLOWLIST: listSchema,
-  STOW_INACTIVITY_SECONDS: z.coerce.number().int().min(1).max(3600).default(60),
+  STOW_INACTIVITY_SECONDS: numberSchema.int().min(1).max(3600).default(60),
   TRANSCRIBER_URL: serviceUrlSchema,
   TRANSCRIBER_MODEL: z.string().optional(),
   TRANSCRIBER_API_KEY: z.string().optional(),
@@ -116,7 +122,7 @@ export const configSchema = z.object({
   IOS_APP_ID: iosAppIdSchema.optional(),
   ANDROID_PACKAGE: androidPackageSchema.default('app.sagitta'),
   ANDROID_CERTIFICATE_FINGERPRINTS: listSchema.pipe(z.array(fingerprintSchema)),
-  LOG_LEVEL: z
-    .enum(['silent', 'error', 'warn', 'info', 'debug'])
+  LOG_LEVEL: keywordSchema
+    .pipe(z.enum(['silent', 'error', 'warn', 'info', 'debug']))
     .default('info'),
 });

@@ -8,6 +8,7 @@ import { createLogger } from './infrastructure/logger.ts';
 import { SmtpMailer } from './infrastructure/mail/SmtpMailer.ts';
 import { runProcess } from './infrastructure/runProcess.ts';
 import { createBlobStore } from './infrastructure/storage/createBlobStore.ts';
+import { requireMatchingStore } from './maintenance/requireMatchingStore.ts';
 import { productionChecks } from './productionChecks.ts';
 import { createPushSender } from './push/createPushSender.ts';
 import { LOAD_BALANCER_REQUIREMENTS } from './system/loadBalancerRequirements.ts';
@@ -23,6 +24,8 @@ await runProcess(async (resources) => {
     logger.error({ error }, 'uncaught exception');
     process.exit(1);
   });
+  const blobStore = await createBlobStore(config);
+  await requireMatchingStore(config, blobStore);
   const server = await createServer(
     config,
     {
@@ -30,7 +33,7 @@ await runProcess(async (resources) => {
       transport: new TlsTransport(config, logger),
       mailer: new SmtpMailer(config.SMTP_URL, config.MAIL_FROM),
       pushSender: resources.use(createPushSender(config, systemClock)),
-      blobStore: await createBlobStore(config),
+      blobStore,
       clock: systemClock,
       logger,
     },

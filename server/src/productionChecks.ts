@@ -19,7 +19,7 @@ const PUBLIC_ADDRESSES = [
   '2001:503:ba3e::2:30',
 ];
 
-function checkEncryptionKey({
+export function checkEncryptionKey({
   STORAGE_ENCRYPTION_KEY: key,
 }: Partial<Config>): SettingsProblems {
   if (!key) return {};

@@ -1,6 +1,10 @@
-import { StartupError } from '../infrastructure/startupErrors.ts';
+import {
+  SettingsError,
+  StartupError,
+} from '../infrastructure/startupErrors.ts';
 import { listMasterKeys } from '../infrastructure/storage/MasterKey.ts';
 import { rotateMasterKey } from '../infrastructure/storage/masterKeyRegistry.ts';
+import { checkEncryptionKey } from '../productionChecks.ts';
 import type { Command } from './Command.ts';
 
 export const rotateKeyCommand: Command = {
@@ -13,6 +17,8 @@ export const rotateKeyCommand: Command = {
         'Set STORAGE_ENCRYPTION_KEY to a new key, and STORAGE_PREVIOUS_ENCRYPTION_KEY to the one that it replaces.',
       );
     }
+    const problems = checkEncryptionKey(config);
+    if (problems.STORAGE_ENCRYPTION_KEY) throw new SettingsError(problems);
     const tenantCount = await rotateMasterKey(ownerDb, masterKeys);
     printLine(`Tenant keys wrapped by the new key: ${tenantCount}`);
     printLine(

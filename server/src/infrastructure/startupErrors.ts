@@ -7,11 +7,11 @@ export type SettingsProblems = Record<string, string | false | undefined>;
 export class SettingsError extends StartupError {
   readonly problems: SettingsProblems;
 
-  constructor(problems: SettingsProblems) {
+  constructor(problems: SettingsProblems, options?: ErrorOptions) {
     const lines = Object.entries(problems)
       .filter(([, message]) => message)
       .map(([name, message]) => `\n  ${name}: ${message}`);
-    super(`Invalid settings.${lines.join('')}`);
+    super(`Invalid settings.${lines.join('')}`, options);
     this.problems = problems;
   }
 }

@@ -8,6 +8,7 @@ import { buffer } from 'node:stream/consumers';
 import { BlobNotFoundError } from '@sagitta/server/infrastructure/storage/BlobStore.ts';
 import { createBlobStore } from '@sagitta/server/infrastructure/storage/createBlobStore.ts';
 import { DiskBlobStore } from '@sagitta/server/infrastructure/storage/DiskBlobStore.ts';
+import { requireMatchingStore } from '@sagitta/server/maintenance/requireMatchingStore.ts';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { parseDevConfig } from '../../../dev/config.ts';
 import { MemoryBlobStore } from '../../../dev/standIns/MemoryBlobStore.ts';
@@ -121,6 +122,18 @@ describe('DiskBlobStore', () => {
       resources.use(await mkdtempDisposable(prefix)).path,
     );
   });
+
+  test('refuses writes and fails its health check once its directory has vanished', async () => {
+    const directory = await mkdtempDisposable(
+      path.join(tmpdir(), 'sagitta-store-'),
+    );
+    const store = new DiskBlobStore(directory.path);
+    await directory.remove();
+    await expect(store.writeBlob('a/b.v1', [randomBytes(10)])).rejects.toThrow(
+      'ENOENT',
+    );
+    await expect(store.checkHealth()).rejects.toThrow('ENOENT');
+  });
 });
 
 describe.skipIf(!isObjectStoreInstalled)('S3BlobStore', () => {
@@ -156,12 +169,12 @@ describe.skipIf(!isObjectStoreInstalled)('S3BlobStore', () => {
   });
 
   test.each(['S3_BUCKET', 'S3_SECRET_ACCESS_KEY'])(
-    'fails its health check with an incorrect %s',
+    'stops a starting server that has an incorrect %s',
     async (name) => {
       const settings = { ...objectStore.settings, [name]: 'incorrect' };
       await expect(
-        (await createS3Store(settings)).checkHealth(),
-      ).rejects.toThrow();
+        requireMatchingStore(settings, await createS3Store(settings)),
+      ).rejects.toThrow(new RegExp(`^Invalid settings.*${name}`, 's'));
     },
   );
 

@@ -163,6 +163,15 @@ test('requires two different keys for a rotation', async () => {
   }
 });
 
+test('refuses to rotate to a key with which the server would not start', async () => {
+  const object = await storeUnderOldKey();
+  await expect(rotateKey(Buffer.alloc(32), OLD_KEY)).rejects.toThrow(
+    'STORAGE_ENCRYPTION_KEY: expected random bytes',
+  );
+  await using store = await openStore(OLD_KEY);
+  expect(await store.readObject(...object)).toEqual(PLAINTEXT);
+});
+
 test('refuses a database user from whom a policy hides rows', async ({
   onTestFinished,
 }) => {

@@ -2,13 +2,19 @@ import { randomBytes } from 'node:crypto';
 import { mkdtempDisposable, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { parseEnv } from 'node:util';
 import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import { parseConfig } from '@sagitta/server/config.ts';
+import { migrateDatabase } from '@sagitta/server/infrastructure/database/migrateDatabase.ts';
 import { productionChecks } from '@sagitta/server/productionChecks.ts';
 import pg from 'pg';
 import { generate } from 'selfsigned';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { parseDevConfig } from '../../../dev/config.ts';
+import {
+  replaceDatabaseName,
+  runMaintenanceStatement,
+} from '../../../dev/database/databases.ts';
 
 const directory = await mkdtempDisposable(path.join(tmpdir(), 'sagitta-'));
 afterAll(() => directory.remove());
@@ -68,6 +74,7 @@ const buildKey = (getByte) =>
 test.for([
   {},
   { TRUSTED_PROXIES: '10.0.0.0/8, fd00::/8 192.0.2.7' },
+  { LOG_LEVEL: 'INFO', S3_ADDRESSING_STYLE: 'Path' },
   { PROCESS_ROLE: 'Worker', PORT: '', TRUSTED_PROXIES: '' },
   {
     TRANSCRIBER_URL: 'http://[::1]:8080',
@@ -107,6 +114,12 @@ test.for([
     { STORAGE_DIRECTORY: import.meta.filename },
   ],
   ['STORAGE_DIRECTORY: not set', { STORAGE_DIRECTORY: '' }],
+  ['SMTP_URL: expected an smtp', { SMTP_URL: 'localhost:25' }],
+  [
+    'SHUTDOWN_TIMEOUT_SECONDS: expected a number',
+    { SHUTDOWN_TIMEOUT_SECONDS: '30s' },
+  ],
+  ['DATABASE_POOL_SIZE: Too small', { DATABASE_POOL_SIZE: '1' }],
   ['METRICS_PORT: not set', { METRICS_HOST: '10.0.0.5' }],
   ['VAPID_PRIVATE_KEY: not set', { VAPID_SUBJECT: 'mailto:a@sagitta.test' }],
   ['TRANSCRIBER_URL: not set', { TRANSCRIBER_API_KEY: 'key' }],
@@ -125,6 +138,29 @@ test.for([
   ],
 ])('refuses with "%s" for %j', ([message, overrides]) => {
   expect(listProblems(overrides)).toEqual([expect.stringContaining(message)]);
+});
+
+test('reads the first line of a .env file that has a byte order mark', () => {
+  const settings = { ...SETTINGS, ...parseEnv('\uFEFFPROCESS_ROLE=api \r\n') };
+  expect(parseConfig(settings).PROCESS_ROLE).toBe('api');
+  expect(
+    parseConfig({ PROCESS_ROLE: 'worker', ...settings }).PROCESS_ROLE,
+  ).toBe('worker');
+});
+
+test('refuses a database whose encoding is not UTF-8', async () => {
+  const { DATABASE_URL } = parseDevConfig();
+  const name = `sagitta_test_${randomBytes(6).toString('hex')}`;
+  await runMaintenanceStatement(
+    DATABASE_URL,
+    `CREATE DATABASE ${name} TEMPLATE template0 ENCODING SQL_ASCII LOCALE 'C'`,
+  );
+  onTestFinished(() =>
+    runMaintenanceStatement(DATABASE_URL, `DROP DATABASE ${name}`),
+  );
+  await expect(
+    migrateDatabase(replaceDatabaseName(DATABASE_URL, name)),
+  ).rejects.toThrow('DATABASE_URL is not in UTF-8');
 });
 
 test('refuses to run without certificate checks', () => {

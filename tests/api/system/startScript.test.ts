@@ -12,9 +12,14 @@ import { createTemporaryDatabase } from '../../../dev/database/databases.ts';
 test('stops gracefully when only npm receives SIGTERM, as in a container', async () => {
   await using database = await createTemporaryDatabase();
   // Away from the developer's .env.
-  await using directory = await mkdtempDisposable(path.join(tmpdir(), 'sagitta-'));
+  await using directory = await mkdtempDisposable(
+    path.join(tmpdir(), 'sagitta-'),
+  );
   for (const name of ['package.json', 'server']) {
-    await symlink(path.join(PROJECT_DIRECTORY, name), path.join(directory.path, name));
+    await symlink(
+      path.join(PROJECT_DIRECTORY, name),
+      path.join(directory.path, name),
+    );
   }
   const npm = spawn('npm', ['start', '--silent', '--no-update-notifier'], {
     cwd: directory.path,

@@ -37,6 +37,16 @@ export async function connectToDatabase(
   }
 }
 
+async function requireUtf8Encoding(client: pg.Client): Promise<void> {
+  const { rowCount } = await client.query(
+    "SELECT WHERE current_setting('server_encoding') = 'UTF8'",
+  );
+  if (rowCount) return;
+  throw new StartupError(
+    'The database in DATABASE_URL is not in UTF-8. Create it with `createdb --template template0 --encoding UTF8`.',
+  );
+}
+
 /** Code that predates a migration could write rows that the newer schema misreads. */
 async function rejectNewerSchema(client: pg.Client): Promise<void> {
   const { rowCount } = await client.query(
@@ -62,6 +72,7 @@ export async function migrateDatabase(
   const client = await connectToDatabase(databaseUrl);
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('sagitta.migrate'))");
+    await requireUtf8Encoding(client);
     await rejectNewerSchema(client);
     await runMigrations({
       connectionString: databaseUrl,

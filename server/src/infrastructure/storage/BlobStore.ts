@@ -32,7 +32,7 @@ export interface BlobStore {
    * unfinished multipart uploads. Nothing may be writing to it.
    */
   pruneDirectory(directory: string): Promise<void>;
-  /** Rejects unless the store is accessible. */
+  /** Rejects unless the store is accessible, with SettingsError if it has refused a setting. */
   checkHealth(): Promise<void>;
 }
 

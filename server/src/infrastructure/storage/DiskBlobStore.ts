@@ -21,6 +21,7 @@ import {
 
 const READ_CHUNK_BYTES = 1024 * 1024;
 
+/** Never creates `rootDirectory`: if it has vanished, its volume may be unmounted. */
 export class DiskBlobStore implements BlobStore {
   readonly #rootDirectory: string;
   readonly #batcher = new Batcher();
@@ -84,7 +85,6 @@ export class DiskBlobStore implements BlobStore {
   }
 
   async checkHealth(): Promise<void> {
-    await createDurableDirectory(this.#rootDirectory);
     await access(this.#rootDirectory, constants.W_OK);
   }
 }
@@ -123,15 +123,8 @@ async function createFile(filePath: string): Promise<FileHandle> {
 
 /** A new directory survives a power failure only once its parent is synced. */
 async function createDurableDirectory(directory: string): Promise<void> {
-  const firstCreated = await mkdir(directory, { recursive: true, mode: 0o700 });
-  if (firstCreated === undefined) return;
-  for (
-    let created = directory;
-    created.length >= firstCreated.length;
-    created = path.dirname(created)
-  ) {
-    await syncDirectory(path.dirname(created));
-  }
+  await mkdir(directory, { mode: 0o700 }).catch(ignoreErrorCodes('EEXIST'));
+  await syncDirectory(path.dirname(directory));
 }
 
 async function syncDirectory(directory: string): Promise<void> {

@@ -11,6 +11,7 @@ import {
   S3ServiceException,
 } from '@aws-sdk/client-s3';
 import { Upload } from '@aws-sdk/lib-storage';
+import { SettingsError, type SettingsProblems } from '../startupErrors.ts';
 import {
   BlobNotFoundError,
   type BlobEntry,
@@ -25,6 +26,20 @@ const PART_BYTES = 5 * 1024 * 1024;
 const CONCURRENT_PART_COUNT = 2;
 const CONNECTION_TIMEOUT_MS = 5000;
 const RANGE_NOT_SATISFIABLE = 416;
+
+/** By the status of HeadBucket, whose response has no body to say more. */
+const SETTINGS_PROBLEMS = new Map<number | undefined, SettingsProblems>([
+  [301, { S3_ENDPOINT: "not the endpoint of the bucket's region (301)" }],
+  [400, { S3_REGION: 'the store refused it, or S3_BUCKET (400)' }],
+  [
+    403,
+    {
+      S3_ACCESS_KEY_ID:
+        "the store refused it (403). Check it, S3_SECRET_ACCESS_KEY, its permissions on S3_BUCKET, and this host's clock",
+    },
+  ],
+  [404, { S3_BUCKET: 'does not exist at S3_ENDPOINT (404)' }],
+]);
 
 export interface S3Options {
   endpoint: string;
@@ -126,9 +141,16 @@ export class S3BlobStore implements BlobStore {
 
   // A probe that writes would add a version to a versioned bucket each time.
   async checkHealth(): Promise<void> {
-    await this.#client.send(new HeadBucketCommand({ Bucket: this.#bucket }), {
-      abortSignal: AbortSignal.timeout(CONNECTION_TIMEOUT_MS),
-    });
+    try {
+      await this.#client.send(new HeadBucketCommand({ Bucket: this.#bucket }), {
+        abortSignal: AbortSignal.timeout(CONNECTION_TIMEOUT_MS),
+      });
+    } catch (error) {
+      const problems =
+        error instanceof S3ServiceException &&
+        SETTINGS_PROBLEMS.get(error.$metadata.httpStatusCode);
+      throw problems ? new SettingsError(problems, { cause: error }) : error;
+    }
   }
 
   async #readChunk(key: string, range: ByteRange): Promise<Uint8Array> {

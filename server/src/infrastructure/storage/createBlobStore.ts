@@ -1,10 +1,12 @@
+import { mkdir } from 'node:fs/promises';
 import type { Config } from '../../config.ts';
 import type { BlobStore } from './BlobStore.ts';
 import { DiskBlobStore } from './DiskBlobStore.ts';
 
-/** `checkStorageSettings` has ensured that `config` describes exactly one store. */
+/** `checkStorageChoice` has ensured that `config` describes exactly one store. */
 export async function createBlobStore(config: Config): Promise<BlobStore> {
   if (config.STORAGE_DIRECTORY) {
+    await mkdir(config.STORAGE_DIRECTORY, { recursive: true, mode: 0o700 });
     return new DiskBlobStore(config.STORAGE_DIRECTORY);
   }
   // An installation on disk doesn't spend time and memory on the SDK.
