@@ -27,7 +27,7 @@
         scrollbar-width: thin;
       }
       :focus-visible {
-        outline: 2px solid light-dark(#017986, #46b7c6);
+        outline: 2px solid light-dark(#017783, #46b7c6);
         outline-offset: 1px;
       }
       /* A field shows focus on its border, and a dialog or title isn't a control. */

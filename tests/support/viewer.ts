@@ -54,7 +54,7 @@ export async function openSeries(page, name) {
   await getViewport(page).waitFor();
   const strip = page.getByRole('group', { name: 'Series', exact: true });
   if (!(await strip.isVisible()))
-    await page.getByRole('button', { name: 'Series', exact: true }).click();
+    await page.getByRole('button', { name: /^Series/ }).click();
   await strip
     .or(page.getByRole('dialog'))
     .getByRole('button', { name })

@@ -40,8 +40,7 @@ export function FilterTabs<Value>({
             aria-checked={isSelected}
             haptic="selection"
             onPress={() => onChange(option.value)}
-            style={styles.target}
-            hoverStyle={styles.hover}>
+            style={styles.target}>
             <View
               style={[
                 styles.tab,
@@ -87,7 +86,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.md,
     outlineOffset: -2,
   },
-  hover: { opacity: 0.85 },
   tab: {
     justifyContent: 'center',
     minHeight: 37,

@@ -27,7 +27,7 @@ export const darkTheme = {
   groupedCanvas: '#0D0D0D',
   card: '#191919',
   field: '#191919',
-  hover: '#252525',
+  hover: '#232323',
   skeleton: '#FFFFFF14',
   backdrop: '#000000A6',
   viewport: '#000000',
@@ -40,7 +40,7 @@ export const darkTheme = {
   destructiveFill: '#CD1B27',
   fills: TONE_FILLS,
   tints: buildTints('33'),
-  /** Each reaches WCAG AA contrast on the canvas, a card and its own tint. */
+  /** Each reaches WCAG AA contrast on every surface, also under its own tint. */
   text: {
     primary: '#FAFAFA',
     secondary: '#A6A6A6',
@@ -49,11 +49,11 @@ export const darkTheme = {
     onDestructive: '#FFFFFF',
     neutral: '#A6A6A6',
     accent: '#46B7C6',
-    success: '#10B981',
+    success: '#20BE89',
     warning: '#F59E0B',
-    error: '#FF5753',
-    info: '#5193FF',
-    ai: '#9A74FF',
+    error: '#FF6E6B',
+    info: '#649FFF',
+    ai: '#A583FF',
   },
 };
 
@@ -79,12 +79,12 @@ export const lightTheme: Theme = {
   text: {
     ...darkTheme.text,
     primary: '#1A202C',
-    secondary: '#627187',
+    secondary: '#5B697E',
     muted: '#68707C',
     neutral: '#566479',
-    accent: '#017986',
-    success: '#017D56',
-    warning: '#9C6201',
+    accent: '#017783',
+    success: '#017A54',
+    warning: '#975F01',
     error: '#CD1B27',
     info: '#1B63D4',
     ai: '#7C3AED',

@@ -31,7 +31,7 @@ test('refuses 10:15 for 20 minutes after 10:00 to 10:30, and offers the next fre
   await getButton(page, 'Keep editing').click();
   await getButton(page, 'Book 10:30 instead').click();
   await expect(
-    getButton(page, '10:30–10:50, Ada Lindqvist, Booked'),
+    getButton(page, 'Ada Lindqvist, 10:30–10:50, Booked'),
   ).toBeInViewport();
 });
 

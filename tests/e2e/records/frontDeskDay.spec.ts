@@ -48,7 +48,7 @@ test('registers, books, marks arrived, records, orders, uploads, invoices and ma
     await expect(getTextbox(page, 'Callback number')).toHaveValue(
       '+44 20 7946 0321',
     );
-    await clickButton(page, 'Modality');
+    await clickButton(page, 'Modality: Choose');
     await clickButton(page, /^CT/);
     await getTextbox(page, 'Body part').fill('Chest');
     await clickButton(page, 'Place order');

@@ -17,7 +17,7 @@ test('shows "MRN already exists" and saves nothing, then offers a free MRN', asy
   await createTestPatient(tenant, { mrn: 'NG-000007' });
   await openApp(page, tenant.admin, 'patients');
   await clickButton(page, 'Add patient');
-  await clickButton(page, 'Location');
+  await clickButton(page, 'Location: Choose');
   await clickButton(page, 'Northgate Imaging');
   await expect(getTextbox(page, 'MRN')).toHaveValue('NG-000008');
   await fillPatientForm(page);

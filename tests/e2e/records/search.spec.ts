@@ -9,7 +9,7 @@ test("finds a visit by part of its patient's name", async ({
 }) => {
   const visit = await createTestVisit(tenant);
   await openApp(page, tenant.staff);
-  await clickButton(page, 'Search');
+  await clickButton(page, /^Search/);
   await page.getByRole('searchbox').fill('%');
   await expect(page.getByText('Nothing matches your search.')).toBeVisible();
   await page.getByRole('searchbox').fill('LÍND ada');

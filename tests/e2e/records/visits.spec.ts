@@ -19,9 +19,9 @@ test("records a walk-in visit in the location's time, edits it, and orders and e
     await createTestDoctor(tenant, { name, locationIds: [locationId] });
   await openApp(page, tenant.admin, 'visits');
   await clickButton(page, 'Record visit');
-  await clickButton(page, 'Patient');
+  await clickButton(page, 'Patient: Choose');
   await clickButton(page, /^Ada Lindqvist/);
-  await clickButton(page, 'Doctor');
+  await clickButton(page, 'Doctor: Choose');
   await clickButton(page, /^Dr Priya Raman/);
   await page.getByLabel('Date', { exact: true }).fill('2026-07-01');
   await page.getByLabel('Time', { exact: true }).fill('09:30');
@@ -35,7 +35,7 @@ test("records a walk-in visit in the location's time, edits it, and orders and e
   await expect(getTextbox(page, 'Clinical history')).toHaveValue(
     'Knee pain\nLocks on stairs',
   );
-  await clickButton(page, 'Modality');
+  await clickButton(page, 'Modality: Choose');
   await clickButton(page, /^MR/);
   await getTextbox(page, 'Body part').fill('Left knee');
   await getTextbox(page, 'Accession number').fill('RIS-204');
@@ -70,7 +70,7 @@ test(
   async ({ page, tenant }) => {
     await openApp(page, tenant.staff, 'visits/form');
     await getTextbox(page, 'Reason').fill('Knee pain');
-    await clickButton(page, 'Patient');
+    await clickButton(page, 'Patient: Choose');
     await clickButton(page, 'Add patient');
     await fillPatientForm(page);
     await clickButton(page, 'Close');

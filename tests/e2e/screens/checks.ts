@@ -4,7 +4,10 @@ import { translations } from './translations.ts';
 
 /** Applies all of axe's default rules, whatever their impact. */
 export async function findAxeViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
+  // Evaluating axe's source costs more than a run, so it happens once per document.
+  const isLoaded = await page.evaluate(() => 'axe' in window);
+  const axeSource = isLoaded ? ';' : undefined;
+  const { violations } = await new AxeBuilder({ page, axeSource })
     // The default mode opens a second page per run, to merge the results of cross-origin frames.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
@@ -63,7 +66,7 @@ export function findOverflow(page) {
 
     const hasText = ({ childNodes }) =>
       [...childNodes].some((node) => node instanceof Text && node.data.trim());
-    return [...document.body.querySelectorAll(':not(svg *)')]
+    return [...document.body.querySelectorAll(':not(svg *, [inert] *)')]
       .filter(
         (element) =>
           (hasText(element) ||
@@ -89,29 +92,28 @@ export function findCompressedContent(page) {
   return page.evaluate(() => {
     const MIN_TEXT_WIDTH_EM = 3;
     const MIN_SCROLL_HEIGHT_PX = 88;
-    return [...document.body.querySelectorAll(':not(svg *, textarea)')].flatMap(
-      (element) => {
-        const { clientWidth, clientHeight, firstChild, textContent } = element;
-        if (!element.checkVisibility()) return [];
-        const { fontSize, overflowY, display } = getComputedStyle(element);
-        const name = textContent.slice(0, 60);
-        if (
-          overflowY === 'auto' &&
-          clientHeight <
-            Math.min(MIN_SCROLL_HEIGHT_PX, element.scrollHeight - 1)
-        )
-          return `scroll area only ${clientHeight} px high: ${name}`;
-        if (!(firstChild instanceof Text) || display === 'inline') return [];
-        const range = new Range();
-        range.selectNode(firstChild);
-        const isCut =
-          range.getClientRects().length > 1 ||
-          element.scrollWidth > clientWidth + 1;
-        return isCut && clientWidth < MIN_TEXT_WIDTH_EM * parseFloat(fontSize)
-          ? `text only ${clientWidth} px wide: ${name}`
-          : [];
-      },
-    );
+    return [
+      ...document.body.querySelectorAll(':not(svg *, [inert] *, textarea)'),
+    ].flatMap((element) => {
+      const { clientWidth, clientHeight, firstChild, textContent } = element;
+      if (!element.checkVisibility()) return [];
+      const { fontSize, overflowY, display } = getComputedStyle(element);
+      const name = textContent.slice(0, 60);
+      if (
+        overflowY === 'auto' &&
+        clientHeight < Math.min(MIN_SCROLL_HEIGHT_PX, element.scrollHeight - 1)
+      )
+        return `scroll area only ${clientHeight} px high: ${name}`;
+      if (!(firstChild instanceof Text) || display === 'inline') return [];
+      const range = new Range();
+      range.selectNode(firstChild);
+      const isCut =
+        range.getClientRects().length > 1 ||
+        element.scrollWidth > clientWidth + 1;
+      return isCut && clientWidth < MIN_TEXT_WIDTH_EM * parseFloat(fontSize)
+        ? `text only ${clientWidth} px wide: ${name}`
+        : [];
+    });
   });
 }
 
@@ -125,10 +127,13 @@ const UNRESOLVED_PATTERN = new RegExp(
   `(^|\\s)(${Object.keys(getBundle('en')).join('|')})\\.\\w|\\{\\{`,
 );
 
+/** Text in the seeded reports and invoices, which the app's own English also has. */
+const RECORD_TEXTS = ['Findings', 'Impression', 'Consultation'];
+
 /** Finds unresolved keys and placeholders, and English texts in another language's screen. */
 export async function findMissingTranslations(page, language) {
   const englishOnlyTexts = new Set(listTexts(getBundle('en'))).difference(
-    new Set(listTexts(getBundle(language))),
+    new Set([...listTexts(getBundle(language)), ...RECORD_TEXTS]),
   );
   const texts = await page.evaluate(() =>
     [...document.body.querySelectorAll(':not(textarea)')]

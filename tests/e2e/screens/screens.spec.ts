@@ -7,6 +7,9 @@ import {
 } from './checks.ts';
 import { expect, test } from './screenTest.ts';
 
+// Blocking the service worker would log a warning.
+test.use({ serviceWorkers: 'allow' });
+
 for (const themeName of ['dark', 'light']) {
   for (const userName of Object.keys(catalogue)) {
     test(`finds no defect in the ${themeName} screens of ${userName}`, async ({

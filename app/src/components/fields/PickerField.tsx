@@ -30,10 +30,11 @@ export function PickerField({
   const theme = useTheme();
   const [isOpen, setIsOpen] = useState(false);
   const frameStyle = useFieldFrameStyle(Boolean(field.error), isOpen);
+  const shownText = valueText ?? placeholder ?? t('common.choose');
   return (
     <Field {...field}>
       <Touchable
-        aria-label={valueText ? `${field.label}: ${valueText}` : field.label}
+        aria-label={`${field.label}: ${shownText}`}
         aria-expanded={isOpen}
         disabled={disabled}
         style={frameStyle}
@@ -43,7 +44,7 @@ export function PickerField({
           color={valueText ? 'primary' : 'muted'}
           numberOfLines={1}
           style={styles.value}>
-          {valueText ?? placeholder ?? t('common.choose')}
+          {shownText}
         </Text>
         <ChevronDown size={18} color={theme.text.muted} />
       </Touchable>

@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Platform, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/tokens.ts';
 import type { PagedQuery } from '../../services/api/hooks.ts';
 import { useIsDesktop } from '../../utils/useLayout.ts';
@@ -81,6 +81,8 @@ export function PagedList<Item extends { id: string }>({
     <FlatList
       role="group"
       aria-label={label}
+      // Lets the keyboard scroll a list whose rows aren't controls.
+      {...Platform.select({ web: { tabIndex: 0 } as const })}
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={({ item }) => (

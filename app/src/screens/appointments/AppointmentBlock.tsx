@@ -41,12 +41,13 @@ export function AppointmentBlock({
   const statusText = t(
     visitId ? 'appointments.visitRecorded' : `appointmentStatus.${status}`,
   );
-  const shortTimes = isNarrow
-    ? formatUnambiguousTime(start, location.timezone)
-    : times;
+  const shownTimes =
+    isNarrow && status !== 'booked'
+      ? formatUnambiguousTime(start, location.timezone)
+      : times;
   return (
     <Touchable
-      aria-label={`${times}, ${title}, ${statusText}`}
+      aria-label={`${title}, ${shownTimes}, ${statusText}`}
       hoverStyle={styles.hover}
       style={[
         styles.block,
@@ -60,7 +61,7 @@ export function AppointmentBlock({
         {title}
       </Text>
       <Text variant={isNarrow ? 'tab' : 'small'} color={tone} numberOfLines={1}>
-        {status === 'booked' ? times : joinLabels(shortTimes, statusText)}
+        {joinLabels(shownTimes, status !== 'booked' && statusText)}
       </Text>
     </Touchable>
   );

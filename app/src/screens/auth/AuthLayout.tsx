@@ -44,7 +44,11 @@ export function AuthLayout({
             <BrandHeader isCompact={isCompact} />
             {title !== undefined && (
               <Column gap="sm">
-                <Text role="heading" variant="title" align="center">
+                <Text
+                  role="heading"
+                  aria-level={1}
+                  variant="title"
+                  align="center">
                   {title}
                 </Text>
                 {subtitle !== undefined && (
@@ -56,7 +60,7 @@ export function AuthLayout({
             )}
             <Column gap="lg">{children}</Column>
           </Column>
-          <Column style={styles.footer}>
+          <Column role="contentinfo" style={styles.footer}>
             <Text variant="small" color="muted" align="center">
               {t('auth.footer')}
             </Text>

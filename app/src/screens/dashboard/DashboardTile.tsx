@@ -9,7 +9,7 @@ import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import type { Tone } from '../../constants/theme.ts';
 import { spacing } from '../../constants/tokens.ts';
-import { useIsDesktop } from '../../utils/useLayout.ts';
+import { useFontScale, useIsDesktop } from '../../utils/useLayout.ts';
 
 interface DashboardTileProps {
   icon: LucideIcon;
@@ -29,12 +29,16 @@ export function DashboardTile({
 }: DashboardTileProps): ReactNode {
   const cardStyle = useCardStyle();
   const flexBasis = useIsDesktop() ? '18%' : '45%';
+  const minWidth = Math.min(125 * useFontScale(), 250);
   return (
     <Touchable
       aria-label={value === undefined ? label : `${label}: ${value}`}
       aria-busy={value === undefined}
       onPress={onPress}
-      style={[cardStyle, styles.tile, { flexBasis }]}>
+      style={[cardStyle, styles.tile, { flexBasis, minWidth }]}>
+      <Text variant="caption" color="secondary">
+        {label}
+      </Text>
       <Row gap="md">
         <IconTile icon={icon} tone={tone} size={40} />
         {value === undefined ? (
@@ -45,13 +49,17 @@ export function DashboardTile({
           </Text>
         )}
       </Row>
-      <Text variant="caption" color="secondary">
-        {label}
-      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, gap: spacing.sm, padding: 14 },
+  // The label is read before the value, but drawn below it.
+  tile: {
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    flexGrow: 1,
+    gap: spacing.sm,
+    padding: 14,
+  },
 });

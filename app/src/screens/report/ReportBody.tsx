@@ -65,7 +65,7 @@ function Block({
       <Text
         selectable
         role="heading"
-        aria-level={3}
+        aria-level={2}
         variant="note"
         color="accent"
         style={[styles.heading, !isFirst && styles.laterHeading]}>

@@ -11,6 +11,7 @@ import { Touchable } from '../../components/Touchable.tsx';
 import { useTheme } from '../../constants/theme.ts';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../constants/tokens.ts';
 import { useSessionStore } from '../../store/sessionStore.ts';
+import { joinLabels } from '../../utils/caseLabels.ts';
 import { SearchPanel } from './SearchPanel.tsx';
 import { SHORTCUT_LABEL, subscribeToSearchShortcut } from './searchShortcut';
 
@@ -35,7 +36,7 @@ export function RailSearchButton(): ReactNode {
   return (
     <>
       <Touchable
-        aria-label={t('common.search')}
+        aria-label={joinLabels(t('common.search'), SHORTCUT_LABEL)}
         onPress={() => setIsOpen(true)}
         style={[cardStyle, styles.button]}>
         <Row gap="xs">

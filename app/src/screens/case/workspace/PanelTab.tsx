@@ -36,6 +36,9 @@ export function PanelTab({
       onPress={onPress}
       style={[styles.tab, activeStyle]}
       hoverStyle={activeStyle}>
+      <Text variant="tab" color={color} numberOfLines={1}>
+        {label}
+      </Text>
       <Row gap="xs">
         <Icon size={18} color={theme.text[color]} />
         {Boolean(count) && (
@@ -44,15 +47,14 @@ export function PanelTab({
           </Text>
         )}
       </Row>
-      <Text variant="tab" color={color} numberOfLines={1}>
-        {label}
-      </Text>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
   tab: {
+    // The label is read before the count, but drawn below it.
+    flexDirection: 'column-reverse',
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 import { Row } from '../../../components/Layout.tsx';
 import { Text } from '../../../components/Text.tsx';
@@ -57,7 +57,8 @@ export function StackedBarChart({
       onLayout={({ nativeEvent }) =>
         setPlotWidth(nativeEvent.layout.width - AXIS_WIDTH)
       }>
-      <View style={styles.plot}>
+      {/* Without `inert`, each bar is a stop of the Tab key. */}
+      <View style={styles.plot} {...Platform.select({ web: { inert: true } })}>
         {plotWidth > 0 && (
           <BarChart
             disablePress

@@ -12,6 +12,7 @@ import { Text } from '../../../components/Text.tsx';
 import { Touchable } from '../../../components/Touchable.tsx';
 import { useTheme } from '../../../constants/theme.ts';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../../constants/tokens.ts';
+import { joinLabels } from '../../../utils/caseLabels.ts';
 import { useUnopenedSeries } from '../../../services/imagingService.ts';
 import { formatSeriesName } from '../../../viewer/state/study.ts';
 import { getActiveViewport } from '../../../viewer/state/viewerState.ts';
@@ -35,24 +36,27 @@ export function SeriesButton({
     (state) => getActiveViewport(state)?.stack,
   );
   const unopenedCount = useUnopenedSeries(caseDetail).length;
+  const seriesName = stack && formatSeriesName(stack);
+  const unopenedText =
+    unopenedCount > 0 &&
+    t('viewer.series.unopenedCount', { count: unopenedCount });
   return (
     <>
       <Touchable
-        aria-label={t('viewer.actions.series')}
+        aria-label={joinLabels(
+          t('viewer.actions.series'),
+          seriesName,
+          unopenedText,
+        )}
         style={[cardStyle, styles.button]}
         onPress={() => setIsOpen(true)}>
         <Images size={18} color={theme.text.accent} />
         <Column grows>
           <Text variant="label" numberOfLines={1}>
-            {stack ? formatSeriesName(stack) : t('viewer.actions.series')}
+            {seriesName ?? t('viewer.actions.series')}
           </Text>
         </Column>
-        {unopenedCount > 0 && (
-          <Chip
-            tone="accent"
-            label={t('viewer.series.unopenedCount', { count: unopenedCount })}
-          />
-        )}
+        {unopenedText && <Chip tone="accent" label={unopenedText} />}
         <ChevronDown size={18} color={theme.text.muted} />
       </Touchable>
       {isOpen && (
