@@ -1,7 +1,9 @@
 import { accessSync, constants, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
+import leven from 'leven';
 import proxyAddress from 'proxy-addr';
 import type { Config, SettingsCheck } from './config.ts';
+import { configSchema } from './configSchema.ts';
 import { systemClock } from './infrastructure/clock.ts';
 import { WEB_DIRECTORY } from './infrastructure/http/createWebAppHandler.ts';
 import { loadCertificate } from './infrastructure/http/loadCertificate.ts';
@@ -18,6 +20,30 @@ const PUBLIC_ADDRESSES = [
   '198.41.0.4',
   '2001:503:ba3e::2:30',
 ];
+
+/** Shorter names resemble other programs' variables, such as LOGLEVEL. */
+const MIN_COMPARED_NAME_LENGTH = 12;
+
+/** A misspelt optional setting would silently take its default. */
+function checkSpelling(): SettingsProblems {
+  const unsetNames = Object.keys(configSchema.shape).filter(
+    (name) => name.length >= MIN_COMPARED_NAME_LENGTH && !(name in process.env),
+  );
+  return Object.fromEntries(
+    Object.keys(process.env).map((variableName) => {
+      const similarName = unsetNames.find(
+        (name) => leven(name, variableName.toUpperCase()) <= 1,
+      );
+      const isSetting = variableName.trim() in configSchema.shape;
+      return [
+        variableName,
+        !isSetting &&
+          similarName &&
+          `not a setting. Did you mean ${similarName}?`,
+      ];
+    }),
+  );
+}
 
 export function checkEncryptionKey({
   STORAGE_ENCRYPTION_KEY: key,
@@ -107,6 +133,7 @@ function checkWebBuild({ PROCESS_ROLE }: Partial<Config>): SettingsProblems {
 
 /** What a server for real patients needs beyond well-formed settings. */
 export const productionChecks: SettingsCheck[] = [
+  checkSpelling,
   checkEncryptionKey,
   checkTransport,
   checkTrustedProxies,

@@ -171,6 +171,23 @@ test('refuses to run without certificate checks', () => {
   ]);
 });
 
+test.for([
+  ['PROCES_ROLE', ['PROCESS_ROLE']],
+  ['SIGNUP_ALLOW_LIST', ['SIGNUP_ALLOWLIST']],
+  ['metrics_port', ['METRICS_PORT']],
+  ['\uFEFFPROCESS_ROLE', []],
+  ['LOGLEVEL', []],
+  ['SSL_KEY_FILE', []],
+])('takes the variable %s for a misspelling of %j', ([name, settingNames]) => {
+  onTestFinished(() => void vi.unstubAllEnvs());
+  vi.stubEnv(name, 'api');
+  expect(listProblems({})).toEqual(
+    settingNames.map(
+      (settingName) => `${name}: not a setting. Did you mean ${settingName}?`,
+    ),
+  );
+});
+
 test('reports missing, malformed and weak settings at once', () => {
   const problems = listProblems({
     SMTP_URL: '',
