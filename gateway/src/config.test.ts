@@ -37,7 +37,9 @@ test.for([
   ['SAGITTA_URL', 'sagitta.test'],
   ['SAGITTA_API_KEY', 'Bearer secret'],
   ['ORTHANC_URL', 'http://user:secret@localhost:8042'],
+  ['SAGITTA_API_KEY', '<secret>'],
   ['ORTHANC_URL', 'localhost:8042'],
+  ['ORTHANC_STABLE_AGE_SECONDS', '1.200'],
   ['FORWARD_SINCE', '01/02/2026'],
   ['DELETE_AFTER_FORWARDING', 'sometimes'],
   ['IDLE_TIMEOUT_SECONDS', '2 minutes'],
@@ -56,6 +58,7 @@ test.for([
   ['ORTHANC_URL', 'http://pacs.test/orthanc/', 'http://pacs.test/orthanc'],
   ['DELETE_AFTER_FORWARDING', 'False', false],
   ['DELETE_AFTER_FORWARDING', 'TRUE', true],
+  ['LOG_LEVEL', 'DEBUG', 'debug'],
 ])('reads %s=%j as %j', ([name, value, expected]) => {
   expect(parseSettings({ [name]: value })[name]).toBe(expected);
 });
@@ -74,7 +77,7 @@ test.for(['utf8', 'utf16le'])(
     await using directory = await createDirectory();
     const filePath = path.join(directory.path, 'gateway.env');
     const text =
-      '\ufeffSAGITTA_API_KEY = "secret"\r\nCA_FILE=C:\\new\\ca.cer\r\n';
+      '\ufeffSAGITTA_API_KEY = "secret"\r\n\r\n; Note\r\n # Note\r\nca_file=C:\\new\\ca.cer\r\n';
     await writeFile(filePath, text, encoding);
     expect(readSettingsFile(filePath)).toEqual({
       SAGITTA_API_KEY: 'secret',
@@ -82,6 +85,21 @@ test.for(['utf8', 'utf16le'])(
     });
   },
 );
+
+test.for([
+  ['FORWARD_SINSE=secret', 'expected NAME=value'],
+  ['FORWARD_SINCE: secret', 'expected NAME=value'],
+  ['set LOG_LEVEL=secret', 'expected NAME=value'],
+  ['secret', 'expected NAME=value'],
+  ['ORTHANC_PASSWORD=secreté', 'save the file with the encoding UTF-8'],
+])('refuses the line %j by its number, without quoting it', async ([line, problem]) => {
+  await using directory = await createDirectory();
+  const filePath = path.join(directory.path, 'gateway.env');
+  await writeFile(filePath, `LOG_LEVEL=info\r\n${line}\r\n`, 'latin1');
+  const readFile = () => readSettingsFile(filePath);
+  expect(readFile).toThrow(`Line 2 of ${filePath}: ${problem}`);
+  expect(readFile).not.toThrow('secret');
+});
 
 test('reads CA_FILE as several PEM certificates or one in DER', async () => {
   await using directory = await createDirectory();

@@ -11,6 +11,8 @@ import { StartupError } from './errors.ts';
 
 type Settings = Record<string, string | undefined>;
 
+/** An empty line or a comment. */
+const IGNORED_LINE_PATTERN = /^\s*([#;]|$)/;
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 const urlSchema = z
@@ -32,6 +34,7 @@ const pathSchema = z
 
 const secondsSchema = z.coerce
   .number('expected a number of seconds')
+  .int('expected a whole number of seconds')
   .min(1)
   .max(86_400);
 
@@ -45,7 +48,7 @@ const settingsSchema = z.object({
     .transform(({ origin }) => origin),
   SAGITTA_API_KEY: z
     .string()
-    .regex(/^[!-~]+$/, 'expected the whole key, without spaces'),
+    .regex(/^[\w-]+$/, 'expected only the key, without spaces or brackets'),
   ORTHANC_URL: serviceUrlSchema
     .transform(({ origin, pathname }) => origin + pathname.replace(/\/+$/, ''))
     .default(`http://127.0.0.1:${ORTHANC_HTTP_PORT}`),
@@ -60,12 +63,28 @@ const settingsSchema = z.object({
   CA_FILE: pathSchema.optional(),
   HTTPS_PROXY: urlSchema.transform(({ href }) => href).optional(),
   IDLE_TIMEOUT_SECONDS: secondsSchema.default(120),
-  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+  LOG_LEVEL: z.string().toLowerCase().pipe(z.enum(['error', 'warn', 'info', 'debug'])).default('info'),
 });
 
 export interface Config extends z.infer<typeof settingsSchema> {
   /** The content of `CA_FILE`, in PEM. */
   caCertificates: string[];
+}
+
+/** `parseEnv` alone skips a mistyped line. A message never quotes the line, which may hold a secret. */
+function parseSettingLine(line: string, position: string): [name: string, value?: string] {
+  const [givenName = '', value] = Object.entries(parseEnv(line))[0] ?? [];
+  const name = givenName.toUpperCase();
+  const names = Object.keys(settingsSchema.shape);
+  if (line.includes('\ufffd')) {
+    throw new StartupError(`Invalid settings. ${position}: save the file with the encoding UTF-8`);
+  }
+  if (!names.includes(name)) {
+    throw new StartupError(
+      `Invalid settings. ${position}: expected NAME=value, where NAME is one of ${names.join(', ')}`,
+    );
+  }
+  return [name, value];
 }
 
 /** Reads UTF-8, and the UTF-16 that Windows PowerShell writes. */
@@ -79,7 +98,14 @@ export function readSettingsFile(filePath: string): Settings {
     );
   }
   const encoding = bytes[0] === 0xff ? 'utf-16le' : 'utf-8';
-  return parseEnv(new TextDecoder(encoding).decode(bytes));
+  const lines = new TextDecoder(encoding).decode(bytes).split(/\r\n?|\n/);
+  return Object.fromEntries(
+    lines.flatMap((line, index) =>
+      IGNORED_LINE_PATTERN.test(line)
+        ? []
+        : [parseSettingLine(line, `Line ${index + 1} of ${filePath}`)],
+    ),
+  );
 }
 
 /** Reads PEM, and the DER that Windows exports by default. */

@@ -17,10 +17,12 @@ for (const signalName of ['SIGINT', 'SIGTERM', 'SIGBREAK']) {
 }
 
 try {
-  const hasSettingsFile =
-    settingsPath !== defaultSettingsPath || existsSync(settingsPath);
+  // Notepad may have saved it as gateway.env.txt, so its absence is reported.
+  const needsSettingsFile =
+    settingsPath !== defaultSettingsPath || !process.env.SAGITTA_URL;
+  const fileSettings = needsSettingsFile || existsSync(settingsPath) ? readSettingsFile(settingsPath) : {};
   const config = parseConfig(
-    [hasSettingsFile ? readSettingsFile(settingsPath) : {}, process.env],
+    [fileSettings, process.env],
     path.dirname(settingsPath),
   );
   await runGateway(config, createLogger(config.LOG_LEVEL), shutdown.signal);

@@ -44,6 +44,7 @@ export async function runGateway(
       sagitta.sendHeartbeat({
         version,
         isOrthancReachable: changePoller.isAvailable,
+        hasStalledStudy: backlog.hasStalledStudy(),
         backlogStudyCount: backlog.studyCount,
         backlogInstanceCount: backlog.countInstances(),
         ...state.refusals,

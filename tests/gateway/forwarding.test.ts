@@ -129,6 +129,31 @@ describe.skipIf(!hasOrthanc())('the gateway', () => {
       .toBeGreaterThan(studyRevision);
   });
 
+  test('completes a study that Orthanc splits by PatientID only with all its parts', async ({
+    server,
+    tenant,
+    orthanc,
+    proxy,
+    gateway,
+  }) => {
+    const { files } = buildStudy(2, { attributes: (index) => (index === 0 ? { PatientID: '' } : {}) });
+    const instances = await storeFiles(orthanc, files);
+    expect(instances[0].ParentStudy).not.toBe(instances[1].ParentStudy);
+    const release = proxy.holdUploads((request) => getUploadHash(request) === hashFile(files[1]));
+    await startGateway(gateway, { FORWARD_SINCE: '2020-01-01', ORTHANC_STABLE_AGE_SECONDS: '1' });
+    await expect
+      .poll(() => callOrthanc(orthanc, `/studies/${instances[0].ParentStudy}`))
+      .toMatchObject({ IsStable: true });
+    proxy.requests = [];
+    await expect
+      .poll(() => proxy.requests.filter(({ url }) => url === '/gateway/missing-instances').length)
+      .toBeGreaterThan(1);
+    expect(await listCaseStatuses(tenant)).toEqual(['uploading']);
+
+    release();
+    await expectCompleteCase(server, tenant, files);
+  });
+
   test('sends a backlog by priority, then oldest first', async ({
     orthanc,
     proxy,
@@ -170,7 +195,7 @@ describe.skipIf(!hasOrthanc())('the gateway', () => {
     await storeFiles(orthanc, routineFiles);
     await expect.poll(proxy.listUploads).toHaveLength(MAX_ACTIVE_TASKS);
 
-    const statFiles = buildStudyWithPriority(10, 'STAT').files;
+    const statFiles = buildStudy(10, { attributes: { RequestAttributesSequence: [{ RequestedProcedurePriority: 'STAT' }] } }).files;
     await storeFiles(orthanc, statFiles);
     await expectStoredFiles(server, tenant, statFiles);
     await expect

@@ -103,6 +103,7 @@ describe.skipIf(!hasOrthanc())('the gateway, when the server fails', () => {
     await expectStoredFiles(server, tenant, otherFiles);
     await gateway.waitForLog('study completed');
     await expectHeartbeat(tenant, {
+      status: 'stalled',
       backlogStudyCount: 1,
       backlogInstanceCount: 1,
     });

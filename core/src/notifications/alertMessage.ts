@@ -41,6 +41,8 @@ const TEXTS: Record<Language, AlertTexts> = {
       study_incomplete: 'Received study isn’t ready to read',
       stat_needs_review: 'STAT study still needs review',
       gateway_offline: 'Gateway offline',
+      gateway_stalled: 'Gateway can’t forward studies',
+      study_refused: 'A scanner’s study was refused',
     },
     waitingTitles: {
       stat: 'STAT case waiting',
@@ -73,6 +75,8 @@ const TEXTS: Record<Language, AlertTexts> = {
       study_incomplete: 'Odebrane badanie nie jest gotowe do opisu',
       stat_needs_review: 'Badanie CITO wciąż czeka na weryfikację',
       gateway_offline: 'Brak połączenia z bramką',
+      gateway_stalled: 'Bramka nie może przesłać badań',
+      study_refused: 'Odrzucono badanie z aparatu',
     },
     waitingTitles: {
       stat: 'Czeka badanie CITO',

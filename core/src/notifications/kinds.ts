@@ -10,6 +10,8 @@ export const ADMIN_ALERT_KINDS = [
   'critical_escalated',
   'stat_needs_review',
   'gateway_offline',
+  'gateway_stalled',
+  'study_refused',
 ] as const;
 export type AdminAlertKind = (typeof ADMIN_ALERT_KINDS)[number];
 

@@ -64,6 +64,8 @@ export type StudyCompletion = z.infer<typeof studyCompletionSchema>;
 export const heartbeatSchema = z.object({
   version: createRequiredTextSchema(40),
   isOrthancReachable: z.boolean(),
+  /** A study of the backlog fails at every attempt. */
+  hasStalledStudy: z.boolean().default(false),
   /** What Orthanc holds and the server has yet to confirm. */
   backlogInstanceCount: countSchema,
   backlogStudyCount: countSchema,
@@ -86,7 +88,7 @@ export type Heartbeat = z.infer<typeof heartbeatSchema>;
 // Administration
 
 export const gatewaySchema = heartbeatSchema.extend({
-  status: z.enum(['online', 'orthanc_unreachable', 'offline']),
+  status: z.enum(['online', 'stalled', 'orthanc_unreachable', 'offline']),
   lastHeartbeatAt: timestampSchema,
 });
 export type Gateway = z.infer<typeof gatewaySchema>;

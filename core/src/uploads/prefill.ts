@@ -1,6 +1,6 @@
+import { getHighestPriority } from '../cases/getHighestPriority.ts';
 import {
   MODALITIES,
-  PRIORITIES,
   type CaseOrder,
   type Priority,
 } from '../cases/schemas.ts';
@@ -53,7 +53,6 @@ export function buildOrderFields(
   const findText = (getText: (header: DicomHeader) => string): string =>
     headers.map(getText).find(Boolean) ?? '';
   const modalities = new Set(headers.map((header) => header.modality));
-  const priorities = new Set(headers.map(getRequestedPriority));
   return {
     // A hybrid study is named for its tracer, not for the CT or MR beside it.
     modality:
@@ -67,7 +66,7 @@ export function buildOrderFields(
       ) || findText((header) => header.studyDescription),
     history: findText((header) => header.history),
     priority:
-      PRIORITIES.find((priority) => priorities.has(priority)) ?? 'routine',
+      getHighestPriority(headers.map(getRequestedPriority)),
     accessionNumber: findText((header) => header.accessionNumber),
     referrerName: findText((header) => formatPersonName(header.referrerName)),
   };

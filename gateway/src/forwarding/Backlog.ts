@@ -6,6 +6,9 @@ import type { OrthancInstance } from '../orthanc/OrthancClient.ts';
 import type { StudyRecord } from '../state/schemas.ts';
 import type { StateDirectory } from '../state/StateDirectory.ts';
 
+/** Fewer failures in a row are normal around an outage. */
+const STALLED_FAILURE_COUNT = 3;
+
 export interface UploadResult {
   instance: OrthancInstance;
   outcome: 'stored' | InstanceRefusalReason;
@@ -24,6 +27,8 @@ export interface OpenStudy extends StudyRecord {
   /** Orthanc has been up for its stable age without a new instance of this study. */
   isInactive: boolean;
   inactivityTimer: NodeJS.Timeout;
+  /** Stable, and the server lacks none of it. */
+  isDelivered: boolean;
   failureCount: number;
   /** How often the server lacked an instance that it had confirmed. */
   discrepancyCount: number;
@@ -77,6 +82,7 @@ export class Backlog extends EventEmitter<{
       activeTasks: new Set(),
       isReconciliationDue: false,
       isInactive: false,
+      isDelivered: false,
       // A restarted Orthanc never announces the studies that it was receiving.
       inactivityTimer: setTimeout(() => {
         study.isInactive = true;
@@ -139,6 +145,7 @@ export class Backlog extends EventEmitter<{
     }
     this.#state.appendToJournal(id, 'queued', instance.id);
     this.restartInactivityTimer(study);
+    study.isDelivered = false;
     study.restoredInstanceIds.delete(instance.id);
     study.queuedInstances.set(instance.id, instance);
     this.#announceTask(study);
@@ -244,6 +251,21 @@ export class Backlog extends EventEmitter<{
     else study.isReconciliationDue = true;
     if (!study.retryTimer) this.postponeStudy(study, ++study.failureCount);
     this.#announceTask(study);
+  }
+
+  hasUndeliveredStudy(studyIds: string[]): boolean {
+    return studyIds.some(
+      (id) => this.#studiesById.get(id)?.isDelivered === false,
+    );
+  }
+
+  hasStalledStudy(): boolean {
+    return this.#studiesById
+      .values()
+      .some(
+        ({ failureCount, discrepancyCount }) =>
+          failureCount + discrepancyCount >= STALLED_FAILURE_COUNT,
+      );
   }
 
   get studyCount(): number {

@@ -40,6 +40,9 @@ export async function reconcileStudy(
   const instances = await orthanc.findStudyInstances(study.id);
   const details = await orthanc.findStudy(study.id);
   if (!instances || !details) return abandonStudy(services, study);
+  const siblingIds = (
+    await orthanc.listStudyIds(details.studyInstanceUid)
+  ).filter((id) => id !== study.id);
 
   const { results, restoredInstanceIds } = study;
   for (const { id, fileId } of instances) {
@@ -69,8 +72,9 @@ export async function reconcileStudy(
       outcome === 'stored' ? [] : { sopInstanceUid, reason: outcome },
   );
   // A restarted Orthanc calls every study stable at once, so its flag alone is not enough.
-  const isComplete =
+  const isStable =
     details.isStable && (study.stage !== 'receiving' || study.isInactive);
+  const isComplete = isStable && !backlog.hasUndeliveredStudy(siblingIds);
   const missingUids = await sagitta.declareStudy(
     {
       studyInstanceUid: details.studyInstanceUid,
@@ -93,6 +97,7 @@ export async function reconcileStudy(
     }
     return backlog.requeueInstances(study, missingInstances);
   }
+  study.isDelivered = isStable && study.queuedInstances.size === 0;
   if (!isComplete) return backlog.restartInactivityTimer(study);
 
   logger.info(

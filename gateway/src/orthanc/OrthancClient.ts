@@ -58,9 +58,18 @@ const parentStudyIdSchema = z
   .object({ ParentStudy: orthancIdSchema })
   .transform((series) => series.ParentStudy);
 
-const requestedPrioritySchema = z
-  .object({ '0040,1003': z.string().trim().catch('') })
-  .transform((tags) => tags['0040,1003']);
+const lookupSchema = z.array(z.object({ ID: orthancIdSchema }));
+
+const PRIORITY_TAG = '0040,1003';
+const REQUEST_ATTRIBUTES_TAG = '0040,0275';
+const requestSchema = z.object({ [PRIORITY_TAG]: z.string().trim().catch('') });
+const requestedPrioritySchema = requestSchema
+  .extend({ [REQUEST_ATTRIBUTES_TAG]: z.array(requestSchema).catch([]) })
+  .transform(
+    (tags) =>
+      tags[PRIORITY_TAG] ||
+      (tags[REQUEST_ATTRIBUTES_TAG][0]?.[PRIORITY_TAG] ?? ''),
+  );
 
 /** Orthanc's REST API. A `find` method returns null for a deleted resource. */
 export class OrthancClient implements Disposable {
@@ -75,10 +84,11 @@ export class OrthancClient implements Disposable {
     }
   }
 
-  async #sendRequest(path: string, method = 'GET'): Promise<HttpResponse> {
+  async #sendRequest(path: string, method = 'GET', body?: string): Promise<HttpResponse> {
     const response = await this.#client.sendRequest(path, {
       method,
       headers: this.#headers,
+      body,
     });
     if (response.statusCode === 200) return response;
     response.resume();
@@ -118,7 +128,7 @@ export class OrthancClient implements Disposable {
     return this.#findResource(`/instances/${instanceId}`, instanceSchema);
   }
 
-  /** RequestedProcedurePriority, or an empty string. */
+  /** RequestedProcedurePriority, also from RequestAttributesSequence, or an empty string. */
   findRequestedPriority(instanceId: string): Promise<string | null> {
     return this.#findResource(
       `/instances/${instanceId}/tags?short`,
@@ -132,6 +142,12 @@ export class OrthancClient implements Disposable {
 
   findStudy(studyId: string): Promise<OrthancStudy | null> {
     return this.#findResource(`/studies/${studyId}`, studySchema);
+  }
+
+  /** Orthanc keeps one study for each PatientID among the files of a StudyInstanceUID. */
+  async listStudyIds(studyInstanceUid: string): Promise<string[]> {
+    const response = await this.#sendRequest('/tools/lookup', 'POST', studyInstanceUid);
+    return lookupSchema.parse(await json(response)).map(({ ID }) => ID);
   }
 
   findStudyInstances(studyId: string): Promise<OrthancInstance[] | null> {

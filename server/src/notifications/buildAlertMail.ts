@@ -42,6 +42,14 @@ const TEXTS: Record<Language, MailTexts> = {
         'A gateway is offline',
         'An imaging centre’s gateway has stopped reporting, so its studies may not be arriving. Contact the centre.',
       ],
+      gateway_stalled: [
+        'A gateway can’t forward studies',
+        'An imaging centre’s gateway is running, but can’t reach its Orthanc or keeps failing to send a study. Contact the centre.',
+      ],
+      study_refused: [
+        'A scanner’s study was refused',
+        'An imaging centre sent a study, but Sagitta couldn’t take any of its files. The centre may not know, so contact it.',
+      ],
     },
     caseLinkLabel: 'Open the case:',
     linkLabel: 'See the details:',
@@ -76,6 +84,14 @@ const TEXTS: Record<Language, MailTexts> = {
       gateway_offline: [
         'Brak połączenia z bramką',
         'Bramka jednej z pracowni przestała się zgłaszać, więc badania mogą nie docierać. Skontaktuj się z pracownią.',
+      ],
+      gateway_stalled: [
+        'Bramka nie może przesłać badań',
+        'Bramka jednej z pracowni działa, ale Orthanc nie odpowiada lub wysyłanie badania wciąż się nie udaje. Skontaktuj się z pracownią.',
+      ],
+      study_refused: [
+        'Odrzucono badanie z aparatu',
+        'Pracownia wysłała badanie, ale Sagitta nie mogła przyjąć żadnego z jego plików. Pracownia może o tym nie wiedzieć, więc skontaktuj się z nią.',
       ],
     },
     caseLinkLabel: 'Otwórz badanie:',

@@ -1,3 +1,5 @@
+import { getHighestPriority } from '@sagitta/core/cases/getHighestPriority.ts';
+import type { Priority } from '@sagitta/core/cases/schemas.ts';
 import type { DicomHeader, DicomPatient } from '@sagitta/core/dicom/header.ts';
 import {
   buildReceivedOrder,
@@ -16,6 +18,7 @@ import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { StudyRecord } from '../uploads/StudyRecord.ts';
 import type { ApiKeyIdentity } from './authenticateApiKey.ts';
 import { applyOrderFields } from './matching/applyOrderFields.ts';
+import { findCandidates } from './matching/candidates.ts';
 import { claimDestination, lockMatching } from './matching/destinations.ts';
 import { matchHeader } from './matching/matchHeader.ts';
 import type { ReceivedStudy } from './receivedStudies.ts';
@@ -45,14 +48,26 @@ export function listFileGroups(
     .execute();
 }
 
-function buildHeaderColumns(headers: GroupHeaders): {
-  headers: string;
-  priority: FileGroup['priority'];
-} {
+function buildHeaderColumns(headers: GroupHeaders, otherPriorities: Priority[]): { headers: string; priority: Priority } {
   return {
     headers: JSON.stringify(headers),
-    priority: buildReceivedOrder(headers).priority,
+    priority: getHighestPriority([buildReceivedOrder(headers).priority, ...otherPriorities]),
   };
+}
+
+/** Few scanners state a priority, so a review is as urgent as the open orders that may await its study. */
+async function listOrderPriorities(
+  context: TenantContext,
+  locationId: string,
+  header: DicomHeader,
+): Promise<Priority[]> {
+  const { cases } = await findCandidates(context, locationId, [header]);
+  return cases
+    .filter(
+      ({ state, hasSameAccessionNumber }) =>
+        state === 'open' && (hasSameAccessionNumber || !header.accessionNumber),
+    )
+    .map(({ priority }) => priority);
 }
 
 async function createFileGroup(
@@ -65,6 +80,7 @@ async function createFileGroup(
   const { db, tenantId, now } = context;
   const { id: receivedStudyId, locationId } = lockedStudy;
   const match = await matchHeader(context, locationId, header, hasOtherPatient);
+  const orderPriorities = match.resolution === 'review' ? await listOrderPriorities(context, locationId, header) : [];
   const group = await db
     .insertInto('fileGroups')
     .values({
@@ -72,7 +88,7 @@ async function createFileGroup(
       receivedStudyId,
       locationId,
       createdAt: now,
-      ...buildHeaderColumns([header]),
+      ...buildHeaderColumns([header], orderPriorities),
       ...(match.resolution === 'review'
         ? { status: 'waiting', reviewReason: match.reason }
         : {
@@ -106,7 +122,7 @@ async function addGroupHeader(
 ): Promise<void> {
   const { db, tenantId } = context;
   const headers = [...group.headers, header];
-  const columns = buildHeaderColumns(headers);
+  const columns = buildHeaderColumns(headers, [group.priority]);
   await db
     .updateTable('fileGroups')
     .set(columns)

@@ -1,6 +1,8 @@
 import { auditRoutes } from '@sagitta/core/audit/routes.ts';
 import { allRoutes } from '@sagitta/core/api/routes.ts';
 import { receptionRoutes } from '@sagitta/core/reception/routes.ts';
+import { runCheckIfDue } from '@sagitta/server/infrastructure/jobs/scheduler.ts';
+import { gatewayOutageCheck } from '@sagitta/server/reception/administration/gateways.ts';
 import { expect } from 'vitest';
 import { ApiClient } from '../../../dev/ApiClient.ts';
 import {
@@ -198,4 +200,62 @@ test('alerts the admins once per outage of a gateway, until its key is revoked',
   await revokeApiKey(tenant, apiKey);
   await advanceTime(server, tenant, 301);
   expect(countMails()).toBe(2);
+});
+
+test('alerts the admins to each failure that a gateway has reported for 5 minutes', async ({ server, tenant, apiKey, desk }) => {
+  const listSubjects = () =>
+    server.mailer.messages
+      .filter(({ to }) => to === tenant.admin.email)
+      .flatMap(({ subject }) => /gateway (.*) \(/.exec(subject)?.[1] ?? []);
+  async function reportFor(seconds, heartbeat) {
+    await sendHeartbeat(apiKey, heartbeat);
+    await advanceTime(server, tenant, seconds);
+  }
+  const unreachable = { isOrthancReachable: false };
+  await reportFor(240, unreachable);
+  await reportFor(30, {});
+  await reportFor(240, unreachable);
+  expect(listSubjects()).toEqual([]);
+
+  await reportFor(61, { hasStalledStudy: true });
+  await reportFor(61, { hasStalledStudy: true });
+  expect((await getReception(tenant)).apiKeys[0].gateway.status).toBe('stalled');
+  expect(await desk.listNotifications(tenant.admin)).toMatchObject([
+    { kind: 'gateway_stalled', locationName: tenant.location.name },
+  ]);
+  await reportFor(61, unreachable);
+  await reportFor(301, unreachable);
+  expect(listSubjects()).toEqual(['can’t forward studies', 'can’t forward studies', 'is offline']);
+});
+
+test("does not take the server's own downtime for a gateway's outage", async ({ server, tenant, apiKey, desk }) => {
+  await sendHeartbeat(apiKey);
+  server.clock.advanceClock(301_000);
+  const services = { ...server.services, startedAt: server.clock.now().toISOString() };
+  await runCheckIfDue(services, gatewayOutageCheck);
+  expect(await desk.listNotifications(tenant.admin)).toEqual([]);
+
+  server.clock.advanceClock(301_000);
+  await runCheckIfDue(services, gatewayOutageCheck);
+  expect(await desk.listNotifications(tenant.admin)).toMatchObject([{ kind: 'gateway_offline' }]);
+});
+
+test('alerts the admins to a study of which every file was refused', async ({ tenant, apiKey, desk }) => {
+  const completeStudy = ({ studyInstanceUid, files }) =>
+    apiKey.api.callRoute(receptionRoutes.completeReceivedStudy, {
+      body: {
+        studyInstanceUid,
+        sopInstanceUids: files.map((file) => file.sopInstanceUid),
+        refusedInstances: [{ sopInstanceUid: '1.2.3', reason: 'dicom_invalid' }],
+      },
+    });
+  const study = buildStudy();
+  await storeFiles(apiKey, study.files);
+  await completeStudy(study);
+  expect(await desk.listNotifications(tenant.admin)).toEqual([]);
+
+  await completeStudy({ studyInstanceUid: '1.2', files: [] });
+  expect(await desk.listNotifications(tenant.admin)).toMatchObject([
+    { kind: 'study_refused', locationName: tenant.location.name },
+  ]);
 });

@@ -382,6 +382,26 @@ test('lists a STAT study first, raises an alarm, and escalates it once after 10 
   expect(JSON.stringify([mails, alerts])).not.toContain(TEST_PATIENT.lastName);
 });
 
+test.for([
+  ['A-1', 'stat'],
+  ['', 'stat'],
+  ['A-2', 'routine'],
+])(
+  'beside the STAT order A-1, a review with accession number %j is %s',
+  async ([AccessionNumber, priority], { tenant, apiKey, desk }) => {
+    const patient = await createTestPatient(tenant, { externalId: PATIENT_ID });
+    await createTestCase(tenant, { patientId: patient.id, accessionNumber: 'A-1', priority: 'stat' });
+    const { files } = buildStudy(
+      { PatientName: 'Lindquist^Ada', AccessionNumber },
+      { series: { attributes: (index) => (index ? { AdditionalPatientHistory: 'Fall' } : {}) } },
+    );
+    for (const file of files) await forwardFiles(apiKey, [file]);
+    expect(await desk.getFirstReview()).toMatchObject({ priority, history: 'Fall' });
+    const alerts = await tenant.staff.api.callRoute(notificationRoutes.listOwnAlerts);
+    expect(alerts.items.map(isActiveAlarm)).toEqual([priority === 'stat']);
+  },
+);
+
 test('notifies the admins of a location without staff', async ({
   tenant,
   apiKey,

@@ -58,6 +58,8 @@ const KIND_ICONS: Record<NotificationKind, LucideIcon> = {
   study_incomplete: ImageOff,
   stat_needs_review: Siren,
   gateway_offline: Router,
+  gateway_stalled: Router,
+  study_refused: ImageOff,
 };
 
 /** These keep studies from being read, whatever their priority. */
@@ -65,6 +67,8 @@ const KIND_TONES: Partial<Record<NotificationKind, Tone>> = {
   study_needs_review: 'warning',
   study_incomplete: 'warning',
   gateway_offline: 'error',
+  gateway_stalled: 'error',
+  study_refused: 'error',
 };
 
 interface AlertRowProps {

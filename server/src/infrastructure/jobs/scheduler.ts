@@ -12,6 +12,8 @@ const MAX_CONCURRENT_CHECKS = 2;
 export interface ScheduledCheck {
   name: string;
   intervalMinutes: number;
+  /** A process skips the check for this long after its start. */
+  startDelayMs?: number;
   /** Must read open records only, through an index. */
   listDueIds: (context: TenantContext) => Promise<string[]>;
   /**
@@ -22,7 +24,7 @@ export interface ScheduledCheck {
   handleDueId: (context: TenantContext, id: string) => Promise<void>;
 }
 
-type SchedulerServices = Pick<Services, 'database' | 'clock' | 'logger'>;
+type SchedulerServices = Pick<Services, 'database' | 'clock' | 'logger' | 'startedAt'>;
 
 /** Returns false if another process has claimed the period. */
 async function claimPeriod(
@@ -47,13 +49,14 @@ async function claimPeriod(
 
 /** Runs `check` for each tenant that hasn't had it in the current period of the injected clock. */
 export async function runCheckIfDue(
-  { database, clock, logger }: SchedulerServices,
-  { name, intervalMinutes, listDueIds, handleDueId }: ScheduledCheck,
+  { database, clock, logger, startedAt }: SchedulerServices,
+  { name, intervalMinutes, startDelayMs, listDueIds, handleDueId }: ScheduledCheck,
   signal?: AbortSignal,
 ): Promise<void> {
   const logFailure = (error: unknown): void =>
     logger.error({ error, check: name }, 'scheduled check failed');
   const nowMs = clock.now().getTime();
+  if (startDelayMs && nowMs < Date.parse(startedAt) + startDelayMs) return;
   const periodStart = new Date(
     nowMs - (nowMs % (intervalMinutes * MINUTE_MS)),
   ).toISOString();

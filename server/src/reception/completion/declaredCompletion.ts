@@ -1,6 +1,7 @@
 import type { StudyCompletion } from '@sagitta/core/reception/schemas.ts';
 import { sql } from 'kysely';
 import type { TenantContext } from '../../infrastructure/database/contexts.ts';
+import { alertAdmins } from '../../notifications/alertAdmins.ts';
 import type { Services } from '../../services.ts';
 import { isActiveGroup } from '../fileGroups.ts';
 import {
@@ -56,13 +57,18 @@ export async function completeReceivedStudy(
   const refusedUids = new Set(
     refusedInstances.map(({ sopInstanceUid }) => sopInstanceUid),
   );
+  const expectedUids = sopInstanceUids.filter((uid) => !refusedUids.has(uid));
   const result = await findMissingInstances(context, locationId, {
     studyInstanceUid,
-    sopInstanceUids: sopInstanceUids.filter((uid) => !refusedUids.has(uid)),
+    sopInstanceUids: expectedUids,
   });
   if (study && result.missingSopInstanceUids.length === 0) {
     await recordRefusedInstances(context, study, refusedInstances);
     await finishStudy(context, services, study);
+  }
+  // The scanner saw a success, and there may be no case to list the files as missing.
+  if (expectedUids.length === 0 && refusedUids.size > 0) {
+    await alertAdmins(context, 'study_refused', { locationId });
   }
   return result;
 }

@@ -1,4 +1,4 @@
-import { PRIORITIES } from '@sagitta/core/cases/schemas.ts';
+import { getHighestPriority } from '@sagitta/core/cases/getHighestPriority.ts';
 import { isCaseOpen } from '@sagitta/core/cases/status.ts';
 import type { DicomPatient } from '@sagitta/core/dicom/header.ts';
 import type { NewPatient } from '@sagitta/core/patients/schemas.ts';
@@ -113,7 +113,7 @@ async function findOrCreateCase(
     .concat(order.priority);
   const { id } = await createCase(context, {
     ...order,
-    priority: PRIORITIES.find((priority) => priorities.includes(priority))!,
+    priority: getHighestPriority(priorities),
     patientId,
     locationId,
   });

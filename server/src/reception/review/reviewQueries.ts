@@ -59,8 +59,8 @@ function describeReview(
 ): Omit<StudyReview, 'patients' | 'orders'> {
   const { headers } = row;
   return {
-    ...row,
     ...buildReceivedOrder(headers),
+    ...row,
     filePatient: getGroupPatient(headers),
     studyDate: headers.find(({ studyDate }) => studyDate)?.studyDate ?? null,
     issuer:

@@ -20,6 +20,7 @@ import { CopyRow } from './CopyRow.tsx';
 
 const STATUS_TONES: Record<Gateway['status'], Tone> = {
   online: 'success',
+  stalled: 'warning',
   orthanc_unreachable: 'warning',
   offline: 'error',
 };
@@ -77,9 +78,9 @@ export function GatewayCard({ name, gateway }: GatewayCardProps): ReactNode {
           },
           {
             label: t(
-              status === 'online'
-                ? 'reception.gateway.backlog'
-                : 'reception.gateway.lastBacklog',
+              status === 'offline'
+                ? 'reception.gateway.lastBacklog'
+                : 'reception.gateway.backlog',
             ),
             value:
               backlogInstanceCount + backlogStudyCount === 0
