@@ -9,8 +9,8 @@ const NODE_SOURCE_PATTERN = new RegExp(
   `^${RegExp.escape(import.meta.dirname)}/(core|server|gateway|dev)/(?!.*[.]test[.]ts$)`,
 );
 
-export default defineConfig({
-  test: {
+/** Without `projects`, whose files any configuration that spreads them would run too. */
+export const COMMON_OPTIONS = {
     setupFiles: [
       'tests/support/configurePropertyTests.ts',
       'tests/support/restoreTimers.ts',
@@ -22,6 +22,17 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 30_000 } },
+};
+
+/** Each worker loads the source once, as Node does in production. */
+export const SHARED_WORKER_OPTIONS = {
+  isolate: false,
+  server: { deps: { external: [NODE_SOURCE_PATTERN] } },
+};
+
+export default defineConfig({
+  test: {
+    ...COMMON_OPTIONS,
     projects: [
       {
         extends: true,
@@ -34,9 +45,7 @@ export default defineConfig({
             'tests/api/**/*.test.ts',
           ],
           exclude: FILES_WITH_MODULE_MOCKS,
-          // Each worker loads the source once, as Node does in production.
-          isolate: false,
-          server: { deps: { external: [NODE_SOURCE_PATTERN] } },
+          ...SHARED_WORKER_OPTIONS,
         },
       },
       {

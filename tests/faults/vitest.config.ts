@@ -1,10 +1,10 @@
 import path from 'node:path';
 import { defineConfig } from 'vitest/config';
-import baseConfig from '../../vitest.config.ts';
+import { COMMON_OPTIONS } from '../../vitest.config.ts';
 
 export default defineConfig({
   test: {
-    ...baseConfig.test,
+    ...COMMON_OPTIONS,
     include: ['tests/faults/**/*.test.ts'],
     // Four server processes take up to half of PostgreSQL's default 100 connections.
     maxWorkers: 2,

@@ -1,7 +1,8 @@
 import { defineConfig } from 'vitest/config';
-import baseConfig from '../../vitest.config.ts';
+import { COMMON_OPTIONS, SHARED_WORKER_OPTIONS } from '../../vitest.config.ts';
 
 // Apart from the other Node tests, because the production server needs `npm run build`.
 export default defineConfig({
-  test: { ...baseConfig.test, include: ['tests/gateway/**/*.test.ts'] },
+  test: {
+...COMMON_OPTIONS, ...SHARED_WORKER_OPTIONS, include: ['tests/gateway/**/*.test.ts'] },
 });
