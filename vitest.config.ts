@@ -11,17 +11,17 @@ const NODE_SOURCE_PATTERN = new RegExp(
 
 /** Without `projects`, whose files any configuration that spreads them would run too. */
 export const COMMON_OPTIONS = {
-    setupFiles: [
-      'tests/support/configurePropertyTests.ts',
-      'tests/support/restoreTimers.ts',
-    ],
-    maxWorkers: workerCount,
-    restoreMocks: true,
-    unstubEnvs: true,
-    unstubGlobals: true,
-    testTimeout: 120_000,
-    hookTimeout: 180_000,
-    expect: { poll: { timeout: 30_000 } },
+  setupFiles: [
+    'tests/support/configurePropertyTests.ts',
+    'tests/support/restoreTimers.ts',
+  ],
+  maxWorkers: workerCount,
+  restoreMocks: true,
+  unstubEnvs: true,
+  unstubGlobals: true,
+  testTimeout: 120_000,
+  hookTimeout: 180_000,
+  expect: { poll: { timeout: 30_000 } },
 };
 
 /** Each worker loads the source once, as Node does in production. */

@@ -92,14 +92,17 @@ test.for([
   ['set LOG_LEVEL=secret', 'expected NAME=value'],
   ['secret', 'expected NAME=value'],
   ['ORTHANC_PASSWORD=secreté', 'save the file with the encoding UTF-8'],
-])('refuses the line %j by its number, without quoting it', async ([line, problem]) => {
-  await using directory = await createDirectory();
-  const filePath = path.join(directory.path, 'gateway.env');
-  await writeFile(filePath, `LOG_LEVEL=info\r\n${line}\r\n`, 'latin1');
-  const readFile = () => readSettingsFile(filePath);
-  expect(readFile).toThrow(`Line 2 of ${filePath}: ${problem}`);
-  expect(readFile).not.toThrow('secret');
-});
+])(
+  'refuses the line %j by its number, without quoting it',
+  async ([line, problem]) => {
+    await using directory = await createDirectory();
+    const filePath = path.join(directory.path, 'gateway.env');
+    await writeFile(filePath, `LOG_LEVEL=info\r\n${line}\r\n`, 'latin1');
+    const readFile = () => readSettingsFile(filePath);
+    expect(readFile).toThrow(`Line 2 of ${filePath}: ${problem}`);
+    expect(readFile).not.toThrow('secret');
+  },
+);
 
 test('reads CA_FILE as several PEM certificates or one in DER', async () => {
   await using directory = await createDirectory();

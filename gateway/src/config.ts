@@ -63,7 +63,11 @@ const settingsSchema = z.object({
   CA_FILE: pathSchema.optional(),
   HTTPS_PROXY: urlSchema.transform(({ href }) => href).optional(),
   IDLE_TIMEOUT_SECONDS: secondsSchema.default(120),
-  LOG_LEVEL: z.string().toLowerCase().pipe(z.enum(['error', 'warn', 'info', 'debug'])).default('info'),
+  LOG_LEVEL: z
+    .string()
+    .toLowerCase()
+    .pipe(z.enum(['error', 'warn', 'info', 'debug']))
+    .default('info'),
 });
 
 export interface Config extends z.infer<typeof settingsSchema> {
@@ -72,12 +76,17 @@ export interface Config extends z.infer<typeof settingsSchema> {
 }
 
 /** `parseEnv` alone skips a mistyped line. A message never quotes the line, which may hold a secret. */
-function parseSettingLine(line: string, position: string): [name: string, value?: string] {
+function parseSettingLine(
+  line: string,
+  position: string,
+): [name: string, value?: string] {
   const [givenName = '', value] = Object.entries(parseEnv(line))[0] ?? [];
   const name = givenName.toUpperCase();
   const names = Object.keys(settingsSchema.shape);
   if (line.includes('\ufffd')) {
-    throw new StartupError(`Invalid settings. ${position}: save the file with the encoding UTF-8`);
+    throw new StartupError(
+      `Invalid settings. ${position}: save the file with the encoding UTF-8`,
+    );
   }
   if (!names.includes(name)) {
     throw new StartupError(

@@ -20,7 +20,10 @@ try {
   // Notepad may have saved it as gateway.env.txt, so its absence is reported.
   const needsSettingsFile =
     settingsPath !== defaultSettingsPath || !process.env.SAGITTA_URL;
-  const fileSettings = needsSettingsFile || existsSync(settingsPath) ? readSettingsFile(settingsPath) : {};
+  const fileSettings =
+    needsSettingsFile || existsSync(settingsPath)
+      ? readSettingsFile(settingsPath)
+      : {};
   const config = parseConfig(
     [fileSettings, process.env],
     path.dirname(settingsPath),

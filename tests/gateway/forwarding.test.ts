@@ -136,17 +136,29 @@ describe.skipIf(!hasOrthanc())('the gateway', () => {
     proxy,
     gateway,
   }) => {
-    const { files } = buildStudy(2, { attributes: (index) => (index === 0 ? { PatientID: '' } : {}) });
+    const { files } = buildStudy(2, {
+      attributes: (index) => (index === 0 ? { PatientID: '' } : {}),
+    });
     const instances = await storeFiles(orthanc, files);
     expect(instances[0].ParentStudy).not.toBe(instances[1].ParentStudy);
-    const release = proxy.holdUploads((request) => getUploadHash(request) === hashFile(files[1]));
-    await startGateway(gateway, { FORWARD_SINCE: '2020-01-01', ORTHANC_STABLE_AGE_SECONDS: '1' });
+    const release = proxy.holdUploads(
+      (request) => getUploadHash(request) === hashFile(files[1]),
+    );
+    await startGateway(gateway, {
+      FORWARD_SINCE: '2020-01-01',
+      ORTHANC_STABLE_AGE_SECONDS: '1',
+    });
     await expect
       .poll(() => callOrthanc(orthanc, `/studies/${instances[0].ParentStudy}`))
       .toMatchObject({ IsStable: true });
     proxy.requests = [];
     await expect
-      .poll(() => proxy.requests.filter(({ url }) => url === '/gateway/missing-instances').length)
+      .poll(
+        () =>
+          proxy.requests.filter(
+            ({ url }) => url === '/gateway/missing-instances',
+          ).length,
+      )
       .toBeGreaterThan(1);
     expect(await listCaseStatuses(tenant)).toEqual(['uploading']);
 
@@ -195,7 +207,11 @@ describe.skipIf(!hasOrthanc())('the gateway', () => {
     await storeFiles(orthanc, routineFiles);
     await expect.poll(proxy.listUploads).toHaveLength(MAX_ACTIVE_TASKS);
 
-    const statFiles = buildStudy(10, { attributes: { RequestAttributesSequence: [{ RequestedProcedurePriority: 'STAT' }] } }).files;
+    const statFiles = buildStudy(10, {
+      attributes: {
+        RequestAttributesSequence: [{ RequestedProcedurePriority: 'STAT' }],
+      },
+    }).files;
     await storeFiles(orthanc, statFiles);
     await expectStoredFiles(server, tenant, statFiles);
     await expect

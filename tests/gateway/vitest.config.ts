@@ -4,5 +4,8 @@ import { COMMON_OPTIONS, SHARED_WORKER_OPTIONS } from '../../vitest.config.ts';
 // Apart from the other Node tests, because the production server needs `npm run build`.
 export default defineConfig({
   test: {
-...COMMON_OPTIONS, ...SHARED_WORKER_OPTIONS, include: ['tests/gateway/**/*.test.ts'] },
+    ...COMMON_OPTIONS,
+    ...SHARED_WORKER_OPTIONS,
+    include: ['tests/gateway/**/*.test.ts'],
+  },
 });

@@ -1,9 +1,5 @@
 import { getHighestPriority } from '../cases/getHighestPriority.ts';
-import {
-  MODALITIES,
-  type CaseOrder,
-  type Priority,
-} from '../cases/schemas.ts';
+import { MODALITIES, type CaseOrder, type Priority } from '../cases/schemas.ts';
 import type { DicomHeader, DicomPatient } from '../dicom/header.ts';
 import { formatPersonName, parsePersonNames } from '../dicom/personNames.ts';
 import type { PatientSummary } from '../patients/schemas.ts';
@@ -65,8 +61,7 @@ export function buildOrderFields(
         (_code, initial: string, rest: string) => initial + rest.toLowerCase(),
       ) || findText((header) => header.studyDescription),
     history: findText((header) => header.history),
-    priority:
-      getHighestPriority(headers.map(getRequestedPriority)),
+    priority: getHighestPriority(headers.map(getRequestedPriority)),
     accessionNumber: findText((header) => header.accessionNumber),
     referrerName: findText((header) => formatPersonName(header.referrerName)),
   };

@@ -84,7 +84,11 @@ export class OrthancClient implements Disposable {
     }
   }
 
-  async #sendRequest(path: string, method = 'GET', body?: string): Promise<HttpResponse> {
+  async #sendRequest(
+    path: string,
+    method = 'GET',
+    body?: string,
+  ): Promise<HttpResponse> {
     const response = await this.#client.sendRequest(path, {
       method,
       headers: this.#headers,
@@ -146,7 +150,11 @@ export class OrthancClient implements Disposable {
 
   /** Orthanc keeps one study for each PatientID among the files of a StudyInstanceUID. */
   async listStudyIds(studyInstanceUid: string): Promise<string[]> {
-    const response = await this.#sendRequest('/tools/lookup', 'POST', studyInstanceUid);
+    const response = await this.#sendRequest(
+      '/tools/lookup',
+      'POST',
+      studyInstanceUid,
+    );
     return lookupSchema.parse(await json(response)).map(({ ID }) => ID);
   }
 

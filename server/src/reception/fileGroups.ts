@@ -48,10 +48,16 @@ export function listFileGroups(
     .execute();
 }
 
-function buildHeaderColumns(headers: GroupHeaders, otherPriorities: Priority[]): { headers: string; priority: Priority } {
+function buildHeaderColumns(
+  headers: GroupHeaders,
+  otherPriorities: Priority[],
+): { headers: string; priority: Priority } {
   return {
     headers: JSON.stringify(headers),
-    priority: getHighestPriority([buildReceivedOrder(headers).priority, ...otherPriorities]),
+    priority: getHighestPriority([
+      buildReceivedOrder(headers).priority,
+      ...otherPriorities,
+    ]),
   };
 }
 
@@ -80,7 +86,10 @@ async function createFileGroup(
   const { db, tenantId, now } = context;
   const { id: receivedStudyId, locationId } = lockedStudy;
   const match = await matchHeader(context, locationId, header, hasOtherPatient);
-  const orderPriorities = match.resolution === 'review' ? await listOrderPriorities(context, locationId, header) : [];
+  const orderPriorities =
+    match.resolution === 'review'
+      ? await listOrderPriorities(context, locationId, header)
+      : [];
   const group = await db
     .insertInto('fileGroups')
     .values({

@@ -202,7 +202,12 @@ test('alerts the admins once per outage of a gateway, until its key is revoked',
   expect(countMails()).toBe(2);
 });
 
-test('alerts the admins to each failure that a gateway has reported for 5 minutes', async ({ server, tenant, apiKey, desk }) => {
+test('alerts the admins to each failure that a gateway has reported for 5 minutes', async ({
+  server,
+  tenant,
+  apiKey,
+  desk,
+}) => {
   const listSubjects = () =>
     server.mailer.messages
       .filter(({ to }) => to === tenant.admin.email)
@@ -219,34 +224,56 @@ test('alerts the admins to each failure that a gateway has reported for 5 minute
 
   await reportFor(61, { hasStalledStudy: true });
   await reportFor(61, { hasStalledStudy: true });
-  expect((await getReception(tenant)).apiKeys[0].gateway.status).toBe('stalled');
+  expect((await getReception(tenant)).apiKeys[0].gateway.status).toBe(
+    'stalled',
+  );
   expect(await desk.listNotifications(tenant.admin)).toMatchObject([
     { kind: 'gateway_stalled', locationName: tenant.location.name },
   ]);
   await reportFor(61, unreachable);
   await reportFor(301, unreachable);
-  expect(listSubjects()).toEqual(['can’t forward studies', 'can’t forward studies', 'is offline']);
+  expect(listSubjects()).toEqual([
+    'is offline',
+    'can’t forward studies',
+    'can’t forward studies',
+  ]);
 });
 
-test("does not take the server's own downtime for a gateway's outage", async ({ server, tenant, apiKey, desk }) => {
+test("does not take the server's own downtime for a gateway's outage", async ({
+  server,
+  tenant,
+  apiKey,
+  desk,
+}) => {
   await sendHeartbeat(apiKey);
   server.clock.advanceClock(301_000);
-  const services = { ...server.services, startedAt: server.clock.now().toISOString() };
+  const services = {
+    ...server.services,
+    startedAt: server.clock.now().toISOString(),
+  };
   await runCheckIfDue(services, gatewayOutageCheck);
   expect(await desk.listNotifications(tenant.admin)).toEqual([]);
 
   server.clock.advanceClock(301_000);
   await runCheckIfDue(services, gatewayOutageCheck);
-  expect(await desk.listNotifications(tenant.admin)).toMatchObject([{ kind: 'gateway_offline' }]);
+  expect(await desk.listNotifications(tenant.admin)).toMatchObject([
+    { kind: 'gateway_offline' },
+  ]);
 });
 
-test('alerts the admins to a study of which every file was refused', async ({ tenant, apiKey, desk }) => {
+test('alerts the admins to a study of which every file was refused', async ({
+  tenant,
+  apiKey,
+  desk,
+}) => {
   const completeStudy = ({ studyInstanceUid, files }) =>
     apiKey.api.callRoute(receptionRoutes.completeReceivedStudy, {
       body: {
         studyInstanceUid,
         sopInstanceUids: files.map((file) => file.sopInstanceUid),
-        refusedInstances: [{ sopInstanceUid: '1.2.3', reason: 'dicom_invalid' }],
+        refusedInstances: [
+          { sopInstanceUid: '1.2.3', reason: 'dicom_invalid' },
+        ],
       },
     });
   const study = buildStudy();

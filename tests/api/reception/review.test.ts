@@ -390,14 +390,28 @@ test.for([
   'beside the STAT order A-1, a review with accession number %j is %s',
   async ([AccessionNumber, priority], { tenant, apiKey, desk }) => {
     const patient = await createTestPatient(tenant, { externalId: PATIENT_ID });
-    await createTestCase(tenant, { patientId: patient.id, accessionNumber: 'A-1', priority: 'stat' });
+    await createTestCase(tenant, {
+      patientId: patient.id,
+      accessionNumber: 'A-1',
+      priority: 'stat',
+    });
     const { files } = buildStudy(
       { PatientName: 'Lindquist^Ada', AccessionNumber },
-      { series: { attributes: (index) => (index ? { AdditionalPatientHistory: 'Fall' } : {}) } },
+      {
+        series: {
+          attributes: (index) =>
+            index ? { AdditionalPatientHistory: 'Fall' } : {},
+        },
+      },
     );
     for (const file of files) await forwardFiles(apiKey, [file]);
-    expect(await desk.getFirstReview()).toMatchObject({ priority, history: 'Fall' });
-    const alerts = await tenant.staff.api.callRoute(notificationRoutes.listOwnAlerts);
+    expect(await desk.getFirstReview()).toMatchObject({
+      priority,
+      history: 'Fall',
+    });
+    const alerts = await tenant.staff.api.callRoute(
+      notificationRoutes.listOwnAlerts,
+    );
     expect(alerts.items.map(isActiveAlarm)).toEqual([priority === 'stat']);
   },
 );

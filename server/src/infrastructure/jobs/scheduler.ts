@@ -24,7 +24,10 @@ export interface ScheduledCheck {
   handleDueId: (context: TenantContext, id: string) => Promise<void>;
 }
 
-type SchedulerServices = Pick<Services, 'database' | 'clock' | 'logger' | 'startedAt'>;
+type SchedulerServices = Pick<
+  Services,
+  'database' | 'clock' | 'logger' | 'startedAt'
+>;
 
 /** Returns false if another process has claimed the period. */
 async function claimPeriod(
@@ -50,7 +53,13 @@ async function claimPeriod(
 /** Runs `check` for each tenant that hasn't had it in the current period of the injected clock. */
 export async function runCheckIfDue(
   { database, clock, logger, startedAt }: SchedulerServices,
-  { name, intervalMinutes, startDelayMs, listDueIds, handleDueId }: ScheduledCheck,
+  {
+    name,
+    intervalMinutes,
+    startDelayMs,
+    listDueIds,
+    handleDueId,
+  }: ScheduledCheck,
   signal?: AbortSignal,
 ): Promise<void> {
   const logFailure = (error: unknown): void =>

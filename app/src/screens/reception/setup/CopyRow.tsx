@@ -12,9 +12,11 @@ import { copyToClipboard } from '../../../utils/copyToClipboard.ts';
 /** A row of a SettingsGroup, with a technical value and its copy button. */
 export function CopyRow({
   label,
+  caption,
   text,
 }: {
   label: string;
+  caption?: string;
   text: string;
 }): ReactNode {
   const { t } = useTranslation();
@@ -22,6 +24,11 @@ export function CopyRow({
     <Row style={styles.row}>
       <Column grows gap="xs">
         <Text>{label}</Text>
+        {caption !== undefined && (
+          <Text variant="caption" color="secondary">
+            {caption}
+          </Text>
+        )}
         <CodeText text={text} color="secondary" />
       </Column>
       <IconButton

@@ -116,10 +116,8 @@ export function GatewayCard({ name, gateway }: GatewayCardProps): ReactNode {
             {recentRefusals.map(({ at, reason, orthancId }, index) => (
               <CopyRow
                 key={index}
-                label={joinLabels(
-                  t(`reception.gateway.refusalReasons.${reason}`),
-                  formatDateTime(at),
-                )}
+                label={t(`reception.gateway.refusalReasons.${reason}`)}
+                caption={formatDateTime(at)}
                 text={orthancId}
               />
             ))}
