@@ -42,6 +42,7 @@ export default defineConfig({
           include: [
             '{core,server,app,gateway}/src/**/*.test.ts',
             '{dev,bench}/**/*.test.ts',
+            'tests/*.test.ts',
             'tests/api/**/*.test.ts',
           ],
           exclude: FILES_WITH_MODULE_MOCKS,
