@@ -1,13 +1,12 @@
-import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
-import { mkdtempDisposable, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
 import { S3 } from '@aws-sdk/client-s3';
-import getPort from 'get-port';
+import pWaitFor from 'p-wait-for';
 import which from 'which';
+import { createTemporaryDirectory } from './system/createTemporaryDirectory.ts';
+import { findFreePort } from './system/findFreePort.ts';
+import { ManagedProcess } from './system/ManagedProcess.ts';
 
 const START_TIMEOUT_MS = 120_000;
 const PORT_OPTIONS = ['s3', 'master', 'volume', 'filer'].flatMap((server) => [
@@ -40,11 +39,9 @@ export const isObjectStoreInstalled =
 export async function startObjectStore(): Promise<ObjectStore> {
   await using resources = new AsyncDisposableStack();
   const { path: directory } = resources.use(
-    await mkdtempDisposable(path.join(tmpdir(), 'sagitta-s3-')),
+    await createTemporaryDirectory('s3'),
   );
-  const ports = await Promise.all(
-    PORT_OPTIONS.map(() => getPort({ host: '127.0.0.1' })),
-  );
+  const ports = await Promise.all(PORT_OPTIONS.map(findFreePort));
   const endpoint = `http://127.0.0.1:${ports[0]}`;
   const accessKey = randomBytes(10).toString('hex');
   const secretKey = randomBytes(20).toString('hex');
@@ -67,22 +64,10 @@ export async function startObjectStore(): Promise<ObjectStore> {
   });
   resources.defer(() => client.destroy());
 
-  let stopProcess = (): Promise<void> => Promise.resolve();
-  const stop = (): Promise<void> => stopProcess();
-  resources.defer(stop);
-
-  async function storeProbeObject(): Promise<void> {
-    const probe = { Bucket: 'probe', Key: 'probe' };
-    const { Buckets } = await client.listBuckets();
-    if (!Buckets?.length) await client.createBucket({ Bucket: probe.Bucket });
-    await client.putObject({ ...probe, Body: randomBytes(4096) });
-    await (await client.getObject(probe)).Body!.transformToByteArray();
-  }
-
-  async function start(): Promise<void> {
-    const child = spawn(
-      'weed',
-      [
+  const weed = resources.use(
+    new ManagedProcess({
+      commandLine: [
+        'weed',
         '-logtostderr',
         'server',
         `-dir=${directory}`,
@@ -101,30 +86,33 @@ export async function startObjectStore(): Promise<ObjectStore> {
         '-s3.config=s3.json',
         `-s3.localSocket=${path.join(directory, 's3.sock')}`,
       ],
-      { cwd: directory, stdio: ['ignore', 'ignore', 'pipe'] },
-    );
-    let logTail = '';
-    child.stderr.setEncoding('utf8').on('data', (text: string) => {
-      logTail = (logTail + text).slice(-4000);
-    });
-    await once(child, 'spawn');
-    const exit = once(child, 'exit');
-    stopProcess = async () => {
-      child.kill('SIGKILL');
-      await exit;
-    };
+      workingDirectory: directory,
+      environment: process.env,
+      startPattern: /Start Seaweed S3 API Server/,
+    }),
+  );
 
-    const deadline = Date.now() + START_TIMEOUT_MS;
-    for (;;) {
-      try {
-        return await storeProbeObject();
-      } catch (cause) {
-        if (child.exitCode !== null || Date.now() > deadline) {
-          throw new Error(`weed did not start:\n${logTail}`, { cause });
-        }
-        await setTimeout(200);
-      }
-    }
+  async function storeProbeObject(): Promise<void> {
+    const probe = { Bucket: 'probe', Key: 'probe' };
+    const { Buckets } = await client.listBuckets();
+    if (!Buckets?.length) await client.createBucket({ Bucket: probe.Bucket });
+    await client.putObject({ ...probe, Body: randomBytes(4096) });
+    await (await client.getObject(probe)).Body!.transformToByteArray();
+  }
+
+  async function startProcess(): Promise<void> {
+    await weed.start();
+    // It listens before a volume is writable.
+    await pWaitFor(
+      () =>
+        storeProbeObject().then(
+          () => true,
+          () => false,
+        ),
+      { interval: 200, timeout: START_TIMEOUT_MS },
+    ).catch((cause: unknown) => {
+      throw new Error(`weed stores no object:\n${weed.logTail}`, { cause });
+    });
   }
 
   async function createBucket(): Promise<BucketSettings> {
@@ -138,15 +126,15 @@ export async function startObjectStore(): Promise<ObjectStore> {
     };
   }
 
-  await start();
+  await startProcess();
   const settings = await createBucket();
   const ownedResources = resources.move();
   return {
     settings,
     client,
     createBucket,
-    stop,
-    start,
+    stop: async () => void (await weed.stop('SIGKILL')),
+    start: startProcess,
     [Symbol.asyncDispose]: () => ownedResources.disposeAsync(),
   };
 }

@@ -1,10 +1,14 @@
-import { mkdtempDisposable, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { setTimeout } from 'node:timers/promises';
+import pWaitFor from 'p-wait-for';
 import { build, type BuildOptions } from 'rolldown';
 import bundlerConfig from '../../gateway/rolldown.config.ts';
-import { NodeProcess } from '../NodeProcess.ts';
+import {
+  createTemporaryDirectory,
+  type TemporaryDirectory,
+} from '../system/createTemporaryDirectory.ts';
+import { ManagedProcess } from '../system/ManagedProcess.ts';
 
 const SCRIPT_NAME = 'sagitta-gateway.mjs';
 
@@ -18,16 +22,16 @@ async function buildBundle(): Promise<string> {
   return output[0].code;
 }
 
-export class GatewayProcess extends NodeProcess {
+export class GatewayProcess extends ManagedProcess {
   /** Holds the script, `gateway.env` and `state/`. */
-  readonly directory: { path: string } & AsyncDisposable;
+  readonly directory: TemporaryDirectory;
 
-  constructor(directory: GatewayProcess['directory']) {
+  constructor(directory: TemporaryDirectory) {
     super({
-      commandLine: [path.join(directory.path, SCRIPT_NAME)],
+      commandLine: [process.execPath, path.join(directory.path, SCRIPT_NAME)],
       workingDirectory: tmpdir(),
       environment: {},
-      startMessage: 'gateway started',
+      startPattern: /"msg":"gateway started"/,
     });
     this.directory = directory;
   }
@@ -43,13 +47,13 @@ export class GatewayProcess extends NodeProcess {
     message: string,
     { count = 1, timeoutMs = 90_000 } = {},
   ): Promise<void> {
-    const deadline = Date.now() + timeoutMs;
-    while (this.listLogEntries(message).length < count) {
-      if (!this.isRunning || Date.now() > deadline) {
-        const output = this.logLines.slice(-20).join('\n');
-        throw new Error(`gateway did not log "${message}":\n${output}`);
-      }
-      await setTimeout(20);
+    const isLogged = (): boolean =>
+      this.listLogEntries(message).length >= count;
+    await pWaitFor(() => isLogged() || !this.isRunning, {
+      timeout: { milliseconds: timeoutMs, fallback: () => undefined },
+    });
+    if (!isLogged()) {
+      throw new Error(`gateway did not log "${message}":\n${this.logTail}`);
     }
   }
 
@@ -64,9 +68,7 @@ export async function installGateway(
   settings: Record<string, string | undefined>,
 ): Promise<GatewayProcess> {
   const code = await (bundle ??= buildBundle());
-  const directory = await mkdtempDisposable(
-    path.join(tmpdir(), 'sagitta-gateway-'),
-  );
+  const directory = await createTemporaryDirectory('gateway');
   await writeFile(path.join(directory.path, SCRIPT_NAME), code);
   await writeFile(
     path.join(directory.path, 'gateway.env'),

@@ -1,9 +1,8 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import type { MailMessage } from '@sagitta/server/infrastructure/mail/Mailer.ts';
 import PostalMime from 'postal-mime';
 import { SMTPServer } from 'smtp-server';
+import { listenOnLoopback } from '../system/listenOnLoopback.ts';
 
 export interface MailReceiver extends AsyncDisposable {
   smtpUrl: string;
@@ -33,10 +32,9 @@ export async function startMailReceiver(
         }, callback);
     },
   });
-  const listener = smtpServer.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
+  const host = await listenOnLoopback(smtpServer);
   return {
-    smtpUrl: `smtp://127.0.0.1:${(listener.address() as AddressInfo).port}`,
+    smtpUrl: `smtp://${host}`,
     messages,
     [Symbol.asyncDispose]: () =>
       new Promise((resolve) => smtpServer.close(resolve)),

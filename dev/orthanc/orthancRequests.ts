@@ -14,7 +14,7 @@ export async function callOrthanc(
   const response = await fetch(orthanc.url + path, init);
   if (response.ok) return response.json();
   throw new Error(
-    `${path} gave ${response.status}: ${await response.text()}\n${orthanc.log}`,
+    `${path} gave ${response.status}: ${await response.text()}\n${orthanc.logTail}`,
   );
 }
 

@@ -1,14 +1,14 @@
 import type { Environment } from '@sagitta/server/config.ts';
 import { PROJECT_DIRECTORY } from '../config.ts';
-import { NodeProcess } from '../NodeProcess.ts';
+import { ManagedProcess } from '../system/ManagedProcess.ts';
 
-/** One process of the production entry point. */
-export class ServerProcess extends NodeProcess {
+/** One process of the production entry point. Its `LOG_LEVEL` must be info or debug. */
+export class ServerProcess extends ManagedProcess {
   constructor(environment: Environment, onLogLine?: (line: string) => void) {
     super({
-      commandLine: ['server/src/main.ts'],
+      commandLine: [process.execPath, 'server/src/main.ts'],
       workingDirectory: PROJECT_DIRECTORY,
-      startMessage: 'server started',
+      startPattern: /"msg":"server started"/,
       environment,
       onLogLine,
     });

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, mkdtempDisposable } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Environment } from '@sagitta/server/config.ts';
 import {
@@ -16,8 +15,9 @@ import {
 } from '../mail/startMailReceiver.ts';
 import { AdjustableClock } from '../standIns/AdjustableClock.ts';
 import type { FixtureTarget } from '../startFixtureServer.ts';
+import { createTemporaryDirectory } from '../system/createTemporaryDirectory.ts';
 import { writeTestCertificate } from './certificate.ts';
-import { findFreePort } from './findFreePort.ts';
+import { findFreePort } from '../system/findFreePort.ts';
 import { ServerProcess } from './ServerProcess.ts';
 
 /** The settings in a developer's .env may name real services, so they aren't inherited. */
@@ -66,7 +66,7 @@ export async function startProductionServer(
     settings.DATABASE_URL ??
     resources.use(await createTemporaryDatabase(owner.url)).url;
   const { path: directory } = resources.use(
-    await mkdtempDisposable(path.join(tmpdir(), 'sagitta-production-')),
+    await createTemporaryDirectory('production'),
   );
   const storageDirectory = path.join(directory, 'storage');
   await mkdir(storageDirectory);

@@ -3,28 +3,28 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 
 const START_TIMEOUT_MS = 180_000;
+const TAIL_LINE_COUNT = 20;
 
-export interface NodeProcessOptions {
-  /** The script and its arguments. */
-  commandLine: string[];
+interface ManagedProcessOptions {
+  commandLine: [program: string, ...args: string[]];
   workingDirectory: string;
   environment: NodeJS.ProcessEnv;
-  /** The `msg` of the log line that ends the start. */
-  startMessage: string;
+  /** Matches the log line that ends the start. */
+  startPattern: RegExp;
   onLogLine?: (line: string) => void;
 }
 
-/** A Node program that logs JSON lines, and can be started again after it has exited. */
-export class NodeProcess implements AsyncDisposable {
+/** A child process whose output is kept, and which can be started again after it has exited. */
+export class ManagedProcess implements AsyncDisposable {
   /** A change takes effect at the next start. */
   readonly environment: NodeJS.ProcessEnv;
   /** The lines of stdout and stderr, of every start. */
   readonly logLines: string[] = [];
-  readonly #options: NodeProcessOptions;
+  readonly #options: ManagedProcessOptions;
   #child?: ChildProcess;
   #closed?: Promise<unknown>;
 
-  constructor(options: NodeProcessOptions) {
+  constructor(options: ManagedProcessOptions) {
     this.environment = options.environment;
     this.#options = options;
   }
@@ -37,12 +37,17 @@ export class NodeProcess implements AsyncDisposable {
     return this.#child?.exitCode === null && this.#child.signalCode === null;
   }
 
-  /** Resolves once the process has logged its start, so `LOG_LEVEL` must be info or debug. */
+  get logTail(): string {
+    return this.logLines.slice(-TAIL_LINE_COUNT).join('\n');
+  }
+
+  /** Resolves once a log line matches `startPattern`. */
   async start(): Promise<void> {
-    const { commandLine, workingDirectory, startMessage, onLogLine } =
+    const { commandLine, workingDirectory, startPattern, onLogLine } =
       this.#options;
     const firstLineIndex = this.logLines.length;
-    const child = spawn(process.execPath, commandLine, {
+    const [program, ...args] = commandLine;
+    const child = spawn(program, args, {
       cwd: workingDirectory,
       stdio: ['ignore', 'pipe', 'pipe'],
       env: this.environment,
@@ -54,14 +59,14 @@ export class NodeProcess implements AsyncDisposable {
       createInterface({ input }).on('line', (line) => {
         this.logLines.push(line);
         onLogLine?.(line);
-        if (line.includes(`"msg":"${startMessage}"`)) started.resolve(true);
+        if (startPattern.test(line)) started.resolve(true);
       });
     }
     const timer = setTimeout(() => child.kill('SIGKILL'), START_TIMEOUT_MS);
     if (!(await started.promise.finally(() => clearTimeout(timer)))) {
       const output = this.logLines.slice(firstLineIndex).join('\n');
       throw new Error(
-        `${commandLine[0]} exited with ${child.exitCode ?? child.signalCode} before it started:\n${output}`,
+        `${commandLine.join(' ')} exited with ${child.exitCode ?? child.signalCode} before it started:\n${output}`,
       );
     }
   }

@@ -3,12 +3,13 @@ import http from 'node:http';
 import { PassThrough } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { expect, test } from 'vitest';
+import { listenOnLoopback } from '../../dev/system/listenOnLoopback.ts';
 import { HttpClient } from './HttpClient.ts';
 
 async function startService(handleRequest, idleTimeoutSeconds = 100) {
   const server = http.createServer(handleRequest);
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const client = new HttpClient(`http://127.0.0.1:${server.address().port}`, {
+  const host = await listenOnLoopback(server);
+  const client = new HttpClient(`http://${host}`, {
     IDLE_TIMEOUT_SECONDS: idleTimeoutSeconds,
     caCertificates: [],
   });

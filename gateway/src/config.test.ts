@@ -1,9 +1,9 @@
 import { X509Certificate } from 'node:crypto';
-import { mkdtempDisposable, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { rootCertificates } from 'node:tls';
 import { expect, test } from 'vitest';
+import { createTemporaryDirectory } from '../../dev/system/createTemporaryDirectory.ts';
 import { parseConfig, readSettingsFile } from './config.ts';
 
 const REQUIRED_SETTINGS = {
@@ -14,8 +14,7 @@ const REQUIRED_SETTINGS = {
 const parseSettings = (settings, directory = '/opt/gateway') =>
   parseConfig([REQUIRED_SETTINGS, settings], directory);
 
-const createDirectory = () =>
-  mkdtempDisposable(path.join(tmpdir(), 'sagitta-settings-'));
+const createDirectory = () => createTemporaryDirectory('settings');
 
 test('names every missing setting', () => {
   expect(() => parseConfig([{ SAGITTA_URL: ' ' }], '/')).toThrow(

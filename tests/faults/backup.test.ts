@@ -1,13 +1,6 @@
 import { execFile } from 'node:child_process';
 import { hash, randomBytes } from 'node:crypto';
-import {
-  glob,
-  mkdtempDisposable,
-  readFile,
-  rm,
-  utimes,
-} from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { glob, readFile, rm, utimes } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
@@ -24,6 +17,7 @@ import { uploadTestStudy } from '../../dev/fixtures/studies.ts';
 import { createTestTenant } from '../../dev/fixtures/tenants.ts';
 import { waitForJobs } from '../../dev/fixtures/waitForJobs.ts';
 import { startProductionServer } from '../../dev/production/startProductionServer.ts';
+import { createTemporaryDirectory } from '../../dev/system/createTemporaryDirectory.ts';
 import { createReportedCase, readCaseContent } from '../support/caseContent.ts';
 import {
   isInitdbInstalled,
@@ -82,9 +76,7 @@ async function listStoredFiles({ environment }) {
 test.skipIf(!isInitdbInstalled)(
   'restores every study and report with the commands of docs/backup.md',
   async () => {
-    await using directory = await mkdtempDisposable(
-      path.join(tmpdir(), 'sagitta-backup-'),
-    );
+    await using directory = await createTemporaryDirectory('backup');
     await using cluster = await startDatabaseCluster();
     await using original = await startProductionServer(
       {},

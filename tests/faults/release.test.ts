@@ -1,16 +1,6 @@
 // Runs a copy of the project that has only what a release needs.
 import { existsSync } from 'node:fs';
-import {
-  cp,
-  glob,
-  mkdir,
-  mkdtempDisposable,
-  readFile,
-  rm,
-  symlink,
-} from 'node:fs/promises';
-import { isBuiltin } from 'node:module';
-import { tmpdir } from 'node:os';
+import { cp, glob, mkdir, readFile, rm, symlink } from 'node:fs/promises';
 import path from 'node:path';
 import { allRoutes } from '@sagitta/core/api/routes.ts';
 import ts from 'typescript';
@@ -23,8 +13,7 @@ import { uploadTestStudy } from '../../dev/fixtures/studies.ts';
 import { createTestTenant } from '../../dev/fixtures/tenants.ts';
 import { TEST_PASSWORD } from '../../dev/fixtures/users.ts';
 import { startProductionServer } from '../../dev/production/startProductionServer.ts';
-import { DEMO_FINDING_TEXT } from '../../dev/standIns/FakeImageAnalyzer.ts';
-import { DEMO_TRANSCRIPT } from '../../dev/standIns/FakeTranscriber.ts';
+import { createTemporaryDirectory } from '../../dev/system/createTemporaryDirectory.ts';
 
 const WORKSPACES = ['core', 'server'];
 const resolvePath = (...segments) => path.join(PROJECT_DIRECTORY, ...segments);
@@ -118,9 +107,7 @@ test('has no test login, mailbox or fake in the web build or the server', async 
 });
 
 test('serves the app, images and reports without dev/, tests/, bench/ and development packages', async () => {
-  await using directory = await mkdtempDisposable(
-    path.join(tmpdir(), 'sagitta-release-'),
-  );
+  await using directory = await createTemporaryDirectory('release');
   await copyRelease(directory.path);
   await using server = await startProductionServer(
     {},

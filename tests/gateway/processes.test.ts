@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import net from 'node:net';
@@ -9,6 +8,7 @@ import { installGateway } from '../../dev/gateway/installGateway.ts';
 import { storeFiles } from '../../dev/orthanc/orthancRequests.ts';
 import { hasOrthanc } from '../../dev/orthanc/startOrthanc.ts';
 import { startProductionServer } from '../../dev/production/startProductionServer.ts';
+import { listenOnLoopback } from '../../dev/system/listenOnLoopback.ts';
 import { MAX_ACTIVE_TASKS } from '../../gateway/src/forwarding/TaskRunner.ts';
 import {
   buildStudy,
@@ -141,13 +141,13 @@ describe.skipIf(!hasOrthanc())('the gateway and a production server', () => {
       socket.write('HTTP/1.1 200 OK\r\n\r\n');
       pipeline(socket, net.connect(port, hostname), socket, () => undefined);
     });
-    await once(tunnelProxy.listen(0, '127.0.0.1'), 'listening');
+    const proxyHost = await listenOnLoopback(tunnelProxy);
     await using resources = new AsyncDisposableStack();
     resources.defer(() => gateway.stop());
     await startGateway(gateway, {
       SAGITTA_URL: server.url,
       CA_FILE: server.environment.NODE_EXTRA_CA_CERTS,
-      HTTPS_PROXY: `http://127.0.0.1:${tunnelProxy.address().port}`,
+      HTTPS_PROXY: `http://${proxyHost}`,
     });
     const { files } = buildStudy(2);
     await storeFiles(orthanc, files);

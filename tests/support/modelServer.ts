@@ -1,6 +1,6 @@
-import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { listenOnLoopback } from '../../dev/system/listenOnLoopback.ts';
 
 /** Starts like an M4A file. */
 export const TEST_RECORDING = Buffer.from('\0\0\0\x1cftypM4A samples');
@@ -12,9 +12,9 @@ export async function startModelServer() {
     modelServer.requests.push({ url, headers, body: await buffer(request) });
     modelServer.sendReply(response);
   });
-  await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+  const host = await listenOnLoopback(httpServer);
   const modelServer = {
-    url: `http://127.0.0.1:${httpServer.address().port}`,
+    url: `http://${host}`,
     requests: [],
     sendReply: (_response) => undefined,
     [Symbol.asyncDispose]() {

@@ -7,11 +7,9 @@ import {
   randomBytes,
   randomUUID,
 } from 'node:crypto';
-import { once } from 'node:events';
-import { mkdtempDisposable, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import http2 from 'node:http2';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { buildAlertMessage } from '@sagitta/core/notifications/alertMessage.ts';
@@ -21,6 +19,8 @@ import { jwtVerify } from 'jose';
 import { expect, onTestFinished, test } from 'vitest';
 import { parseDevConfig } from '../../../dev/config.ts';
 import { generateVAPIDKeys } from 'web-push';
+import { createTemporaryDirectory } from '../../../dev/system/createTemporaryDirectory.ts';
+import { listenOnLoopback } from '../../../dev/system/listenOnLoopback.ts';
 
 const target = {
   tenantId: randomUUID(),
@@ -43,19 +43,17 @@ async function startGateway(protocol) {
     if (status === 0) request.stream.session.destroy();
     else response.writeHead(status, responseHeaders).end(JSON.stringify(body));
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const host = await listenOnLoopback(server);
   onTestFinished(() => void server.close());
   return {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url: `http://${host}`,
     requests,
     responses,
   };
 }
 
 async function writeKeyFile(content) {
-  const directory = await mkdtempDisposable(
-    path.join(tmpdir(), 'sagitta-push-'),
-  );
+  const directory = await createTemporaryDirectory('push');
   onTestFinished(() => directory.remove());
   const filePath = path.join(directory.path, 'key');
   await writeFile(filePath, content);

@@ -1,7 +1,5 @@
 import { once } from 'node:events';
-import { mkdtempDisposable, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { writeFile } from 'node:fs/promises';
 import tls from 'node:tls';
 import { TlsTransport } from '@sagitta/server/infrastructure/http/TlsTransport.ts';
 import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
@@ -15,6 +13,8 @@ import { parseDevConfig } from '../../../dev/config.ts';
 import { createTestUser } from '../../../dev/fixtures/users.ts';
 import { writeTestCertificate } from '../../../dev/production/certificate.ts';
 import { startTestServer } from '../../../dev/startTestServer.ts';
+import { createTemporaryDirectory } from '../../../dev/system/createTemporaryDirectory.ts';
+import { listenOnLoopback } from '../../../dev/system/listenOnLoopback.ts';
 import { expect, test } from '../../support/apiTest.ts';
 import { connectSocket } from '../../support/sockets.ts';
 
@@ -81,9 +81,7 @@ test.for([
 });
 
 test('keeps its certificate through half a renewal, then serves the new one', async () => {
-  await using directory = await mkdtempDisposable(
-    path.join(tmpdir(), 'sagitta-'),
-  );
+  await using directory = await createTemporaryDirectory('transport');
   const { certificateFile, keyFile } = await writeTestCertificate(
     directory.path,
   );
@@ -99,7 +97,7 @@ test('keeps its certificate through half a renewal, then serves the new one', as
   await using server = transport.createHttpServer({}, (_, response) =>
     response.end(),
   );
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await listenOnLoopback(server);
   async function getServedName(options) {
     const socket = tls.connect({
       host: '127.0.0.1',
@@ -188,14 +186,14 @@ test.for([
         stream.resume().on('end', callback);
       },
     }).on('error', () => undefined);
-    const listener = smtpServer.listen(0, '127.0.0.1');
+    const host = await listenOnLoopback(smtpServer);
     onTestFinished(() => new Promise((resolve) => smtpServer.close(resolve)));
-    await once(listener, 'listening');
     const sendMail = () =>
-      new SmtpMailer(
-        `smtp://127.0.0.1:${listener.address().port}`,
-        'a@sagitta.test',
-      ).sendMail({ to: 'b@sagitta.test', subject: 'Test', text: 'Test' });
+      new SmtpMailer(`smtp://${host}`, 'a@sagitta.test').sendMail({
+        to: 'b@sagitta.test',
+        subject: 'Test',
+        text: 'Test',
+      });
 
     vi.mocked(isLoopbackHost).mockReturnValueOnce(false);
     await expect(sendMail()).rejects.toThrow(message);

@@ -1,8 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempDisposable } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { createTemporaryDirectory } from '../../../dev/system/createTemporaryDirectory.ts';
 
 /**
  * Mounts a tmpfs in a private user and mount namespace, which takes no privilege.
@@ -11,7 +9,7 @@ import path from 'node:path';
 export async function createSmallDisk(byteCount) {
   await using resources = new AsyncDisposableStack();
   const { path: mountPoint } = resources.use(
-    await mkdtempDisposable(path.join(tmpdir(), 'sagitta-disk-')),
+    await createTemporaryDirectory('disk'),
   );
   // The namespace, and the mount with it, ends when stdin closes.
   const script = 'mount -t tmpfs -o "size=$1" tmpfs "$2" && echo && exec cat';

@@ -1,13 +1,13 @@
 import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { globSync } from 'node:fs';
-import { chown, mkdtempDisposable } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
+import { chown } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import pg from 'pg';
 import which from 'which';
-import { findFreePort } from '../../../dev/production/findFreePort.ts';
+import { createTemporaryDirectory } from '../../../dev/system/createTemporaryDirectory.ts';
+import { findFreePort } from '../../../dev/system/findFreePort.ts';
 
 const NOBODY_ID = 65_534;
 
@@ -22,7 +22,7 @@ export const isInitdbInstalled = initdbPath !== undefined;
 export async function startDatabaseCluster() {
   await using resources = new AsyncDisposableStack();
   const { path: directory } = resources.use(
-    await mkdtempDisposable(path.join(tmpdir(), 'sagitta-cluster-')),
+    await createTemporaryDirectory('cluster'),
   );
   // PostgreSQL refuses to run as root.
   const user = process.getuid() === 0 && { uid: NOBODY_ID, gid: NOBODY_ID };

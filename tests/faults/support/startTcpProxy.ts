@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { pipeline } from 'node:stream';
-import { findFreePort } from '../../../dev/production/findFreePort.ts';
+import { findFreePort } from '../../../dev/system/findFreePort.ts';
 
 /** Stands between the server and a service on loopback. It starts with its port closed. */
 export async function startTcpProxy() {

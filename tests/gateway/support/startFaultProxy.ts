@@ -1,7 +1,7 @@
-import { once } from 'node:events';
 import http from 'node:http';
 import https from 'node:https';
 import { pipeline } from 'node:stream';
+import { listenOnLoopback } from '../../../dev/system/listenOnLoopback.ts';
 
 /**
  * An HTTP proxy on loopback. `intercept(request, response)` may delay a request
@@ -26,9 +26,9 @@ export async function startFaultProxy(targetUrl) {
     upstream.on('error', () => response.destroy());
     pipeline(request, upstream, () => undefined);
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  const host = await listenOnLoopback(server);
   const proxy = {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url: `http://${host}`,
     targetUrl,
     requests: [],
     intercept: undefined,
