@@ -18,6 +18,8 @@ interface ManagedProcessOptions {
 export class ManagedProcess implements AsyncDisposable {
   /** A change takes effect at the next start. */
   readonly environment: NodeJS.ProcessEnv;
+  /** A change takes effect at the next start. */
+  workingDirectory: string;
   /** The lines of stdout and stderr, of every start. */
   readonly logLines: string[] = [];
   readonly #options: ManagedProcessOptions;
@@ -26,6 +28,7 @@ export class ManagedProcess implements AsyncDisposable {
 
   constructor(options: ManagedProcessOptions) {
     this.environment = options.environment;
+    this.workingDirectory = options.workingDirectory;
     this.#options = options;
   }
 
@@ -43,12 +46,11 @@ export class ManagedProcess implements AsyncDisposable {
 
   /** Resolves once a log line matches `startPattern`. */
   async start(): Promise<void> {
-    const { commandLine, workingDirectory, startPattern, onLogLine } =
-      this.#options;
+    const { commandLine, startPattern, onLogLine } = this.#options;
     const firstLineIndex = this.logLines.length;
     const [program, ...args] = commandLine;
     const child = spawn(program, args, {
-      cwd: workingDirectory,
+      cwd: this.workingDirectory,
       stdio: ['ignore', 'pipe', 'pipe'],
       env: this.environment,
     });

@@ -113,7 +113,7 @@ test('serves the app, images and reports without dev/, tests/, bench/ and develo
     {},
     { onLogLine: () => undefined },
   );
-  server.mainProcess.projectDirectory = directory.path;
+  server.mainProcess.workingDirectory = directory.path;
   await server.mainProcess.restart();
 
   expect(await (await fetch(server.url)).text()).toContain('<title>Sagitta');
