@@ -1,6 +1,7 @@
 // Runs a copy of the project that has only what a release needs.
 import { existsSync } from 'node:fs';
 import { cp, glob, mkdir, readFile, rm, symlink } from 'node:fs/promises';
+import { isBuiltin } from 'node:module';
 import path from 'node:path';
 import { allRoutes } from '@sagitta/core/api/routes.ts';
 import ts from 'typescript';
@@ -13,6 +14,8 @@ import { uploadTestStudy } from '../../dev/fixtures/studies.ts';
 import { createTestTenant } from '../../dev/fixtures/tenants.ts';
 import { TEST_PASSWORD } from '../../dev/fixtures/users.ts';
 import { startProductionServer } from '../../dev/production/startProductionServer.ts';
+import { DEMO_FINDING_TEXT } from '../../dev/standIns/FakeImageAnalyzer.ts';
+import { DEMO_TRANSCRIPT } from '../../dev/standIns/FakeTranscriber.ts';
 import { createTemporaryDirectory } from '../../dev/system/createTemporaryDirectory.ts';
 
 const WORKSPACES = ['core', 'server'];
