@@ -35,10 +35,6 @@ export async function createUnblockLinkIfNeeded(
   const token = generateToken();
   const now = clock.now().toISOString();
   await database.db
-    .deleteFrom('unblockLinks')
-    .where('expiresAt', '<=', now)
-    .execute();
-  await database.db
     .insertInto('unblockLinks')
     .values({
       tokenHash: hashToken(token),

@@ -23,6 +23,7 @@ export async function deleteExpiredRecords({
       .deleteFrom('sessions')
       .where('expiresAt', '<=', now)
       .where((eb) => eb.not(hasPushSubscription)),
+    db.deleteFrom('unblockLinks').where('expiresAt', '<=', now),
     db.deleteFrom('studyExports').where('expiresAt', '<=', now),
     db
       .deleteFrom('invitations')

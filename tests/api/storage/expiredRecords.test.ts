@@ -24,6 +24,14 @@ test('deletes each kind of record once it is of no further use', async ({
   await createTestReauthToken(radiologist);
   await createTestInvitation(tenant);
   await subscribeTestDevice(radiologist.api);
+  await ownerDb
+    .insertInto('unblockLinks')
+    .values({
+      tokenHash: Buffer.alloc(32),
+      email: staff.email,
+      expiresAt: new Date(server.clock.now().getTime() + HOUR_MS),
+    })
+    .execute();
   const expectedCounts = {};
   async function expectCountsAfter(hourCount, changedCounts) {
     server.clock.advanceClock(hourCount * HOUR_MS);
@@ -37,6 +45,7 @@ test('deletes each kind of record once it is of no further use', async ({
 
   await expectCountsAfter(0, {
     challenges: 1,
+    unblockLinks: 1,
     studyExports: 1,
     reauthTokens: 1,
     invitations: 1,
@@ -45,7 +54,7 @@ test('deletes each kind of record once it is of no further use', async ({
   });
   // A code can be resent for an hour.
   await expectCountsAfter(0.5, { studyExports: 0, reauthTokens: 0 });
-  await expectCountsAfter(1, { challenges: 0 });
+  await expectCountsAfter(1, { challenges: 0, unblockLinks: 0 });
   // Alerts still reach the device of an expired session.
   await expectCountsAfter(24, { sessions: 1 });
   await expectCountsAfter(60 * 24, { invitations: 1 });
