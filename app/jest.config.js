@@ -21,36 +21,43 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
+/** These need the preset's Babel, for Flow, the inlined platform or worklets. SWC is far faster. */
+const BABEL_PATHS = [
+  '@?react-native/',
+  '@?expo',
+  '@gorhom/bottom-sheet/',
+  'react-native-gesture-handler/.*ReanimatedSwipeable',
+];
+
+function buildSwcTransform(extensionPattern, parser) {
+  const pattern = `^(?!.*/node_modules/(${BABEL_PATHS.join('|')})).+\\.${extensionPattern}$`;
+  const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
+  return { [pattern]: ['@swc/jest', { jsc: { parser, transform } }] };
+}
+
 module.exports = {
-  maxWorkers: require('../tests/support/workerCount.cjs'),
   testTimeout: 120_000,
-  projects: ['ios', 'android'].map((platform) => {
-    const { transform } = require(`jest-expo/${platform}/jest-preset`);
-    const [transformer, options] = transform['\\.[jt]sx?$'];
-    return {
-      displayName: platform,
-      preset: `jest-expo/${platform}`,
-      testMatch: ['<rootDir>/{src,tests}/**/*.test.tsx'],
-      resolver: 'react-native-reanimated/jest/resolver',
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
-      setupFilesAfterEnv: ['<rootDir>/tests/support/mockNativeModules.ts'],
-      transform: {
-        '\\.mjs$': [transformer, options],
-        // Metro implements import(); Jest does only for ES modules.
-        '/app/src/.+\\.tsx?$': [
-          transformer,
-          { ...options, plugins: ['@babel/plugin-transform-dynamic-import'] },
-        ],
-      },
-      transformIgnorePatterns: [
-        `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
-      ],
-      moduleNameMapper: {
-        // The presets have no XMLHttpRequest, so axios uses Node's HTTP client.
-        '^axios$': require.resolve('axios'),
-        // The entry that Metro picks; worklets can't be built from the CommonJS one.
-        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
-      },
-    };
-  }),
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/*.test.tsx'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    clearMocks: true,
+    setupFiles: ['<rootDir>/tests/support/matchHermesGlobals.ts', 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/mockNativeModules.ts'],
+    transform: {
+      ...buildSwcTransform('ts', { syntax: 'typescript' }),
+      ...buildSwcTransform('tsx', { syntax: 'typescript', tsx: true }),
+      ...buildSwcTransform('m?js', { syntax: 'ecmascript', jsx: true }),
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      // The presets have no XMLHttpRequest, so axios uses Node's HTTP client.
+      '^axios$': require.resolve('axios'),
+      // The entry that Metro picks; worklets can't be built from the CommonJS one.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
+  })),
+  // One for each platform. On two cores, the default is one in all.
+  maxWorkers: 2,
 };

@@ -18,6 +18,13 @@ jest.mock('react-native-worklets', () => ({
   ...require('react-native-worklets/src/mock'),
   getUIRuntimeHolder: () => ({}),
 }));
+// The library's own test helper can't send touch events, so a test calls the gesture's callbacks.
+jest.mock('react-native-gesture-handler', () => {
+  const library = jest.requireActual('react-native-gesture-handler');
+  return Object.create(library, {
+    usePanGesture: { value: jest.fn(library.usePanGesture) },
+  });
+});
 jest.mock('expo-secure-store', () => {
   const items = new Map();
   return {
@@ -104,6 +111,8 @@ jest.mock('expo-linking', () => ({ createURL: () => 'sagitta://' }));
 jest.mock('expo/fetch', () => ({
   fetch: require('node:vm').runInThisContext('fetch'),
 }));
+
+jest.spyOn(require('react-native').Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 
 // @gorhom/bottom-sheet passes dependency arrays, which Reanimated warns about on every hook.
 const reanimated = require('react-native-reanimated');

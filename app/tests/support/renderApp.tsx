@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure, render } from '@testing-library/react-native';
+import { format } from 'node:util';
 import { Linking } from 'react-native';
 import { App } from '../../App.tsx';
 import { queryClient } from '../../src/services/api/queryClient.ts';
 import { restoreServerUrl } from '../../src/services/platform/serverUrl';
+import { usePreferencesStore } from '../../src/store/preferencesStore.ts';
 import { clearSession, useSessionStore } from '../../src/store/sessionStore.ts';
 
 const requireOutsideJest = process
@@ -15,10 +17,19 @@ export function requireDevModule(relativePath) {
   return requireOutsideJest(`../../../dev/${relativePath}`);
 }
 
-/** `server` is shared by the tests of one file; `tenant` is new for each test. */
+/** `server` is shared by all tests; `tenant` is new for each test. */
 export const fixtures = { server: undefined, tenant: undefined };
 
 configure({ asyncUtilTimeout: 20_000 });
+
+/** The test renderer gives the bottom sheet no native handle. */
+const EXPECTED_WARNING = "Couldn't find the scrollable node handle id!";
+const consoleMessages = [];
+for (const methodName of ['error', 'warn']) {
+  jest.spyOn(console, methodName).mockImplementation((...values) => {
+    if (values[0] !== EXPECTED_WARNING) consoleMessages.push(format(...values));
+  });
+}
 
 /** Acts as the first start of a build for `serverUrl`, which may be empty. */
 export async function installBuild(serverUrl) {
@@ -30,7 +41,6 @@ export async function installBuild(serverUrl) {
 beforeAll(async () => {
   const { startTestServer } = requireDevModule('startTestServer.ts');
   fixtures.server = await startTestServer();
-  await installBuild(fixtures.server.url);
   // Responses and socket events arrive on their own, outside act().
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
@@ -38,12 +48,15 @@ beforeAll(async () => {
 beforeEach(async () => {
   const { createTestTenant } = requireDevModule('fixtures/tenants.ts');
   fixtures.tenant = await createTestTenant(fixtures.server);
+  await installBuild(fixtures.server.url);
 });
 
 afterEach(async () => {
   await cleanup();
   clearSession();
   queryClient.clear();
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
+  expect(consoleMessages.splice(0)).toEqual([]);
 });
 
 afterAll(() => fixtures.server.close());

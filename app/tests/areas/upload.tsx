@@ -1,9 +1,10 @@
 import { hash } from 'node:crypto';
-import { pick, releaseSecureAccess } from '@react-native-documents/picker';
+import { releaseSecureAccess } from '@react-native-documents/picker';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { fetch } from 'expo/fetch';
-import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
+import { pickFile } from '../support/actions.ts';
+import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
 
 const { buildTestStudy } = requireDevModule('dicom/buildTestStudy.ts');
 const { buildTextPdf } = requireDevModule('fixtures/attachments.ts');
@@ -24,16 +25,6 @@ File.prototype.upload = async function (url, { headers }) {
   });
   return { status: response.status, body: await response.text() };
 };
-
-async function pickFile(buttonName, name, bytes) {
-  const file = new File(Paths.document, name);
-  await file.write(new Uint8Array(bytes));
-  pick.mockResolvedValueOnce([{ uri: file.uri, name }]);
-  await userEvent.press(
-    await screen.findByRole('button', { name: buttonName }),
-  );
-  return file;
-}
 
 const listTemporaryFiles = () => new Directory(Paths.cache, 'transfers').list();
 

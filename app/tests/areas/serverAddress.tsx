@@ -1,28 +1,29 @@
 import NetInfo from '@react-native-community/netinfo';
 import { buildAlertPath } from '@sagitta/core/notifications/alertPath.ts';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { Linking } from 'react-native';
-import { signOut } from '../src/services/authService.ts';
-import { secureStorage } from '../src/services/platform/secureStorage';
+import { signOut } from '../../src/services/authService.ts';
+import { secureStorage } from '../../src/services/platform/secureStorage';
 import {
   getServerUrl,
   restoreServerUrl,
   saveServerUrl,
-} from '../src/services/platform/serverUrl';
+} from '../../src/services/platform/serverUrl';
 import {
   cacheStorage,
   draftStorage,
-} from '../src/services/session/encryptedStorage.ts';
-import { updateSession, useSessionStore } from '../src/store/sessionStore.ts';
+} from '../../src/services/session/encryptedStorage.ts';
+import { updateSession, useSessionStore } from '../../src/store/sessionStore.ts';
+import { fillField, pressButton } from '../support/actions.ts';
 import {
   fixtures,
   installBuild,
   renderApp,
   requireDevModule,
-} from './support/renderApp.tsx';
+} from '../support/renderApp.tsx';
 
 const { createTestCase } = requireDevModule('fixtures/cases.ts');
 const { findMailedCode } = requireDevModule('fixtures/findMailedCode.ts');
@@ -49,18 +50,9 @@ beforeEach(async () => {
     // The same users and keys, as on a server restored from the first one's backup.
     handleRequest: createProxyMiddleware({ target: fixtures.server.url }),
   };
-  await installBuild(fixtures.server.url);
 });
 
 afterEach(() => otherServer.httpServer.close().closeAllConnections());
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-async function fillField(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
-}
 
 async function submitAddress(text) {
   await fillField('Server address', text);
@@ -161,7 +153,6 @@ test('hides the stored session from an update that is built for another server',
 });
 
 test("opens its own server's links, and sends nothing for another server's", async () => {
-  Linking.addEventListener.mockClear();
   await renderApp(fixtures.tenant.staff, 'worklist');
   await screen.findByText(EMPTY_WORKLIST);
   function openLink(url) {

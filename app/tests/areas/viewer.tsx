@@ -5,18 +5,11 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
-import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
+import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
 
 const { getTestPixelValue } = requireDevModule('dicom/buildTestStudy.ts');
 const { uploadTestStudy } = requireDevModule('fixtures/studies.ts');
 
-// The library's own test helper can't send touch events, so the test calls the gesture's callbacks.
-jest.mock('react-native-gesture-handler', () => {
-  const library = jest.requireActual('react-native-gesture-handler');
-  return Object.create(library, {
-    usePanGesture: { value: jest.fn(library.usePanGesture) },
-  });
-});
 
 function dragFinger(from, to) {
   const [gesture] = usePanGesture.mock.calls.findLast(

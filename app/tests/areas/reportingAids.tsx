@@ -1,25 +1,23 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   requestRecordingPermissionsAsync,
   useAudioRecorder as getRecorder,
 } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
-import { queryClient } from '../src/services/api/queryClient.ts';
-import { getRecordAddress } from '../src/services/offline/recordKeys.ts';
+import { queryClient } from '../../src/services/api/queryClient.ts';
+import { getRecordAddress } from '../../src/services/offline/recordKeys.ts';
 import {
   cacheStorage,
   draftStorage,
-} from '../src/services/session/encryptedStorage.ts';
-import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
+} from '../../src/services/session/encryptedStorage.ts';
+import { pressButton } from '../support/actions.ts';
+import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
 
 const { createAssignedCase, saveTestDraft } = requireDevModule(
   'fixtures/reports.ts',
 );
 const { uploadTestStudy } = requireDevModule('fixtures/studies.ts');
 const { TEST_RECORDING } = requireDevModule('../tests/support/modelServer.ts');
-
-const pressButton = async (name) =>
-  userEvent.press(await screen.findByRole('button', { name }));
 
 async function openEditor() {
   const { server, tenant } = fixtures;

@@ -1,16 +1,21 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import * as Notifications from 'expo-notifications';
-import { fixtures, renderApp, requireDevModule } from './support/renderApp.tsx';
+import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
 
 const { createTestCase } = requireDevModule('fixtures/cases.ts');
 const { createSecondTenant } = requireDevModule('fixtures/tenants.ts');
+
+afterEach(() => {
+  fixtures.server.pushSender.settings.platforms = [];
+  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+});
 
 test('asks for permission on request, then alerts locally behind the lock', async () => {
   await renderApp(fixtures.tenant.radiologist, 'settings');
   const enableButton = await screen.findByRole('button', { name: 'Turn on' });
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
-  Notifications.requestPermissionsAsync.mockImplementation(() => {
+  Notifications.requestPermissionsAsync.mockImplementationOnce(() => {
     Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
   });
   await userEvent.press(enableButton);
@@ -40,7 +45,6 @@ test('registers the device, and a tap on its push opens the case in another orga
   const { server, tenant } = fixtures;
   server.pushSender.settings.platforms = ['ios', 'android'];
   Notifications.getPermissionsAsync.mockResolvedValue({ granted: true });
-  Notifications.scheduleNotificationAsync.mockClear();
   const secondTenant = await createSecondTenant(server, tenant.radiologist);
   await renderApp(tenant.radiologist, 'settings');
   await screen.findByText('On, even when Sagitta is closed');

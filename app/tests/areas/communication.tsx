@@ -1,0 +1,19 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
+
+const { createTestCase } = requireDevModule('fixtures/cases.ts');
+const { flagTestResult, TEST_FINDING } = requireDevModule(
+  'fixtures/communication.ts',
+);
+
+test('shows a critical result until it is acknowledged', async () => {
+  const { tenant } = fixtures;
+  await flagTestResult(tenant.radiologist, (await createTestCase(tenant)).id);
+  await renderApp(tenant.staff);
+  expect(await screen.findByText(TEST_FINDING)).toBeVisible();
+  await userEvent.press(
+    await screen.findByRole('button', { name: 'Acknowledge', disabled: false }),
+  );
+  await waitFor(() => expect(screen.queryByText(TEST_FINDING)).toBeNull());
+  expect(screen.queryByText('A critical result is waiting')).toBeNull();
+});
