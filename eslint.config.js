@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
+import missingInHermes from './app/missingInHermes.cjs';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'app/tests/**'];
 const CONFIG_FILES = ['**/*.config.ts', '**/*.{js,cjs,mts}'];
@@ -24,6 +25,47 @@ function restrictImports(directory, forbiddenDirectories, patterns = []) {
             ...patterns,
           ],
         },
+      ],
+    },
+  };
+}
+
+/** Forbids code that runs on a phone to use what only browsers and Node have. */
+function restrictToHermes() {
+  const message = 'Hermes lacks it. Use it only in a .web file.';
+  const paths = [
+    ...missingInHermes,
+    'Buffer',
+    'document',
+    'localStorage',
+    'navigator',
+    'sessionStorage',
+    'window',
+  ].map((path) => path.split('.'));
+  return {
+    files: ['app/src/**', 'core/src/**'],
+    ignores: [
+      ...TEST_FILES,
+      '**/*.web.*',
+      'app/src/**/{dom,linkPage,tiptap}/**',
+      'app/src/**/{CanvasRenderer,registerServiceWorker}.ts',
+    ],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...paths
+          .filter((names) => names.length === 1)
+          .map(([name]) => ({ name, message })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...paths
+          .filter((names) => names.length > 1)
+          .map((names) => ({
+            ...(!names.includes('prototype') && { object: names[0] }),
+            property: names.at(-1),
+            message,
+          })),
       ],
     },
   };
@@ -89,6 +131,7 @@ export default defineConfig(
       },
     ],
   ),
+  restrictToHermes(),
   restrictImports('gateway', ['app', 'server', 'dev', 'tests', 'bench']),
   restrictImports('dev', ['app', 'tests', 'bench']),
   {

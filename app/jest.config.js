@@ -31,7 +31,10 @@ const BABEL_PATHS = [
 
 function buildSwcTransform(extensionPattern, parser) {
   const pattern = `^(?!.*/node_modules/(${BABEL_PATHS.join('|')})).+\\.${extensionPattern}$`;
-  const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
+  const transform = {
+    react: { runtime: 'automatic' },
+    useDefineForClassFields: false,
+  };
   return { [pattern]: ['@swc/jest', { jsc: { parser, transform } }] };
 }
 
@@ -43,14 +46,19 @@ module.exports = {
     testMatch: ['<rootDir>/tests/*.test.tsx'],
     resolver: 'react-native-reanimated/jest/resolver',
     clearMocks: true,
-    setupFiles: ['<rootDir>/tests/support/matchHermesGlobals.ts', 'react-native-gesture-handler/jestSetup'],
+    setupFiles: [
+      '<rootDir>/tests/support/matchHermesGlobals.ts',
+      'react-native-gesture-handler/jestSetup',
+    ],
     setupFilesAfterEnv: ['<rootDir>/tests/support/mockNativeModules.ts'],
     transform: {
       ...buildSwcTransform('ts', { syntax: 'typescript' }),
       ...buildSwcTransform('tsx', { syntax: 'typescript', tsx: true }),
       ...buildSwcTransform('m?js', { syntax: 'ecmascript', jsx: true }),
     },
-    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    ],
     moduleNameMapper: {
       // The presets have no XMLHttpRequest, so axios uses Node's HTTP client.
       '^axios$': require.resolve('axios'),

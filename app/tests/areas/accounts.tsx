@@ -16,7 +16,11 @@ import {
   useSessionStore,
 } from '../../src/store/sessionStore.ts';
 import { fillField, pressButton } from '../support/actions.ts';
-import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
+import {
+  fixtures,
+  renderApp,
+  requireDevModule,
+} from '../support/renderApp.tsx';
 
 const { ApiClient } = requireDevModule('ApiClient.ts');
 const { findMailedCode } = requireDevModule('fixtures/findMailedCode.ts');

@@ -1,14 +1,21 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { createAudioPlayer } from 'expo-audio';
 import * as Notifications from 'expo-notifications';
-import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
+import {
+  fixtures,
+  renderApp,
+  requireDevModule,
+} from '../support/renderApp.tsx';
 
 const { createTestCase } = requireDevModule('fixtures/cases.ts');
 const { createSecondTenant } = requireDevModule('fixtures/tenants.ts');
 
 afterEach(() => {
   fixtures.server.pushSender.settings.platforms = [];
-  Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  Notifications.getPermissionsAsync.mockResolvedValue({
+    granted: false,
+    canAskAgain: true,
+  });
 });
 
 test('asks for permission on request, then alerts locally behind the lock', async () => {

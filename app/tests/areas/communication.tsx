@@ -1,5 +1,9 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
+import {
+  fixtures,
+  renderApp,
+  requireDevModule,
+} from '../support/renderApp.tsx';
 
 const { createTestCase } = requireDevModule('fixtures/cases.ts');
 const { flagTestResult, TEST_FINDING } = requireDevModule(

@@ -5,10 +5,22 @@ import { BackHandler, Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { deleteLeftoverFiles } from '../../src/services/platform/deleteLeftoverFiles';
 import { lockSession } from '../../src/services/session/userActivity.ts';
-import { emitDeviceEvent, expectNoText, expectText, fillField, pressButton } from '../support/actions.ts';
-import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
+import {
+  emitDeviceEvent,
+  expectNoText,
+  expectText,
+  fillField,
+  pressButton,
+} from '../support/actions.ts';
+import {
+  fixtures,
+  renderApp,
+  requireDevModule,
+} from '../support/renderApp.tsx';
 
-const { createAssignedCase, saveTestDraft } = requireDevModule('fixtures/reports.ts');
+const { createAssignedCase, saveTestDraft } = requireDevModule(
+  'fixtures/reports.ts',
+);
 const { TEST_PASSWORD } = requireDevModule('fixtures/users.ts');
 const { createWaitingCase } = requireDevModule('fixtures/worklist.ts');
 
@@ -19,12 +31,16 @@ test("keeps a dialog above the report editor's keyboard, and blurs the editor fo
   await renderApp(tenant.radiologist, `cases/${id}/report`);
   await fireEvent(await screen.findByTestId('web-view'), 'load');
   const countBlurCommands = () =>
-    WebView.postMessage.mock.calls.filter(([json]) => JSON.parse(json).name === 'blur').length;
+    WebView.postMessage.mock.calls.filter(
+      ([json]) => JSON.parse(json).name === 'blur',
+    ).length;
 
   const keyboardEvent = { endCoordinates: { screenY: 544, height: 300 } };
   await emitDeviceEvent('keyboardDidShow', keyboardEvent);
   await pressButton('Sign');
-  const dialogLayer = (await screen.findByLabelText('Sign report')).children.at(-1);
+  const dialogLayer = (await screen.findByLabelText('Sign report')).children.at(
+    -1,
+  );
   expect(dialogLayer).toHaveStyle({ paddingBottom: 300 });
   expect(countBlurCommands()).toBe(1);
   await emitDeviceEvent('keyboardDidHide', keyboardEvent);

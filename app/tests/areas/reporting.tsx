@@ -1,15 +1,15 @@
-import {
-  fireEvent,
-  screen,
-  userEvent,
-} from '@testing-library/react-native';
+import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { WebView } from 'react-native-webview';
 import {
   captureInsertionPoint,
   insertReportText,
 } from '../../src/screens/report/editor/reportInsertion.ts';
 import { pressButton } from '../support/actions.ts';
-import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
+import {
+  fixtures,
+  renderApp,
+  requireDevModule,
+} from '../support/renderApp.tsx';
 
 const { createAssignedCase, saveTestDraft } = requireDevModule(
   'fixtures/reports.ts',
@@ -81,4 +81,3 @@ test("inserts text only into its own case's editor, once that is open", async ()
   );
   expect(listPageCommands().join()).not.toContain('Other patient.');
 });
-

@@ -10,14 +10,25 @@ import {
   cacheStorage,
   draftStorage,
 } from '../../src/services/session/encryptedStorage.ts';
-import { pressButton } from '../support/actions.ts';
-import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
+import { emitDeviceEvent, pressButton } from '../support/actions.ts';
+import {
+  fixtures,
+  renderApp,
+  requireDevModule,
+} from '../support/renderApp.tsx';
 
 const { createAssignedCase, saveTestDraft } = requireDevModule(
   'fixtures/reports.ts',
 );
 const { uploadTestStudy } = requireDevModule('fixtures/studies.ts');
 const { TEST_RECORDING } = requireDevModule('../tests/support/modelServer.ts');
+
+async function createRecordingFile() {
+  const file = new File(Paths.cache, 'recording.m4a');
+  await file.write(new Uint8Array(TEST_RECORDING));
+  getRecorder().uri = file.uri;
+  return file;
+}
 
 async function openEditor() {
   const { server, tenant } = fixtures;
@@ -30,9 +41,7 @@ test('posts a recording, and after a failure keeps it only encrypted', async () 
   const transcribeAudio = jest
     .spyOn(fixtures.server.services.transcriber, 'transcribeAudio')
     .mockResolvedValueOnce('');
-  const file = new File(Paths.cache, 'recording.m4a');
-  await file.write(new Uint8Array(TEST_RECORDING));
-  getRecorder().uri = file.uri;
+  const file = await createRecordingFile();
   await openEditor();
   await pressButton('Dictate');
   expect(await screen.findByText('0:07 / 5:00')).toBeVisible();
@@ -42,6 +51,20 @@ test('posts a recording, and after a failure keeps it only encrypted', async () 
   expect(transcribeAudio.mock.calls[0][0].size).toBe(TEST_RECORDING.length);
   expect(file.exists).toBe(false);
   expect(await draftStorage.listNames('dictation.')).toHaveLength(1);
+});
+
+test('stops a recording in the background, and covers the preview on iOS', async () => {
+  const file = await createRecordingFile();
+  await openEditor();
+  await pressButton('Dictate');
+  await screen.findByText('0:07 / 5:00');
+  await emitDeviceEvent('appStateDidChange', 'background');
+  await waitFor(() => expect(file.exists).toBe(false));
+  expect(screen.queryAllByText('Radiology, read anywhere')).toHaveLength(
+    Platform.OS === 'ios' ? 1 : 0,
+  );
+  await emitDeviceEvent('appStateDidChange', 'active');
+  expect(screen.queryByText('Radiology, read anywhere')).toBeNull();
 });
 
 test('hides dictation once the microphone is denied', async () => {

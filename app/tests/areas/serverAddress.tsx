@@ -16,7 +16,10 @@ import {
   cacheStorage,
   draftStorage,
 } from '../../src/services/session/encryptedStorage.ts';
-import { updateSession, useSessionStore } from '../../src/store/sessionStore.ts';
+import {
+  updateSession,
+  useSessionStore,
+} from '../../src/store/sessionStore.ts';
 import { fillField, pressButton } from '../support/actions.ts';
 import {
   fixtures,

@@ -1,10 +1,22 @@
 import { hash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { releaseSecureAccess } from '@react-native-documents/picker';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
+import { launchCameraAsync } from 'expo-image-picker';
 import { fetch } from 'expo/fetch';
-import { pickFile } from '../support/actions.ts';
-import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
+import { Platform } from 'react-native';
+import {
+  expectText,
+  pickFile,
+  pressButton,
+  pressText,
+} from '../support/actions.ts';
+import {
+  fixtures,
+  renderApp,
+  requireDevModule,
+} from '../support/renderApp.tsx';
 
 const { buildTestStudy } = requireDevModule('dicom/buildTestStudy.ts');
 const { buildTextPdf } = requireDevModule('fixtures/attachments.ts');
@@ -65,3 +77,30 @@ test('attaches a PDF, gives it to the native view, and deletes the copy on closi
   await userEvent.press(screen.getByRole('button', { name: 'All documents' }));
   await waitFor(() => expect(listTemporaryFiles()).toEqual([]));
 });
+
+test("attaches a photo, and deletes the camera's copy", async () => {
+  const { id } = await createTestCase(fixtures.tenant);
+  const file = new File(Paths.cache, 'photo.png');
+  await file.write(
+    new Uint8Array(readFileSync(`${__dirname}/../../src/assets/favicon.png`)),
+  );
+  launchCameraAsync.mockResolvedValueOnce({ assets: [{ uri: file.uri }] });
+  await renderApp(fixtures.tenant.staff, `cases/${id}`);
+  await pressButton('Take a photo');
+  await expectText('Photo.png');
+  expect(file.exists).toBe(false);
+});
+
+if (Platform.OS === 'android') {
+  test('keeps an encrypted PDF from the native view', async () => {
+    const { id } = await createTestCase(fixtures.tenant);
+    const pdfText = `${buildTextPdf()}`.replace(
+      '/Root',
+      '/Encrypt 9 0 R /Root',
+    );
+    await renderApp(fixtures.tenant.staff, `cases/${id}`);
+    await pickFile('Add a PDF or photo', 'Request.pdf', Buffer.from(pdfText));
+    await pressText('Request.pdf');
+    await expectText(/It may have a password/);
+  });
+}

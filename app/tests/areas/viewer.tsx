@@ -5,11 +5,14 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
-import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
+import {
+  fixtures,
+  renderApp,
+  requireDevModule,
+} from '../support/renderApp.tsx';
 
 const { getTestPixelValue } = requireDevModule('dicom/buildTestStudy.ts');
 const { uploadTestStudy } = requireDevModule('fixtures/studies.ts');
-
 
 function dragFinger(from, to) {
   const [gesture] = usePanGesture.mock.calls.findLast(

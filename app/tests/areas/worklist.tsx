@@ -1,5 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { fixtures, renderApp, requireDevModule } from '../support/renderApp.tsx';
+import {
+  fixtures,
+  renderApp,
+  requireDevModule,
+} from '../support/renderApp.tsx';
 
 const { createTestCase, setCaseColumns } =
   requireDevModule('fixtures/cases.ts');

@@ -4,7 +4,9 @@ import { File, Paths } from 'expo-file-system';
 import { DeviceEventEmitter } from 'react-native';
 
 export async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name, disabled: false }));
+  await userEvent.press(
+    await screen.findByRole(role, { name, disabled: false }),
+  );
 }
 
 export const pressButton = (name) => pressControl('button', name);

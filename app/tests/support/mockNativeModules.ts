@@ -87,6 +87,11 @@ jest.mock('expo-audio', () => {
     requestRecordingPermissionsAsync: jest.fn(async () => permission),
   };
 });
+jest.mock('expo-image-picker', () => ({
+  UIImagePickerPreferredAssetRepresentationMode: {},
+  requestCameraPermissionsAsync: async () => ({ granted: true }),
+  launchCameraAsync: jest.fn(),
+}));
 jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
@@ -112,7 +117,11 @@ jest.mock('expo/fetch', () => ({
   fetch: require('node:vm').runInThisContext('fetch'),
 }));
 
-jest.spyOn(require('react-native').Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+const { AppState, DeviceEventEmitter, Share } = require('react-native');
+AppState.addEventListener.mockImplementation((_eventName, listener) =>
+  DeviceEventEmitter.addListener('appStateDidChange', listener),
+);
+jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
 
 // @gorhom/bottom-sheet passes dependency arrays, which Reanimated warns about on every hook.
 const reanimated = require('react-native-reanimated');

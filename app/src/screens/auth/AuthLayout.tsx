@@ -2,7 +2,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
@@ -10,6 +10,7 @@ import { Column, Row } from '../../components/Layout.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useTheme } from '../../constants/theme.ts';
 import { spacing } from '../../constants/tokens.ts';
+import { useKeyboardHeight } from '../../services/platform/keyboard';
 import {
   LANGUAGE_NAMES,
   usePreferencesStore,
@@ -33,9 +34,10 @@ export function AuthLayout({
 }: AuthLayoutProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
+  const keyboardHeight = useKeyboardHeight();
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: theme.canvas }]}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <Column grows style={{ paddingBottom: keyboardHeight }}>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.page}>
@@ -66,7 +68,7 @@ export function AuthLayout({
             </Text>
           </Column>
         </ScrollView>
-      </KeyboardAvoidingView>
+      </Column>
     </SafeAreaView>
   );
 }

@@ -15,6 +15,7 @@ import {
   formatDateTime,
   formatDuration,
 } from '../../utils/dateFormats.ts';
+import { showErrorToast } from '../../utils/toasts.ts';
 import { useFormattedPhone } from '../secondaryChunk.ts';
 import { formatAgeAndSex } from './formatAgeAndSex.ts';
 
@@ -123,7 +124,9 @@ export function StudyCard({ caseDetail }: CaseCardProps): ReactNode {
             variant="secondary"
             icon={Phone}
             label={t('case.callReferrer')}
-            onPress={() => void Linking.openURL(`tel:${referrerPhone}`)}
+            onPress={() =>
+              void Linking.openURL(`tel:${referrerPhone}`).catch(showErrorToast)
+            }
           />
         </Row>
       )}

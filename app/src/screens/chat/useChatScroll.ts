@@ -8,7 +8,7 @@ import {
   type ComponentPropsWithRef,
   type ComponentRef,
 } from 'react';
-import type { ScrollView } from 'react-native';
+import { Platform, type ScrollView } from 'react-native';
 import { useSessionStore } from '../../store/sessionStore.ts';
 
 /** Within this distance of the end, the list follows new messages. */
@@ -22,6 +22,12 @@ interface ChatScroll {
   scrollToEnd: () => void;
   /** Keeps the same messages in view when earlier ones are next added above them. */
   keepPosition: () => void;
+}
+
+/** Android runs a view command before the pending layout, so it would scroll within the old content. */
+function runAfterLayout(runCommand: () => void): void {
+  if (Platform.OS === 'android') requestAnimationFrame(runCommand);
+  else runCommand();
 }
 
 function subscribeToAppFocus(onChange: () => void): () => void {
@@ -46,7 +52,7 @@ export function useChatScroll(firstSequence: number | undefined): ChatScroll {
   const isScreenVisible = useIsScreenVisible();
   const scrollToEnd = useCallback(() => {
     setIsAtEnd(true);
-    ref.current?.scrollToEnd({ animated: false });
+    runAfterLayout(() => ref.current?.scrollToEnd({ animated: false }));
   }, []);
 
   return {
@@ -77,7 +83,7 @@ export function useChatScroll(firstSequence: number | undefined): ChatScroll {
           scrollToEnd();
         } else if ((firstSequence ?? 0) < (previous.firstSequence ?? 0)) {
           const y = previous.offset + contentHeight - previous.contentHeight;
-          ref.current?.scrollTo({ y, animated: false });
+          runAfterLayout(() => ref.current?.scrollTo({ y, animated: false }));
         }
       },
     },

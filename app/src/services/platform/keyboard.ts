@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, Platform } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const dismissalListeners = new Set<() => void>();
 
@@ -15,10 +16,11 @@ export function subscribeToKeyboardDismissal(listener: () => void): () => void {
 }
 
 /**
- * Unlike KeyboardAvoidingView, it includes a keyboard that was open before the
- * caller mounted. On Android, the height excludes the navigation bar.
+ * The keyboard's height within the safe area. Unlike KeyboardAvoidingView, it
+ * includes a keyboard that was open before the caller mounted.
  */
 export function useKeyboardHeight(): number {
+  const { bottom } = useSafeAreaInsets();
   const [height, setHeight] = useState(() => Keyboard.metrics()?.height ?? 0);
   useEffect(() => {
     const subscriptions = [
@@ -30,5 +32,6 @@ export function useKeyboardHeight(): number {
     ];
     return () => subscriptions.forEach((subscription) => subscription.remove());
   }, []);
-  return height;
+  // Android's height already excludes the navigation bar.
+  return Platform.OS === 'ios' ? Math.max(0, height - bottom) : height;
 }
