@@ -149,10 +149,10 @@ test('prefetches nothing on a metered connection @desktop', async ({
   });
   const urls = [];
   page.on('request', (request) => urls.push(request.url()));
-  // It is the last thing that an idle app loads.
-  const lastChunk = page.waitForResponse(/charts-\w+\.js/);
   await openApp(page, tenant.radiologist, 'worklist');
-  await lastChunk;
+  await expect(page.getByText('CT Chest')).toBeVisible();
+  // An idle app loads this chunk well after it would have started to prefetch.
+  await expect.poll(() => urls.join()).toMatch(/charts-\w+\.js/);
   expect(
     urls.filter((url) => /cases\/next|manifest|frame-batch/.test(url)),
   ).toEqual([]);
