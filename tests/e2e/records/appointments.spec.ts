@@ -11,7 +11,7 @@ const getButton = (page, name) => page.getByRole('button', { name });
 
 async function startBooking(page, slotName) {
   await getButton(page, slotName).click();
-  await getButton(page, /^Patient$/).click();
+  await getButton(page, /^Patient:/).click();
   await getButton(page.getByRole('dialog'), 'Ada Lindqvist').click();
 }
 
@@ -45,7 +45,7 @@ test('reschedules across midnight, then leads from the arrival to the visit', as
   await getButton(page, 'Reschedule').click();
   await page.getByLabel('Time', { exact: true }).fill('23:45');
   await getButton(page, /^Save$/).click();
-  const block = getButton(page, /^23:45–0?0:15/);
+  const block = getButton(page, /23:45–0?0:15/);
   await expect(block).toBeInViewport();
 
   await getButton(page, '16 January 2035').click();
@@ -115,7 +115,7 @@ for (const timezoneId of [
         start: '2035-10-28T00:00:00Z',
       });
       await openApp(page, tenant.staff, 'appointments?date=2035-10-28');
-      await expect(getButton(page, /^0?1:00 BST–0?1:30 BST/)).toBeVisible();
+      await expect(getButton(page, /, 0?1:00 BST–0?1:30 BST/)).toBeVisible();
       await expect(getButton(page, /^Book \d/)).toHaveCount(49);
       await startBooking(page, /^Book 0?1:30 BST/);
       await expect(page.getByLabel('Time', { exact: true })).toHaveValue(
@@ -128,7 +128,7 @@ for (const timezoneId of [
       await dateInput.fill('2035-10-28');
       await page.getByRole('radio', { name: 'Second' }).click();
       await getButton(page, 'Book appointment').click();
-      await expect(getButton(page, /^0?1:30 GMT–0?2:00/)).toBeVisible();
+      await expect(getButton(page, /, 0?1:30 GMT–0?2:00/)).toBeVisible();
       expect(
         await server.ownerDb
           .selectFrom('appointments')
