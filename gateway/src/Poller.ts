@@ -47,7 +47,7 @@ export class Poller extends EventEmitter<{
   /** Makes the service unavailable until a poll shows that `error` was not the start of an outage. */
   suspend(error: unknown): void {
     this.#isSuspended = true;
-    this.#honourRetryAfter(error);
+    this.#applyRetryAfter(error);
     this.requestPoll();
   }
 
@@ -58,7 +58,7 @@ export class Poller extends EventEmitter<{
     );
   }
 
-  #honourRetryAfter(error: unknown): void {
+  #applyRetryAfter(error: unknown): void {
     if (error instanceof HttpStatusError)
       this.#postponePoll(error.retryAfterMs);
   }
@@ -101,7 +101,7 @@ export class Poller extends EventEmitter<{
         this.#isReachable = false;
         logger.warn({ error }, `${serviceName} is unavailable; retrying`);
         this.#postponePoll(computeBackoffMs(++failureCount));
-        this.#honourRetryAfter(error);
+        this.#applyRetryAfter(error);
         if (failureCount === 1) this.emit('outage');
       }
     }

@@ -5,7 +5,7 @@ import {
 } from '@sagitta/core/appointments/schemas.ts';
 import { addMinutes } from '@sagitta/core/time/zonedTime.ts';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { doctorNameColumn } from '../doctors/doctorQueries.ts';
+import { buildDoctorNameColumn } from '../doctors/doctorQueries.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { fetchPage } from '../infrastructure/database/pagination.ts';
 import type { DB } from '../infrastructure/database/schema.generated.ts';
@@ -38,7 +38,7 @@ export function selectAppointments({
       'locations.name as locationName',
       'locations.timezone as locationTimezone',
       patientSummaryColumn,
-      doctorNameColumn('appointments.doctorId'),
+      buildDoctorNameColumn('appointments.doctorId'),
     ])
     .orderBy('appointments.start')
     .orderBy('appointments.id');

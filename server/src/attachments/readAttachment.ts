@@ -8,7 +8,10 @@ import {
 import sharp from 'sharp';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { shortenFileName } from '../uploads/omittedFiles.ts';
-import type { IncomingFile } from '../uploads/receiveFile.ts';
+import {
+  checkStatedSha256,
+  type IncomingFile,
+} from '../uploads/receiveFile.ts';
 
 export interface AttachmentFile {
   fileName: string;
@@ -79,12 +82,7 @@ export async function readAttachment(
   }
   const bytes = Buffer.concat(chunks);
   const sha256 = hash('sha256', bytes);
-  if ((file.sha256 ?? sha256) !== sha256) {
-    throw new ApiError(
-      'upload_corrupted',
-      'SHA-256 of the body differs from the header',
-    );
-  }
+  checkStatedSha256(file, sha256);
 
   const start = bytes.toString('latin1', 0, 1024);
   const [contentType] =

@@ -1,4 +1,4 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import {
   CODE_LENGTH,
   CODE_LIFETIME_MS,
@@ -15,7 +15,7 @@ import {
   consumeAttempt,
   refundAttempt,
 } from '../infrastructure/http/rateLimits.ts';
-import { hashToken } from '../infrastructure/tokens.ts';
+import { generateDigits, hashToken } from '../infrastructure/tokens.ts';
 import type { Services } from '../services.ts';
 import { AUTH_LIMITS, listAccountMailCounters } from './authLimits.ts';
 import {
@@ -81,7 +81,7 @@ async function sendCode(
     ...accountCounters,
   ]);
 
-  const code = `${randomInt(10 ** CODE_LENGTH)}`.padStart(CODE_LENGTH, '0');
+  const code = generateDigits(CODE_LENGTH);
   const appUrl = `${config.PUBLIC_URL}/app/`;
   const unblockUrl =
     kind === 'sign_in'

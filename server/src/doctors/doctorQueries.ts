@@ -12,7 +12,7 @@ import {
 } from '../infrastructure/http/ApiError.ts';
 
 /** Selects `doctorName`. A join would drop the records of a doctor who has left the location. */
-export function doctorNameColumn(
+export function buildDoctorNameColumn(
   doctorIdColumn: string,
 ): AliasedRawBuilder<string, 'doctorName'> {
   return sql<string>`get_doctor_name(${sql.ref(doctorIdColumn)})`.as(

@@ -2,7 +2,6 @@ import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import { hasDicomPreamble } from '@sagitta/core/dicom/fileMeta.ts';
 import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
 import { isHeaderRedundant } from '@sagitta/core/reception/groupHeaders.ts';
-import { DROP_REASONS } from '@sagitta/core/uploads/schemas.ts';
 import { sql } from 'kysely';
 import { ByteReader } from '../imaging/dicom/ByteReader.ts';
 import { peekFileMeta } from '../imaging/dicom/scanDicomFile.ts';
@@ -10,6 +9,7 @@ import { executePrepared } from '../infrastructure/database/Transaction.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { checkCaseSize } from '../uploads/caseRules.ts';
 import { commitFile } from '../uploads/commitFile.ts';
+import { findDropReason } from '../uploads/omittedFiles.ts';
 import {
   receiveFile,
   type IncomingFile,
@@ -168,9 +168,7 @@ export async function receiveInstance(
       cause instanceof DicomError
         ? new ApiError(cause.code, cause.message)
         : cause;
-    const reason = DROP_REASONS.find(
-      (code) => error instanceof ApiError && code === error.code,
-    );
+    const reason = findDropReason(error);
     // A gateway repeats a failed transfer; another sender may not.
     const isLost = reason ?? transfer.transferStatus === 'awaiting_timeout';
     if (acceptedHeader && isLost) {

@@ -3,6 +3,7 @@ import { MAX_MACRO_COUNT } from '@sagitta/core/reports/limits.ts';
 import type { Macro } from '@sagitta/core/reports/schemas.ts';
 import pg from 'pg';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import { createSinglePage } from '../infrastructure/database/pagination.ts';
 import {
   ApiError,
   createFieldError,
@@ -20,7 +21,7 @@ export async function listMacros({
     .where((eb) => eb.and({ tenantId, userId }))
     .orderBy('shortcut')
     .execute();
-  return { items, nextCursor: null };
+  return createSinglePage(items);
 }
 
 export async function saveMacro(

@@ -21,7 +21,7 @@ import {
   startCase,
   writeDraft,
 } from './drafts.ts';
-import { notifyCentre } from './notifyCentre.ts';
+import { notifyCentre } from '../notifications/notifyCentre.ts';
 import { parseReportBody } from './parseReportBody.ts';
 import { getSignedReport } from './signedReports.ts';
 

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import type { Page, PageRequest } from '@sagitta/core/api/pagination.ts';
 import { isCaseLinkable, PIN_LENGTH } from '@sagitta/core/sharing/rules.ts';
 import type {
@@ -6,10 +5,11 @@ import type {
   NewShareLink,
   ShareLink,
 } from '@sagitta/core/sharing/schemas.ts';
-import dayjs from 'dayjs';
+import { HOUR_MS } from '@sagitta/core/time/durations.ts';
 import { hashPassword } from '../auth/passwords.ts';
 import { requireReadableCase } from '../cases/caseQueries.ts';
 import { lockCase } from '../cases/caseUpdates.ts';
+import { addMilliseconds } from '../infrastructure/clock.ts';
 import type {
   Member,
   TenantContext,
@@ -18,7 +18,11 @@ import { fetchPage } from '../infrastructure/database/pagination.ts';
 import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
 import { publishEvent } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
-import { generateToken, hashToken } from '../infrastructure/tokens.ts';
+import {
+  generateDigits,
+  generateToken,
+  hashToken,
+} from '../infrastructure/tokens.ts';
 import type { Services } from '../services.ts';
 import { attachCases } from './attachCases.ts';
 import { getLinkStatus } from './linkAccess.ts';
@@ -48,9 +52,7 @@ export async function createShareLink(
   { caseId, expiresInHours, includeReport, hasPin }: NewShareLink,
 ): Promise<CreatedShareLink> {
   const token = generateLinkToken();
-  const pin = hasPin
-    ? String(randomInt(10 ** PIN_LENGTH)).padStart(PIN_LENGTH, '0')
-    : null;
+  const pin = hasPin ? generateDigits(PIN_LENGTH) : null;
   const pinHash = pin && (await hashPassword(pin));
   return database.runInTenantTransaction(member, async (context) => {
     // The lock orders this against a move or a cancellation, which revokes the case's links.
@@ -70,7 +72,7 @@ export async function createShareLink(
         includeReport,
         createdBy: context.userId,
         createdAt: context.now,
-        expiresAt: dayjs(context.now).add(expiresInHours, 'hour').toISOString(),
+        expiresAt: addMilliseconds(context.now, expiresInHours * HOUR_MS),
       })
       .returning(['id', 'expiresAt'])
       .executeTakeFirstOrThrow();

@@ -1,9 +1,10 @@
 import { pipeline } from 'node:stream/promises';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { makeZip, predictLength } from 'client-zip';
-import dayjs from 'dayjs';
 import type { Response } from 'express';
 import { sql, type Selectable } from 'kysely';
 import { lockCase } from '../cases/caseUpdates.ts';
+import { addMilliseconds } from '../infrastructure/clock.ts';
 import type {
   MemberContext,
   TenantContext,
@@ -15,7 +16,7 @@ import { generateToken, hashToken } from '../infrastructure/tokens.ts';
 import type { Services } from '../services.ts';
 import { recordSharingEvent } from './recordSharingEvent.ts';
 
-const TOKEN_LIFETIME_SECONDS = 60;
+const TOKEN_LIFETIME_MS = MINUTE_MS;
 
 export async function createStudyExport(
   context: MemberContext,
@@ -31,7 +32,7 @@ export async function createStudyExport(
       userId,
       caseId,
       tokenHash: hashToken(token),
-      expiresAt: dayjs(now).add(TOKEN_LIFETIME_SECONDS, 'second').toISOString(),
+      expiresAt: addMilliseconds(now, TOKEN_LIFETIME_MS),
     })
     .execute();
   return { token };

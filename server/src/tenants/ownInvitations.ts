@@ -44,7 +44,7 @@ export async function listOwnInvitations(
       'users.displayName as inviterName',
       'users.email as inviterEmail',
     ])
-    .where('invitations.email', '=', await getOwnEmail(context))
+    .where('invitations.email', '=', (await getProfile(context)).email)
     .where('expiresAt', '>', context.now)
     .orderBy('expiresAt')
     .execute();
@@ -106,20 +106,11 @@ export async function declineInvitation(
   });
 }
 
-async function getOwnEmail({ db, userId }: AccountContext): Promise<string> {
-  const user = await db
-    .selectFrom('users')
-    .select('email')
-    .where('id', '=', userId)
-    .executeTakeFirstOrThrow();
-  return user.email;
-}
-
 async function lockOwnInvitation(
   context: AccountContext,
   tenantId: string,
 ): Promise<Selectable<Invitations> | undefined> {
-  const email = await getOwnEmail(context);
+  const { email } = await getProfile(context);
   await lockAdministration({ ...context, tenantId });
   return context.db
     .selectFrom('invitations')

@@ -57,7 +57,7 @@ export async function updateMembership(
       details: { changes },
     });
     await releaseCases(systemContext, userId, ({ locationId }) =>
-      losesCasesAt(before, after, locationId),
+      losesLocationCases(before, after, locationId),
     );
   });
   await publishTeamUpdate(context, userId);
@@ -89,7 +89,7 @@ function getAuditAction(
 }
 
 /** A case that was assigned from outside the member's locations stays with them. */
-function losesCasesAt(
+function losesLocationCases(
   before: Membership,
   after: Membership,
   locationId: string,

@@ -2,11 +2,10 @@ import { hash } from 'node:crypto';
 import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import { hasDicomPreamble } from '@sagitta/core/dicom/fileMeta.ts';
 import { MAX_CASE_BYTES } from '@sagitta/core/uploads/limits.ts';
-import {
-  DROP_REASONS,
-  type OmittedFile,
-  type SkipReason,
-  type UploadResult,
+import type {
+  OmittedFile,
+  SkipReason,
+  UploadResult,
 } from '@sagitta/core/uploads/schemas.ts';
 import { sql } from 'kysely';
 import type { CaseRow } from '../cases/caseUpdates.ts';
@@ -21,7 +20,7 @@ import {
   checkSameStudy,
 } from './caseRules.ts';
 import { commitFile, type Sender } from './commitFile.ts';
-import { recordOmittedFiles } from './omittedFiles.ts';
+import { findDropReason, recordOmittedFiles } from './omittedFiles.ts';
 import { receiveFile, type IncomingFile } from './receiveFile.ts';
 
 interface UploadTarget extends Pick<CaseRow, 'status' | 'studyInstanceUid'> {
@@ -112,7 +111,7 @@ export async function ingestFile(
   } catch (error) {
     if (!(error instanceof DicomError || error instanceof ApiError))
       throw error;
-    const reason = DROP_REASONS.find((code) => code === error.code);
+    const reason = findDropReason(error);
     if (reason) await recordOmission(reason);
     throw new ApiError(error.code, error.message, { details: { fileName } });
   }

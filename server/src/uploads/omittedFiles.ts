@@ -1,9 +1,11 @@
+import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import {
   MAX_CASE_FILES,
   MAX_FILE_NAME_LENGTH,
 } from '@sagitta/core/uploads/limits.ts';
 import {
   DROP_REASONS,
+  type DropReason,
   type OmittedFile,
 } from '@sagitta/core/uploads/schemas.ts';
 import { sql } from 'kysely';
@@ -20,6 +22,13 @@ export function shortenFileName(fileName: string): string {
     .replace(/\p{Cc}/gu, ' ')
     .slice(-MAX_FILE_NAME_LENGTH)
     .toWellFormed();
+}
+
+/** Undefined for an error that isn't about the file itself. */
+export function findDropReason(error: unknown): DropReason | undefined {
+  return error instanceof ApiError || error instanceof DicomError
+    ? DROP_REASONS.find((reason) => reason === error.code)
+    : undefined;
 }
 
 /** A file whose instance the case holds isn't missing, unless the two conflict. */

@@ -12,8 +12,7 @@ import {
 } from '../cases/caseUpdates.ts';
 import { enqueueObjectDeletion } from '../imaging/deleteObjectsJob.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
-import { ApiError } from '../infrastructure/http/ApiError.ts';
-import { addFiles } from './addFiles.ts';
+import { addStoredFiles, RELEASE_BATCH_SIZE } from './addStoredFiles.ts';
 import { insertOmissions } from './omittedFiles.ts';
 import type { ReceivedFile } from './receiveFile.ts';
 import { StudyRecord } from './StudyRecord.ts';
@@ -21,8 +20,6 @@ import { StudyRecord } from './StudyRecord.ts';
 // These functions run inside runWithLockedCase.
 
 type Mismatch = PatientMismatches['mismatches'][number];
-
-export const RELEASE_BATCH_SIZE = 200;
 
 export async function getPatientMismatches(
   context: TenantContext,
@@ -84,32 +81,6 @@ async function* takeWithheldFiles(
     await study.saveRecord(context);
     yield files;
   }
-}
-
-/** Adds files whose senders have had their response, so a refused one is listed as omitted. */
-export async function addStoredFiles(
-  context: TenantContext,
-  lockedCase: CaseRow,
-  files: ReceivedFile[],
-): Promise<void> {
-  const results = await addFiles(context, lockedCase, files);
-  const conflicts = files.filter(
-    (_, index) => results[index] instanceof ApiError,
-  );
-  await insertOmissions(
-    context,
-    lockedCase.id,
-    conflicts.map(({ fileName, header: { sopInstanceUid } }) => ({
-      fileName,
-      sopInstanceUid,
-      reason: 'instance_conflict',
-    })),
-  );
-  const unusedFiles = files.filter((_, index) => {
-    const result = results[index];
-    return result instanceof ApiError || result?.uploadStatus !== 'stored';
-  });
-  await enqueueObjectDeletion(context, unusedFiles);
 }
 
 /** Adds a group's files to the case, as if they arrived now. */

@@ -35,6 +35,11 @@ export interface StreamChecks {
 
 type FileServices = Pick<Services, 'encryptedStore' | 'scanPool'>;
 
+export function checkStatedSha256(file: IncomingFile, sha256: string): void {
+  if (!file.sha256 || file.sha256 === sha256) return;
+  throw new ApiError('upload_corrupted', 'SHA-256 differs from the stated one');
+}
+
 /**
  * Gives `wholeByteCount` if `source` ends within `MAX_THREAD_FILE_BYTES`. `chunks`
  * yields all of it, and fails where it did, so a broken transfer's header is still read.
@@ -107,13 +112,7 @@ export async function receiveFile(
       yield chunk;
     }
   }
-  const checkSha256 = (sha256: string): void => {
-    if (!file.sha256 || file.sha256 === sha256) return;
-    throw new ApiError(
-      'upload_corrupted',
-      'SHA-256 differs from the stated one',
-    );
-  };
+  const checkSha256 = (sha256: string): void => checkStatedSha256(file, sha256);
   const instanceId = randomUUID();
   const intake = { tenantId, instanceId, meta, checkHeader, checkSha256 };
 

@@ -3,7 +3,7 @@ import type { CaseSummary } from '@sagitta/core/cases/schemas.ts';
 import type { Visit, VisitSummary } from '@sagitta/core/visits/schemas.ts';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { selectCaseSummaries } from '../cases/caseQueries.ts';
-import { doctorNameColumn } from '../doctors/doctorQueries.ts';
+import { buildDoctorNameColumn } from '../doctors/doctorQueries.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import {
   decodeCursor,
@@ -38,7 +38,7 @@ function selectVisits({
       'locations.name as locationName',
       'locations.timezone as locationTimezone',
       patientSummaryColumn,
-      doctorNameColumn('visits.doctorId'),
+      buildDoctorNameColumn('visits.doctorId'),
     ]);
 }
 

@@ -4,12 +4,13 @@ import { lockCase, publishCaseUpdate } from '../../cases/caseUpdates.ts';
 import type { TenantContext } from '../../infrastructure/database/contexts.ts';
 import { ApiError } from '../../infrastructure/http/ApiError.ts';
 import { markNotificationsRead } from '../../notifications/markNotificationsRead.ts';
+import { notifyStaff } from '../../notifications/notifyStaff.ts';
 import type { Services } from '../../services.ts';
 import { completeUpload } from '../../uploads/completeUpload.ts';
 import { insertOmissions } from '../../uploads/omittedFiles.ts';
 import { listFileGroups } from '../fileGroups.ts';
 import type { ReceivedStudy } from '../receivedStudies.ts';
-import { notifyStaff, publishReviewUpdate } from '../review/reviewAlerts.ts';
+import { publishReviewUpdate } from '../review/reviewAlerts.ts';
 
 /** `completeUpload` refuses with these until a member acts. */
 const BLOCKING_CODES = ['patient_mismatch', 'upload_has_no_images'];

@@ -66,7 +66,7 @@ async function registerPatient(
 }
 
 /** Lets the patient's next study match. The ID of a file that states another person is that person's. */
-async function rememberExternalId(
+async function saveExternalId(
   context: TenantContext,
   { patientId, locationId }: CaseRow,
   filePatient: DicomPatient,
@@ -160,7 +160,7 @@ export async function claimDestination(
     destination.resolution !== 'new_patient' &&
     getUnusedExternalId(filePatient, candidates)
   ) {
-    await rememberExternalId(context, lockedCase, filePatient);
+    await saveExternalId(context, lockedCase, filePatient);
   }
   return claim;
 }

@@ -1,38 +1,15 @@
-import type { NotificationKind } from '@sagitta/core/notifications/kinds.ts';
 import { sql, type RawBuilder } from 'kysely';
 import { addMilliseconds } from '../../infrastructure/clock.ts';
 import type { TenantContext } from '../../infrastructure/database/contexts.ts';
 import type { ScheduledCheck } from '../../infrastructure/jobs/scheduler.ts';
 import { publishLocationEvent } from '../../infrastructure/realtime/publish.ts';
 import { alertAdmins } from '../../notifications/alertAdmins.ts';
-import {
-  createNotifications,
-  type NotificationSubject,
-} from '../../notifications/createNotifications.ts';
+import { notifyStaff } from '../../notifications/notifyStaff.ts';
 import { STAT_TIMEOUT_MS } from '../../notifications/timedAlerts.ts';
 
 interface ReviewIdentity {
   id: string;
   locationId: string;
-}
-
-/** Notifies a location's staff or, if it has none, the admins. */
-export async function notifyStaff(
-  systemContext: TenantContext,
-  { locationId }: { locationId: string },
-  kind: NotificationKind,
-  subject: NotificationSubject,
-): Promise<void> {
-  const { db, tenantId } = systemContext;
-  const members = await db
-    .selectFrom('memberships')
-    .select(['userId', 'role'])
-    .where((eb) => eb.and({ tenantId, active: true }))
-    .where(sql<boolean>`(role = 'admin' OR ${locationId} = ANY (location_ids))`)
-    .execute();
-  const { staff, admin } = Object.groupBy(members, ({ role }) => role);
-  const userIds = (staff ?? admin ?? []).map(({ userId }) => userId);
-  await createNotifications(systemContext, kind, subject, userIds);
 }
 
 export function publishReviewUpdate(

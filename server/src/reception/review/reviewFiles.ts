@@ -2,11 +2,11 @@ import { sql } from 'kysely';
 import { lockCase } from '../../cases/caseUpdates.ts';
 import { enqueueObjectDeletion } from '../../imaging/deleteObjectsJob.ts';
 import type { TenantContext } from '../../infrastructure/database/contexts.ts';
-import { checkCaseSize } from '../../uploads/caseRules.ts';
 import {
   addStoredFiles,
   RELEASE_BATCH_SIZE,
-} from '../../uploads/patientMismatches.ts';
+} from '../../uploads/addStoredFiles.ts';
+import { checkCaseSize } from '../../uploads/caseRules.ts';
 import type { ReceivedFile } from '../../uploads/receiveFile.ts';
 import { StudyRecord } from '../../uploads/StudyRecord.ts';
 import type { FileGroup } from '../fileGroups.ts';

@@ -8,6 +8,7 @@ import type {
 import { sql } from 'kysely';
 import { recordAuditEvent } from '../../audit/recordAuditEvent.ts';
 import type { TenantContext } from '../../infrastructure/database/contexts.ts';
+import { createSinglePage } from '../../infrastructure/database/pagination.ts';
 import { ApiError, requireRow } from '../../infrastructure/http/ApiError.ts';
 import { getNextRevision } from '../../infrastructure/http/getNextRevision.ts';
 
@@ -21,7 +22,7 @@ export async function listTemplates({
     .where((eb) => eb.and({ tenantId, isDeleted: false }))
     .orderBy(sql`name COLLATE "und-x-icu"`)
     .execute();
-  return { items, nextCursor: null };
+  return createSinglePage(items);
 }
 
 export async function getTemplate(

@@ -2,7 +2,7 @@ import type { NotificationKind } from '@sagitta/core/notifications/kinds.ts';
 import { sql } from 'kysely';
 import type { CaseRow } from '../cases/caseUpdates.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
-import { createNotifications } from '../notifications/createNotifications.ts';
+import { createNotifications } from './createNotifications.ts';
 
 /** Notifies the staff of the case's location, and of a withdrawn report also the admins. Returns their number. */
 export async function notifyCentre(
