@@ -3,7 +3,7 @@ import { enqueueObjectDeletion } from '../imaging/deleteObjectsJob.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { addFiles } from './addFiles.ts';
-import { insertOmissions } from './omittedFiles.ts';
+import { findDropReason, insertOmissions } from './omittedFiles.ts';
 import type { ReceivedFile } from './receiveFile.ts';
 
 /** How many withheld or reviewed files to pass to one call. */
@@ -16,18 +16,16 @@ export async function addStoredFiles(
   files: ReceivedFile[],
 ): Promise<void> {
   const results = await addFiles(context, lockedCase, files);
-  const conflicts = files.filter(
-    (_, index) => results[index] instanceof ApiError,
+  const omissions = files.flatMap(({ fileName, header }, index) =>
+    results[index] instanceof ApiError
+      ? {
+          fileName,
+          sopInstanceUid: header.sopInstanceUid,
+          reason: findDropReason(results[index]) ?? 'instance_conflict',
+        }
+      : [],
   );
-  await insertOmissions(
-    context,
-    lockedCase.id,
-    conflicts.map(({ fileName, header: { sopInstanceUid } }) => ({
-      fileName,
-      sopInstanceUid,
-      reason: 'instance_conflict',
-    })),
-  );
+  await insertOmissions(context, lockedCase.id, omissions);
   const unusedFiles = files.filter((_, index) => {
     const result = results[index];
     return result instanceof ApiError || result?.uploadStatus !== 'stored';

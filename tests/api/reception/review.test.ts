@@ -1,6 +1,7 @@
 import { isActiveAlarm } from '@sagitta/core/notifications/kinds.ts';
 import { notificationRoutes } from '@sagitta/core/notifications/routes.ts';
 import { receptionRoutes } from '@sagitta/core/reception/routes.ts';
+import { MAX_CASE_FILES } from '@sagitta/core/uploads/limits.ts';
 import { expect } from 'vitest';
 import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import {
@@ -94,6 +95,33 @@ test('offers the candidates with the fields that differ, and puts the study on t
     'study_received',
     'study_review_opened',
     'study_review_resolved',
+  ]);
+});
+
+test('lists a reviewed file that exceeds the case limit as case_too_large', async ({
+  server,
+  tenant,
+  apiKey,
+  desk,
+}) => {
+  const order = await createTestCase(tenant);
+  await server.ownerDb
+    .insertInto('studies')
+    .values({
+      tenantId: tenant.tenantId,
+      caseId: order.id,
+      fileCount: MAX_CASE_FILES - 1,
+      byteCount: 1,
+      acceptedPatients: '[]',
+    })
+    .execute();
+  await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE));
+  await desk.resolveReview(await desk.getFirstReview(), {
+    resolution: 'order',
+    caseId: order.id,
+  });
+  expect(await desk.listCases()).toMatchObject([
+    { problems: [{ outcome: 'dropped', reason: 'case_too_large' }] },
   ]);
 });
 
