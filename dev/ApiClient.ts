@@ -16,7 +16,7 @@ type CallInput<Route extends RouteDefinition> = RouteInput<Route> & {
   headers?: Record<string, string>;
 };
 
-export class ApiCallError extends Error {
+class ApiCallError extends Error {
   readonly status: number;
   readonly code: string;
   readonly fields?: Record<string, string>;

@@ -14,7 +14,7 @@ const PORT_OPTIONS = ['s3', 'master', 'volume', 'filer'].flatMap((server) => [
   `${server}.port.grpc`,
 ]);
 
-export type BucketSettings = Record<
+type BucketSettings = Record<
   'S3_ENDPOINT' | 'S3_BUCKET' | 'S3_ACCESS_KEY_ID' | 'S3_SECRET_ACCESS_KEY',
   string
 >;

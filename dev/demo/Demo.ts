@@ -9,7 +9,7 @@ import type { FixtureTarget } from '../startFixtureServer.ts';
 import type { DemoCaseName } from './cases.ts';
 import type { DemoPatientName } from './patients.ts';
 
-export interface DemoPatient extends PatientSummary {
+interface DemoPatient extends PatientSummary {
   location: Location;
   /** The member of staff at that location. */
   staff: TestUser;

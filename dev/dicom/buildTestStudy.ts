@@ -39,7 +39,7 @@ export interface NamedDicomFile {
   sopInstanceUid: string;
 }
 
-export interface TestSeries {
+interface TestSeries {
   seriesInstanceUid: string;
   description: string;
   files: NamedDicomFile[];

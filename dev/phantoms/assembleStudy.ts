@@ -30,7 +30,7 @@ export interface PhantomOptions {
   study?: StudyFields;
 }
 
-export interface PhantomFile {
+interface PhantomFile {
   name: string;
   sopInstanceUid: string;
   /** Renders the image on each call. */
@@ -40,7 +40,7 @@ export interface PhantomFile {
 /** The top left corner and the size, as fractions of the image's width and height. */
 export type NormalizedBox = Record<'x' | 'y' | 'width' | 'height', number>;
 
-export interface PhantomLesion {
+interface PhantomLesion {
   seriesInstanceUid: string;
   sopInstanceUid: string;
   seriesIndex: number;

@@ -3,7 +3,7 @@ import type {
   ImageAnalyzer,
 } from '@sagitta/server/insights/ImageAnalyzer.ts';
 
-export const DEMO_MODEL = 'Demo, no real analysis';
+const DEMO_MODEL = 'Demo, no real analysis';
 export const DEMO_FINDING_TEXT =
   'Demo finding: a fixed box, not an analysis of this image.';
 

@@ -18,7 +18,7 @@ export function getOverlayItem(page, key, viewportNumber?) {
 }
 
 /** Resolves once the viewer has drawn the input that it has received. */
-export function waitForRender(page) {
+function waitForRender(page) {
   return page.evaluate(() => new Promise(requestAnimationFrame));
 }
 

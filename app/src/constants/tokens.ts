@@ -54,11 +54,6 @@ export const typography = {
 
 export const durations = { instant: 100, fast: 200, normal: 300, slow: 500 };
 
-export const springs = {
-  stiff: { damping: 20, stiffness: 300, mass: 1 },
-  gentle: { damping: 15, stiffness: 150, mass: 1 },
-} as const;
-
 export const breakpoints = {
   phone: 330,
   desktop: 900,

@@ -19,7 +19,7 @@ export const availabilityUpdateSchema = availabilitySchema
   });
 
 /** An active member who signs reports. */
-export const readerSchema = accessSchema.extend({
+const readerSchema = accessSchema.extend({
   ...availabilitySchema.shape,
   userId: idSchema,
   displayName: z.string(),

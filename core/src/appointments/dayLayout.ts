@@ -12,7 +12,7 @@ import type { Appointment } from './schemas.ts';
 const TICK_MS = 30 * MINUTE_MS;
 const TICK_HEIGHT = 52;
 /** Two lines of text, and a touch target. */
-export const MIN_BLOCK_HEIGHT = 46;
+const MIN_BLOCK_HEIGHT = 46;
 
 /** An appointment or a free slot, placed in its column. */
 export interface DayBlock extends TimeRange {

@@ -6,7 +6,7 @@ import { AUDIT_ACTIONS } from './actions.ts';
 /** An Excel sheet holds 1,048,576 rows. */
 export const MAX_EXPORTED_AUDIT_EVENTS = 1_000_000;
 
-export const REFUSAL_REASONS = [
+const REFUSAL_REASONS = [
   'missing_permission',
   'hidden_record',
   'deactivated',
@@ -18,7 +18,7 @@ const fieldValueSchema = z
   .nullable();
 export type FieldValue = z.infer<typeof fieldValueSchema>;
 
-export const fieldChangeSchema = z.object({
+const fieldChangeSchema = z.object({
   field: z.string(),
   /** Absent when the record was created. */
   before: fieldValueSchema.optional(),
@@ -26,7 +26,7 @@ export const fieldChangeSchema = z.object({
 });
 export type FieldChange = z.infer<typeof fieldChangeSchema>;
 
-export const refusalSchema = z.object({
+const refusalSchema = z.object({
   reason: z.enum(REFUSAL_REASONS),
   /** The method and path pattern, or a socket event. */
   route: z.string(),

@@ -16,14 +16,14 @@ export type Language = (typeof LANGUAGES)[number];
 /** Never trimmed: spaces are part of a password. */
 export const passwordSchema = z.string().min(1).max(1024);
 /** The server also refuses common passwords, from a list too large for the app. */
-export const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
+const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH);
 
 /** Keeps the digits of typed or pasted text, such as "123 456". */
 export function extractCodeDigits(text: string): string {
   return text.normalize('NFKC').replace(/\D/g, '');
 }
 
-export const codeSchema = z
+const codeSchema = z
   .string()
   .max(200)
   .overwrite(extractCodeDigits)

@@ -2,10 +2,10 @@ import { z } from 'zod';
 import { dateSchema, idSchema, timezoneSchema } from '../api/fields.ts';
 import { CASE_STATUSES } from '../cases/status.ts';
 
-export const MAX_STATISTICS_DAY_COUNT = 92;
+const MAX_STATISTICS_DAY_COUNT = 92;
 
 /** Turnaround is `finalizedAt` minus `uploadedAt`. The figures are null without a final case. */
-export const turnaroundSchema = z.object({
+const turnaroundSchema = z.object({
   finalizedCount: z.int(),
   meanTurnaroundMinutes: z.number().nullable(),
   medianTurnaroundMinutes: z.number().nullable(),

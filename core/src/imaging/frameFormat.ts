@@ -17,7 +17,7 @@ const PREVIEW_FLAG = 1;
 
 /** `quantized` is 32-bit or floating-point data; see `Frame.exactValues`. */
 const PIXEL_TYPES = ['uint8', 'uint16', 'int16', 'rgb8', 'quantized'] as const;
-export type PixelType = (typeof PIXEL_TYPES)[number];
+type PixelType = (typeof PIXEL_TYPES)[number];
 
 export const MAX_QUANTIZED_LEVEL = 0xffff;
 
@@ -40,7 +40,7 @@ export interface FrameHeader extends FrameReference {
   maxValue: number;
 }
 
-export type FramePixels = Uint8Array | Uint16Array | Int16Array;
+type FramePixels = Uint8Array | Uint16Array | Int16Array;
 
 export interface Frame extends FrameHeader {
   /** Stored values row by row; R, G and B per pixel for `rgb8`. */

@@ -7,7 +7,6 @@ const manifestSeriesSchema = seriesSchema.extend({
   /** In display order. Read them with `expandFrames`. */
   frames: z.array(frameInfoSchema.partial()),
 });
-export type ManifestSeries = z.infer<typeof manifestSeriesSchema>;
 
 /** What a viewer needs besides pixels. It doesn't name the patient. */
 export const manifestSchema = z.object({

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 export const PUSH_PLATFORMS = ['ios', 'android', 'web'] as const;
-export type PushPlatform = (typeof PUSH_PLATFORMS)[number];
 
 const MAX_ADDRESS_LENGTH = 2048;
 

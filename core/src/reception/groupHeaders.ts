@@ -10,7 +10,7 @@ export type GroupHeaders = DicomHeader[];
 export type ReceivedOrder = Omit<CaseOrder, 'referrerPhone'>;
 
 /** A case needs a body part, and its readers may use any language. */
-export const UNKNOWN_BODY_PART = '—';
+const UNKNOWN_BODY_PART = '—';
 
 /** Takes each field from the first patient that states it. */
 export function mergePatients(patients: DicomPatient[]): DicomPatient {

@@ -15,7 +15,7 @@ import {
   type ReviewResolution,
 } from './schemas.ts';
 
-export interface CandidatePatient extends PatientRecord {
+interface CandidatePatient extends PatientRecord {
   id: string;
 }
 

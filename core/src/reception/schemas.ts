@@ -32,7 +32,7 @@ export const PERMANENT_REFUSAL_CODES = [
 ] as const;
 
 /** `unreadable`: the gateway can't get the file from Orthanc. */
-export const INSTANCE_REFUSAL_REASONS = [
+const INSTANCE_REFUSAL_REASONS = [
   ...PERMANENT_REFUSAL_CODES,
   'unreadable',
 ] as const;
@@ -87,13 +87,13 @@ export type Heartbeat = z.infer<typeof heartbeatSchema>;
 
 // Administration
 
-export const gatewaySchema = heartbeatSchema.extend({
+const gatewaySchema = heartbeatSchema.extend({
   status: z.enum(['online', 'stalled', 'orthanc_unreachable', 'offline']),
   lastHeartbeatAt: timestampSchema,
 });
 export type Gateway = z.infer<typeof gatewaySchema>;
 
-export const apiKeySchema = z.object({
+const apiKeySchema = z.object({
   id: idSchema,
   name: z.string(),
   /** The first characters of the secret. */
@@ -178,7 +178,7 @@ export type LocationReception = z.infer<typeof locationReceptionSchema>;
 // Review
 
 /** Why a study waits. docs/receiving.md defines each. */
-export const REVIEW_REASONS = [
+const REVIEW_REASONS = [
   /** The PatientID is known, but the name, birth date or sex differs. */
   'demographics_mismatch',
   /** An open order has the accession number, but is for another patient. */

@@ -60,7 +60,6 @@ export const addendumFieldsSchema = z.object({
   isEnteredInError: z.boolean().default(false),
   hasChangedFindings: changedFindingsSchema,
 });
-export type AddendumFields = z.infer<typeof addendumFieldsSchema>;
 
 export const newAddendumSchema = addendumFieldsSchema.extend(signatureShape);
 export type NewAddendum = z.infer<typeof newAddendumSchema>;
@@ -148,7 +147,6 @@ export const macroFieldsSchema = z.object({
     .regex(/^\p{L}[\p{L}\p{N}]*$/u, 'invalid_shortcut'),
   text: createRequiredTextSchema(5000),
 });
-export type MacroFields = z.infer<typeof macroFieldsSchema>;
 
 export const macroSchema = macroFieldsSchema.extend({ id: idSchema });
 export type Macro = z.infer<typeof macroSchema>;

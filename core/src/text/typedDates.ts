@@ -1,7 +1,7 @@
 import { calendarDateSchema } from '../time/calendarDates.ts';
 import { foldText } from './foldText.ts';
 
-export type DatePart = 'day' | 'month' | 'year';
+type DatePart = 'day' | 'month' | 'year';
 
 /** How a locale writes a date in digits. */
 export interface DateLayout {

@@ -23,7 +23,7 @@ export const DROP_REASONS = [
 export type DropReason = (typeof DROP_REASONS)[number];
 
 /** Images that are stored, but that no viewer shows. */
-export const UNDISPLAYABLE_REASONS = [
+const UNDISPLAYABLE_REASONS = [
   'unsupported_transfer_syntax',
   'unsupported_pixel_format',
   'decoding_failed',

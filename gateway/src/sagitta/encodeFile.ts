@@ -12,7 +12,7 @@ import {
 } from '@sagitta/core/uploads/transport.ts';
 
 /** The hash precedes the body, so a larger file is read twice instead of being held or spooled to disk. */
-export const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
+const MAX_BUFFERED_BYTES = 8 * 1024 * 1024;
 
 export interface EncodedFile {
   headers: Record<string, string>;

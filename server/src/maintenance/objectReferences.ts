@@ -40,7 +40,7 @@ export interface ObjectReference extends StoredObject {
 /** The expression that `index_object_directory` indexes. */
 const objectDirectory = sql`split_part(object_key, '/', 1) COLLATE "C"`;
 
-export class UnlistedObjectColumnError extends Error {}
+class UnlistedObjectColumnError extends Error {}
 
 /** Also protects the tables of a newer version's migrations from this version's clean-up. */
 export async function requireListedObjectColumns(

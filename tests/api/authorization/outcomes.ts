@@ -8,7 +8,7 @@
 //   link, otherLink               a share link's token, to the input's case or to another
 //   apiKey                        an API key of the first location
 
-export const REFUSED_WITHOUT_MEMBERSHIP = {
+const REFUSED_WITHOUT_MEMBERSHIP = {
   anonymous: 401,
   link: 401,
   otherLink: 401,

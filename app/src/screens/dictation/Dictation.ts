@@ -20,7 +20,7 @@ interface DictationState {
   error?: unknown;
 }
 
-export type DictationOutcome =
+type DictationOutcome =
   'inserted' | 'discarded' | 'denied' | 'microphoneFailed';
 
 interface DictationOptions {

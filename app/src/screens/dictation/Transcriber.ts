@@ -6,7 +6,7 @@ export function computeLevel(dbfs = SILENCE_DBFS): number {
   return Math.min(1, Math.max(0, 1 - dbfs / SILENCE_DBFS));
 }
 
-export interface RecordingStatus {
+interface RecordingStatus {
   /** False after a phone call or an unplugged microphone has interrupted it. */
   isRecording: boolean;
   durationMs: number;

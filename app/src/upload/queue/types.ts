@@ -62,7 +62,7 @@ export interface UploadSnapshot extends UploadTarget, FileSummary {
   error: unknown;
 }
 
-export interface SendOptions {
+interface SendOptions {
   /** The SHA-256 of each file that the case holds under this file's SOPInstanceUID. */
   storedHashes: string[];
   onProgress: (fraction: number) => void;

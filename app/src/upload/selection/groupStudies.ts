@@ -12,7 +12,7 @@ import {
   type ScannedFile,
 } from './scanFiles.ts';
 
-export interface AttributedFile extends ExcludedFile {
+interface AttributedFile extends ExcludedFile {
   /** It may be another study's, so its name stays off the case. */
   isAmbiguous: boolean;
 }

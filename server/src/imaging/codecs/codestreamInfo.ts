@@ -3,7 +3,7 @@ import { createDataView } from '@sagitta/core/imaging/ByteQueue.ts';
 import type { PixelFormat } from '../dicom/pixelFormat.ts';
 import { JPEG_MARKERS, readJpegSegments } from './jpegSegments.ts';
 
-export type CodecName =
+type CodecName =
   'jpeg' | 'jpeg12Bit' | 'jpegLossless' | 'jpegLs' | 'jpeg2000' | 'htj2k';
 
 export interface CodestreamInfo {

@@ -65,7 +65,7 @@ export interface InstanceContent {
   checksum: number;
 }
 
-export interface ScannedImage {
+interface ScannedImage {
   seriesKind: SeriesKind;
   mayShowIdentifiers: boolean;
   undisplayableReason: UndisplayableReason | null;
