@@ -45,9 +45,9 @@ test.for([
   ['STATE_DIRECTORY', 'C:\new'],
   ['CA_FILE', 'absent.pem'],
 ])('refuses %s=%j by name, without quoting a secret', ([name, value]) => {
-  const parse = () => parseSettings({ [name]: value });
-  expect(parse).toThrow(`Invalid settings. ${name}: `);
-  expect(parse).not.toThrow('secret');
+  const parseInvalidSettings = () => parseSettings({ [name]: value });
+  expect(parseInvalidSettings).toThrow(`Invalid settings. ${name}: `);
+  expect(parseInvalidSettings).not.toThrow('secret');
 });
 
 test.for([

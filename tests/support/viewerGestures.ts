@@ -61,11 +61,11 @@ export async function getViewportCenter(page) {
 /** Spreads two fingers by `scale`, about `center` or the active viewport's centre. */
 export async function pinchViewport(page, scale, center?) {
   const [x, y] = center ?? (await getViewportCenter(page));
-  const getFingers = (radius) => [
+  const getTouchPoints = (radius) => [
     [x, y - radius],
     [x, y + radius],
   ];
-  await dragFingers(page, getFingers(40), getFingers(40 * scale));
+  await dragFingers(page, getTouchPoints(40), getTouchPoints(40 * scale));
 }
 
 export async function dragTwoFingers(page, [dx, dy]) {

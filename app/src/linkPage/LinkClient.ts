@@ -118,7 +118,7 @@ export class LinkClient implements FrameTransport {
     signal?.addEventListener('abort', abortRequest);
     let stallTimer = setTimeout(abortRequest, STALL_TIMEOUT_MS);
     // `startedResponse` was requested without the controller's signal.
-    const abortion = new Promise<never>((_resolve, reject) => {
+    const abortRejection = new Promise<never>((_resolve, reject) => {
       controller.signal.onabort = () =>
         reject(new Error(`request for ${path} was aborted`));
     });
@@ -134,7 +134,7 @@ export class LinkClient implements FrameTransport {
           body: JSON.stringify(body),
           signal: controller.signal,
         });
-      const response = await Promise.race([request, abortion]);
+      const response = await Promise.race([request, abortRejection]);
       if (response.status >= 500 || !response.body)
         throw new Error(`server answered ${response.status}`);
       if (!response.ok) {

@@ -3,8 +3,8 @@ import type {
   CriticalResult,
   PendingResult,
 } from '@sagitta/core/criticalResults/schemas.ts';
-import { getVisibleData } from '../components/states/QueryContent.tsx';
 import { useSessionStore } from '../store/sessionStore.ts';
+import { getVisibleData } from './api/getVisibleData.ts';
 import { useApiMutation, useApiQuery, type ApiMutation } from './api/hooks.ts';
 
 /** An alert must also arrive where a proxy blocks WebSockets, and after a failed refetch. */

@@ -5,12 +5,9 @@ import { measurementRoutes } from '@sagitta/core/measurements/routes.ts';
 import type { Measurement } from '@sagitta/core/measurements/schemas.ts';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  getVisibleData,
-  type QueryState,
-} from '../components/states/QueryContent.tsx';
 import { useMember, usePermission } from '../store/memberContext.ts';
 import { formatMeasurementLines } from '../viewer/measuring/measurementTexts.ts';
+import { getVisibleData, type QueryState } from './api/getVisibleData.ts';
 import { useApiQuery } from './api/hooks.ts';
 import { findCachedCase, useCaseQuery } from './caseService.ts';
 import { useManifestQuery } from './imagingService.ts';

@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { blockPageUnload } from '../services/platform/blockPageUnload';
 import { retainPickedFiles } from '../upload/files/retainPickedFiles.ts';
-import { keepDeviceAwake } from '../upload/keepDeviceAwake.ts';
+import { keepDeviceAwake } from '../services/platform/keepDeviceAwake.ts';
 import type { UploadSnapshot, UploadTarget } from '../upload/queue/types.ts';
 import { UploadQueue } from '../upload/queue/UploadQueue.ts';
 import type { SelectedStudy } from '../upload/selection/groupStudies.ts';

@@ -59,7 +59,7 @@ export function layOutDay(
     scale,
   );
 
-  function placeCell(cell: DayCell, lane: DayBlock['lane']): DayBlock[] {
+  function positionCell(cell: DayCell, lane: DayBlock['lane']): DayBlock[] {
     const { start, end, appointments } = cell;
     const height = (getOffset(end) - getOffset(start)) / countBlocks(cell);
     return Array.from({ length: countBlocks(cell) }, (_, index) => ({
@@ -76,12 +76,12 @@ export function layOutDay(
   const columns = lanes.map(({ main, side }) =>
     [
       ...main.flatMap((cell) =>
-        placeCell(
+        positionCell(
           cell,
           side.some((other) => isOverlapping(cell, other)) ? 'main' : 'full',
         ),
       ),
-      ...side.flatMap((cell) => placeCell(cell, 'side')),
+      ...side.flatMap((cell) => positionCell(cell, 'side')),
     ].sort((a, b) => a.top - b.top),
   );
   return { ...day, ticks, columns, getOffset };

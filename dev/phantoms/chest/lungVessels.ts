@@ -126,7 +126,7 @@ export function growLungTrees(random: () => number): LungTrees {
   const veins = SIDES.flatMap((side) =>
     growFromHilum([side * 42, 11, -50], random),
   );
-  const translate = ([x, y, z]: Vector): Vector => [
+  const translatePoint = ([x, y, z]: Vector): Vector => [
     x - 3 * Math.sign(x),
     y + 3.5,
     z,
@@ -134,8 +134,8 @@ export function growLungTrees(random: () => number): LungTrees {
   const bronchi = arteries
     .filter(({ radius }) => radius > 1.4 && radius < 4)
     .map(({ start, end, radius }) => ({
-      start: translate(start),
-      end: translate(end),
+      start: translatePoint(start),
+      end: translatePoint(end),
       radius: 0.8 * radius,
     }));
   return { vessels: [...arteries, ...veins], bronchi };

@@ -60,7 +60,7 @@ function drawBrain(
       hu,
       opacity,
     );
-  const distort = (polygon: Polygon): Polygon =>
+  const distortPolygon = (polygon: Polygon): Polygon =>
     polygon.map(({ x, y }) => ({
       x: x + 0.8 * noise(x / 22, y / 18, z / 20),
       y: y + 1.3 * noise(y / 22, x / 16, z / 20),
@@ -71,14 +71,14 @@ function drawBrain(
       for (const offset of [-0.4, 0.4]) {
         fillPolygon(
           offsetPolygon(
-            distort(solid(z + offset * slice.thickness)),
+            distortPolygon(solid(z + offset * slice.thickness)),
             margin + 0.5,
           ),
           hu,
           0.3,
         );
       }
-      fillPolygon(offsetPolygon(distort(solid(z)), margin), hu);
+      fillPolygon(offsetPolygon(distortPolygon(solid(z)), margin), hu);
     }
   };
   const sulci = getSulci(cavity, z, noise);

@@ -83,7 +83,7 @@ test('refuses whatever is not a whole PDF or photo, whatever its name', async ({
   tenant,
 }) => {
   const { id } = await createTestCase(tenant);
-  const truncate = (bytes) => bytes.subarray(0, bytes.length * 0.8);
+  const truncateBytes = (bytes) => bytes.subarray(0, bytes.length * 0.8);
   for (const [bytes, code] of [
     [Buffer.alloc(0), 'attachment_type_unsupported'],
     [
@@ -94,10 +94,10 @@ test('refuses whatever is not a whole PDF or photo, whatever its name', async ({
     ],
     [buildTestStudy().files[0].bytes, 'attachment_type_unsupported'],
     [await buildPhoto('tiff'), 'attachment_type_unsupported'],
-    [truncate(buildTextPdf()), 'attachment_damaged'],
-    [truncate(await buildPhoto('jpeg')), 'attachment_damaged'],
-    [truncate(await buildPhoto('png')), 'attachment_damaged'],
-    [truncate(await buildPhoto('webp')), 'attachment_damaged'],
+    [truncateBytes(buildTextPdf()), 'attachment_damaged'],
+    [truncateBytes(await buildPhoto('jpeg')), 'attachment_damaged'],
+    [truncateBytes(await buildPhoto('png')), 'attachment_damaged'],
+    [truncateBytes(await buildPhoto('webp')), 'attachment_damaged'],
   ]) {
     await expect(
       addTestAttachment(tenant.staff.api, id, bytes),

@@ -51,22 +51,17 @@ test("gives nothing to someone who registers another person's address", async ({
   server,
 }) => {
   const email = createEmail();
-  const strangerFields = { password: NEW_PASSWORD };
-  const earlier = await startChallenge(
-    server,
-    'register',
-    email,
-    strangerFields,
-  );
+  const otherFields = { password: NEW_PASSWORD };
+  const earlier = await startChallenge(server, 'register', email, otherFields);
   const owner = await startChallenge(server, 'register', email);
-  await startChallenge(server, 'register', email, strangerFields);
+  await startChallenge(server, 'register', email, otherFields);
   await callAnonymously(server, 'verifyCode', owner);
 
   expect(await getOutcome(callAnonymously(server, 'verifyCode', earlier))).toBe(
     'challenge_expired',
   );
   expect(
-    await getOutcome(startChallenge(server, 'signIn', email, strangerFields)),
+    await getOutcome(startChallenge(server, 'signIn', email, otherFields)),
   ).toBe('invalid_credentials');
   expect(await getOutcome(startChallenge(server, 'signIn', email))).toBe('ok');
 });

@@ -130,10 +130,10 @@ test("sums the caller's issued invoices per currency", async ({ tenant }) => {
   await issueInvoice(tenant, { locationId: tenant.otherLocation.id });
   const listTotals = async ({ api }) =>
     (await api.callRoute(billingRoutes.listOutstandingTotals)).items;
-  const pounds = { currency: 'GBP', total: '286.00', invoiceCount: 2 };
-  expect(await listTotals(tenant.staff)).toEqual([pounds]);
+  const gbpTotal = { currency: 'GBP', total: '286.00', invoiceCount: 2 };
+  expect(await listTotals(tenant.staff)).toEqual([gbpTotal]);
   expect(await listTotals(tenant.admin)).toEqual([
-    pounds,
+    gbpTotal,
     { currency: 'PLN', total: '143.00', invoiceCount: 1 },
   ]);
 });

@@ -1,7 +1,7 @@
 import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
 import { expect } from 'vitest';
 import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
-import { listAuditActions } from '../uploads/uploadTest.ts';
+import { listAuditActions } from '../../support/listAuditActions.ts';
 import { buildImage, buildSlices } from '../uploads/testFiles.ts';
 import { uploadSeries } from './frameRequests.ts';
 import { test } from './sharedTenantTest.ts';

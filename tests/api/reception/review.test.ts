@@ -15,10 +15,8 @@ import {
 } from '../../../dev/fixtures/reception.ts';
 import { changeMembership } from '../../../dev/fixtures/tenants.ts';
 import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
-import {
-  listAuditActions,
-  listOrphanedObjects,
-} from '../uploads/uploadTest.ts';
+import { listAuditActions } from '../../support/listAuditActions.ts';
+import { listOrphanedObjects } from '../uploads/uploadTest.ts';
 import {
   advanceTime,
   buildStudy,

@@ -16,10 +16,10 @@ import {
 import { createTestLink } from '../../../dev/fixtures/sharing.ts';
 import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { expect, test } from '../../support/apiTest.ts';
+import { listAuditActions } from '../../support/listAuditActions.ts';
 import { readPdfPages } from '../../support/readPdf.ts';
 import { fetchBytes, uploadSeries } from '../imaging/frameRequests.ts';
 import { buildSlices } from '../uploads/testFiles.ts';
-import { listAuditActions } from '../uploads/uploadTest.ts';
 
 const PRELIMINARY = {
   status: 'preliminary',

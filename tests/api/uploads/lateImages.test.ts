@@ -1,8 +1,9 @@
 import { expect } from 'vitest';
 import { setCaseColumns } from '../../../dev/fixtures/cases.ts';
 import { createTestMember } from '../../../dev/fixtures/tenants.ts';
+import { listAuditActions } from '../../support/listAuditActions.ts';
 import { buildPdfObject, buildSlices } from './testFiles.ts';
-import { listAuditActions, test } from './uploadTest.ts';
+import { test } from './uploadTest.ts';
 
 const [firstSlice, ...lateSlices] = buildSlices(3);
 

@@ -3,13 +3,9 @@ import { expect } from 'vitest';
 import { createUid } from '../../../dev/dicom/uids.ts';
 import { setCaseColumns } from '../../../dev/fixtures/cases.ts';
 import { createTestPatient } from '../../../dev/fixtures/patients.ts';
+import { listAuditActions } from '../../support/listAuditActions.ts';
 import { buildSlices } from './testFiles.ts';
-import {
-  listAuditActions,
-  listOrphanedObjects,
-  startUpload,
-  test,
-} from './uploadTest.ts';
+import { listOrphanedObjects, startUpload, test } from './uploadTest.ts';
 
 const OTHER_PATIENT = {
   firstName: 'Jan',
@@ -147,7 +143,9 @@ test("checks PatientID against the location's identifiers and the case's other f
   const isWithheld = async (target, patientId) =>
     (await target.sendFile(buildSlices(1, { patient: { patientId } })[0]))
       .isWithheld;
-  const namesake = await createTestPatient(tenant, { externalId: 'P-1' });
+  const sameNamePatient = await createTestPatient(tenant, {
+    externalId: 'P-1',
+  });
   await createTestPatient(tenant, {
     externalId: 'P-2',
     locationId: tenant.otherLocation.id,
@@ -156,9 +154,11 @@ test("checks PatientID against the location's identifiers and the case's other f
   expect(await isWithheld(upload, 'P-2')).toBe(false);
   expect(await isWithheld(upload, 'P-3')).toBe(true);
 
-  const namesakeUpload = await startUpload(tenant, { patientId: namesake.id });
-  expect(await isWithheld(namesakeUpload, 'P-2')).toBe(true);
-  expect(await isWithheld(namesakeUpload, 'P-1')).toBe(false);
+  const sameNameUpload = await startUpload(tenant, {
+    patientId: sameNamePatient.id,
+  });
+  expect(await isWithheld(sameNameUpload, 'P-2')).toBe(true);
+  expect(await isWithheld(sameNameUpload, 'P-1')).toBe(false);
 });
 
 test('moves a case to the patient of its withheld files, and releases them', async ({
@@ -236,7 +236,7 @@ test("offers a study's case, patients and open orders from its own location", as
     sex: 'M',
   };
   const patient = await createTestPatient(tenant, person);
-  const namesake = await createTestPatient(tenant, {
+  const sameNamePatient = await createTestPatient(tenant, {
     ...person,
     lastName: 'OBrien',
     birthDate: '1999-01-01',
@@ -268,7 +268,7 @@ test("offers a study's case, patients and open orders from its own location", as
     existingCase: null,
     patients: [
       { patient: { id: patient.id }, mismatchedFields: [] },
-      { patient: { id: namesake.id }, mismatchedFields: ['birthDate'] },
+      { patient: { id: sameNamePatient.id }, mismatchedFields: ['birthDate'] },
       { patient: { id: idOwner.id }, mismatchedFields: ['name', 'birthDate'] },
     ],
     openOrders: [{ id: orderByAccession.id }, { id: orderOfPatient.id }],

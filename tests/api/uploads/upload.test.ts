@@ -9,6 +9,7 @@ import {
 import { expect, vi } from 'vitest';
 import { createUid, TRANSFER_SYNTAX_UIDS } from '../../../dev/dicom/uids.ts';
 import { uploadFile } from '../../../dev/fixtures/studies.ts';
+import { listAuditActions } from '../../support/listAuditActions.ts';
 import { fetchBytes, fetchFrame } from '../imaging/frameRequests.ts';
 import {
   buildImage,
@@ -16,12 +17,7 @@ import {
   buildSlices,
   PDF_BYTES,
 } from './testFiles.ts';
-import {
-  listAuditActions,
-  listOrphanedObjects,
-  startUpload,
-  test,
-} from './uploadTest.ts';
+import { listOrphanedObjects, startUpload, test } from './uploadTest.ts';
 
 async function readOriginals(server, caseId) {
   const rows = await server.ownerDb

@@ -24,15 +24,6 @@ export const test = sharedTenantTest.extend({
   upload: async ({ tenant }, use) => use(await startUpload(tenant)),
 });
 
-export async function listAuditActions(server, entityId) {
-  const events = await server.ownerDb
-    .selectFrom('auditEvents')
-    .select('action')
-    .where('entityId', '=', entityId)
-    .execute();
-  return events.map(({ action }) => action);
-}
-
 /** Stored objects to which no row refers. */
 export async function listOrphanedObjects({ ownerDb, blobStore }) {
   const keys = new Set(blobStore.blobs.keys());

@@ -8,15 +8,13 @@ import { createTestLink } from '../../../dev/fixtures/sharing.ts';
 import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { buildSlices } from '../../api/uploads/testFiles.ts';
 import { expect, openApp, test } from '../../support/browserTest.ts';
+import { getButton } from '../../support/signIn.ts';
 import {
   dragOnImage,
   getViewport,
   goToImage,
   waitForLosslessFrame,
 } from '../../support/viewer.ts';
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
 
 test('shows "expired" 61 minutes after a one-hour link was copied', async ({
   page,

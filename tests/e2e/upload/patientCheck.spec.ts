@@ -3,18 +3,14 @@ import { createTestCase, setCaseColumns } from '../../../dev/fixtures/cases.ts';
 import { createTestPatient } from '../../../dev/fixtures/patients.ts';
 import { uploadFiles, uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { expect, openApp, test } from '../../support/browserTest.ts';
+import { listAuditActions } from '../../support/listAuditActions.ts';
 import {
   chooseFiles,
   startUpload,
   uploadStudy,
   waitForUploadCompletion,
 } from '../../support/uploadSteps.ts';
-import {
-  clickButton,
-  getCase,
-  getCaseFiles,
-  listAuditActions,
-} from './support.ts';
+import { clickButton, getCase, getCaseFiles } from './support.ts';
 
 const OTHER_PATIENT = { lastName: 'Lindgren', birthDate: '1961-04-28' };
 

@@ -9,15 +9,6 @@ export function getCaseFiles({ api }, id) {
   return api.callRoute(uploadRoutes.getCaseFiles, { params: { id } });
 }
 
-export async function listAuditActions(server, entityId) {
-  const events = await server.ownerDb
-    .selectFrom('auditEvents')
-    .select('action')
-    .where('entityId', '=', entityId)
-    .execute();
-  return events.map(({ action }) => action);
-}
-
 export function clickButton(scope, name) {
   return scope.getByRole('button', { name, exact: true }).click();
 }

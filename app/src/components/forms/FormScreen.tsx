@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../services/api/ApiError.ts';
+import { type QueryState } from '../../services/api/getVisibleData.ts';
 import { Button } from '../Button.tsx';
 import { Screen } from '../screen/Screen.tsx';
 import type { ScreenHeaderProps } from '../screen/ScreenHeader.tsx';
 import { ErrorState } from '../states/ErrorState.tsx';
-import { QueryContent, type QueryState } from '../states/QueryContent.tsx';
+import { QueryContent } from '../states/QueryContent.tsx';
 import { FormSkeleton } from '../states/Skeleton.tsx';
 
 interface FormScreenProps extends ScreenHeaderProps {

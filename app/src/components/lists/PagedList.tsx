@@ -1,15 +1,15 @@
 import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, Platform, StyleSheet } from 'react-native';
 import { spacing } from '../../constants/tokens.ts';
+import {
+  getVisibleData,
+  type QueryState,
+} from '../../services/api/getVisibleData.ts';
 import type { PagedQuery } from '../../services/api/hooks.ts';
 import { useIsDesktop } from '../../utils/useLayout.ts';
 import { useScreenGutter } from '../screen/useScreenGutter.ts';
 import { ErrorState } from '../states/ErrorState.tsx';
-import {
-  getVisibleData,
-  QueryContent,
-  type QueryState,
-} from '../states/QueryContent.tsx';
+import { QueryContent } from '../states/QueryContent.tsx';
 import { CardSkeletons } from '../states/Skeleton.tsx';
 import { MeasuredRow } from './MeasuredRow.tsx';
 import { TableHeader, TableRow, type TableDefinition } from './Table.tsx';

@@ -1,19 +1,9 @@
 import type { ReactNode } from 'react';
-import { isTransientError } from '../../services/api/ApiError.ts';
+import {
+  getVisibleData,
+  type QueryState,
+} from '../../services/api/getVisibleData.ts';
 import { ErrorState } from './ErrorState.tsx';
-
-export interface QueryState<Data> {
-  data: Data | undefined;
-  error: Error | null;
-  refetch: () => unknown;
-}
-
-/** Cached data outlasts a transient failure, but not a refusal. */
-export function getVisibleData<Data>(
-  query: QueryState<Data>,
-): Data | undefined {
-  return query.error && !isTransientError(query.error) ? undefined : query.data;
-}
 
 interface QueryContentProps<Data> {
   query: QueryState<Data>;

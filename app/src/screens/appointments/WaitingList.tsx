@@ -7,7 +7,7 @@ import { ScrollView } from 'react-native';
 import { SectionTitle } from '../../components/Card.tsx';
 import { Column } from '../../components/Layout.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
-import { getVisibleData } from '../../components/states/QueryContent.tsx';
+import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useDayAppointmentsQuery } from '../../services/appointmentService.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatUnambiguousTime } from '../../utils/zoneLabels.ts';

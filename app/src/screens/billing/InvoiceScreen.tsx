@@ -13,14 +13,12 @@ import { Column, Row } from '../../components/Layout.tsx';
 import { PatientRow } from '../../components/patients/PatientRow.tsx';
 import { InvoiceStatusChip } from '../../components/records/InvoiceStatusChip.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
-import {
-  getVisibleData,
-  QueryContent,
-} from '../../components/states/QueryContent.tsx';
+import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useTheme } from '../../constants/theme.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
+import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useInvoiceQuery } from '../../services/billingService.ts';
 import { formatCalendarDate } from '../../utils/dateFormats.ts';
 import { formatMoney } from '../../utils/moneyFormats.ts';

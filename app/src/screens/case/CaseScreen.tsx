@@ -4,12 +4,10 @@ import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatPatientCaption } from '../../components/patients/patientLabels.ts';
 import { Screen } from '../../components/screen/Screen.tsx';
-import {
-  getVisibleData,
-  QueryContent,
-} from '../../components/states/QueryContent.tsx';
+import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
+import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { useManifestQuery } from '../../services/imagingService.ts';
 import { useCaseRoom } from '../../services/realtimeService.ts';

@@ -3,11 +3,9 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/screen/Screen.tsx';
-import {
-  getVisibleData,
-  QueryContent,
-} from '../../components/states/QueryContent.tsx';
+import { QueryContent } from '../../components/states/QueryContent.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
+import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { useCaseRoom } from '../../services/realtimeService.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';

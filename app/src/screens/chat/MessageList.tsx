@@ -6,11 +6,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.tsx';
 import { Column } from '../../components/Layout.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
-import {
-  getVisibleData,
-  QueryContent,
-} from '../../components/states/QueryContent.tsx';
+import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { spacing } from '../../constants/tokens.ts';
+import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useOutgoingMessages } from '../../services/messages/messageOutbox.ts';
 import {
   useMarkMessagesRead,

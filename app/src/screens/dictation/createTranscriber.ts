@@ -9,7 +9,7 @@ import {
   prepareMicrophone,
   takeRecordingBytes,
 } from '../../services/platform/microphone';
-import { keepDeviceAwake } from '../../upload/keepDeviceAwake.ts';
+import { keepDeviceAwake } from '../../services/platform/keepDeviceAwake.ts';
 import { BIT_RATE, computeLevel, type Transcriber } from './Transcriber.ts';
 
 export const RECORDING_OPTIONS: RecordingOptions = {

@@ -1,7 +1,7 @@
 // expo-audio's web recorder collects its audio only after a call of stop(), so it
 // loses a recording that the browser ends because the microphone was unplugged.
 import { transcribeRecording } from '../../services/dictationService.ts';
-import { keepDeviceAwake } from '../../upload/keepDeviceAwake.ts';
+import { keepDeviceAwake } from '../../services/platform/keepDeviceAwake.ts';
 import { BIT_RATE, computeLevel, type Transcriber } from './Transcriber.ts';
 
 type Capture = Pick<Transcriber, 'getStatus' | 'stopRecording'>;

@@ -8,12 +8,10 @@ import { Column } from '../../components/Layout.tsx';
 import { PagedList } from '../../components/lists/PagedList.tsx';
 import { useScreenGutter } from '../../components/screen/useScreenGutter.ts';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
-import {
-  QueryContent,
-  type QueryState,
-} from '../../components/states/QueryContent.tsx';
+import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { spacing } from '../../constants/tokens.ts';
+import { type QueryState } from '../../services/api/getVisibleData.ts';
 import { useTimelineQuery } from '../../services/patientService.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import { DemographicsCard } from './DemographicsCard.tsx';

@@ -3,7 +3,7 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailPane } from '../../components/screen/DetailPane.tsx';
-import { getVisibleData } from '../../components/states/QueryContent.tsx';
+import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { usePatientQuery } from '../../services/patientService.ts';
 import { PatientMenu } from '../corrections/PatientMenu.tsx';
 import { EditPatientButton } from './PatientActions.tsx';

@@ -7,10 +7,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
-import {
-  getVisibleData,
-  QueryContent,
-} from '../../components/states/QueryContent.tsx';
+import { QueryContent } from '../../components/states/QueryContent.tsx';
+import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useClaimCaseMutation } from '../../services/caseService.ts';
 import { useIsOffline } from '../../services/offline/useIsOffline.ts';
 import { useSignedReportQuery } from '../../services/reportService.ts';

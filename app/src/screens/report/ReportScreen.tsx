@@ -5,11 +5,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
-import {
-  getVisibleData,
-  QueryContent,
-} from '../../components/states/QueryContent.tsx';
+import { QueryContent } from '../../components/states/QueryContent.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
+import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
 import { FlagResultButton } from '../criticalResults/FlagResultButton.tsx';

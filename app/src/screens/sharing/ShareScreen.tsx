@@ -12,13 +12,11 @@ import { Callout } from '../../components/Callout.tsx';
 import { Card } from '../../components/Card.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
-import {
-  getVisibleData,
-  QueryContent,
-} from '../../components/states/QueryContent.tsx';
+import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { Text } from '../../components/Text.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
+import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { useStudyExportMutation } from '../../services/sharingService.ts';
 import { useCasePermission } from '../../store/memberContext.ts';

@@ -5,11 +5,11 @@ import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { translateOverlayText } from '../../localization/translateOverlayText.ts';
 import {
   getVisibleData,
   type QueryState,
-} from '../../components/states/QueryContent.tsx';
-import { translateOverlayText } from '../../localization/translateOverlayText.ts';
+} from '../../services/api/getVisibleData.ts';
 import {
   frameLoader,
   markSeriesOpened,

@@ -10,13 +10,11 @@ import { IconButton } from '../../components/IconButton.tsx';
 import { LongDetail } from '../../components/LongDetail.tsx';
 import { PatientRow } from '../../components/patients/PatientRow.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
-import {
-  getVisibleData,
-  QueryContent,
-} from '../../components/states/QueryContent.tsx';
+import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useGoBack } from '../../navigation/useGoBack.ts';
+import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useVisitQuery } from '../../services/visitService.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';

@@ -5,11 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
 import { DetailPane } from '../../components/screen/DetailPane.tsx';
-import {
-  getVisibleData,
-  QueryContent,
-} from '../../components/states/QueryContent.tsx';
+import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
+import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { formatCaseReference } from '../../utils/caseLabels.ts';
 import { HistoryCard, PatientCard, StudyCard } from '../case/CaseCards.tsx';

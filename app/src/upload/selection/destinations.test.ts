@@ -20,7 +20,7 @@ const ada = {
   birthDate: '1961-04-23',
   sex: 'F',
 };
-const stranger = { ...ada, id: 'stranger', lastName: 'Novak' };
+const otherPatient = { ...ada, id: 'otherPatient', lastName: 'Novak' };
 
 const buildMatch = (patient, mismatchedFields = []) => ({
   patient,
@@ -87,12 +87,12 @@ test.each([
   ],
   [
     "nothing for another patient's accession number",
-    { openOrders: [buildOrder('a', ORDER, stranger)] },
+    { openOrders: [buildOrder('a', ORDER, otherPatient)] },
     undefined,
   ],
   [
     'the patient from whom the upload started',
-    { patients, patientId: 'stranger' },
+    { patients, patientId: 'otherPatient' },
     'otherPatient',
   ],
 ])(

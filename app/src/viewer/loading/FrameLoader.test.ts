@@ -36,10 +36,10 @@ function createLoader({
   frameSize = 128,
 } = {}) {
   const server = { sent: [], isOffline: false, missingId: null, openCount: 0 };
-  const wait = (durationMs) =>
+  const waitForDuration = (durationMs) =>
     new Promise((resolve) => setTimeout(resolve, durationMs));
   async function streamFrames({ quality, frames }, onChunk, signal) {
-    await wait(40);
+    await waitForDuration(40);
     if (server.isOffline) throw new Error('offline');
     server.openCount++;
     for (const reference of frames.filter(
@@ -55,7 +55,7 @@ function createLoader({
         offset += 40_000
       ) {
         const chunk = bytes.subarray(offset, offset + 40_000);
-        await wait((chunk.length * server.openCount) / bytesPerMs);
+        await waitForDuration((chunk.length * server.openCount) / bytesPerMs);
         onChunk(chunk);
       }
       if (!signal.aborted)

@@ -123,7 +123,7 @@ function areOverlapping(a: Bounds, b: Bounds): boolean {
 }
 
 /** Beside the shape and inside the viewport, on the first side where it covers nothing. */
-function placeLabel(
+function positionLabel(
   { size }: Scene,
   shape: Bounds,
   lines: string[],
@@ -208,7 +208,7 @@ export function describeAnnotations(
       .filter(({ data }) => data !== '')
       .flatMap(addShadow);
     if (lines.length === 0) return items;
-    const box = placeLabel(scene, shape, lines, occupied);
+    const box = positionLabel(scene, shape, lines, occupied);
     occupied.push(box);
     return items.concat(
       lines.map((text, index) => ({

@@ -29,7 +29,7 @@ function updateViewportStack(
 }
 
 /** A stack that was shown before returns at the same frame, window and view. */
-function placeStack(
+function assignStack(
   store: ViewerStore,
   viewportIndex: number,
   stack: Stack,
@@ -101,7 +101,7 @@ export function setViewportCount(
     );
   for (let index = 0; index < viewportCount; index++) {
     const stack = !store.getState().viewports[index] && unusedStacks.shift();
-    if (stack) placeStack(store, index, stack);
+    if (stack) assignStack(store, index, stack);
   }
 }
 
@@ -141,7 +141,7 @@ function showComparison(
     currentIndex ^ 1;
   const viewportCount = state.viewportCount === 4 ? 4 : 2;
   store.setState({ viewportCount, activeIndex });
-  placeStack(
+  assignStack(
     store,
     activeIndex,
     priorStack,
@@ -183,7 +183,7 @@ export function requestDisplay(
       findViewportIndex(state, (shown) => !shown?.caption.isPrior) ??
       state.activeIndex;
     store.setState({ activeIndex });
-    placeStack(store, activeIndex, stack);
+    assignStack(store, activeIndex, stack);
   }
 
   const frameIndex = stack?.indexesByKey.get(frameKey);
@@ -216,7 +216,7 @@ export function setStudy(
   const state = store.getState();
   const initialStack = findInitialSeries(stacks, modality);
   if (caseId === state.caseId && !state.viewports[0] && initialStack) {
-    placeStack(store, 0, initialStack);
+    assignStack(store, 0, initialStack);
   }
   if (state.pendingRequest) requestDisplay(store, state.pendingRequest);
 }

@@ -10,13 +10,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/screen/Screen.tsx';
 import { EmptyState } from '../../../components/states/EmptyState.tsx';
-import {
-  getVisibleData,
-  QueryContent,
-} from '../../../components/states/QueryContent.tsx';
+import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import type { ScreenProps } from '../../../navigation/types.ts';
 import { isConnectionError } from '../../../services/api/ApiError.ts';
+import { getVisibleData } from '../../../services/api/getVisibleData.ts';
 import {
   useResolveStudyReviewMutation,
   useStudyReviewQuery,

@@ -80,7 +80,7 @@ export class DraftSession {
   }
 
   /** Keeps the cursor of an editor that leaves the screen, for the next one. */
-  rememberSelection(contentKey: number, selection: TextRange | null): void {
+  saveSelection(contentKey: number, selection: TextRange | null): void {
     this.#lastCursor = { contentKey, selection };
   }
 

@@ -12,7 +12,7 @@ import { createResourceToggle } from '../../../utils/createResourceToggle.ts';
 import { DraftSession } from './DraftSession.ts';
 import { isRefused, isWriteDenial, type DraftState } from './draftState.ts';
 import { createLocalRecordStore } from './localRecords.ts';
-import { subscribeToForeground } from './subscribeToForeground';
+import { subscribeToForeground } from '../../../services/platform/subscribeToForeground';
 
 const sessionsByCaseId = new Map<string, DraftSession>();
 const writeDenialListeners = new Set<() => void>();

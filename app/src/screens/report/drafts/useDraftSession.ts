@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { subscribeToUnlock } from '../../../store/sessionStore.ts';
 import type { DraftSession } from './DraftSession.ts';
 import { getDraftSession } from './draftSessions.ts';
-import { subscribeToForeground } from './subscribeToForeground';
+import { subscribeToForeground } from '../../../services/platform/subscribeToForeground';
 
 /** Opens the case's draft for as long as the caller, which is keyed by case, is mounted. */
 export function useDraftSession({ id, assignedAt }: Case): {

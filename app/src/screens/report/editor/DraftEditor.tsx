@@ -46,7 +46,7 @@ export function DraftEditor({ caseDetail, session }: DraftProps): ReactNode {
     const unregisterEditor = registerEditor(caseDetail.id, handle);
     return () => {
       unregisterEditor();
-      session.rememberSelection(contentKey, handle.readText().selection);
+      session.saveSelection(contentKey, handle.readText().selection);
       setEditor(null);
     };
   }

@@ -19,14 +19,14 @@ interface StudyCardsProps {
   studies: SelectedStudy[];
   selectedKey: string | undefined;
   /** Why a study can't be uploaded, in the user's words. */
-  getObstacle: (study: SelectedStudy) => string | undefined;
+  getIneligibilityReason: (study: SelectedStudy) => string | undefined;
   onSelect: (key: string) => void;
 }
 
 export function StudyCards({
   studies,
   selectedKey,
-  getObstacle,
+  getIneligibilityReason,
   onSelect,
 }: StudyCardsProps): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function StudyCards({
 
   function renderStudy(study: SelectedStudy): ReactNode {
     const { key, patient, studyDate } = study;
-    const obstacle = getObstacle(study);
+    const ineligibilityReason = getIneligibilityReason(study);
     const props = {
       icon: Layers,
       title: joinLabels(
@@ -58,11 +58,11 @@ export function StudyCards({
         )}
       </Text>
     );
-    return obstacle ? (
+    return ineligibilityReason ? (
       <ListRow key={key} iconTone="error" {...props}>
         {size}
         <Text role="alert" variant="caption" color="error">
-          {obstacle}
+          {ineligibilityReason}
         </Text>
       </ListRow>
     ) : (

@@ -12,12 +12,10 @@ import {
 } from '../../../components/forms/useUnsavedChangesGuard.ts';
 import { Column } from '../../../components/Layout.tsx';
 import { Screen } from '../../../components/screen/Screen.tsx';
-import {
-  QueryContent,
-  type QueryState,
-} from '../../../components/states/QueryContent.tsx';
+import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import type { ScreenProps } from '../../../navigation/types.ts';
+import { type QueryState } from '../../../services/api/getVisibleData.ts';
 import { useCaseQuery } from '../../../services/caseService.ts';
 import { usePatientQuery } from '../../../services/patientService.ts';
 import { useMember } from '../../../store/memberContext.ts';
@@ -116,14 +114,16 @@ function UploadContent({
       ({ caseSummary }) => caseSummary.id === caseDetail?.id,
     )?.studyInstanceUid;
 
-  function getObstacle(study: SelectedStudy): string | undefined {
+  function getIneligibilityReason(study: SelectedStudy): string | undefined {
     if ((caseStudyUid ?? study.studyInstanceUid) !== study.studyInstanceUid) {
       return t('upload.otherStudy');
     }
     return exceedsCaseLimits(study) ? t('errors.case_too_large') : undefined;
   }
 
-  const eligibleStudies = studies.filter((study) => !getObstacle(study));
+  const eligibleStudies = studies.filter(
+    (study) => !getIneligibilityReason(study),
+  );
   const study =
     eligibleStudies.length === 1
       ? eligibleStudies[0]
@@ -192,7 +192,7 @@ function UploadContent({
           <StudyCards
             studies={studies}
             selectedKey={study?.key}
-            getObstacle={getObstacle}
+            getIneligibilityReason={getIneligibilityReason}
             onSelect={(key) => void chooseStudy(key)}
           />
           <ExcludedFiles selection={selection} />

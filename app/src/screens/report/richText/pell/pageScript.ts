@@ -109,7 +109,7 @@ function createRange({ blockIndex, start, end }) {
   return range;
 }
 
-function rememberSelection() {
+function saveSelection() {
   const selection = getSelection();
   if (document.activeElement === content && content.contains(selection.anchorNode)) {
     lastRange = selection.getRangeAt(0).cloneRange();
@@ -126,7 +126,7 @@ function setSelection(range) {
 function sendState() {
   clearTimeout(stateTimer);
   stateTimer = null;
-  rememberSelection();
+  saveSelection();
   const blocks = listBlocks();
   let selection = null;
   if (lastRange) {
@@ -200,7 +200,7 @@ window.reportEditor = {
     sendState();
   },
   replaceRange(textRange, text) {
-    rememberSelection();
+    saveSelection();
     const range = createRange(textRange);
     const cursor = lastRange && findPosition(listBlocks(), lastRange.endContainer, lastRange.endOffset);
     const fragment = document.createDocumentFragment();
@@ -228,7 +228,7 @@ window.reportEditor = {
     sendState();
   },
   toggleFormat(format) {
-    rememberSelection();
+    saveSelection();
     const range = lastRange;
     if (document.activeElement !== content) {
       content.focus({ preventScroll: true });
@@ -260,7 +260,7 @@ content.addEventListener('keydown', (event) => {
 content.addEventListener('drop', (event) => event.preventDefault());
 content.addEventListener('blur', sendState);
 document.addEventListener('selectionchange', () => {
-  rememberSelection();
+  saveSelection();
   scheduleState();
 });
 `;

@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 
 let lockCount = 0;
 
-/** A device may refuse the lock, such as in battery saver mode. The upload runs anyway. */
+/** A device may refuse the lock, such as in battery saver mode. */
 function acquireWakeLock(): () => void {
-  const tag = `upload-${lockCount++}`;
+  const tag = `wakeLock-${lockCount++}`;
   const acquisition = activateKeepAwakeAsync(tag).catch(() => undefined);
   return () =>
     void acquisition
