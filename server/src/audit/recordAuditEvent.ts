@@ -20,21 +20,31 @@ export interface AuditSubject {
   details?: AuditDetails;
 }
 
-export async function recordAuditEvent(
+export async function recordAuditEvents(
   { db, tenantId, userId, now }: TenantContext,
   action: AuditAction,
-  { entityId, patientId, details = {} }: AuditSubject = {},
+  subjects: AuditSubject[],
 ): Promise<void> {
   await db
     .insertInto('auditEvents')
-    .values({
-      tenantId,
-      userId,
-      action,
-      entityId,
-      patientId,
-      details: JSON.stringify(details),
-      at: now,
-    })
+    .values(
+      subjects.map(({ entityId, patientId, details = {} }) => ({
+        tenantId,
+        userId,
+        action,
+        entityId,
+        patientId,
+        details: JSON.stringify(details),
+        at: now,
+      })),
+    )
     .execute();
+}
+
+export function recordAuditEvent(
+  context: TenantContext,
+  action: AuditAction,
+  subject: AuditSubject = {},
+): Promise<void> {
+  return recordAuditEvents(context, action, [subject]);
 }

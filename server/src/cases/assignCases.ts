@@ -2,19 +2,20 @@ import type { Assignment } from '@sagitta/core/cases/schemas.ts';
 import { isCaseAssignable } from '@sagitta/core/cases/status.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { lockAssignee } from '../tenants/assignees.ts';
-import { setAssignee } from './assigneeChanges.ts';
-import { checkCaseStatus, lockCase } from './caseUpdates.ts';
+import { setAssigneeOfCases } from './assigneeChanges.ts';
+import { checkCaseStatus, lockCases } from './caseUpdates.ts';
 
 export async function assignCases(
   context: TenantContext,
   { caseIds, assigneeId }: Assignment,
 ): Promise<void> {
   await lockAssignee(context, assigneeId);
-  // A fixed lock order keeps overlapping assignments from deadlocking.
-  for (const caseId of caseIds.toSorted()) {
-    const lockedCase = await lockCase(context, caseId);
-    checkCaseStatus(lockedCase, isCaseAssignable);
-    if (lockedCase.assigneeId === assigneeId) continue;
-    await setAssignee(context, lockedCase, assigneeId, 'case_assigned');
-  }
+  const lockedCases = await lockCases(context, caseIds);
+  for (const row of lockedCases) checkCaseStatus(row, isCaseAssignable);
+  await setAssigneeOfCases(
+    context,
+    lockedCases.filter((row) => row.assigneeId !== assigneeId),
+    assigneeId,
+    'case_assigned',
+  );
 }

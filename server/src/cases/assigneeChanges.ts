@@ -1,35 +1,67 @@
 import { sql, type RawBuilder } from 'kysely';
-import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import {
+  recordAuditEvent,
+  recordAuditEvents,
+} from '../audit/recordAuditEvent.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import {
   createNotifications,
   notifyOfUrgentCase,
 } from '../notifications/createNotifications.ts';
-import { updateCase, type CaseRow } from './caseUpdates.ts';
+import { updateCase, updateCases, type CaseRow } from './caseUpdates.ts';
+
+type AssignmentAction = 'case_claimed' | 'case_assigned' | 'case_allocated';
 
 /** The caller holds a share lock on the assignee's membership; see `lockAssignee`. */
+export async function setAssigneeOfCases(
+  context: TenantContext,
+  lockedCases: CaseRow[],
+  assigneeId: string,
+  action: AssignmentAction,
+): Promise<CaseRow[]> {
+  if (lockedCases.length === 0) return [];
+  const casesByNewStatus = Map.groupBy(lockedCases, ({ status }) =>
+    status === 'preliminary' ? status : 'assigned',
+  );
+  const assignedCases = await Array.fromAsync(
+    casesByNewStatus,
+    ([status, rows]) =>
+      updateCases(context, rows, {
+        status,
+        assigneeId,
+        assignedAt: context.now,
+        isAutoAllocated: action === 'case_allocated',
+      }),
+  );
+  await recordAuditEvents(
+    context,
+    action,
+    lockedCases.map((row) => ({
+      entityId: row.id,
+      patientId: row.patientId,
+      details: { assigneeId, previousAssigneeId: row.assigneeId },
+    })),
+  );
+  if (action !== 'case_claimed') {
+    const caseIds = lockedCases.map(({ id }) => id);
+    await createNotifications(context, 'new', caseIds, [assigneeId]);
+  }
+  return assignedCases.flat();
+}
+
 export async function setAssignee(
   context: TenantContext,
   lockedCase: CaseRow,
   assigneeId: string,
-  action: 'case_claimed' | 'case_assigned' | 'case_allocated',
+  action: AssignmentAction,
 ): Promise<CaseRow> {
-  const { id, patientId, status } = lockedCase;
-  const assignedCase = await updateCase(context, lockedCase, {
-    status: status === 'preliminary' ? status : 'assigned',
+  const [assignedCase] = await setAssigneeOfCases(
+    context,
+    [lockedCase],
     assigneeId,
-    assignedAt: context.now,
-    isAutoAllocated: action === 'case_allocated',
-  });
-  await recordAuditEvent(context, action, {
-    entityId: id,
-    patientId,
-    details: { assigneeId, previousAssigneeId: lockedCase.assigneeId },
-  });
-  if (action !== 'case_claimed') {
-    await createNotifications(context, 'new', id, [assigneeId]);
-  }
-  return assignedCase;
+    action,
+  );
+  return assignedCase!;
 }
 
 export async function clearAssignee(

@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import {
   canTransitionCase,
   type CaseStatus,
@@ -7,12 +8,11 @@ import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import type { Cases } from '../infrastructure/database/schema.generated.ts';
 import { executePrepared } from '../infrastructure/database/Transaction.ts';
 import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
-import { publishEvent } from '../infrastructure/realtime/publish.ts';
+import { publishEvents } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
 
 export type CaseRow = Selectable<Cases>;
 
-// Not *, because a prepared statement fails once an upgrade adds a column to its result.
 const CASE_COLUMNS = sql.raw(`
   accession_key, accession_number, acknowledged_study_revision, assigned_at, assignee_id,
   body_part, cancellation_reason, cancelled_at, closed_at, created_at, due_at, finalized_at,
@@ -33,6 +33,24 @@ export async function lockCase(
   return requireRow(row, 'case');
 }
 
+/** Does what `lockCase` does for each id, in an order that keeps overlapping calls from deadlocking. */
+export async function lockCases(
+  { db, tenantId }: TenantContext,
+  caseIds: string[],
+): Promise<CaseRow[]> {
+  const rows = await db
+    .selectFrom('cases')
+    .selectAll()
+    .where('tenantId', '=', tenantId)
+    .where('id', 'in', caseIds)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return Array.from(new Set(caseIds), (_, index) =>
+    requireRow(rows[index], 'case'),
+  );
+}
+
 export function checkCaseStatus(
   { status }: CaseRow,
   isAllowed: (status: CaseStatus) => boolean,
@@ -41,28 +59,48 @@ export function checkCaseStatus(
   throw new ApiError('invalid_case_status', `case status is ${status}`);
 }
 
-/** Changes a case from `lockCase`, enforcing the status transitions, and tells the clients. */
+/** Changes locked cases, enforcing the status transitions, and tells the clients. */
+export async function updateCases(
+  context: TenantContext,
+  lockedCases: CaseRow[],
+  changes: Updateable<Cases>,
+): Promise<CaseRow[]> {
+  for (const { status } of lockedCases) {
+    if (changes.status && !canTransitionCase(status, changes.status)) {
+      throw new ApiError(
+        'invalid_case_status',
+        `case status cannot change from ${status} to ${changes.status}`,
+      );
+    }
+  }
+  const previousAssigneeIds = new Map(
+    lockedCases.map(({ id, assigneeId }) => [id, assigneeId]),
+  );
+  const updatedCases = await context.db
+    .updateTable('cases')
+    .set(changes)
+    .where('tenantId', '=', context.tenantId)
+    .where('id', 'in', [...previousAssigneeIds.keys()])
+    .returningAll()
+    .execute();
+  assert.equal(updatedCases.length, lockedCases.length);
+  await publishEvents(
+    context,
+    'case:updated',
+    updatedCases.map((row) =>
+      buildCaseEvent(context.tenantId, row, previousAssigneeIds.get(row.id)),
+    ),
+  );
+  return updatedCases;
+}
+
 export async function updateCase(
   context: TenantContext,
   lockedCase: CaseRow,
   changes: Updateable<Cases>,
 ): Promise<CaseRow> {
-  const { status } = lockedCase;
-  if (changes.status && !canTransitionCase(status, changes.status)) {
-    throw new ApiError(
-      'invalid_case_status',
-      `case status cannot change from ${status} to ${changes.status}`,
-    );
-  }
-  const updatedCase = await context.db
-    .updateTable('cases')
-    .set(changes)
-    .where('tenantId', '=', context.tenantId)
-    .where('id', '=', lockedCase.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  await publishCaseUpdate(context, updatedCase, lockedCase.assigneeId);
-  return updatedCase;
+  const [updatedCase] = await updateCases(context, [lockedCase], changes);
+  return updatedCase!;
 }
 
 type CaseAudience = Pick<CaseRow, 'id' | 'locationId' | 'assigneeId'>;
@@ -79,16 +117,23 @@ export function listCaseRooms(
   ];
 }
 
+function buildCaseEvent(
+  tenantId: string,
+  caseRow: CaseAudience,
+  previousAssigneeId: string | null | undefined,
+): { roomNames: string[]; payload: { caseId: string } } {
+  const roomNames = listCaseRooms(tenantId, caseRow);
+  if (previousAssigneeId)
+    roomNames.push(rooms.forUser(tenantId, previousAssigneeId));
+  return { roomNames, payload: { caseId: caseRow.id } };
+}
+
 export function publishCaseUpdate(
   context: TenantContext,
   caseRow: CaseAudience,
   previousAssigneeId: string | null = null,
 ): Promise<void> {
-  const { tenantId } = context;
-  const roomNames = listCaseRooms(tenantId, caseRow);
-  if (previousAssigneeId)
-    roomNames.push(rooms.forUser(tenantId, previousAssigneeId));
-  return publishEvent(context, roomNames, 'case:updated', {
-    caseId: caseRow.id,
-  });
+  return publishEvents(context, 'case:updated', [
+    buildCaseEvent(context.tenantId, caseRow, previousAssigneeId),
+  ]);
 }

@@ -9,7 +9,7 @@ import {
 } from '../infrastructure/database/contexts.ts';
 import {
   defineJob,
-  enqueueJob,
+  enqueueJobs,
   implementJob,
 } from '../infrastructure/jobs/defineJob.ts';
 import { buildAlertMail } from './buildAlertMail.ts';
@@ -43,9 +43,11 @@ export function alertAdmins(
       .execute();
     const userIds = admins.map((admin) => admin.userId);
     const ids = await createNotifications(context, kind, subject, userIds);
-    for (const notificationId of ids) {
-      await enqueueJob(context, alertMailJob, { notificationId, kind });
-    }
+    await enqueueJobs(
+      context,
+      alertMailJob,
+      ids.map((notificationId) => ({ payload: { notificationId, kind } })),
+    );
   });
 }
 

@@ -6,7 +6,7 @@ import {
   runAsSystem,
   type TenantContext,
 } from '../infrastructure/database/contexts.ts';
-import { publishEvent } from '../infrastructure/realtime/publish.ts';
+import { publishEvents } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
 import { enqueuePushes } from '../push/pushJob.ts';
 import { listUnreadAlerts } from './listUnreadAlerts.ts';
@@ -22,36 +22,39 @@ async function deliverAlerts(
   ids: string[],
 ): Promise<void> {
   const alerts = await listUnreadAlerts(context, { ids });
-  for (const alert of alerts) {
-    await publishEvent(
-      context,
-      [rooms.forAccount(alert.userId)],
-      'notification:new',
-      alertSchema.parse(alert),
-    );
-  }
+  await publishEvents(
+    context,
+    'notification:new',
+    alerts.map((alert) => ({
+      roomNames: [rooms.forAccount(alert.userId)],
+      payload: alertSchema.parse(alert),
+    })),
+  );
   await enqueuePushes(context, alerts);
 }
 
 /**
  * Returns the notifications' ids. A recipient's unread notification of the same
- * subject and kind is replaced.
+ * subject and kind is replaced. An array as `subject` holds distinct case ids.
  */
 export async function createNotifications(
   callerContext: TenantContext,
   kind: NotificationKind,
-  subject: NotificationSubject,
+  subject: NotificationSubject | string[],
   userIds: string[],
 ): Promise<string[]> {
-  if (userIds.length === 0) return [];
   const { tenantId, now: createdAt } = callerContext;
-  const subjectIds =
-    typeof subject === 'string' ? { caseId: subject } : subject;
-  const subjectColumns = Object.keys(subjectIds) as SubjectColumn[];
+  const subjects = [subject]
+    .flat()
+    .map((item) => (typeof item === 'string' ? { caseId: item } : item));
   // A fixed order keeps concurrent upserts from deadlocking.
   const rows = [...new Set(userIds)]
     .sort()
-    .map((userId) => ({ tenantId, userId, kind, createdAt, ...subjectIds }));
+    .flatMap((userId) =>
+      subjects.map((ids) => ({ tenantId, userId, kind, createdAt, ...ids })),
+    );
+  if (rows.length === 0) return [];
+  const subjectColumns = Object.keys(subjects[0]!) as SubjectColumn[];
   return runAsSystem(callerContext, tenantId, async (context) => {
     const notifications = await context.db
       .insertInto('notifications')

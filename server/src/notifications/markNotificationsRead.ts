@@ -3,7 +3,7 @@ import {
   runAsSystem,
   type TenantContext,
 } from '../infrastructure/database/contexts.ts';
-import { publishEvent } from '../infrastructure/realtime/publish.ts';
+import { publishEvents } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
 
 /** A user's notifications, a case's or a review's. An absent field matches everything. */
@@ -31,9 +31,14 @@ export function markNotificationsRead(
       );
     if (kinds) query = query.where('kind', 'in', kinds);
     const rows = await query.returning('userId').execute();
-    for (const recipientId of new Set(rows.map((row) => row.userId))) {
-      const roomNames = [rooms.forAccount(recipientId)];
-      await publishEvent(context, roomNames, 'notification:read', {});
-    }
+    const recipientIds = new Set(rows.map((row) => row.userId));
+    await publishEvents(
+      context,
+      'notification:read',
+      Array.from(recipientIds, (recipientId) => ({
+        roomNames: [rooms.forAccount(recipientId)],
+        payload: {},
+      })),
+    );
   });
 }

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import {
   defineJob,
-  enqueueJob,
+  enqueueJobs,
   implementJob,
 } from '../infrastructure/jobs/defineJob.ts';
 import { listUnreadAlerts } from '../notifications/listUnreadAlerts.ts';
@@ -36,17 +36,14 @@ export async function enqueuePushes(
     )
     .execute();
   const subscriptionsByUser = Map.groupBy(subscriptions, (row) => row.userId);
-  for (const alert of alerts) {
-    const { notificationId, userId } = alert;
-    for (const { id } of subscriptionsByUser.get(userId) ?? []) {
-      await enqueueJob(
-        context,
-        pushJob,
-        { notificationId, subscriptionId: id },
-        { key: `${notificationId}:${id}`, priority: isAlarm(alert) ? 0 : 1 },
-      );
-    }
-  }
+  const calls = alerts.flatMap((alert) =>
+    (subscriptionsByUser.get(alert.userId) ?? []).map(({ id }) => ({
+      payload: { notificationId: alert.notificationId, subscriptionId: id },
+      key: `${alert.notificationId}:${id}`,
+      priority: isAlarm(alert) ? 0 : 1,
+    })),
+  );
+  await enqueueJobs(context, pushJob, calls);
 }
 
 export const pushHandler = implementJob(

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { TenantContext } from '../../infrastructure/database/contexts.ts';
 import {
   defineJob,
-  enqueueJob,
+  enqueueJobs,
   implementJob,
 } from '../../infrastructure/jobs/defineJob.ts';
 import type { Services } from '../../services.ts';
@@ -38,14 +38,15 @@ export async function enqueueTranscoding(
   delayMs = 0,
 ): Promise<void> {
   // One order for all transactions, which lock the jobs' rows.
-  for (const seriesId of seriesIds.toSorted()) {
-    await enqueueJob(
-      context,
-      transcodeSeriesJob,
-      { seriesId, priority },
-      { key: seriesId, priority, delayMs },
-    );
-  }
+  const calls = seriesIds
+    .toSorted()
+    .map((seriesId) => ({
+      payload: { seriesId, priority },
+      key: seriesId,
+      priority,
+      delayMs,
+    }));
+  await enqueueJobs(context, transcodeSeriesJob, calls);
 }
 
 /** Enqueues each series of a case whose packs are incomplete or have expired. */

@@ -56,16 +56,31 @@ export function implementJob<Payload>(
   };
 }
 
-/** The job exists only if the transaction of `context` commits. */
-export async function enqueueJob<Payload>(
+/** Enqueues in the order of `calls`. The jobs exist only if the transaction of `context` commits. */
+export async function enqueueJobs<Payload>(
   { db, tenantId }: TenantContext,
   job: JobDefinition<Payload>,
-  payload: Payload,
-  { key, priority = 0, delayMs = 0 }: EnqueueOptions = {},
+  calls: (EnqueueOptions & { payload: Payload })[],
 ): Promise<void> {
-  const jobKey = key === undefined ? null : `${job.name}:${tenantId}:${key}`;
-  await sql`SELECT enqueue_job(
-    ${job.name}, ${JSON.stringify({ tenantId, payload })}, ${jobKey},
-    ${priority}, ${delayMs}, ${job.maxAttempts}
-  )`.execute(db);
+  if (calls.length === 0) return;
+  const rows = calls.map(({ payload, key, priority = 0, delayMs = 0 }) => ({
+    payload: { tenantId, payload },
+    key: key === undefined ? null : `${job.name}:${tenantId}:${key}`,
+    priority,
+    delayMs,
+  }));
+  await sql`SELECT enqueue_job(${job.name}, payload, key, priority, "delayMs", ${job.maxAttempts})
+    FROM json_to_recordset(${JSON.stringify(rows)})
+      AS calls (payload json, key text, priority int, "delayMs" int)`.execute(
+    db,
+  );
+}
+
+export function enqueueJob<Payload>(
+  context: TenantContext,
+  job: JobDefinition<Payload>,
+  payload: Payload,
+  options?: EnqueueOptions,
+): Promise<void> {
+  return enqueueJobs(context, job, [{ ...options, payload }]);
 }

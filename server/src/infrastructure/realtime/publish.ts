@@ -25,7 +25,19 @@ export function publishEvent<Name extends ServerEventName>(
   eventName: Name,
   payload: ServerEventPayloads[Name],
 ): Promise<void> {
-  return publishCommand(db, { type: 'emit', roomNames, eventName, payload });
+  return publishCommands(db, [{ type: 'emit', roomNames, eventName, payload }]);
+}
+
+/** Does what `publishEvent` does for each of `events`, in one statement. */
+export function publishEvents<Name extends ServerEventName>(
+  { db }: { db: QueryBuilder },
+  eventName: Name,
+  events: { roomNames: string[]; payload: ServerEventPayloads[Name] }[],
+): Promise<void> {
+  return publishCommands(
+    db,
+    events.map((event) => ({ type: 'emit', eventName, ...event })),
+  );
 }
 
 /** Emits the event to the tenant's admins and the members of `locationIds`. */
@@ -48,15 +60,19 @@ export function disconnectSockets(
   { db }: { db: QueryBuilder },
   roomNames: string[],
 ): Promise<void> {
-  return publishCommand(db, { type: 'disconnect', roomNames });
+  return publishCommands(db, [{ type: 'disconnect', roomNames }]);
 }
 
-async function publishCommand(
+async function publishCommands(
   db: QueryBuilder,
-  command: RealtimeCommand,
+  commands: RealtimeCommand[],
 ): Promise<void> {
-  // Socket.IO reads an empty room list as "every socket".
-  if (command.roomNames.length === 0) return;
-  const message = JSON.stringify(command);
-  await sql`SELECT pg_notify(${REALTIME_CHANNEL}, ${message})`.execute(db);
+  const messages = commands
+    // Socket.IO reads an empty room list as "every socket".
+    .filter(({ roomNames }) => roomNames.length > 0)
+    .map((command) => JSON.stringify(command));
+  if (messages.length === 0) return;
+  await sql`SELECT pg_notify(${REALTIME_CHANNEL}, unnest(${messages}::text[]))`.execute(
+    db,
+  );
 }
