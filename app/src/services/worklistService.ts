@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type {
   CaseSummary,
   WorklistFilter,
@@ -47,8 +48,13 @@ export function useDashboardQuery(): ApiQuery<
   return useApiQuery(
     dashboardRoutes.getDashboard,
     {},
-    // Cases become overdue and leave the 7 days without any event.
-    { refetchInterval: MINUTE_MS, meta: { refetchOn: ['case:updated'] } },
+    {
+      // The dashboard stays mounted beneath every other screen.
+      subscribed: useIsFocused(),
+      // Cases become overdue and leave the 7 days without any event.
+      refetchInterval: MINUTE_MS,
+      meta: { refetchOn: ['case:updated'] },
+    },
   );
 }
 
@@ -59,7 +65,11 @@ export function useStatisticsQuery(
   return useApiQuery(
     dashboardRoutes.getStatistics,
     { query },
-    { refetchInterval: MINUTE_MS, placeholderData: keepPreviousData },
+    {
+      subscribed: useIsFocused(),
+      refetchInterval: MINUTE_MS,
+      placeholderData: keepPreviousData,
+    },
   );
 }
 

@@ -1,18 +1,39 @@
 import type { Series } from '@sagitta/core/imaging/series.ts';
-import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import type { TenantScope } from '../infrastructure/database/contexts.ts';
+import { definePreparedQuery } from '../infrastructure/database/definePreparedQuery.ts';
 import type { SeriesVersion } from './seriesFrames.ts';
 
+const querySeries = definePreparedQuery(
+  ['tenantId', 'caseId'],
+  ({ db, tenantId, caseId }: TenantScope & { caseId: string }) =>
+    db
+      .selectFrom('series')
+      .select([
+        'tenantId',
+        'id',
+        'caseId',
+        'seriesUid',
+        'seriesNumber',
+        'description',
+        'modality',
+        'kind',
+        'frameCount',
+        'pixelSpacingMm',
+        'defaultWindow',
+        'defaultLevel',
+        'instanceRevision',
+        'packRevision',
+      ])
+      .where('tenantId', '=', tenantId)
+      .where('caseId', '=', caseId)
+      .where('frameCount', '>', 0)
+      .orderBy('seriesNumber')
+      .orderBy('seriesUid'),
+);
+
 export function listSeries(
-  { db, tenantId }: TenantContext,
+  context: TenantScope,
   caseId: string,
 ): Promise<(Series & SeriesVersion)[]> {
-  return db
-    .selectFrom('series')
-    .selectAll()
-    .where('tenantId', '=', tenantId)
-    .where('caseId', '=', caseId)
-    .where('frameCount', '>', 0)
-    .orderBy('seriesNumber')
-    .orderBy('seriesUid')
-    .execute();
+  return querySeries({ ...context, caseId });
 }

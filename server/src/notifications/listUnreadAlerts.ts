@@ -1,17 +1,21 @@
 import type { UnreadAlert } from '@sagitta/core/notifications/schemas.ts';
-import { sql } from 'kysely';
+import { sql, type Compilable } from 'kysely';
 import { isOnDuty } from '../allocation/readers.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import type { Database } from '../infrastructure/database/Database.ts';
+import { definePreparedQuery } from '../infrastructure/database/definePreparedQuery.ts';
 import { selectNotifications } from './selectNotifications.ts';
 
 const MAX_UNREAD_COUNT = 100;
 
-/** Lists unread notifications of active members, newest first, without patient data. */
-export function listUnreadAlerts(
-  context: TenantContext,
+type AddressedAlert = UnreadAlert & { userId: string };
+type AlertScope = Pick<TenantContext, 'db' | 'tenantId' | 'now'>;
+
+/** Selects unread notifications of active members, newest first, without patient data. */
+function selectUnreadAlerts(
+  context: AlertScope,
   filter: { ids: string[] } | { userId: string },
-): Promise<(UnreadAlert & { userId: string })[]> {
+): Compilable<AddressedAlert> {
   const { tenantId, now } = context;
   const query = selectNotifications(context)
     .innerJoin('tenants', 'tenants.id', 'notifications.tenantId')
@@ -32,33 +36,44 @@ export function listUnreadAlerts(
     ])
     .where('memberships.tenantId', '=', tenantId)
     .where('memberships.active', '=', true)
-    .where('notifications.read', '=', false)
+    .where('notifications.read', '=', sql.lit(false))
     .orderBy('notifications.createdAt', 'desc');
   return 'ids' in filter
-    ? query.where('notifications.id', 'in', filter.ids).execute()
+    ? query.where('notifications.id', 'in', filter.ids)
     : query
         .where('notifications.userId', '=', filter.userId)
-        .limit(MAX_UNREAD_COUNT)
-        .execute();
+        .limit(sql.lit(MAX_UNREAD_COUNT));
 }
+
+export async function listUnreadAlerts(
+  context: TenantContext,
+  filter: { ids: string[] },
+): Promise<AddressedAlert[]> {
+  const query = selectUnreadAlerts(context, filter);
+  return (await context.db.executeQuery(query)).rows;
+}
+
+const queryOwnAlerts = definePreparedQuery(
+  ['tenantId', 'now', 'userId'],
+  ({ userId, ...scope }: AlertScope & { userId: string }) =>
+    selectUnreadAlerts(scope, { userId }),
+);
 
 /** Reads each tenant as the member, so that the row policies hide the cases they can no longer read. */
 export async function listOwnAlerts(
   database: Database,
   userId: string,
 ): Promise<UnreadAlert[]> {
-  const memberships = await database.runInAccountTransaction(userId, ({ db }) =>
-    db
-      .selectFrom('memberships')
-      .select('tenantId')
-      .where('userId', '=', userId)
-      .execute(),
+  const memberships = await database.queryRow(
+    { databaseRole: 'sagitta_account', tenantId: null, userId },
+    sql<{ tenantIds: string[] }>`SELECT ARRAY(
+      SELECT tenant_id FROM memberships WHERE user_id = get_current_user_id()) AS "tenantIds"`,
   );
   const alerts: UnreadAlert[] = [];
-  for (const { tenantId } of memberships) {
+  for (const tenantId of memberships!.tenantIds) {
     const tenantAlerts = await database.runInTransaction(
       { databaseRole: 'sagitta_member', tenantId, userId },
-      (context) => listUnreadAlerts(context, { userId }),
+      queryOwnAlerts,
     );
     alerts.push(...tenantAlerts);
   }

@@ -1,6 +1,6 @@
 import type { Priority } from '@sagitta/core/cases/schemas.ts';
 import { sql, type Nullable, type SelectQueryBuilder } from 'kysely';
-import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import type { TenantScope } from '../infrastructure/database/contexts.ts';
 import type { DB } from '../infrastructure/database/schema.generated.ts';
 
 type SubjectTable = 'cases' | 'fileGroups';
@@ -14,7 +14,7 @@ type JoinedSchema = {
 export function selectNotifications({
   db,
   tenantId,
-}: TenantContext): SelectQueryBuilder<
+}: TenantScope): SelectQueryBuilder<
   JoinedSchema,
   'notifications' | SubjectTable,
   { priority: Priority }

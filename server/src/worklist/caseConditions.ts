@@ -1,5 +1,8 @@
 import type { WorklistFilter } from '@sagitta/core/cases/schemas.ts';
-import { OPEN_CASE_STATUSES } from '@sagitta/core/cases/status.ts';
+import {
+  OPEN_CASE_STATUSES,
+  type CaseStatus,
+} from '@sagitta/core/cases/status.ts';
 import { addMinutes } from '@sagitta/core/time/zonedTime.ts';
 import { RECENT_PERIOD_MINUTES } from '@sagitta/core/worklist/filters.ts';
 import {
@@ -13,9 +16,28 @@ import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import type { DB } from '../infrastructure/database/schema.generated.ts';
 import { isMemberLocation } from '../tenants/locations.ts';
 
+export type WorklistScope = Pick<
+  MemberContext,
+  'db' | 'tenantId' | 'userId' | 'now'
+>;
+
+/** In literals, so that the plan of a prepared query knows how few cases are open. */
+export function buildStatusArray(
+  statuses: readonly CaseStatus[],
+): RawBuilder<CaseStatus[]> {
+  const distinctStatuses = [...new Set(statuses)];
+  return sql`ARRAY[${sql.join(distinctStatuses.map((status) => sql.lit(status)))}]`;
+}
+
+export function hasStatus(
+  statuses: readonly CaseStatus[],
+): RawBuilder<boolean> {
+  return sql`cases.status = ANY (${buildStatusArray(statuses)})`;
+}
+
 /** SQL condition on `cases` for every part of `filter` but `statuses` and `query`. */
 export function buildAttributeCondition(
-  { tenantId, userId, now }: MemberContext,
+  { tenantId, userId, now }: WorklistScope,
   filter: WorklistFilter,
 ): Expression<SqlBool> {
   const eb = expressionBuilder<DB, 'cases'>();
@@ -42,10 +64,10 @@ export function buildAttributeCondition(
  * without its `query`. It leaves out the cases that the caller reads only as priors.
  */
 export function buildWorklistCondition(
-  context: MemberContext,
+  context: WorklistScope,
   filter: WorklistFilter,
 ): RawBuilder<boolean> {
   return sql`${buildAttributeCondition(context, filter)}
-    AND cases.status IN (${sql.join(filter.statuses ?? OPEN_CASE_STATUSES)})
+    AND ${hasStatus(filter.statuses ?? OPEN_CASE_STATUSES)}
     AND (${isMemberLocation('cases.locationId')} OR cases.assignee_id = ${context.userId})`;
 }

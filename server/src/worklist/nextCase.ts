@@ -4,9 +4,11 @@ import { sql, type SelectQueryBuilder } from 'kysely';
 import { hasNoRelease, setAssignee } from '../cases/assigneeChanges.ts';
 import { getCase } from '../cases/caseQueries.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
+import { definePreparedQuery } from '../infrastructure/database/definePreparedQuery.ts';
 import type { DB } from '../infrastructure/database/schema.generated.ts';
 import { lockAssignee } from '../tenants/assignees.ts';
 import { isMemberLocation } from '../tenants/locations.ts';
+import { hasStatus, type WorklistScope } from './caseConditions.ts';
 
 /**
  * Within a priority, the caller's own cases come before unclaimed ones, so a
@@ -16,18 +18,18 @@ function selectNextCase({
   db,
   tenantId,
   userId,
-}: MemberContext): SelectQueryBuilder<DB, 'cases', object> {
+}: WorklistScope): SelectQueryBuilder<DB, 'cases', object> {
   return db
     .selectFrom('cases')
     .where('tenantId', '=', tenantId)
     .where((eb) =>
       eb.or([
         eb.and([
-          eb('status', 'in', ['assigned', 'in_progress']),
+          hasStatus(['assigned', 'in_progress']),
           eb('assigneeId', '=', userId),
         ]),
         eb.and([
-          eb('status', 'in', CLAIMABLE_CASE_STATUSES),
+          hasStatus(CLAIMABLE_CASE_STATUSES),
           eb('assigneeId', 'is', null),
           isMemberLocation('cases.locationId'),
           hasNoRelease(tenantId, sql.ref('cases.id'), userId),
@@ -41,14 +43,19 @@ function selectNextCase({
     .limit(1);
 }
 
+const queryNextCaseId = definePreparedQuery(
+  ['tenantId', 'userId', 'exceptCaseId'],
+  (scope: WorklistScope & { exceptCaseId: string | undefined }) =>
+    selectNextCase(scope)
+      .select('id')
+      .where('id', 'is distinct from', scope.exceptCaseId ?? null),
+);
+
 export async function findNextCase(
   context: MemberContext,
   exceptCaseId: string | undefined,
 ): Promise<Case | null> {
-  const row = await selectNextCase(context)
-    .select('id')
-    .where('id', 'is distinct from', exceptCaseId ?? null)
-    .executeTakeFirst();
+  const [row] = await queryNextCaseId({ ...context, exceptCaseId });
   return row ? getCase(context, row.id) : null;
 }
 

@@ -1,4 +1,4 @@
-import type { PostgresPool, RawBuilder } from 'kysely';
+import type { CompiledQuery, PostgresPool } from 'kysely';
 import pg from 'pg';
 import { createQueryBuilder, type QueryBuilder } from './createPool.ts';
 
@@ -15,11 +15,12 @@ const statementNamesByText = new Map<string, string>();
 
 /**
  * Runs a statement of a transaction, and has the connection keep its plan. For
- * lookups by key on a hot path. The text must not vary with the values.
+ * lookups by key on a hot path. The text must not vary with the values, or select
+ * `*`, since the statement fails once an upgrade adds a column to its result.
  */
 export async function executePrepared<Row>(
   db: QueryBuilder,
-  statement: RawBuilder<Row>,
+  statement: { compile: (db: QueryBuilder) => CompiledQuery<Row> },
 ): Promise<Row[]> {
   const query = statement.compile(db);
   if (!statementNamesByText.has(query.sql)) {

@@ -28,6 +28,9 @@ export interface TenantContext extends TransactionContext {
   tenantId: string;
 }
 
+/** What building a query on a tenant's tables needs. */
+export type TenantScope = Pick<TenantContext, 'db' | 'tenantId'>;
+
 export interface MemberContext extends TenantContext {
   userId: string;
   member: Member;

@@ -1,5 +1,10 @@
 import type { Page, PageRequest } from '@sagitta/core/api/pagination.ts';
-import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type SelectQueryBuilder,
+  type StringReference,
+} from 'kysely';
 import { z } from 'zod';
 import { ApiError } from '../http/ApiError.ts';
 
@@ -31,11 +36,13 @@ export interface PageOrder<Schema, Table extends keyof Schema> {
   direction: 'asc' | 'desc';
 }
 
+type PageRow<Row> = Row & { cursorJson: string };
+
 /** Restricts `query` to the page after `cursor`, and one row more. */
 export function limitToPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   order: NoInfer<PageOrder<Schema, Table>>,
-  { cursor, limit }: PageRequest,
+  { cursor, limit }: { cursor?: string; limit: number | Expression<number> },
 ): SelectQueryBuilder<Schema, Table, Row> {
   const columns = order.columns.map((column) => sql.ref(column));
   let pageQuery = columns.reduce(
@@ -49,7 +56,32 @@ export function limitToPage<Schema, Table extends keyof Schema, Row>(
       sql<boolean>`(${sql.join(columns)}) ${operator} (${sql.join(values)})`,
     );
   }
-  return pageQuery.limit(limit + 1);
+  return pageQuery.limit(sql<number>`${limit} + 1`);
+}
+
+/** The query of `fetchPage`, whose rows `createPage` takes. */
+export function selectPageRows<Schema, Table extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, Table, Row>,
+  order: NoInfer<PageOrder<Schema, Table>>,
+  request: PageRequest,
+): SelectQueryBuilder<Schema, Table, PageRow<Row>> {
+  const columns = order.columns.map((column) => sql.ref(column));
+  return limitToPage(query, order, request)
+    .select(sql`json_build_array(${sql.join(columns)})::text`.as('cursorJson'))
+    .$castTo();
+}
+
+export function createPage<Row>(
+  rows: PageRow<Row>[],
+  limit: number,
+): Page<Row> {
+  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit),
+    nextCursor: lastRow
+      ? encodeCursor(JSON.parse(lastRow.cursorJson) as unknown[])
+      : null,
+  };
 }
 
 /**
@@ -60,17 +92,10 @@ export function limitToPage<Schema, Table extends keyof Schema, Row>(
 export async function fetchPage<Schema, Table extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, Table, Row>,
   order: NoInfer<PageOrder<Schema, Table>>,
-  { cursor, limit }: PageRequest,
+  request: PageRequest,
 ): Promise<Page<Row>> {
-  const columns = order.columns.map((column) => sql.ref(column));
-  const rows = (await limitToPage(query, order, { cursor, limit })
-    .select(sql`json_build_array(${sql.join(columns)})`.as('cursorValues'))
-    .execute()) as (Row & { cursorValues: unknown[] })[];
-  const lastRow = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: lastRow ? encodeCursor(lastRow.cursorValues) : null,
-  };
+  const rows = await selectPageRows(query, order, request).execute();
+  return createPage(rows as PageRow<Row>[], request.limit);
 }
 
 /** For a list that is small by nature and is always returned whole. */

@@ -7,7 +7,7 @@ import {
 import { getValidationCode } from '@sagitta/core/api/getValidationCode.ts';
 import compression from 'compression';
 import express, { type RequestHandler, type Router } from 'express';
-import type { z } from 'zod';
+import { z } from 'zod';
 import {
   describeOperation,
   recordHiddenRecordAccess,
@@ -53,6 +53,7 @@ function createRequestHandler(
   const readJsonBody = promisify(
     express.json({ limit: maxBodyBytes, type: () => true }),
   );
+  let responseSchema: z.ZodType | undefined;
   return async (request, response) => {
     response.locals.route = route;
     response.set('Cache-Control', 'no-store');
@@ -104,8 +105,9 @@ function createRequestHandler(
       throw error;
     }
     if (route.response) {
+      responseSchema ??= z.compile(route.response);
       // Parsing strips every column that the route doesn't declare.
-      response.json(route.response.parse(result));
+      response.json(responseSchema.parse(result));
     } else if (!route.responseContentType) {
       response.status(204).end();
     }
