@@ -4,9 +4,11 @@ import { catalogue, type Action, type CatalogueEntry } from './catalogue.ts';
 import { translations } from './translations.ts';
 
 const DESKTOP_WIDTH = 900;
+export const PLACEHOLDER_SELECTOR =
+  '[role=progressbar]:not([aria-valuenow]), [aria-busy=true]';
 
 /** Runs in the page. True if nothing is loading and three frames pass without a DOM change. */
-async function checkRenderIdle() {
+async function checkRenderIdle(placeholderSelector) {
   let hasChanged = false;
   const observer = new MutationObserver(() => (hasChanged = true));
   observer.observe(document, {
@@ -17,9 +19,7 @@ async function checkRenderIdle() {
   for (let index = 0; index < 3; index++)
     await new Promise(requestAnimationFrame);
   observer.disconnect();
-  const placeholders = document.querySelectorAll(
-    '[role=progressbar]:not([aria-valuenow]), [aria-busy=true]',
-  );
+  const placeholders = document.querySelectorAll(placeholderSelector);
   return (
     !hasChanged &&
     document.body.innerText !== '' &&
@@ -149,7 +149,7 @@ export class ScreenDriver {
   waitUntilIdle() {
     const isIdle = async () =>
       this.#pendingRequests.size === 0 &&
-      (await this.page.evaluate(checkRenderIdle)) &&
+      (await this.page.evaluate(checkRenderIdle, PLACEHOLDER_SELECTOR)) &&
       this.#pendingRequests.size === 0;
     return expect
       .poll(isIdle, { message: 'the screen has loaded', intervals: [20] })

@@ -63,16 +63,18 @@ const HISTORY =
   'Ex-smoker with six weeks of cough and weight loss. Follow-up of a right upper lobe nodule.';
 
 /** Fills one tenant so that no list is empty, and returns its users and the ids that the catalogue's paths name. */
-export async function seedScreens(server) {
-  const tenant = await createTestTenant(server, {
-    name: 'Meridian Teleradiology and Diagnostic Imaging Partnership',
-    users: {
-      otherRadiologist: {
-        displayName:
-          'Prof. Bartłomiej Konstantynopolitańczyk-Featherstonehaugh',
+export async function seedScreens(server, existingTenant?) {
+  const tenant =
+    existingTenant ??
+    (await createTestTenant(server, {
+      name: 'Meridian Teleradiology and Diagnostic Imaging Partnership',
+      users: {
+        otherRadiologist: {
+          displayName:
+            'Prof. Bartłomiej Konstantynopolitańczyk-Featherstonehaugh',
+        },
       },
-    },
-  });
+    }));
   const patients = await Array.fromAsync(
     PATIENTS,
     ([firstName, lastName, birthDate, sex], index) =>

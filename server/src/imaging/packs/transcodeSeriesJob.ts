@@ -38,14 +38,12 @@ export async function enqueueTranscoding(
   delayMs = 0,
 ): Promise<void> {
   // One order for all transactions, which lock the jobs' rows.
-  const calls = seriesIds
-    .toSorted()
-    .map((seriesId) => ({
-      payload: { seriesId, priority },
-      key: seriesId,
-      priority,
-      delayMs,
-    }));
+  const calls = seriesIds.toSorted().map((seriesId) => ({
+    payload: { seriesId, priority },
+    key: seriesId,
+    priority,
+    delayMs,
+  }));
   await enqueueJobs(context, transcodeSeriesJob, calls);
 }
 
