@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../constants/theme.ts';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../constants/tokens.ts';
+import { useIsNarrow } from '../utils/useLayout.ts';
 import { Text } from './Text.tsx';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
 
@@ -36,6 +37,7 @@ export function Button({
   ...props
 }: ButtonProps): ReactNode {
   const theme = useTheme();
+  const isNarrow = useIsNarrow();
   const color = LABEL_COLORS[variant];
   const borderRadius = isCompact ? radii.md : radii.lg;
   const surfaceStyle = {
@@ -62,6 +64,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isNarrow && styles.narrow,
         { borderRadius },
         surfaceStyle,
         style,
@@ -103,6 +106,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
+  narrow: { paddingHorizontal: spacing.md },
   gradient: { zIndex: -1 },
   filledHover: { opacity: 0.9 },
 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing } from '../constants/tokens.ts';
+import { getFontScale } from '../utils/useLayout.ts';
 
 interface LayoutProps extends ViewProps {
   gap?: keyof typeof spacing;
@@ -8,6 +9,8 @@ interface LayoutProps extends ViewProps {
   justify?: ViewStyle['justifyContent'];
   /** Takes the parent's remaining space. */
   grows?: boolean;
+  /** The width that it needs in a wrapping row, at the default text size. */
+  basis?: number;
 }
 
 export function Column({
@@ -15,6 +18,7 @@ export function Column({
   align,
   justify,
   grows,
+  basis,
   style,
   ...props
 }: LayoutProps): ReactNode {
@@ -27,6 +31,10 @@ export function Column({
           justifyContent: justify,
         },
         grows && styles.grows,
+        basis !== undefined && [
+          styles.flexible,
+          { flexBasis: basis * getFontScale() },
+        ],
         style,
       ]}
       {...props}
@@ -51,6 +59,7 @@ export function Row({
 
 const styles = StyleSheet.create({
   grows: { flex: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1 },
   row: { flexDirection: 'row' },
   wraps: { flexWrap: 'wrap' },
 });

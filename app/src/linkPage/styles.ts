@@ -30,7 +30,7 @@ button[aria-pressed=true] { background: ${theme.tints.accent}; color: ${text.acc
 .brand { margin-bottom: 32px }
 .wordmark, .tagline { text-transform: uppercase; white-space: nowrap }
 .brand .wordmark { margin: 0 -24px; padding-left: 12px; font-size: 40px; font-weight: 300; letter-spacing: 12px }
-.tagline { font-size: 0.625rem; font-weight: 600; letter-spacing: 3px; color: ${text.accent} }
+.tagline { font-size: 10px; font-weight: 600; letter-spacing: 3px; color: ${text.accent} }
 input { min-height: 55px; border-color: ${theme.fieldBorder}; border-radius: ${radii.md}px;
   font-size: 1.5rem; letter-spacing: 10px; text-align: center }
 

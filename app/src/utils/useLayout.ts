@@ -8,7 +8,7 @@ function subscribeToDimensions(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-function getFontScale(): number {
+export function getFontScale(): number {
   return Math.max(Dimensions.get('window').fontScale, browserFontScale);
 }
 

@@ -142,8 +142,11 @@ export class ScreenDriver {
   async closeDialog() {
     const dialog = this.page.locator('[role=dialog]');
     if ((await dialog.count()) === 0) return;
-    await this.page.keyboard.press('Escape');
-    await expect(dialog).toHaveCount(0);
+    // A critical result's dialog ignores input at first.
+    await expect(async () => {
+      await this.page.keyboard.press('Escape');
+      expect(await dialog.count()).toBe(0);
+    }).toPass({ timeout: 20_000 });
   }
 
   waitUntilIdle() {

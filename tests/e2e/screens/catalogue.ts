@@ -39,6 +39,7 @@ async function lockSession(driver) {
     locationIds: [seed.location.id],
   });
   await openApp(page, member, 'settings');
+  await driver.waitUntilIdle();
   await driver.pressControl('settings.lockNow');
 }
 

@@ -47,9 +47,16 @@ export function findOverflow(page) {
 
     function measureOverflow(element, [, property, start, end]) {
       const box = element.getBoundingClientRect();
+      // Text that can't wrap extends past its own element.
+      if (hasText(element) && getComputedStyle(element).overflowX === 'visible')
+        box.width = Math.max(box.width, element.scrollWidth);
       for (let parent = element; (parent = parent.parentElement);) {
         const style = getComputedStyle(parent);
-        if (/auto|scroll/.test(style[property])) return 0;
+        const isScrollingPage =
+          parent === document.body &&
+          property === 'overflowY' &&
+          style.overflowY === 'visible';
+        if (isScrollingPage || /auto|scroll/.test(style[property])) return 0;
         const isBoundary =
           style[property] !== 'visible' ||
           style.backgroundColor !== 'rgba(0, 0, 0, 0)';
@@ -127,13 +134,13 @@ const UNRESOLVED_PATTERN = new RegExp(
   `(^|\\s)(${Object.keys(getBundle('en')).join('|')})\\.\\w|\\{\\{`,
 );
 
-/** Text in the seeded reports and invoices, which the app's own English also has. */
-const RECORD_TEXTS = ['Findings', 'Impression', 'Consultation'];
+/** Text of the seeded records and a key's name, which the app's own English also has. */
+const VERBATIM_TEXTS = ['Findings', 'Impression', 'Consultation', 'Delete'];
 
 /** Finds unresolved keys and placeholders, and English texts in another language's screen. */
 export async function findMissingTranslations(page, language) {
   const englishOnlyTexts = new Set(listTexts(getBundle('en'))).difference(
-    new Set([...listTexts(getBundle(language)), ...RECORD_TEXTS]),
+    new Set([...listTexts(getBundle(language)), ...VERBATIM_TEXTS]),
   );
   const texts = await page.evaluate(() =>
     [...document.body.querySelectorAll(':not(textarea)')]

@@ -100,7 +100,7 @@ test('takes a study from registration to a signed report by keyboard alone @desk
     await reader.keyboard.press('Enter');
     await expect(getTitle(reader)).toHaveText('Worklist');
     await activateControl(
-      reader.getByRole('article').getByRole('button', { name: 'Lindqvist' }),
+      reader.getByRole('article').getByRole('button', { name: 'NG-000001' }),
     );
     await waitForLosslessFrame(reader);
   });

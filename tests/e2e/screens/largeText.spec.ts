@@ -8,12 +8,14 @@ const ZOOMED_SIZES = [
   { width: 320, height: 568 },
 ];
 
-async function expectUsableLayout(page, label) {
+async function expectUsableLayout(page, screenName) {
   const findings = [
     ...(await findOverflow(page)),
     ...(await findCompressedContent(page)),
   ];
-  expect.soft(findings, label).toEqual([]);
+  expect
+    .soft(findings, `${screenName} at ${page.viewportSize().width}`)
+    .toEqual([]);
 }
 
 /** Sets the browser's own font size, which scales the app's text as a phone's setting does. */
@@ -42,11 +44,13 @@ for (const userName of Object.keys(catalogue)) {
     await page.setViewportSize(ZOOMED_SIZES[0]);
     await driver.setPreferences({ language: 'pl' });
     await driver.visitScreens(userName, async (screenName) => {
-      for (const size of ZOOMED_SIZES) {
-        await page.setViewportSize(size);
-        await driver.waitUntilIdle();
-        await expectUsableLayout(page, `${screenName} at ${size.width}`);
-      }
+      const { width } = page.viewportSize();
+      await expectUsableLayout(page, screenName);
+      await page.setViewportSize(
+        ZOOMED_SIZES.find((size) => size.width !== width),
+      );
+      await driver.waitUntilIdle();
+      await expectUsableLayout(page, screenName);
     });
   });
 

@@ -8,7 +8,6 @@ import {
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatLongDate } from '../../utils/dateFormats.ts';
 import {
@@ -83,7 +82,7 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
     <Column gap="xs">
       <Row wraps gap="md" align="flex-start">
         {(['date', 'time'] as const).map((part) => (
-          <Column key={part} style={styles[part]}>
+          <Column key={part} basis={part === 'date' ? 190 : 150}>
             <WallClockField
               part={part}
               label={t(`dateTime.${part}`)}
@@ -122,8 +121,3 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { flexGrow: 1, flexBasis: 190 },
-  time: { flexGrow: 1, flexBasis: 150 },
-});

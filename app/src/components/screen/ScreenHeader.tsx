@@ -36,7 +36,12 @@ export function ScreenHeader({
   const isRoot = use(IsRootScreenContext);
   const gutter = useScreenGutter();
   const isNarrow = useIsNarrow();
-  const minWidth = MIN_TITLE_WIDTH * useFontScale();
+  const minWidth = MIN_TITLE_WIDTH * Math.min(useFontScale(), 2);
+  // The header doesn't scroll, so its text grows less than the content's.
+  const textLimits = {
+    numberOfLines: isNarrow ? 2 : 1,
+    maxFontSizeMultiplier: 1.5,
+  };
   return (
     <Row
       wraps={isNarrow}
@@ -56,14 +61,14 @@ export function ScreenHeader({
           aria-level={1}
           {...Platform.select({ web: { tabIndex: -1 } })}
           variant={isRoot ? 'title' : 'heading'}
-          numberOfLines={1}>
+          {...textLimits}>
           {title}
         </Text>
         {Boolean(subtitle) && (
           <Text
             variant={isRoot ? 'caption' : 'small'}
             color="secondary"
-            numberOfLines={1}>
+            {...textLimits}>
             {subtitle}
           </Text>
         )}

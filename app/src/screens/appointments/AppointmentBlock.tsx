@@ -48,7 +48,6 @@ export function AppointmentBlock({
   return (
     <Touchable
       aria-label={`${title}, ${shownTimes}, ${statusText}`}
-      hoverStyle={styles.hover}
       style={[
         styles.block,
         { backgroundColor: theme.tints[tone], borderColor: theme.fills[tone] },
@@ -77,5 +76,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
     outlineOffset: -2,
   },
-  hover: { opacity: 0.85 },
 });

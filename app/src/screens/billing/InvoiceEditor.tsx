@@ -166,7 +166,7 @@ function LiveTotal({
       role="status"
       aria-label={t('billing.total')}
       aria-live="polite">
-      <Text variant="title">
+      <Text variant="title" maxFontSizeMultiplier={1.3}>
         {totals ? formatMoney(totals.total, currency) : '—'}
       </Text>
       <Text variant="caption" color="secondary">

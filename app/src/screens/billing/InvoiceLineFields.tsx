@@ -80,15 +80,15 @@ export function InvoiceLineFields({
           role="group"
           aria-label={t('billing.line', { number: index + 1 })}
           style={styles.line}>
-          <Column style={styles.description}>
+          <Column basis={220} style={styles.description}>
             <FormTextField
               control={control}
               name={`lines.${index}.desc`}
               label={t('billing.description')}
             />
           </Column>
-          <Row align="flex-start" style={styles.numbers}>
-            <Column style={styles.quantity}>
+          <Row align="flex-start" wraps basis={290}>
+            <Column basis={72} style={styles.quantity}>
               <NumberField
                 form={form}
                 name={`lines.${index}.qty`}
@@ -96,7 +96,7 @@ export function InvoiceLineFields({
                 inputMode="numeric"
               />
             </Column>
-            <Column grows>
+            <Column basis={120}>
               <NumberField
                 form={form}
                 name={`lines.${index}.unitPrice`}
@@ -142,9 +142,8 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.md,
   },
-  description: { flexGrow: 100, flexBasis: 220 },
-  numbers: { flexGrow: 1, flexShrink: 1, flexBasis: 290 },
-  quantity: { width: 72 },
+  description: { flexGrow: 100 },
+  quantity: { flexGrow: 0 },
   // Level with the inputs, below their labels.
   removeButton: { marginTop: 26, marginHorizontal: -spacing.xs },
 });

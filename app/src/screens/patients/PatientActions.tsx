@@ -13,6 +13,7 @@ import { Touchable } from '../../components/Touchable.tsx';
 import { useTheme } from '../../constants/theme.ts';
 import { radii, spacing } from '../../constants/tokens.ts';
 import { usePermission } from '../../store/memberContext.ts';
+import { useIsNarrow } from '../../utils/useLayout.ts';
 
 const ACTIONS = [
   { screen: 'AppointmentForm', labelKey: 'patients.book', Icon: CalendarPlus },
@@ -29,13 +30,13 @@ export function PatientActions({
   const { t } = useTranslation();
   const theme = useTheme();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   return (
-    <Row align="stretch">
+    <Row wraps={isNarrow} align="stretch">
       {ACTIONS.map(({ screen, labelKey, Icon }) => (
         <Touchable
           key={screen}
           onPress={() => navigation.navigate(screen, { patientId })}
-          hoverStyle={styles.hover}
           style={[styles.action, { backgroundColor: theme.tints.accent }]}>
           <Icon size={20} color={theme.text.accent} />
           <Text variant="label" color="accent" align="center">
@@ -66,7 +67,6 @@ export function EditPatientButton({
 }
 
 const styles = StyleSheet.create({
-  hover: { opacity: 0.85 },
   action: {
     flexGrow: 1,
     flexShrink: 1,

@@ -55,7 +55,7 @@ export function SearchResults({
                   id === activeId && { backgroundColor: theme.hover },
                 ]}>
                 <IconTile icon={icon} size={32} />
-                <Column grows>
+                <Column basis={120}>
                   <Text variant="bodyStrong" numberOfLines={1}>
                     {title}
                   </Text>
@@ -88,6 +88,8 @@ const styles = StyleSheet.create({
   heading: { padding: spacing.sm, paddingTop: spacing.md },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 52,

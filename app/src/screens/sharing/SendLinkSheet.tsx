@@ -26,7 +26,7 @@ export function SendLinkSheet({
   const { t } = useTranslation();
   return (
     <Sheet title={t('sharing.send.title')} onDismiss={onDismiss}>
-      <Row gap="lg">
+      <Row wraps gap="lg" justify="center">
         <Column
           accessible
           role="img"
@@ -34,7 +34,7 @@ export function SendLinkSheet({
           style={styles.qrCode}>
           <QRCode value={url} size={120} ecl="L" />
         </Column>
-        <Column grows gap="xs">
+        <Column basis={130} gap="xs">
           <Text variant="label">
             {t('sharing.links.expires', { time: formatDateTime(expiresAt) })}
           </Text>

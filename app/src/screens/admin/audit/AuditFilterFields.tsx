@@ -40,7 +40,7 @@ export function AuditFilterFields({
   })).sort((a, b) => collator.compare(a.label, b.label));
   return (
     <Row wraps gap="md" align="flex-start">
-      <Column style={styles.picker}>
+      <Column basis={220} style={styles.picker}>
         <SelectField
           label={t('audit.user')}
           value={values.userId}
@@ -55,7 +55,7 @@ export function AuditFilterFields({
           onChange={(userId) => onChange({ ...values, userId })}
         />
       </Column>
-      <Row gap="xs" align="flex-end" style={styles.picker}>
+      <Row gap="xs" align="flex-end" basis={220} style={styles.picker}>
         <Column grows>
           <PatientField
             value={values.patient}
@@ -73,7 +73,7 @@ export function AuditFilterFields({
           </Column>
         )}
       </Row>
-      <Column style={styles.picker}>
+      <Column basis={220} style={styles.picker}>
         <SelectField
           label={t('audit.action')}
           value={values.action}
@@ -85,7 +85,7 @@ export function AuditFilterFields({
         const code =
           name === focusedName ? undefined : validateDate(values, name);
         return (
-          <Column key={name} style={styles.date}>
+          <Column key={name} basis={164}>
             <DateField
               label={t(`audit.${name}`)}
               hint={undefined}
@@ -103,7 +103,6 @@ export function AuditFilterFields({
 }
 
 const styles = StyleSheet.create({
-  picker: { flexGrow: 4, flexBasis: 220 },
-  date: { flexGrow: 1, flexBasis: 164 },
+  picker: { flexGrow: 4 },
   clearButton: { marginBottom: spacing.xs },
 });
