@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { connectToDatabase } from '@sagitta/server/infrastructure/database/migrateDatabase.ts';
+import { connectToDatabase } from '@sagitta/server/infrastructure/database/connectToDatabase.ts';
 import { parseDevConfig } from '../config.ts';
 import { replaceDatabaseName, runMaintenanceStatement } from './databases.ts';
 

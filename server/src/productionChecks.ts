@@ -7,7 +7,7 @@ import { configSchema } from './configSchema.ts';
 import { systemClock } from './infrastructure/clock.ts';
 import { WEB_DIRECTORY } from './infrastructure/http/createWebAppHandler.ts';
 import { loadCertificate } from './infrastructure/http/loadCertificate.ts';
-import { type SettingsProblems } from './infrastructure/startupErrors.ts';
+import type { SettingsProblems } from './infrastructure/startupErrors.ts';
 import { createPushSender } from './push/createPushSender.ts';
 
 /** 32 random bytes have about 30 distinct values, and fewer than 16 less often than once in 10^17. */

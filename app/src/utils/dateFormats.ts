@@ -1,7 +1,6 @@
+import { MINUTES_PER_DAY } from '@sagitta/core/time/durations.ts';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { CSV_CONTENT_TYPE, defineRoute } from '../api/defineRoute.ts';
 import { idParamsSchema, idSchema } from '../api/fields.ts';
 import { createPageSchema, pageRequestShape } from '../api/pagination.ts';
+import { LANGUAGES } from '../auth/schemas.ts';
 import {
   invoiceChangesSchema,
   invoiceDefaultsSchema,
@@ -13,8 +14,7 @@ import {
 } from './schemas.ts';
 
 /** The language of a file's labels. */
-const languageSchema = z.enum(['en', 'pl']).default('en');
-export type InvoiceLanguage = z.infer<typeof languageSchema>;
+const languageSchema = z.enum(LANGUAGES).default('en');
 
 export const billingRoutes = {
   listInvoices: defineRoute({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { dateSchema } from '../api/fields.ts';
 import { SEXES } from '../patients/schemas.ts';
+import { truncateText } from '../text/truncateText.ts';
 import type { DataSet } from './DataSet.ts';
 import { DicomError } from './DicomError.ts';
 import type { FileMeta } from './fileMeta.ts';
@@ -72,10 +73,7 @@ export function buildDicomHeader(
   dataSet: DataSet,
 ): DicomHeader {
   const getText = (keyword: Keyword, vr?: 'PN', source = dataSet): string =>
-    source
-      .getText(keyword, vr)
-      .slice(0, MAX_VALUE_LENGTH)
-      .replace(/[\ud800-\udbff]$/, '');
+    truncateText(source.getText(keyword, vr), MAX_VALUE_LENGTH);
   const request = findRequestItem(dataSet);
   const getRequestText = (keyword: Keyword): string =>
     getText(keyword) || getText(keyword, undefined, request);

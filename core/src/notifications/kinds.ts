@@ -34,7 +34,7 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
 
-const CRITICAL_KINDS: NotificationKind[] = [
+export const CRITICAL_KINDS: NotificationKind[] = [
   'critical_result',
   'findings_changed',
   'critical_escalated',

@@ -1,6 +1,7 @@
 import type { CaseOrder } from '../cases/schemas.ts';
 import type { DicomHeader, DicomPatient } from '../dicom/header.ts';
 import { parsePersonNames } from '../dicom/personNames.ts';
+import { truncateText } from '../text/truncateText.ts';
 import { getDemographicsKey } from '../uploads/demographics.ts';
 import { buildOrderFields } from '../uploads/prefill.ts';
 
@@ -40,11 +41,8 @@ export function isPatientOfGroup(
   );
 }
 
-function truncateText(text: string, maxLength: number): string {
-  return text
-    .normalize('NFC')
-    .slice(0, maxLength)
-    .replace(/[\ud800-\udbff]$/, '');
+function normalizeField(text: string, maxLength: number): string {
+  return truncateText(text.normalize('NFC'), maxLength);
 }
 
 /** The order that the headers state, within the limits of `caseOrderSchema`. */
@@ -52,10 +50,10 @@ export function buildReceivedOrder(headers: GroupHeaders): ReceivedOrder {
   const order = buildOrderFields(headers);
   return {
     ...order,
-    bodyPart: truncateText(order.bodyPart, 120) || UNKNOWN_BODY_PART,
-    history: truncateText(order.history, 10_000),
-    accessionNumber: truncateText(order.accessionNumber, 64),
-    referrerName: truncateText(order.referrerName, 200),
+    bodyPart: normalizeField(order.bodyPart, 120) || UNKNOWN_BODY_PART,
+    history: normalizeField(order.history, 10_000),
+    accessionNumber: normalizeField(order.accessionNumber, 64),
+    referrerName: normalizeField(order.referrerName, 200),
   };
 }
 

@@ -9,7 +9,9 @@ import {
   timezoneSchema,
 } from '../api/fields.ts';
 import { revisionSchema } from '../api/revisions.ts';
+import { LANGUAGES } from '../auth/schemas.ts';
 import { createIntegerInputSchema } from '../text/numberInput.ts';
+import { MINUTES_PER_DAY } from '../time/durations.ts';
 import { accessSchema } from './access.ts';
 import { COUNTRY_CODES, CURRENCY_CODES } from './currencies.ts';
 import { ROLES } from './permissions.ts';
@@ -43,7 +45,7 @@ export const tenantSchema = z.object({
 });
 export type Tenant = z.infer<typeof tenantSchema>;
 
-const targetMinutesSchema = createIntegerInputSchema(1, 30 * 24 * 60);
+const targetMinutesSchema = createIntegerInputSchema(1, 30 * MINUTES_PER_DAY);
 
 export const tenantSettingsSchema = z.object({
   name: createRequiredTextSchema(120),
@@ -157,7 +159,7 @@ export const newInvitationSchema = z.object({
   locationIds: accessSchema.shape.locationIds.default([]),
   canSignReports: z.boolean().optional(),
   /** The language of the e-mail. */
-  language: z.enum(['en', 'pl']).default('en'),
+  language: z.enum(LANGUAGES).default('en'),
 });
 export type NewInvitation = z.infer<typeof newInvitationSchema>;
 export type InvitationLanguage = NewInvitation['language'];

@@ -2,11 +2,11 @@ import { authRoutes } from '@sagitta/core/auth/routes.ts';
 import type { Language } from '@sagitta/core/auth/schemas.ts';
 import type { Request } from 'express';
 import { createSinglePage } from '../infrastructure/database/pagination.ts';
+import { getClientNetwork } from '../infrastructure/http/getClientNetwork.ts';
 import {
   implementAccountRoute,
   implementRoute,
 } from '../infrastructure/http/implementRoute.ts';
-import { getClientNetwork } from '../infrastructure/http/rateLimits.ts';
 import type { DomainModule } from '../services.ts';
 import { describeBrowser, describePhone } from './describeDevice.ts';
 import {

@@ -1,8 +1,8 @@
+import type { Language } from '@sagitta/core/auth/schemas.ts';
 import {
   formatAmount,
   formatTaxPct,
 } from '@sagitta/core/billing/formatAmounts.ts';
-import type { InvoiceLanguage } from '@sagitta/core/billing/routes.ts';
 import type { Invoice } from '@sagitta/core/billing/schemas.ts';
 import { computeLineAmount } from '@sagitta/core/billing/totals.ts';
 import { formatPatientName } from '@sagitta/core/patients/names.ts';
@@ -18,7 +18,7 @@ import { INVOICE_TEXTS, type InvoiceTexts } from './invoiceTexts.ts';
 
 export function buildInvoicePdf(
   invoice: Invoice,
-  language: InvoiceLanguage,
+  language: Language,
 ): PdfDocument {
   const texts = INVOICE_TEXTS[language];
   const { number, status, parties } = invoice;

@@ -1,4 +1,4 @@
-import type { InvoiceLanguage } from '@sagitta/core/billing/routes.ts';
+import type { Language } from '@sagitta/core/auth/schemas.ts';
 
 const ENGLISH_TEXTS = {
   locale: 'en-GB',
@@ -33,7 +33,7 @@ const ENGLISH_TEXTS = {
 export type InvoiceTexts = typeof ENGLISH_TEXTS;
 
 /** The labels of the PDF and the CSV file. */
-export const INVOICE_TEXTS: Record<InvoiceLanguage, InvoiceTexts> = {
+export const INVOICE_TEXTS: Record<Language, InvoiceTexts> = {
   en: ENGLISH_TEXTS,
   pl: {
     locale: 'pl-PL',

@@ -1,12 +1,12 @@
 import { parseArgs } from 'node:util';
 import { parseConfig } from '../config.ts';
 import { systemClock as clock } from '../infrastructure/clock.ts';
+import { connectToDatabase } from '../infrastructure/database/connectToDatabase.ts';
 import {
   createPool,
   createQueryBuilder,
 } from '../infrastructure/database/createPool.ts';
 import { Database } from '../infrastructure/database/Database.ts';
-import { connectToDatabase } from '../infrastructure/database/migrateDatabase.ts';
 import { createLogger } from '../infrastructure/logger.ts';
 import { StartupError } from '../infrastructure/startupErrors.ts';
 import { createBlobStore } from '../infrastructure/storage/createBlobStore.ts';

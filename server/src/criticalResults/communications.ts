@@ -5,6 +5,7 @@ import type {
   CriticalResult,
   PhoneCall,
 } from '@sagitta/core/criticalResults/schemas.ts';
+import { CRITICAL_KINDS } from '@sagitta/core/notifications/kinds.ts';
 import { getDisplayName } from '../auth/getDisplayName.ts';
 import { lockCase, type CaseRow } from '../cases/caseUpdates.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
@@ -80,7 +81,7 @@ async function addCommunication(
   if (results.every(({ acknowledgedAt }) => acknowledgedAt !== null)) {
     await markNotificationsRead(context, {
       caseId,
-      kinds: ['critical_result', 'findings_changed', 'critical_escalated'],
+      kinds: CRITICAL_KINDS,
     });
   }
   return getCriticalResult(context, id);

@@ -10,6 +10,7 @@ import {
   createFieldError,
   requireRow,
 } from '../infrastructure/http/ApiError.ts';
+import { memberLocationIdsColumn } from '../tenants/locations.ts';
 
 /** Selects `doctorName`. A join would drop the records of a doctor who has left the location. */
 export function buildDoctorNameColumn(
@@ -35,11 +36,7 @@ function selectDoctors({
       'userId',
       'isArchived',
       'revision',
-      // A centre isn't told where else its doctor works.
-      sql<string[]>`ARRAY(
-        SELECT location_id FROM unnest(location_ids) AS location_id
-        WHERE location_id = ANY ((SELECT get_member_location_ids())::uuid[])
-      )`.as('locationIds'),
+      memberLocationIdsColumn,
     ]);
 }
 

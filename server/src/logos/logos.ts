@@ -1,6 +1,7 @@
+import { SESSION_LIFETIME_MS } from '@sagitta/core/auth/sessionLimits.ts';
 import { LOGO_CONTENT_TYPES } from '@sagitta/core/logos/routes.ts';
-import { DAY_MS } from '@sagitta/core/time/durations.ts';
 import sharp from 'sharp';
+import { addMilliseconds } from '../infrastructure/clock.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError, createFieldError } from '../infrastructure/http/ApiError.ts';
 import { lockAdministrationAsAdmin } from '../tenants/administrationLock.ts';
@@ -9,7 +10,7 @@ import { lockAdministrationAsAdmin } from '../tenants/administrationLock.ts';
 const PRINT_SIZE = { width: 700, height: 240 };
 const MAX_INPUT_PIXELS = 50_000_000;
 /** No form stays open longer than a session. */
-const UNUSED_LOGO_LIFETIME_MS = DAY_MS;
+const UNUSED_LOGO_LIFETIME_MS = SESSION_LIFETIME_MS;
 
 /** Returns an upright PNG on white, as it is printed, without the file's metadata. */
 export async function convertLogo(bytes: Buffer): Promise<Buffer> {
@@ -49,11 +50,7 @@ export async function storeLogo(
   await db
     .deleteFrom('logos')
     .where('tenantId', '=', tenantId)
-    .where(
-      'createdAt',
-      '<',
-      new Date(Date.parse(now) - UNUSED_LOGO_LIFETIME_MS).toISOString(),
-    )
+    .where('createdAt', '<', addMilliseconds(now, -UNUSED_LOGO_LIFETIME_MS))
     .where('id', 'not in', usedIds)
     .execute();
   const { id } = await db

@@ -1,5 +1,5 @@
 import type { Config } from '../config.ts';
-import { connectToDatabase } from '../infrastructure/database/migrateDatabase.ts';
+import { connectToDatabase } from '../infrastructure/database/connectToDatabase.ts';
 import { SettingsError } from '../infrastructure/startupErrors.ts';
 import {
   BlobNotFoundError,

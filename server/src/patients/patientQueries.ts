@@ -11,11 +11,10 @@ import {
   createFieldError,
   requireRow,
 } from '../infrastructure/http/ApiError.ts';
-import { getLocation } from '../tenants/locations.ts';
+import { getLocation, memberLocationIdsColumn } from '../tenants/locations.ts';
 
 const MAX_DUPLICATE_COUNT = 5;
 
-/** `locationIds` holds only the caller's, so that a centre never learns of another. */
 export function selectPatientListItems({
   db,
   tenantId,
@@ -31,10 +30,7 @@ export function selectPatientListItems({
       'birthDate',
       'sex',
       'phone',
-      sql<string[]>`ARRAY(
-        SELECT location_id FROM unnest(location_ids) AS location_id
-        WHERE location_id = ANY ((SELECT get_member_location_ids())::uuid[])
-      )`.as('locationIds'),
+      memberLocationIdsColumn,
     ]);
 }
 

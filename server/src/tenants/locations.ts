@@ -23,6 +23,12 @@ export function isMemberLocation(column: string): RawBuilder<boolean> {
   return sql`${sql.ref(column)} = ANY ((SELECT get_member_location_ids())::uuid[])`;
 }
 
+/** Selects those of `location_ids` that are the caller's, so that a centre never learns of another. */
+export const memberLocationIdsColumn = sql<string[]>`ARRAY(
+  SELECT location_id FROM unnest(location_ids) AS location_id
+  WHERE ${isMemberLocation('location_id')}
+)`.as('locationIds');
+
 export function listLocations({
   db,
   tenantId,

@@ -2,8 +2,8 @@
 // and the stored objects), and what readCaseContent returned from it.
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { connectToDatabase } from '@sagitta/server/infrastructure/database/migrateDatabase.ts';
 import { verifyCommand } from '@sagitta/server/commands/verifyCommand.ts';
+import { connectToDatabase } from '@sagitta/server/infrastructure/database/connectToDatabase.ts';
 import { silentWorkerLogger } from '@sagitta/server/infrastructure/jobs/silentWorkerLogger.ts';
 import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
 import { runMigrations } from 'graphile-worker';

@@ -4,10 +4,8 @@ import http from 'node:http';
 import { text } from 'node:stream/consumers';
 import { HOUR_MS } from '@sagitta/core/time/durations.ts';
 import { createServer } from '@sagitta/server/createServer.ts';
-import {
-  connectToDatabase,
-  migrateDatabase,
-} from '@sagitta/server/infrastructure/database/migrateDatabase.ts';
+import { connectToDatabase } from '@sagitta/server/infrastructure/database/connectToDatabase.ts';
+import { migrateDatabase } from '@sagitta/server/infrastructure/database/migrateDatabase.ts';
 import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
 import { UNREAD_STAT_QUERY } from '@sagitta/server/system/collectBacklogMetrics.ts';
 import { sql } from 'kysely';

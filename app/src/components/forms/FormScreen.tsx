@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../services/api/ApiError.ts';
-import { type QueryState } from '../../services/api/getVisibleData.ts';
+import type { QueryState } from '../../services/api/getVisibleData.ts';
 import { Button } from '../Button.tsx';
 import { Screen } from '../screen/Screen.tsx';
 import type { ScreenHeaderProps } from '../screen/ScreenHeader.tsx';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import { formatPatientName } from '@sagitta/core/patients/names.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -112,7 +113,7 @@ export function StudyCard({ caseDetail }: CaseCardProps): ReactNode {
               uploadedAt &&
               finalizedAt &&
               formatDuration(
-                (Date.parse(finalizedAt) - Date.parse(uploadedAt)) / 60_000,
+                (Date.parse(finalizedAt) - Date.parse(uploadedAt)) / MINUTE_MS,
               ),
           },
         ]}

@@ -30,7 +30,7 @@ import {
 } from '../../services/doctorService.ts';
 import { showSuccessToast } from '../../utils/toasts.ts';
 import { RemoveDoctorButton, RestoreDoctorNotice } from './DoctorArchiving.tsx';
-import { useLocationNames } from './useLocationNames.ts';
+import { useLocationNames } from '../../utils/useLocationNames.ts';
 
 interface DoctorEditorProps {
   header: ScreenHeaderProps;

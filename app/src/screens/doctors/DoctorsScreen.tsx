@@ -13,7 +13,7 @@ import { Text } from '../../components/Text.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useDoctorListQuery } from '../../services/doctorService.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
-import { useLocationNames } from './useLocationNames.ts';
+import { useLocationNames } from '../../utils/useLocationNames.ts';
 
 export function DoctorsScreen({
   navigation,

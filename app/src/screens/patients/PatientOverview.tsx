@@ -11,7 +11,7 @@ import { EmptyState } from '../../components/states/EmptyState.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { spacing } from '../../constants/tokens.ts';
-import { type QueryState } from '../../services/api/getVisibleData.ts';
+import type { QueryState } from '../../services/api/getVisibleData.ts';
 import { useTimelineQuery } from '../../services/patientService.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import { DemographicsCard } from './DemographicsCard.tsx';

@@ -6,6 +6,7 @@ import type { TableColumn } from '../../components/lists/Table.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useLocationsQuery } from '../../services/tenantService.ts';
 import { formatCalendarDate } from '../../utils/dateFormats.ts';
+import { useLocationNames } from '../../utils/useLocationNames.ts';
 
 type PatientColumn = TableColumn<PatientListItem>;
 
@@ -13,6 +14,7 @@ type PatientColumn = TableColumn<PatientListItem>;
 export function usePatientColumns(isNarrow: boolean): PatientColumn[] {
   const { t } = useTranslation();
   const locations = useLocationsQuery().data?.items ?? [];
+  const formatLocationNames = useLocationNames();
   const columns: (PatientColumn | false)[] = [
     {
       title: t('patientFields.name'),
@@ -42,11 +44,7 @@ export function usePatientColumns(isNarrow: boolean): PatientColumn[] {
       locations.length > 1 && {
         title: t('patients.locations'),
         flex: 1.6,
-        renderCell: ({ locationIds }) =>
-          locations
-            .filter(({ id }) => locationIds.includes(id))
-            .map(({ name }) => name)
-            .join(', '),
+        renderCell: ({ locationIds }) => formatLocationNames(locationIds),
       },
   ];
   return columns.filter((column) => column !== false);

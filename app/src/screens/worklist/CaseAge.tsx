@@ -1,5 +1,6 @@
 import type { CaseSummary } from '@sagitta/core/cases/schemas.ts';
 import { isCaseOpen } from '@sagitta/core/cases/status.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { Row } from '../../components/Layout.tsx';
@@ -23,7 +24,7 @@ export function CaseAge({
       <Clock size={13} color={theme.text.muted} />
       <Text variant="caption" color="secondary" numberOfLines={1}>
         {isCaseOpen(status)
-          ? formatDuration((currentTime - Date.parse(uploadedAt)) / 60_000)
+          ? formatDuration((currentTime - Date.parse(uploadedAt)) / MINUTE_MS)
           : formatDate(uploadedAt, locationTimezone)}
       </Text>
     </Row>

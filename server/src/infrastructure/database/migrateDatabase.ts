@@ -6,36 +6,13 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 import { silentWorkerLogger } from '../jobs/silentWorkerLogger.ts';
 import { StartupError } from '../startupErrors.ts';
+import { connectToDatabase } from './connectToDatabase.ts';
 
 const MIGRATIONS_DIRECTORY = path.join(
   import.meta.dirname,
   '../../../migrations',
 );
 const INSUFFICIENT_PRIVILEGE = '42501';
-
-export async function connectToDatabase(
-  databaseUrl: string,
-): Promise<pg.Client> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: 15_000,
-    keepAlive: true,
-  });
-  try {
-    await client.connect();
-    return client;
-  } catch (cause) {
-    const { message, code } = cause as NodeJS.ErrnoException;
-    const reason =
-      message.startsWith('SASL') && !client.password
-        ? 'a password is required, as in postgresql://user:password@host/database'
-        : message || code;
-    throw new StartupError(
-      `Cannot connect to PostgreSQL at DATABASE_URL (${client.host}:${client.port}): ${reason}`,
-      { cause },
-    );
-  }
-}
 
 async function requireUtf8Encoding(client: pg.Client): Promise<void> {
   const { rowCount } = await client.query(

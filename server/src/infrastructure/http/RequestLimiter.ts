@@ -4,7 +4,7 @@ import { LRUCache } from 'lru-cache';
 import { RateLimiterMemory, type RateLimiterRes } from 'rate-limiter-flexible';
 import type { Config } from '../../config.ts';
 import { ApiError } from './ApiError.ts';
-import { getClientNetwork } from './rateLimits.ts';
+import { getClientNetwork } from './getClientNetwork.ts';
 
 const WINDOW_SECONDS = 60;
 const MAX_KNOWN_CREDENTIALS = 50_000;

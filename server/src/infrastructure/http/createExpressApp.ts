@@ -7,8 +7,8 @@ import { setBodyTimeout } from './bodyLimits.ts';
 import { createApiRouter } from './createApiRouter.ts';
 import { createErrorHandler } from './createErrorHandler.ts';
 import { createRequestObserver } from './createRequestObserver.ts';
+import { getClientNetwork } from './getClientNetwork.ts';
 import type { RouteHandler } from './implementRoute.ts';
-import { getClientNetwork } from './rateLimits.ts';
 import { securityHeaders } from './securityHeaders.ts';
 
 export function createExpressApp(

@@ -1,5 +1,3 @@
-import type { Request } from 'express';
-import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import type { Database } from '../database/Database.ts';
 import { hashToken } from '../tokens.ts';
@@ -39,12 +37,6 @@ function getLimiter(database: Database, limit: RateLimit): RateLimiterPostgres {
 
 function buildKey(subject: string): string {
   return hashToken(subject).toString('base64url');
-}
-
-/** The client's IPv4 address, or its IPv6 /64, since one subscriber holds a whole /64. */
-export function getClientNetwork({ ip = '' }: Pick<Request, 'ip'>): string {
-  if (!ipaddr.isValid(ip)) return ip;
-  return ipaddr.process(ip).toByteArray().slice(0, 8).join('.');
 }
 
 /**

@@ -1,6 +1,7 @@
 // A document is plain data, so that it can be sent to a worker thread. Only the
 // worker loads @react-pdf/renderer.
 import type { Styles, ViewProps } from '@react-pdf/renderer';
+import type { Language } from '@sagitta/core/auth/schemas.ts';
 
 /** Sizes are in points. `fontWeight` is 400 or 600. */
 export type PdfStyle = Styles[string];
@@ -20,7 +21,7 @@ export type PdfNode = { style: PdfStyle } & (
 export interface PdfDocument {
   /** Shown by PDF viewers and used in the file name, so it holds no patient data. */
   title: string;
-  language: 'en' | 'pl';
+  language: Language;
   /** At the top of the first page. `logo` is PNG or JPEG. */
   letterhead: { name: string; lines: string[]; logo?: Uint8Array };
   /** Above the body on every page. */

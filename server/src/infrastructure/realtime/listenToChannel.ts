@@ -1,5 +1,5 @@
 import type pg from 'pg';
-import { connectToDatabase } from '../database/migrateDatabase.ts';
+import { connectToDatabase } from '../database/connectToDatabase.ts';
 
 const RECONNECT_DELAY_MS = 1000;
 const PING_INTERVAL_MS = 20_000;

@@ -5,7 +5,7 @@ import { Server } from 'socket.io';
 import type { Services } from '../../services.ts';
 import { ApiError } from '../http/ApiError.ts';
 import type { Caller } from '../http/authenticate.ts';
-import { getClientNetwork } from '../http/rateLimits.ts';
+import { getClientNetwork } from '../http/getClientNetwork.ts';
 import {
   authorizeSocket,
   type CallerSocket,

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ export function WaitingTimeChip({
 }): ReactNode {
   const { t } = useTranslation();
   const duration = formatDuration(
-    (useCurrentTime() - Date.parse(createdAt)) / 60_000,
+    (useCurrentTime() - Date.parse(createdAt)) / MINUTE_MS,
   );
   return (
     <Chip icon={Clock} label={t('studyReview.waitingFor', { duration })} />

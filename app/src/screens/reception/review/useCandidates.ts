@@ -5,7 +5,7 @@ import type {
   StudyReview,
 } from '@sagitta/core/reception/schemas.ts';
 import { findMismatchedFields } from '@sagitta/core/uploads/demographics.ts';
-import { type QueryState } from '../../../services/api/getVisibleData.ts';
+import type { QueryState } from '../../../services/api/getVisibleData.ts';
 import { usePatientQuery } from '../../../services/patientService.ts';
 import { useOpenOrdersQuery } from '../../../services/receptionService.ts';
 

@@ -1,4 +1,5 @@
 import type { Gateway } from '@sagitta/core/reception/schemas.ts';
+import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import Router from 'lucide-react-native/icons/router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +50,7 @@ export function GatewayCard({ name, gateway }: GatewayCardProps): ReactNode {
   const { status, backlogInstanceCount, backlogStudyCount, recentRefusals } =
     gateway;
   const heartbeatAgeMinutes =
-    (useCurrentTime() - Date.parse(gateway.lastHeartbeatAt)) / 60_000;
+    (useCurrentTime() - Date.parse(gateway.lastHeartbeatAt)) / MINUTE_MS;
   return (
     <Card role="group" aria-label={t('reception.gateway.label', { name })}>
       <Row gap="md">

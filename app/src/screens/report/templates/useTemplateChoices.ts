@@ -6,7 +6,7 @@ import {
   renderTemplate,
 } from '@sagitta/core/reports/templates.ts';
 import { useTranslation } from 'react-i18next';
-import { type QueryState } from '../../../services/api/getVisibleData.ts';
+import type { QueryState } from '../../../services/api/getVisibleData.ts';
 import { useTemplatesQuery } from '../../../services/reportService.ts';
 import { buildBlankSections } from '../../templates/buildBlankSections.ts';
 import type { DraftSession } from '../drafts/DraftSession.ts';

@@ -15,7 +15,7 @@ import { Screen } from '../../../components/screen/Screen.tsx';
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import type { ScreenProps } from '../../../navigation/types.ts';
-import { type QueryState } from '../../../services/api/getVisibleData.ts';
+import type { QueryState } from '../../../services/api/getVisibleData.ts';
 import { useCaseQuery } from '../../../services/caseService.ts';
 import { usePatientQuery } from '../../../services/patientService.ts';
 import { useMember } from '../../../store/memberContext.ts';

@@ -1,4 +1,4 @@
-import { useLocationsQuery } from '../../services/tenantService.ts';
+import { useLocationsQuery } from '../services/tenantService.ts';
 
 export function useLocationNames(): (locationIds: string[]) => string {
   const locations = useLocationsQuery().data?.items ?? [];
