@@ -1,3 +1,5 @@
+import { formatRunText } from './formatRunText.ts';
+
 /** The element of each mark, outermost first. */
 export const MARK_TAGS = {
   aiSuggested: 'mark',
@@ -55,10 +57,11 @@ export function getListMarker({ number }: ReportBlock): string {
 
 export function convertToPlainText(blocks: ReportBlock[]): string {
   return blocks
-    .map((block) =>
-      block.kind === 'listItem'
-        ? `${getListMarker(block)} ${getBlockText(block)}`
-        : getBlockText(block),
-    )
+    .map((block) => {
+      const text = block.runs.map(formatRunText).join('');
+      return block.kind === 'listItem'
+        ? `${getListMarker(block)} ${text}`
+        : text;
+    })
     .join('\n');
 }

@@ -17,6 +17,15 @@ test('marks only the words that the other version lacks', () => {
   );
 });
 
+test('distinguishes an exponent from a digit', () => {
+  const { local, server } = compareDrafts(
+    '<p>ADC 10<sup>3</sup></p>',
+    '<p>ADC 103</p>',
+  );
+  expect(formatSegments(local)).toBe('ADC {10³}');
+  expect(formatSegments(server)).toBe('ADC {103}');
+});
+
 test('shortens unchanged text to the context of a difference', () => {
   const { local } = compareDrafts(
     '<p>1 2 3 4 5 6 7 8 left</p>',
