@@ -10,7 +10,7 @@ import {
   challengeResponseSchema,
   challengeSchema,
   credentialsSchema,
-  LANGUAGES,
+  languageSchema,
   newSessionSchema,
   passwordChangeSchema,
   passwordResetSchema,
@@ -18,15 +18,14 @@ import {
   profileNamesSchema,
   registrationSchema,
   sessionSummarySchema,
+  textOrNumberCodeSchema,
   unlockedSessionSchema,
   unlockProofSchema,
   userProfileSchema,
-  textOrNumberCodeSchema,
 } from './schemas.ts';
 import { IDLE_LOCK_TIMEOUT_MS } from './sessionLimits.ts';
 
 /** The language of the e-mail that a route sends. */
-const language = z.enum(LANGUAGES).default('en');
 
 export const authRoutes = {
   register: defineRoute({
@@ -34,7 +33,7 @@ export const authRoutes = {
     path: '/auth/register',
     summary: 'Send a code whose verification creates the account',
     access: 'public',
-    body: registrationSchema.extend({ language }),
+    body: registrationSchema.extend({ language: languageSchema }),
     response: challengeSchema,
   }),
   signIn: defineRoute({
@@ -42,7 +41,7 @@ export const authRoutes = {
     path: '/auth/login',
     summary: 'Check the password and send a code',
     access: 'public',
-    body: credentialsSchema.extend({ language }),
+    body: credentialsSchema.extend({ language: languageSchema }),
     response: challengeSchema,
   }),
   verifyCode: defineRoute({
@@ -62,7 +61,7 @@ export const authRoutes = {
     path: '/auth/resend',
     summary: "Replace a challenge's code and send the new one",
     access: 'public',
-    body: challengeSchema.extend({ language }),
+    body: challengeSchema.extend({ language: languageSchema }),
   }),
   getUnblockPage: defineRoute({
     method: 'GET',
@@ -85,7 +84,7 @@ export const authRoutes = {
     path: '/auth/reset',
     summary: 'Send a code that permits setting a new password',
     access: 'public',
-    body: z.object({ email: emailSchema, language }),
+    body: z.object({ email: emailSchema, language: languageSchema }),
     response: challengeSchema,
   }),
   resetPassword: defineRoute({

@@ -12,6 +12,7 @@ export const MIN_PASSWORD_LENGTH = 8;
 
 export const LANGUAGES = ['en', 'pl'] as const;
 export type Language = (typeof LANGUAGES)[number];
+export const languageSchema = z.enum(LANGUAGES).default('en');
 
 /** Never trimmed: spaces are part of a password. */
 export const passwordSchema = z.string().min(1).max(1024);

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CSV_CONTENT_TYPE, defineRoute } from '../api/defineRoute.ts';
 import { idParamsSchema, idSchema } from '../api/fields.ts';
 import { createPageSchema, pageRequestShape } from '../api/pagination.ts';
-import { LANGUAGES } from '../auth/schemas.ts';
+import { languageSchema } from '../auth/schemas.ts';
 import {
   invoiceChangesSchema,
   invoiceDefaultsSchema,
@@ -14,7 +14,6 @@ import {
 } from './schemas.ts';
 
 /** The language of a file's labels. */
-const languageSchema = z.enum(LANGUAGES).default('en');
 
 export const billingRoutes = {
   listInvoices: defineRoute({

@@ -1,6 +1,5 @@
-import { z } from 'zod';
 import { CSV_CONTENT_TYPE, defineRoute } from '../api/defineRoute.ts';
-import { LANGUAGES } from '../auth/schemas.ts';
+import { languageSchema } from '../auth/schemas.ts';
 import {
   dashboardSchema,
   statisticsFilterSchema,
@@ -29,7 +28,7 @@ export const dashboardRoutes = {
     summary: 'Export the same statistics as CSV',
     access: 'cases:read',
     query: statisticsFilterSchema.extend({
-      language: z.enum(LANGUAGES).default('en'),
+      language: languageSchema,
     }),
     responseContentType: CSV_CONTENT_TYPE,
   }),

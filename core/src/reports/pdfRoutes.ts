@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineRoute } from '../api/defineRoute.ts';
 import { idParamsSchema } from '../api/fields.ts';
-import { LANGUAGES } from '../auth/schemas.ts';
+import { languageSchema } from '../auth/schemas.ts';
 
 export const reportPdfRoutes = {
   exportReportPdf: defineRoute({
@@ -10,7 +10,7 @@ export const reportPdfRoutes = {
     summary: "Export a case's signed report as PDF",
     access: 'cases:read',
     params: idParamsSchema,
-    query: z.object({ language: z.enum(LANGUAGES).default('en') }),
+    query: z.object({ language: languageSchema }),
     responseContentType: 'application/pdf',
   }),
 };

@@ -9,7 +9,7 @@ import {
   timezoneSchema,
 } from '../api/fields.ts';
 import { revisionSchema } from '../api/revisions.ts';
-import { LANGUAGES } from '../auth/schemas.ts';
+import { languageSchema } from '../auth/schemas.ts';
 import { createIntegerInputSchema } from '../text/numberInput.ts';
 import { MINUTES_PER_DAY } from '../time/durations.ts';
 import { accessSchema } from './access.ts';
@@ -159,7 +159,7 @@ export const newInvitationSchema = z.object({
   locationIds: accessSchema.shape.locationIds.default([]),
   canSignReports: z.boolean().optional(),
   /** The language of the e-mail. */
-  language: z.enum(LANGUAGES).default('en'),
+  language: languageSchema,
 });
 export type NewInvitation = z.infer<typeof newInvitationSchema>;
 export type InvitationLanguage = NewInvitation['language'];
