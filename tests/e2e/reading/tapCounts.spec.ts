@@ -37,7 +37,7 @@ test('shows the first image at most two taps after a STAT alarm', async ({
     body: { priority: 'stat' },
   });
   const tapCount = await countTaps(page, async () => {
-    await tapButton(page, 'Open');
+    await tapButton(page, 'View');
     if (isMobile) await tapButton(page, 'Open viewer');
     await waitForLosslessFrame(page);
   });

@@ -26,7 +26,8 @@ test('deletes each kind of record, and says why one cannot go yet', async ({
   });
   await createTestCase(tenant, { patientId, visitId });
   await createTestInvoice(tenant, { visitId });
-  await openApp(page, tenant.staff, `patients/${patientId}`);
+  await openApp(page, tenant.staff, 'patients');
+  await page.getByText(/Lindqvist/).click();
 
   await deleteRecord(page, 'Delete patient');
   await expect(page.getByRole('dialog')).toContainText('delete them first');

@@ -324,8 +324,8 @@ test('leaves an alarm to the main window while the images have their own @deskto
     ),
     createTestCase(tenant, { priority: 'stat' }),
   ]);
-  await expect(getButton(page, 'Open')).toBeVisible();
+  await expect(getButton(page, 'View')).toBeVisible();
   await expect.poll(() => getSoundCount(page)).toBe(1);
-  expect(await getButton(imagesPage, 'Open').count()).toBe(0);
+  expect(await getButton(imagesPage, 'View').count()).toBe(0);
   expect(await getSoundCount(imagesPage)).toBe(0);
 });
