@@ -142,13 +142,19 @@ test("gives the duplicate's MRN to no other person", async ({ tenant }) => {
   expect(await setMrn(patient)).toMatchObject(body);
 });
 
-test("finds the remaining patient by the duplicate's MRN, at their own centre only", async ({ tenant }) => {
+test("finds the remaining patient by the duplicate's MRN, at their own centre only", async ({
+  tenant,
+}) => {
   const patient = await createTestPatient(tenant);
   const duplicate = await createTestPatient(tenant);
   await mergePatients(tenant, patient, duplicate);
   const searchPatients = ({ api }) =>
-    api.callRoute(patientRoutes.searchPatients, { body: { query: duplicate.mrn.toLowerCase() } });
-  expect((await searchPatients(tenant.staff)).items).toMatchObject([{ id: patient.id }]);
+    api.callRoute(patientRoutes.searchPatients, {
+      body: { query: duplicate.mrn.toLowerCase() },
+    });
+  expect((await searchPatients(tenant.staff)).items).toMatchObject([
+    { id: patient.id },
+  ]);
   expect((await searchPatients(tenant.otherStaff)).items).toEqual([]);
 });
 

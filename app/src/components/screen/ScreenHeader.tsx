@@ -80,7 +80,7 @@ export function ScreenHeader({
 
 export function BackButton(): ReactNode {
   const { t } = useTranslation();
-  const goBack = useGoBack('Dashboard');
+  const goBack = useGoBack();
   return (
     <IconButton
       isPlain

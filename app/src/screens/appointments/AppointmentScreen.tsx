@@ -19,7 +19,7 @@ export function AppointmentScreen({
   const appointment = useAppointmentQuery(appointmentId).data;
   const canWrite = usePermission('records:write');
   const showInSchedule = useShowInSchedule();
-  const goBack = useGoBack('Appointments');
+  const goBack = useGoBack();
   return (
     <Screen
       title={t('appointments.appointment')}

@@ -73,7 +73,7 @@ export function InvoiceActions({ invoice }: { invoice: Invoice }): ReactNode {
   const navigation = useNavigation();
   const pdfDownload = useInvoicePdfDownload(invoice);
   const mutation = useUpdateInvoiceMutation();
-  const goBack = useGoBack('Billing');
+  const goBack = useGoBack();
   const [isDeleting, setIsDeleting] = useState(false);
   const { id, revision, visitId } = invoice;
 

@@ -32,7 +32,7 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
   const closeSheet = (): void => setOpenSheet(undefined);
   const { id: caseId, status } = caseDetail;
   const openSection = useOpenSection();
-  const goBack = useGoBack('Worklist');
+  const goBack = useGoBack();
   const caseActions = useCaseActions({
     onReleased: () => openSection('Worklist'),
   });

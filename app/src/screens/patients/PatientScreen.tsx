@@ -17,7 +17,7 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactNode {
   const { patientId } = route.params;
   const patientQuery = usePatientQuery(patientId);
   const patient = getVisibleData(patientQuery);
-  const goBack = useGoBack('Patients');
+  const goBack = useGoBack();
   return (
     <Screen
       title={patient ? formatPatientName(patient) : t('patients.overview')}

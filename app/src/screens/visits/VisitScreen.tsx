@@ -32,7 +32,7 @@ export function VisitScreen({
   const canWrite = usePermission('records:write');
   const visitQuery = useVisitQuery(visitId);
   const visit = getVisibleData(visitQuery);
-  const goBack = useGoBack('Visits');
+  const goBack = useGoBack();
   const [isDeleting, setIsDeleting] = useState(false);
   return (
     <Screen
