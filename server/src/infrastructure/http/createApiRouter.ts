@@ -22,10 +22,28 @@ import {
 } from './bodyLimits.ts';
 import type { RouteHandler } from './implementRoute.ts';
 
+/** Express tries routes one by one, so each first path segment has a router of its own. */
 export function createApiRouter(
   services: Services,
   handlers: RouteHandler[],
-): Router {
+): RequestHandler {
+  const routersBySegment = new Map(
+    Map.groupBy(handlers, ({ route }) => getFirstSegment(route.path))
+      .entries()
+      .map(([segment, group]) => [segment, mountHandlers(services, group)]),
+  );
+  return (request, response, next) => {
+    const router = routersBySegment.get(getFirstSegment(request.path));
+    if (router) void router(request, response, next);
+    else next();
+  };
+}
+
+function getFirstSegment(path: string): string | undefined {
+  return path.split('/', 2)[1]?.toLowerCase();
+}
+
+function mountHandlers(services: Services, handlers: RouteHandler[]): Router {
   const router = express.Router();
   const compressJson = compression();
   for (const handler of handlers.toSorted(compareParameterCounts)) {
