@@ -56,6 +56,7 @@ export const durations = { instant: 100, fast: 200, normal: 300, slow: 500 };
 
 export const breakpoints = {
   phone: 330,
+  tablet: 700,
   desktop: 900,
   workspace: 1200,
 } as const;

@@ -33,6 +33,11 @@ export function useIsNarrow(): boolean {
   return !useMinimumWidth(breakpoints.phone);
 }
 
+/** A tablet or anything wider. Cards and fields stand side by side. */
+export function useIsTablet(): boolean {
+  return useMinimumWidth(breakpoints.tablet);
+}
+
 /** Tabs become a side rail, sheets become dialogs and lists become tables. */
 export function useIsDesktop(): boolean {
   return useMinimumWidth(breakpoints.desktop);

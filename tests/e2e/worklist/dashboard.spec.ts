@@ -26,9 +26,9 @@ test('charts and exports turnaround, and opens the counted cases @desktop', asyn
   }
   await openApp(page, tenant.admin);
   for (const name of [
-    'Mean turnaround, 7 days: 30 min',
-    '90th percentile, 7 days: 38 min',
-    'On time, last 7 days: 50%',
+    'Mean turnaround: 30 min',
+    '90th percentile: 38 min',
+    'On time: 50%',
   ]) {
     await expect(page.getByRole('button', { name })).toBeVisible();
   }
@@ -45,6 +45,6 @@ test('charts and exports turnaround, and opens the counted cases @desktop', asyn
     await readFile(await (await downloadPromise).path(), 'utf8'),
   ).toContain('Radiologist,Amara Okafor,3,40.0,40.0,56.0,33.3\r\n');
 
-  await page.getByRole('button', { name: 'Final, last 7 days: 2' }).click();
+  await page.getByRole('button', { name: 'Final: 2' }).click();
   await expect(page.getByRole('article')).toHaveCount(2);
 });

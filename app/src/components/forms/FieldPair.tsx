@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
-import { useIsDesktop } from '../../utils/useLayout.ts';
+import { useIsTablet } from '../../utils/useLayout.ts';
 import { Column } from '../Layout.tsx';
 
-/** Two fields: side by side on a desktop, and stacked on a phone. */
+/** Two fields: side by side on a tablet or desktop, and stacked on a phone. */
 export function FieldPair({
   children: [first, second],
 }: {
   children: [ReactNode, ReactNode];
 }): ReactNode {
-  const isDesktop = useIsDesktop();
+  const isTablet = useIsTablet();
   return (
-    <Column gap="lg" style={{ flexDirection: isDesktop ? 'row' : 'column' }}>
-      <Column grows={isDesktop}>{first}</Column>
-      <Column grows={isDesktop}>{second}</Column>
+    <Column gap="lg" style={{ flexDirection: isTablet ? 'row' : 'column' }}>
+      <Column grows={isTablet}>{first}</Column>
+      <Column grows={isTablet}>{second}</Column>
     </Column>
   );
 }

@@ -16,10 +16,12 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SectionTitle } from '../../components/Card.tsx';
 import { CASE_STATUS_TONES } from '../../components/cases/CaseChips.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
 import { useOpenSection } from '../../navigation/sections.ts';
 import { replaceWorklistFilter } from '../../store/worklistFilterStore.ts';
+import { useIsTablet, useIsWorkspace } from '../../utils/useLayout.ts';
 import { DashboardTile } from './DashboardTile.tsx';
 import { formatOnTimeRate, formatTurnaround } from './turnaroundLabels.ts';
 
@@ -37,15 +39,65 @@ const TURNAROUND_TILES = [
   ['p90', TrendingUp],
 ] as const;
 
-/** Each tile opens the worklist with the cases that it counts. */
-export function CaseTiles({ dashboard }: { dashboard?: Dashboard }): ReactNode {
-  const { t } = useTranslation();
-  const openSection = useOpenSection();
+interface CaseTilesProps {
+  /** The tiles are skeletons while it is undefined. */
+  dashboard?: Dashboard;
+}
 
-  function openWorklist(filter: WorklistFilter): void {
+function useOpenWorklist(): (filter: WorklistFilter) => void {
+  const openSection = useOpenSection();
+  return (filter) => {
     replaceWorklistFilter(filter);
     openSection('Worklist');
-  }
+  };
+}
+
+/** Each tile opens the worklist with the open cases that it counts. */
+export function OpenCaseTiles({ dashboard }: CaseTilesProps): ReactNode {
+  const { t } = useTranslation();
+  const openWorklist = useOpenWorklist();
+  const isTablet = useIsTablet();
+  const [alertColumnCount, statusColumnCount] = useIsWorkspace()
+    ? [7, 7]
+    : [2, isTablet ? STATUS_TILES.length : 2];
+  return (
+    <Row wraps align="stretch">
+      <DashboardTile
+        icon={Siren}
+        tone={dashboard?.urgentWaitingCount ? 'error' : 'neutral'}
+        label={t('dashboard.urgentWaiting')}
+        value={dashboard?.urgentWaitingCount}
+        columnCount={alertColumnCount}
+        onPress={() => openWorklist(URGENT_WAITING_FILTER)}
+      />
+      <DashboardTile
+        icon={Hourglass}
+        tone={dashboard?.overdueCount ? 'error' : 'neutral'}
+        label={t('worklist.views.overdue')}
+        value={dashboard?.overdueCount}
+        columnCount={alertColumnCount}
+        onPress={() => openWorklist({ isOverdue: true })}
+      />
+      {STATUS_TILES.map(([status, icon]) => (
+        <DashboardTile
+          key={status}
+          icon={icon}
+          tone={CASE_STATUS_TONES[status]}
+          label={t(`caseStatus.${status}`)}
+          value={dashboard && (dashboard.openCaseCounts[status] ?? 0)}
+          columnCount={statusColumnCount}
+          onPress={() => openWorklist({ statuses: [status] })}
+        />
+      ))}
+    </Row>
+  );
+}
+
+/** Each tile opens the worklist with the recently closed cases that it covers. */
+export function ClosedCaseTiles({ dashboard }: CaseTilesProps): ReactNode {
+  const { t } = useTranslation();
+  const openWorklist = useOpenWorklist();
+  const columnCount = useIsTablet() ? 3 : 2;
 
   function openFinalizedCases(): void {
     openWorklist({ statuses: ['final'], isRecentlyClosed: true });
@@ -53,45 +105,14 @@ export function CaseTiles({ dashboard }: { dashboard?: Dashboard }): ReactNode {
 
   return (
     <Column gap="sm">
+      <SectionTitle title={t('worklist.recentlyClosed')} />
       <Row wraps align="stretch">
-        <DashboardTile
-          icon={Siren}
-          tone={dashboard?.urgentWaitingCount ? 'error' : 'neutral'}
-          label={t('dashboard.urgentWaiting')}
-          value={dashboard?.urgentWaitingCount}
-          onPress={() => openWorklist(URGENT_WAITING_FILTER)}
-        />
-        <DashboardTile
-          icon={Hourglass}
-          tone={dashboard?.overdueCount ? 'error' : 'neutral'}
-          label={t('worklist.views.overdue')}
-          value={dashboard?.overdueCount}
-          onPress={() => openWorklist({ isOverdue: true })}
-        />
-        {STATUS_TILES.map(([status, icon]) => (
-          <DashboardTile
-            key={status}
-            icon={icon}
-            tone={CASE_STATUS_TONES[status]}
-            label={t(`caseStatus.${status}`)}
-            value={dashboard && (dashboard.openCaseCounts[status] ?? 0)}
-            onPress={() => openWorklist({ statuses: [status] })}
-          />
-        ))}
-        <DashboardTile
-          icon={Ban}
-          tone="neutral"
-          label={t('dashboard.cancelled')}
-          value={dashboard?.cancelledCount}
-          onPress={() =>
-            openWorklist({ statuses: ['cancelled'], isRecentlyClosed: true })
-          }
-        />
         <DashboardTile
           icon={FileCheck}
           tone="success"
           label={t('dashboard.finalized')}
           value={dashboard?.finalizedCount}
+          columnCount={columnCount}
           onPress={openFinalizedCases}
         />
         <DashboardTile
@@ -99,10 +120,19 @@ export function CaseTiles({ dashboard }: { dashboard?: Dashboard }): ReactNode {
           tone="success"
           label={t('dashboard.onTime')}
           value={dashboard && formatOnTimeRate(dashboard.onTimeRate)}
+          columnCount={columnCount}
           onPress={openFinalizedCases}
         />
-      </Row>
-      <Row wraps align="stretch">
+        <DashboardTile
+          icon={Ban}
+          tone="neutral"
+          label={t('dashboard.cancelled')}
+          value={dashboard?.cancelledCount}
+          columnCount={columnCount}
+          onPress={() =>
+            openWorklist({ statuses: ['cancelled'], isRecentlyClosed: true })
+          }
+        />
         {TURNAROUND_TILES.map(([name, icon]) => (
           <DashboardTile
             key={name}
@@ -113,6 +143,7 @@ export function CaseTiles({ dashboard }: { dashboard?: Dashboard }): ReactNode {
               dashboard &&
               formatTurnaround(dashboard[`${name}TurnaroundMinutes`])
             }
+            columnCount={columnCount}
             onPress={openFinalizedCases}
           />
         ))}

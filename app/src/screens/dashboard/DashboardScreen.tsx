@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
+import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useDashboardQuery } from '../../services/worklistService.ts';
 import { useMember, usePermission } from '../../store/memberContext.ts';
 import { TodayAppointments } from '../appointments/TodayAppointments.tsx';
@@ -12,7 +13,7 @@ import { OwnInvitations } from '../tenants/OwnInvitations.tsx';
 import { SetupChecklist } from '../tenants/SetupChecklist.tsx';
 import { CoverageWarning } from '../worklist/readers/CoverageWarning.tsx';
 import { useUploadAction } from '../worklist/useUploadAction.ts';
-import { CaseTiles } from './CaseTiles.tsx';
+import { ClosedCaseTiles, OpenCaseTiles } from './CaseTiles.tsx';
 import { NextCases } from './NextCases.tsx';
 import { StatisticsSection } from './statistics/StatisticsSection.tsx';
 
@@ -20,6 +21,7 @@ export function DashboardScreen(): ReactNode {
   const { t } = useTranslation();
   const { tenantName } = useMember();
   const dashboardQuery = useDashboardQuery();
+  const dashboard = getVisibleData(dashboardQuery);
   const navigation = useNavigation();
   const canManage = usePermission('cases:manage');
   const uploadAction = useUploadAction();
@@ -35,11 +37,14 @@ export function DashboardScreen(): ReactNode {
       {canManage && (
         <CoverageWarning onPress={() => navigation.navigate('Readers')} />
       )}
-      <QueryContent query={dashboardQuery} skeleton={<CaseTiles />}>
-        {(dashboard) => <CaseTiles dashboard={dashboard} />}
+      <QueryContent query={dashboardQuery} skeleton={<OpenCaseTiles />}>
+        {() => <OpenCaseTiles dashboard={dashboard} />}
       </QueryContent>
       <NextCases />
       <TodayAppointments />
+      {(dashboard !== undefined || !dashboardQuery.error) && (
+        <ClosedCaseTiles dashboard={dashboard} />
+      )}
       <StatisticsSection />
     </Screen>
   );

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import type { Tone } from '../../constants/theme.ts';
 import { spacing } from '../../constants/tokens.ts';
-import { useFontScale, useIsDesktop } from '../../utils/useLayout.ts';
+import { useFontScale } from '../../utils/useLayout.ts';
 
 interface DashboardTileProps {
   icon: LucideIcon;
@@ -17,6 +17,8 @@ interface DashboardTileProps {
   label: string;
   /** A skeleton while undefined. */
   value: string | number | undefined;
+  /** The number of tiles that share a line. */
+  columnCount: number;
   onPress: () => void;
 }
 
@@ -25,11 +27,13 @@ export function DashboardTile({
   tone,
   label,
   value,
+  columnCount,
   onPress,
 }: DashboardTileProps): ReactNode {
   const cardStyle = useCardStyle();
-  const flexBasis = useIsDesktop() ? '18%' : '45%';
-  const minWidth = Math.min(125 * useFontScale(), 250);
+  // Just too wide for one more tile, which leaves room for the gaps.
+  const flexBasis = `${100 / (columnCount + 1)}%` as const;
+  const minWidth = Math.min(122 * useFontScale(), 250);
   return (
     <Touchable
       aria-label={value === undefined ? label : `${label}: ${value}`}
@@ -40,7 +44,7 @@ export function DashboardTile({
         {label}
       </Text>
       <Row gap="md">
-        <IconTile icon={icon} tone={tone} size={40} />
+        <IconTile icon={icon} tone={tone} size={32} />
         {value === undefined ? (
           <SkeletonBlock width={48} height={24} />
         ) : (
@@ -59,7 +63,7 @@ const styles = StyleSheet.create({
     flexDirection: 'column-reverse',
     justifyContent: 'flex-end',
     flexGrow: 1,
-    gap: spacing.sm,
-    padding: 14,
+    gap: 6,
+    padding: spacing.md,
   },
 });

@@ -1,9 +1,12 @@
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Row } from '../../components/Layout.tsx';
+import { CaptionedCell } from '../../components/lists/CaptionedCell.tsx';
 import { PagedList } from '../../components/lists/PagedList.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
+import { MIN_TOUCH_SIZE } from '../../constants/tokens.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useActiveLinksQuery } from '../../services/sharingService.ts';
 import {
@@ -11,7 +14,13 @@ import {
   formatStudyName,
   joinLabels,
 } from '../../utils/caseLabels.ts';
-import { LinkRow } from './LinkRow.tsx';
+import {
+  formatLinkExpiry,
+  formatLinkOpenings,
+  LinkChips,
+  LinkRow,
+  RevokeLinkButton,
+} from './LinkRow.tsx';
 
 export function ActiveLinksScreen({
   navigation,
@@ -19,17 +28,61 @@ export function ActiveLinksScreen({
   const { t } = useTranslation();
   const linksQuery = useActiveLinksQuery();
   return (
-    <Screen
-      icon={Link}
-      title={t('sharing.links.title')}
-      width="form"
-      scrolls={false}>
+    <Screen icon={Link} title={t('sharing.links.title')} scrolls={false}>
       <PagedList
         label={t('sharing.links.title')}
         query={linksQuery}
         emptyState={
           <EmptyState icon={Link} message={t('sharing.links.noneActive')} />
         }
+        table={{
+          columns: [
+            {
+              title: t('caseFields.study'),
+              renderCell: (link) => (
+                <CaptionedCell
+                  showsFullText
+                  title={formatStudyName(link.case)}
+                  caption={formatPatientReference(link.case.patient)}
+                />
+              ),
+            },
+            {
+              title: t('sharing.links.creator'),
+              renderCell: (link) => (
+                <CaptionedCell
+                  showsFullText
+                  title={link.creatorName ?? t('sharing.unknownMember')}
+                  caption={link.case.locationName}
+                />
+              ),
+            },
+            {
+              title: t('sharing.links.usage'),
+              flex: 1.4,
+              renderCell: (link) => (
+                <CaptionedCell
+                  showsFullText
+                  title={formatLinkExpiry(link)}
+                  caption={formatLinkOpenings(link)}
+                />
+              ),
+            },
+            {
+              title: t('caseFields.status'),
+              flex: 1.3,
+              renderCell: (link) => (
+                <Row grows wraps gap="xs">
+                  <LinkChips link={link} />
+                </Row>
+              ),
+            },
+          ],
+          onRowPress: (link) =>
+            navigation.navigate('Share', { caseId: link.case.id }),
+          renderAction: (link) => <RevokeLinkButton link={link} />,
+          actionWidth: MIN_TOUCH_SIZE,
+        }}
         renderRow={(link) => (
           <LinkRow
             link={link}

@@ -1,4 +1,5 @@
 import type { ShareLink } from '@sagitta/core/sharing/schemas.ts';
+import i18next from 'i18next';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
@@ -22,13 +23,52 @@ const STATUS_TONES: Record<ShareLink['status'], Tone> = {
   revoked: 'neutral',
 };
 
-export function LinkRow({
-  link,
-  ...rowProps
-}: ListRowProps & { link: ShareLink }): ReactNode {
+interface LinkProps {
+  link: ShareLink;
+}
+
+export function formatLinkExpiry({ status, expiresAt }: ShareLink): string {
+  return i18next.t(
+    status === 'expired' ? 'sharing.links.expired' : 'sharing.links.expires',
+    { time: formatDateTime(expiresAt) },
+  );
+}
+
+export function formatLinkOpenings({
+  openCount,
+  lastOpenedAt,
+}: ShareLink): string {
+  return lastOpenedAt
+    ? i18next.t('sharing.links.openings', {
+        count: openCount,
+        time: formatDateTime(lastOpenedAt),
+      })
+    : i18next.t('sharing.links.unopened');
+}
+
+export function LinkChips({ link }: LinkProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Chip
+        tone={STATUS_TONES[link.status]}
+        label={t(`sharing.links.statuses.${link.status}`)}
+      />
+      <Chip
+        label={t(
+          link.includeReport
+            ? 'sharing.links.withReport'
+            : 'sharing.links.imagesOnly',
+        )}
+      />
+      {link.hasPin && <Chip icon={KeyRound} label={t('sharing.links.pin')} />}
+    </>
+  );
+}
+
+export function RevokeLinkButton({ link: { id } }: LinkProps): ReactNode {
   const { t } = useTranslation();
   const revokeMutation = useRevokeLinkMutation();
-  const { id, status, openCount, lastOpenedAt } = link;
 
   async function confirmRevocation(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -41,49 +81,39 @@ export function LinkRow({
   }
 
   return (
+    <IconButton
+      isPlain
+      icon={Unlink}
+      color="error"
+      label={t('sharing.links.revoke')}
+      onPress={() => void confirmRevocation()}
+    />
+  );
+}
+
+export function LinkRow({
+  link,
+  ...rowProps
+}: ListRowProps & LinkProps): ReactNode {
+  const { status } = link;
+  return (
     <ListRow
       {...rowProps}
       action={
         (status === 'active' || status === 'locked') && (
-          <IconButton
-            icon={Unlink}
-            color="error"
-            label={t('sharing.links.revoke')}
-            onPress={() => void confirmRevocation()}
-          />
+          <RevokeLinkButton link={link} />
         )
       }>
       {status !== 'revoked' && (
         <Text variant="caption" color="secondary">
-          {t(
-            status === 'expired'
-              ? 'sharing.links.expired'
-              : 'sharing.links.expires',
-            { time: formatDateTime(link.expiresAt) },
-          )}
+          {formatLinkExpiry(link)}
         </Text>
       )}
       <Text variant="caption" color="secondary">
-        {lastOpenedAt
-          ? t('sharing.links.openings', {
-              count: openCount,
-              time: formatDateTime(lastOpenedAt),
-            })
-          : t('sharing.links.unopened')}
+        {formatLinkOpenings(link)}
       </Text>
       <Row wraps gap="xs" style={styles.chips}>
-        <Chip
-          tone={STATUS_TONES[status]}
-          label={t(`sharing.links.statuses.${status}`)}
-        />
-        <Chip
-          label={t(
-            link.includeReport
-              ? 'sharing.links.withReport'
-              : 'sharing.links.imagesOnly',
-          )}
-        />
-        {link.hasPin && <Chip icon={KeyRound} label={t('sharing.links.pin')} />}
+        <LinkChips link={link} />
       </Row>
     </ListRow>
   );

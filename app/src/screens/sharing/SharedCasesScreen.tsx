@@ -10,9 +10,11 @@ import {
 import { Chip } from '../../components/Chip.tsx';
 import { Row } from '../../components/Layout.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
+import { CaptionedCell } from '../../components/lists/CaptionedCell.tsx';
 import { PagedList } from '../../components/lists/PagedList.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
+import { Text } from '../../components/Text.tsx';
 import { spacing } from '../../constants/tokens.ts';
 import { useReceivedGrantsQuery } from '../../services/sharingService.ts';
 import {
@@ -27,13 +29,53 @@ export function SharedCasesScreen(): ReactNode {
   const navigation = useNavigation();
   const grantsQuery = useReceivedGrantsQuery();
   return (
-    <Screen title={t('sections.SharedCases')} width="form" scrolls={false}>
+    <Screen title={t('sections.SharedCases')} scrolls={false}>
       <PagedList
         label={t('sections.SharedCases')}
         query={grantsQuery}
         emptyState={
           <EmptyState icon={Inbox} message={t('sharing.grants.noneReceived')} />
         }
+        table={{
+          columns: [
+            {
+              title: t('caseFields.priority'),
+              width: 72,
+              renderCell: (grant) => (
+                <PriorityChip priority={grant.case.priority} />
+              ),
+            },
+            {
+              title: t('caseFields.study'),
+              renderCell: (grant) => (
+                <CaptionedCell
+                  showsFullText
+                  title={formatStudyName(grant.case)}
+                  caption={formatPatientReference(grant.case.patient)}
+                />
+              ),
+            },
+            {
+              title: t('caseFields.location'),
+              renderCell: (grant) => (
+                <Text variant="caption">{grant.case.locationName}</Text>
+              ),
+            },
+            {
+              title: t('sharing.grants.origin'),
+              flex: 1.8,
+              renderCell: (grant) => (
+                <Text variant="caption">{formatGrantOrigin(grant)}</Text>
+              ),
+            },
+            {
+              title: t('caseFields.status'),
+              renderCell: (grant) => <CaseStatusChip caseState={grant.case} />,
+            },
+          ],
+          onRowPress: (grant) =>
+            navigation.navigate('Case', { caseId: grant.case.id }),
+        }}
         renderRow={(grant) => (
           <ListRow
             title={joinLabels(

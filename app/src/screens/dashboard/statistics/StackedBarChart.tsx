@@ -5,7 +5,6 @@ import { Row } from '../../../components/Layout.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { useTheme } from '../../../constants/theme.ts';
 import { typography } from '../../../constants/tokens.ts';
-import { MAX_LABELLED_BAR_COUNT } from './chartLimits.ts';
 
 const PLOT_HEIGHT = 140;
 /** The library's space above and below the plot. */
@@ -14,17 +13,18 @@ const AXIS_WIDTH = 52;
 const SECTION_COUNT = 4;
 const MAX_BAR_WIDTH = 48;
 
-interface StackedBarChartProps {
+export interface StackedBarChartProps {
   /** The text alternative. */
   description: string;
   /** Each bar's segments from the axis up, in the order of `colors`. */
-  bars: { label: string; values: number[] }[];
+  bars: { label: string; valueLabel: string; values: number[] }[];
   colors: string[];
   /** The axis ticks are multiples of it. */
   tickUnit: number;
   formatTick: (value: number) => string;
 }
 
+/** A series of days. Only the first and the last bar have a label. */
 export function StackedBarChart({
   description,
   bars,
@@ -47,8 +47,6 @@ export function StackedBarChart({
     stacks: [{ value: 0, barWidth: spacing / 4 }],
     spacing: spacing / 4,
   };
-  const labelsEveryBar = bars.length <= MAX_LABELLED_BAR_COUNT;
-  const labelledBars = labelsEveryBar ? bars : [bars[0], bars.at(-1)];
   return (
     <View
       accessible
@@ -93,14 +91,8 @@ export function StackedBarChart({
         )}
       </View>
       <Row justify="space-between" align="flex-start" style={styles.labels}>
-        {labelledBars.map((bar, index) => (
-          <Text
-            key={index}
-            variant="tab"
-            color="secondary"
-            align="center"
-            numberOfLines={2}
-            style={labelsEveryBar && styles.barLabel}>
+        {[bars[0], bars.at(-1)].map((bar, index) => (
+          <Text key={index} variant="tab" color="secondary">
             {bar?.label}
           </Text>
         ))}
@@ -116,5 +108,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   labels: { marginLeft: AXIS_WIDTH },
-  barLabel: { flex: 1 },
 });

@@ -15,26 +15,29 @@ import { Text } from '../../../components/Text.tsx';
 import { createChunk } from '../../../services/chunks.ts';
 import { describeTurnaround } from '../turnaroundLabels.ts';
 
+const MAX_RANKED_BAR_COUNT = 5;
+
 const chartChunk = createChunk(() => import('./charts.tsx'));
 
 interface StatisticsCardProps {
   title: string;
   groups: TurnaroundGroup[];
   /** The charts show only the first groups; the text lists all. */
-  maxBarCount?: number;
+  isRanking?: boolean;
 }
 
 /** Volume and turnaround per group, as charts or as text. */
 export function StatisticsCard({
   title,
   groups,
-  maxBarCount = groups.length,
+  isRanking = false,
 }: StatisticsCardProps): ReactNode {
   const { t } = useTranslation();
   const [prefersText, setPrefersText] = useState<boolean>();
   if (groups.length === 0) return null;
   // A single bar compares nothing.
   const showsText = prefersText ?? groups.length === 1;
+  const maxBarCount = isRanking ? MAX_RANKED_BAR_COUNT : groups.length;
   const chartedGroups = groups.slice(0, maxBarCount);
   return (
     <Card
@@ -71,10 +74,13 @@ export function StatisticsCard({
             {({ TurnaroundChart, VolumeChart }) => (
               <FieldPair>
                 <Column gap="sm">
-                  <VolumeChart groups={chartedGroups} />
+                  <VolumeChart isRanking={isRanking} groups={chartedGroups} />
                 </Column>
                 <Column gap="sm">
-                  <TurnaroundChart groups={chartedGroups} />
+                  <TurnaroundChart
+                    isRanking={isRanking}
+                    groups={chartedGroups}
+                  />
                 </Column>
               </FieldPair>
             )}

@@ -21,7 +21,6 @@ import {
 } from '../../../services/worklistService.ts';
 import { formatTimestamp } from '../../../utils/dateFormats.ts';
 import { getDeviceTimezone } from '../../../utils/getDeviceTimezone.ts';
-import { MAX_LABELLED_BAR_COUNT } from './chartLimits.ts';
 import { StatisticsCard } from './StatisticsCard.tsx';
 
 const DAY_COUNTS = [7, 14, 30, 90];
@@ -129,12 +128,12 @@ function StatisticsCards({
       <StatisticsCard
         title={t('dashboard.byLocation')}
         groups={locations}
-        maxBarCount={MAX_LABELLED_BAR_COUNT}
+        isRanking
       />
       <StatisticsCard
         title={t('dashboard.byRadiologist')}
         groups={radiologists}
-        maxBarCount={MAX_LABELLED_BAR_COUNT}
+        isRanking
       />
     </>
   );

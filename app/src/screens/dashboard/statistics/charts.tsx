@@ -6,6 +6,7 @@ import { Row } from '../../../components/Layout.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { useTheme } from '../../../constants/theme.ts';
 import { formatTurnaround } from '../turnaroundLabels.ts';
+import { RankedBarChart } from './RankedBarChart.tsx';
 import { StackedBarChart } from './StackedBarChart.tsx';
 
 /** Above it, the axis counts hours. */
@@ -13,6 +14,8 @@ const MAX_MINUTE_AXIS_VALUE = 120;
 
 interface ChartProps {
   groups: TurnaroundGroup[];
+  /** True for locations or radiologists, false for days. */
+  isRanking: boolean;
 }
 
 function describeChart(
@@ -26,14 +29,15 @@ function describeChart(
   return `${title}. ${entries.join(', ')}`;
 }
 
-export function VolumeChart({ groups }: ChartProps): ReactNode {
+export function VolumeChart({ groups, isRanking }: ChartProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
+  const Chart = isRanking ? RankedBarChart : StackedBarChart;
   const title = t('dashboard.volume');
   return (
     <>
       <LegendItem label={title} color={theme.fills.accent} />
-      <StackedBarChart
+      <Chart
         description={describeChart(
           title,
           groups,
@@ -41,6 +45,7 @@ export function VolumeChart({ groups }: ChartProps): ReactNode {
         )}
         bars={groups.map(({ name, finalizedCount }) => ({
           label: name,
+          valueLabel: String(finalizedCount),
           values: [finalizedCount],
         }))}
         colors={[theme.fills.accent]}
@@ -51,10 +56,11 @@ export function VolumeChart({ groups }: ChartProps): ReactNode {
   );
 }
 
-export function TurnaroundChart({ groups }: ChartProps): ReactNode {
+export function TurnaroundChart({ groups, isRanking }: ChartProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
-  const title = t('dashboard.median');
+  const Chart = isRanking ? RankedBarChart : StackedBarChart;
+  const title = t('dashboard.medianTurnaround');
   const countsHours = groups.some(
     (group) => (group.p90TurnaroundMinutes ?? 0) > MAX_MINUTE_AXIS_VALUE,
   );
@@ -62,9 +68,12 @@ export function TurnaroundChart({ groups }: ChartProps): ReactNode {
     <>
       <Row wraps gap="md">
         <LegendItem label={title} color={theme.fills.info} />
-        <LegendItem label={t('dashboard.p90')} color={theme.borderStrong} />
+        <LegendItem
+          label={t('dashboard.p90Turnaround')}
+          color={theme.borderStrong}
+        />
       </Row>
-      <StackedBarChart
+      <Chart
         description={describeChart(title, groups, (group) =>
           formatTurnaround(group.medianTurnaroundMinutes),
         )}
@@ -72,6 +81,7 @@ export function TurnaroundChart({ groups }: ChartProps): ReactNode {
           const median = group.medianTurnaroundMinutes ?? 0;
           return {
             label: group.name,
+            valueLabel: formatTurnaround(group.medianTurnaroundMinutes),
             values: [median, (group.p90TurnaroundMinutes ?? 0) - median],
           };
         })}
