@@ -62,6 +62,7 @@ module.exports = {
     moduleNameMapper: {
       // The presets have no XMLHttpRequest, so axios uses Node's HTTP client.
       '^axios$': require.resolve('axios'),
+      '^lucide-react-native/icons/': '<rootDir>/tests/support/IconStub.ts',
       // The entry that Metro picks; worklets can't be built from the CommonJS one.
       '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
     },

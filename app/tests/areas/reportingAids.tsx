@@ -4,6 +4,7 @@ import {
   useAudioRecorder as getRecorder,
 } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 import { queryClient } from '../../src/services/api/queryClient.ts';
 import { getRecordAddress } from '../../src/services/offline/recordKeys.ts';
 import {

@@ -145,7 +145,7 @@ const SCENARIOS = {
       },
     );
     await expectText('Image 2 / 5');
-    await pressButton('Series');
+    await pressButton(/^Series/);
     await pressButton(/Axial lung/);
     await expectText('Image 1 / 4');
   },
@@ -306,7 +306,7 @@ const SCENARIOS = {
     await openScreen(tenant.staff, {
       visitId: (await createTestVisit(tenant)).id,
     });
-    await pressLabel('Modality');
+    await pressLabel(/^Modality/);
     await pressText('CT – Computed tomography');
     await fillField('Body part', 'Head');
     await pressText('Place order');
@@ -316,7 +316,7 @@ const SCENARIOS = {
   async Appointments({ tenant }, openScreen) {
     await createTestAppointment(tenant);
     await openScreen(tenant.staff, { date: TEST_APPOINTMENT_DATE });
-    await pressLabel(/^10:00.*Ada Lindqvist/);
+    await pressLabel(/^Ada Lindqvist, 10:00/);
     await pressText('Reschedule');
     expect(await screen.findByLabelText(/^Time: 10:00/)).toBeVisible();
   },
@@ -343,7 +343,7 @@ const SCENARIOS = {
     if (Platform.OS === 'ios') await pressText('Done');
     await pressText('Save');
     expect(
-      await screen.findByLabelText(/^0?9:15.*Ada Lindqvist/),
+      await screen.findByLabelText(/^Ada Lindqvist, 0?9:15/),
     ).toBeVisible();
   },
   async Doctors({ tenant }, openScreen) {

@@ -66,7 +66,7 @@ test('draws, scrolls and measures a CT, and redraws in a new graphics context', 
   await userEvent.press(screen.getByRole('button', { name: 'Distance' }));
   dragFinger([50, 50], [200, 250]);
   expect(await screen.findByText('25.0 mm')).toBeVisible();
-  await userEvent.press(screen.getByRole('button', { name: 'Series' }));
+  await userEvent.press(screen.getByRole('button', { name: /^Series/ }));
   await userEvent.press(
     await screen.findByRole('button', { name: /Axial lung.*Not opened/ }),
   );

@@ -5,3 +5,5 @@ for (const path of require('../../missingInHermes.cjs')) {
 }
 
 globalThis.requestIdleCallback = (callback) => setImmediate(callback);
+// The preset's mock would record each of React's many calls.
+performance.now = Date.now;
