@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { buildTestStudy } from '../../../../dev/dicom/buildTestStudy.ts';
 import {
   buildZip,
@@ -14,6 +14,11 @@ const TEXT_FILE = {
   name: 'README.TXT',
   bytes: Buffer.from('Insert the disc.'),
 };
+
+// React Native has it, and Node doesn't.
+beforeEach(() => {
+  vi.stubGlobal('requestIdleCallback', setImmediate);
+});
 
 const scanBytes = (files) =>
   scanFiles(files.map(({ name, bytes }) => createMemoryFile(name, bytes)));
