@@ -1,9 +1,14 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../constants/theme.ts';
-import { durations, radii, spacing } from '../constants/tokens.ts';
+import {
+  contentWidths,
+  durations,
+  radii,
+  spacing,
+} from '../constants/tokens.ts';
 import { useIsDesktop } from '../utils/useLayout.ts';
 import { Dialog, type DialogProps } from './Dialog.tsx';
 import { IsInSheetContext } from './fields/BaseTextInput.tsx';
@@ -21,6 +26,7 @@ export function Sheet({
 }: DialogProps & { onDismiss: () => void }): ReactNode {
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   if (useIsDesktop()) {
     return (
       <Dialog maxWidth={maxWidth} {...header}>
@@ -43,7 +49,11 @@ export function Sheet({
         handleComponent={SheetHandle}
         style={[
           styles.sheet,
-          { backgroundColor: theme.canvas, borderColor: theme.borderStrong },
+          {
+            marginHorizontal: Math.max(0, (width - contentWidths.form) / 2),
+            backgroundColor: theme.canvas,
+            borderColor: theme.borderStrong,
+          },
         ]}>
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <Column

@@ -1,3 +1,6 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -5,13 +8,15 @@ import Toast, {
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
-import { useTheme, type Tone } from '../constants/theme.ts';
+import { useTheme } from '../constants/theme.ts';
 import { radii, spacing } from '../constants/tokens.ts';
 import type { ToastProps } from '../utils/toasts.ts';
 import { Button } from './Button.tsx';
 import { Text } from './Text.tsx';
 
 type ToastParams = ToastConfigParams<ToastProps>;
+
+const ICONS = { success: CircleCheck, info: Info, error: CircleAlert };
 
 function ToastCard({
   type,
@@ -22,6 +27,8 @@ function ToastCard({
 }: ToastParams): ReactNode {
   const theme = useTheme();
   if (!isVisible) return null;
+  const tone = type as keyof typeof ICONS;
+  const Icon = ICONS[tone];
   return (
     <View
       role="alert"
@@ -29,9 +36,10 @@ function ToastCard({
         styles.card,
         { backgroundColor: theme.hover, borderColor: theme.borderStrong },
       ]}>
-      <View
-        style={[styles.bar, { backgroundColor: theme.fills[type as Tone] }]}
-      />
+      <View style={[styles.bar, { backgroundColor: theme.fills[tone] }]} />
+      <View style={styles.icon}>
+        <Icon size={20} color={theme.text[tone]} />
+      </View>
       <Text style={styles.message}>{text1}</Text>
       {props.action && (
         <Button
@@ -75,9 +83,11 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   bar: { width: 4, alignSelf: 'stretch' },
+  icon: { marginLeft: spacing.md },
   message: {
     flexShrink: 1,
     paddingVertical: spacing.md,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.lg,
   },
 });

@@ -30,7 +30,6 @@ const DATE_FIELDS = {
   month: 'short',
   year: 'numeric',
 } as const;
-const TIME_FIELDS = { hour: 'numeric', minute: '2-digit' } as const;
 
 /** Formats `YYYY-MM-DD` as the same day in every time zone. */
 export function formatCalendarDate(date: string): string {
@@ -51,19 +50,16 @@ export function formatDate(timestamp: string, timeZone?: string): string {
   return formatTimestamp(timestamp, { ...DATE_FIELDS, timeZone });
 }
 
+/** "03:05" or "3:05 AM". With `hour: 'numeric'`, a 24-hour locale has an ambiguous "3:05". */
 export function formatTime(
   timestamp: string | number,
   timeZone?: string,
 ): string {
-  return formatTimestamp(timestamp, { ...TIME_FIELDS, timeZone });
+  return formatTimestamp(timestamp, { timeStyle: 'short', timeZone });
 }
 
 export function formatDateTime(timestamp: string, timeZone?: string): string {
-  return formatTimestamp(timestamp, {
-    ...DATE_FIELDS,
-    ...TIME_FIELDS,
-    timeZone,
-  });
+  return `${formatDate(timestamp, timeZone)}, ${formatTime(timestamp, timeZone)}`;
 }
 
 /** Such as "12 min", "2 h", "3 h 5 min" or "2 d 4 h". */

@@ -17,11 +17,7 @@ export function PatientRow({ patient, onPress }: PatientRowProps): ReactNode {
     <ListRow
       title={formatPatientName(patient)}
       caption={formatPatientCaption(patient)}
-      trailing={
-        patient.sex !== 'U' && (
-          <Chip label={t(`sex.${patient.sex}`)} tone="accent" />
-        )
-      }
+      trailing={patient.sex !== 'U' && <Chip label={t(`sex.${patient.sex}`)} />}
       onPress={onPress}
     />
   );

@@ -19,7 +19,7 @@ import { useScreenFocus } from './useScreenFocus';
 import { useScreenGutter } from './useScreenGutter.ts';
 
 interface ScreenProps extends ScreenHeaderProps {
-  /** The content's greatest width. */
+  /** The content's greatest width on a desktop. */
   width?: keyof typeof contentWidths;
   /** False for content that scrolls and pads itself, such as PagedList. */
   scrolls?: boolean;
@@ -47,7 +47,10 @@ export function Screen({
   const isDesktop = useIsDesktop();
   const isAboveTabBar =
     use(BottomTabBarHeightContext) !== undefined && !isDesktop;
-  const widthStyle = [styles.centered, { maxWidth: contentWidths[width] }];
+  const widthStyle = [
+    styles.centered,
+    isDesktop && { maxWidth: contentWidths[width] },
+  ];
   const columnStyle = [widthStyle, { paddingHorizontal: useScreenGutter() }];
   const bannerHeight = useSafeAreaFrame().y;
   const floatingAction = !isDesktop && primaryAction;

@@ -1,6 +1,6 @@
 import { spacing } from '../../constants/tokens.ts';
-import { useIsDesktop } from '../../utils/useLayout.ts';
+import { useIsTablet } from '../../utils/useLayout.ts';
 
 export function useScreenGutter(): number {
-  return useIsDesktop() ? spacing.xl : spacing.lg;
+  return useIsTablet() ? spacing.xl : spacing.lg;
 }

@@ -48,9 +48,11 @@ export function DoctorsScreen({
         query={doctorsQuery}
         renderRow={(doctor) => (
           <ListRow
+            icon={Stethoscope}
+            iconTone={doctor.isArchived ? 'neutral' : 'accent'}
             title={doctor.name}
             caption={joinLabels(doctor.specialty, formatPhone(doctor))}
-            trailing={doctor.isArchived && renderStatus(doctor)}
+            trailing={doctor.isArchived ? renderStatus(doctor) : undefined}
             onPress={() => openDoctor(doctor)}>
             <Text variant="caption" color="secondary">
               {formatLocationNames(doctor.locationIds)}
@@ -62,6 +64,7 @@ export function DoctorsScreen({
           columns: [
             {
               title: t('doctors.name'),
+              flex: 2,
               renderCell: ({ name }) => (
                 <Text variant="bodyStrong">{name}</Text>
               ),

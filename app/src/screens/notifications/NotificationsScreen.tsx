@@ -60,7 +60,7 @@ export function NotificationsScreen(): ReactNode {
 
   return (
     <Screen
-      title={t('notifications.title')}
+      title={t('sections.Notifications')}
       scrolls={false}
       actions={
         <IconButton

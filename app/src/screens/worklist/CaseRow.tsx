@@ -6,11 +6,12 @@ import {
   CaseStatusChip,
   PriorityChip,
 } from '../../components/cases/CaseChips.tsx';
-import { Row } from '../../components/Layout.tsx';
+import { Column, Row } from '../../components/Layout.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { SwipeableRow } from '../../components/lists/SwipeableRow.tsx';
 import { useTheme } from '../../constants/theme.ts';
 import { formatCaseReference, joinLabels } from '../../utils/caseLabels.ts';
+import { useIsTablet } from '../../utils/useLayout.ts';
 import { UnreadMessageCount } from '../chat/UnreadMessageCount.tsx';
 import type { CaseActions } from './actions/useCaseActions.tsx';
 import { CaseAge } from './CaseAge.tsx';
@@ -34,6 +35,7 @@ export function CaseRow({
 }: CaseRowProps): ReactNode {
   const navigation = useNavigation();
   const theme = useTheme();
+  const isTablet = useIsTablet();
   const { id, priority, locationName, assigneeName } = caseSummary;
   const isSelecting =
     selection !== undefined && selection.selectedCases.length > 0;
@@ -65,17 +67,19 @@ export function CaseRow({
           />
         )
       }>
-      <Row wraps style={styles.chips}>
-        <PriorityChip priority={priority} />
-        <CaseStatusChip caseState={caseSummary} />
-        <UnreadMessageCount caseId={id} />
-      </Row>
-      {caseSummary.uploadedAt !== null && (
-        <Row wraps style={styles.times}>
-          <CaseAge caseSummary={caseSummary} />
-          <CaseDeadline caseSummary={caseSummary} />
+      <Column style={[styles.details, isTablet && styles.inlineDetails]}>
+        <Row wraps style={styles.chips}>
+          <PriorityChip priority={priority} />
+          <CaseStatusChip caseState={caseSummary} />
+          <UnreadMessageCount caseId={id} />
         </Row>
-      )}
+        {caseSummary.uploadedAt !== null && (
+          <Row wraps style={styles.times}>
+            <CaseAge caseSummary={caseSummary} />
+            <CaseDeadline caseSummary={caseSummary} />
+          </Row>
+        )}
+      </Column>
     </ListRow>
   );
   return swipeAction ? (
@@ -86,6 +90,8 @@ export function CaseRow({
 }
 
 const styles = StyleSheet.create({
-  chips: { gap: 6, marginTop: 6 },
-  times: { columnGap: 12, rowGap: 2, marginTop: 4 },
+  details: { gap: 6, marginTop: 6 },
+  inlineDetails: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  chips: { gap: 6 },
+  times: { columnGap: 12, rowGap: 2 },
 });

@@ -16,11 +16,7 @@ export function formatAction(action: AuditAction): string {
 }
 
 export function formatEventTime({ at }: AuditEvent): string {
-  return formatTimestamp(at, {
-    hour: 'numeric',
-    minute: '2-digit',
-    second: '2-digit',
-  });
+  return formatTimestamp(at, { timeStyle: 'medium' });
 }
 
 export function formatEventUser({ userName }: AuditEvent): string {
