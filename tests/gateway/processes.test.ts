@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { rename, writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import net from 'node:net';
 import path from 'node:path';
@@ -177,7 +177,7 @@ describe.skipIf(!hasOrthanc())('the gateway and a production server', () => {
     await expectCompleteCase(server, tenant, files);
   });
 
-  test('exits on an invalid setting or a damaged cursor, and names it', async ({
+  test('exits on a damaged cursor, an invalid setting or an absent settings file, and names it', async ({
     gateway,
   }) => {
     await startGateway(gateway);
@@ -189,6 +189,12 @@ describe.skipIf(!hasOrthanc())('the gateway and a production server', () => {
     gateway.environment.FORWARD_SINCE = 'yesterday';
     await expect(gateway.start()).rejects.toThrow(
       /exited with 1 .*\nInvalid settings. FORWARD_SINCE/,
+    );
+
+    const settingsPath = path.join(gateway.directory.path, 'gateway.env');
+    await rename(settingsPath, `${settingsPath}.txt`);
+    await expect(gateway.start()).rejects.toThrow(
+      /Cannot read the settings file: .*gateway\.env/,
     );
   });
 });

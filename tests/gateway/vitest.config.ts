@@ -7,5 +7,7 @@ export default defineConfig({
     ...COMMON_OPTIONS,
     ...SHARED_WORKER_OPTIONS,
     include: ['tests/gateway/**/*.test.ts'],
+    // Each poll is a request, and most waits last for Orthanc's stable age or longer.
+    expect: { poll: { ...COMMON_OPTIONS.expect.poll, interval: 250 } },
   },
 });

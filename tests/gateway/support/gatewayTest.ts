@@ -99,9 +99,7 @@ export function expectHeartbeat(tenant, expected) {
     );
     return locations.flatMap(({ apiKeys }) => apiKeys).at(-1).gateway;
   };
-  return expect
-    .poll(getHeartbeat, { interval: 250, timeout: 90_000 })
-    .toMatchObject(expected);
+  return expect.poll(getHeartbeat, { timeout: 90_000 }).toMatchObject(expected);
 }
 
 /** Waits until `files` form one complete case and the gateway has nothing left to do. */
