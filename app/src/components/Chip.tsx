@@ -20,7 +20,7 @@ export function Chip({
   const theme = useTheme();
   return (
     <Row gap="xs" style={[styles.chip, { backgroundColor: theme.tints[tone] }]}>
-      {Icon && <Icon size={12} color={theme.text[tone]} />}
+      {Icon && <Icon size={12} color={theme.text[tone]} style={styles.icon} />}
       <Text variant="small" color={tone} numberOfLines={1}>
         {label}
       </Text>
@@ -29,6 +29,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
+  icon: { flexShrink: 0 },
   chip: {
     maxWidth: '100%',
     paddingHorizontal: spacing.sm,

@@ -2,9 +2,13 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from '../constants/theme.ts';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../constants/tokens.ts';
+import { useFontScale } from '../utils/useLayout.ts';
 import type { Option } from './OptionSheet.tsx';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
+
+/** Keeps the next tab in view beside a long name. */
+const MAX_LABEL_WIDTH = 200;
 
 export interface FilterTabsProps<Value> {
   /** The accessible name of the group. */
@@ -25,6 +29,7 @@ export function FilterTabs<Value>({
   wraps,
 }: FilterTabsProps<Value>): ReactNode {
   const theme = useTheme();
+  const maxLabelWidth = MAX_LABEL_WIDTH * useFontScale();
   const tabs = (
     <View
       role="radiogroup"
@@ -54,7 +59,9 @@ export function FilterTabs<Value>({
               <Text
                 variant="label"
                 color={isSelected ? tone : 'secondary'}
-                align="center">
+                align="center"
+                numberOfLines={wraps ? undefined : 1}
+                style={!wraps && { maxWidth: maxLabelWidth }}>
                 {option.label}
               </Text>
             </View>

@@ -44,7 +44,7 @@ export function ListRow({
     <Row gap="md" wraps={isNarrow} style={styles.content}>
       {icon && !isNarrow && <IconTile icon={icon} tone={iconTone} />}
       <Column grows style={[styles.texts, isNarrow && styles.narrowMain]}>
-        <Text variant="rowTitle" numberOfLines={showsFullText ? undefined : 2}>
+        <Text variant="rowTitle" numberOfLines={showsFullText ? undefined : 3}>
           {title}
         </Text>
         {Boolean(caption) && (

@@ -15,6 +15,7 @@ export function SelectionCard({
   const Indicator = isSelected ? CircleCheck : Circle;
   return (
     <ListRow
+      showsFullText
       role="radio"
       aria-checked={isSelected}
       haptic="selection"

@@ -34,7 +34,11 @@ function ToastCard({
       role="alert"
       style={[
         styles.card,
-        { backgroundColor: theme.hover, borderColor: theme.borderStrong },
+        {
+          backgroundColor: theme.hover,
+          borderColor: theme.borderStrong,
+          boxShadow: theme.floatingShadow,
+        },
       ]}>
       <View style={[styles.bar, { backgroundColor: theme.fills[tone] }]} />
       <View style={styles.icon}>
@@ -75,9 +79,9 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
+    width: '92%',
     maxWidth: 440,
-    minHeight: 48,
-    marginHorizontal: spacing.lg,
+    minHeight: 52,
     borderRadius: radii.lg,
     borderWidth: 1,
     overflow: 'hidden',
@@ -85,7 +89,7 @@ const styles = StyleSheet.create({
   bar: { width: 4, alignSelf: 'stretch' },
   icon: { marginLeft: spacing.md },
   message: {
-    flexShrink: 1,
+    flex: 1,
     paddingVertical: spacing.md,
     paddingLeft: spacing.sm,
     paddingRight: spacing.lg,

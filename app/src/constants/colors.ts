@@ -37,6 +37,7 @@ export const darkTheme = {
   accentGradient: ['#46B7C6', '#3D97C5'] as [string, string],
   accentGlow: '0 4px 16px #46B7C640',
   cardShadow: '0 2px 12px #0000000A',
+  floatingShadow: '0 8px 24px #00000033',
   destructiveFill: '#CD1B27',
   fills: TONE_FILLS,
   tints: buildTints('33'),

@@ -70,7 +70,7 @@ test('creates a key that is shown once, sends by STOW-RS and stops when revoked'
   expect((await storeFiles(sender, files)).status).toBe(401);
 
   await openApp(page, tenant.admin, 'admin/audit');
-  await expect(page.getByText('API key revoked')).toBeVisible();
+  await expect(page.getByText('Revoked an API key')).toBeVisible();
 });
 
 test('builds an Orthanc configuration from the listed scanners', async ({

@@ -9,7 +9,7 @@ import {
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 import { useTheme } from '../../constants/theme.ts';
 import { contentWidths, spacing } from '../../constants/tokens.ts';
-import { useIsDesktop } from '../../utils/useLayout.ts';
+import { useIsDesktop, useIsTablet } from '../../utils/useLayout.ts';
 import { Button } from '../Button.tsx';
 import { Column } from '../Layout.tsx';
 import { OfflineBanner } from '../states/OfflineBanner.tsx';
@@ -45,6 +45,7 @@ export function Screen({
 }: ScreenProps): ReactNode {
   const theme = useTheme();
   const isDesktop = useIsDesktop();
+  const isTablet = useIsTablet();
   const isAboveTabBar =
     use(BottomTabBarHeightContext) !== undefined && !isDesktop;
   const widthStyle = [
@@ -70,6 +71,8 @@ export function Screen({
         <View style={widthStyle}>
           <ScreenHeader
             {...header}
+            // On a phone, a title between buttons needs the icon's width.
+            icon={actions && !isTablet ? undefined : header.icon}
             actions={
               <>
                 {actions}

@@ -61,7 +61,8 @@ export function ScreenHeader({
           aria-level={1}
           {...Platform.select({ web: { tabIndex: -1 } })}
           variant={isRoot ? 'title' : 'heading'}
-          {...textLimits}>
+          {...textLimits}
+          numberOfLines={2}>
           {title}
         </Text>
         {Boolean(subtitle) && (

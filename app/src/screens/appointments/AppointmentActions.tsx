@@ -15,7 +15,6 @@ import UserCheck from 'lucide-react-native/icons/user-check';
 import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
 import {
@@ -26,6 +25,7 @@ import { usePermission } from '../../store/memberContext.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 import { showErrorToast } from '../../utils/toasts.ts';
+import { useIsNarrow } from '../../utils/useLayout.ts';
 import { DeleteRecordDialog } from '../corrections/DeleteRecordDialog.tsx';
 import { OverlapNotice } from './OverlapNotice.tsx';
 
@@ -42,6 +42,7 @@ export function AppointmentActions({
   onDeleted,
 }: AppointmentActionsProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const navigation = useNavigation();
   const canWrite = usePermission('records:write');
   const mutation = useUpdateAppointmentMutation();
@@ -170,7 +171,7 @@ export function AppointmentActions({
             key={action.label}
             isCompact
             variant="secondary"
-            style={styles.action}
+            style={{ flexGrow: 1, flexBasis: isNarrow ? '100%' : '45%' }}
             {...action}
           />
         ))}
@@ -190,7 +191,3 @@ export function AppointmentActions({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1, minWidth: '45%' },
-});

@@ -68,7 +68,7 @@ export function Calendar({
     });
   const ExpandIcon = isExpanded ? ChevronUp : ChevronDown;
   const monthName = (
-    <Text variant="heading" aria-live="polite">
+    <Text variant="heading" aria-live="polite" style={styles.monthText}>
       {formatTimestamp(visibleDate, {
         month: 'long',
         year: 'numeric',
@@ -148,6 +148,8 @@ export function Calendar({
 const styles = StyleSheet.create({
   card: { gap: 2, padding: spacing.sm, paddingTop: spacing.xs },
   row: { gap: 0 },
+  // Polish month names are lower case.
+  monthText: { textTransform: 'capitalize' },
   monthName: {
     flex: 1,
     flexDirection: 'row',

@@ -13,7 +13,7 @@ import { Chip } from '../../components/Chip.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useTheme } from '../../constants/theme.ts';
-import { radii, spacing } from '../../constants/tokens.ts';
+import { spacing } from '../../constants/tokens.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 import { describeForeignZone } from '../../utils/zoneLabels.ts';
@@ -101,6 +101,6 @@ export function CriticalResultRecord({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, padding: spacing.md, borderRadius: radii.md },
+  card: { gap: spacing.sm },
   icon: { marginTop: 1 },
 });

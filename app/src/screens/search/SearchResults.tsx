@@ -56,10 +56,10 @@ export function SearchResults({
                 ]}>
                 <IconTile icon={icon} size={32} />
                 <Column basis={120}>
-                  <Text variant="bodyStrong" numberOfLines={1}>
+                  <Text variant="bodyStrong" numberOfLines={2}>
                     {title}
                   </Text>
-                  <Text variant="caption" color="secondary" numberOfLines={2}>
+                  <Text variant="caption" color="secondary">
                     {caption}
                   </Text>
                 </Column>

@@ -89,7 +89,7 @@ export function TurnaroundChart({ groups, isRanking }: ChartProps): ReactNode {
         tickUnit={countsHours ? 60 : 5}
         formatTick={(minutes) =>
           countsHours
-            ? t('dashboard.hours', { hours: minutes / 60 })
+            ? t('duration.hours', { hours: minutes / 60 })
             : t('duration.minutes', { minutes })
         }
       />

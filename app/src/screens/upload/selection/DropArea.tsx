@@ -118,6 +118,11 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderStyle: 'dashed',
   },
-  emptyArea: { minHeight: 320, padding: spacing.xl },
-  text: { width: '100%', maxWidth: 420, padding: spacing.xs },
+  emptyArea: { minHeight: 320, paddingVertical: spacing.xl },
+  text: {
+    width: '100%',
+    maxWidth: 420,
+    paddingVertical: spacing.xs,
+    paddingHorizontal: spacing.lg,
+  },
 });
