@@ -1,23 +1,15 @@
-import { useIsFocused } from '@react-navigation/native';
 import type {
   CaseSummary,
   WorklistFilter,
 } from '@sagitta/core/cases/schemas.ts';
 import { caseRoutes } from '@sagitta/core/cases/routes.ts';
-import { dashboardRoutes } from '@sagitta/core/dashboard/routes.ts';
-import type { StatisticsFilter } from '@sagitta/core/dashboard/schemas.ts';
 import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
-import { keepPreviousData } from '@tanstack/react-query';
-import { usePreferencesStore } from '../store/preferencesStore.ts';
 import {
   createMutationHook,
-  useApiQuery,
   usePagedQuery,
-  type ApiQuery,
   type PagedQuery,
 } from './api/hooks.ts';
-import { useFileDownload, type FileDownload } from './api/useFileDownload.ts';
 
 export function useWorklistQuery(
   filter: WorklistFilter,
@@ -41,45 +33,3 @@ export const useNextCaseMutation = createMutationHook(
     invalidates: [worklistRoutes.searchCases, caseRoutes.getCase],
   },
 );
-
-export function useDashboardQuery(): ApiQuery<
-  typeof dashboardRoutes.getDashboard
-> {
-  return useApiQuery(
-    dashboardRoutes.getDashboard,
-    {},
-    {
-      // The dashboard stays mounted beneath every other screen.
-      subscribed: useIsFocused(),
-      // Cases become overdue and leave the 7 days without any event.
-      refetchInterval: MINUTE_MS,
-      meta: { refetchOn: ['case:updated'] },
-    },
-  );
-}
-
-/** Polled, because it is too costly to follow every case event. */
-export function useStatisticsQuery(
-  query: StatisticsFilter,
-): ApiQuery<typeof dashboardRoutes.getStatistics> {
-  return useApiQuery(
-    dashboardRoutes.getStatistics,
-    { query },
-    {
-      subscribed: useIsFocused(),
-      refetchInterval: MINUTE_MS,
-      placeholderData: keepPreviousData,
-    },
-  );
-}
-
-export function useStatisticsCsvDownload(
-  filter: StatisticsFilter,
-): FileDownload {
-  const { language } = usePreferencesStore();
-  return useFileDownload(
-    dashboardRoutes.exportStatistics,
-    { query: { ...filter, language } },
-    'statistics.csv',
-  );
-}

@@ -12,6 +12,7 @@ import {
   fetchPage,
 } from '../infrastructure/database/pagination.ts';
 
+import { buildPatientIdArray } from '../patients/patientConditions.ts';
 import { selectInvoiceSummaries } from './invoiceQueries.ts';
 
 /** With more matches, the list is quicker to filter than to look up by id. */
@@ -93,8 +94,6 @@ async function buildTextCondition(
   { db, tenantId }: MemberContext,
   query: string,
 ): Promise<RawBuilder<boolean>> {
-  const selectPatientIds = (maxCount: number | null): RawBuilder<unknown> =>
-    sql`SELECT id FROM match_patients(${query}, NULL, ${maxCount})`;
   // The name index shows that a last name is common without reading the table.
   const prefix = sql`(split_search_terms(${query}))[1]`;
   const isCommonLastName = sql`EXISTS (
@@ -102,16 +101,16 @@ async function buildTextCondition(
     WHERE tenant_id = ${tenantId} AND sort_name >= ${prefix} AND sort_name < ${prefix} || chr(1114111)
       AND search_text LIKE ALL (build_name_patterns(${query}))
     ORDER BY sort_name OFFSET ${MAX_LOOKUP_COUNT})`;
-  const { invoiceIds, patientIds } = await db
+  const { invoiceIds, patientIdArray } = await db
     .selectNoFrom([
       sql<
         string[]
       >`match_invoice_numbers(${query}, ${MAX_LOOKUP_COUNT + 1})`.as(
         'invoiceIds',
       ),
-      sql<string[] | null>`CASE WHEN NOT ${isCommonLastName}
-        THEN ARRAY(${selectPatientIds(MAX_LOOKUP_COUNT + 1)}) END`.as(
-        'patientIds',
+      sql<string | null>`CASE WHEN NOT ${isCommonLastName}
+        THEN ${buildPatientIdArray(query, MAX_LOOKUP_COUNT)} END`.as(
+        'patientIdArray',
       ),
     ])
     .executeTakeFirstOrThrow();
@@ -119,9 +118,9 @@ async function buildTextCondition(
     invoiceIds.length > MAX_LOOKUP_COUNT
       ? sql`search_text LIKE build_number_pattern(${query})`
       : sql`id = ANY (${invoiceIds}::uuid[])`,
-    !patientIds || patientIds.length > MAX_LOOKUP_COUNT
-      ? sql`patient_id IN (${selectPatientIds(null)})`
-      : sql`patient_id = ANY (${patientIds}::uuid[])`,
+    patientIdArray === null
+      ? sql`patient_id IN (SELECT id FROM match_patients(${query}, NULL, NULL))`
+      : sql`patient_id = ANY (${patientIdArray}::uuid[])`,
   ];
   // Too short for the trigram index.
   if (/^\d{1,2}$/.test(query)) conditions.push(sql`sequence_number = ${query}`);

@@ -77,6 +77,14 @@ export async function requireReadableCase(
   return requireRow(row, 'case');
 }
 
+export async function getCaseSummary(
+  context: TenantScope,
+  caseId: string,
+): Promise<CaseSummary> {
+  const query = selectCaseSummaries(context).where('cases.id', '=', caseId);
+  return requireRow(await query.executeTakeFirst(), 'case');
+}
+
 const queryCase = definePreparedQuery(
   ['tenantId', 'caseId'],
   (scope: CaseScope) =>

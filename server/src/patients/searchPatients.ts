@@ -3,7 +3,7 @@ import type {
   PatientFilter,
   PatientListItem,
 } from '@sagitta/core/patients/schemas.ts';
-import { sql, type RawBuilder } from 'kysely';
+import { sql } from 'kysely';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import {
   decodeCursor,
@@ -11,9 +11,6 @@ import {
 } from '../infrastructure/database/pagination.ts';
 import { buildPhonePattern } from '../search/buildPhonePattern.ts';
 import { selectPatientListItems } from './patientQueries.ts';
-
-/** With more matches, a list is quicker to filter than to look up by patient. */
-const MAX_LOOKUP_COUNT = 5000;
 
 /** The cursor holds a rank and an id, and so no patient data. */
 export async function searchPatients(
@@ -45,22 +42,4 @@ export async function searchPatients(
     items: rows.slice(0, limit),
     nextCursor: lastRow ? encodeCursor([lastRow.rank, lastRow.id]) : null,
   };
-}
-
-/** Returns an SQL condition: the name or MRN of the patient in `patientIdColumn` matches `query`. */
-export async function buildPatientCondition(
-  { db, tenantId }: MemberContext,
-  patientIdColumn: string,
-  query: string,
-): Promise<RawBuilder<boolean>> {
-  const { rows } = await sql<{ idArray: string | null }>`
-    SELECT CASE WHEN count(*) <= ${MAX_LOOKUP_COUNT} THEN coalesce(array_agg(id), '{}')::text END AS id_array
-    FROM match_patients(${query}, NULL, ${MAX_LOOKUP_COUNT + 1})`.execute(db);
-  const idArray = rows[0]?.idArray;
-  const patientId = sql.ref(patientIdColumn);
-  // A scalar subquery, because IN would run the row policy on every patient.
-  return idArray
-    ? sql`${patientId} = ANY (${idArray}::uuid[])`
-    : sql`(SELECT search_text FROM patients matched WHERE tenant_id = ${tenantId} AND matched.id = ${patientId})
-        LIKE ALL ((SELECT build_name_patterns(${query}))::text[])`;
 }

@@ -6,7 +6,7 @@ import {
   type SignedReport,
 } from '@sagitta/core/reports/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
-import { selectCaseSummaries } from '../cases/caseQueries.ts';
+import { getCaseSummary } from '../cases/caseQueries.ts';
 import { lockCase, updateCase, type CaseRow } from '../cases/caseUpdates.ts';
 import { flagChangedFindings } from '../criticalResults/flagging.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
@@ -76,9 +76,7 @@ export async function signReport(
     session,
     signature.reauthToken,
   );
-  const { patient } = await selectCaseSummaries(context)
-    .where('cases.id', '=', caseId)
-    .executeTakeFirstOrThrow();
+  const { patient } = await getCaseSummary(context, caseId);
   const keyImages = (await listMeasurements(context, caseId))
     .filter(({ kind }) => kind === 'key_image')
     .map((measurement) => keyImageSchema.parse(measurement));

@@ -1,6 +1,6 @@
 import type { SignedReport } from '@sagitta/core/reports/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
-import { selectCaseSummaries } from '../cases/caseQueries.ts';
+import { getCaseSummary } from '../cases/caseQueries.ts';
 import { listCriticalResults } from '../criticalResults/criticalResultQueries.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { requireRow } from '../infrastructure/http/ApiError.ts';
@@ -11,12 +11,7 @@ export async function findSignedReport(
   caseId: string,
 ): Promise<SignedReport | undefined> {
   const { db, tenantId } = context;
-  const { locationTimezone } = requireRow(
-    await selectCaseSummaries(context)
-      .where('cases.id', '=', caseId)
-      .executeTakeFirst(),
-    'case',
-  );
+  const { locationTimezone } = await getCaseSummary(context, caseId);
   const [latestVersion, ...earlierVersions] = await db
     .selectFrom('reportVersions')
     .selectAll()

@@ -5,7 +5,7 @@ import {
 } from '@sagitta/core/patients/names.ts';
 import type { LinkedCase } from '@sagitta/core/sharing/schemas.ts';
 import { sql } from 'kysely';
-import { selectCaseSummaries } from '../cases/caseQueries.ts';
+import { getCaseSummary } from '../cases/caseQueries.ts';
 import { listSeries } from '../imaging/listSeries.ts';
 import { openStudy, type OpenedStudy } from '../imaging/manifest.ts';
 import {
@@ -38,9 +38,7 @@ async function getDisclosure(context: LinkContext): Promise<Disclosure> {
     };
   }
   const { patient } = await runAsSystem(context, tenantId, (systemContext) =>
-    selectCaseSummaries(systemContext)
-      .where('cases.id', '=', caseId)
-      .executeTakeFirstOrThrow(),
+    getCaseSummary(systemContext, caseId),
   );
   return {
     report: null,
@@ -105,11 +103,9 @@ export async function openLinkedCase(
   // Read first, so that a concurrent change makes the page load the case again.
   const revision = await getLinkedRevision(context);
   const disclosure = await getDisclosure(context);
-  const { modality, bodyPart, locationName } = requireRow(
-    await selectCaseSummaries(context)
-      .where('cases.id', '=', caseId)
-      .executeTakeFirst(),
-    'case',
+  const { modality, bodyPart, locationName } = await getCaseSummary(
+    context,
+    caseId,
   );
   await recordOpening(context, disclosure.report !== null);
   return {

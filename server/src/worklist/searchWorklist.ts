@@ -20,7 +20,10 @@ import {
   type PageOrder,
 } from '../infrastructure/database/pagination.ts';
 import type { DB } from '../infrastructure/database/schema.generated.ts';
-import { buildPatientCondition } from '../patients/searchPatients.ts';
+import {
+  buildPatientCondition,
+  buildPatientFilter,
+} from '../patients/patientConditions.ts';
 import { isMemberLocation } from '../tenants/locations.ts';
 import {
   buildAttributeCondition,
@@ -98,9 +101,9 @@ function buildPageCondition(
     .where(buildAttributeCondition(context, request))
     .where(sql<boolean>`cases.location_id = locations.id`);
   if (request.query) {
-    locationCases = locationCases.where(sql<boolean>`(
-      SELECT search_text FROM patients WHERE tenant_id = ${tenantId} AND id = cases.patient_id
-    ) LIKE ALL ((SELECT build_name_patterns(${request.query}))::text[])`);
+    locationCases = locationCases.where(
+      buildPatientFilter(context, 'cases.patientId', request.query),
+    );
   }
   const statusPage = limitToPage(
     locationCases.where(sql<boolean>`cases.status = given_status`),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { getVisibleData } from '../../services/api/getVisibleData.ts';
-import { useDashboardQuery } from '../../services/worklistService.ts';
+import { useDashboardQuery } from '../../services/dashboardService.ts';
 import { useMember, usePermission } from '../../store/memberContext.ts';
 import { TodayAppointments } from '../appointments/TodayAppointments.tsx';
 import { ReviewNotice } from '../reception/review/ReviewNotice.tsx';

@@ -18,7 +18,7 @@ import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import {
   useStatisticsCsvDownload,
   useStatisticsQuery,
-} from '../../../services/worklistService.ts';
+} from '../../../services/dashboardService.ts';
 import { formatTimestamp } from '../../../utils/dateFormats.ts';
 import { getDeviceTimezone } from '../../../utils/getDeviceTimezone.ts';
 import { StatisticsCard } from './StatisticsCard.tsx';
