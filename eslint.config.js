@@ -1,6 +1,7 @@
 import js from '@eslint/js';
 import expoConfig from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import typescript from 'typescript-eslint';
 import missingInHermes from './app/missingInHermes.cjs';
 
@@ -137,6 +138,10 @@ export default defineConfig(
   {
     files: [...TEST_FILES, ...CONFIG_FILES],
     extends: [typescript.configs.disableTypeChecked],
+    languageOptions: {
+      globals: { ...globals.node, ...globals.browser },
+      parserOptions: { lib: ['esnext'] },
+    },
     rules: {
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       'no-restricted-syntax': [
@@ -148,9 +153,11 @@ export default defineConfig(
             'fc.assert returns a promise; without await, a failing property passes.',
         },
       ],
-      'no-undef': 'off',
+      // The compiler doesn't check these files.
+      'no-undef': 'error',
       '@typescript-eslint/explicit-function-return-type': 'off',
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
+  { files: ['app/tests/**'], languageOptions: { globals: globals.jest } },
 );
