@@ -26,9 +26,9 @@ export function markNotificationsRead(
     let query = context.db
       .updateTable('notifications')
       .set({ read: true })
-      .where((eb) =>
-        eb.and({ tenantId, id, userId, caseId, studyReviewId, read: false }),
-      );
+      .where((eb) => eb.and({ tenantId, id, userId, caseId, studyReviewId }))
+      // In `eb.and` it would become IS FALSE, which matches no partial index.
+      .where('read', '=', false);
     if (kinds) query = query.where('kind', 'in', kinds);
     const rows = await query.returning('userId').execute();
     const recipientIds = new Set(rows.map((row) => row.userId));

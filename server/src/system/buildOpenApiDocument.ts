@@ -22,7 +22,7 @@ const SECURITY_SCHEMES: Partial<Record<RouteAccess, string[]>> = {
   session: ['session'],
 };
 
-export function buildOpenApiDocument(): { openapi: string } {
+export default function buildOpenApiDocument(): { openapi: string } {
   const paths: ZodOpenApiPathsObject = {};
   for (const [operationId, route] of Object.entries(allRoutes)) {
     const path = route.path.replace(/:(\w+)/g, '{$1}');

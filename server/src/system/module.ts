@@ -1,10 +1,26 @@
 import { systemRoutes } from '@sagitta/core/system/routes.ts';
+import { createWorkerPool } from '../infrastructure/createWorkerPool.ts';
 import { implementRoute } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
-import { buildOpenApiDocument } from './buildOpenApiDocument.ts';
 import { probes } from './probes.ts';
 
-let openApiDocument: { openapi: string } | undefined;
+type OpenApiDocument = { openapi: string };
+
+let openApiDocument: Promise<OpenApiDocument> | undefined;
+
+/** On a thread, because converting the schemas takes 100 ms. */
+async function buildDocumentOnThread(): Promise<OpenApiDocument> {
+  await using pool = createWorkerPool<null, OpenApiDocument>(
+    new URL('buildOpenApiDocument.ts', import.meta.url),
+    { maxThreads: 1 },
+  );
+  try {
+    return await pool.run(null);
+  } catch (error) {
+    openApiDocument = undefined;
+    throw error;
+  }
+}
 
 export const systemModule: DomainModule = {
   routes: [
@@ -16,7 +32,7 @@ export const systemModule: DomainModule = {
     ),
     implementRoute(
       systemRoutes.getOpenApiDocument,
-      () => (openApiDocument ??= buildOpenApiDocument()),
+      () => (openApiDocument ??= buildDocumentOnThread()),
     ),
   ],
 };

@@ -8,7 +8,8 @@ import {
 import { z } from 'zod';
 import { ApiError } from '../http/ApiError.ts';
 
-const EXPORT_PAGE_SIZE = 2000;
+/** A page is formatted in one turn of the event loop. */
+const EXPORT_PAGE_SIZE = 500;
 
 export function encodeCursor(values: unknown[]): string {
   return Buffer.from(JSON.stringify(values)).toString('base64url');

@@ -2,6 +2,7 @@ import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import { dashboardRoutes } from '@sagitta/core/dashboard/routes.ts';
 import { notificationRoutes } from '@sagitta/core/notifications/routes.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
+import { CompiledQuery, sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { parseDevConfig } from '../../../dev/config.ts';
 import { startStatementRecorder } from '../../../dev/database/startStatementRecorder.ts';
@@ -101,4 +102,29 @@ test('reuses the plans of the queries that follow every case event', async () =>
     `SELECT generic_plans > 0 AS "isReused" FROM pg_prepared_statements WHERE statement LIKE 'select %'`,
   );
   expect(rows).toEqual(Array(8).fill({ isReused: true }));
+});
+
+test('marks notifications read without scanning those that already are', async () => {
+  const tenant = await createTestTenant(server);
+  const { tenantId, staff } = tenant;
+  const caseId = await createWaitingCase(server, tenant);
+  await sql`INSERT INTO notifications (tenant_id, user_id, kind, case_id, read, created_at)
+    SELECT ${tenantId}, ${staff.userId}, 'message', ${caseId}, true, now()
+    FROM generate_series(1, 2000)`.execute(server.ownerDb);
+  await sql`ANALYZE notifications`.execute(server.ownerDb);
+  await staff.api.callRoute(notificationRoutes.markNotificationsRead, {
+    body: {},
+  });
+  const statement = recorder
+    .takeStatements()
+    .findLast((text) => text.startsWith('update "notifications"'));
+  const { rows } = await server.ownerDb.executeQuery(
+    CompiledQuery.raw(`EXPLAIN ANALYZE ${statement}`, [
+      true,
+      tenantId,
+      staff.userId,
+      false,
+    ]),
+  );
+  expect(JSON.stringify(rows)).not.toContain('Rows Removed by Filter');
 });
