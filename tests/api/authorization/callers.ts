@@ -1,4 +1,4 @@
-// Shared with the routes benchmark.
+// Shared with the routes benchmark, so no expectation may import Vitest.
 import { globSync } from 'node:fs';
 import {
   generateToken,

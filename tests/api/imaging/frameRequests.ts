@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import {
   decodeFrame,
   FrameSplitter,
@@ -5,12 +6,11 @@ import {
 import { expandFrames } from '@sagitta/core/imaging/frameList.ts';
 import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
 import sharp from 'sharp';
-import { expect } from 'vitest';
 import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 
 export async function fetchBytes(api, route, input) {
   const response = await api.fetchRoute(route, input);
-  expect(response.status).toBe(200);
+  assert.equal(response.status, 200);
   return response.bytes();
 }
 
@@ -48,7 +48,7 @@ export async function fetchBatch(api, id, frames, quality) {
   });
   const splitter = new FrameSplitter();
   const encodedFrames = splitter.pushChunk(bytes);
-  expect(splitter.hasPartialFrame).toBe(false);
+  assert.equal(splitter.hasPartialFrame, false);
   return encodedFrames.map(decodeFrame);
 }
 

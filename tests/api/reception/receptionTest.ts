@@ -2,26 +2,13 @@ import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import { notificationRoutes } from '@sagitta/core/notifications/routes.ts';
 import { receptionRoutes } from '@sagitta/core/reception/routes.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
-import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
 import { createTestApiKey } from '../../../dev/fixtures/reception.ts';
 import { runScheduledChecks } from '../../../dev/fixtures/runScheduledChecks.ts';
 import { renewSession } from '../../../dev/fixtures/users.ts';
 import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 import { test as apiTest } from '../../support/apiTest.ts';
 
-export const PATIENT_ID = 'PID-1001';
-
-/** A small study of `TEST_PATIENT`, with `PATIENT_ID`. */
-export function buildStudy(
-  attributes = {},
-  { sliceCount = 2, series, ...options } = {},
-) {
-  return buildTestStudy({
-    ...options,
-    attributes: { PatientID: PATIENT_ID, AccessionNumber: '', ...attributes },
-    series: [{ sliceCount, rows: 8, columns: 8, ...series }],
-  });
-}
+export { buildStudy, PATIENT_ID } from './buildStudy.ts';
 
 /** What the first location's staff see and do. */
 export function createDesk(server, { tenantId, location, staff }) {

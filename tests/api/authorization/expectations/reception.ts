@@ -6,7 +6,7 @@ import {
   STOW_CONTENT_TYPE,
   TEST_HEARTBEAT,
 } from '../../../../dev/fixtures/reception.ts';
-import { buildStudy } from '../../reception/receptionTest.ts';
+import { buildStudy } from '../../reception/buildStudy.ts';
 import {
   ANY_MEMBER,
   LOCATION_MEMBERS,

@@ -23,7 +23,10 @@ const TEMPLATE = {
   modality: 'CT',
   sections: [{ title: 'Findings', defaultText: 'Clear.' }],
 };
-const MACRO = { shortcut: 'nad', text: 'No abnormality.' };
+const buildMacro = () => ({
+  shortcut: `nad${randomUUID().slice(0, 8)}`,
+  text: 'No abnormality.',
+});
 
 /** Every caller gets a valid reauthToken, so that only the access rules can refuse a signature. */
 async function grantReauthToken({ ownerDb }, api) {
@@ -109,14 +112,14 @@ export default {
   listMacros: { expected: { ...ANY_MEMBER, ...ONLY_SIGNERS } },
   saveMacro: {
     expected: { ...ANY_MEMBER, ...ONLY_SIGNERS },
-    buildInput: () => ({ params: { id: randomUUID() }, body: MACRO }),
+    buildInput: () => ({ params: { id: randomUUID() }, body: buildMacro() }),
   },
   deleteMacro: {
     expected: LOCATION_SIGNERS,
     buildInput: async ({ tenant }) => ({
       params: await tenant.radiologist.api.callRoute(reportRoutes.saveMacro, {
         params: { id: randomUUID() },
-        body: MACRO,
+        body: buildMacro(),
       }),
     }),
   },
