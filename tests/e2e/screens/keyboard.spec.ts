@@ -142,15 +142,15 @@ test('moves the focus into screens and dialogs, and back to what opened them', a
 }) => {
   await createWaitingCase(server, tenant);
   await openApp(page, tenant.admin, 'worklist');
-  const rowButtons = page.getByRole('article').getByRole('button');
-  await activateControl(rowButtons.first());
+  const row = page.getByRole('article').getByRole('button').first();
+  await activateControl(row);
   await expect(getTitle(page)).toContainText('Lindqvist');
   await expect(getTitle(page)).toBeFocused();
   await moveFocusTo(getButton(page, 'Back'), 'Shift+Tab');
   await page.keyboard.press('Enter');
-  await expect(rowButtons.first()).toBeFocused();
+  await expect(row).toBeFocused();
 
-  await activateControl(rowButtons.last());
+  await activateControl(getButton(page, 'Options'));
   await activateControl(getButton(page, 'Change priority'));
   const dialog = page.getByRole('dialog', { name: 'Change priority' });
   await expect(dialog).toBeFocused();
@@ -159,5 +159,5 @@ test('moves the focus into screens and dialogs, and back to what opened them', a
     await expect(dialog.locator(':focus')).toBeVisible();
   }
   await page.keyboard.press('Escape');
-  await expect(rowButtons.last()).toBeFocused();
+  await expect(getButton(page, 'Options')).toBeFocused();
 });
