@@ -32,7 +32,6 @@ import { resetIdlePeriod } from './session/userActivity.ts';
 /** How long a sign-out waits for open work to be saved, and then for the server. */
 const SIGN_OUT_STEP_TIMEOUT_MS = 3000;
 const KEY_RETRY_INTERVAL_MS = 20_000;
-const EXPIRY_POLL_INTERVAL_MS = 60_000;
 
 function addLanguage<Body>(body: Body): {
   body: Body & { language: Language };
@@ -161,15 +160,5 @@ export function useStorageKeyQuery(): UseQueryResult<null> {
     enabled: isKeyMissing,
     staleTime: 0,
     refetchInterval: KEY_RETRY_INTERVAL_MS,
-  });
-}
-
-/** A locked session learns of its expiry or revocation from this call's 401. */
-export function useSessionExpiryPolling(): void {
-  useQuery({
-    queryKey: ['sessionExpiry'],
-    queryFn: ({ signal }) => callApi(authRoutes.getProfile, {}, { signal }),
-    gcTime: 0,
-    refetchInterval: EXPIRY_POLL_INTERVAL_MS,
   });
 }

@@ -32,6 +32,7 @@ export function useUnreadAlerts(): UnreadAlert[] | undefined {
     {
       meta: { ...meta, allowsLockedSession: true },
       enabled: !isExpired,
+      // A locked session also learns of its expiry or revocation from this call's 401.
       refetchInterval: isLocked && LOCKED_POLL_INTERVAL_MS,
       refetchIntervalInBackground: true,
     },

@@ -10,7 +10,6 @@ import {
   signOut,
   unlockWithDevice,
   unlockWithPassword,
-  useSessionExpiryPolling,
 } from '../../services/authService.ts';
 import { useIsOnline } from '../../services/connectivityService.ts';
 import { isDeviceUnlockAvailable } from '../../services/platform/deviceUnlock';
@@ -29,7 +28,6 @@ export function LockScreen(): ReactNode {
   const profile = useSessionStore((session) => session.profile);
   const isOnline = useIsOnline();
   const isDesktop = useIsDesktop();
-  useSessionExpiryPolling();
   const form = useZodForm(formSchema, { password: '' });
   const { submitForm, isSubmitting, error } = useAccountSubmit(
     form,
