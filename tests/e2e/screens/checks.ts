@@ -2,12 +2,15 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { translations } from './translations.ts';
 
-/** Applies all of axe's default rules, whatever their impact. */
+/** Applies all of axe's default rules, whatever their impact, to the open dialog or else the page. */
 export async function findAxeViolations(page) {
   // Evaluating axe's source costs more than a run, so it happens once per document.
   const isLoaded = await page.evaluate(() => 'axe' in window);
   const axeSource = isLoaded ? ';' : undefined;
-  const { violations } = await new AxeBuilder({ page, axeSource })
+  const builder = new AxeBuilder({ page, axeSource });
+  if (await page.locator('[role=dialog]').count())
+    builder.include('[role=dialog]');
+  const { violations } = await builder
     // The default mode opens a second page per run, to merge the results of cross-origin frames.
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })

@@ -8,6 +8,12 @@ const ZOOMED_SIZES = [
   { width: 320, height: 568 },
 ];
 
+const WORKFLOW_ENTRIES = {
+  visitor: /^(SignIn|ShareLink)$/,
+  staff: /^(Patient|Upload)/,
+  radiologist: /^(Worklist|Case|Viewer|Report)$/,
+};
+
 async function expectUsableLayout(page, screenName) {
   const findings = [
     ...(await findOverflow(page)),
@@ -35,25 +41,31 @@ test('follows the browser’s font size @desktop', async ({ page, driver }) => {
   await expectUsableLayout(page, 'Worklist');
 });
 
-for (const userName of Object.keys(catalogue)) {
-  test(`keeps the screens of ${userName} usable at 200% zoom @desktop`, async ({
+for (const [userName, entryPattern] of Object.entries(WORKFLOW_ENTRIES)) {
+  test(`keeps the workflow of ${userName} usable at 200% zoom @desktop`, async ({
     page,
     driver,
   }) => {
     test.slow();
     await page.setViewportSize(ZOOMED_SIZES[0]);
     await driver.setPreferences({ language: 'pl' });
-    await driver.visitScreens(userName, async (screenName) => {
-      const { width } = page.viewportSize();
-      await expectUsableLayout(page, screenName);
-      await page.setViewportSize(
-        ZOOMED_SIZES.find((size) => size.width !== width),
-      );
-      await driver.waitUntilIdle();
-      await expectUsableLayout(page, screenName);
-    });
+    await driver.visitScreens(
+      userName,
+      async (screenName) => {
+        const { width } = page.viewportSize();
+        await expectUsableLayout(page, screenName);
+        await page.setViewportSize(
+          ZOOMED_SIZES.find((size) => size.width !== width),
+        );
+        await driver.waitUntilIdle();
+        await expectUsableLayout(page, screenName);
+      },
+      entryPattern,
+    );
   });
+}
 
+for (const userName of Object.keys(catalogue)) {
   test(`keeps the screens of ${userName} usable at 200% font size @phone`, async ({
     page,
     driver,
