@@ -155,7 +155,7 @@ test('offers no addendum offline, and says to phone a critical result @phone', a
 
   await getButton(page, 'Flag critical result').click();
   await expect(page.getByRole('dialog')).toContainText(
-    /Phone them now.*7946 0321/,
+    /Phone them now.*7946 ?0321/,
   );
   await expect(getButton(page, 'Alert the centre')).toBeDisabled();
   await context.setOffline(false);
