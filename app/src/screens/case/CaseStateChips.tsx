@@ -7,6 +7,7 @@ import {
 } from '../../components/cases/CaseChips.tsx';
 import { Chip } from '../../components/Chip.tsx';
 import { Row } from '../../components/Layout.tsx';
+import { spacing } from '../../constants/tokens.ts';
 import { CaseDeadline } from '../worklist/CaseDeadline.tsx';
 
 export function CaseStateChips({
@@ -16,7 +17,7 @@ export function CaseStateChips({
 }): ReactNode {
   const { priority, assigneeName } = caseDetail;
   return (
-    <Row wraps>
+    <Row wraps style={{ paddingRight: spacing.sm }}>
       <PriorityChip priority={priority} />
       <CaseStatusChip caseState={caseDetail} />
       {assigneeName !== null && <Chip icon={UserRound} label={assigneeName} />}

@@ -29,7 +29,7 @@ export function SharedCasesScreen(): ReactNode {
   const navigation = useNavigation();
   const grantsQuery = useReceivedGrantsQuery();
   return (
-    <Screen title={t('sections.SharedCases')} scrolls={false}>
+    <Screen title={t('sections.SharedCases')} width="full" scrolls={false}>
       <PagedList
         label={t('sections.SharedCases')}
         query={grantsQuery}

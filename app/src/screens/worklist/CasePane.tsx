@@ -2,17 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
 import { DetailPane } from '../../components/screen/DetailPane.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
+import { spacing } from '../../constants/tokens.ts';
 import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { formatCaseReference } from '../../utils/caseLabels.ts';
 import { HistoryCard, PatientCard, StudyCard } from '../case/CaseCards.tsx';
 import { CaseStateChips } from '../case/CaseStateChips.tsx';
-import { PanelScrollView } from '../report/PanelScrollView.tsx';
 import type { CaseActions } from './actions/useCaseActions.tsx';
 import { CaseReasons } from './CaseReasons.tsx';
 import { CaseRowButtons } from './CaseRowButtons.tsx';
@@ -39,7 +40,7 @@ export function CasePane({
       icon={ScanLine}
       width={380}
       onClose={onClose}>
-      <PanelScrollView>
+      <ScrollView contentContainerStyle={styles.content}>
         <QueryContent
           query={caseQuery}
           skeleton={<CardSkeletons count={3} minHeight={120} />}>
@@ -67,7 +68,11 @@ export function CasePane({
             </>
           )}
         </QueryContent>
-      </PanelScrollView>
+      </ScrollView>
     </DetailPane>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xs },
+});
