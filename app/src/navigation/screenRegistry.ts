@@ -44,13 +44,28 @@ export const sectionScreens = (
     .map((screen) => ({ ...screen, name })),
 );
 
+/** For screens whose URL doesn't start with their section's. */
+const SECTION_BY_FIRST_SEGMENT: Record<string, SectionName> = {
+  cases: 'Worklist',
+  upload: 'Worklist',
+  uploads: 'Worklist',
+  orders: 'Visits',
+  invoices: 'Billing',
+  doctors: 'Admin',
+  organisations: 'Settings',
+};
+
 /** The section whose URL contains the screen's, as `admin` contains `admin/team`. */
 export function findParentSection(
   screenName: string | undefined,
 ): SectionName | undefined {
   const screen = screens.find(({ name }) => name === screenName);
-  return sectionScreens.find(({ path }) => screen?.path.startsWith(`${path}/`))
-    ?.name;
+  const firstSegment = screen?.path.split('/')[0];
+  if (!firstSegment) return undefined;
+  return (
+    SECTION_BY_FIRST_SEGMENT[firstSegment] ??
+    sectionScreens.find(({ path }) => path === firstSegment)?.name
+  );
 }
 
 export const stackScreens = screens.filter(

@@ -38,7 +38,10 @@ export function TextField({
     <Field label={label} hint={hint} error={error}>
       <View style={[frameStyle, isPassword && styles.passwordFrame]}>
         {Icon && (
-          <Icon size={20} color={theme.text[isFocused && !error ? 'accent' : 'muted']} />
+          <Icon
+            size={20}
+            color={theme.text[isFocused && !error ? 'accent' : 'muted']}
+          />
         )}
         <BaseTextInput
           aria-label={label}

@@ -17,7 +17,7 @@ export function CaptionedCell({
   caption,
   showsFullText,
 }: CaptionedCellProps): ReactNode {
-  const maxLineCount = showsFullText ? undefined : 1;
+  const maxLineCount = showsFullText ? undefined : 2;
   return (
     <Column grows style={styles.cell}>
       <Text numberOfLines={maxLineCount}>{title}</Text>

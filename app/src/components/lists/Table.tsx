@@ -12,7 +12,7 @@ export interface TableColumn<Item> {
   width?: number;
   flex?: number;
   isNumeric?: boolean;
-  /** A string becomes one line of text. Not interactive; see `renderAction`. */
+  /** A string becomes at most two lines of text. Not interactive; see `renderAction`. */
   renderCell: (item: Item) => ReactNode;
 }
 
@@ -82,7 +82,7 @@ export function TableRow<Item>({
     return (
       <Row key={column.title} style={getCellStyle(column)}>
         {typeof content === 'string' ? (
-          <Text numberOfLines={1} style={styles.cellText}>
+          <Text numberOfLines={2} style={styles.cellText}>
             {content}
           </Text>
         ) : (

@@ -14,7 +14,7 @@ export function LocationTabs(
     <FilterTabs
       label={t('caseFields.location')}
       options={[
-        { value: undefined, label: t('common.all') },
+        { value: undefined, label: t('admin.team.allLocations') },
         ...locations.map(({ id, name }) => ({ value: id, label: name })),
       ]}
       {...props}

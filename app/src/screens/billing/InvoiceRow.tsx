@@ -61,9 +61,7 @@ export function useInvoiceTable(): TableDefinition<InvoiceSummary> {
         title: t('caseFields.patient'),
         flex: 1.5,
         renderCell: ({ parties }) => (
-          <Text variant="bodyStrong" numberOfLines={1}>
-            {formatPatientName(parties.patient)}
-          </Text>
+          <Text variant="bodyStrong">{formatPatientName(parties.patient)}</Text>
         ),
       },
       { title: t('billing.number'), renderCell: ({ number }) => number ?? '—' },

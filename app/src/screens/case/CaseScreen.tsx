@@ -2,6 +2,7 @@ import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button.tsx';
 import { formatPatientCaption } from '../../components/patients/patientLabels.ts';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
@@ -13,6 +14,7 @@ import { useManifestQuery } from '../../services/imagingService.ts';
 import { useCaseRoom } from '../../services/realtimeService.ts';
 import { findPrefetchedCase } from '../../store/prefetchStore.ts';
 import { preloadFirstFrame } from '../../store/viewerStore.ts';
+import { usePermission } from '../../store/memberContext.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
 import { useIsWorkspace } from '../../utils/useLayout.ts';
 import { ChatButton } from '../chat/ChatButtons.tsx';
@@ -26,9 +28,13 @@ import { CaseStateChips } from './CaseStateChips.tsx';
 import { AfterFirstImage } from './workspace/AfterFirstImage.tsx';
 import { Workspace, WorkspaceSkeleton } from './workspace/Workspace.tsx';
 
-export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
+export function CaseScreen({
+  navigation,
+  route,
+}: ScreenProps<'Case'>): ReactNode {
   const { t } = useTranslation();
   const { caseId } = route.params;
+  const canWrite = usePermission('cases:write');
   const isWide = useIsWorkspace();
   const caseQuery = useCaseQuery(caseId, {
     placeholderData: isWide
@@ -57,6 +63,12 @@ export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
       <CaseMenu key={caseId} caseDetail={visibleCase} />
     </>
   );
+  const uploadButton = canWrite && visibleCase?.status === 'uploading' && (
+    <Button
+      label={t('orders.upload')}
+      onPress={() => navigation.navigate('Upload', { caseId })}
+    />
+  );
 
   return (
     <Screen
@@ -83,8 +95,9 @@ export function CaseScreen({ route }: ScreenProps<'Case'>): ReactNode {
         )
       }
       footer={
-        !isWorkspace &&
-        visibleCase?.hasImages && <CaseActionBar caseDetail={visibleCase} />
+        visibleCase?.hasImages
+          ? !isWorkspace && <CaseActionBar caseDetail={visibleCase} />
+          : uploadButton
       }>
       <QueryContent
         query={caseQuery}

@@ -56,10 +56,8 @@ function useOpenWorklist(): (filter: WorklistFilter) => void {
 export function OpenCaseTiles({ dashboard }: CaseTilesProps): ReactNode {
   const { t } = useTranslation();
   const openWorklist = useOpenWorklist();
-  const isTablet = useIsTablet();
-  const [alertColumnCount, statusColumnCount] = useIsWorkspace()
-    ? [7, 7]
-    : [2, isTablet ? STATUS_TILES.length : 2];
+  const wrappedColumnCount = useIsTablet() ? 4 : 2;
+  const columnCount = useIsWorkspace() ? 7 : wrappedColumnCount;
   return (
     <Row wraps align="stretch">
       <DashboardTile
@@ -67,7 +65,7 @@ export function OpenCaseTiles({ dashboard }: CaseTilesProps): ReactNode {
         tone={dashboard?.urgentWaitingCount ? 'error' : 'neutral'}
         label={t('dashboard.urgentWaiting')}
         value={dashboard?.urgentWaitingCount}
-        columnCount={alertColumnCount}
+        columnCount={columnCount}
         onPress={() => openWorklist(URGENT_WAITING_FILTER)}
       />
       <DashboardTile
@@ -75,7 +73,7 @@ export function OpenCaseTiles({ dashboard }: CaseTilesProps): ReactNode {
         tone={dashboard?.overdueCount ? 'error' : 'neutral'}
         label={t('worklist.views.overdue')}
         value={dashboard?.overdueCount}
-        columnCount={alertColumnCount}
+        columnCount={columnCount}
         onPress={() => openWorklist({ isOverdue: true })}
       />
       {STATUS_TILES.map(([status, icon]) => (
@@ -85,7 +83,7 @@ export function OpenCaseTiles({ dashboard }: CaseTilesProps): ReactNode {
           tone={CASE_STATUS_TONES[status]}
           label={t(`caseStatus.${status}`)}
           value={dashboard && (dashboard.openCaseCounts[status] ?? 0)}
-          columnCount={statusColumnCount}
+          columnCount={columnCount}
           onPress={() => openWorklist({ statuses: [status] })}
         />
       ))}

@@ -40,7 +40,6 @@ export function DoctorsScreen({
     <Screen
       title={t('doctors.title')}
       icon={Stethoscope}
-      width="full"
       scrolls={false}
       primaryAction={addAction}>
       <PagedList

@@ -20,9 +20,7 @@ export function usePatientColumns(isNarrow: boolean): PatientColumn[] {
       title: t('patientFields.name'),
       flex: 1.6,
       renderCell: (patient) => (
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {formatPatientName(patient)}
-        </Text>
+        <Text variant="bodyStrong">{formatPatientName(patient)}</Text>
       ),
     },
     { title: t('patientFields.mrn'), renderCell: ({ mrn }) => mrn },

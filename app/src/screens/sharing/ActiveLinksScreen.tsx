@@ -28,7 +28,7 @@ export function ActiveLinksScreen({
   const { t } = useTranslation();
   const linksQuery = useActiveLinksQuery();
   return (
-    <Screen icon={Link} title={t('sharing.links.title')} width="full" scrolls={false}>
+    <Screen icon={Link} title={t('sharing.links.title')} scrolls={false}>
       <PagedList
         label={t('sharing.links.title')}
         query={linksQuery}

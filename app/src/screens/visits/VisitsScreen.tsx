@@ -38,10 +38,9 @@ export function VisitsScreen(): ReactNode {
     { title: t('visitFields.date'), width: 170, renderCell: formatVisitTime },
     {
       title: t('caseFields.patient'),
+      flex: 1.6,
       renderCell: ({ patient }) => (
-        <Text variant="bodyStrong" numberOfLines={1}>
-          {formatPatientName(patient)}
-        </Text>
+        <Text variant="bodyStrong">{formatPatientName(patient)}</Text>
       ),
     },
     {
@@ -54,7 +53,11 @@ export function VisitsScreen(): ReactNode {
       flex: 1.6,
       renderCell: (visit) => visit.reason,
     },
-    { title: t('doctors.doctor'), renderCell: (visit) => visit.doctorName },
+    {
+      title: t('doctors.doctor'),
+      flex: 1.3,
+      renderCell: (visit) => visit.doctorName,
+    },
     {
       title: t('caseFields.location'),
       renderCell: (visit) => visit.locationName,

@@ -74,5 +74,10 @@ export function CasePane({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.xl, paddingTop: spacing.xs },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    padding: spacing.xl,
+    paddingTop: spacing.xs,
+  },
 });

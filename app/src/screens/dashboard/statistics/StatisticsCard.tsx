@@ -3,9 +3,8 @@ import List from 'lucide-react-native/icons/list';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card.tsx';
-import { FieldPair } from '../../../components/forms/FieldPair.tsx';
 import { IconButton } from '../../../components/IconButton.tsx';
-import { Column } from '../../../components/Layout.tsx';
+import { Column, Row } from '../../../components/Layout.tsx';
 import { ChunkContent } from '../../../components/states/ChunkContent.tsx';
 import {
   Skeleton,
@@ -72,17 +71,17 @@ export function StatisticsCard({
               </Skeleton>
             }>
             {({ TurnaroundChart, VolumeChart }) => (
-              <FieldPair>
-                <Column gap="sm">
+              <Row wraps gap="xxl" align="flex-start">
+                <Column gap="sm" basis={300}>
                   <VolumeChart isRanking={isRanking} groups={chartedGroups} />
                 </Column>
-                <Column gap="sm">
+                <Column gap="sm" basis={300}>
                   <TurnaroundChart
                     isRanking={isRanking}
                     groups={chartedGroups}
                   />
                 </Column>
-              </FieldPair>
+              </Row>
             )}
           </ChunkContent>
           {groups.length > maxBarCount && (

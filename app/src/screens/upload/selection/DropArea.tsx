@@ -74,7 +74,7 @@ export function DropArea({ selection, isDisabled }: DropAreaProps): ReactNode {
               </Text>
             </Column>
           )}
-          <Row wraps justify="center">
+          <Row wraps justify="center" gap={isEmpty ? 'sm' : undefined}>
             <Button
               isCompact
               variant={isEmpty ? 'primary' : 'text'}
@@ -121,7 +121,7 @@ const styles = StyleSheet.create({
   emptyArea: { minHeight: 320, paddingVertical: spacing.xl },
   text: {
     width: '100%',
-    maxWidth: 420,
+    maxWidth: 460,
     paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
