@@ -26,8 +26,12 @@ export function usePermission(permission: Permission): boolean {
 /** False also for a case that the member only reads, as a prior or through a grant. */
 export function useCasePermission(
   permission: Permission,
-  caseSummary: CaseSummary,
+  caseSummary: CaseSummary | undefined,
 ): boolean {
   const member = useMember();
-  return hasPermission(member, permission) && isOwnCase(caseSummary, member);
+  return (
+    caseSummary !== undefined &&
+    hasPermission(member, permission) &&
+    isOwnCase(caseSummary, member)
+  );
 }

@@ -14,7 +14,7 @@ import { useManifestQuery } from '../../services/imagingService.ts';
 import { useCaseRoom } from '../../services/realtimeService.ts';
 import { findPrefetchedCase } from '../../store/prefetchStore.ts';
 import { preloadFirstFrame } from '../../store/viewerStore.ts';
-import { usePermission } from '../../store/memberContext.ts';
+import { useCasePermission } from '../../store/memberContext.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
 import { useIsWorkspace } from '../../utils/useLayout.ts';
 import { ChatButton } from '../chat/ChatButtons.tsx';
@@ -34,7 +34,6 @@ export function CaseScreen({
 }: ScreenProps<'Case'>): ReactNode {
   const { t } = useTranslation();
   const { caseId } = route.params;
-  const canWrite = usePermission('cases:write');
   const isWide = useIsWorkspace();
   const caseQuery = useCaseQuery(caseId, {
     placeholderData: isWide
@@ -48,6 +47,7 @@ export function CaseScreen({
   useManifestQuery(caseId, { enabled: isWide });
   useActiveCase(caseId);
   const visibleCase = getVisibleData(caseQuery);
+  const canWrite = useCasePermission('cases:write', visibleCase);
   useCaseRoom(visibleCase?.id);
   const isWorkspace = isWide && visibleCase?.hasImages !== false;
   const Content = isWorkspace ? Workspace : CaseOverview;
