@@ -23,12 +23,15 @@ import { lockVisit, recordVisitChange } from '../visits/saveVisit.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 
-/** What the server derives from an order. Any other row that refers to the case is someone's work. */
+/** Rows without meaning once their case is gone. Any other row that refers to it is someone's work. */
 const DERIVED_CASE_TABLES = [
   'notifications',
   'timedAlerts',
   'omittedFiles',
   'studies',
+  'shareLinks',
+  'caseAccessGrants',
+  'studyExports',
 ] as const;
 
 async function deleteRow(
@@ -109,7 +112,7 @@ export async function deleteCase(
   const { patientId, status, priority } = lockedCase;
   const contentError = new ApiError(
     'case_has_content',
-    'case has files, messages, results or shares',
+    'case has files, messages or critical results',
   );
   if (!isCaseDeletable(lockedCase)) throw contentError;
   // Tells the recipients' devices, which then drop the alerts.

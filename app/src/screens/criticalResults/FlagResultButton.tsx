@@ -19,6 +19,7 @@ import { useZodForm } from '../../components/forms/useZodForm.ts';
 import { IconButton } from '../../components/IconButton.tsx';
 import { useCriticalResultMutation } from '../../services/criticalResultService.ts';
 import { useIsOffline } from '../../services/offline/useIsOffline.ts';
+import { useLocationsQuery } from '../../services/tenantService.ts';
 import { useMember } from '../../store/memberContext.ts';
 import { showSuccessToast } from '../../utils/toasts.ts';
 import { CaseContacts, CaseIdentity } from './CaseContacts.tsx';
@@ -33,6 +34,8 @@ export function FlagResultButton({
   const { t } = useTranslation();
   // The dialog keeps its case if the screen behind it moves to another.
   const [flaggedCase, setFlaggedCase] = useState<CaseContact>();
+  // Loads the centre's number now, so that the dialog has it offline.
+  useLocationsQuery();
   if (!canSignCase(caseDetail, useMember())) return null;
   const props = {
     icon: Siren,
