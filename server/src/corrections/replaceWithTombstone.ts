@@ -12,20 +12,23 @@ export async function replaceWithTombstone(
     .where((eb) => eb.and({ tenantId, id: patientId }))
     .returning([patientSummaryColumn, 'mrnKey'])
     .executeTakeFirstOrThrow();
+  const columns = {
+    patient: JSON.stringify(patient),
+    successorId,
+    retiredMrnKey: successorId ? mrnKey : null,
+  };
   await db
     .insertInto('patientTombstones')
-    .values({
-      tenantId,
-      patientId,
-      patient: JSON.stringify(patient),
-      successorId,
-      retiredMrnKey: successorId ? mrnKey : null,
-    })
+    .values({ ...columns, tenantId, patientId })
+    // A late retry of the registration can have restored the id.
+    .onConflict((conflict) =>
+      conflict.columns(['tenantId', 'patientId']).doUpdateSet(columns),
+    )
     .execute();
-  if (!successorId) return;
+  // Earlier duplicates of this patient follow the merge, or free their MRNs.
   await db
     .updateTable('patientTombstones')
-    .set({ successorId })
+    .set(successorId ? { successorId } : { successorId, retiredMrnKey: null })
     .where((eb) => eb.and({ tenantId, successorId: patientId }))
     .execute();
 }

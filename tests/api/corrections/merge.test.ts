@@ -158,6 +158,22 @@ test("finds the remaining patient by the duplicate's MRN, at their own centre on
   expect((await searchPatients(tenant.otherStaff)).items).toEqual([]);
 });
 
+test('frees both MRNs and the id when the remaining patient is deleted', async ({
+  tenant,
+}) => {
+  const patient = await createTestPatient(tenant);
+  const duplicate = await createTestPatient(tenant);
+  await mergePatients(tenant, patient, duplicate);
+  for (const { mrn } of [duplicate, patient]) {
+    await tenant.staff.api.callRoute(correctionRoutes.deletePatient, {
+      params: patient,
+    });
+    expect(
+      await createTestPatient(tenant, { id: patient.id, mrn }),
+    ).toMatchObject({ mrn });
+  }
+});
+
 test("lists the events of earlier duplicates in the remaining patient's audit log", async ({
   tenant,
 }) => {
