@@ -5,6 +5,7 @@ import {
   walkElements,
   type ElementHeader,
   type ElementMap,
+  type ElementVisitor,
   type Encoding,
   type WalkResult,
 } from './elements.ts';
@@ -126,15 +127,18 @@ export class DataSet {
     const element = this.#elements.get(TAGS[keyword]);
     if (!element) return;
     const encoding = getItemEncoding(element, this.encoding);
-    const itemValues: Uint8Array[] = [];
-    walkElements(element.value, encoding, {
-      shouldStop: ({ tag }) =>
-        tag !== TAGS.Item || itemValues.length >= MAX_VALUE_COUNT,
-      visitElement: (_tag, { value }) => itemValues.push(value),
-    });
-    for (const value of itemValues) {
+    for (let index = 0, start = 0; index < MAX_VALUE_COUNT; index++) {
       const item = new DataSet(encoding, this);
-      item.readElements(value);
+      let isRead = false;
+      const visitor: ElementVisitor = {
+        shouldStop: ({ tag }) => isRead || tag !== TAGS.Item,
+        visitElement(_tag, { value }) {
+          item.readElements(value);
+          isRead = true;
+        },
+      };
+      start = walkElements(element.value, encoding, visitor, start).offset;
+      if (!isRead) return;
       yield item;
     }
   }

@@ -49,9 +49,13 @@ export function readVr(bytes: Uint8Array, offset: number): string | null {
 export function getItemEncoding(
   { vr, value }: DataElement,
   encoding: Encoding,
+  valueStart = 0,
 ): Encoding {
   return vr === 'UN'
-    ? { isExplicitVr: readVr(value, 8) !== null, isLittleEndian: true }
+    ? {
+        isExplicitVr: readVr(value, valueStart + 8) !== null,
+        isLittleEndian: true,
+      }
     : encoding;
 }
 
@@ -83,7 +87,7 @@ function isDelimiter({ tag }: ElementHeader): boolean {
   );
 }
 
-interface ElementVisitor {
+export interface ElementVisitor {
   shouldStop?: (header: ElementHeader) => boolean;
   visitElement?: (tag: number, element: DataElement) => unknown;
 }
@@ -95,12 +99,32 @@ export interface WalkResult {
   stopHeader: ElementHeader | null;
 }
 
+const DELIMITER_SEARCH: ElementVisitor = { shouldStop: isDelimiter };
+
 /** Visits the complete elements of a data set, or the items of a sequence. */
 export function walkElements(
   bytes: Uint8Array,
   encoding: Encoding,
+  visitor: ElementVisitor,
+  startOffset = 0,
+): WalkResult {
+  return walkLevel(
+    bytes,
+    createDataView(bytes),
+    encoding,
+    visitor,
+    startOffset,
+    0,
+  );
+}
+
+function walkLevel(
+  bytes: Uint8Array,
+  view: DataView,
+  encoding: Encoding,
   { shouldStop, visitElement }: ElementVisitor,
-  depth = 0,
+  startOffset: number,
+  depth: number,
 ): WalkResult {
   if (depth > MAX_NESTING_DEPTH) {
     throw new DicomError(
@@ -108,8 +132,7 @@ export function walkElements(
       `sequences and items are nested more than ${MAX_NESTING_DEPTH} deep`,
     );
   }
-  const view = createDataView(bytes);
-  let offset = 0;
+  let offset = startOffset;
   for (;;) {
     const header = readElementHeader(bytes, encoding, offset, view);
     if (!header || shouldStop?.(header)) return { offset, stopHeader: header };
@@ -118,14 +141,15 @@ export function walkElements(
     let valueEnd = valueStart + header.valueLength;
     let nextOffset = valueEnd;
     if (header.valueLength === UNDEFINED_LENGTH) {
-      const value = bytes.subarray(valueStart);
-      const content = walkElements(
-        value,
-        getItemEncoding({ vr, value }, encoding),
-        { shouldStop: isDelimiter },
+      const content = walkLevel(
+        bytes,
+        view,
+        getItemEncoding({ vr, value: bytes }, encoding, valueStart),
+        DELIMITER_SEARCH,
+        valueStart,
         depth + 1,
       );
-      valueEnd = valueStart + content.offset;
+      valueEnd = content.offset;
       nextOffset = content.stopHeader ? valueEnd + 8 : Infinity;
     }
     if (nextOffset > bytes.length) return { offset, stopHeader: null };

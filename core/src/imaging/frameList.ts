@@ -7,9 +7,13 @@ export function getFrameKey(frame: FrameReference): string {
   return `${frame.instanceId}:${frame.frameNumber}`;
 }
 
-export function compactFrames(frames: FrameInfo[]): CompactFrames {
+/** With `precedingFrame`, the result continues a list that ends in that frame. */
+export function compactFrames(
+  frames: FrameInfo[],
+  precedingFrame?: FrameInfo,
+): CompactFrames {
   return frames.map((frame, index) => {
-    const previousFrame = frames[index - 1];
+    const previousFrame = frames[index - 1] ?? precedingFrame;
     if (!previousFrame) return frame;
     return Object.fromEntries(
       Object.entries(frame).filter(([name, value]) => {
@@ -24,7 +28,10 @@ export function compactFrames(frames: FrameInfo[]): CompactFrames {
 }
 
 /** Consecutive frames share the objects of their unchanged fields. */
-export function expandFrames(frames: CompactFrames): FrameInfo[] {
-  let frame = {} as FrameInfo;
+export function expandFrames(
+  frames: CompactFrames,
+  precedingFrame = {} as FrameInfo,
+): FrameInfo[] {
+  let frame = precedingFrame;
   return frames.map((changes) => (frame = { ...frame, ...changes }));
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { FrameInfo } from '@sagitta/core/imaging/frameInfo.ts';
 import {
   compactFrames,
@@ -21,6 +22,7 @@ import type {
 } from './transcoding/OriginalReader.ts';
 
 const MAX_CACHED_FRAMES = 60_000;
+const BATCH_SIZE = 256;
 
 /** Reading it under the caller's row policies is the access check for all of a series' pixels. */
 export interface SeriesVersion {
@@ -110,6 +112,14 @@ export function createSeriesCache<Value extends object>(
     );
 }
 
+/** Lets the event loop run between batches. */
+async function* iterateBatches<Item>(items: Item[]): AsyncGenerator<Item[]> {
+  for (let start = 0; start < items.length; start += BATCH_SIZE) {
+    if (start > 0) await setImmediate();
+    yield items.slice(start, start + BATCH_SIZE);
+  }
+}
+
 async function querySeriesFrames(
   { db, tenantId }: TenantContext,
   seriesId: string,
@@ -131,19 +141,32 @@ async function querySeriesFrames(
     .orderBy('sopInstanceUid')
     .$castTo<ImageInstance & { frames: CompactFrames }>()
     .execute();
-  const instances = new Map(
-    rows.map(({ frames, ...instance }) => [instance.id, instance]),
-  );
-  const manifestFrames = compactFrames(
-    orderFrames(rows.flatMap((row) => expandFrames(row.frames))),
-  );
-  // Expanded anew, so that the frames share their equal values.
-  const frames = expandFrames(manifestFrames).map((info) => ({
-    key: getFrameKey(info),
-    info,
-    instance: instances.get(info.instanceId)!,
-    frameNumber: info.frameNumber,
-  }));
+  const instances = new Map<string, ImageInstance>();
+  const unorderedFrames: FrameInfo[][] = [];
+  for await (const batch of iterateBatches(rows)) {
+    for (const { frames, ...instance } of batch) {
+      instances.set(instance.id, instance);
+      unorderedFrames.push(expandFrames(frames));
+    }
+  }
+  const manifestFrames: CompactFrames = [];
+  const frames: SeriesFrame[] = [];
+  for await (const batch of iterateBatches(
+    orderFrames(unorderedFrames.flat()),
+  )) {
+    const precedingFrame = frames.at(-1)?.info;
+    const compactBatch = compactFrames(batch, precedingFrame);
+    manifestFrames.push(...compactBatch);
+    // Expanded anew, so that the frames share their equal values.
+    for (const info of expandFrames(compactBatch, precedingFrame)) {
+      frames.push({
+        key: getFrameKey(info),
+        info,
+        instance: instances.get(info.instanceId)!,
+        frameNumber: info.frameNumber,
+      });
+    }
+  }
   return {
     frames,
     framesByKey: new Map(frames.map((frame) => [frame.key, frame])),

@@ -207,3 +207,31 @@ test.for(['0060', '1e60'])(
     expect(frames).toMatchObject([{ hasOverlayPlane: true }]);
   },
 );
+
+test('keeps the order and values of a series that is described in several batches', async ({
+  tenant,
+}) => {
+  const expectedFrames = Array.from({ length: 600 }, (_, index) => ({
+    frameNumber: index + 1,
+    position: [0, 0, index],
+    rescale: { slope: 1 + Math.floor(index / 100) },
+  }));
+  const file = buildImage(
+    {
+      NumberOfFrames: expectedFrames.length,
+      ImageOrientationPatient: [1, 0, 0, 0, 1, 0],
+      PerFrameFunctionalGroupsSequence: expectedFrames.map(
+        ({ position, rescale }) => ({
+          PlanePositionSequence: [{ ImagePositionPatient: position }],
+          PixelValueTransformationSequence: [
+            { RescaleSlope: rescale.slope, RescaleIntercept: 0 },
+          ],
+        }),
+      ),
+    },
+    { pixelData: new Uint16Array(4 * expectedFrames.length) },
+  );
+  expect((await uploadSeries(tenant, [file])).frames).toMatchObject(
+    expectedFrames,
+  );
+});

@@ -172,10 +172,13 @@ async function scanImage(
   );
   // Checked after the data, so that a size that the data doesn't back is refused.
   const layout = isWithinSizeLimits(format) ? pixelData.layout : null;
-  const frames: FrameInfo[] = [];
+  const frames: CompactFrames = [];
   if (layout) {
+    let precedingFrame: FrameInfo | undefined;
     for (const frame of describeFrames(instanceId, header, dataSet, layout)) {
-      if (frames.push(frame) % FRAMES_PER_EVENT_LOOP_TURN === 0) {
+      frames.push(...compactFrames([frame], precedingFrame));
+      precedingFrame = frame;
+      if (frames.length % FRAMES_PER_EVENT_LOOP_TURN === 0) {
         await setImmediate();
       }
     }
@@ -195,7 +198,7 @@ async function scanImage(
       ),
       undisplayableReason: layout ? null : reason,
       pixelLayout: layout,
-      frames: compactFrames(frames),
+      frames,
     },
   };
 }

@@ -40,10 +40,13 @@ export async function sendCsv(
       string: (text) =>
         CONVERTIBLE_TEXT_PATTERN.test(text) ? `'${text}` : text,
       number: (value) => formatDecimal(`${value}`),
-      object: (cell) => ({
-        value: formatDecimal(cell.decimal as string),
-        escape_formulas: false,
-      }),
+      object(cell) {
+        const value = formatDecimal(cell.decimal as string);
+        // A cell's own options cost more than the rest of its row.
+        return value.startsWith('-')
+          ? { value, escape_formulas: false }
+          : value;
+      },
     },
   });
   await pipeline(rows, stringifier, response.attachment(fileName));
