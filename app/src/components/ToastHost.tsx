@@ -79,9 +79,9 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    width: '92%',
     maxWidth: 440,
-    minHeight: 52,
+    minHeight: 48,
+    marginHorizontal: spacing.lg,
     borderRadius: radii.lg,
     borderWidth: 1,
     overflow: 'hidden',
@@ -89,7 +89,7 @@ const styles = StyleSheet.create({
   bar: { width: 4, alignSelf: 'stretch' },
   icon: { marginLeft: spacing.md },
   message: {
-    flex: 1,
+    flexShrink: 1,
     paddingVertical: spacing.md,
     paddingLeft: spacing.sm,
     paddingRight: spacing.lg,

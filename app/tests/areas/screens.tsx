@@ -125,7 +125,7 @@ const SCENARIOS = {
     expect(
       await screen.findAllByRole('button', { name: /Axial/ }),
     ).toHaveLength(3);
-    await pressText('Show its report');
+    await pressText('Show report');
     await expectText(/igned by Amara Okafor/);
     await pressButton('Claim and report');
     await expectText('Best match');

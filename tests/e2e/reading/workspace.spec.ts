@@ -35,7 +35,7 @@ test('keeps history, report and a prior beside the images @desktop', async ({
 
   await page.getByRole('tab', { name: 'Priors (1)' }).click();
   await expect(page.getByRole('article')).toContainText('5 Mar 2019');
-  await clickButton(page, 'Show its report');
+  await clickButton(page, 'Show report');
   await expect(getSignedReport(page)).toContainText('An 8 mm nodule.');
   await clickButton(page, 'Compare');
   await waitForLosslessFrame(page, { viewportNumber: 2 });

@@ -93,5 +93,6 @@ export function BackButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 68, paddingVertical: spacing.sm },
+  // A title of two lines and a subtitle fit in minHeight.
+  header: { minHeight: 68, paddingVertical: spacing.xs },
 });
