@@ -6,6 +6,7 @@ import { lockCase, updateCase, type CaseRow } from '../cases/caseUpdates.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import type { Reports } from '../infrastructure/database/schema.generated.ts';
 import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
+import { markNotificationsRead } from '../notifications/markNotificationsRead.ts';
 import { parseReportBody } from './parseReportBody.ts';
 
 type ReportRow = Selectable<Reports>;
@@ -28,9 +29,13 @@ export async function startCase(
   context: MemberContext,
   lockedCase: CaseRow,
 ): Promise<CaseRow> {
-  return lockedCase.status === 'assigned'
-    ? updateCase(context, lockedCase, { status: 'in_progress' })
-    : lockedCase;
+  if (lockedCase.status !== 'assigned') return lockedCase;
+  await markNotificationsRead(context, {
+    caseId: lockedCase.id,
+    userId: context.userId,
+    kinds: ['new', 'urgent'],
+  });
+  return updateCase(context, lockedCase, { status: 'in_progress' });
 }
 
 /** A new assignee takes over the text that the previous one saved. */
