@@ -5,9 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../constants/theme.ts';
 import {
   contentWidths,
-  durations,
   radii,
   spacing,
+  spring,
 } from '../constants/tokens.ts';
 import { useIsDesktop } from '../utils/useLayout.ts';
 import { Dialog, type DialogProps } from './Dialog.tsx';
@@ -16,7 +16,8 @@ import { Column } from './Layout.tsx';
 import { Overlay } from './overlay/Overlay.tsx';
 import { OverlayHeader } from './overlay/OverlayHeader.tsx';
 
-const ANIMATION = { duration: durations.fast };
+// Past its resting position, a sheet would leave a gap below it.
+const ANIMATION = { ...spring, overshootClamping: true };
 
 /** A bottom sheet on a phone and a dialog on a desktop. It is open while it is mounted. */
 export function Sheet({

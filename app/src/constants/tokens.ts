@@ -52,7 +52,7 @@ export const typography = {
   },
 } as const satisfies Record<string, TextStyle>;
 
-export const durations = { instant: 100, fast: 200, normal: 300, slow: 500 };
+export const spring = { damping: 20, stiffness: 300, mass: 1 };
 
 export const breakpoints = {
   phone: 330,
