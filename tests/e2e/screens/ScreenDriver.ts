@@ -19,11 +19,16 @@ async function checkRenderIdle(placeholderSelector) {
   for (let index = 0; index < 3; index++)
     await new Promise(requestAnimationFrame);
   observer.disconnect();
-  const placeholders = document.querySelectorAll(placeholderSelector);
+  const isShown = (selector) =>
+    [...document.querySelectorAll(selector)].some((element) =>
+      element.checkVisibility(),
+    );
   return (
     !hasChanged &&
+    // The viewer's tools and panels mount after its first image.
+    (!isShown('canvas[aria-busy]') || isShown('[role=toolbar] button')) &&
     document.body.innerText !== '' &&
-    ![...placeholders].some((element) => element.checkVisibility())
+    !isShown(placeholderSelector)
   );
 }
 

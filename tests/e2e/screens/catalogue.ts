@@ -214,7 +214,8 @@ const radiologist: CatalogueEntry[] = [
     desktopStates: {
       insights: ['case.panels.insights'],
       details: ['case.panels.details'],
-      measurements: ['case.panels.measurements'],
+      measurements: ({ page, t }) =>
+        page.getByRole('tab', { name: t('case.panels.measurements') }).click(),
       priors: ['case.panels.priors'],
     },
     states: { release: ['case.actions', 'worklist.release.title'] },
