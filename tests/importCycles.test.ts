@@ -1,4 +1,4 @@
-import { globSync } from 'node:fs';
+import { existsSync, globSync } from 'node:fs';
 import { rolldown } from 'rolldown';
 import { expect, test } from 'vitest';
 import { PROJECT_DIRECTORY } from '../dev/config.ts';
@@ -12,10 +12,16 @@ test.for([
   ['browsers', 'app/src', ['.web', '']],
 ])('has no import cycle at run time on %s', async ([, roots, suffixes]) => {
   const problems = [];
+  const isReplaced = (filePath) =>
+    suffixes.includes('.web') &&
+    ['ts', 'tsx'].some((extension) =>
+      existsSync(filePath.replace(/tsx?$/, `web.${extension}`)),
+    );
   await using bundle = await rolldown({
     cwd: PROJECT_DIRECTORY,
     input: globSync(`${PROJECT_DIRECTORY}/${roots}/**/*.{ts,tsx}`).filter(
-      (filePath) => !/\.(test|d)\.tsx?$/.test(filePath),
+      (filePath) =>
+        !/\.(test|d)\.tsx?$/.test(filePath) && !isReplaced(filePath),
     ),
     external: [PACKAGE_PATTERN, ASSET_PATTERN],
     resolve: {

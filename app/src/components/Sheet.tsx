@@ -3,12 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../constants/theme.ts';
-import {
-  contentWidths,
-  radii,
-  spacing,
-  spring,
-} from '../constants/tokens.ts';
+import { contentWidths, radii, spacing, spring } from '../constants/tokens.ts';
 import { useIsDesktop } from '../utils/useLayout.ts';
 import { Dialog, type DialogProps } from './Dialog.tsx';
 import { IsInSheetContext } from './fields/BaseTextInput.tsx';
