@@ -1,4 +1,4 @@
-import { existsSync, globSync } from 'node:fs';
+import { globSync } from 'node:fs';
 import { rolldown } from 'rolldown';
 import { expect, test } from 'vitest';
 import { PROJECT_DIRECTORY } from '../dev/config.ts';
@@ -7,21 +7,16 @@ const PACKAGE_PATTERN = /^(?![./]|@sagitta\/)/;
 const ASSET_PATTERN = /\.(json|png|wav)$/;
 
 test.for([
-  ['Node', '{core/src,server/src,gateway/src,dev,bench}', ['']],
-  ['phones', 'app/src', ['']],
-  ['browsers', 'app/src', ['.web', '']],
-])('has no import cycle at run time on %s', async ([, roots, suffixes]) => {
+  ['Node', '{core/src,server/src,gateway/src,dev,bench}/**/*', ['']],
+  ['phones', 'app/src/**/*', ['']],
+  // From the entry points, because a browser never loads the phone's own modules.
+  ['browsers', 'app/{index,src/linkPage/main}', ['.web', '']],
+])('has no import cycle at run time on %s', async ([, pattern, suffixes]) => {
   const problems = [];
-  const isReplaced = (filePath) =>
-    suffixes.includes('.web') &&
-    ['ts', 'tsx'].some((extension) =>
-      existsSync(filePath.replace(/tsx?$/, `web.${extension}`)),
-    );
   await using bundle = await rolldown({
     cwd: PROJECT_DIRECTORY,
-    input: globSync(`${PROJECT_DIRECTORY}/${roots}/**/*.{ts,tsx}`).filter(
-      (filePath) =>
-        !/\.(test|d)\.tsx?$/.test(filePath) && !isReplaced(filePath),
+    input: globSync(`${PROJECT_DIRECTORY}/${pattern}.{ts,tsx}`).filter(
+      (filePath) => !/\.(test|d)\.tsx?$/.test(filePath),
     ),
     external: [PACKAGE_PATTERN, ASSET_PATTERN],
     resolve: {
