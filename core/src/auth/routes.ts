@@ -25,8 +25,6 @@ import {
 } from './schemas.ts';
 import { IDLE_LOCK_TIMEOUT_MS } from './sessionLimits.ts';
 
-/** The language of the e-mail that a route sends. */
-
 export const authRoutes = {
   register: defineRoute({
     method: 'POST',

@@ -13,8 +13,6 @@ import {
   outstandingTotalSchema,
 } from './schemas.ts';
 
-/** The language of a file's labels. */
-
 export const billingRoutes = {
   listInvoices: defineRoute({
     method: 'GET',

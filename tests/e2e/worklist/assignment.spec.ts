@@ -83,7 +83,7 @@ test('assigns by a swipe, changes the priority and cancels @phone', async ({
   await row.getByRole('button', { name: 'Options' }).click();
   await clickDialogButton(page, 'Change priority');
   await clickDialogButton(page, 'Urgent');
-  await expect(row).toContainText(/Urgent.*[34] h \d+ min left/);
+  await expect(row).toContainText(/Urgent.*(4 h|3 h 5\d min) left/);
 
   await row.getByText('CT Chest').click();
   await page.getByRole('button', { name: 'Case actions' }).click();

@@ -81,7 +81,7 @@ test('keeps a draft and failed messages through a reload, and sends each once @p
   await expect(getField(page, 'Message')).toHaveValue('Half typed');
 
   await page.unrouteAll({ behavior: 'ignoreErrors' });
-  await getButton(page, 'Try again').click();
+  await getButton(getMessages(page).last(), 'Try again').click();
   await expect(getMessages(page)).toHaveText([/First\d/, /Second\d/]);
   await expect(page.getByText('been sent')).toBeHidden();
   expect(
