@@ -79,7 +79,7 @@ export interface Config extends z.infer<typeof settingsSchema> {
 function parseSettingLine(
   line: string,
   position: string,
-): [name: string, value?: string] {
+): [name: string, value: string | undefined] {
   const [givenName = '', value] = Object.entries(parseEnv(line))[0] ?? [];
   const name = givenName.toUpperCase();
   const names = Object.keys(settingsSchema.shape);
