@@ -20,10 +20,13 @@ export class Transcoder {
   constructor({
     workerUrl = new URL('transcodeWorker.ts', import.meta.url),
     timeoutMs = 60_000,
+    servesRequests = true,
   } = {}) {
     this.#timeoutMs = timeoutMs;
     this.#pool = createWorkerPool(workerUrl, {
       maxThreads: TRANSCODER_THREAD_COUNT,
+      // Jobs yield to the API processes of their host. Only Linux has a niceness per thread.
+      niceIncrement: !servesRequests && process.platform === 'linux' ? 15 : 0,
       // Frames are outside the heap, and a small young generation frees them sooner.
       resourceLimits: { maxYoungGenerationSizeMb: 4 },
     });

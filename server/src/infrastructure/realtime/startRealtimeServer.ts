@@ -11,6 +11,7 @@ import {
   type CallerSocket,
   type RealtimeServer,
 } from './authorizeSocket.ts';
+import { CaseEventPacer } from './CaseEventPacer.ts';
 import { handleCaseRoomRequests } from './caseRooms.ts';
 import { deliverEvent } from './deliverEvent.ts';
 import { isAllowedOrigin } from './isAllowedOrigin.ts';
@@ -57,13 +58,14 @@ export async function startRealtimeServer(
     'Open WebSocket connections',
     () => io.engine.clientsCount,
   );
+  const pacer = new CaseEventPacer(io);
   const listener = await listenToChannel(
     config.DATABASE_URL,
     REALTIME_CHANNEL,
     {
       onMessage(message) {
         const command = JSON.parse(message) as RealtimeCommand;
-        if (command.type === 'emit') deliverEvent(services, io, command);
+        if (command.type === 'emit') deliverEvent(services, io, pacer, command);
         else io.in(command.roomNames).disconnectSockets(true);
       },
       onConnectionLost: () => io.disconnectSockets(true),
