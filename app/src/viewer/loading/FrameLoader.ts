@@ -24,7 +24,7 @@ import { ThroughputMeter } from './ThroughputMeter.ts';
 
 /** Of HTTP/1.1's six connections, one stays free for saving a report. */
 const MAX_REQUESTS = 5;
-const MAX_PREFETCH_REQUESTS = 3;
+const MAX_PREFETCH_REQUESTS = 4;
 const MAX_FRAMES_PER_REQUEST = 128;
 const PREFETCH_DELAY_MS = 100;
 const TOP_UP_DELAY_MS = 50;
@@ -304,7 +304,7 @@ export class FrameLoader {
       batch.push(item);
       byteCount += item.byteCount;
       if (
-        byteCount + item.byteCount > maxBytes ||
+        byteCount + item.byteCount / 2 > maxBytes ||
         batch.length === MAX_FRAMES_PER_REQUEST
       )
         break;

@@ -1,6 +1,6 @@
 import { clampValue } from '../geometry/points.ts';
 
-const IN_FLIGHT_MS = 500;
+const IN_FLIGHT_MS = 600;
 const DECAY_MS = 1000;
 const MIN_BUDGET_BYTES = 128 * 1024;
 const MAX_BUDGET_BYTES = 24 * 1024 * 1024;
