@@ -71,7 +71,9 @@ export async function createServer(
     encryptedStore,
     startedAt: clock.now().toISOString(),
     pdfRenderer: resources.use(new PdfRenderer()),
-    transcoder: resources.use(new Transcoder({ servesRequests: config.PROCESS_ROLE !== 'worker' })),
+    transcoder: resources.use(
+      new Transcoder({ servesRequests: config.PROCESS_ROLE !== 'worker' }),
+    ),
     scanPool: resources.adopt(createScanPool(), (pool) => pool.destroy()),
     health: new HealthMonitor(monitorPool, adapters.blobStore, logger),
     metrics: new Metrics(),

@@ -21,6 +21,7 @@ import {
   setBodyTimeout,
 } from './bodyLimits.ts';
 import type { RouteHandler } from './implementRoute.ts';
+import { sendJson } from './sendJson.ts';
 
 /** Express tries routes one by one, so each first path segment has a router of its own. */
 export function createApiRouter(
@@ -125,7 +126,7 @@ function createRequestHandler(
     if (route.response) {
       responseSchema ??= z.compile(route.response);
       // Parsing strips every column that the route doesn't declare.
-      response.json(responseSchema.parse(result));
+      sendJson(response, responseSchema.parse(result));
     } else if (!route.responseContentType) {
       response.status(204).end();
     }
