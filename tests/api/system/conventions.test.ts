@@ -4,6 +4,7 @@ import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
 import { domainModules } from '@sagitta/server/domainModules.ts';
 import { ApiClient } from '../../../dev/ApiClient.ts';
+import { createTestCase } from '../../../dev/fixtures/cases.ts';
 import { expect, test } from '../../support/apiTest.ts';
 
 const formatRoute = ({ method, path }) => `${method} ${path}`;
@@ -92,4 +93,27 @@ test('fails a transaction whose query error was swallowed', async ({
         .catch(() => undefined),
     ),
   ).rejects.toMatchObject({ code: '25P02' });
+});
+
+test('compresses JSON only for a client that accepts gzip', async ({
+  tenant,
+}) => {
+  await Promise.all([createTestCase(tenant), createTestCase(tenant)]);
+  for (const [accepted, expected] of [
+    ['gzip, br', 'gzip'],
+    ['identity', null],
+  ]) {
+    const response = await tenant.admin.api.fetchRoute(
+      worklistRoutes.searchCases,
+      {
+        body: { statuses: ['uploading'] },
+        headers: { 'Accept-Encoding': accepted },
+      },
+    );
+    expect(response.headers.get('Content-Encoding')).toBe(expected);
+    expect(response.headers.get('Content-Type')).toBe(
+      'application/json; charset=utf-8',
+    );
+    expect((await response.json()).items).toHaveLength(2);
+  }
 });
