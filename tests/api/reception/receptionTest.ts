@@ -8,6 +8,8 @@ import { renewSession } from '../../../dev/fixtures/users.ts';
 import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 import { test as apiTest } from '../../support/apiTest.ts';
 
+export const NO_BIRTH_DATE = { PatientBirthDate: '' };
+
 export { buildStudy, PATIENT_ID } from './buildStudy.ts';
 
 /** What the first location's staff see and do. */

@@ -1,5 +1,3 @@
-import { isActiveAlarm } from '@sagitta/core/notifications/kinds.ts';
-import { notificationRoutes } from '@sagitta/core/notifications/routes.ts';
 import { receptionRoutes } from '@sagitta/core/reception/routes.ts';
 import { MAX_CASE_FILES } from '@sagitta/core/uploads/limits.ts';
 import { expect } from 'vitest';
@@ -13,7 +11,6 @@ import {
   forwardStudy,
   storeFiles,
 } from '../../../dev/fixtures/reception.ts';
-import { changeMembership } from '../../../dev/fixtures/tenants.ts';
 import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 import { listAuditActions } from '../../support/listAuditActions.ts';
 import { listOrphanedObjects } from '../uploads/uploadTest.ts';
@@ -21,11 +18,11 @@ import {
   advanceTime,
   buildStudy,
   cancelCase,
+  NO_BIRTH_DATE,
   PATIENT_ID,
   test,
 } from './receptionTest.ts';
 
-const NO_BIRTH_DATE = { PatientBirthDate: '' };
 const NEW_PATIENT = { resolution: 'new_patient', patient: TEST_PATIENT };
 
 function completeStudy({ api }, { studyInstanceUid, files }) {
@@ -367,89 +364,5 @@ test('lists as missing what went to a case that was cancelled mid-study', async 
   expect(await desk.listCases()).toMatchObject([
     { status: 'cancelled' },
     { status: 'unassigned', storedFileCount: 2, missingFileCount: 1 },
-  ]);
-});
-
-test('lists a STAT study first, raises an alarm, and escalates it once after 10 minutes', async ({
-  server,
-  tenant,
-  apiKey,
-  desk,
-}) => {
-  const { staff, admin } = tenant;
-  await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE));
-  await forwardStudy(
-    apiKey,
-    buildStudy({ ...NO_BIRTH_DATE, RequestedProcedurePriority: 'STAT' }),
-  );
-  const reviews = await desk.listReviews();
-  expect(reviews).toMatchObject([
-    { priority: 'stat' },
-    { priority: 'routine' },
-  ]);
-  expect(await staff.api.callRoute(receptionRoutes.countStudyReviews)).toEqual({
-    count: 2,
-    statCount: 1,
-  });
-  const alerts = await staff.api.callRoute(notificationRoutes.listOwnAlerts);
-  expect(alerts.items.map(isActiveAlarm)).toEqual([true, false]);
-
-  await advanceTime(server, tenant, 540);
-  expect(await desk.listNotifications(admin)).toEqual([]);
-  await advanceTime(server, tenant, 61);
-  await advanceTime(server, tenant, 61);
-  expect(await desk.listNotifications(admin)).toMatchObject([
-    { kind: 'stat_needs_review', studyReviewId: reviews[0].id },
-  ]);
-  const mails = server.mailer.messages.filter(({ text }) =>
-    text.includes(`studyReviewId=${reviews[0].id}`),
-  );
-  expect(mails).toMatchObject([{ to: admin.email }]);
-  expect(JSON.stringify([mails, alerts])).not.toContain(TEST_PATIENT.lastName);
-});
-
-test.for([
-  ['A-1', 'stat'],
-  ['', 'stat'],
-  ['A-2', 'routine'],
-])(
-  'beside the STAT order A-1, a review with accession number %j is %s',
-  async ([AccessionNumber, priority], { tenant, apiKey, desk }) => {
-    const patient = await createTestPatient(tenant, { externalId: PATIENT_ID });
-    await createTestCase(tenant, {
-      patientId: patient.id,
-      accessionNumber: 'A-1',
-      priority: 'stat',
-    });
-    const { files } = buildStudy(
-      { PatientName: 'Lindquist^Ada', AccessionNumber },
-      {
-        series: {
-          attributes: (index) =>
-            index ? { AdditionalPatientHistory: 'Fall' } : {},
-        },
-      },
-    );
-    for (const file of files) await forwardFiles(apiKey, [file]);
-    expect(await desk.getFirstReview()).toMatchObject({
-      priority,
-      history: 'Fall',
-    });
-    const alerts = await tenant.staff.api.callRoute(
-      notificationRoutes.listOwnAlerts,
-    );
-    expect(alerts.items.map(isActiveAlarm)).toEqual([priority === 'stat']);
-  },
-);
-
-test('notifies the admins of a location without staff', async ({
-  tenant,
-  apiKey,
-  desk,
-}) => {
-  await changeMembership(tenant.admin, tenant.staff, { active: false });
-  await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE));
-  expect(await desk.listNotifications(tenant.admin)).toMatchObject([
-    { kind: 'study_needs_review' },
   ]);
 });
