@@ -11,7 +11,11 @@ import { matchDisplayValue, signAndReadReport } from '../e2e/reading/steps.ts';
 import { openSection } from '../support/browserTest.ts';
 import { clickButton, getTextbox } from '../support/patientForm.ts';
 import { readPdfPages } from '../support/readPdf.ts';
-import { getField, registerThroughUi } from '../support/signIn.ts';
+import {
+  getField,
+  completeRegistration,
+  registerThroughUi,
+} from '../support/signIn.ts';
 import { uploadStudy } from '../support/uploadSteps.ts';
 import {
   goToImage,
@@ -95,7 +99,12 @@ test('takes a study from registration to a shared report over HTTPS', async ({
     await clickButton(admin, 'Send invitation');
     await expect.poll(() => mailReceiver.messages[0].to).toBe(READER_EMAIL);
     await reader.goto(/https:\S+/.exec(mailReceiver.messages[0].text)[0]);
-    await registerThroughUi(reader, mailReceiver, READER_EMAIL, 'Amara Okafor');
+    await completeRegistration(
+      reader,
+      mailReceiver,
+      READER_EMAIL,
+      'Amara Okafor',
+    );
     await clickButton(reader, 'Accept');
     await openSection(reader, 'Worklist');
   });

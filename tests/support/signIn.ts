@@ -35,8 +35,14 @@ export async function signInThroughUi(
 /** Starts on the sign-in page, and ends with the disclaimer accepted. */
 export async function registerThroughUi(page, mailbox, email, displayName) {
   await getButton(page, 'Create an account').click();
-  await getField(page, 'Full name').fill(displayName);
+  await getField(page, 'Full name').waitFor();
   await getField(page, 'E-mail').fill(email);
+  await completeRegistration(page, mailbox, email, displayName);
+}
+
+/** Starts on the registration page with its address filled in, as an invitation's link opens it. */
+export async function completeRegistration(page, mailbox, email, displayName) {
+  await getField(page, 'Full name').fill(displayName);
   await getField(page, 'Password').fill(TEST_PASSWORD);
   await getButton(page, 'Create account').click();
   await enterMailedCode(page, mailbox, email);

@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { authRoutes } from '@sagitta/core/auth/routes.ts';
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import { getItemAsync } from 'expo-secure-store';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { signOut, unlockWithPassword } from '../../src/services/authService.ts';
 import {
   cacheStorage,
@@ -24,6 +24,7 @@ import {
 
 const { ApiClient } = requireDevModule('ApiClient.ts');
 const { findMailedCode } = requireDevModule('fixtures/findMailedCode.ts');
+const { createTestInvitation } = requireDevModule('fixtures/tenants.ts');
 const { TEST_PASSWORD } = requireDevModule('fixtures/users.ts');
 
 const EMPTY_WORKLIST = 'No cases yet — upload a study';
@@ -69,12 +70,17 @@ test('signs in to a deep link, and unlocks by local authentication, also offline
   });
 });
 
-test('registers, accepts the disclaimer and starts to create a tenant', async () => {
-  const email = 'nora@sagitta.test';
+test("registers from an invitation's link, accepts the disclaimer and starts to create a tenant", async () => {
+  const email = 'nora+ct@sagitta.test';
+  await createTestInvitation(fixtures.tenant, { email });
   await renderApp(null);
-  await pressButton('Create an account');
+  await screen.findByText('Create an account');
+  const [url] = /http\S+/.exec(fixtures.server.mailer.messages[0].text);
+  await act(() => {
+    for (const [, listener] of Linking.addEventListener.mock.calls)
+      listener({ url });
+  });
   await fillField('Full name', 'Nora Quinn');
-  await fillField('E-mail', email);
   await fillField('Password', TEST_PASSWORD);
   await pressButton('Create account');
   await enterMailedCode(email);

@@ -1,7 +1,9 @@
+import { buildInvitationPath } from '@sagitta/core/tenants/invitationPath.ts';
 import {
   INVITATION_LIFETIME_DAYS,
   type Invitation,
 } from '@sagitta/core/tenants/schemas.ts';
+import { findUserByEmail } from '../auth/users.ts';
 import type {
   Member,
   MemberContext,
@@ -37,7 +39,11 @@ export async function sendInvitation(
       tenant: await getTenant(context),
     }),
   );
-  const appUrl = `${config.PUBLIC_URL}/app/`;
+  const { email } = invitation;
+  const user = await findUserByEmail(database.db, email);
+  const appUrl =
+    config.PUBLIC_URL +
+    buildInvitationPath({ name: user ? 'signIn' : 'register', email });
   try {
     await mailer.sendMail(buildMessage(invitation, tenant.name, appUrl));
   } catch (error) {

@@ -33,7 +33,9 @@ test('grants access only once the invitee accepts', async ({
   expect(server.mailer.messages[0]).toEqual({
     to: invitee.email,
     subject: 'Join Meridian Teleradiology on Sagitta',
-    text: expect.stringContaining(`${server.url}/app/`),
+    text: expect.stringContaining(
+      `${server.url}/app/#signIn=${encodeURIComponent(invitee.email)}\n`,
+    ),
   });
   await expect.poll(() => events).toEqual([['account:updated', {}]]);
   expect(await listItems(invitee, tenantRoutes.listOwnMemberships)).toEqual([]);

@@ -14,7 +14,7 @@ import {
 import {
   getButton,
   getField,
-  registerThroughUi,
+  completeRegistration,
 } from '../../support/signIn.ts';
 
 const getRow = (page, hasText) => page.getByRole('article').filter({ hasText });
@@ -44,7 +44,7 @@ test('takes an invited person from the e-mail to their own worklist', async ({
   const { text } = mailbox.messages.find(({ to }) => to === email);
   const inviteePage = await openSecondBrowser();
   await inviteePage.goto(/http\S+/.exec(text)[0]);
-  await registerThroughUi(inviteePage, mailbox, email, 'Jan Kowal');
+  await completeRegistration(inviteePage, mailbox, email, 'Jan Kowal');
   await getButton(inviteePage, 'Accept').click();
   await openSection(inviteePage, 'Worklist');
   await expect(inviteePage.getByRole('article')).toHaveText([/Knee/]);

@@ -8,6 +8,7 @@ import { RequestResetScreen } from './RequestResetScreen.tsx';
 import { ResetPasswordScreen } from './ResetPasswordScreen.tsx';
 import { ServerScreen } from './ServerScreen.tsx';
 import { SignInScreen } from './SignInScreen.tsx';
+import { useInvitationLink } from './useInvitationLink.ts';
 
 interface AuthFlowProps {
   /** The address of the user whose session has ended. */
@@ -22,6 +23,7 @@ export function AuthFlow({ expiredEmail }: AuthFlowProps): ReactNode {
     email: expiredEmail ?? '',
     notice: expiredEmail ? 'sessionEnded' : undefined,
   });
+  useInvitationLink(expiredEmail ? undefined : setStep);
 
   const actions = {
     onStepChange: setStep,
@@ -35,9 +37,9 @@ export function AuthFlow({ expiredEmail }: AuthFlowProps): ReactNode {
   }
   switch (step.name) {
     case 'signIn':
-      return <SignInScreen step={step} {...actions} />;
+      return <SignInScreen key={step.email} step={step} {...actions} />;
     case 'register':
-      return <RegisterScreen step={step} {...actions} />;
+      return <RegisterScreen key={step.email} step={step} {...actions} />;
     case 'code':
       return <CodeScreen step={step} {...actions} />;
     case 'requestReset':

@@ -45,7 +45,7 @@ export function RegisterScreen({
         autoComplete="name"
         autoCapitalize="words"
         enterKeyHint="next"
-        onSubmitEditing={() => form.setFocus('email')}
+        onSubmitEditing={() => form.setFocus(step.email ? 'password' : 'email')}
       />
       <EmailField
         control={form.control}
