@@ -122,7 +122,11 @@ export const useSignAddendumMutation = createMutationHook(
 );
 
 export function useTemplatesQuery(): PagedQuery<ReportTemplate> {
-  return usePagedQuery(reportRoutes.listTemplates, {});
+  return usePagedQuery(
+    reportRoutes.listTemplates,
+    {},
+    { meta: { refetchOn: ['tenant:updated'] } },
+  );
 }
 
 /** Not cached, because a form takes its default values from it. */

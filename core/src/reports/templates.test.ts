@@ -23,6 +23,17 @@ test.each([
   );
 });
 
+test.each([
+  ['Kolano prawe', 'prawa'],
+  ['Left knee', 'lewa'],
+  ['Kolano', '[lewa/prawa]'],
+])('fills in the Polish side of %s', (bodyPart, expected) => {
+  const sections = [{ title: '', defaultText: '{strona}' }];
+  expect(
+    serializeBlocks(renderTemplate(sections, { bodyPart, history: '' })),
+  ).toBe(`<p>${expected}</p>`);
+});
+
 test('carries every edited section into another template, and no untouched one', () => {
   const original = parseReportHtml(
     '<h2>Technique</h2>Old<h2>Findings</h2>Old<h2>Impression</h2>Old',

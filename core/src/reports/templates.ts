@@ -63,21 +63,25 @@ export function rankTemplates<Template extends TemplateFields>(
     );
 }
 
-/** Fills in `{history}` and `{side}` from the order. */
+const POLISH_SIDES = { left: 'lewa', right: 'prawa' };
+
+/** Fills in `{history}`, `{side}` and its Polish form `{strona}` from the order. */
 export function renderTemplate(
   sections: TemplateSection[],
   order: Omit<Order, 'modality'>,
 ): ReportBlock[] {
+  const side = findBodyPartSide(order.bodyPart);
   const values = {
     history: order.history || '—',
-    side: findBodyPartSide(order.bodyPart) ?? '[left/right]',
+    side: side ?? '[left/right]',
+    strona: side ? POLISH_SIDES[side] : '[lewa/prawa]',
   };
   return joinSections(
     sections.map(({ title, defaultText }) => ({
       title,
       blocks: createParagraphs(
         defaultText.replace(
-          /\{(history|side)\}/g,
+          /\{(history|side|strona)\}/g,
           (_, name: keyof typeof values) => values[name],
         ),
       ),

@@ -9,7 +9,7 @@ import {
   timezoneSchema,
 } from '../api/fields.ts';
 import { revisionSchema } from '../api/revisions.ts';
-import { languageSchema } from '../auth/schemas.ts';
+import { LANGUAGES, languageSchema } from '../auth/schemas.ts';
 import { createIntegerInputSchema } from '../text/numberInput.ts';
 import { MINUTES_PER_DAY } from '../time/durations.ts';
 import { accessSchema } from './access.ts';
@@ -40,6 +40,8 @@ export const tenantSchema = z.object({
   isAutoAllocationEnabled: z.boolean(),
   /** ISO 4217 code. */
   currency: z.string(),
+  /** The language of the default templates and of AI findings. */
+  reportLanguage: z.enum(LANGUAGES),
   isSetupDismissed: z.boolean(),
   revision: z.int(),
 });
@@ -55,6 +57,7 @@ export const tenantSettingsSchema = z.object({
   routineTargetMinutes: targetMinutesSchema,
   isAutoAllocationEnabled: z.boolean(),
   currency: createCodeSchema(CURRENCY_CODES),
+  reportLanguage: tenantSchema.shape.reportLanguage,
 });
 
 export const tenantChangesSchema = tenantSettingsSchema

@@ -1,3 +1,4 @@
+import type { Language } from '@sagitta/core/auth/schemas.ts';
 import { z } from 'zod';
 import {
   modelTextSchema,
@@ -16,10 +17,14 @@ const TIMEOUT_MS = 120_000;
 const MAX_FINDING_COUNT = 20;
 const MAX_REPLY_TOKENS = 4096;
 
-const INSTRUCTIONS = `You support a radiologist. These are a few sample images of one study, not all of it.
-List each visible abnormality as one English sentence, with the number of its image, its box_2d as [y0, x0, y1, x1] from 0 to ${BOX_SCALE}, and your confidence from 0 to 1.
+const languageNames = new Intl.DisplayNames('en', { type: 'language' });
+
+function buildInstructions(language: Language): string {
+  return `You support a radiologist. These are a few sample images of one study, not all of it.
+List each visible abnormality as one ${languageNames.of(language)} sentence, with the number of its image, its box_2d as [y0, x0, y1, x1] from 0 to ${BOX_SCALE}, and your confidence from 0 to 1.
 Never state that anything is normal or absent. If you see no abnormality, return an empty list.
 Reply only with JSON of this schema:`;
+}
 
 const CT_DESCRIPTION =
   'CT with three windows as red (-1024 to 1024 HU), green (-135 to 215 HU) and blue (0 to 80 HU)';
@@ -61,6 +66,7 @@ export class HttpImageAnalyzer implements ImageAnalyzer {
 
   async analyzeImages(
     images: AnalysisImage[],
+    language: Language,
     signal: AbortSignal,
   ): Promise<Analysis> {
     const settings = { timeoutMs: TIMEOUT_MS, ...this.#settings };
@@ -87,7 +93,10 @@ export class HttpImageAnalyzer implements ImageAnalyzer {
         ],
       ),
       // response_format constrains the output, but the model doesn't see it.
-      { type: 'text', text: `${INSTRUCTIONS}\n${JSON.stringify(schema)}` },
+      {
+        type: 'text',
+        text: `${buildInstructions(language)}\n${JSON.stringify(schema)}`,
+      },
     ];
     const request = JSON.stringify({
       model: settings.model,

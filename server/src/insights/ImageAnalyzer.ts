@@ -1,3 +1,4 @@
+import type { Language } from '@sagitta/core/auth/schemas.ts';
 import type { Modality } from '@sagitta/core/cases/schemas.ts';
 import type { StoredFinding } from '@sagitta/core/insights/schemas.ts';
 import type { RenderOptions } from '../imaging/renderFrame.ts';
@@ -25,6 +26,7 @@ export interface Analysis {
 export interface ImageAnalyzer {
   analyzeImages: (
     images: AnalysisImage[],
+    language: Language,
     signal: AbortSignal,
   ) => Promise<Analysis>;
 }

@@ -14,6 +14,7 @@ import {
   type JobCall,
 } from '../infrastructure/jobs/defineJob.ts';
 import { publishEvent } from '../infrastructure/realtime/publish.ts';
+import { getTenant } from '../tenants/tenants.ts';
 import { sampleStudy } from './keyFrames.ts';
 import { removeNormalityClaims } from './removeNormalityClaims.ts';
 
@@ -97,7 +98,15 @@ async function analyzeCase(
   const images = keyFrames.map(({ image }) => image);
   if (images.length === 0) return { ...sample, status: 'done' };
 
-  const analysis = await imageAnalyzer.analyzeImages(images, signal);
+  const { reportLanguage } = await services.database.runInSystemTransaction(
+    tenantId,
+    getTenant,
+  );
+  const analysis = await imageAnalyzer.analyzeImages(
+    images,
+    reportLanguage,
+    signal,
+  );
   const findings = analysis.findings
     .map(({ imageIndex, text, ...finding }) => ({
       ...finding,

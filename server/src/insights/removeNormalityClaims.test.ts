@@ -11,6 +11,14 @@ test.each([
   ['Normal chest radiograph with mild scoliosis.', 'Mild scoliosis.'],
   ['The study is normal apart from a nodule.', 'A nodule.'],
   ['The heart is normal and there is a 2 cm mass.', 'there is a 2 cm mass.'],
+  ['Prawidłowy obraz TK klatki piersiowej.', ''],
+  ['Badanie w granicach normy', ''],
+  ['Obraz mózgowia bez zmian.', ''],
+  ['Nie stwierdzono istotnych nieprawidłowości.', ''],
+  ['Bez cech ostrej patologii wewnątrzczaszkowej.', ''],
+  ['Guzek śr. ok. 8 mm, poza tym bez zmian.', 'Guzek śr. ok. 8 mm.'],
+  ['Serce prawidłowe. Płyn w opłucnej.', 'Płyn w opłucnej.'],
+  ['Obraz prawidłowy, jedynie niewielka skolioza.', 'Niewielka skolioza.'],
 ])('turns "%s" into "%s"', (text, expected) => {
   expect(removeNormalityClaims(text)).toBe(expected);
 });
@@ -22,6 +30,15 @@ test.each([
   'The lungs are normal except for a nodule.',
   'No effusion, 8 mm nodule suspicious for metastatic disease.',
   'The marrow signal is abnormal.',
+  'Sygnał szpiku jest nieprawidłowy.',
+  'Zarys śródpiersia nie jest prawidłowy.',
+  'Zniesienie prawidłowej lordozy szyjnej.',
+  'Serce większe niż w normie.',
+  'Poza guzkiem w płacie górnym obraz płuc prawidłowy.',
+  'Guzek 8 mm, serce prawidłowe.',
+  'Bez wysięku, guzek podejrzany o zmianę patologiczną.',
+  'Guzek w płacie górnym bez zmian.',
+  'Złamanie obojczyka bez innych nieprawidłowości.',
 ])('keeps "%s"', (text) => {
   expect(removeNormalityClaims(text)).toBe(text);
 });

@@ -12,13 +12,22 @@ import {
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import type { MasterKeys } from '../infrastructure/storage/MasterKey.ts';
 import { createTenantKey } from '../infrastructure/storage/tenantKeys.ts';
-import { createDefaultTemplates } from '../reports/templates/createDefaultTemplates.ts';
+import { createDefaultTemplates } from '../reports/templates/defaultTemplates.ts';
 import { listLocations, updateLocation } from './locations.ts';
 import { listMemberships } from './memberships.ts';
 import { publishTeamUpdate } from './publishTeamUpdate.ts';
 import { recordDisclaimerAcceptance } from './recordDisclaimerAcceptance.ts';
 import { updateTenant } from './tenants.ts';
 import { updateMembership } from './updateMembership.ts';
+
+function getCountryDefaults(
+  country: string | undefined,
+): Pick<Tenant, 'currency' | 'reportLanguage'> {
+  return {
+    currency: getDefaultCurrency(country),
+    reportLanguage: country === 'PL' ? 'pl' : 'en',
+  };
+}
 
 export async function createTenant(
   accountContext: AccountContext,
@@ -29,17 +38,17 @@ export async function createTenant(
   const { name, location, canSignReports } = fields;
   const profile = await getProfile(accountContext);
   return runAsSystem(accountContext, tenantId, async (context) => {
-    const currency = getDefaultCurrency(location.country);
+    const defaults = getCountryDefaults(location.country);
     const tenant = await db
       .insertInto('tenants')
-      .values({ id: tenantId, name, currency, createdAt: now })
+      .values({ ...defaults, id: tenantId, name, createdAt: now })
       .onConflict((conflict) => conflict.doNothing())
       .returningAll()
       .executeTakeFirst();
     if (!tenant) return applyRetry(context, fields);
 
     await createTenantKey(context, masterKeys);
-    await createDefaultTemplates(context);
+    await createDefaultTemplates(context, tenant.reportLanguage);
     await db
       .insertInto('locations')
       .values({ ...location, tenantId })
@@ -76,6 +85,6 @@ async function applyRetry(
   }
   await updateLocation(context, firstLocation.id, location);
   await updateMembership(context, membership.id, { canSignReports });
-  const currency = location.country && getDefaultCurrency(location.country);
-  return updateTenant(context, { name, currency });
+  const defaults = location.country && getCountryDefaults(location.country);
+  return updateTenant(context, { name, ...defaults });
 }

@@ -12,6 +12,7 @@ import { requireRow } from '../infrastructure/http/ApiError.ts';
 import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
 import { publishEvent } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
+import { translateDefaultTemplates } from '../reports/templates/defaultTemplates.ts';
 import { lockAdministrationAsAdmin } from './administrationLock.ts';
 
 export function getTenant({ db, tenantId }: TenantContext): Promise<Tenant> {
@@ -48,6 +49,13 @@ export async function updateTenant(
     .where('id', '=', tenantId)
     .returningAll()
     .executeTakeFirstOrThrow();
+  if (updatedTenant.reportLanguage !== tenant.reportLanguage) {
+    await translateDefaultTemplates(
+      context,
+      tenant.reportLanguage,
+      updatedTenant.reportLanguage,
+    );
+  }
   await enqueueAllocation(context);
   return updatedTenant;
 }

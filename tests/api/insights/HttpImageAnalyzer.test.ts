@@ -27,6 +27,7 @@ const FINDING = {
 const analyzeImage = (settings) =>
   new HttpImageAnalyzer(settings).analyzeImages(
     [WIDE_IMAGE],
+    'en',
     new AbortController().signal,
   );
 

@@ -1,4 +1,5 @@
 import { insightRoutes } from '@sagitta/core/insights/routes.ts';
+import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
 import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { HttpImageAnalyzer } from '@sagitta/server/insights/HttpImageAnalyzer.ts';
 import sharp from 'sharp';
@@ -52,6 +53,9 @@ test('sends 3 frames of each series in CT windows, and no text of the files or t
       getPixelValue: () => 60,
     })),
   });
+  await tenant.admin.api.callRoute(tenantRoutes.updateTenant, {
+    body: { reportLanguage: 'pl' },
+  });
   const uploadedCase = await uploadTestStudy(tenant, files, {
     bodyPart: 'Chest Lindqvist',
     history: 'Mrs Lindqvist coughs',
@@ -71,6 +75,7 @@ test('sends 3 frames of each series in CT windows, and no text of the files or t
     ],
   });
   const request = String(modelServer.requests[0].body);
+  expect(request).toContain('as one Polish sentence');
   const imagePattern = /(?<=base64,)[^"]+/g;
   const { mrn, lastName, birthDate } = uploadedCase.patient;
   for (const identifier of [

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { LANGUAGES } from '@sagitta/core/auth/schemas.ts';
 import { PRIORITIES } from '@sagitta/core/cases/schemas.ts';
 import { CURRENCY_CODES } from '@sagitta/core/tenants/currencies.ts';
 import {
@@ -8,6 +9,7 @@ import {
 import Banknote from 'lucide-react-native/icons/banknote';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Languages from 'lucide-react-native/icons/languages';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
@@ -30,6 +32,7 @@ import {
   useUpdateTenantMutation,
 } from '../../services/adminService.ts';
 import { useTenantQuery } from '../../services/tenantService.ts';
+import { LANGUAGE_NAMES } from '../../store/preferencesStore.ts';
 import { getLocale } from '../../utils/dateFormats.ts';
 import { showSuccessToast } from '../../utils/toasts.ts';
 import { describeFields } from './fieldLabels.ts';
@@ -54,6 +57,7 @@ function buildFormValues(tenant: Tenant): z.input<typeof tenantSettingsSchema> {
   return {
     name: tenant.name,
     currency: tenant.currency,
+    reportLanguage: tenant.reportLanguage,
     pendingThresholdHours: `${tenant.pendingThresholdHours}`,
     statTargetMinutes: `${tenant.statTargetMinutes}`,
     urgentTargetMinutes: `${tenant.urgentTargetMinutes}`,
@@ -141,6 +145,17 @@ function TenantSettingsForm({ tenant }: { tenant: Tenant }): ReactNode {
         hint={t('admin.settings.currencyHint')}
         icon={Banknote}
         options={currencyOptions}
+      />
+      <FormSelectField
+        control={control}
+        name="reportLanguage"
+        label={t('admin.fields.reportLanguage')}
+        hint={t('admin.settings.reportLanguageHint')}
+        icon={Languages}
+        options={LANGUAGES.map((value) => ({
+          value,
+          label: LANGUAGE_NAMES[value],
+        }))}
       />
       {conflictDialog}
     </FormScreen>

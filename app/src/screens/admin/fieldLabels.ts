@@ -1,8 +1,10 @@
 import type { FieldValue } from '@sagitta/core/audit/schemas.ts';
+import type { Language } from '@sagitta/core/auth/schemas.ts';
 import type { Role } from '@sagitta/core/tenants/permissions.ts';
 import { formatPhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
 import i18next from 'i18next';
 import type { Detail } from '../../components/DetailList.tsx';
+import { LANGUAGE_NAMES } from '../../store/preferencesStore.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 import { formatCountry, formatTimezone } from '../../utils/regions.ts';
 
@@ -12,6 +14,7 @@ const TEXT_FORMATTERS: Record<string, (text: string) => string> = {
   communicatedAt: formatDateTime,
   country: formatCountry,
   logoId: () => i18next.t('logo.image'),
+  reportLanguage: (language) => LANGUAGE_NAMES[language as Language],
   role: (role) => i18next.t(`roles.${role as Role}`),
   timezone: formatTimezone,
 };
