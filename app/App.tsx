@@ -1,8 +1,8 @@
 import './src/localization/i18next.ts';
 import { QueryClientProvider } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureRoot } from './src/components/motion/GestureRoot';
 import { ThemeProvider } from './src/components/ThemeProvider.tsx';
 import { Navigation } from './src/navigation/Navigation.tsx';
 import { preloadRequestedCase } from './src/screens/case/preloadCase.ts';
@@ -18,7 +18,7 @@ startOfflineCache();
 
 export function App(): ReactNode {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <QueryClientProvider client={queryClient}>
           <ThemeProvider>
@@ -28,6 +28,6 @@ export function App(): ReactNode {
           </ThemeProvider>
         </QueryClientProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

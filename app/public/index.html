@@ -34,6 +34,12 @@
       :is(input, textarea, h1, [role='dialog']):focus-visible {
         outline: none;
       }
+      @media (prefers-reduced-motion: reduce) {
+        * {
+          animation: none !important;
+          transition: none !important;
+        }
+      }
     </style>
   </head>
   <body>

@@ -1,18 +1,15 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '../constants/theme.ts';
-import { contentWidths, radii, spacing, spring } from '../constants/tokens.ts';
+import { contentWidths, radii, spacing } from '../constants/tokens.ts';
 import { useIsDesktop } from '../utils/useLayout.ts';
 import { Dialog, type DialogProps } from './Dialog.tsx';
 import { IsInSheetContext } from './fields/BaseTextInput.tsx';
 import { Column } from './Layout.tsx';
+import { SheetPanel } from './motion/SheetPanel';
 import { Overlay } from './overlay/Overlay.tsx';
 import { OverlayHeader } from './overlay/OverlayHeader.tsx';
-
-// Past its resting position, a sheet would leave a gap below it.
-const ANIMATION = { ...spring, overshootClamping: true };
 
 /** A bottom sheet on a phone and a dialog on a desktop. It is open while it is mounted. */
 export function Sheet({
@@ -32,16 +29,9 @@ export function Sheet({
   }
   return (
     <Overlay label={header.title} onDismiss={header.onDismiss}>
-      <BottomSheet
-        accessible={false}
-        accessibilityRole={null}
-        accessibilityLabel={null}
-        enablePanDownToClose
+      <SheetPanel
         onClose={header.onDismiss}
-        animationConfigs={ANIMATION}
         topInset={insets.top + spacing.xl}
-        keyboardBlurBehavior="restore"
-        backgroundComponent={null}
         handleComponent={SheetHandle}
         style={[
           styles.sheet,
@@ -51,18 +41,16 @@ export function Sheet({
             borderColor: theme.borderStrong,
           },
         ]}>
-        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <Column
-            gap="md"
-            style={[
-              styles.content,
-              { paddingBottom: insets.bottom + spacing.lg },
-            ]}>
-            <OverlayHeader {...header} />
-            <IsInSheetContext value>{children}</IsInSheetContext>
-          </Column>
-        </BottomSheetScrollView>
-      </BottomSheet>
+        <Column
+          gap="md"
+          style={[
+            styles.content,
+            { paddingBottom: insets.bottom + spacing.lg },
+          ]}>
+          <OverlayHeader {...header} />
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </Column>
+      </SheetPanel>
     </Overlay>
   );
 }

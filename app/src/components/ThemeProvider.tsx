@@ -1,21 +1,17 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, type ReactNode } from 'react';
-import {
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 import { useTheme, type Theme } from '../constants/theme.ts';
 import { applyAppearance } from '../services/platform/applyAppearance';
 import { usePreferencesStore } from '../store/preferencesStore.ts';
 
+// Paper's Babel plugin can't resolve MD3DarkTheme, whose import would bundle every component.
 function buildPaperTheme(theme: Theme): MD3Theme {
-  const baseTheme = theme.isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: theme.isDark,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: theme.fills.accent,
       onPrimary: theme.text.onAccent,
       background: theme.canvas,

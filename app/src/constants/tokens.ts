@@ -54,6 +54,15 @@ export const typography = {
 
 export const spring = { damping: 20, stiffness: 300, mass: 1 };
 
+export const pulse = {
+  keyframes: { to: { opacity: 0.5 } },
+  timing: {
+    animationDuration: '800ms',
+    animationDirection: 'alternate',
+    animationIterationCount: 'infinite',
+  },
+} as const;
+
 export const breakpoints = {
   phone: 330,
   tablet: 700,

@@ -81,6 +81,13 @@ test('assigns by a swipe, changes the priority and cancels @phone', async ({
   await expect(row).toContainText('Amara Okafor');
 
   await row.getByRole('button', { name: 'Options' }).click();
+  await page.getByTestId('sheet-grip').hover();
+  await page.mouse.down();
+  await page.mouse.move(195, 840, { steps: 20 });
+  await page.mouse.up();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await row.getByRole('button', { name: 'Options' }).click();
   await clickDialogButton(page, 'Change priority');
   await clickDialogButton(page, 'Urgent');
   await expect(row).toContainText(/Urgent.*(4 h|3 h 5\d min) left/);

@@ -1,9 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useTheme } from '../../constants/theme.ts';
 import { radii, spacing } from '../../constants/tokens.ts';
-import { Column } from '../Layout.tsx';
+import { Swipeable } from '../motion/Swipeable';
 import type { ScreenAction } from '../screen/FloatingButton.tsx';
 import { Text } from '../Text.tsx';
 import { Touchable } from '../Touchable.tsx';
@@ -21,29 +20,21 @@ export function SwipeableRow({
   children,
 }: SwipeableRowProps): ReactNode {
   const theme = useTheme();
-  // The button exists only while it shows, so the keyboard and screen readers skip it.
-  const [isRevealed, setIsRevealed] = useState(false);
   return (
     <Swipeable
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
-      onSwipeableClose={() => setIsRevealed(false)}
-      renderRightActions={(_progress, _translation, row) => (
-        <Column style={styles.slot}>
-          {isRevealed && (
-            <Touchable
-              style={[styles.action, { backgroundColor: theme.tints.accent }]}
-              onPress={() => {
-                row.close();
-                onPress();
-              }}>
-              <Icon size={20} color={theme.text.accent} />
-              <Text variant="small" color="accent" align="center">
-                {label}
-              </Text>
-            </Touchable>
-          )}
-        </Column>
+      actionWidth={ACTION_WIDTH + spacing.sm}
+      renderAction={(closeRow) => (
+        <Touchable
+          style={[styles.action, { backgroundColor: theme.tints.accent }]}
+          onPress={() => {
+            closeRow();
+            onPress();
+          }}>
+          <Icon size={20} color={theme.text.accent} />
+          <Text variant="small" color="accent" align="center">
+            {label}
+          </Text>
+        </Touchable>
       )}>
       {children}
     </Swipeable>
@@ -51,9 +42,9 @@ export function SwipeableRow({
 }
 
 const styles = StyleSheet.create({
-  slot: { width: ACTION_WIDTH + spacing.sm, paddingLeft: spacing.sm },
   action: {
     flex: 1,
+    marginLeft: spacing.sm,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -1,29 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useTheme } from '../../constants/theme.ts';
 import { radii, spacing } from '../../constants/tokens.ts';
 import { Card } from '../Card.tsx';
-
-const PULSE_ANIMATION = {
-  animationName: { to: { opacity: 0.5 } },
-  animationDuration: 800,
-  animationDirection: 'alternate',
-  animationIterationCount: 'infinite',
-} as const;
+import { PulsingView } from '../motion/PulsingView';
 
 /** A pulsing group of placeholders, announced as loading. */
 export function Skeleton({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
-  const isMotionReduced = useReducedMotion();
   return (
-    <Animated.View
+    <PulsingView
       role="progressbar"
       aria-label={t('common.loading')}
-      style={[styles.group, !isMotionReduced && PULSE_ANIMATION]}>
+      style={styles.group}>
       {children}
-    </Animated.View>
+    </PulsingView>
   );
 }
 

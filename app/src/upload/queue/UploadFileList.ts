@@ -10,7 +10,7 @@ import {
   type StoredFile,
 } from '@sagitta/core/uploads/schemas.ts';
 import type { SelectedStudy } from '../selection/groupStudies.ts';
-import { isSkipped, type DicomFile } from '../selection/scanFiles.ts';
+import { isSkipped, type DicomFile } from '../selection/scannedFiles.ts';
 import type {
   FileReason,
   FileState,

@@ -5,7 +5,7 @@ import type {
   UndisplayableReason,
   UploadResult,
 } from '@sagitta/core/uploads/schemas.ts';
-import type { DicomFile, ExcludedFile } from '../selection/scanFiles.ts';
+import type { DicomFile, ExcludedFile } from '../selection/scannedFiles.ts';
 
 /** `failed` waits for the user to retry or drop the file. */
 export type FileStatus =

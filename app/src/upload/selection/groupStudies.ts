@@ -10,7 +10,7 @@ import {
   type DicomFile,
   type ExcludedFile,
   type ScannedFile,
-} from './scanFiles.ts';
+} from './scannedFiles.ts';
 
 interface AttributedFile extends ExcludedFile {
   /** It may be another study's, so its name stays off the case. */

@@ -1,18 +1,9 @@
-import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
 import {
   INITIAL_HEADER_BYTES,
   MAX_HEADER_BYTES,
   readDicomHeader,
 } from '@sagitta/core/dicom/readDicomHeader.ts';
-import {
-  SKIP_REASONS,
-  type OmissionReason,
-} from '@sagitta/core/uploads/schemas.ts';
-import {
-  hasZipSignature,
-  readArchive,
-  type ArchiveRefusal,
-} from '../files/readArchive.ts';
+import { hasZipSignature, readArchive } from '../files/readArchive.ts';
 import {
   createMemoryFile,
   createSourceFile,
@@ -21,19 +12,11 @@ import {
 } from '../files/SourceFile.ts';
 import { MAX_ARCHIVE_ENTRIES, MAX_NESTED_ARCHIVE_BYTES } from '../limits.ts';
 import { yieldToInput } from '../yieldToInput.ts';
-
-export interface DicomFile extends SourceFile {
-  header: DicomHeader;
-}
-
-/** A selected file that won't be sent. */
-export interface ExcludedFile {
-  name: string;
-  byteCount: number;
-  reason: OmissionReason | ArchiveRefusal;
-}
-
-export type ScannedFile = DicomFile | ExcludedFile;
+import {
+  isSkipped,
+  type ExcludedFile,
+  type ScannedFile,
+} from './scannedFiles.ts';
 
 export interface ScanProgress {
   scannedCount: number;
@@ -42,11 +25,6 @@ export interface ScanProgress {
 }
 
 const CONCURRENT_READS = 8;
-
-/** A skipped file is no part of a study. Any other excluded file may be. */
-export function isSkipped({ reason }: Pick<ExcludedFile, 'reason'>): boolean {
-  return SKIP_REASONS.some((skipReason) => skipReason === reason);
-}
 
 function excludeFile(
   { name, byteCount }: PickedFile | SourceFile,

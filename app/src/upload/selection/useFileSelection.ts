@@ -9,7 +9,8 @@ import {
   type SelectedStudy,
   type Selection,
 } from './groupStudies.ts';
-import { scanFiles, type ScannedFile, type ScanProgress } from './scanFiles.ts';
+import { scanFiles, type ScanProgress } from './scanFiles.ts';
+import type { ScannedFile } from './scannedFiles.ts';
 
 export interface FileSelection extends Selection {
   /** Null unless headers are being read. */

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout.tsx';
 import type { Selection } from '../../../upload/selection/groupStudies.ts';
-import { isSkipped } from '../../../upload/selection/scanFiles.ts';
+import { isSkipped } from '../../../upload/selection/scannedFiles.ts';
 import { FileReasonList, SkippedFiles } from '../FileReasonList.tsx';
 
 export function ExcludedFiles({
