@@ -24,6 +24,7 @@ export const SOP_CLASS_UIDS = {
   enhancedCt: '1.2.840.10008.5.1.4.1.1.2.1',
   digitalRadiograph: '1.2.840.10008.5.1.4.1.1.1.1',
   secondaryCapture: '1.2.840.10008.5.1.4.1.1.7',
+  ultrasound: '1.2.840.10008.5.1.4.1.1.6.1',
 } as const;
 
 /** A UID under the 2.25 root (PS3.5 B.2). Equal seeds give equal UIDs. */

@@ -1,6 +1,7 @@
 import type { Manifest } from '@sagitta/core/imaging/manifest.ts';
 import type { LinkedCase } from '@sagitta/core/sharing/schemas.ts';
 import { t } from 'i18next';
+import { formatSeriesNames } from '../screens/sharing/formatSeriesNames.ts';
 import { formatStudyName, joinLabels } from '../utils/caseLabels.ts';
 import { bindShortcuts } from '../viewer/dom/bindShortcuts.ts';
 import { mountViewport } from '../viewer/dom/mountViewport.ts';
@@ -36,6 +37,24 @@ function showStacks(
     isPrior: false,
   });
   setStudy(store, caseId, stacks, linkedCase.modality);
+}
+
+function listWarnings(
+  { withheldSeries, includeReport }: LinkedCase,
+  { series, missingFileCount, withheldFileCount }: Manifest,
+): string[] {
+  if (series.length + withheldSeries.length === 0)
+    return [t('viewer.noImages')];
+  const warnings: string[] = [];
+  if (withheldSeries.length > 0) {
+    warnings.push(
+      t('linkPage.withheld', { names: formatSeriesNames(withheldSeries) }),
+      t(includeReport ? 'linkPage.withheldUntilFinal' : 'linkPage.askSender'),
+    );
+  }
+  if (missingFileCount + withheldFileCount > 0)
+    warnings.push(t('linkPage.incomplete'));
+  return warnings;
 }
 
 export function mountStudyPage(client: LinkClient, viewer: Viewer): StudyPage {
@@ -122,13 +141,9 @@ export function mountStudyPage(client: LinkClient, viewer: Viewer): StudyPage {
           time: formatTimestamp(linkedCase.expiresAt),
         }),
       );
-      const hasImages = manifest.series.length > 0;
-      warning.hidden =
-        hasImages &&
-        manifest.missingFileCount + manifest.withheldFileCount === 0;
-      warning.textContent = t(
-        hasImages ? 'linkPage.incomplete' : 'viewer.noImages',
-      );
+      const warnings = listWarnings(linkedCase, manifest);
+      warning.hidden = warnings.length === 0;
+      warning.textContent = warnings.join(' ');
       tabBar.hidden = !linkedCase.includeReport;
       reportPanel.replaceChildren(createReportView(client, linkedCase));
       showStacks(viewer, linkedCase, manifest);

@@ -14,6 +14,8 @@ export const seriesSchema = z.object({
   /** DICOM Modality (0008,0060), which may differ from the case's. */
   modality: z.string(),
   kind: z.enum(SERIES_KINDS),
+  /** Its pixels may show the patient's name or ID. */
+  mayShowIdentifiers: z.boolean(),
   frameCount: z.int(),
   /** [row, column]: index 0 scales y (PS3.3 10.7.1.3). */
   pixelSpacingMm: z.array(z.number()).length(2).nullable(),

@@ -13,6 +13,8 @@ export const newShareLinkSchema = z.object({
     DEFAULT_LINK_HOURS,
   ),
   includeReport: z.boolean().default(false),
+  /** Shows the series with `mayShowIdentifiers` even while the link shows no report. */
+  includeIdentifyingSeries: z.boolean().default(false),
   hasPin: z.boolean().default(false),
 });
 export type NewShareLink = z.infer<typeof newShareLinkSchema>;
@@ -34,6 +36,7 @@ export const shareLinkSchema = z.object({
   case: caseSummarySchema,
   status: z.enum(['active', 'locked', 'expired', 'revoked']),
   includeReport: z.boolean(),
+  includeIdentifyingSeries: z.boolean(),
   hasPin: z.boolean(),
   creatorName: memberNameSchema,
   createdAt: timestampSchema,
@@ -89,6 +92,14 @@ export const linkedCaseSchema = z.object({
   bodyPart: z.string(),
   locationName: z.string(),
   series: z.array(seriesSchema),
+  /** Left out of `series`, because their pixels may name the patient. */
+  withheldSeries: z.array(
+    seriesSchema.pick({
+      seriesNumber: true,
+      description: true,
+      modality: true,
+    }),
+  ),
   includeReport: z.boolean(),
   /** Null until the report is final. */
   report: linkedReportSchema.nullable(),

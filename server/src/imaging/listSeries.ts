@@ -17,6 +17,7 @@ const querySeries = definePreparedQuery(
         'description',
         'modality',
         'kind',
+        'mayShowIdentifiers',
         'frameCount',
         'pixelSpacingMm',
         'defaultWindow',

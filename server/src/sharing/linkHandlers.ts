@@ -1,7 +1,6 @@
 import { linkRoutes } from '@sagitta/core/sharing/linkRoutes.ts';
 import { parseLinkToken } from '@sagitta/core/sharing/rules.ts';
 import { findOpeningSeries, sendFirstFrame } from '../imaging/firstFrame.ts';
-import { buildManifest } from '../imaging/manifest.ts';
 import { sendFrame, sendFrameBatch } from '../imaging/sendFrames.ts';
 import { querySeriesVersion } from '../imaging/seriesFrames.ts';
 import {
@@ -11,9 +10,9 @@ import {
 import { renderReportPdf } from '../reports/pdf/renderReportPdf.ts';
 import { openReportExport } from '../reports/pdf/reportExport.ts';
 import {
+  buildLinkedManifest,
   getLinkedRevision,
   openLinkedCase,
-  openLinkedStudy,
 } from './linkedCase.ts';
 import { recordSharingEvent } from './recordSharingEvent.ts';
 import { sendLinkPage } from './sendLinkPage.ts';
@@ -32,11 +31,8 @@ export const linkHandlers: RouteHandler[] = [
   implementRoute(linkRoutes.getLinkedRevision, async ({ services, link }) => ({
     revision: await services.database.runInTransaction(link, getLinkedRevision),
   })),
-  implementRoute(linkRoutes.getLinkedManifest, async ({ services, link }) =>
-    buildManifest(
-      services,
-      await services.database.runInTransaction(link, openLinkedStudy),
-    ),
+  implementRoute(linkRoutes.getLinkedManifest, ({ services, link }) =>
+    buildLinkedManifest(services, link),
   ),
   implementRoute(linkRoutes.getLinkedFirstFrame, async (call) => {
     const { services, link, response } = call;

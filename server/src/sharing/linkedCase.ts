@@ -1,3 +1,4 @@
+import type { Manifest } from '@sagitta/core/imaging/manifest.ts';
 import type { Series } from '@sagitta/core/imaging/series.ts';
 import {
   formatInitials,
@@ -7,13 +8,18 @@ import type { LinkedCase } from '@sagitta/core/sharing/schemas.ts';
 import { sql } from 'kysely';
 import { getCaseSummary } from '../cases/caseQueries.ts';
 import { listSeries } from '../imaging/listSeries.ts';
-import { openStudy, type OpenedStudy } from '../imaging/manifest.ts';
+import {
+  buildManifest,
+  openStudy,
+  type OpenedStudy,
+} from '../imaging/manifest.ts';
 import {
   runAsSystem,
   type TenantContext,
 } from '../infrastructure/database/contexts.ts';
 import { requireRow } from '../infrastructure/http/ApiError.ts';
 import { findSignedReport } from '../reports/signedReports.ts';
+import type { Services } from '../services.ts';
 import type { LinkIdentity } from './linkAccess.ts';
 import { recordSharingEvent } from './recordSharingEvent.ts';
 import { redactIdentifiers } from './redactIdentifiers.ts';
@@ -57,6 +63,21 @@ function redactSeries<Item extends Series>(
     seriesUid: '',
     description: redactText(item.description),
   }));
+}
+
+/** The row policy of `series` decides what a link withholds. */
+async function listWithheldSeries(
+  context: LinkContext,
+  visibleSeries: Series[],
+): Promise<Series[]> {
+  const { tenantId, caseId } = context;
+  const visibleIds = new Set(visibleSeries.map(({ id }) => id));
+  const allSeries = await runAsSystem(context, tenantId, (systemContext) =>
+    listSeries(systemContext, caseId),
+  );
+  return allSeries.filter(
+    ({ id, mayShowIdentifiers }) => mayShowIdentifiers && !visibleIds.has(id),
+  );
 }
 
 export async function getLinkedRevision({
@@ -107,12 +128,15 @@ export async function openLinkedCase(
     context,
     caseId,
   );
+  const series = await listSeries(context, caseId);
+  const withheldSeries = await listWithheldSeries(context, series);
   await recordOpening(context, disclosure.report !== null);
   return {
     patientName: disclosure.patientName,
     report: disclosure.report,
     bodyPart: disclosure.redactText(bodyPart),
-    series: redactSeries(await listSeries(context, caseId), disclosure),
+    series: redactSeries(series, disclosure),
+    withheldSeries: redactSeries(withheldSeries, disclosure),
     remainingMs: Date.parse(expiresAt) - Date.parse(now),
     modality,
     locationName,
@@ -122,9 +146,7 @@ export async function openLinkedCase(
   };
 }
 
-export async function openLinkedStudy(
-  context: LinkContext,
-): Promise<OpenedStudy> {
+async function openLinkedStudy(context: LinkContext): Promise<OpenedStudy> {
   const { caseId, shareLinkId } = context;
   const study = await openStudy(context, caseId);
   const disclosure = await getDisclosure(context);
@@ -135,5 +157,27 @@ export async function openLinkedStudy(
     ...study,
     studyDescription: disclosure.redactText(study.studyDescription),
     series: redactSeries(study.series, disclosure),
+  };
+}
+
+/** Without the frames' UID, as `redactSeries` explains. The page has one viewport, and so nothing to align. */
+export async function buildLinkedManifest(
+  services: Services,
+  link: LinkIdentity,
+): Promise<Manifest> {
+  const manifest = await buildManifest(
+    services,
+    await services.database.runInTransaction(link, openLinkedStudy),
+  );
+  return {
+    ...manifest,
+    series: manifest.series.map((series) => ({
+      ...series,
+      frames: series.frames.map((frame) =>
+        frame.frameOfReferenceUid
+          ? { ...frame, frameOfReferenceUid: null }
+          : frame,
+      ),
+    })),
   };
 }

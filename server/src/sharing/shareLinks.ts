@@ -49,7 +49,7 @@ function generateLinkToken(): string {
 export async function createShareLink(
   { database, config }: Services,
   member: Member,
-  { caseId, expiresInHours, includeReport, hasPin }: NewShareLink,
+  { caseId, expiresInHours, hasPin, ...contentOptions }: NewShareLink,
 ): Promise<CreatedShareLink> {
   const token = generateLinkToken();
   const pin = hasPin ? generateDigits(PIN_LENGTH) : null;
@@ -69,7 +69,7 @@ export async function createShareLink(
         caseId,
         tokenHash: hashToken(token),
         pinHash,
-        includeReport,
+        ...contentOptions,
         createdBy: context.userId,
         createdAt: context.now,
         expiresAt: addMilliseconds(context.now, expiresInHours * HOUR_MS),
@@ -79,7 +79,7 @@ export async function createShareLink(
     await recordSharingEvent(context, 'share_link_created', caseId, {
       shareLinkId: link.id,
       expiresInHours,
-      includeReport,
+      ...contentOptions,
       hasPin,
     });
     await publishLinkUpdate(context, caseId);

@@ -7,6 +7,8 @@ import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import { authenticateLink } from '@sagitta/server/sharing/linkAccess.ts';
 import { sql } from 'kysely';
 import { ApiClient } from '../../../dev/ApiClient.ts';
+import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
+import { SOP_CLASS_UIDS } from '../../../dev/dicom/uids.ts';
 import { createTestPatient } from '../../../dev/fixtures/patients.ts';
 import {
   createAssignedCase,
@@ -14,12 +16,12 @@ import {
   signTestReport,
 } from '../../../dev/fixtures/reports.ts';
 import { createTestLink } from '../../../dev/fixtures/sharing.ts';
-import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
+import { uploadFile, uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { expect, test } from '../../support/apiTest.ts';
 import { listAuditActions } from '../../support/listAuditActions.ts';
 import { readPdfPages } from '../../support/readPdf.ts';
 import { fetchBytes, uploadSeries } from '../imaging/frameRequests.ts';
-import { buildSlices } from '../uploads/testFiles.ts';
+import { buildImage, buildSlices } from '../uploads/testFiles.ts';
 
 const PRELIMINARY = {
   status: 'preliminary',
@@ -209,15 +211,13 @@ test("hides other cases, the patient and unfinished reports from a link's databa
   expect(rowCounts).toEqual({ cases: 1, locations: 1 });
 });
 
-test('removes the name from descriptions, and hides dose screens, without the report', async ({
+test('removes the name from descriptions, and every UID, without the report', async ({
   server,
   tenant,
 }) => {
-  const { id, series, patient } = await uploadTestStudy(
-    tenant,
-    buildSlices(1),
-    { bodyPart: 'Chest, Mrs Lindqvist' },
-  );
+  const { id, patient } = await uploadTestStudy(tenant, buildSlices(1), {
+    bodyPart: 'Chest, Mrs Lindqvist',
+  });
   await sql`UPDATE studies SET description = ${`CT ${patient.mrn}`} WHERE case_id = ${id}`.execute(
     server.ownerDb,
   );
@@ -232,18 +232,94 @@ test('removes the name from descriptions, and hides dose screens, without the re
   const text = JSON.stringify([manifest, await openCase(link)]);
   expect(text).not.toMatch(/lindqvist/i);
   expect(text).not.toContain(patient.mrn);
+  expect(text).not.toMatch(/2\.25\.\d{8}/);
+});
 
-  await sql`UPDATE series SET kind = 'dose_screen' WHERE case_id = ${id}`.execute(
-    server.ownerDb,
+/** The status of every request with which a link can ask for a series' pixels. */
+async function listPixelStatuses({ api }, { id, frames }) {
+  const responses = await Promise.all(
+    ['full', 'preview'].flatMap((quality) => [
+      api.fetchRoute(linkRoutes.getLinkedFrame, {
+        params: { id, n: 0 },
+        query: { quality },
+      }),
+      api.fetchRoute(linkRoutes.getLinkedFrameBatch, {
+        params: { id },
+        body: { frames: frames.slice(0, 1), quality },
+      }),
+    ]),
   );
-  expect((await openCase(link)).series).toEqual([]);
+  return [...new Set(responses.map(({ status }) => status))];
+}
+
+const getManifest = ({ staff }, id) =>
+  staff.api.callRoute(imagingRoutes.getManifest, { params: { id }, query: {} });
+
+test('withholds series that may show the name, unless the sender includes them or the report is shown', async ({
+  tenant,
+}) => {
+  const { ultrasound, secondaryCapture } = SOP_CLASS_UIDS;
+  const { files } = buildTestStudy({
+    series: Object.entries({
+      Axial: {},
+      'Clean ultrasound': { SOPClassUID: ultrasound, BurnedInAnnotation: 'NO' },
+      'Liver Lindqvist': { SOPClassUID: ultrasound },
+      'Request form': { SOPClassUID: secondaryCapture },
+      Annotated: { BurnedInAnnotation: 'YES' },
+      'Dose Report': {},
+    }).map(([description, attributes]) => ({
+      description,
+      attributes,
+      sliceCount: 1,
+    })),
+  });
+  const { id } = await uploadTestStudy(tenant, files);
+  const { series } = await getManifest(tenant, id);
+  async function expectVisibleCount(link, count) {
+    const expectedSeries = series.slice(0, count).map(({ id }) => ({ id }));
+    const linkedCase = await openCase(link);
+    expect(linkedCase.series).toMatchObject(expectedSeries);
+    expect(linkedCase.withheldSeries).toHaveLength(series.length - count);
+    expect(
+      (await link.api.callRoute(linkRoutes.getLinkedManifest)).series,
+    ).toMatchObject(expectedSeries);
+    expect(
+      await Promise.all(series.map((item) => listPixelStatuses(link, item))),
+    ).toEqual(series.map((_, index) => [index < count ? 200 : 404]));
+  }
+
+  const createLink = (fields) => createTestLink(tenant.staff, id, fields);
+  const defaultLink = await createLink();
+  const reportLink = await createLink({ includeReport: true });
+  await expectVisibleCount(reportLink, 2);
+  await expectVisibleCount(
+    await createLink({ includeIdentifyingSeries: true }),
+    6,
+  );
+  await signTestReport(tenant.radiologist, id);
+  await expectVisibleCount(reportLink, 6);
+  await expectVisibleCount(defaultLink, 2);
+  expect((await openCase(defaultLink)).withheldSeries[0]).toEqual({
+    seriesNumber: 3,
+    description: 'Liver …',
+    modality: 'CT',
+  });
+});
+
+test('withholds a series once a late image of it may show the name', async ({
+  tenant,
+}) => {
+  const { id } = await uploadTestStudy(tenant, buildSlices(1));
+  const [series] = (await getManifest(tenant, id)).series;
+  const link = await createTestLink(tenant.staff, id);
+  expect(await listPixelStatuses(link, series)).toEqual([200]);
+
+  const capture = buildImage({ SeriesInstanceUID: series.seriesUid });
+  await uploadFile(tenant.staff.api, id, capture);
+  expect(await listPixelStatuses(link, series)).toEqual([404]);
   expect(
     await fetchBytes(link.api, linkRoutes.getLinkedFirstFrame),
   ).toHaveLength(0);
-  const response = await link.api.fetchRoute(linkRoutes.getLinkedFrame, {
-    params: { id: series[0].id, n: 0 },
-  });
-  expect(response.status).toBe(404);
 });
 
 test.for(

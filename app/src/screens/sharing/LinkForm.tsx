@@ -9,6 +9,7 @@ import {
 } from '@sagitta/core/sharing/schemas.ts';
 import Link from 'lucide-react-native/icons/link';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
@@ -23,6 +24,7 @@ import { useZodForm } from '../../components/forms/useZodForm.ts';
 import type { Option } from '../../components/OptionSheet.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useCreateLinkMutation } from '../../services/sharingService.ts';
+import { formatSeriesNames } from './formatSeriesNames.ts';
 
 type ExpiryChoice = number | 'custom';
 
@@ -42,8 +44,18 @@ export function LinkForm({ caseDetail, onCreated }: LinkFormProps): ReactNode {
     caseId: caseDetail.id,
     expiresInHours: String(DEFAULT_LINK_HOURS),
     includeReport: false,
+    includeIdentifyingSeries: false,
     hasPin: false,
   });
+  const [includeReport, includeIdentifyingSeries] = useWatch({
+    control: form.control,
+    name: ['includeReport', 'includeIdentifyingSeries'],
+  });
+  const showsName = includeReport && caseDetail.status === 'final';
+  const identifyingSeries = caseDetail.series.filter(
+    ({ mayShowIdentifiers }) => mayShowIdentifiers,
+  );
+  const omissionKey = includeReport ? 'untilFinal' : 'withheld';
   const submitForm = useSubmit(form, async (body) =>
     onCreated(await createMutation.mutateAsync({ body })),
   );
@@ -94,6 +106,17 @@ export function LinkForm({ caseDetail, onCreated }: LinkFormProps): ReactNode {
             : 'sharing.form.reportPending',
         )}
       />
+      {!showsName && identifyingSeries.length > 0 && (
+        <FormCheckbox
+          control={form.control}
+          name="includeIdentifyingSeries"
+          label={t('sharing.form.includeIdentifyingSeries')}
+          caption={t(
+            `sharing.form.identifyingSeries.${includeIdentifyingSeries ? 'included' : omissionKey}`,
+            { names: formatSeriesNames(identifyingSeries) },
+          )}
+        />
+      )}
       <FormCheckbox
         control={form.control}
         name="hasPin"
@@ -107,7 +130,7 @@ export function LinkForm({ caseDetail, onCreated }: LinkFormProps): ReactNode {
         onPress={submitForm}
       />
       <Text variant="caption" color="secondary">
-        {t('sharing.form.burnedInText')}
+        {t('sharing.form.initialsOnly')}
       </Text>
     </Card>
   );

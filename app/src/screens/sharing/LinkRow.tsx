@@ -61,6 +61,9 @@ export function LinkChips({ link }: LinkProps): ReactNode {
             : 'sharing.links.imagesOnly',
         )}
       />
+      {link.includeIdentifyingSeries && (
+        <Chip tone="warning" label={t('sharing.links.mayShowName')} />
+      )}
       {link.hasPin && <Chip icon={KeyRound} label={t('sharing.links.pin')} />}
     </>
   );
