@@ -29,6 +29,7 @@ export const ERROR_STATUSES = {
   not_found: 404,
   revision_conflict: 409,
   id_conflict: 409,
+  stored_file_missing: 410,
   body_too_large: 413,
   body_too_deep: 413,
   session_locked: 423,

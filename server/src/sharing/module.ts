@@ -59,9 +59,10 @@ export const sharingModule: DomainModule = {
       sharingRoutes.withdrawCaseGrant,
       (context, { params }) => withdrawCaseGrant(context, params.id),
     ),
-    implementTenantRoute(
+    implementRoute(
       sharingRoutes.createStudyExport,
-      (context, { params }) => createStudyExport(context, params.id),
+      ({ services, member, params }) =>
+        createStudyExport(services, member, params.id),
     ),
     implementRoute(
       sharingRoutes.downloadStudyExport,

@@ -3,26 +3,60 @@ import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { makeZip, predictLength } from 'client-zip';
 import type { Response } from 'express';
 import { sql, type Selectable } from 'kysely';
+import PQueue from 'p-queue';
 import { lockCase } from '../cases/caseUpdates.ts';
 import { addMilliseconds } from '../infrastructure/clock.ts';
 import type {
+  Member,
   MemberContext,
   TenantContext,
 } from '../infrastructure/database/contexts.ts';
 import type { StudyExports } from '../infrastructure/database/schema.generated.ts';
 import { requireRow } from '../infrastructure/http/ApiError.ts';
-import type { StoredObject } from '../infrastructure/storage/EncryptedStore.ts';
+import type {
+  EncryptedStore,
+  StoredObject,
+} from '../infrastructure/storage/EncryptedStore.ts';
 import { generateToken, hashToken } from '../infrastructure/tokens.ts';
 import type { Services } from '../services.ts';
 import { recordSharingEvent } from './recordSharingEvent.ts';
 
 const TOKEN_LIFETIME_MS = MINUTE_MS;
+const CONCURRENT_PROBE_COUNT = 16;
 
-export async function createStudyExport(
+/** Throws `not_found` unless the caller may export the case. */
+async function listOriginals(
+  context: TenantContext,
+  caseId: string,
+): Promise<StoredObject[]> {
+  const { db, tenantId } = context;
+  await lockCase(context, caseId);
+  return db
+    .selectFrom('instances')
+    .select(['objectKey', 'byteCount'])
+    .where((eb) => eb.and({ tenantId, caseId }))
+    .orderBy('seriesId')
+    .orderBy('sopInstanceUid')
+    .execute();
+}
+
+/** Rejects if the store is down or lacks one of them. Once the archive has begun, either could only abort the download. */
+async function probeOriginals(
+  store: EncryptedStore,
+  originals: StoredObject[],
+): Promise<void> {
+  const queue = new PQueue({ concurrency: CONCURRENT_PROBE_COUNT });
+  await queue
+    .addAll(originals.map((original) => () => store.probeObject(original)))
+    .finally(() => queue.clear());
+}
+
+async function issueExportToken(
   context: MemberContext,
   caseId: string,
 ): Promise<{ token: string }> {
   const { db, tenantId, userId, now } = context;
+  // The case may have been deleted since its files were listed.
   await lockCase(context, caseId);
   const token = generateToken();
   await db
@@ -38,19 +72,26 @@ export async function createStudyExport(
   return { token };
 }
 
+/** Probes every file here, where the app can show the error. The download runs in a browser. */
+export async function createStudyExport(
+  { database, encryptedStore }: Services,
+  member: Member,
+  caseId: string,
+): Promise<{ token: string }> {
+  const originals = await database.runInTenantTransaction(member, (context) =>
+    listOriginals(context, caseId),
+  );
+  await probeOriginals(encryptedStore, originals);
+  return database.runInTenantTransaction(member, (context) =>
+    issueExportToken(context, caseId),
+  );
+}
+
 async function openOriginals(
   context: TenantContext,
   caseId: string,
 ): Promise<StoredObject[]> {
-  const { db, tenantId } = context;
-  await lockCase(context, caseId);
-  const originals = await db
-    .selectFrom('instances')
-    .select(['objectKey', 'byteCount'])
-    .where((eb) => eb.and({ tenantId, caseId }))
-    .orderBy('seriesId')
-    .orderBy('sopInstanceUid')
-    .execute();
+  const originals = await listOriginals(context, caseId);
   await recordSharingEvent(context, 'study_exported', caseId, {
     fileCount: originals.length,
   });
@@ -74,12 +115,7 @@ export async function sendStudyExport(
     { databaseRole: 'sagitta_member', tenantId, userId },
     (context) => openOriginals(context, caseId),
   );
-  // Once the archive has begun, a store that is down could only abort the download.
-  if (originals[0])
-    await encryptedStore.readObject(tenantId, originals[0], {
-      start: 0,
-      end: 1,
-    });
+  await probeOriginals(encryptedStore, originals.slice(0, 1));
   // Uploaded names repeat across directories, and may hold a path or the patient's name.
   const entries = originals.map((original, index) => ({
     original,

@@ -2,6 +2,7 @@ import { sharingRoutes } from '@sagitta/core/sharing/routes.ts';
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
 import { ApiClient } from '../../../dev/ApiClient.ts';
 import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
+import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 import { expect, test } from '../../support/apiTest.ts';
 import { fetchBytes } from '../imaging/frameRequests.ts';
 import { buildSlices } from '../uploads/testFiles.ts';
@@ -48,4 +49,33 @@ test('exports the original files byte for byte, audited, within a minute of the 
     (await browser.fetchRoute(sharingRoutes.downloadStudyExport, { params }))
       .status,
   ).toBe(404);
+});
+
+test('refuses an export before it begins if the store lacks any original', async ({
+  server,
+  tenant,
+}) => {
+  const { id } = await uploadTestStudy(tenant, buildSlices(3));
+  await waitForJobs(server, 0);
+  const createExport = () =>
+    tenant.staff.api.callRoute(sharingRoutes.createStudyExport, {
+      params: { id },
+    });
+  const params = await createExport();
+  const [first, , last] = await server.ownerDb
+    .selectFrom('instances')
+    .select('objectKey')
+    .where('caseId', '=', id)
+    .orderBy('sopInstanceUid')
+    .execute();
+  const expectedError = { status: 410, code: 'stored_file_missing' };
+
+  await server.blobStore.deleteBlob(last.objectKey);
+  await expect(createExport()).rejects.toMatchObject(expectedError);
+  await server.blobStore.deleteBlob(first.objectKey);
+  await expect(
+    new ApiClient(server.url).callRoute(sharingRoutes.downloadStudyExport, {
+      params,
+    }),
+  ).rejects.toMatchObject(expectedError);
 });

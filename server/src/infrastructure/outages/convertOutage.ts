@@ -1,5 +1,6 @@
 import pg from 'pg';
 import { ApiError } from '../http/ApiError.ts';
+import { BlobNotFoundError } from '../storage/BlobStore.ts';
 import { StoreError } from './wrapStoreErrors.ts';
 
 const DISK_FULL_STATE = '53100';
@@ -27,6 +28,12 @@ function isConnectionError(error: unknown): boolean {
 export function convertOutage(error: unknown): ApiError | null {
   if (error instanceof StoreError)
     return new ApiError(error.code, error.message);
+  if (error instanceof BlobNotFoundError) {
+    return new ApiError(
+      'stored_file_missing',
+      'store lacks a file that the database refers to',
+    );
+  }
   const state = error instanceof pg.DatabaseError ? (error.code ?? '') : '';
   if (state === DISK_FULL_STATE) {
     return new ApiError('storage_full', "database's disk is full");

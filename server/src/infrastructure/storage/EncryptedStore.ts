@@ -79,6 +79,13 @@ export class EncryptedStore {
     );
   }
 
+  /** Rejects as a read would if the object is missing or the store is down. */
+  async probeObject({ objectKey }: StoredObject): Promise<void> {
+    await Array.fromAsync(
+      this.#blobStore.readBlob(objectKey, { start: 0, end: 1 }),
+    );
+  }
+
   deleteObject({ objectKey }: Pick<StoredObject, 'objectKey'>): Promise<void> {
     return this.#blobStore.deleteBlob(objectKey);
   }
