@@ -63,6 +63,34 @@ function isWaitingKind(kind: NotificationKind): kind is WaitingKind {
   return kind in WAITING_STATUSES;
 }
 
+function isWaitingStatus(
+  kind: WaitingKind,
+  status: CaseStatus | null,
+): boolean {
+  return WAITING_STATUSES[kind].some((candidate) => candidate === status);
+}
+
+/** An unread notification, with its case as a change has just left it. */
+interface ChangedCaseAlert {
+  kind: NotificationKind;
+  userId: string;
+  status: CaseStatus;
+  assigneeId: string | null;
+  isAutoAllocated: boolean;
+}
+
+/** Whether the recipient has nothing left to do about the alert. */
+export function isAlertObsolete(alert: ChangedCaseAlert): boolean {
+  const { kind, userId, assigneeId } = alert;
+  // Withheld files wait for the staff in any status.
+  if (!isWaitingKind(kind) || kind === 'study_incomplete') return false;
+  if (!isWaitingStatus(kind, alert.status)) return true;
+  if (userId === assigneeId) return false;
+  // Nobody has seen an auto-allocated case yet, so it counts as taken only once it is started.
+  if (kind === 'urgent') return assigneeId !== null && !alert.isAutoAllocated;
+  return kind === 'new' || kind === 'pending';
+}
+
 export interface AlertSubject {
   kind: NotificationKind;
   priority: Priority;
@@ -84,7 +112,6 @@ export function isActiveAlarm(
   const { kind, caseStatus } = alert;
   return (
     isAlarm(alert) &&
-    (!isWaitingKind(kind) ||
-      WAITING_STATUSES[kind].some((status) => status === caseStatus))
+    (!isWaitingKind(kind) || isWaitingStatus(kind, caseStatus))
   );
 }

@@ -2,7 +2,7 @@ import { isCaseClaimable } from '@sagitta/core/cases/status.ts';
 import { hasLocation } from '@sagitta/core/tenants/access.ts';
 import { sql } from 'kysely';
 import {
-  clearAssignee,
+  clearAssignees,
   hasNoRelease,
   setAssignee,
 } from '../cases/assigneeChanges.ts';
@@ -83,6 +83,8 @@ export async function revokeAllocation(
   if (!lockedCase.isAutoAllocated || lockedCase.status !== 'assigned') {
     return false;
   }
-  await clearAssignee(systemContext, lockedCase, { isAllocationBlocked: true });
+  await clearAssignees(systemContext, [lockedCase], {
+    isAllocationBlocked: true,
+  });
   return true;
 }

@@ -1,16 +1,28 @@
-import { sql, type RawBuilder } from 'kysely';
-import {
-  recordAuditEvent,
-  recordAuditEvents,
-} from '../audit/recordAuditEvent.ts';
+import { sql, type RawBuilder, type Updateable } from 'kysely';
+import { recordAuditEvents } from '../audit/recordAuditEvent.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
-import {
-  createNotifications,
-  notifyOfUrgentCase,
-} from '../notifications/createNotifications.ts';
-import { updateCase, updateCases, type CaseRow } from './caseUpdates.ts';
+import type { Cases } from '../infrastructure/database/schema.generated.ts';
+import { createNotifications } from '../notifications/createNotifications.ts';
+import { notifyOfUrgentCases } from '../notifications/notifyLocationMembers.ts';
+import { updateCases, type CaseRow } from './caseUpdates.ts';
 
 type AssignmentAction = 'case_claimed' | 'case_assigned' | 'case_allocated';
+
+/** A preliminary case keeps its status, whoever has it. */
+async function updateAssignments(
+  context: TenantContext,
+  lockedCases: CaseRow[],
+  changes: Updateable<Cases>,
+): Promise<CaseRow[]> {
+  const casesByNewStatus = Map.groupBy(lockedCases, ({ status }) =>
+    status === 'preliminary' ? status : changes.status,
+  );
+  const updatedCases = await Array.fromAsync(
+    casesByNewStatus,
+    ([status, rows]) => updateCases(context, rows, { ...changes, status }),
+  );
+  return updatedCases.flat();
+}
 
 /** The caller holds a share lock on the assignee's membership; see `lockAssignee`. */
 export async function setAssigneeOfCases(
@@ -20,19 +32,12 @@ export async function setAssigneeOfCases(
   action: AssignmentAction,
 ): Promise<CaseRow[]> {
   if (lockedCases.length === 0) return [];
-  const casesByNewStatus = Map.groupBy(lockedCases, ({ status }) =>
-    status === 'preliminary' ? status : 'assigned',
-  );
-  const assignedCases = await Array.fromAsync(
-    casesByNewStatus,
-    ([status, rows]) =>
-      updateCases(context, rows, {
-        status,
-        assigneeId,
-        assignedAt: context.now,
-        isAutoAllocated: action === 'case_allocated',
-      }),
-  );
+  const assignedCases = await updateAssignments(context, lockedCases, {
+    status: 'assigned',
+    assigneeId,
+    assignedAt: context.now,
+    isAutoAllocated: action === 'case_allocated',
+  });
   await recordAuditEvents(
     context,
     action,
@@ -46,7 +51,7 @@ export async function setAssigneeOfCases(
     const caseIds = lockedCases.map(({ id }) => id);
     await createNotifications(context, 'new', caseIds, [assigneeId]);
   }
-  return assignedCases.flat();
+  return assignedCases;
 }
 
 export async function setAssignee(
@@ -64,25 +69,29 @@ export async function setAssignee(
   return assignedCase!;
 }
 
-export async function clearAssignee(
+export async function clearAssignees(
   systemContext: TenantContext,
-  lockedCase: CaseRow,
+  lockedCases: CaseRow[],
   changes: Partial<Pick<CaseRow, 'isAllocationBlocked'>> = {},
 ): Promise<void> {
-  const { id, patientId, status } = lockedCase;
-  const releasedCase = await updateCase(systemContext, lockedCase, {
+  if (lockedCases.length === 0) return;
+  const releasedCases = await updateAssignments(systemContext, lockedCases, {
     ...changes,
-    status: status === 'preliminary' ? status : 'unassigned',
+    status: 'unassigned',
     assigneeId: null,
     assignedAt: null,
     isAutoAllocated: false,
   });
-  await recordAuditEvent(systemContext, 'case_released', {
-    entityId: id,
-    patientId,
-    details: { previousAssigneeId: lockedCase.assigneeId },
-  });
-  await notifyOfUrgentCase(systemContext, releasedCase);
+  await recordAuditEvents(
+    systemContext,
+    'case_released',
+    lockedCases.map((row) => ({
+      entityId: row.id,
+      patientId: row.patientId,
+      details: { previousAssigneeId: row.assigneeId },
+    })),
+  );
+  await notifyOfUrgentCases(systemContext, releasedCases);
 }
 
 /** SQL condition: the case was never released from that reader with a reason. */

@@ -10,6 +10,7 @@ import { executePrepared } from '../infrastructure/database/Transaction.ts';
 import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
 import { publishEvents } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
+import { markObsoleteAlertsRead } from '../notifications/markObsoleteAlertsRead.ts';
 
 export type CaseRow = Selectable<Cases>;
 
@@ -59,7 +60,7 @@ export function checkCaseStatus(
   throw new ApiError('invalid_case_status', `case status is ${status}`);
 }
 
-/** Changes locked cases, enforcing the status transitions, and tells the clients. */
+/** Changes locked cases, enforcing the status transitions. It tells the clients, and ends the alerts that no longer apply. */
 export async function updateCases(
   context: TenantContext,
   lockedCases: CaseRow[],
@@ -76,14 +77,18 @@ export async function updateCases(
   const previousAssigneeIds = new Map(
     lockedCases.map(({ id, assigneeId }) => [id, assigneeId]),
   );
+  const caseIds = lockedCases.map(({ id }) => id);
   const updatedCases = await context.db
     .updateTable('cases')
     .set(changes)
     .where('tenantId', '=', context.tenantId)
-    .where('id', 'in', [...previousAssigneeIds.keys()])
+    .where('id', 'in', caseIds)
     .returningAll()
     .execute();
   assert.equal(updatedCases.length, lockedCases.length);
+  if ('status' in changes || 'assigneeId' in changes) {
+    await markObsoleteAlertsRead(context, caseIds);
+  }
   await publishEvents(
     context,
     'case:updated',

@@ -3,7 +3,7 @@ import type { Case, NewCase } from '@sagitta/core/cases/schemas.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { requireRow } from '../infrastructure/http/ApiError.ts';
-import { notifyOfUrgentCase } from '../notifications/createNotifications.ts';
+import { notifyOfUrgentCases } from '../notifications/notifyLocationMembers.ts';
 import { requirePatientAtLocation } from '../patients/patientQueries.ts';
 import { getLocation } from '../tenants/locations.ts';
 import { normalizePhoneField } from '../tenants/normalizePhoneField.ts';
@@ -34,7 +34,7 @@ export async function createCase(
       entityId: id,
       patientId: fields.patientId,
     });
-    await notifyOfUrgentCase(context, insertedCase);
+    await notifyOfUrgentCases(context, [insertedCase]);
     await publishCaseUpdate(context, insertedCase);
   }
   return getCase(context, id);

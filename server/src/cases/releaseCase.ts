@@ -6,7 +6,7 @@ import {
   type MemberContext,
 } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
-import { clearAssignee } from './assigneeChanges.ts';
+import { clearAssignees } from './assigneeChanges.ts';
 import { checkCaseStatus, lockCase } from './caseUpdates.ts';
 
 export async function releaseCase(
@@ -28,7 +28,7 @@ export async function releaseCase(
       .insertInto('caseReleases')
       .values({ tenantId, caseId, assigneeId, authorId, reason, createdAt })
       .execute();
-    await clearAssignee(systemContext, lockedCase);
+    await clearAssignees(systemContext, [lockedCase]);
     await enqueueAllocation(systemContext);
   });
 }

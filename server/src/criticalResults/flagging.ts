@@ -10,7 +10,7 @@ import type {
   TenantContext,
 } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
-import { notifyCentre } from '../notifications/notifyCentre.ts';
+import { notifyCentre } from '../notifications/notifyLocationMembers.ts';
 import { recordPhoneCall } from './communications.ts';
 import {
   getCriticalResult,

@@ -39,7 +39,7 @@ function selectUnreadAlerts(
     .where('notifications.read', '=', sql.lit(false))
     .orderBy('notifications.createdAt', 'desc');
   return 'ids' in filter
-    ? query.where('notifications.id', 'in', filter.ids)
+    ? query.where(sql<boolean>`notifications.id = ANY (${filter.ids})`)
     : query
         .where('notifications.userId', '=', filter.userId)
         .limit(sql.lit(MAX_UNREAD_COUNT));

@@ -1,4 +1,5 @@
 import type { NotificationKind } from '@sagitta/core/notifications/kinds.ts';
+import { sql } from 'kysely';
 import {
   runAsSystem,
   type TenantContext,
@@ -6,11 +7,14 @@ import {
 import { publishEvents } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
 
-/** A user's notifications, a case's or a review's. An absent field matches everything. */
+/** An absent field matches everything. */
 type NotificationFilter = (
-  { userId: string } | { caseId: string } | { studyReviewId: string }
+  | { ids: string[] }
+  | { userId: string }
+  | { caseId: string }
+  | { studyReviewId: string }
 ) & {
-  id?: string;
+  ids?: string[];
   userId?: string;
   caseId?: string;
   studyReviewId?: string;
@@ -19,16 +23,17 @@ type NotificationFilter = (
 
 export function markNotificationsRead(
   callerContext: TenantContext,
-  { id, userId, caseId, studyReviewId, kinds }: NotificationFilter,
+  { ids, userId, caseId, studyReviewId, kinds }: NotificationFilter,
 ): Promise<void> {
   const { tenantId } = callerContext;
   return runAsSystem(callerContext, tenantId, async (context) => {
     let query = context.db
       .updateTable('notifications')
       .set({ read: true })
-      .where((eb) => eb.and({ tenantId, id, userId, caseId, studyReviewId }))
+      .where((eb) => eb.and({ tenantId, userId, caseId, studyReviewId }))
       // In `eb.and` it would become IS FALSE, which matches no partial index.
       .where('read', '=', false);
+    if (ids) query = query.where(sql<boolean>`id = ANY (${ids})`);
     if (kinds) query = query.where('kind', 'in', kinds);
     const rows = await query.returning('userId').execute();
     const recipientIds = new Set(rows.map((row) => row.userId));

@@ -20,7 +20,10 @@ export const notificationModule: DomainModule = {
     implementTenantRoute(
       notificationRoutes.markNotificationsRead,
       (context, { body }) =>
-        markNotificationsRead(context, { userId: context.userId, id: body.id }),
+        markNotificationsRead(context, {
+          userId: context.userId,
+          ids: body.id ? [body.id] : undefined,
+        }),
     ),
     implementRoute(
       notificationRoutes.listOwnAlerts,

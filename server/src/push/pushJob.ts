@@ -29,11 +29,7 @@ export async function enqueuePushes(
   const subscriptions = await context.db
     .selectFrom('pushSubscriptions')
     .select(['id', 'userId'])
-    .where(
-      'userId',
-      'in',
-      alerts.map((alert) => alert.userId),
-    )
+    .where('userId', 'in', [...new Set(alerts.map(({ userId }) => userId))])
     .execute();
   const subscriptionsByUser = Map.groupBy(subscriptions, (row) => row.userId);
   const calls = alerts.flatMap((alert) =>

@@ -6,7 +6,6 @@ import { lockCase, updateCase, type CaseRow } from '../cases/caseUpdates.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import type { Reports } from '../infrastructure/database/schema.generated.ts';
 import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
-import { markNotificationsRead } from '../notifications/markNotificationsRead.ts';
 import { parseReportBody } from './parseReportBody.ts';
 
 type ReportRow = Selectable<Reports>;
@@ -30,11 +29,6 @@ export async function startCase(
   lockedCase: CaseRow,
 ): Promise<CaseRow> {
   if (lockedCase.status !== 'assigned') return lockedCase;
-  await markNotificationsRead(context, {
-    caseId: lockedCase.id,
-    userId: context.userId,
-    kinds: ['new', 'urgent'],
-  });
   return updateCase(context, lockedCase, { status: 'in_progress' });
 }
 

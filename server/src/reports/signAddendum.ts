@@ -10,7 +10,7 @@ import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { ApiError, createFieldError } from '../infrastructure/http/ApiError.ts';
 import type { Session } from '../infrastructure/http/authenticate.ts';
 import { authenticateSigner } from './authenticateSigner.ts';
-import { notifyCentre } from '../notifications/notifyCentre.ts';
+import { notifyCentre } from '../notifications/notifyLocationMembers.ts';
 import { getSignedReport } from './signedReports.ts';
 
 /** Open to every signer who may change the case, since its assignee may be away. */

@@ -21,7 +21,7 @@ import {
   startCase,
   writeDraft,
 } from './drafts.ts';
-import { notifyCentre } from '../notifications/notifyCentre.ts';
+import { notifyCentre } from '../notifications/notifyLocationMembers.ts';
 import { parseReportBody } from './parseReportBody.ts';
 import { getSignedReport } from './signedReports.ts';
 

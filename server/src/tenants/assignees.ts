@@ -1,6 +1,6 @@
 import { OPEN_CASE_STATUSES } from '@sagitta/core/cases/status.ts';
 import { enqueueAllocation } from '../allocation/allocateWaitingCasesJob.ts';
-import { clearAssignee } from '../cases/assigneeChanges.ts';
+import { clearAssignees } from '../cases/assigneeChanges.ts';
 import type { CaseRow } from '../cases/caseUpdates.ts';
 import {
   runAsSystem,
@@ -53,8 +53,6 @@ export async function releaseCases(
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  for (const lockedCase of lockedCases.filter(matchesCase)) {
-    await clearAssignee(systemContext, lockedCase);
-  }
+  await clearAssignees(systemContext, lockedCases.filter(matchesCase));
   await enqueueAllocation(systemContext);
 }

@@ -13,7 +13,8 @@ import {
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { startAnalysis } from '../insights/analyzeCaseJob.ts';
-import { notifyOfUrgentCase } from '../notifications/createNotifications.ts';
+import { markNotificationsRead } from '../notifications/markNotificationsRead.ts';
+import { notifyOfUrgentCases } from '../notifications/notifyLocationMembers.ts';
 import type { Services } from '../services.ts';
 import { countCaseFiles } from './caseFiles.ts';
 import { confirmMismatch, releaseMatchingFiles } from './patientMismatches.ts';
@@ -67,11 +68,15 @@ export async function completeUpload(
       `case holds ${storedFileCount} files, but expectedFileCount is ${expectedFileCount}`,
     );
   }
-  if (lockedCase.status !== 'uploading')
-    return lockCase(context, lockedCase.id);
-  if ((await listSeries(context, lockedCase.id)).length === 0) {
+  const isUploading = lockedCase.status === 'uploading';
+  if (isUploading && (await listSeries(context, lockedCase.id)).length === 0) {
     throw new ApiError('upload_has_no_images', 'case has no displayable image');
   }
+  await markNotificationsRead(context, {
+    caseId: lockedCase.id,
+    kinds: ['study_incomplete'],
+  });
+  if (!isUploading) return lockCase(context, lockedCase.id);
 
   const uploadedCase = await updateCase(context, lockedCase, {
     status: 'unassigned',
@@ -82,7 +87,7 @@ export async function completeUpload(
     patientId: uploadedCase.patientId,
     details: { storedFileCount, missingFileCount },
   });
-  await notifyOfUrgentCase(context, uploadedCase);
+  await notifyOfUrgentCases(context, [uploadedCase]);
   await enqueueCaseTranscoding(
     context,
     uploadedCase.id,

@@ -11,10 +11,8 @@ import type {
 } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
-import {
-  createNotifications,
-  notifyOfUrgentCase,
-} from '../notifications/createNotifications.ts';
+import { createNotifications } from '../notifications/createNotifications.ts';
+import { notifyOfUrgentCases } from '../notifications/notifyLocationMembers.ts';
 import { getLocation } from '../tenants/locations.ts';
 import { normalizePhoneField } from '../tenants/normalizePhoneField.ts';
 import {
@@ -63,7 +61,7 @@ export async function saveOrderChanges(
     },
   });
   if (updatedCase.priorityRank < lockedCase.priorityRank) {
-    await notifyOfUrgentCase(context, updatedCase);
+    await notifyOfUrgentCases(context, [updatedCase]);
     // The assignee may belong to another location, whose readers aren't alerted.
     if (updatedCase.assigneeId) {
       await createNotifications(context, 'urgent', caseId, [

@@ -8,6 +8,7 @@ import { parseDevConfig } from '../../../dev/config.ts';
 import { startStatementRecorder } from '../../../dev/database/startStatementRecorder.ts';
 import { subscribeTestDevice } from '../../../dev/fixtures/push.ts';
 import {
+  changeMembership,
   createTestMember,
   createTestTenant,
 } from '../../../dev/fixtures/tenants.ts';
@@ -47,6 +48,30 @@ test('assigns 8 cases with as many statements as one', async () => {
       );
       return countStatements(() =>
         assignTestCases(tenant, ids, tenant.radiologist),
+      );
+    },
+  );
+  expect(manyCount).toBe(oneCount);
+  expect(await listAlerts(tenant.radiologist)).toHaveLength(9);
+});
+
+test("releases a deactivated member's 8 urgent cases with as many statements as one", async () => {
+  const tenant = await createTestTenant(server);
+  const { tenantId, location, admin } = tenant;
+  const [oneCount, manyCount] = await Array.fromAsync(
+    [1, 8],
+    async (length) => {
+      const reader = await createTestMember(server, {
+        tenantId,
+        role: 'radiologist',
+        locationIds: [location.id],
+      });
+      const ids = await Array.fromAsync({ length }, () =>
+        createWaitingCase(server, tenant, { priority: 'urgent' }),
+      );
+      await assignTestCases(tenant, ids, reader);
+      return countStatements(() =>
+        changeMembership(admin, reader, { active: false }),
       );
     },
   );

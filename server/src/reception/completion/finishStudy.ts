@@ -3,8 +3,7 @@ import { sql } from 'kysely';
 import { lockCase, publishCaseUpdate } from '../../cases/caseUpdates.ts';
 import type { TenantContext } from '../../infrastructure/database/contexts.ts';
 import { ApiError } from '../../infrastructure/http/ApiError.ts';
-import { markNotificationsRead } from '../../notifications/markNotificationsRead.ts';
-import { notifyStaff } from '../../notifications/notifyStaff.ts';
+import { notifyStaffOrAdmins } from '../../notifications/notifyLocationMembers.ts';
 import type { Services } from '../../services.ts';
 import { completeUpload } from '../../uploads/completeUpload.ts';
 import { insertOmissions } from '../../uploads/omittedFiles.ts';
@@ -61,9 +60,8 @@ async function completeCase(
   } catch (error) {
     if (!(error instanceof ApiError && BLOCKING_CODES.includes(error.code)))
       throw error;
-    return notifyStaff(context, lockedCase, 'study_incomplete', caseId);
+    await notifyStaffOrAdmins(context, lockedCase, 'study_incomplete', caseId);
   }
-  await markNotificationsRead(context, { caseId, kinds: ['study_incomplete'] });
 }
 
 /**

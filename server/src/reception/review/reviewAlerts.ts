@@ -4,7 +4,7 @@ import type { TenantContext } from '../../infrastructure/database/contexts.ts';
 import type { ScheduledCheck } from '../../infrastructure/jobs/scheduler.ts';
 import { publishLocationEvent } from '../../infrastructure/realtime/publish.ts';
 import { alertAdmins } from '../../notifications/alertAdmins.ts';
-import { notifyStaff } from '../../notifications/notifyStaff.ts';
+import { notifyStaffOrAdmins } from '../../notifications/notifyLocationMembers.ts';
 import { STAT_TIMEOUT_MS } from '../../notifications/timedAlerts.ts';
 
 interface ReviewIdentity {
@@ -25,7 +25,7 @@ export async function announceReview(
   systemContext: TenantContext,
   review: ReviewIdentity,
 ): Promise<void> {
-  await notifyStaff(systemContext, review, 'study_needs_review', {
+  await notifyStaffOrAdmins(systemContext, review, 'study_needs_review', {
     studyReviewId: review.id,
   });
   await publishReviewUpdate(systemContext, review);
