@@ -1,4 +1,5 @@
 import type { ErrorResponse } from '@sagitta/core/api/errors.ts';
+import { VERSION_2_CONTENT_TYPE } from '@sagitta/core/imaging/frameFormat.ts';
 import { LINK_PATHS } from '@sagitta/core/sharing/rules.ts';
 import type {
   FirstFrameRequest,
@@ -128,6 +129,7 @@ export class LinkClient implements FrameTransport {
         fetch(path, {
           method: body ? 'POST' : 'GET',
           headers: {
+            Accept: `${VERSION_2_CONTENT_TYPE}, */*;q=0.5`,
             Authorization: `Bearer ${this.#bearerToken}`,
             'Content-Type': 'application/json',
           },

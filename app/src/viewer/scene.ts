@@ -1,4 +1,4 @@
-import type { Frame } from '@sagitta/core/imaging/frameFormat.ts';
+import type { Frame } from '@sagitta/core/imaging/frame.ts';
 import type { Voi } from '@sagitta/core/imaging/lookupTable.ts';
 import type { Point } from './geometry/points.ts';
 import {

@@ -1,47 +1,40 @@
-import {
-  allocateFrame,
-  decodeFrameRows,
-  readFrameHeader,
-  type Frame,
-} from './frameFormat.ts';
+import type { Frame, FrameHeader } from './frame.ts';
+import { RowDecoder } from './frameFormat.ts';
 
 /** With one more step and a lookup table, it stays within half a 60 Hz frame. */
-const SLICE_MS = 4;
-/** About 1 ms of decoding without a JIT. */
-const PIXELS_PER_STEP = 8000;
+const SLICE_MS = 2.5;
+/** Below 0.5 ms of decoding without a JIT. */
+const PIXELS_PER_STEP = 2000;
 
 export type FrameDecoder = (
   bytes: Uint8Array,
-  isVisible: (frame: Frame) => boolean,
+  isVisible: (frame: FrameHeader) => boolean,
 ) => Frame | Promise<Frame>;
 
 interface DecodeJob {
-  bytes: Uint8Array;
-  frame: Frame;
-  nextRow: number;
-  isVisible: (frame: Frame) => boolean;
+  decoder: RowDecoder;
+  isVisible: (frame: FrameHeader) => boolean;
   resolve: (frame: Frame) => void;
 }
 
 /** Decodes in row ranges, visible frames first, and yields to gestures every few milliseconds. */
 export function createSlicedDecoder(
-  scheduleTask: (task: () => void) => unknown = (task) => setTimeout(task),
+  scheduleTask: (task: () => void) => unknown,
 ): FrameDecoder {
   const jobs: DecodeJob[] = [];
 
   function decodeSlice(): void {
     const deadline = performance.now() + SLICE_MS;
-    const visibleIndex = jobs.findIndex((job) => job.isVisible(job.frame));
+    const visibleIndex = jobs.findIndex(({ decoder, isVisible }) =>
+      isVisible(decoder.frame),
+    );
     if (visibleIndex > 0) jobs.unshift(...jobs.splice(visibleIndex, 1));
     do {
-      const job = jobs[0]!;
-      const endRow =
-        job.nextRow + Math.ceil(PIXELS_PER_STEP / job.frame.columns);
-      decodeFrameRows(job.bytes, job.frame, job.nextRow, endRow);
-      job.nextRow = endRow;
-      if (endRow >= job.frame.rows) {
+      const { decoder, resolve } = jobs[0]!;
+      decoder.decodeRows(Math.ceil(PIXELS_PER_STEP / decoder.frame.columns));
+      if (decoder.isComplete) {
         jobs.shift();
-        job.resolve(job.frame);
+        resolve(decoder.frame);
       }
     } while (jobs.length > 0 && performance.now() < deadline);
     if (jobs.length > 0) scheduleTask(decodeSlice);
@@ -49,8 +42,7 @@ export function createSlicedDecoder(
 
   return (bytes, isVisible) =>
     new Promise((resolve) => {
-      const frame = allocateFrame(readFrameHeader(bytes));
-      jobs.push({ bytes, frame, nextRow: 0, isVisible, resolve });
+      jobs.push({ decoder: new RowDecoder(bytes), isVisible, resolve });
       if (jobs.length === 1) scheduleTask(decodeSlice);
     });
 }

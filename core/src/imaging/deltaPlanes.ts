@@ -1,8 +1,8 @@
-// A sample is stored as its difference from the previous one, zigzag-coded so
-// that small differences of either sign are small numbers. Each function covers
-// the samples from `start` up to `end`, and predicts the first of them from 0.
-
-type Words = Uint16Array | Int16Array;
+// The body of a version 1 frame. A sample is stored as its difference from the
+// previous one, zigzag-coded so that small differences of either sign are small
+// numbers. A range from `start` up to `end` predicts its first sample from 0.
+import { createDataView } from './ByteQueue.ts';
+import { countPixelBytes, type Frame, type Words } from './frame.ts';
 
 /** Low bytes go to the first half of `planes`, and high bytes to the second. */
 export function encodeWordPlanes(
@@ -39,7 +39,7 @@ export function decodeWordPlanes(
 }
 
 /** One byte needs no zigzag: deflate codes each byte value on its own. */
-export function encodeBytePlane(
+function encodeBytePlane(
   bytes: Uint8Array,
   plane: Uint8Array,
   start: number,
@@ -52,7 +52,7 @@ export function encodeBytePlane(
   }
 }
 
-export function decodeBytePlane(
+function decodeBytePlane(
   plane: Uint8Array,
   bytes: Uint8Array,
   start: number,
@@ -66,7 +66,7 @@ export function decodeBytePlane(
 }
 
 /** The planes are G, R - G and B - G, so the last two are zero wherever the image is gray. */
-export function encodeRgbPlanes(
+function encodeRgbPlanes(
   rgb: Uint8Array,
   planes: Uint8Array,
   start: number,
@@ -89,7 +89,7 @@ export function encodeRgbPlanes(
   }
 }
 
-export function decodeRgbPlanes(
+function decodeRgbPlanes(
   planes: Uint8Array,
   rgb: Uint8Array,
   start: number,
@@ -107,4 +107,45 @@ export function decodeRgbPlanes(
     rgb[index * 3 + 1] = green;
     rgb[index * 3 + 2] = blue + green;
   }
+}
+
+export function encodeDeltaPlanes(frame: Frame): Uint8Array {
+  const { rows, columns, pixels, exactValues } = frame;
+  const planes = new Uint8Array(countPixelBytes(frame));
+  for (let start = 0; start < rows * columns; start += columns) {
+    if (!(pixels instanceof Uint8Array)) {
+      encodeWordPlanes(pixels, planes, start, start + columns);
+    } else if (frame.pixelType === 'rgb8') {
+      encodeRgbPlanes(pixels, planes, start, start + columns);
+    } else {
+      encodeBytePlane(pixels, planes, start, start + columns);
+    }
+  }
+  const view = createDataView(planes.subarray(pixels.byteLength));
+  exactValues?.forEach((value, index) =>
+    view.setFloat64(index * 8, value, true),
+  );
+  return planes;
+}
+
+/** Returns a function that decodes the row of `frame` whose first pixel has the index `start`. */
+export function createPlaneRowDecoder(
+  planes: Uint8Array,
+  { columns, pixelType, pixels, exactValues }: Frame,
+): (start: number) => void {
+  const view = createDataView(planes.subarray(pixels.byteLength));
+  return (start) => {
+    const end = start + columns;
+    if (!(pixels instanceof Uint8Array)) {
+      decodeWordPlanes(planes, pixels, start, end);
+    } else if (pixelType === 'rgb8') {
+      decodeRgbPlanes(planes, pixels, start, end);
+    } else {
+      decodeBytePlane(planes, pixels, start, end);
+    }
+    if (!exactValues) return;
+    for (let index = start; index < end; index++) {
+      exactValues[index] = view.getFloat64(index * 8, true);
+    }
+  };
 }

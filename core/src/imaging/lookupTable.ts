@@ -1,8 +1,4 @@
-import {
-  MAX_QUANTIZED_LEVEL,
-  type Frame,
-  type FrameHeader,
-} from './frameFormat.ts';
+import { MAX_QUANTIZED_LEVEL, type Frame, type FrameHeader } from './frame.ts';
 import type { FrameInfo, Lut, VoiWindow } from './frameInfo.ts';
 
 /** The value-of-interest transform: a window, or one of the file's VOI LUTs. */

@@ -1,9 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
-import {
-  allocateFrame,
-  decodeFrameRows,
-  readFrameHeader,
-} from '@sagitta/core/imaging/frameFormat.ts';
+import { PREVIEW_FACTOR } from '@sagitta/core/imaging/frame.ts';
+import { RowDecoder } from '@sagitta/core/imaging/frameFormat.ts';
 import type { FrameInfo } from '@sagitta/core/imaging/frameInfo.ts';
 import {
   buildLookupTable,
@@ -14,7 +11,6 @@ import type { Services } from '../services.ts';
 import { findFrame, type FrameSelector } from './findFrames.ts';
 import { readFrame } from './readFrames.ts';
 import { getSeriesFrames, type SeriesVersion } from './seriesFrames.ts';
-import { PREVIEW_FACTOR } from './transcoding/buildFrames.ts';
 import { inflateFrame } from './transcoding/deflatedFrames.ts';
 
 const THUMBNAIL_SIZE = 256;
@@ -62,7 +58,8 @@ export async function renderFrame(
       isPreviewEnough ? 'preview' : 'full',
     ),
   );
-  const frame = allocateFrame(readFrameHeader(bytes));
+  const decoder = new RowDecoder(bytes);
+  const { frame } = decoder;
   const { firstValue, values } = buildLookupTable(
     frame,
     info,
@@ -79,7 +76,7 @@ export async function renderFrame(
   for (let row = 0; row < rows; row += rowsPerTurn) {
     if (row > 0) await setImmediate();
     const endRow = Math.min(row + rowsPerTurn, rows);
-    decodeFrameRows(bytes, frame, row, endRow);
+    decoder.decodeRows(rowsPerTurn);
     for (let index = row * rowLength; index < endRow * rowLength; index++) {
       output[index] = values[pixels[index]! - firstValue]!;
     }

@@ -1,3 +1,7 @@
+import {
+  FRAME_CONTENT_TYPE,
+  VERSION_2_CONTENT_TYPE,
+} from '@sagitta/core/imaging/frameFormat.ts';
 import type { FrameReference } from '@sagitta/core/imaging/frameInfo.ts';
 import { getFrameKey } from '@sagitta/core/imaging/frameList.ts';
 import type { FrameQuality } from '@sagitta/core/imaging/routes.ts';
@@ -10,6 +14,7 @@ import { getSeriesFrames, type SeriesVersion } from './seriesFrames.ts';
 import {
   GzipMemberWriter,
   inflateFrame,
+  type DeflatedFrame,
 } from './transcoding/deflatedFrames.ts';
 
 /** Returns null for a client that doesn't accept gzip. */
@@ -17,6 +22,19 @@ function startGzipBody(response: Response): GzipMemberWriter | null {
   if (!response.req.acceptsEncodings('gzip')) return null;
   response.set('Content-Encoding', 'gzip');
   return new GzipMemberWriter();
+}
+
+/** A client gets version 2 only if its `Accept` header names it. */
+async function matchFormatVersion(
+  { transcoder }: Services,
+  response: Response,
+  frame: DeflatedFrame,
+): Promise<DeflatedFrame> {
+  const isAccepted =
+    frame.formatVersion !== 2 ||
+    response.req.accepts(FRAME_CONTENT_TYPE, VERSION_2_CONTENT_TYPE) ===
+      VERSION_2_CONTENT_TYPE;
+  return isAccepted ? frame : transcoder.convertToVersion1(frame);
 }
 
 export async function sendFrame(
@@ -27,7 +45,11 @@ export async function sendFrame(
   quality: FrameQuality,
 ): Promise<void> {
   const source = await findFrame(services, series, frameIndex);
-  const frame = await readFrame(services, series, source, quality);
+  const frame = await matchFormatVersion(
+    services,
+    response,
+    await readFrame(services, series, source, quality),
+  );
   const writer = startGzipBody(response);
   const chunks = writer
     ? [...writer.appendFrame(frame), ...writer.finishMember()]
@@ -51,7 +73,8 @@ export async function sendFrameBatch(
   );
   const writer = startGzipBody(response);
   async function* encodeFrames(): AsyncGenerator<Uint8Array> {
-    for await (const frame of readFrames(services, series, sources, quality)) {
+    for await (const stored of readFrames(services, series, sources, quality)) {
+      const frame = await matchFormatVersion(services, response, stored);
       yield* writer?.appendFrame(frame) ?? [await inflateFrame(frame)];
     }
     yield* writer?.finishMember() ?? [];

@@ -1,5 +1,6 @@
 import { hash } from 'node:crypto';
 import { ERROR_STATUSES, type ErrorCode } from '@sagitta/core/api/errors.ts';
+import { VERSION_2_CONTENT_TYPE } from '@sagitta/core/imaging/frameFormat.ts';
 import { LINK_PATHS } from '@sagitta/core/sharing/rules.ts';
 import type { ErrorRequestHandler, RequestHandler, Response } from 'express';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
@@ -9,7 +10,7 @@ import { authenticateLink } from './linkAccess.ts';
 
 /** Requests the first frame while the page's script downloads. Its LinkClient takes the response. */
 const FIRST_FRAME_SCRIPT = `window.firstFrameResponse = fetch('${LINK_PATHS.firstFrame}', {
-  headers: { Authorization: 'Bearer ' + location.pathname.split(/[^\\w-]/)[2] },
+  headers: { Accept: '${VERSION_2_CONTENT_TYPE}', Authorization: 'Bearer ' + location.pathname.split(/[^\\w-]/)[2] },
 }).catch(() => Response.error());`;
 const FIRST_FRAME_SCRIPT_SOURCE = `'sha256-${hash('sha256', FIRST_FRAME_SCRIPT, 'base64')}'`;
 

@@ -1,12 +1,15 @@
 import assert from 'node:assert/strict';
+import { FrameSplitter } from '@sagitta/core/imaging/FrameSplitter.ts';
 import {
   decodeFrame,
-  FrameSplitter,
+  VERSION_2_CONTENT_TYPE,
 } from '@sagitta/core/imaging/frameFormat.ts';
 import { expandFrames } from '@sagitta/core/imaging/frameList.ts';
 import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
 import sharp from 'sharp';
 import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
+
+const headers = { Accept: VERSION_2_CONTENT_TYPE };
 
 export async function fetchBytes(api, route, input) {
   const response = await api.fetchRoute(route, input);
@@ -33,7 +36,7 @@ export async function uploadSeries(tenant, files) {
 }
 
 export async function fetchFrame(api, id, n, query) {
-  const input = { params: { id, n }, query };
+  const input = { params: { id, n }, query, headers };
   return decodeFrame(await fetchBytes(api, imagingRoutes.getFrame, input));
 }
 
@@ -45,6 +48,7 @@ export async function fetchBatch(api, id, frames, quality) {
   const bytes = await fetchBytes(api, imagingRoutes.getFrameBatch, {
     params: { id },
     body: { frames: references, quality },
+    headers,
   });
   const splitter = new FrameSplitter();
   const encodedFrames = splitter.pushChunk(bytes);

@@ -17,6 +17,7 @@ import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 import { buildSlices } from '../uploads/testFiles.ts';
 import {
   fetchBatch,
+  fetchBytes,
   fetchFrame,
   fetchPng,
   fetchRenderedFrame,
@@ -86,6 +87,44 @@ test('serves the same frames before the job, from a pack, and with the pack lost
   expect(await fetchPixels()).toEqual(indexes.map(buildPixels));
   server.blobStore.blobs.delete(packs[0].objectKey);
   expect(await fetchPixels()).toEqual(indexes.map(buildPixels));
+});
+
+test('sends format version 2 only to a client that asks for it', async ({
+  server,
+  tenant,
+  api,
+}) => {
+  const { id, caseId, frames } = await uploadSeries(
+    tenant,
+    buildSlices(1, {
+      series: { rows: 2, columns: 3, getPixelValue: (x, y) => x + 10 * y },
+    }),
+  );
+  await waitForJobs(server);
+  const [{ instanceId, frameNumber }] = frames;
+  for (const [route, input] of [
+    [imagingRoutes.getFirstFrame, { params: { id: caseId } }],
+    [imagingRoutes.getFrame, { params: { id, n: 0 } }],
+    [
+      imagingRoutes.getFrameBatch,
+      { params: { id }, body: { frames: [{ instanceId, frameNumber }] } },
+    ],
+  ]) {
+    for (const [Accept, version] of [
+      ['*/*', 1],
+      ['application/json', 1],
+      ['application/vnd.sagitta.frames', 1],
+      ['application/vnd.sagitta.frames; version=2', 2],
+      ['application/vnd.sagitta.frames;version=2, */*;q=0.5', 2],
+    ]) {
+      const bytes = await fetchBytes(api, route, {
+        ...input,
+        headers: { Accept },
+      });
+      expect(bytes[0], `${route.path} for ${Accept}`).toBe(version);
+      expect([...decodeFrame(bytes).pixels]).toEqual([0, 1, 2, 10, 11, 12]);
+    }
+  }
 });
 
 test('serves a batch across several packs', async ({ server, tenant, api }) => {

@@ -5,6 +5,10 @@ import type {
 } from '@sagitta/core/api/defineRoute.ts';
 import { PDF_RENDER_TIMEOUT_MS } from '@sagitta/core/api/pdfLimits.ts';
 import { ByteQueue } from '@sagitta/core/imaging/ByteQueue.ts';
+import {
+  FRAME_CONTENT_TYPE,
+  VERSION_2_CONTENT_TYPE,
+} from '@sagitta/core/imaging/frameFormat.ts';
 import { fetch } from 'expo/fetch';
 import { getServerUrl } from '../platform/serverUrl';
 import { ApiError } from './ApiError.ts';
@@ -57,9 +61,13 @@ export async function streamBinary<Route extends RouteDefinition>(
     const response = await waitForNetwork(
       fetch(getServerUrl() + buildRoutePath(route, urlInput), {
         method: route.method,
-        headers: body
-          ? { ...headers, 'Content-Type': 'application/json' }
-          : headers,
+        headers: {
+          ...headers,
+          ...(body ? { 'Content-Type': 'application/json' } : {}),
+          ...(route.responseContentType === FRAME_CONTENT_TYPE && {
+            Accept: VERSION_2_CONTENT_TYPE,
+          }),
+        },
         body: body ? JSON.stringify(body) : undefined,
         signal: controller.signal,
       }),

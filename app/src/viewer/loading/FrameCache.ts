@@ -1,4 +1,4 @@
-import type { Frame } from '@sagitta/core/imaging/frameFormat.ts';
+import { countPixelBytes, type Frame } from '@sagitta/core/imaging/frame.ts';
 import { getFrameKey } from '@sagitta/core/imaging/frameList.ts';
 import type { FrameQuality } from '@sagitta/core/imaging/routes.ts';
 import { LRUCache } from 'lru-cache';
@@ -10,8 +10,7 @@ function createPartition(maxBytes: number): LRUCache<string, Frame> {
   return new LRUCache({
     maxSize,
     // A frame above the limit displaces all others, because it must still be shown.
-    sizeCalculation: ({ pixels, exactValues }) =>
-      Math.min(maxSize, pixels.byteLength + (exactValues?.byteLength ?? 0)),
+    sizeCalculation: (frame) => Math.min(maxSize, countPixelBytes(frame)),
   });
 }
 

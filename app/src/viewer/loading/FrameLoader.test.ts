@@ -1,9 +1,6 @@
 import { createSlicedDecoder } from '@sagitta/core/imaging/createSlicedDecoder.ts';
-import {
-  allocateFrame,
-  decodeFrame,
-  encodeFrame,
-} from '@sagitta/core/imaging/frameFormat.ts';
+import { allocateFrame } from '@sagitta/core/imaging/frame.ts';
+import { decodeFrame, encodeFrame } from '@sagitta/core/imaging/frameFormat.ts';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import {
   buildTestStack,
@@ -48,6 +45,7 @@ function createLoader({
       const isPreview = quality === 'preview';
       const bytes = encodeFrame(
         buildFrame(reference, isPreview ? frameSize / 4 : frameSize, isPreview),
+        1,
       );
       for (
         let offset = 0;
@@ -259,14 +257,14 @@ test('decodes in row ranges to the same pixels, visible frames first', async () 
   const frames = [1, 2].map((frameNumber) =>
     buildFrame({ instanceId, frameNumber }, 200),
   );
-  const decodeInSlices = createSlicedDecoder();
+  const decodeInSlices = createSlicedDecoder(setTimeout);
   const decodedFrames = [];
   for (const frame of frames) {
     frame.pixels.set(
       frame.pixels.map((_, index) => index * 37 * frame.frameNumber),
     );
     decodeInSlices(
-      encodeFrame(frame),
+      encodeFrame(frame, 2),
       ({ frameNumber }) => frameNumber === 2,
     ).then((result) => decodedFrames.push(result));
   }

@@ -1,8 +1,5 @@
 import type { FrameDecoder } from '@sagitta/core/imaging/createSlicedDecoder.ts';
-import {
-  FrameSplitter,
-  type Frame,
-} from '@sagitta/core/imaging/frameFormat.ts';
+import { FrameSplitter } from '@sagitta/core/imaging/FrameSplitter.ts';
 import { getFrameKey } from '@sagitta/core/imaging/frameList.ts';
 import type { FrameQuality } from '@sagitta/core/imaging/routes.ts';
 import type { Stack } from '../state/study.ts';
@@ -41,13 +38,13 @@ interface OpenRequest {
   controller: AbortController;
 }
 
-function countRemainingBytes(requests: OpenRequest[]): number {
-  let byteCount = 0;
+function countRemainingPixels(requests: OpenRequest[]): number {
+  let pixelCount = 0;
   for (const { remainingItems, splitter } of requests) {
-    for (const item of remainingItems.values()) byteCount += item.byteCount;
-    byteCount -= splitter.pendingByteCount;
+    for (const item of remainingItems.values()) pixelCount += item.pixelCount;
+    pixelCount -= splitter.pendingPixelCount;
   }
-  return byteCount;
+  return pixelCount;
 }
 
 function isForPreviews({ input }: OpenRequest): boolean {
@@ -243,7 +240,7 @@ export class FrameLoader {
   #abortOversizedRequests(): void {
     this.#findRequests(
       (request) =>
-        countRemainingBytes([request]) > 2 * this.#meter.budgetBytes &&
+        countRemainingPixels([request]) > 2 * this.#meter.budgetPixels &&
         ![...request.remainingItems.keys()].some((key) => this.#isVisible(key)),
     ).forEach((request) => this.#abortRequest(request));
   }
@@ -259,7 +256,7 @@ export class FrameLoader {
   /** Adds half the budget whenever half remains, so that the link never idles for a round trip. */
   #prefetchFrames(): void {
     if (this.#retryTimer !== undefined) return;
-    const batchBytes = this.#meter.budgetBytes / 2;
+    const batchPixels = this.#meter.budgetPixels / 2;
     const requests = [...this.#requests];
     const isFirstImagePending = requests.some(
       (request) =>
@@ -270,16 +267,16 @@ export class FrameLoader {
       isFirstImagePending ||
       requests.length >= MAX_REQUESTS ||
       requests.filter(isSpeculative).length >= MAX_PREFETCH_REQUESTS ||
-      countRemainingBytes(requests) > batchBytes
+      countRemainingPixels(requests) > batchPixels
     ) {
       return;
     }
-    const batch = this.#collectBatch(batchBytes);
+    const batch = this.#collectBatch(batchPixels);
     if (!batch[0]) return;
     const { seriesId, quality } = batch[0];
     // Requests share the link evenly, so an early lossless batch would halve the previews' rate.
-    const previewBytes = countRemainingBytes(requests.filter(isForPreviews));
-    if (quality === 'full' && previewBytes > batchBytes / 4) return;
+    const previewPixels = countRemainingPixels(requests.filter(isForPreviews));
+    if (quality === 'full' && previewPixels > batchPixels / 4) return;
     const isUpcoming =
       seriesId === this.#upcomingStack?.id &&
       ![...this.#targets.values()].some(({ stack }) => stack.id === seriesId);
@@ -288,9 +285,9 @@ export class FrameLoader {
   }
 
   /** The most urgent missing frame, and the next ones of the same series and quality. */
-  #collectBatch(maxBytes: number): LoadItem[] {
+  #collectBatch(maxPixels: number): LoadItem[] {
     const batch: LoadItem[] = [];
-    let byteCount = 0;
+    let pixelCount = 0;
     const targets = [...this.#targets.values()];
     const otherStacks = [
       ...(targets.length > 0 ? this.#backgroundStacks : []),
@@ -302,9 +299,9 @@ export class FrameLoader {
       if (item.quality !== firstItem.quality) break;
       if (item.seriesId !== firstItem.seriesId) continue;
       batch.push(item);
-      byteCount += item.byteCount;
+      pixelCount += item.pixelCount;
       if (
-        byteCount + item.byteCount / 2 > maxBytes ||
+        pixelCount + item.pixelCount / 2 > maxPixels ||
         batch.length === MAX_FRAMES_PER_REQUEST
       )
         break;
@@ -358,9 +355,10 @@ export class FrameLoader {
     const { input, splitter, controller } = request;
     const decodings: Promise<void>[] = [];
     const onChunk = (chunk: Uint8Array): void => {
-      this.#meter.recordBytes(chunk.length);
+      const previousCount = splitter.receivedPixelCount;
       for (const bytes of splitter.pushChunk(chunk))
         decodings.push(this.#storeFrame(request, bytes));
+      this.#meter.recordPixels(splitter.receivedPixelCount - previousCount);
       this.#schedulePrefetch(TOP_UP_DELAY_MS);
     };
     try {
@@ -379,7 +377,7 @@ export class FrameLoader {
   }
 
   async #storeFrame(request: OpenRequest, bytes: Uint8Array): Promise<void> {
-    const frame = await this.#decodeFrame(bytes, (header: Frame) =>
+    const frame = await this.#decodeFrame(bytes, (header) =>
       this.#isVisible(getFrameKey(header)),
     );
     if (request.controller.signal.aborted) return;

@@ -1,3 +1,4 @@
+import { PREVIEW_FACTOR } from '@sagitta/core/imaging/frame.ts';
 import type { FrameQuality } from '@sagitta/core/imaging/routes.ts';
 import { getMiddleFrame, type Stack, type StackFrame } from '../state/study.ts';
 import { getCurrentFrame } from '../state/viewerState.ts';
@@ -21,6 +22,7 @@ export interface LoadItem {
   seriesId: string;
   frame: StackFrame;
   quality: FrameQuality;
+  pixelCount: number;
   /** Decoded size. The manifest doesn't give the depth, so grayscale counts as 16-bit. */
   byteCount: number;
 }
@@ -30,12 +32,15 @@ function createItem(
   frame: StackFrame,
   quality: FrameQuality,
 ): LoadItem {
-  const fullBytes = frame.rows * frame.columns * (frame.isColor ? 3 : 2);
+  const pixelCount =
+    (frame.rows * frame.columns) /
+    (quality === 'full' ? 1 : PREVIEW_FACTOR ** 2);
   return {
     seriesId: stack.id,
     frame,
     quality,
-    byteCount: quality === 'full' ? fullBytes : fullBytes / 16,
+    pixelCount,
+    byteCount: pixelCount * (frame.isColor ? 3 : 2),
   };
 }
 

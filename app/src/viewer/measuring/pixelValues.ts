@@ -1,4 +1,4 @@
-import type { Frame } from '@sagitta/core/imaging/frameFormat.ts';
+import type { Frame } from '@sagitta/core/imaging/frame.ts';
 import type { FrameInfo } from '@sagitta/core/imaging/frameInfo.ts';
 import { getModalityValue } from '@sagitta/core/imaging/lookupTable.ts';
 import type { PixelValues } from '@sagitta/core/measurements/schemas.ts';

@@ -1,5 +1,6 @@
-import type { Frame } from '@sagitta/core/imaging/frameFormat.ts';
+import type { Frame } from '@sagitta/core/imaging/frame.ts';
 import type { LookupTable } from '@sagitta/core/imaging/lookupTable.ts';
+import { reduceFrame } from '@sagitta/core/imaging/reduceFrame.ts';
 import { getBounds, type Bounds } from '../geometry/points.ts';
 import {
   invertMatrix,
@@ -11,7 +12,6 @@ import {
   scaleMatrixInput,
   type ImageLayer,
 } from './imageLayer.ts';
-import { reduceFrame } from './reduceFrame.ts';
 
 /** RGBA as one little-endian word. */
 const OPAQUE = 0xff << 24;

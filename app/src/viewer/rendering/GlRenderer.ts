@@ -1,5 +1,6 @@
-import type { Frame } from '@sagitta/core/imaging/frameFormat.ts';
+import type { Frame } from '@sagitta/core/imaging/frame.ts';
 import type { LookupTable } from '@sagitta/core/imaging/lookupTable.ts';
+import { reduceFrame } from '@sagitta/core/imaging/reduceFrame.ts';
 import { clampValue } from '../geometry/points.ts';
 import { invertMatrix } from '../geometry/viewTransform.ts';
 import {
@@ -7,7 +8,6 @@ import {
   scaleMatrixInput,
   type ImageLayer,
 } from './imageLayer.ts';
-import { reduceFrame } from './reduceFrame.ts';
 import { FRAGMENT_SHADER, TABLE_WIDTH, VERTEX_SHADER } from './shaders.ts';
 
 const SAMPLES_UNIT = 0;

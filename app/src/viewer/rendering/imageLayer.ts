@@ -1,4 +1,4 @@
-import type { Frame } from '@sagitta/core/imaging/frameFormat.ts';
+import type { Frame } from '@sagitta/core/imaging/frame.ts';
 import {
   buildLookupTable,
   type LookupTable,

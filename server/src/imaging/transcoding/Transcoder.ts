@@ -2,6 +2,7 @@ import { availableParallelism } from 'node:os';
 import PQueue from 'p-queue';
 import type { Piscina } from 'piscina';
 import { createWorkerPool } from '../../infrastructure/createWorkerPool.ts';
+import type { DeflatedFrame } from './deflatedFrames.ts';
 import type { TranscodedFrame, TranscodeTask } from './transcodeWorker.ts';
 
 export const TRANSCODER_THREAD_COUNT = Math.min(4, availableParallelism());
@@ -11,7 +12,7 @@ export type TranscodePriority = keyof typeof PRIORITIES;
 
 /** Runs the codecs on worker threads, so that a crash or a hang ends only a thread. */
 export class Transcoder {
-  readonly #pool: Piscina<TranscodeTask | null, TranscodedFrame | null>;
+  readonly #pool: Piscina<unknown, unknown>;
   // Tasks wait here and not in the pool, so that waiting doesn't count towards the timeout.
   readonly #queue = new PQueue({ concurrency: TRANSCODER_THREAD_COUNT });
   readonly #timeoutMs: number;
@@ -47,15 +48,29 @@ export class Transcoder {
     );
   }
 
+  convertToVersion1(frame: DeflatedFrame): Promise<DeflatedFrame> {
+    // Posting a view would copy its whole buffer, which is a block of a pack.
+    const task = { ...frame, bytes: new Uint8Array(frame.bytes) };
+    return this.#queue.add(
+      () => this.#runTask<DeflatedFrame>(task, 'convertToVersion1'),
+      { priority: PRIORITIES.interactive },
+    );
+  }
+
   async [Symbol.asyncDispose](): Promise<void> {
     this.#isClosed = true;
     await this.#pool.destroy();
   }
 
-  async #runTask(task: TranscodeTask | null): Promise<TranscodedFrame | null> {
+  /** `name` is an export of the worker. */
+  async #runTask<Result = TranscodedFrame | null>(
+    task: TranscodeTask | DeflatedFrame | null,
+    name = 'default',
+  ): Promise<Result> {
     if (this.#isClosed) throw new Error('transcoder is closed');
     const controller = new AbortController();
     using _timer = setTimeout(() => controller.abort(), this.#timeoutMs);
-    return await this.#pool.run(task, { signal: controller.signal });
+    const { signal } = controller;
+    return (await this.#pool.run(task, { name, signal })) as Result;
   }
 }

@@ -1,14 +1,13 @@
 import {
-  allocateFrame,
   MAX_QUANTIZED_LEVEL,
+  PREVIEW_FACTOR,
   type Frame,
-} from '@sagitta/core/imaging/frameFormat.ts';
+} from '@sagitta/core/imaging/frame.ts';
 import type { FrameReference } from '@sagitta/core/imaging/frameInfo.ts';
+import { reduceFrame } from '@sagitta/core/imaging/reduceFrame.ts';
 import { convertToRgb } from '../codecs/convertToRgb.ts';
 import type { DecodedSamples, Samples } from '../codecs/decodeSamples.ts';
 import type { PixelFormat } from '../dicom/pixelFormat.ts';
-
-export const PREVIEW_FACTOR = 4;
 
 type FrameContent = Pick<
   Frame,
@@ -67,42 +66,6 @@ export function buildFullFrame(
   return { ...reference, ...content, rows, columns, isPreview: false };
 }
 
-function averageBlocks(
-  { rows, columns }: Frame,
-  source: Samples,
-  target: Samples,
-): void {
-  const channelCount = source.length / (rows * columns);
-  const isRounded = !(target instanceof Float64Array);
-  let targetIndex = 0;
-  for (let top = 0; top < rows; top += PREVIEW_FACTOR) {
-    const bottom = Math.min(top + PREVIEW_FACTOR, rows);
-    for (let left = 0; left < columns; left += PREVIEW_FACTOR) {
-      const right = Math.min(left + PREVIEW_FACTOR, columns);
-      for (let channel = 0; channel < channelCount; channel++) {
-        let sum = 0;
-        for (let y = top; y < bottom; y++) {
-          for (let x = left; x < right; x++) {
-            sum += source[(y * columns + x) * channelCount + channel]!;
-          }
-        }
-        const mean = sum / ((bottom - top) * (right - left));
-        target[targetIndex++] = isRounded ? Math.round(mean) : mean;
-      }
-    }
-  }
-}
-
 export function buildPreviewFrame(frame: Frame): Frame {
-  const preview = allocateFrame({
-    ...frame,
-    isPreview: true,
-    rows: Math.ceil(frame.rows / PREVIEW_FACTOR),
-    columns: Math.ceil(frame.columns / PREVIEW_FACTOR),
-  });
-  averageBlocks(frame, frame.pixels, preview.pixels);
-  if (frame.exactValues && preview.exactValues) {
-    averageBlocks(frame, frame.exactValues, preview.exactValues);
-  }
-  return preview;
+  return { ...reduceFrame(frame, PREVIEW_FACTOR), isPreview: true };
 }

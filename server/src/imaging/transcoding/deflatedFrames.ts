@@ -1,5 +1,6 @@
 import { promisify } from 'node:util';
 import { constants, crc32, deflateRawSync, inflateRaw } from 'node:zlib';
+import { readFormatVersion } from '@sagitta/core/imaging/frameFormat.ts';
 
 /**
  * An encoded frame as raw deflate blocks that end on a byte boundary and
@@ -10,6 +11,8 @@ export interface DeflatedFrame {
   /** CRC-32 and length of the encoded frame. */
   checksum: number;
   inflatedByteCount: number;
+  /** Absent in packs that were written before version 2. */
+  formatVersion?: number;
 }
 
 const GZIP_HEADER = Buffer.from('1f8b08000000000000ff', 'hex');
@@ -26,6 +29,7 @@ export function deflateFrame(encodedFrame: Uint8Array): DeflatedFrame {
     }),
     checksum: crc32(encodedFrame),
     inflatedByteCount: encodedFrame.length,
+    formatVersion: readFormatVersion(encodedFrame),
   };
 }
 

@@ -1,11 +1,15 @@
 import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
-import { encodeFrame } from '@sagitta/core/imaging/frameFormat.ts';
+import { decodeFrame, encodeFrame } from '@sagitta/core/imaging/frameFormat.ts';
 import type { FrameReference } from '@sagitta/core/imaging/frameInfo.ts';
 import type { FrameQuality } from '@sagitta/core/imaging/routes.ts';
 import { decodeSamples } from '../codecs/decodeSamples.ts';
 import type { PixelLayout } from '../dicom/pixelFormat.ts';
 import { buildFullFrame, buildPreviewFrame } from './buildFrames.ts';
-import { deflateFrame, type DeflatedFrame } from './deflatedFrames.ts';
+import {
+  deflateFrame,
+  inflateFrame,
+  type DeflatedFrame,
+} from './deflatedFrames.ts';
 
 export interface TranscodeTask {
   reference: FrameReference;
@@ -27,11 +31,18 @@ export default async function transcodeFrame(
     const decoded = await decodeSamples(bytes, bitOffset, layout);
     const frame = buildFullFrame(reference, decoded, layout);
     return {
-      full: deflateFrame(encodeFrame(frame)),
-      preview: deflateFrame(encodeFrame(buildPreviewFrame(frame))),
+      full: deflateFrame(encodeFrame(frame, 2)),
+      preview: deflateFrame(encodeFrame(buildPreviewFrame(frame), 2)),
     };
   } catch (error) {
     if (error instanceof DicomError) return null;
     throw error;
   }
+}
+
+/** Runs on a worker thread. */
+export async function convertToVersion1(
+  frame: DeflatedFrame,
+): Promise<DeflatedFrame> {
+  return deflateFrame(encodeFrame(decodeFrame(await inflateFrame(frame)), 1));
 }
