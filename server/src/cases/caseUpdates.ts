@@ -5,8 +5,8 @@ import {
 } from '@sagitta/core/cases/status.ts';
 import { sql, type Selectable, type Updateable } from 'kysely';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
+import { definePreparedQuery } from '../infrastructure/database/definePreparedQuery.ts';
 import type { Cases } from '../infrastructure/database/schema.generated.ts';
-import { executePrepared } from '../infrastructure/database/Transaction.ts';
 import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
 import { publishEvents } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
@@ -21,16 +21,19 @@ const CASE_COLUMNS = sql.raw(`
   modality, patient_id, priority, priority_rank, queued_at, referrer_name, referrer_phone,
   revision, status, study_instance_uid, study_revision, tenant_id, uploaded_at, visit_id`);
 
+const queryLockedCase = definePreparedQuery(
+  ['tenantId', 'caseId'],
+  ({ tenantId, caseId }: { tenantId: string; caseId: string }) =>
+    sql<CaseRow>`SELECT ${CASE_COLUMNS} FROM cases
+      WHERE tenant_id = ${tenantId} AND id = ${caseId} FOR NO KEY UPDATE`,
+);
+
 /** Locks a case until the transaction ends. A case that the caller may only read is not found. */
 export async function lockCase(
   { db, tenantId }: TenantContext,
   caseId: string,
 ): Promise<CaseRow> {
-  const [row] = await executePrepared(
-    db,
-    sql<CaseRow>`SELECT ${CASE_COLUMNS} FROM cases
-      WHERE tenant_id = ${tenantId} AND id = ${caseId} FOR NO KEY UPDATE`,
-  );
+  const [row] = await queryLockedCase({ db, tenantId, caseId });
   return requireRow(row, 'case');
 }
 

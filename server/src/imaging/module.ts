@@ -1,8 +1,10 @@
 import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
-import type { Member } from '../infrastructure/database/contexts.ts';
-import { implementRoute } from '../infrastructure/http/implementRoute.ts';
-import type { DomainModule, Services } from '../services.ts';
+import {
+  implementRoute,
+  implementSeriesRoute,
+} from '../infrastructure/http/implementRoute.ts';
+import type { DomainModule } from '../services.ts';
 import { deleteObjectsHandler } from './deleteObjectsJob.ts';
 import { getSeriesVersionOfInstance } from './findFrames.ts';
 import { findOpeningSeries, sendFirstFrame } from './firstFrame.ts';
@@ -11,23 +13,6 @@ import { expirePacksHandler } from './packs/expirePacksJob.ts';
 import { transcodeSeriesHandler } from './packs/transcodeSeriesJob.ts';
 import { renderFrame, renderThumbnail } from './renderFrame.ts';
 import { sendFrame, sendFrameBatch } from './sendFrames.ts';
-import { querySeriesVersion, type SeriesVersion } from './seriesFrames.ts';
-
-function authorizeSeries({
-  services,
-  member,
-  params,
-}: {
-  services: Services;
-  member: Member;
-  params: { id: string };
-}): Promise<SeriesVersion> {
-  return querySeriesVersion(
-    services.database,
-    { ...member, databaseRole: 'sagitta_member' },
-    params.id,
-  );
-}
 
 export const imagingModule: DomainModule = {
   routes: [
@@ -56,14 +41,12 @@ export const imagingModule: DomainModule = {
       );
       await sendFirstFrame(services, response, series);
     }),
-    implementRoute(imagingRoutes.getFrame, async (call) => {
+    implementSeriesRoute(imagingRoutes.getFrame, async (series, call) => {
       const { services, response, params, query } = call;
-      const series = await authorizeSeries(call);
       await sendFrame(services, response, series, params.n, query.quality);
     }),
-    implementRoute(imagingRoutes.getFrameBatch, async (call) => {
+    implementSeriesRoute(imagingRoutes.getFrameBatch, async (series, call) => {
       const { services, response, body } = call;
-      const series = await authorizeSeries(call);
       await sendFrameBatch(
         services,
         response,
@@ -72,11 +55,13 @@ export const imagingModule: DomainModule = {
         body.quality,
       );
     }),
-    implementRoute(imagingRoutes.getRenderedFrame, async (call) => {
-      const { services, response, params, query } = call;
-      const series = await authorizeSeries(call);
-      response.send(await renderFrame(services, series, params.n, query));
-    }),
+    implementSeriesRoute(
+      imagingRoutes.getRenderedFrame,
+      async (series, call) => {
+        const { services, response, params, query } = call;
+        response.send(await renderFrame(services, series, params.n, query));
+      },
+    ),
     implementRoute(imagingRoutes.getRenderedInstanceFrame, async (call) => {
       const { services, member, response, params, query } = call;
       const series = await services.database.runInTenantTransaction(
@@ -85,10 +70,12 @@ export const imagingModule: DomainModule = {
       );
       response.send(await renderFrame(services, series, params, query));
     }),
-    implementRoute(imagingRoutes.getSeriesThumbnail, async (call) => {
-      const series = await authorizeSeries(call);
-      call.response.send(await renderThumbnail(call.services, series));
-    }),
+    implementSeriesRoute(
+      imagingRoutes.getSeriesThumbnail,
+      async (series, call) => {
+        call.response.send(await renderThumbnail(call.services, series));
+      },
+    ),
   ],
   jobs: [transcodeSeriesHandler, expirePacksHandler, deleteObjectsHandler],
 };

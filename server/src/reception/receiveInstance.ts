@@ -5,7 +5,7 @@ import { isHeaderRedundant } from '@sagitta/core/reception/groupHeaders.ts';
 import { sql } from 'kysely';
 import { ByteReader } from '../imaging/dicom/ByteReader.ts';
 import { peekFileMeta } from '../imaging/dicom/scanDicomFile.ts';
-import { executePrepared } from '../infrastructure/database/Transaction.ts';
+import { definePreparedQuery } from '../infrastructure/database/definePreparedQuery.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { checkCaseSize } from '../uploads/caseRules.ts';
 import { commitFile } from '../uploads/commitFile.ts';
@@ -43,6 +43,29 @@ export interface InstanceObserver {
   visitHeader?: (header: DicomHeader) => void;
 }
 
+const queryActiveGroups = definePreparedQuery(
+  ['tenantId', 'apiKeyId', 'studyInstanceUid', 'transferStatus'],
+  ({
+    tenantId,
+    apiKeyId,
+    studyInstanceUid,
+    transferStatus,
+  }: {
+    tenantId: string;
+    apiKeyId: string;
+    studyInstanceUid: string;
+    transferStatus: Transfer['transferStatus'];
+  }) => sql<Pick<FileGroup, 'caseId' | 'headers'>>`
+    SELECT case_id, headers FROM file_groups
+    WHERE tenant_id = ${tenantId} AND ${isActiveGroup} AND received_study_id = (
+      SELECT id FROM received_studies
+      WHERE tenant_id = ${tenantId} AND study_instance_uid = ${studyInstanceUid}
+        AND transfer_status IN ('awaiting_gateway', ${transferStatus})
+        AND location_id = (
+          SELECT location_id FROM api_keys
+          WHERE tenant_id = ${tenantId} AND id = ${apiKeyId} AND revoked_at IS NULL))`,
+);
+
 /** The common path, which takes no lock: earlier files of this transfer have found the case. */
 async function findKnownCaseId(
   { services: { database }, apiKey, transferStatus }: Transfer,
@@ -54,18 +77,13 @@ async function findKnownCaseId(
     `fileGroups:${apiKey.id}:${transferStatus}:${studyInstanceUid}`,
     () =>
       database.runInSystemTransaction(tenantId, ({ db }) =>
-        executePrepared(
+        queryActiveGroups({
           db,
-          sql<Pick<FileGroup, 'caseId' | 'headers'>>`
-            SELECT case_id, headers FROM file_groups
-            WHERE tenant_id = ${tenantId} AND ${isActiveGroup} AND received_study_id = (
-              SELECT id FROM received_studies
-              WHERE tenant_id = ${tenantId} AND study_instance_uid = ${studyInstanceUid}
-                AND transfer_status IN ('awaiting_gateway', ${transferStatus})
-                AND location_id = (
-                  SELECT location_id FROM api_keys
-                  WHERE tenant_id = ${tenantId} AND id = ${apiKey.id} AND revoked_at IS NULL))`,
-        ),
+          tenantId,
+          apiKeyId: apiKey.id,
+          studyInstanceUid,
+          transferStatus,
+        }),
       ),
   );
   return groups.find(({ headers }) => isHeaderRedundant(headers, header))
@@ -151,8 +169,7 @@ export async function receiveInstance(
     const receivedFile = await receiveFile(
       transfer.services,
       tenantId,
-      { ...file, chunks: reader.streamRemainder() },
-      meta,
+      { ...file, reader, meta },
       {
         checkByteCount: checkCaseSize,
         checkHeader(header) {

@@ -8,41 +8,52 @@ import {
 import { sql } from 'kysely';
 import type { CaseRow } from '../cases/caseUpdates.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
-import { executePrepared } from '../infrastructure/database/Transaction.ts';
-import { patientSummaryColumn } from '../patients/patientSummaryColumn.ts';
 
 interface AcceptedPatient extends DicomPatient {
   /** A member has confirmed that this is the case's patient, though it contradicts the record. */
   isConfirmed: boolean;
 }
 
-interface StudyRow {
+interface StudyPatients {
   patient: PatientSummary;
   ownIds: string[];
   foreignIds: string[];
+  acceptedPatients: AcceptedPatient[];
+}
+
+interface StudyRow {
+  patients: StudyPatients;
   fileCount: number | null;
   byteCount: number | null;
-  acceptedPatients: AcceptedPatient[] | null;
 }
 
 type CaseIdentity = Pick<CaseRow, 'id' | 'patientId' | 'locationId'>;
+
+/** The spellings under which another patient may have the files' PatientIDs. */
+export function listPatientIds(filePatients: DicomPatient[]): string[] {
+  return filePatients.flatMap(({ externalId }) => [
+    externalId,
+    externalId.toLowerCase(),
+    externalId.toUpperCase(),
+  ]);
+}
 
 /** A case's totals and whom its files are about, while its lock is held. */
 export class StudyRecord {
   fileCount: number;
   byteCount: number;
+  readonly loadedPatients: StudyPatients;
   readonly #caseId: string;
-  readonly #row: StudyRow;
   readonly #acceptedPatients: Map<string, AcceptedPatient>;
   #header: DicomHeader | undefined;
 
   private constructor(caseId: string, row: StudyRow) {
     this.#caseId = caseId;
-    this.#row = row;
+    this.loadedPatients = row.patients;
     this.fileCount = row.fileCount ?? 0;
     this.byteCount = row.byteCount ?? 0;
     this.#acceptedPatients = new Map(
-      row.acceptedPatients?.map((patient) => [
+      row.patients.acceptedPatients.map((patient) => [
         getDemographicsKey(patient),
         patient,
       ]),
@@ -55,23 +66,11 @@ export class StudyRecord {
     { id, patientId, locationId }: CaseIdentity,
     filePatients: DicomPatient[],
   ): Promise<StudyRecord> {
-    const fileIds = filePatients.flatMap(({ externalId }) => [
-      externalId,
-      externalId.toLowerCase(),
-      externalId.toUpperCase(),
-    ]);
-    const identifiers = sql`SELECT external_id FROM patient_identifiers
-      WHERE tenant_id = ${tenantId} AND location_id = ${locationId}`;
-    const rows = await executePrepared(
-      db,
-      sql<StudyRow>`
-      SELECT ${patientSummaryColumn}, file_count, byte_count, accepted_patients,
-        ARRAY(${identifiers} AND patient_id = ${patientId}) AS own_ids,
-        ARRAY(${identifiers} AND patient_id <> ${patientId} AND external_id = ANY (${fileIds})) AS foreign_ids
-      FROM patients
-      LEFT JOIN studies ON studies.tenant_id = ${tenantId} AND case_id = ${id}
-      WHERE patients.tenant_id = ${tenantId} AND patients.id = ${patientId}`,
-    );
+    const { rows } = await sql<StudyRow>`
+      SELECT patients, file_count, byte_count
+      FROM get_study_patients(${id}, ${patientId}, ${locationId}, ${listPatientIds(filePatients)}) patients
+      LEFT JOIN studies ON tenant_id = ${tenantId} AND case_id = ${id}
+    `.execute(db);
     return new StudyRecord(id, rows[0]!);
   }
 
@@ -81,7 +80,7 @@ export class StudyRecord {
 
   /** Where the record has no PatientID, the first one in the case's files stands in for it. */
   get patientRecord(): PatientSummary & { externalIds: string[] } {
-    const { patient, ownIds } = this.#row;
+    const { patient, ownIds } = this.loadedPatients;
     const firstId = this.#acceptedPatients
       .values()
       .find(({ externalId }) => externalId)?.externalId;
@@ -95,7 +94,7 @@ export class StudyRecord {
     if (this.#acceptedPatients.get(getDemographicsKey(patient))?.isConfirmed)
       return [];
     const fields = findMismatchedFields(patient, this.patientRecord);
-    const { ownIds, foreignIds } = this.#row;
+    const { ownIds, foreignIds } = this.loadedPatients;
     const isForeignId =
       !ownIds.includes(patient.externalId) &&
       foreignIds.some(
@@ -122,9 +121,7 @@ export class StudyRecord {
 
   async saveRecord({ db, tenantId }: TenantContext): Promise<void> {
     const header = this.#header;
-    await executePrepared(
-      db,
-      sql`
+    await sql`
       INSERT INTO studies (
         tenant_id, case_id, file_count, byte_count, accepted_patients, study_date, study_time, description)
       VALUES (
@@ -137,7 +134,7 @@ export class StudyRecord {
         accepted_patients = excluded.accepted_patients,
         study_date = coalesce(studies.study_date, excluded.study_date),
         study_time = coalesce(studies.study_time, excluded.study_time),
-        description = coalesce(studies.description, excluded.description)`,
-    );
+        description = coalesce(studies.description, excluded.description)
+    `.execute(db);
   }
 }

@@ -11,7 +11,6 @@ import {
   type CaseRow,
 } from '../cases/caseUpdates.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
-import { executePrepared } from '../infrastructure/database/Transaction.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { checkCaseSize, checkSameStudy } from './caseRules.ts';
 import { insertInstances } from './insertInstances.ts';
@@ -29,23 +28,22 @@ interface HeldFile {
   undisplayableReason: UndisplayableReason | null;
 }
 
-function listHeldFiles(
+async function listHeldFiles(
   { db, tenantId }: TenantContext,
   caseId: string,
   files: ReceivedFile[],
 ): Promise<HeldFile[]> {
   const isOfCase = sql`tenant_id = ${tenantId} AND case_id = ${caseId}`;
-  return executePrepared(
-    db,
-    sql<HeldFile>`
+  const { rows } = await sql<HeldFile>`
     SELECT sop_instance_uid, sha256, (content ->> 'checksum')::bigint AS checksum, undisplayable_reason
     FROM instances
     WHERE ${isOfCase} AND sop_instance_uid = ANY (${files.map(({ header }) => header.sopInstanceUid)})
     UNION ALL
     SELECT sop_instance_uid, sha256, NULL, NULL
     FROM withheld_files
-    WHERE ${isOfCase} AND sha256 = ANY (${files.map(({ sha256 }) => sha256)})`,
-  );
+    WHERE ${isOfCase} AND sha256 = ANY (${files.map(({ sha256 }) => sha256)})
+  `.execute(db);
+  return rows;
 }
 
 /** Returns the file of which `file` is a duplicate. Throws if its UID is taken by other pixel data. */

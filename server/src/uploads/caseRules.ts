@@ -6,9 +6,15 @@ import {
 import { lockCase, type CaseRow } from '../cases/caseUpdates.ts';
 import {
   runAsSystem,
+  type DatabaseIdentity,
   type TenantContext,
 } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
+
+/** Whose row policies apply: a member's, or `sagitta_system` for a caller that has checked access itself. */
+export interface Sender extends DatabaseIdentity {
+  tenantId: string;
+}
 
 export function checkCaseAcceptsFiles(status: CaseStatus): void {
   if (status !== 'cancelled') return;

@@ -1,16 +1,39 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { UploadResult } from '@sagitta/core/uploads/schemas.ts';
-import type { DatabaseIdentity } from '../infrastructure/database/contexts.ts';
-import type { Database } from '../infrastructure/database/Database.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import type { Services } from '../services.ts';
 import { addFiles } from './addFiles.ts';
-import { runWithLockedCase } from './caseRules.ts';
+import { appendImages, recordPrecedent } from './appendImages.ts';
+import { runWithLockedCase, type Sender } from './caseRules.ts';
 import { isRecodedDuplicate } from './isRecodedDuplicate.ts';
 import type { ReceivedFile } from './receiveFile.ts';
 
-/** Whose row policies apply: a member's, or `sagitta_system` for a caller that has checked access itself. */
-export interface Sender extends DatabaseIdentity {
-  tenantId: string;
+const ACCEPTED_IMAGE: UploadResult = {
+  uploadStatus: 'stored',
+  reason: null,
+  isWithheld: false,
+};
+
+async function commitBatch(
+  services: Services,
+  sender: Sender,
+  caseId: string,
+  files: ReceivedFile[],
+): Promise<(UploadResult | ApiError)[]> {
+  if (await appendImages(services, sender, caseId, files)) {
+    return files.map(() => ACCEPTED_IMAGE);
+  }
+  return services.database.runInTransaction(sender, (context) =>
+    runWithLockedCase(context, caseId, async (systemContext, lockedCase) => {
+      const results = await addFiles(systemContext, lockedCase, files);
+      const acceptedFile = files.findLast((_, index) =>
+        isDeepStrictEqual(results[index], ACCEPTED_IMAGE),
+      );
+      if (acceptedFile)
+        await recordPrecedent(systemContext, lockedCase, acceptedFile);
+      return results;
+    }),
+  );
 }
 
 /**
@@ -18,20 +41,15 @@ export interface Sender extends DatabaseIdentity {
  * arrive during one transaction share the next, and one connection serves all.
  */
 function enqueueCommit(
-  database: Database,
+  services: Services,
   sender: Sender,
   caseId: string,
   file: ReceivedFile,
 ): Promise<UploadResult> {
-  return database.batcher.addToBatch<ReceivedFile, UploadResult>(
+  return services.database.batcher.addToBatch<ReceivedFile, UploadResult>(
     `commit:${sender.tenantId}:${sender.userId}:${caseId}`,
     file,
-    (files) =>
-      database.runInTransaction(sender, (context) =>
-        runWithLockedCase(context, caseId, (systemContext, lockedCase) =>
-          addFiles(systemContext, lockedCase, files),
-        ),
-      ),
+    (files) => commitBatch(services, sender, caseId, files),
   );
 }
 
@@ -42,16 +60,13 @@ export async function commitFile(
   caseId: string,
   file: ReceivedFile,
 ): Promise<UploadResult> {
-  let result = await enqueueCommit(
-    services.database,
-    sender,
-    caseId,
-    file,
-  ).catch((error: unknown) => {
-    if (error instanceof ApiError) return error;
-    // After a lost connection the commit may have succeeded, so the object stays.
-    throw error;
-  });
+  let result = await enqueueCommit(services, sender, caseId, file).catch(
+    (error: unknown) => {
+      if (error instanceof ApiError) return error;
+      // After a lost connection the commit may have succeeded, so the object stays.
+      throw error;
+    },
+  );
   if (!(result instanceof ApiError)) {
     if (result.uploadStatus === 'stored') return result;
   } else if (

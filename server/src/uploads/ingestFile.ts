@@ -18,15 +18,27 @@ import {
   checkCaseAcceptsFiles,
   checkCaseSize,
   checkSameStudy,
+  type Sender,
 } from './caseRules.ts';
-import { commitFile, type Sender } from './commitFile.ts';
+import { commitFile } from './commitFile.ts';
 import { findDropReason, recordOmittedFiles } from './omittedFiles.ts';
-import { receiveFile, type IncomingFile } from './receiveFile.ts';
+import {
+  bufferSmallFile,
+  receiveFile,
+  type IncomingFile,
+} from './receiveFile.ts';
 
 interface UploadTarget extends Pick<CaseRow, 'status' | 'studyInstanceUid'> {
   /** What the case holds besides an earlier copy of this file. */
   otherByteCount: number;
 }
+
+/** For a file that has arrived whole, an early refusal would save nothing. */
+const UNCHECKED_TARGET: UploadTarget = {
+  status: 'uploading',
+  studyInstanceUid: null,
+  otherByteCount: 0,
+};
 
 /** Read without a lock, to refuse early. `addFiles` checks again under the lock. */
 async function getUploadTarget(
@@ -87,7 +99,9 @@ export async function ingestFile(
     sopInstanceUid = meta.sopInstanceUid;
 
     // Without a UID, concurrent files share the query. The UID matters only at the limit.
-    let target = await getUploadTarget(database, sender, caseId, '');
+    let target = (await bufferSmallFile(file, reader))
+      ? UNCHECKED_TARGET
+      : await getUploadTarget(database, sender, caseId, '');
     const checkByteCount = async (byteCount: number): Promise<void> => {
       if (target.otherByteCount + byteCount <= MAX_CASE_BYTES) return;
       target = await getUploadTarget(database, sender, caseId, sopInstanceUid);
@@ -97,8 +111,7 @@ export async function ingestFile(
     const receivedFile = await receiveFile(
       services,
       sender.tenantId,
-      { ...file, chunks: reader.streamRemainder() },
-      meta,
+      { ...file, reader, meta },
       {
         checkByteCount,
         checkHeader(header) {

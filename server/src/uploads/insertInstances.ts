@@ -2,7 +2,6 @@ import { sql } from 'kysely';
 import { publishCaseUpdate, type CaseRow } from '../cases/caseUpdates.ts';
 import { enqueueTranscoding } from '../imaging/packs/transcodeSeriesJob.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
-import { executePrepared } from '../infrastructure/database/Transaction.ts';
 import type { ReceivedFile } from './receiveFile.ts';
 
 /**
@@ -10,12 +9,23 @@ import type { ReceivedFile } from './receiveFile.ts';
  * slow link it runs in between; on a fast one it is replaced until the end.
  */
 const FRAMES_PER_ENQUEUE = 32;
-const TRANSCODE_DELAY_MS = 1000;
+export const TRANSCODE_DELAY_MS = 1000;
 
 interface GrownSeries {
   id: string;
+  seriesUid: string | null;
   frameCount: number;
   previousFrameCount: number;
+}
+
+export function isTranscodingDue({
+  frameCount,
+  previousFrameCount,
+}: Pick<GrownSeries, 'frameCount' | 'previousFrameCount'>): boolean {
+  return (
+    Math.floor(frameCount / FRAMES_PER_ENQUEUE) >
+    Math.floor(previousFrameCount / FRAMES_PER_ENQUEUE)
+  );
 }
 
 /** `files` are displayable images of one series. */
@@ -31,9 +41,7 @@ async function upsertSeries(
   const image =
     images.find(({ seriesKind }) => seriesKind === 'diagnostic') ?? images[0]!;
   const { spacing, windows: [window] = [] } = image.frames[0] ?? {};
-  const [series] = await executePrepared(
-    db,
-    sql<GrownSeries>`
+  const { rows } = await sql<GrownSeries>`
       INSERT INTO series (
         tenant_id, case_id, series_uid, series_number, description, modality,
         kind, frame_count, pixel_spacing_mm, default_window, default_level)
@@ -45,23 +53,26 @@ async function upsertSeries(
         frame_count = series.frame_count + excluded.frame_count,
         instance_revision = series.instance_revision + 1,
         kind = CASE excluded.kind WHEN 'diagnostic' THEN excluded.kind ELSE series.kind END
-      RETURNING id, frame_count, frame_count - ${addedCount} AS previous_frame_count`,
-  );
-  return series!;
+      RETURNING id, series_uid, frame_count, frame_count - ${addedCount} AS previous_frame_count
+  `.execute(db);
+  return rows[0]!;
 }
 
 function getSeriesUid({ header, image }: ReceivedFile): string | null {
   return image?.pixelLayout ? header.seriesInstanceUid : null;
 }
 
-/** Send it after the statements that create the files' series. */
-async function insertRows(
-  { db, tenantId, now }: TenantContext,
-  caseId: string,
-  files: ReceivedFile[],
-): Promise<void> {
-  const rows = files.map((file) => ({
-    series_uid: getSeriesUid(file),
+/** Has every column, because `json_populate_recordset` applies no default. */
+export function buildInstanceRow(
+  scope: { tenantId: string; caseId: string; now: string },
+  file: ReceivedFile,
+  seriesId: string | undefined,
+): object {
+  return {
+    tenant_id: scope.tenantId,
+    case_id: scope.caseId,
+    created_at: scope.now,
+    series_id: seriesId,
     id: file.instanceId,
     sop_instance_uid: file.header.sopInstanceUid,
     sop_class_uid: file.header.sopClassUid,
@@ -77,21 +88,7 @@ async function insertRows(
     object_key: file.objectKey,
     byte_count: file.byteCount,
     sha256: file.sha256,
-  }));
-  const columns = sql.raw(
-    Object.keys(rows[0]!)
-      .filter((name) => name !== 'series_uid')
-      .join(),
-  );
-  await executePrepared(
-    db,
-    sql`
-      INSERT INTO instances (tenant_id, case_id, created_at, ${columns}, series_id)
-      SELECT ${tenantId}, ${caseId}, ${now}, ${columns}, (
-        SELECT id FROM series
-        WHERE tenant_id = ${tenantId} AND case_id = ${caseId} AND series_uid = file ->> 'series_uid')
-      FROM json_array_elements(${JSON.stringify(rows)}) file, json_populate_record(NULL::instances, file)`,
-  );
+  };
 }
 
 export async function insertInstances(
@@ -101,25 +98,25 @@ export async function insertInstances(
 ): Promise<void> {
   if (files.length === 0) return;
   const filesBySeries = Map.groupBy(files.filter(getSeriesUid), getSeriesUid);
-  const [grownSeries] = await Promise.all([
-    Promise.all(
-      filesBySeries
-        .values()
-        .map((seriesFiles) =>
-          upsertSeries(context, lockedCase.id, seriesFiles),
-        ),
-    ),
-    insertRows(context, lockedCase.id, files),
-  ]);
+  const grownSeries = await Promise.all(
+    filesBySeries
+      .values()
+      .map((seriesFiles) => upsertSeries(context, lockedCase.id, seriesFiles)),
+  );
+  const seriesIds = new Map(
+    grownSeries.map(({ seriesUid, id }) => [seriesUid, id]),
+  );
+  const scope = { ...context, caseId: lockedCase.id };
+  const rows = files.map((file) =>
+    buildInstanceRow(scope, file, seriesIds.get(getSeriesUid(file))),
+  );
+  await sql`
+    INSERT INTO instances SELECT * FROM json_populate_recordset(NULL::instances, ${JSON.stringify(rows)})
+  `.execute(context.db);
 
   const isLate = lockedCase.status !== 'uploading';
   const dueSeriesIds = grownSeries
-    .filter(
-      ({ frameCount, previousFrameCount }) =>
-        isLate ||
-        Math.floor(frameCount / FRAMES_PER_ENQUEUE) >
-          Math.floor(previousFrameCount / FRAMES_PER_ENQUEUE),
-    )
+    .filter((series) => isLate || isTranscodingDue(series))
     .map(({ id }) => id);
   await enqueueTranscoding(
     context,

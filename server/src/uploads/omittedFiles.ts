@@ -11,7 +11,6 @@ import {
 import { sql } from 'kysely';
 import { publishCaseUpdate } from '../cases/caseUpdates.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
-import { executePrepared } from '../infrastructure/database/Transaction.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { runWithLockedCase } from './caseRules.ts';
 import type { ReceivedFile } from './receiveFile.ts';
@@ -93,12 +92,10 @@ export async function clearOmissions(
 ): Promise<void> {
   const uids = files.map(({ header }) => header.sopInstanceUid);
   const fileNames = files.map(({ fileName }) => fileName).filter(Boolean);
-  await executePrepared(
-    db,
-    sql`
+  await sql`
     DELETE FROM omitted_files
     WHERE tenant_id = ${tenantId} AND case_id = ${caseId} AND reason = ANY (${DROP_REASONS})
       AND sop_instance_uid = ANY (${['', ...uids]})
-      AND (sop_instance_uid <> '' OR file_name = ANY (${fileNames}))`,
-  );
+      AND (sop_instance_uid <> '' OR file_name = ANY (${fileNames}))
+  `.execute(db);
 }

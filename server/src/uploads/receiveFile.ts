@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import type { FileMeta } from '@sagitta/core/dicom/fileMeta.ts';
 import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
+import type { ByteReader } from '../imaging/dicom/ByteReader.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import type { Services } from '../services.ts';
 import { shortenFileName } from './omittedFiles.ts';
@@ -10,7 +11,7 @@ import { streamFile, type FileIntake, type StoredFile } from './streamFile.ts';
 /** Below this size, a thread costs more than it saves. */
 const MIN_THREAD_FILE_BYTES = 128 * 1024;
 /** Above this size, a file isn't held in memory. */
-const MAX_THREAD_FILE_BYTES = 1024 * 1024;
+const MAX_BUFFERED_FILE_BYTES = 1024 * 1024;
 
 export interface IncomingFile {
   fileName: string;
@@ -40,31 +41,15 @@ export function checkStatedSha256(file: IncomingFile, sha256: string): void {
   throw new ApiError('upload_corrupted', 'SHA-256 differs from the stated one');
 }
 
-/**
- * Gives `wholeByteCount` if `source` ends within `MAX_THREAD_FILE_BYTES`. `chunks`
- * yields all of it, and fails where it did, so a broken transfer's header is still read.
- */
-async function readAhead(
-  source: AsyncGenerator<Uint8Array>,
-): Promise<{ wholeByteCount?: number; chunks: AsyncIterable<Uint8Array> }> {
-  const head: Uint8Array[] = [];
-  let byteCount = 0;
-  let pendingRead: Promise<IteratorResult<Uint8Array>>;
-  async function* replayChunks(): AsyncGenerator<Uint8Array> {
-    yield* head.splice(0);
-    await pendingRead;
-    yield* source;
-  }
-  while (byteCount <= MAX_THREAD_FILE_BYTES) {
-    pendingRead = source.next();
-    const result = await pendingRead.catch(() => null);
-    if (!result) break;
-    if (result.done)
-      return { wholeByteCount: byteCount, chunks: replayChunks() };
-    head.push(result.value);
-    byteCount += result.value.length;
-  }
-  return { chunks: replayChunks() };
+/** Returns whether all of the file is in `reader`'s buffer. It waits for no file that states a larger size. */
+export async function bufferSmallFile(
+  { byteCount = 0 }: IncomingFile,
+  reader: ByteReader,
+): Promise<boolean> {
+  return (
+    byteCount <= MAX_BUFFERED_FILE_BYTES &&
+    reader.bufferRemainder(MAX_BUFFERED_FILE_BYTES)
+  );
 }
 
 /**
@@ -74,13 +59,12 @@ async function readAhead(
  */
 async function storeWholeFile(
   { encryptedStore, scanPool }: FileServices,
-  source: AsyncIterable<Uint8Array>,
+  source: Uint8Array[],
   { tenantId, instanceId, meta, checkHeader, checkSha256 }: FileIntake,
-): Promise<StoredFile> {
-  const chunks = await Array.fromAsync(source, (chunk) =>
+): Promise<Omit<StoredFile, 'byteCount'>> {
+  const chunks = source.map((chunk) =>
     chunk.length === chunk.buffer.byteLength ? chunk : new Uint8Array(chunk),
   );
-  const byteCount = chunks.reduce((sum, { length }) => sum + length, 0);
   const { objectKey, key } = await encryptedStore.allocateObject(tenantId);
   const result = await scanPool.run(
     { chunks, key, meta, instanceId },
@@ -94,20 +78,20 @@ async function storeWholeFile(
   const { ciphertext, ...scannedFile } = result;
   await encryptedStore.writeCiphertext(objectKey, ciphertext);
   for (const { buffer } of ciphertext) (buffer as ArrayBuffer).transfer(0);
-  return { ...scannedFile, objectKey, byteCount };
+  return { ...scannedFile, objectKey };
 }
 
 /** Validates, hashes, encrypts and stores a file. Leaves no object behind if it throws. */
 export async function receiveFile(
   services: FileServices,
   tenantId: string,
-  file: IncomingFile,
-  meta: FileMeta,
+  file: IncomingFile & { reader: ByteReader; meta: FileMeta },
   { checkHeader, checkByteCount }: StreamChecks,
 ): Promise<ReceivedFile> {
+  const { reader, meta } = file;
   async function* countBytes(): AsyncGenerator<Uint8Array> {
     let byteCount = 0;
-    for await (const chunk of file.chunks) {
+    for await (const chunk of reader.streamRemainder()) {
       await checkByteCount((byteCount += chunk.length));
       yield chunk;
     }
@@ -115,16 +99,21 @@ export async function receiveFile(
   const checkSha256 = (sha256: string): void => checkStatedSha256(file, sha256);
   const instanceId = randomUUID();
   const intake = { tenantId, instanceId, meta, checkHeader, checkSha256 };
+  const identity = { instanceId, fileName: shortenFileName(file.fileName) };
 
-  await using source = countBytes();
-  const { wholeByteCount = 0, chunks } = await readAhead(source);
-  const storedFile =
-    wholeByteCount >= MIN_THREAD_FILE_BYTES
-      ? await storeWholeFile(services, chunks, intake)
-      : await streamFile(services.encryptedStore, chunks, intake);
+  const isBuffered = await bufferSmallFile(file, reader);
+  const byteCount = reader.bufferedByteCount;
+  if (isBuffered && byteCount >= MIN_THREAD_FILE_BYTES) {
+    const chunks = reader.takeBufferedChunks();
+    return {
+      ...(await storeWholeFile(services, chunks, intake)),
+      ...identity,
+      byteCount,
+    };
+  }
+  await using chunks = countBytes();
   return {
-    ...storedFile,
-    instanceId,
-    fileName: shortenFileName(file.fileName),
+    ...(await streamFile(services.encryptedStore, chunks, intake)),
+    ...identity,
   };
 }

@@ -6,6 +6,7 @@ export class ByteReader {
   readonly #iterator: AsyncIterator<Uint8Array> | Iterator<Uint8Array>;
   readonly #queue = new ByteQueue();
   #position = 0;
+  #sourceError: Error | undefined;
 
   constructor(source: AsyncIterable<Uint8Array> | Uint8Array[]) {
     this.#iterator = Array.isArray(source)
@@ -16,6 +17,10 @@ export class ByteReader {
   /** The number of bytes consumed. */
   get position(): number {
     return this.#position;
+  }
+
+  get bufferedByteCount(): number {
+    return this.#queue.length;
   }
 
   /** Returns fewer than `byteCount` bytes only at the end of the stream. */
@@ -44,8 +49,25 @@ export class ByteReader {
     return this.#position === end;
   }
 
+  /**
+   * Buffers the rest of the stream, and returns false if that exceeds `maxBytes` or
+   * fails. Only a read past the buffered bytes raises that failure.
+   */
+  async bufferRemainder(maxBytes: number): Promise<boolean> {
+    try {
+      return !(await this.#fillQueue(maxBytes + 1));
+    } catch (error) {
+      this.#sourceError = error as Error;
+      return false;
+    }
+  }
+
+  takeBufferedChunks(): Uint8Array[] {
+    return this.#takeChunks(Infinity);
+  }
+
   async *streamRemainder(): AsyncGenerator<Uint8Array> {
-    while (await this.#fillQueue(1)) yield* this.#takeChunks(Infinity);
+    while (await this.#fillQueue(1)) yield* this.takeBufferedChunks();
   }
 
   async [Symbol.asyncDispose](): Promise<void> {
@@ -54,6 +76,7 @@ export class ByteReader {
 
   async #fillQueue(byteCount: number): Promise<boolean> {
     while (this.#queue.length < byteCount) {
+      if (this.#sourceError) throw this.#sourceError;
       const result = await this.#iterator.next();
       if (result.done) return false;
       this.#queue.pushBytes(result.value);

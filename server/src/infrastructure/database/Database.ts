@@ -13,10 +13,10 @@ import {
 } from './contexts.ts';
 import {
   createPool,
-  createQueryBuilder,
   INACTIVITY_TIMEOUT_MS,
   type QueryBuilder,
 } from './createPool.ts';
+import { createPreparingQueryBuilder } from './definePreparedQuery.ts';
 import { buildIdentityStatements, Transaction } from './Transaction.ts';
 
 /**
@@ -43,7 +43,7 @@ export class Database {
       isPipelined: true,
       inactivityTimeoutMs: INACTIVITY_TIMEOUT_MS,
     });
-    this.db = createQueryBuilder(this.pool);
+    this.db = createPreparingQueryBuilder((query) => this.pool.query(query));
     this.#clock = clock;
   }
 

@@ -1,6 +1,6 @@
-import type { CompiledQuery, PostgresPool } from 'kysely';
 import pg from 'pg';
-import { createQueryBuilder, type QueryBuilder } from './createPool.ts';
+import type { QueryBuilder } from './createPool.ts';
+import { createPreparingQueryBuilder } from './definePreparedQuery.ts';
 
 /** What the row policies see. */
 export interface DatabaseIdentity {
@@ -9,24 +9,6 @@ export interface DatabaseIdentity {
   tenantId: string | null;
   userId: string | null;
   shareLinkId?: string;
-}
-
-const statementNamesByText = new Map<string, string>();
-
-/**
- * Runs a statement of a transaction, and has the connection keep its plan. For
- * lookups by key on a hot path. The text must not vary with the values, or select
- * `*`, since the statement fails once an upgrade adds a column to its result.
- */
-export async function executePrepared<Row>(
-  db: QueryBuilder,
-  statement: { compile: (db: QueryBuilder) => CompiledQuery<Row> },
-): Promise<Row[]> {
-  const query = statement.compile(db);
-  if (!statementNamesByText.has(query.sql)) {
-    statementNamesByText.set(query.sql, `s${statementNamesByText.size}`);
-  }
-  return (await db.executeQuery(query)).rows;
 }
 
 /** Uses literals, because only a query without parameters may hold several statements. */
@@ -54,13 +36,7 @@ export class Transaction {
   constructor(client: pg.PoolClient, identity: DatabaseIdentity) {
     this.#client = client;
     this.#identityStatements = buildIdentityStatements(identity);
-    const connection = {
-      query: this.#sendQuery.bind(this),
-      release: () => undefined,
-    };
-    this.db = createQueryBuilder({
-      connect: () => Promise.resolve(connection),
-    } as unknown as PostgresPool);
+    this.db = createPreparingQueryBuilder((query) => this.#sendQuery(query));
   }
 
   readonly setIdentity = (identity: DatabaseIdentity): void => {
@@ -81,16 +57,12 @@ export class Transaction {
     if (this.#sentIdentityStatements) await this.#client.query(statements);
   }
 
-  async #sendQuery(text: string, values: unknown[]): Promise<pg.QueryResult> {
+  async #sendQuery(query: pg.QueryConfig): Promise<pg.QueryResult> {
     // By now the client may serve another caller's transaction.
     if (this.#hasEnded) throw new Error('transaction has ended');
     const [, result] = await Promise.all([
       this.#sendIdentity(),
-      this.#client.query({
-        text,
-        values,
-        name: statementNamesByText.get(text),
-      }),
+      this.#client.query(query),
     ]);
     return result;
   }

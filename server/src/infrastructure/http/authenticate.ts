@@ -1,6 +1,9 @@
 import { idSchema } from '@sagitta/core/api/fields.ts';
+import { sql } from 'kysely';
+import type { SeriesVersion } from '../../imaging/seriesFrames.ts';
 import type { Services } from '../../services.ts';
 import type { Member } from '../database/contexts.ts';
+import { definePreparedQuery } from '../database/definePreparedQuery.ts';
 import { hashToken } from '../tokens.ts';
 import { ApiError } from './ApiError.ts';
 
@@ -15,27 +18,46 @@ export interface Caller {
   session: Session;
   /** Null unless the user has an active membership of the requested tenant. */
   member: Member | null;
+  /** Null unless the member may read the requested series. */
+  series: SeriesVersion | null;
 }
 
-type SessionRow = Session & { membership: Omit<Member, 'userId'> | null };
+interface SessionRow extends Session, Pick<Caller, 'series'> {
+  membership: Omit<Member, 'userId'> | null;
+}
 
+const querySession = definePreparedQuery(
+  ['tokenHash', 'tenantId', 'seriesId', 'now'],
+  (values: {
+    tokenHash: Buffer;
+    tenantId?: string;
+    seriesId?: string;
+    now: string;
+  }) => sql<SessionRow>`
+    SELECT *, get_member_series_version(${values.tenantId}, user_id, ${values.seriesId}) AS series
+    FROM authenticate_session(${values.tokenHash}, ${values.tenantId}, ${values.now})`,
+);
+
+/** Checks the access to `seriesId` in the same statement, because most requests are for frames. */
 export async function authenticateCaller(
   { database, clock }: Services,
   token: unknown,
   tenantId: unknown,
+  seriesId?: string,
 ): Promise<Caller> {
   if (typeof token !== 'string') {
     throw new ApiError('unauthenticated', 'session token is missing');
   }
-  const validTenantId = idSchema.safeParse(tenantId).data ?? null;
-  const { rows } = await database.batcher.shareCall(
-    `session:${validTenantId}:${token}`,
+  const validTenantId = idSchema.safeParse(tenantId).data;
+  const rows = await database.batcher.shareCall(
+    `session:${validTenantId}:${seriesId}:${token}`,
     () =>
-      database.pool.query<SessionRow>({
-        name: 'authenticate_session',
-        text: `SELECT * FROM authenticate_session($1, $2, $3)
-          AS session ("sessionId", "userId", "expiresAt", "isLocked", membership)`,
-        values: [hashToken(token), validTenantId, clock.now()],
+      querySession({
+        db: database.db,
+        tokenHash: hashToken(token),
+        tenantId: validTenantId,
+        seriesId,
+        now: clock.now().toISOString(),
       }),
   );
   if (!rows[0]) {
@@ -44,9 +66,10 @@ export async function authenticateCaller(
       'session token is unknown or expired',
     );
   }
-  const { membership, ...session } = rows[0];
+  const { membership, series, ...session } = rows[0];
   return {
     session,
+    series,
     member: membership && { ...membership, userId: session.userId },
   };
 }

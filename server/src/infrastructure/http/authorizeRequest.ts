@@ -1,7 +1,5 @@
-import {
-  TENANT_HEADER,
-  type RouteDefinition,
-} from '@sagitta/core/api/defineRoute.ts';
+import { TENANT_HEADER } from '@sagitta/core/api/defineRoute.ts';
+import { idSchema } from '@sagitta/core/api/fields.ts';
 import { hasPermission } from '@sagitta/core/tenants/permissions.ts';
 import type { Request } from 'express';
 import {
@@ -20,11 +18,12 @@ import {
 } from '../../sharing/linkAccess.ts';
 import { ApiError } from './ApiError.ts';
 import { authenticateCaller, type Caller } from './authenticate.ts';
+import type { RouteHandler } from './implementRoute.ts';
 
 /** Enforces `route.access` and the idle lock. Returns null for a public route. */
 export async function authorizeRequest(
   services: Services,
-  route: RouteDefinition,
+  { route, isSeriesRoute }: RouteHandler,
   request: Request,
 ): Promise<
   | Caller
@@ -49,6 +48,7 @@ export async function authorizeRequest(
     services,
     token,
     request.get(TENANT_HEADER),
+    isSeriesRoute ? idSchema.safeParse(request.params.id).data : undefined,
   );
   if (caller.session.isLocked && !route.allowsLockedSession) {
     throw new ApiError('session_locked', 'session is locked');

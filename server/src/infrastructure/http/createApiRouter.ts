@@ -65,8 +65,9 @@ function compareParameterCounts(a: RouteHandler, b: RouteHandler): number {
 
 function createRequestHandler(
   services: Services,
-  { route, handle }: RouteHandler,
+  handler: RouteHandler,
 ): RequestHandler {
+  const { route, handle } = handler;
   const { maxBodyBytes = DEFAULT_MAX_BODY_BYTES, rateClass = 'standard' } =
     route;
   const readJsonBody = promisify(
@@ -87,7 +88,7 @@ function createRequestHandler(
       rateClass,
       request,
       route.access === 'public' ? undefined : request.headers.authorization,
-      () => authorizeRequest(services, route, request),
+      () => authorizeRequest(services, handler, request),
       getCallerId,
     );
     if (route.body) {

@@ -5,6 +5,7 @@ import type {
 } from '@sagitta/core/api/defineRoute.ts';
 import type { Permission } from '@sagitta/core/tenants/permissions.ts';
 import type { Request, Response } from 'express';
+import type { SeriesVersion } from '../../imaging/seriesFrames.ts';
 import type { ApiKeyIdentity } from '../../reception/authenticateApiKey.ts';
 import type { Services } from '../../services.ts';
 import type { LinkIdentity } from '../../sharing/linkAccess.ts';
@@ -14,7 +15,8 @@ import type {
   MemberContext,
   TenantContext,
 } from '../database/contexts.ts';
-import type { Session } from './authenticate.ts';
+import { requireRow } from './ApiError.ts';
+import type { Caller, Session } from './authenticate.ts';
 
 type RouteCaller<Route extends RouteDefinition> =
   Route['access'] extends 'public'
@@ -38,6 +40,7 @@ export type RouteCall<Route extends RouteDefinition> = ParsedRouteInput<Route> &
 export interface RouteHandler {
   route: RouteDefinition;
   handle: (call: never) => unknown;
+  isSeriesRoute?: boolean;
 }
 
 /**
@@ -52,6 +55,24 @@ export function implementRoute<Route extends RouteDefinition>(
   ) => RouteOutput<Route> | Promise<RouteOutput<Route>>,
 ): RouteHandler {
   return { route, handle };
+}
+
+/** Binds a handler for the series in the path's `id`, once the member's row policies have shown it. */
+export function implementSeriesRoute<
+  Route extends RouteDefinition & { access: Permission },
+>(
+  route: Route,
+  handle: (
+    series: SeriesVersion,
+    call: RouteCall<Route>,
+  ) => Promise<RouteOutput<Route>>,
+): RouteHandler {
+  return {
+    route,
+    isSeriesRoute: true,
+    handle: (call: RouteCall<Route> & Caller) =>
+      handle(requireRow(call.series ?? undefined, 'series'), call),
+  };
 }
 
 /** Binds a handler that runs in one tenant transaction, committed before the response. */

@@ -4,6 +4,7 @@ import type { RequestHandler } from 'express';
 import type { Services } from '../../services.ts';
 import { startRealtimeServer } from '../realtime/startRealtimeServer.ts';
 import { createExpressApp } from './createExpressApp.ts';
+import { createMessageClasses } from './createMessageClasses.ts';
 import type { RouteHandler } from './implementRoute.ts';
 import { startListening } from './startListening.ts';
 
@@ -30,8 +31,9 @@ export async function startApiServer(
   const activeResponses = new Set<ServerResponse>();
   const httpServer = transport
     .createHttpServer(
-      // An upload over a slow link may take hours, so only inactivity ends a request.
       {
+        ...createMessageClasses(app),
+        // An upload over a slow link may take hours, so only inactivity ends a request.
         requestTimeout: 0,
         headersTimeout: 60_000,
         keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
