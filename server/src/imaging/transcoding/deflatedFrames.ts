@@ -51,6 +51,7 @@ function multiplyModuloPolynomial(a: number, b: number): number {
 
 /** The CRC-32 of a concatenation is first * x^(8 * length of second) + second, over GF(2). */
 function appendChecksum(checksum: number, frame: DeflatedFrame): number {
+  if (checksum === 0) return frame.checksum;
   let shift = ONE_BYTE_SHIFT;
   for (let count = frame.inflatedByteCount; count > 0; count >>>= 1) {
     if (count & 1) checksum = multiplyModuloPolynomial(shift, checksum);

@@ -18,7 +18,7 @@ export function createExpressApp(
 ): Express {
   const { config, logger, requestLimiter, transport } = services;
   const app = express();
-  app.set('etag', false);
+  app.disable('etag').disable('x-powered-by');
   app.set('trust proxy', config.TRUSTED_PROXIES);
   app.use(createRequestObserver(services), securityHeaders);
   app.use((request, _response, next) => {
