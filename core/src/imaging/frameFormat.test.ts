@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { createLazyDecoder } from './createLazyDecoder.ts';
 import { allocateFrame } from './frame.ts';
 import { FrameSplitter } from './FrameSplitter.ts';
 import {
@@ -142,6 +143,16 @@ test('decodes every frame to what was encoded, in row ranges and at an odd addre
       },
     ),
   );
+});
+
+test('decodes lazily to the same pixels, and keeps only the latest frames decoded', () => {
+  const decodeLazily = createLazyDecoder();
+  const frames = fc.sample(smoothFrameArbitrary, 20);
+  const lazyFrames = frames.map((frame) => decodeLazily(encodeLatest(frame)));
+  const pixels = lazyFrames.map((frame) => frame.pixels);
+  expect(lazyFrames[19].pixels === pixels[19]).toBe(true);
+  expect(lazyFrames[0].pixels === pixels[0]).toBe(false);
+  assert.deepEqual(lazyFrames, frames);
 });
 
 test('rejects a frame that is short, or of another version', async () => {
