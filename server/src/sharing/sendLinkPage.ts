@@ -1,8 +1,8 @@
-import { hash } from 'node:crypto';
 import { ERROR_STATUSES, type ErrorCode } from '@sagitta/core/api/errors.ts';
 import { VERSION_2_CONTENT_TYPE } from '@sagitta/core/imaging/frameFormat.ts';
 import { LINK_PATHS } from '@sagitta/core/sharing/rules.ts';
 import type { ErrorRequestHandler, RequestHandler, Response } from 'express';
+import { allowInlineScript } from '../infrastructure/http/allowInlineScript.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { LINK_PAGE_SCRIPT_PATH } from '../infrastructure/http/createWebAppHandler.ts';
 import type { Services } from '../services.ts';
@@ -12,7 +12,6 @@ import { authenticateLink } from './linkAccess.ts';
 const FIRST_FRAME_SCRIPT = `window.firstFrameResponse = fetch('${LINK_PATHS.firstFrame}', {
   headers: { Accept: '${VERSION_2_CONTENT_TYPE}', Authorization: 'Bearer ' + location.pathname.split(/[^\\w-]/)[2] },
 }).catch(() => Response.error());`;
-const FIRST_FRAME_SCRIPT_SOURCE = `'sha256-${hash('sha256', FIRST_FRAME_SCRIPT, 'base64')}'`;
 
 /** Messengers fetch it for a preview, so it says nothing about the case and counts no opening. */
 function buildPageHtml(errorCode: ErrorCode | undefined): string {
@@ -61,11 +60,7 @@ export const malformedLinkHandlers: [RequestHandler, ErrorRequestHandler] = [
 function sendPage(response: Response, errorCode: ErrorCode | undefined): void {
   if (errorCode && errorCode !== 'link_pin_required')
     response.status(ERROR_STATUSES[errorCode]);
-  const policy = response
-    .get('Content-Security-Policy')
-    ?.replace("script-src 'self'", `$& ${FIRST_FRAME_SCRIPT_SOURCE}`);
-  response
-    .set('Content-Security-Policy', policy)
+  allowInlineScript(response, FIRST_FRAME_SCRIPT)
     .set('X-Robots-Tag', 'noindex, nofollow, noarchive')
     .send(buildPageHtml(errorCode));
 }

@@ -164,8 +164,10 @@ test('requests the first frame before the app or the link page has started @desk
 }) => {
   const { id } = await uploadTestStudy(tenant);
   const { url } = await createTestLink(tenant.staff, id);
+  const urls = [];
+  page.on('request', (request) => urls.push(request.url()));
   for (const [heldUrl, openPage] of [
-    ['**/me', () => openApp(page, tenant.radiologist, `cases/${id}`)],
+    ['**/_expo/**', () => openApp(page, tenant.radiologist, `cases/${id}`)],
     ['**/link-page/*', () => page.goto(url)],
   ]) {
     const firstFrame = page.waitForResponse('**/first-frame');
@@ -175,5 +177,8 @@ test('requests the first frame before the app or the link page has started @desk
     await page.route('**/frame-batch', (route) => route.abort());
     await openPage();
     await waitForLosslessFrame(page);
+    expect(
+      urls.splice(0).filter((url) => url.endsWith('/first-frame')),
+    ).toHaveLength(1);
   }
 });

@@ -9,7 +9,7 @@ import {
   FRAME_CONTENT_TYPE,
   VERSION_2_CONTENT_TYPE,
 } from '@sagitta/core/imaging/frameFormat.ts';
-import { fetch } from 'expo/fetch';
+import { fetchStream } from '../platform/fetchStream';
 import { getServerUrl } from '../platform/serverUrl';
 import { ApiError } from './ApiError.ts';
 import {
@@ -59,7 +59,7 @@ export async function streamBinary<Route extends RouteDefinition>(
 
   try {
     const response = await waitForNetwork(
-      fetch(getServerUrl() + buildRoutePath(route, urlInput), {
+      fetchStream(getServerUrl() + buildRoutePath(route, urlInput), {
         method: route.method,
         headers: {
           ...headers,

@@ -1,8 +1,10 @@
 import { globSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { LINK_PAGE_FILES_PATH } from '@sagitta/core/sharing/rules.ts';
 import express, { type Router } from 'express';
 import serveCompressedFiles from 'express-static-gzip';
+import { allowInlineScript } from './allowInlineScript.ts';
 
 const BUILD_DIRECTORY = path.join(import.meta.dirname, '../../../../app/dist');
 export const WEB_DIRECTORY = path.join(BUILD_DIRECTORY, 'web');
@@ -35,10 +37,18 @@ export function createWebAppHandler(): Router {
       }),
     );
   }
-  router.use('/app', express.static(WEB_DIRECTORY));
+  router.use('/app', express.static(WEB_DIRECTORY, { index: false }));
   router.get('/favicon.ico', express.static(WEB_DIRECTORY));
-  router.get('/app/*page', (_request, response) => {
-    response.sendFile('index.html', { root: WEB_DIRECTORY });
+  router.get('/app/{*page}', async (_request, response) => {
+    // sendFile reports a missing build.
+    const html = await readFile(
+      path.join(WEB_DIRECTORY, 'index.html'),
+      'utf8',
+    ).catch(() => '');
+    const [, script = ''] = /<script>(.*?)<\/script>/s.exec(html) ?? [];
+    allowInlineScript(response, script).sendFile('index.html', {
+      root: WEB_DIRECTORY,
+    });
   });
   return router;
 }
