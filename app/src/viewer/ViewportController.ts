@@ -1,5 +1,10 @@
 import { getDistance, type Point } from './geometry/points.ts';
-import { zoomView, type ViewportSize } from './geometry/viewTransform.ts';
+import {
+  panView,
+  zoomView,
+  type ViewportSize,
+  type ViewTransform,
+} from './geometry/viewTransform.ts';
 import {
   GestureRecognizer,
   type PointerStart,
@@ -35,6 +40,7 @@ export class ViewportController {
   #animationFrameId: number | null = null;
   #needsRender = false;
   #hoverPoint: Point | null = null;
+  #crosshairPoint: Point | null = null;
   #lastTap: { time: number; point: Point } | null = null;
   #cineFrameStartTime: number | null = null;
   #shownStack: Stack | null = null;
@@ -52,7 +58,7 @@ export class ViewportController {
         const scene = buildScene(viewer, viewportIndex);
         return scene && startDrag(viewer, scene, start);
       },
-      handleTap: (start) => this.#handleTap(start),
+      handleTap: (start) => this.handleTap(start),
     });
     this.#unsubscribe = viewer.store.subscribe(this.scheduleRender);
     this.scheduleRender();
@@ -92,7 +98,7 @@ export class ViewportController {
   }
 
   pressPointer(id: number, start: PointerStart): void {
-    this.#activateViewport();
+    this.activateViewport();
     this.gestures.pressPointer(id, start);
   }
 
@@ -106,26 +112,39 @@ export class ViewportController {
     this.scheduleRender();
   }
 
+  setCrosshairPoint(point: Point | null): void {
+    this.#crosshairPoint = point;
+    this.scheduleRender();
+  }
+
   scrollByFrames(frameCount: number): void {
-    this.#activateViewport();
+    this.activateViewport();
     scrollByFrames(this.#viewer.store, this.#index, frameCount);
   }
 
   zoomAtPoint(factor: number, anchor: Point): void {
+    this.#changeView((scene) => zoomView(scene, factor, anchor));
+  }
+
+  panByOffset(offset: Point): void {
+    this.#changeView((scene) => panView(scene, offset));
+  }
+
+  #changeView(getView: (scene: Scene) => ViewTransform): void {
     const scene = buildScene(this.#viewer, this.#index);
     if (scene)
       updateViewport(this.#viewer.store, this.#index, {
-        view: zoomView(scene, factor, anchor),
+        view: getView(scene),
       });
   }
 
-  #activateViewport(): void {
+  activateViewport(): void {
     const { store } = this.#viewer;
     if (store.getState().activeIndex !== this.#index)
       store.setState({ activeIndex: this.#index, draft: null });
   }
 
-  #handleTap(start: PointerStart): void {
+  handleTap(start: PointerStart): void {
     const time = performance.now();
     const isDoubleTap =
       this.#lastTap !== null &&
@@ -163,7 +182,9 @@ export class ViewportController {
     this.#onOutput({
       scene,
       layer: this.#buildLayer(scene),
-      overlay: scene ? describeOverlay(viewer, scene, this.#hoverPoint) : [],
+      overlay: scene
+        ? describeOverlay(viewer, scene, this.#hoverPoint, this.#crosshairPoint)
+        : [],
     });
     if (!scene) {
       viewer.loader.removeTarget(this.scheduleRender);

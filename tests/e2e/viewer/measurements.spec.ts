@@ -36,6 +36,29 @@ async function listSaved({ radiologist }, id) {
 const expectLabel = (page, text) =>
   expect(getViewport(page).getByText(text, { exact: true })).toBeVisible();
 
+test('measures and pans by keyboard @desktop', async ({ page, tenant }) => {
+  await openTestStudy(page, tenant);
+  async function pressKeys(...keys) {
+    for (const key of keys.flat()) await page.keyboard.press(key);
+  }
+  // At 1:1, a step is 10 pixels of 0.5 mm.
+  await pressKeys('o', 'd', 'm', 'ArrowUp', 'ArrowUp', 'Enter');
+  await pressKeys(
+    Array(3).fill('ArrowLeft'),
+    Array(4).fill('ArrowDown'),
+    'Enter',
+  );
+  await expectLabel(page, '25.0 mm');
+
+  const [x, y] = await locateImagePixel(page, [0, 0]);
+  await pressKeys('p', 'ArrowRight', 'Shift+ArrowUp');
+  expect(await locateImagePixel(page, [0, 0])).toEqual([x + 10, y - 1]);
+
+  await pressKeys('Escape', 'ArrowDown');
+  await waitForLosslessFrame(page, { imageNumber: 2 });
+  await expect(getOverlayItem(page, 'crosshair')).toHaveCount(0);
+});
+
 test('measures known lengths, or says why they are not millimetres in the patient', async ({
   page,
   tenant,

@@ -10,6 +10,7 @@ import {
 } from '../ViewportController.ts';
 import { SCRUBBER_WIDTH } from '../overlay/scrubber.ts';
 import { bindPointerEvents } from './bindPointerEvents.ts';
+import { mountCrosshair } from './mountCrosshair.ts';
 import { FILL_PARENT_STYLE, mountOverlay } from './mountOverlay.ts';
 
 const CURSORS: Partial<Record<Tool, string>> = {
@@ -72,12 +73,16 @@ export function mountViewport(
       'aria-valuemax': scene?.viewport.stack.frames.length ?? 1,
       'aria-valuenow': (scene?.viewport.frameIndex ?? 0) + 1,
     });
+    setAttributes(crosshair, {
+      'aria-label': viewer.translateText('crosshair'),
+    });
     const failure = scene?.failure ?? null;
     if (failure !== reportedFailure) onFailureChange(failure);
     reportedFailure = failure;
   }
 
   const controller = new ViewportController(viewer, viewportIndex, drawOutput);
+  const crosshair = mountCrosshair(host, viewer, controller, viewportIndex);
   const listeners = new AbortController();
   const { signal } = listeners;
 
@@ -112,16 +117,15 @@ export function mountViewport(
   resetCanvas();
   watchPixelRatio();
   canvas.addEventListener('contextrestored', resetCanvas, { signal });
-  slider.addEventListener(
-    'focus',
-    () => viewer.store.setState({ activeIndex: viewportIndex }),
-    { signal },
-  );
+  slider.addEventListener('focus', () => controller.activateViewport(), {
+    signal,
+  });
   bindPointerEvents(host, controller, signal);
   return () => {
     listeners.abort();
     resizeObserver.disconnect();
-    controller.dispose();
+    // First, because the crosshair's blur schedules a render.
     host.remove();
+    controller.dispose();
   };
 }

@@ -1,4 +1,5 @@
 import { convertToWindow } from '@sagitta/core/imaging/lookupTable.ts';
+import type { Point } from '../geometry/points.ts';
 import { requestDisplay } from '../state/arrangement.ts';
 import { scrollByFrames } from '../state/scrolling.ts';
 import { getActiveViewport, TOOLS, type Tool } from '../state/viewerState.ts';
@@ -47,6 +48,15 @@ export const COMMAND_KEYS: Record<CommandName, string> = {
   cancel: 'Escape',
 };
 
+export const CROSSHAIR_KEY = 'M';
+
+export const ARROW_DIRECTIONS: Record<string, Point> = {
+  ArrowLeft: [-1, 0],
+  ArrowRight: [1, 0],
+  ArrowUp: [0, -1],
+  ArrowDown: [0, 1],
+};
+
 function defineScrollCommand(frameCount: number): Command {
   return ({ store }) =>
     scrollByFrames(store, store.getState().activeIndex, frameCount);
@@ -67,7 +77,7 @@ function defineSeriesCommand(step: number): Command {
 }
 
 /** Acts as a window drag of 15 pixels in the direction [x, y]. */
-function defineWindowCommand(x: number, y: number): Command {
+function defineWindowCommand([x, y]: Point): Command {
   return defineViewportCommand(({ content }) =>
     content
       ? { voi: dragWindow(convertToWindow(content.voi), [15 * x, 15 * y]) }
@@ -86,10 +96,10 @@ const SHORTCUTS: Shortcut[] = [
   ['Home', defineScrollCommand(-Infinity)],
   ['ArrowRight', defineSeriesCommand(1)],
   ['ArrowLeft', defineSeriesCommand(-1)],
-  ['Shift+ArrowRight', defineWindowCommand(1, 0)],
-  ['Shift+ArrowLeft', defineWindowCommand(-1, 0)],
-  ['Shift+ArrowDown', defineWindowCommand(0, 1)],
-  ['Shift+ArrowUp', defineWindowCommand(0, -1)],
+  ...Object.entries(ARROW_DIRECTIONS).map(([key, direction]): Shortcut => [
+    `Shift+${key}`,
+    defineWindowCommand(direction),
+  ]),
   ['=', COMMANDS.zoomIn],
   ['0', (viewer) => selectVoi(viewer, null)],
   ...Object.values(CT_PRESETS).map((voi, index): Shortcut => [

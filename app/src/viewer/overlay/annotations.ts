@@ -2,40 +2,25 @@
 import { getFrameKey } from '@sagitta/core/imaging/frameList.ts';
 import { POINT_COUNTS } from '@sagitta/core/measurements/kinds.ts';
 import type { Measurement } from '@sagitta/core/measurements/schemas.ts';
-import { getReferenceLine } from '../geometry/patientSpace.ts';
-import {
-  clampValue,
-  getBounds,
-  getBoundsOutline,
-  type Bounds,
-  type Point,
-} from '../geometry/points.ts';
+import { getBounds, getBoundsOutline, type Point } from '../geometry/points.ts';
 import { transformPoint } from '../geometry/viewTransform.ts';
 import { convertToImagePoint } from '../input/measurementTools.ts';
 import { getOutline } from '../measuring/measurementGeometry.ts';
 import { formatMeasurementLines } from '../measuring/measurementTexts.ts';
 import type { Scene } from '../scene.ts';
-import { getSpaceKey } from '../state/scrolling.ts';
-import {
-  getCurrentFrame,
-  getFrameMeasurements,
-  type ViewerState,
-} from '../state/viewerState.ts';
+import { getFrameMeasurements } from '../state/viewerState.ts';
 import type { Viewer } from '../Viewer.ts';
+import { getCrosshairLines } from './crosshair.ts';
+import { areOverlapping, positionLabel } from './labelLayout.ts';
 import {
   addShadow,
   createPath,
-  EDGE_MARGIN,
-  FONT_SIZE,
   LINE_HEIGHT,
   OVERLAY_COLORS,
   type OverlayItem,
 } from './primitives.ts';
-import { SCRUBBER_WIDTH } from './scrubber.ts';
 
-/** An upper estimate, because a phone can't measure text synchronously. */
-const CHARACTER_WIDTH = FONT_SIZE * 0.62;
-const LABEL_GAP = 12;
+const PROBE_RADIUS = 9;
 
 interface Annotation {
   key: string;
@@ -113,61 +98,6 @@ function listFindings(
   });
 }
 
-function areOverlapping(a: Bounds, b: Bounds): boolean {
-  return (
-    a.left <= b.right &&
-    b.left <= a.right &&
-    a.top < b.bottom &&
-    b.top < a.bottom
-  );
-}
-
-/** Beside the shape and inside the viewport, on the first side where it covers nothing. */
-function positionLabel(
-  { size }: Scene,
-  shape: Bounds,
-  lines: string[],
-  occupied: Bounds[],
-): Bounds {
-  const maxRight = size.width - SCRUBBER_WIDTH;
-  const characterCount = Math.max(...lines.map((line) => line.length));
-  const width = Math.min(
-    maxRight - EDGE_MARGIN,
-    (characterCount + 2) * CHARACTER_WIDTH,
-  );
-  const height = lines.length * LINE_HEIGHT;
-  const middleTop = (shape.top + shape.bottom - height) / 2;
-  const origins: Point[] = [
-    [shape.right + LABEL_GAP, middleTop],
-    [shape.left, shape.bottom + LABEL_GAP],
-    [shape.left, shape.top - LABEL_GAP - height],
-    [shape.left - LABEL_GAP - width, middleTop],
-  ];
-  const candidates = origins.map(([x, y]) => {
-    const left = clampValue(x, EDGE_MARGIN, maxRight - width);
-    const top = clampValue(y, EDGE_MARGIN, size.height - EDGE_MARGIN - height);
-    return { left, top, right: left + width, bottom: top + height };
-  });
-  const findFreeBox = (obstacles: Bounds[]): Bounds | undefined =>
-    candidates.find(
-      (box) => !obstacles.some((other) => areOverlapping(box, other)),
-    );
-  return findFreeBox(occupied) ?? findFreeBox([shape]) ?? candidates[0]!;
-}
-
-function getCrosshair([x, y]: Point): Point[][] {
-  return [-1, 1].flatMap((sign): Point[][] => [
-    [
-      [x + 3 * sign, y],
-      [x + 9 * sign, y],
-    ],
-    [
-      [x, y + 3 * sign],
-      [x, y + 9 * sign],
-    ],
-  ]);
-}
-
 export function describeAnnotations(
   viewer: Viewer,
   scene: Scene,
@@ -195,7 +125,9 @@ export function describeAnnotations(
     const items: OverlayItem[] = [
       createPath(
         key,
-        points.length === 1 ? getCrosshair(points[0]!) : [points],
+        points.length === 1
+          ? getCrosshairLines(points[0]!, PROBE_RADIUS)
+          : [points],
         color,
       ),
       createPath(
@@ -223,42 +155,4 @@ export function describeAnnotations(
       })),
     );
   });
-}
-
-/** Where the active viewport's slice cuts this one. A localizer shows every viewport's. */
-export function describeReferenceLines(
-  state: ViewerState,
-  scene: Scene,
-): OverlayItem[] {
-  const { plane } = scene.image;
-  return state.viewports
-    .slice(0, state.viewportCount)
-    .flatMap((other, index) => {
-      if (
-        !plane ||
-        !other ||
-        getSpaceKey(other) !== getSpaceKey(scene.viewport)
-      )
-        return [];
-      if (
-        index !== state.activeIndex &&
-        scene.viewport.stack.kind !== 'localizer'
-      )
-        return [];
-      // A localizer is a projection, so it has no slice position to show.
-      const otherPlane =
-        other.stack.kind === 'diagnostic' && getCurrentFrame(other).plane;
-      const line = otherPlane && getReferenceLine(otherPlane, plane);
-      if (!line) return [];
-      const color =
-        OVERLAY_COLORS[index === state.activeIndex ? 'accent' : 'reference'];
-      return addShadow(
-        createPath(
-          `reference-${index}`,
-          [line.map((point) => transformPoint(scene.matrix, point))],
-          color,
-          1,
-        ),
-      );
-    });
 }

@@ -1,18 +1,22 @@
 import type { Point } from '../geometry/points.ts';
 import type { Scene } from '../scene.ts';
 import type { Viewer } from '../Viewer.ts';
-import { describeAnnotations, describeReferenceLines } from './annotations.ts';
+import { describeAnnotations } from './annotations.ts';
 import { describeCaptions } from './captions.ts';
+import { describeCrosshair } from './crosshair.ts';
 import type { OverlayItem } from './primitives.ts';
+import { describeReferenceLines } from './referenceLines.ts';
 import { describeScaleBar } from './scaleBar.ts';
 import { describeScrubber } from './scrubber.ts';
 
 export function describeOverlay(
   viewer: Viewer,
   scene: Scene,
-  hoverPoint: Point | null,
+  mousePoint: Point | null,
+  crosshairPoint: Point | null,
 ): OverlayItem[] {
   const state = viewer.store.getState();
+  const hoverPoint = crosshairPoint ?? mousePoint;
   const hasGuides = scene.content && state.showsDetails;
   return [
     ...(hasGuides ? describeReferenceLines(state, scene) : []),
@@ -20,5 +24,8 @@ export function describeOverlay(
     ...(scene.content ? describeAnnotations(viewer, scene, hoverPoint) : []),
     ...describeScrubber(state, scene),
     ...describeCaptions(viewer, scene, hoverPoint),
+    ...(crosshairPoint
+      ? describeCrosshair(viewer.translateText, scene, crosshairPoint)
+      : []),
   ];
 }

@@ -6,7 +6,11 @@ import { Column, Row } from '../../../components/Layout.tsx';
 import { Sheet } from '../../../components/Sheet.tsx';
 import { Text } from '../../../components/Text.tsx';
 import type { CommandName } from '../../../viewer/input/commands.ts';
-import { COMMAND_KEYS, TOOL_KEYS } from '../../../viewer/input/shortcuts.ts';
+import {
+  COMMAND_KEYS,
+  CROSSHAIR_KEY,
+  TOOL_KEYS,
+} from '../../../viewer/input/shortcuts.ts';
 import { TOOLS } from '../../../viewer/state/viewerState.ts';
 import { CT_PRESET_NAMES } from '../../../viewer/state/windows.ts';
 
@@ -59,6 +63,7 @@ export function ShortcutSheet({
               [t('shortcuts.firstOrLast'), 'Home / End'],
               [t('shortcuts.oneSeries'), '← / →'],
               [t('actions.window'), 'Shift + ↑ ↓ ← →'],
+              [t('shortcuts.crosshair'), CROSSHAIR_KEY],
             ]}
           />
         </Column>
