@@ -145,9 +145,9 @@ test('decodes every frame to what was encoded, in row ranges and at an odd addre
   );
 });
 
-test('decodes lazily to the same pixels, and keeps only the latest frames decoded', () => {
+test('decodes lazily to the same pixels, and keeps only the latest frames decoded', async () => {
   const decodeLazily = createLazyDecoder();
-  const frames = fc.sample(smoothFrameArbitrary, 20);
+  const frames = await fc.sample(smoothFrameArbitrary, 20);
   const lazyFrames = frames.map((frame) => decodeLazily(encodeLatest(frame)));
   const pixels = lazyFrames.map((frame) => frame.pixels);
   expect(lazyFrames[19].pixels === pixels[19]).toBe(true);
