@@ -5,7 +5,7 @@ import { dateSchema, timestampSchema } from '../api/fields.ts';
 
 dayjs.extend(utc);
 
-const DATE_FORMAT = 'YYYY-MM-DD';
+export const DATE_FORMAT = 'YYYY-MM-DD';
 const SUPPORTED_YEAR_PATTERN = /^(19|20|21)/;
 
 /** A date in the years 1900 to 2199. Any other year is a typing error. */

@@ -1,8 +1,12 @@
 // Conversions between instants and the clock of a time zone, independent of the
-// device's zone. They use Intl.DateTimeFormat alone: dayjs's timezone plugin
-// can't report a skipped or repeated time, and is reported to fail on Hermes.
-import { addDays } from './calendarDates.ts';
-import { DAY_MS, MINUTE_MS } from './durations.ts';
+// device's zone. dayjs computes them in UTC, with offsets from Intl. Its timezone
+// plugin shifts a time that the device's own zone skips, and reads offsets through
+// formatToParts, which Hermes on iOS mislabels after a zone name such as "GMT+2".
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+import { addDays, DATE_FORMAT } from './calendarDates.ts';
+
+dayjs.extend(utc);
 
 /** ISO 8601, or ms since the epoch. */
 type Instant = string | number;
@@ -33,8 +37,8 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-function getUtcOffsetMs(epochMs: number, timeZone: string): number {
-  const wholeSecondMs = Math.floor(epochMs / 1000) * 1000;
+function getUtcOffsetMs(instant: Dayjs, timeZone: string): number {
+  const wholeSecondMs = instant.unix() * 1000;
   const [month, day, year, hour, minute, second] =
     getFormatter(timeZone).format(wholeSecondMs).match(/\d+/g) ?? [];
   // For h23, Hermes on Android requests ICU's cycle of 1 to 24.
@@ -43,11 +47,9 @@ function getUtcOffsetMs(epochMs: number, timeZone: string): number {
 }
 
 export function getWallClock(instant: Instant, timeZone: string): WallClock {
-  const epochMs = new Date(instant).getTime();
-  const text = new Date(
-    epochMs + getUtcOffsetMs(epochMs, timeZone),
-  ).toISOString();
-  return { date: text.slice(0, 10), time: text.slice(11, 16) };
+  const utcTime = dayjs.utc(instant);
+  const wallTime = utcTime.add(getUtcOffsetMs(utcTime, timeZone), 'ms');
+  return { date: wallTime.format(DATE_FORMAT), time: wallTime.format('HH:mm') };
 }
 
 export function getZonedDate(instant: Instant, timeZone: string): string {
@@ -59,10 +61,12 @@ function applyAdjacentOffsets(
   { date, time }: WallClock,
   timeZone: string,
 ): [string, string] {
-  const wallMs = Date.parse(`${date}T${time}:00Z`);
-  const applyOffsetAt = (epochMs: number): string =>
-    new Date(wallMs - getUtcOffsetMs(epochMs, timeZone)).toISOString();
-  return [applyOffsetAt(wallMs - DAY_MS), applyOffsetAt(wallMs + DAY_MS)];
+  const wallTime = dayjs.utc(`${date}T${time}:00Z`);
+  const applyOffsetAt = (dayCount: number): string =>
+    wallTime
+      .subtract(getUtcOffsetMs(wallTime.add(dayCount, 'day'), timeZone), 'ms')
+      .toISOString();
+  return [applyOffsetAt(-1), applyOffsetAt(1)];
 }
 
 /**
@@ -101,7 +105,5 @@ export function getDayBounds(
 }
 
 export function addMinutes(instant: Instant, minuteCount: number): string {
-  return new Date(
-    new Date(instant).getTime() + minuteCount * MINUTE_MS,
-  ).toISOString();
+  return dayjs.utc(instant).add(minuteCount, 'minute').toISOString();
 }
