@@ -1,9 +1,9 @@
 import { hash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { releaseSecureAccess } from '@react-native-documents/picker';
+import { pick, releaseSecureAccess } from '@react-native-documents/picker';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
-import { launchCameraAsync } from 'expo-image-picker';
+import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import { fetch } from 'expo/fetch';
 import { Platform } from 'react-native';
 import {
@@ -38,6 +38,8 @@ File.prototype.upload = async function (url, { headers }) {
   return { status: response.status, body: await response.text() };
 };
 
+const PNG_BYTES = readFileSync(`${__dirname}/../../src/assets/favicon.png`);
+
 const listTemporaryFiles = () => new Directory(Paths.cache, 'transfers').list();
 
 test('uploads a zipped study for a new patient, and keeps no copy of it', async () => {
@@ -58,6 +60,7 @@ test('uploads a zipped study for a new patient, and keeps no copy of it', async 
   expect(await screen.findByText('Upload complete')).toBeVisible();
   expect(screen.getAllByText('Uploaded')).toHaveLength(6);
   expect(listTemporaryFiles()).toEqual([]);
+  expect(pick.mock.calls).toMatchObject([[{ type: ['*/*'] }]]);
   expect(releaseSecureAccess.mock.calls).toEqual([[[uri]]]);
 });
 
@@ -78,17 +81,37 @@ test('attaches a PDF, gives it to the native view, and deletes the copy on closi
   await waitFor(() => expect(listTemporaryFiles()).toEqual([]));
 });
 
-test("attaches a photo, and deletes the camera's copy", async () => {
-  const { id } = await createTestCase(fixtures.tenant);
-  const file = new File(Paths.cache, 'photo.png');
-  await file.write(
-    new Uint8Array(readFileSync(`${__dirname}/../../src/assets/favicon.png`)),
-  );
-  launchCameraAsync.mockResolvedValueOnce({ assets: [{ uri: file.uri }] });
-  await renderApp(fixtures.tenant.staff, `cases/${id}`);
-  await pressButton('Take a photo');
-  await expectText('Photo.png');
-  expect(file.exists).toBe(false);
+test.each([
+  ['Take a photo', launchCameraAsync],
+  ['Choose a photo', launchImageLibraryAsync],
+])(
+  "attaches the result of %s after a cancellation, and deletes the picker's copy",
+  async (buttonName, launchPicker) => {
+    const { id } = await createTestCase(fixtures.tenant);
+    const file = new File(Paths.cache, 'photo.png');
+    await file.write(new Uint8Array(PNG_BYTES));
+    launchPicker
+      .mockResolvedValueOnce({ canceled: true, assets: null })
+      .mockResolvedValueOnce({ assets: [{ uri: file.uri }] });
+    await renderApp(fixtures.tenant.staff, `cases/${id}`);
+    await pressButton(buttonName);
+    await pressButton(buttonName);
+    await expectText('Photo.png');
+    expect(file.exists).toBe(false);
+  },
+);
+
+test('uploads a logo from a picker of images, and previews it', async () => {
+  const { admin, location } = fixtures.tenant;
+  await renderApp(admin, `admin/location/${location.id}`);
+  const { uri } = await pickFile('Choose a logo', 'logo.png', PNG_BYTES);
+  expect(await screen.findByLabelText('Logo preview')).toHaveProp('source', {
+    uri: expect.stringMatching(/^data:image\/png;base64,/),
+  });
+  expect(pick.mock.calls).toMatchObject([
+    [{ type: ['image/*'], allowMultiSelection: false }],
+  ]);
+  expect(releaseSecureAccess.mock.calls).toEqual([[[uri]]]);
 });
 
 if (Platform.OS === 'android') {

@@ -32,6 +32,25 @@ test('assigns a case that was selected by a long press', async () => {
   ).toBeVisible();
 });
 
+/** Swipeable gives its gesture no test id, so it is found among the element's ancestors. */
+function findPanGesture({ unstable_fiber: fiber }) {
+  while (!fiber.memoizedProps?.gesture?.config.onUpdate) fiber = fiber.return;
+  return fiber.memoizedProps.gesture.config;
+}
+
+test('assigns a case by the action that a swipe reveals', async () => {
+  await createWaitingCase(fixtures.server, fixtures.tenant);
+  await renderApp(fixtures.tenant.admin, 'worklist');
+  const row = await screen.findByText(/^CT Chest/);
+  expect(screen.queryByText('Assign')).toBeNull();
+  findPanGesture(row).onUpdate({ translationX: -90 });
+  await userEvent.press(await screen.findByText('Assign'));
+  await userEvent.press(await screen.findByText('Amara Okafor'));
+  expect(
+    await screen.findByText('Northgate Imaging · Amara Okafor'),
+  ).toBeVisible();
+});
+
 test('draws the daily volume', async () => {
   const { server, tenant } = fixtures;
   await signTestReport(

@@ -4,13 +4,14 @@ import {
   isErrorWithCode,
   pick,
   releaseSecureAccess,
+  types,
 } from '@react-native-documents/picker';
 import { File, FileMode } from 'expo-file-system';
 import type { PickedFile } from './SourceFile.ts';
 
 export interface PickOptions {
   mode: 'file' | 'files' | 'directory';
-  /** A hint for the browser's dialog. The content decides what a file is. */
+  /** Image types or PDF, as a filter for the dialog. The content decides what a file is. */
   contentTypes?: readonly string[];
 }
 
@@ -40,10 +41,18 @@ function openDeviceFile(uri: string, name: string | null): PickedFile {
 }
 
 /** Resolves to no files if the user cancels. Files are read in place, not copied. */
-export async function pickFiles({ mode }: PickOptions): Promise<PickedFile[]> {
+export async function pickFiles({
+  mode,
+  contentTypes,
+}: PickOptions): Promise<PickedFile[]> {
+  // iOS takes its own type identifiers instead of media types.
+  const fileTypes = contentTypes?.map((contentType) =>
+    contentType.startsWith('image/') ? types.images : types.pdf,
+  ) ?? [types.allFiles];
   try {
     const documents = await pick({
       mode: 'open',
+      type: [...new Set(fileTypes)],
       allowMultiSelection: mode !== 'file',
     });
     return documents.map(({ uri, name }) => {
