@@ -4,7 +4,10 @@ import {
 } from '@sagitta/core/tenants/invitationPath.ts';
 import { useEffect } from 'react';
 import { Linking } from 'react-native';
-import { getRequestedUrl } from '../../services/platform/location';
+import {
+  getRequestedUrl,
+  resetLocation,
+} from '../../services/platform/location';
 
 /** Calls `onOpen` for an invitation's link that started the app or arrives later. */
 export function useInvitationLink(
@@ -13,7 +16,10 @@ export function useInvitationLink(
   useEffect(() => {
     const openUrl = (url: string | null): void => {
       const target = parseInvitationUrl(url ?? '');
-      if (target) onOpen?.(target);
+      if (!target) return;
+      // A bookmark would otherwise keep opening the registration form.
+      resetLocation();
+      onOpen?.(target);
     };
     void getRequestedUrl().then(openUrl);
     const subscription = Linking.addEventListener('url', ({ url }) =>
