@@ -6,7 +6,7 @@ import { GestureRoot } from './src/components/motion/GestureRoot';
 import { ThemeProvider } from './src/components/ThemeProvider.tsx';
 import { Navigation } from './src/navigation/Navigation.tsx';
 import { preloadRequestedCase } from './src/screens/case/preloadCase.ts';
-import { TranscriberProvider } from './src/screens/dictation/TranscriberProvider.tsx';
+import { TranscriberProvider } from './src/screens/dictation/TranscriberProvider';
 import { queryClient } from './src/services/api/queryClient.ts';
 import { startOfflineCache } from './src/services/offline/offlineCache.ts';
 import { deleteLeftoverFiles } from './src/services/platform/deleteLeftoverFiles';

@@ -1,6 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
+  getRecordingPermissionsAsync,
   requestRecordingPermissionsAsync,
+  setAudioModeAsync,
   useAudioRecorder as getRecorder,
 } from 'expo-audio';
 import { File, Paths } from 'expo-file-system';
@@ -52,6 +54,10 @@ test('posts a recording, and after a failure keeps it only encrypted', async () 
   expect(transcribeAudio.mock.calls[0][0].size).toBe(TEST_RECORDING.length);
   expect(file.exists).toBe(false);
   expect(await draftStorage.listNames('dictation.')).toHaveLength(1);
+  expect(setAudioModeAsync.mock.calls.flat()).toMatchObject([
+    { allowsRecording: true, playsInSilentMode: true },
+    { allowsRecording: false, playsInSilentMode: true },
+  ]);
 });
 
 test('stops a recording in the background, and covers the preview on iOS', async () => {
@@ -68,7 +74,12 @@ test('stops a recording in the background, and covers the preview on iOS', async
   expect(screen.queryByText('Radiology, read anywhere')).toBeNull();
 });
 
-test('hides dictation once the microphone is denied', async () => {
+test("offers dictation after Android's one-time grant has expired, and hides it once denied", async () => {
+  getRecordingPermissionsAsync.mockResolvedValueOnce({
+    status: 'denied',
+    granted: false,
+    canAskAgain: true,
+  });
   requestRecordingPermissionsAsync.mockResolvedValueOnce({ granted: false });
   await openEditor();
   await pressButton('Dictate');

@@ -59,6 +59,7 @@ jest.mock('react-native-webview', () => {
   return { WebView };
 });
 jest.mock('@react-native-documents/picker', () => ({
+  types: { allFiles: '*/*', images: 'image/*', pdf: 'application/pdf' },
   pick: jest.fn(),
   releaseSecureAccess: jest.fn(),
 }));
@@ -76,13 +77,12 @@ jest.mock('expo-audio', () => {
       metering: -20,
     }),
   };
-  const permission = { status: 'granted', granted: true };
+  const permission = { granted: true, canAskAgain: true };
   return {
-    PermissionStatus: { DENIED: 'denied' },
     RecordingPresets: { HIGH_QUALITY: {} },
     createAudioPlayer: () => player,
     useAudioRecorder: () => recorder,
-    setAudioModeAsync: jest.fn(),
+    setAudioModeAsync: jest.fn(async () => undefined),
     getRecordingPermissionsAsync: jest.fn(async () => permission),
     requestRecordingPermissionsAsync: jest.fn(async () => permission),
   };
@@ -91,6 +91,7 @@ jest.mock('expo-image-picker', () => ({
   UIImagePickerPreferredAssetRepresentationMode: {},
   requestCameraPermissionsAsync: async () => ({ granted: true }),
   launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
 }));
 jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
 jest.mock('expo-notifications', () => ({

@@ -1,6 +1,6 @@
 import { MAX_RECORDING_MS } from '@sagitta/core/dictation/limits.ts';
 import { createStore } from 'zustand/vanilla';
-import type { Transcriber } from './Transcriber.ts';
+import type { Recorder, Transcriber } from './Transcriber.ts';
 
 const METER_INTERVAL_MS = 100;
 const METER_LENGTH = 28;
@@ -24,7 +24,7 @@ type DictationOutcome =
   'inserted' | 'discarded' | 'denied' | 'microphoneFailed';
 
 interface DictationOptions {
-  transcriber: Transcriber;
+  transcriber: Pick<Transcriber, 'transcribeRecording'>;
   tenantId: string | null;
   /** Resolves false if the text could not be inserted. */
   insertText: (text: string) => Promise<boolean>;
@@ -44,6 +44,7 @@ export class Dictation {
   readonly #options: DictationOptions;
   readonly #discardController = new AbortController();
   #meterTimer: ReturnType<typeof setInterval> | undefined;
+  #recorder: Recorder | undefined;
   #audio: Uint8Array | undefined;
 
   constructor(options: DictationOptions) {
@@ -64,24 +65,24 @@ export class Dictation {
     this.store.setState({ phase: 'failed', durationMs, isStored: true });
   }
 
-  async startRecording(): Promise<void> {
-    const { transcriber, onEnd } = this.#options;
+  async startRecording(recorder: Recorder): Promise<void> {
+    const { onEnd } = this.#options;
+    this.#recorder = recorder;
     try {
-      if (!(await transcriber.startRecording())) return onEnd('denied');
+      if (!(await recorder.startRecording())) return onEnd('denied');
     } catch {
       return onEnd('microphoneFailed');
     }
     this.store.setState({ phase: 'recording' });
     if (this.#discardController.signal.aborted) return this.stopRecording();
     this.#meterTimer = setInterval(
-      () => this.#updateMeter(),
+      () => this.#updateMeter(recorder),
       METER_INTERVAL_MS,
     );
   }
 
-  #updateMeter(): void {
-    const { isRecording, durationMs, level } =
-      this.#options.transcriber.getStatus();
+  #updateMeter(recorder: Recorder): void {
+    const { isRecording, durationMs, level } = recorder.getStatus();
     if (!isRecording) return void this.stopRecording();
     this.store.setState(({ levels }) => ({
       durationMs,
@@ -94,13 +95,13 @@ export class Dictation {
 
   /** Transcribes what has been recorded. Does nothing once the recording has stopped. */
   async stopRecording(): Promise<void> {
-    const { transcriber, onEnd } = this.#options;
+    const { onEnd } = this.#options;
     const { phase, durationMs } = this.store.getState();
     if (phase === 'starting') this.#discardController.abort();
     if (phase !== 'recording') return;
     clearInterval(this.#meterTimer);
     this.store.setState({ phase: 'stopping' });
-    this.#audio = await transcriber.stopRecording().catch(() => undefined);
+    this.#audio = await this.#recorder?.stopRecording().catch(() => undefined);
     if (this.#discardController.signal.aborted) return onEnd('discarded');
     if (!this.#audio) return onEnd('microphoneFailed');
     this.#options.onRecorded({ audio: this.#audio, durationMs });

@@ -23,7 +23,7 @@ import {
   useDictation,
   useDictationStore,
 } from './dictationStore.ts';
-import { useTranscriber } from './TranscriberProvider.tsx';
+import { useTranscriber } from './useTranscriber';
 
 interface DictationButtonProps {
   caseId: string;

@@ -17,7 +17,6 @@ import { getErrorMessage } from '../../utils/errorMessages.ts';
 import type { Dictation } from './Dictation.ts';
 import { restoreDictation, useDictation } from './dictationStore.ts';
 import { formatTimer } from './formatTimer.ts';
-import { useTranscriber } from './TranscriberProvider.tsx';
 
 const BAR_WIDTH = 3;
 const METER_HEIGHT = 28;
@@ -25,11 +24,7 @@ const METER_HEIGHT = 28;
 /** The timer and level meter, then the wait for the transcript, or its failure with a retry. */
 export function DictationStatus({ caseId }: { caseId: string }): ReactNode {
   const dictation = useDictation(caseId);
-  const transcriber = useTranscriber();
-  useEffect(
-    () => void restoreDictation(transcriber, caseId),
-    [transcriber, caseId],
-  );
+  useEffect(() => void restoreDictation(caseId), [caseId]);
   return dictation && <StatusContent dictation={dictation} />;
 }
 

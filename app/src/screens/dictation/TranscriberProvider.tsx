@@ -1,8 +1,8 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import type { Transcriber } from './Transcriber.ts';
-import { useDeviceTranscriber } from './useDeviceTranscriber';
+import { useDeviceTranscriber } from './useDeviceTranscriber.ts';
 
-const TranscriberContext = createContext<Transcriber | null>(null);
+export const TranscriberContext = createContext<Transcriber | null>(null);
 
 /** Sits above the screens: expo-audio drops a recording when the component that owns its recorder unmounts. */
 export function TranscriberProvider({
@@ -14,11 +14,4 @@ export function TranscriberProvider({
   return (
     <TranscriberContext value={transcriber}>{children}</TranscriberContext>
   );
-}
-
-export function useTranscriber(): Transcriber {
-  const transcriber = use(TranscriberContext);
-  if (!transcriber)
-    throw new Error('useTranscriber was called outside TranscriberProvider');
-  return transcriber;
 }

@@ -2,6 +2,7 @@ import type { InsertionPoint } from '@sagitta/core/reports/document/textPosition
 import i18next from 'i18next';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { transcribeRecording } from '../../services/dictationService.ts';
 import { blockPageUnload } from '../../services/platform/blockPageUnload';
 import { hasUserChanged, useSessionStore } from '../../store/sessionStore.ts';
 import { showInfoToast } from '../../utils/toasts.ts';
@@ -46,7 +47,7 @@ function removeDictation(dictation: Dictation): void {
 }
 
 function addDictation(
-  transcriber: Transcriber,
+  transcriber: Pick<Transcriber, 'transcribeRecording'>,
   caseId: string,
   point: InsertionPoint | null,
   restoredName: string | null = null,
@@ -98,19 +99,16 @@ export function startDictation(transcriber: Transcriber, caseId: string): void {
     transcriber,
     caseId,
     captureInsertionPoint(caseId),
-  ).startRecording();
+  ).startRecording(transcriber);
 }
 
 /** Offers the case's recording that a reload, a restart or a sign-out left untranscribed. */
-export async function restoreDictation(
-  transcriber: Transcriber,
-  caseId: string,
-): Promise<void> {
+export async function restoreDictation(caseId: string): Promise<void> {
   if (findDictation(caseId)) return;
   const recording = await findStoredRecording(caseId).catch(() => null);
   if (!recording || findDictation(caseId)) return;
   addDictation(
-    transcriber,
+    { transcribeRecording },
     caseId,
     recording.point,
     recording.name,

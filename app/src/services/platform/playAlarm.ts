@@ -1,18 +1,11 @@
-import {
-  createAudioPlayer,
-  setAudioModeAsync,
-  type AudioPlayer,
-} from 'expo-audio';
+import { createAudioPlayer, type AudioPlayer } from 'expo-audio';
 import alarmSound from '../../assets/alarm.wav';
+import { setAudioMode } from './setAudioMode.ts';
 
 let player: AudioPlayer | undefined;
 
-// By default, iOS mutes the alarm in silent mode, and both systems pause other apps'
-// audio for good. Setting the mode at an alarm would end a dictation.
-void setAudioModeAsync({
-  playsInSilentMode: true,
-  interruptionMode: 'mixWithOthers',
-});
+// Setting the mode at an alarm would end a dictation.
+void setAudioMode('playback');
 
 export async function playAlarm(): Promise<void> {
   // Deactivating the audio session afterwards would end a dictation.

@@ -14,7 +14,6 @@ import {
   useDictationStore,
 } from '../../dictation/dictationStore.ts';
 import { listRecordedCaseIds } from '../../dictation/storedRecordings.ts';
-import { useTranscriber } from '../../dictation/TranscriberProvider.tsx';
 import {
   createLocalRecordStore,
   listRecordCaseIds,
@@ -93,7 +92,6 @@ export function useOrphanedRecordings(): (DeniedCase & {
   dictation: Dictation;
 })[] {
   const { tenantId, userId } = useMember();
-  const transcriber = useTranscriber();
   const dictations = useDictationStore((state) => state.dictationsByCaseId);
   const [storedCaseIds, setStoredCaseIds] = useState<string[]>([]);
   useEffect(() => {
@@ -108,9 +106,8 @@ export function useOrphanedRecordings(): (DeniedCase & {
     (caseDetail) => canWriteReport(caseDetail, userId),
   );
   useEffect(() => {
-    for (const { caseId } of deniedCases)
-      void restoreDictation(transcriber, caseId);
-  }, [deniedCases, transcriber]);
+    for (const { caseId } of deniedCases) void restoreDictation(caseId);
+  }, [deniedCases]);
   return deniedCases.flatMap((deniedCase) => {
     const dictation = dictations[deniedCase.caseId];
     return dictation ? { ...deniedCase, dictation } : [];

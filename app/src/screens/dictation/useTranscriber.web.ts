@@ -1,0 +1,1 @@
+export { useDeviceTranscriber as useTranscriber } from './useDeviceTranscriber.ts';
