@@ -33,8 +33,10 @@ const memberNameSchema = z.string().nullable();
 
 export const shareLinkSchema = z.object({
   id: idSchema,
+  caseId: idSchema,
   case: caseSummarySchema,
   status: z.enum(['active', 'locked', 'expired', 'revoked']),
+  revoked: z.boolean(),
   includeReport: z.boolean(),
   includeIdentifyingSeries: z.boolean(),
   hasPin: z.boolean(),

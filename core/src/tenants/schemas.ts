@@ -43,6 +43,7 @@ export const tenantSchema = z.object({
   /** The language of the default templates and of AI findings. */
   reportLanguage: z.enum(LANGUAGES),
   isSetupDismissed: z.boolean(),
+  createdAt: timestampSchema,
   revision: z.int(),
 });
 export type Tenant = z.infer<typeof tenantSchema>;

@@ -31,6 +31,7 @@ test('makes the creator the admin of a tenant with one location', async ({
   api.tenantId = tenant.id;
   expect(tenant).toMatchObject({
     name: 'Provider',
+    createdAt: expect.stringMatching(/^\d{4}-.*Z$/),
     pendingThresholdHours: 4,
     currency: 'USD',
   });
