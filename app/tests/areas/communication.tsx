@@ -1,4 +1,5 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { expectText, fillField, pressButton } from '../support/actions.ts';
 import {
   fixtures,
   renderApp,
@@ -6,6 +7,7 @@ import {
 } from '../support/renderApp.tsx';
 
 const { createTestCase } = requireDevModule('fixtures/cases.ts');
+const { uploadTestStudy } = requireDevModule('fixtures/studies.ts');
 const { flagTestResult, TEST_FINDING } = requireDevModule(
   'fixtures/communication.ts',
 );
@@ -20,4 +22,17 @@ test('shows a critical result until it is acknowledged', async () => {
   );
   await waitFor(() => expect(screen.queryByText(TEST_FINDING)).toBeNull());
   expect(screen.queryByText('A critical result is waiting')).toBeNull();
+});
+
+test('records a call to the referrer without typing their name', async () => {
+  const { tenant } = fixtures;
+  const { id } = await uploadTestStudy(tenant, undefined, {
+    referrerName: 'Dr Owen Hale',
+  });
+  await renderApp(tenant.radiologist, `cases/${id}`);
+  await pressButton('Flag critical result');
+  await fillField('Finding', TEST_FINDING);
+  await pressButton('Referrer');
+  await pressButton('Save the call');
+  await expectText(/^Dr Owen Hale was told by phone/);
 });

@@ -23,6 +23,7 @@ import { useLocationsQuery } from '../../services/tenantService.ts';
 import { useMember } from '../../store/memberContext.ts';
 import { showSuccessToast } from '../../utils/toasts.ts';
 import { CaseContacts, CaseIdentity } from './CaseContacts.tsx';
+import { FormRecipientField } from './FormRecipientField.tsx';
 
 export function FlagResultButton({
   caseDetail,
@@ -115,12 +116,12 @@ function FlagResultDialog({
         autoFocus
       />
       <CaseContacts caseContact={caseContact} />
-      <FormTextField
+      <FormRecipientField
         control={control}
         name="recipientName"
         label={t('criticalResults.alreadyTold')}
         hint={t('criticalResults.alreadyToldHint')}
-        autoCapitalize="words"
+        referrerName={caseContact.referrerName}
       />
       {mutation.isError && !isPhoned && (
         <Callout tone="error" message={t('criticalResults.flagFailed')} />

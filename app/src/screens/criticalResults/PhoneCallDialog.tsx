@@ -10,10 +10,7 @@ import { z } from 'zod';
 import { Button } from '../../components/Button.tsx';
 import { Dialog } from '../../components/Dialog.tsx';
 import { FormDateTimeField } from '../../components/fields/DateTimeField.tsx';
-import {
-  FormCheckbox,
-  FormTextField,
-} from '../../components/forms/FormFields.tsx';
+import { FormCheckbox } from '../../components/forms/FormFields.tsx';
 import { useAttemptId } from '../../components/forms/useAttemptId.ts';
 import { useSubmit } from '../../components/forms/useSubmit.ts';
 import { useGuardedDismiss } from '../../components/forms/useUnsavedChangesGuard.ts';
@@ -21,6 +18,7 @@ import { useZodForm } from '../../components/forms/useZodForm.ts';
 import { useCriticalResultMutation } from '../../services/criticalResultService.ts';
 import { showSuccessToast } from '../../utils/toasts.ts';
 import { CaseContacts, CaseIdentity } from './CaseContacts.tsx';
+import { FormRecipientField } from './FormRecipientField.tsx';
 
 const formSchema = z
   .object({
@@ -77,13 +75,13 @@ export function PhoneCallDialog({
       onDismiss={useGuardedDismiss(formState.isDirty, onDismiss)}>
       <CaseIdentity caseContact={caseContact} />
       <CaseContacts caseContact={caseContact} />
-      <FormTextField
+      <FormRecipientField
         control={control}
         name="recipientName"
         label={t('criticalResults.recipient')}
         hint={t('criticalResults.recipientHint')}
         autoFocus
-        autoCapitalize="words"
+        referrerName={caseContact.referrerName}
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />

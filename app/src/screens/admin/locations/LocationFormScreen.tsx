@@ -30,12 +30,13 @@ import {
   useUpdateLocationMutation,
 } from '../../../services/adminService.ts';
 import { useLocationsQuery } from '../../../services/tenantService.ts';
+import { suggestTimezone } from '../../../utils/regions.ts';
 import { showSuccessToast } from '../../../utils/toasts.ts';
 import { describeFields } from '../fieldLabels.ts';
 import { FormLogoField } from './FormLogoField.tsx';
 
 function buildFormValues(
-  location?: Location,
+  location?: Partial<Location>,
 ): z.input<typeof locationFieldsSchema> {
   return {
     name: location?.name ?? '',
@@ -48,16 +49,25 @@ function buildFormValues(
   };
 }
 
+/** A new location starts in the country that all others share. */
+function suggestRegion(locations: Location[]): Partial<Location> {
+  const [country, ...otherCountries] = new Set(
+    locations.map((location) => location.country),
+  );
+  return country && otherCountries.length === 0
+    ? { country, timezone: suggestTimezone(country) }
+    : {};
+}
+
 export function LocationFormScreen({
   route,
 }: ScreenProps<'LocationForm'>): ReactNode {
   const { t } = useTranslation();
   const locationId = route.params?.locationId;
   const locationsQuery = useLocationsQuery();
-  const location = locationsQuery.data?.items.find(
-    ({ id }) => id === locationId,
-  );
-  return locationId && !location ? (
+  const locations = locationsQuery.data?.items;
+  const location = locations?.find(({ id }) => id === locationId);
+  return !locations || (locationId && !location) ? (
     <PendingFormScreen
       title={t('caseFields.location')}
       icon={Building}
@@ -65,16 +75,25 @@ export function LocationFormScreen({
       isRecordMissing={locationsQuery.isSuccess}
     />
   ) : (
-    <LocationForm key={locationId} location={location} />
+    <LocationForm key={locationId} location={location} locations={locations} />
   );
 }
 
-function LocationForm({ location }: { location?: Location }): ReactNode {
+function LocationForm({
+  location,
+  locations,
+}: {
+  location?: Location;
+  locations: Location[];
+}): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const createMutation = useCreateLocationMutation();
   const updateMutation = useUpdateLocationMutation();
-  const form = useZodForm(locationFieldsSchema, buildFormValues(location));
+  const form = useZodForm(
+    locationFieldsSchema,
+    buildFormValues(location ?? suggestRegion(locations)),
+  );
   const { control } = form;
   const country = useWatch({ control, name: 'country' });
   const { submitForm, conflictDialog } = useRecordSubmit(form, {
