@@ -1,5 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
-import { expectText, fillField, pressButton } from '../support/actions.ts';
+import {
+  expectText,
+  fillField,
+  pressButton,
+  pressText,
+} from '../support/actions.ts';
 import {
   fixtures,
   renderApp,
@@ -34,5 +39,6 @@ test('records a call to the referrer without typing their name', async () => {
   await fillField('Finding', TEST_FINDING);
   await pressButton('Referrer');
   await pressButton('Save the call');
+  await pressText('Critical result');
   await expectText(/^Dr Owen Hale was told by phone/);
 });

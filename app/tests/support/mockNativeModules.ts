@@ -93,6 +93,10 @@ jest.mock('expo-image-picker', () => ({
   launchCameraAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
 }));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  performAndroidHapticsAsync: jest.fn(),
+}));
 jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: {},
