@@ -3,6 +3,9 @@ import type { Language } from '@sagitta/core/auth/schemas.ts';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { subscribeToOtherWindows } from '../services/platform/secureStorage';
+
+const STORAGE_KEY = 'sagitta.preferences';
 
 /** Each in its own language. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -17,7 +20,7 @@ interface Preferences {
   isAlertPromptDismissed: boolean;
 }
 
-/** Settings of this device. */
+/** Settings of this device. All windows of a browser follow them. */
 export const usePreferencesStore = create<Preferences>()(
   persist(
     (): Preferences => ({
@@ -27,8 +30,13 @@ export const usePreferencesStore = create<Preferences>()(
       language: getLocales()[0]?.languageCode === 'pl' ? 'pl' : 'en',
     }),
     {
-      name: 'sagitta.preferences',
+      name: STORAGE_KEY,
       storage: createJSONStorage(() => AsyncStorage),
     },
   ),
+);
+
+subscribeToOtherWindows(
+  STORAGE_KEY,
+  () => void usePreferencesStore.persist.rehydrate(),
 );
