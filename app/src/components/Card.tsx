@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useTheme } from '../constants/theme.ts';
 import { radii, spacing } from '../constants/tokens.ts';
-import { Row } from './Layout.tsx';
-import { Text } from './Text.tsx';
+import { SectionTitle } from './Section.tsx';
 
 /** The surface of a card, for components that are pressable cards. */
 export function useCardStyle(): ViewStyle {
@@ -36,20 +35,6 @@ export function Card({
       {title !== undefined && <SectionTitle title={title} action={action} />}
       {children}
     </View>
-  );
-}
-
-export function SectionTitle({
-  title,
-  action,
-}: Pick<CardProps, 'title' | 'action'>): ReactNode {
-  return (
-    <Row justify="space-between">
-      <Text role="heading" aria-level={2} variant="overline" color="secondary">
-        {title}
-      </Text>
-      {action}
-    </Row>
   );
 }
 

@@ -28,7 +28,17 @@ export function Chip({
   );
 }
 
+/** The chips below the text of a list row. */
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wraps gap="xs" style={styles.row}>
+      {children}
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: { marginTop: spacing.xs },
   icon: { flexShrink: 0 },
   chip: {
     maxWidth: '100%',

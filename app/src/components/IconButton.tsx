@@ -6,7 +6,10 @@ import { MIN_TOUCH_SIZE, radii } from '../constants/tokens.ts';
 import { setTooltip } from '../services/platform/setTooltip';
 import { Touchable, type TouchableProps } from './Touchable.tsx';
 
-interface IconButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+export interface IconButtonProps extends Omit<
+  TouchableProps,
+  'children' | 'style'
+> {
   icon: LucideIcon;
   /** The accessible name, and the tooltip on a desktop. */
   label: string;

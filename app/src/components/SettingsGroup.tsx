@@ -5,9 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../constants/theme.ts';
 import { spacing } from '../constants/tokens.ts';
 import { useIsNarrow } from '../utils/useLayout.ts';
-import { SectionTitle, useCardStyle } from './Card.tsx';
+import { useCardStyle } from './Card.tsx';
 import { IconTile } from './IconTile.tsx';
 import { Column, Row } from './Layout.tsx';
+import { SectionTitle } from './Section.tsx';
 import { Text } from './Text.tsx';
 import { Touchable } from './Touchable.tsx';
 

@@ -11,7 +11,12 @@ import Toast, {
 import { useTheme } from '../constants/theme.ts';
 import { radii, spacing } from '../constants/tokens.ts';
 import type { ToastProps } from '../utils/toasts.ts';
+import { useIsDesktop } from '../utils/useLayout.ts';
 import { Button } from './Button.tsx';
+import {
+  measureToastAnchor,
+  useToastAnchorBottom,
+} from './screen/toastAnchor.ts';
 import { Text } from './Text.tsx';
 
 type ToastParams = ToastConfigParams<ToastProps>;
@@ -70,12 +75,25 @@ const TOAST_CONFIG: ToastConfig = {
   error: renderToast,
 };
 
+/** On a phone, toasts appear below the screen's header, whose title can be the patient's name. */
 export function ToastHost(): ReactNode {
-  const { top } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={top + spacing.sm} />;
+  const insets = useSafeAreaInsets();
+  const isDesktop = useIsDesktop();
+  const headerBottom = useToastAnchorBottom();
+  const top = Math.max(insets.top, isDesktop ? 0 : headerBottom - spacing.sm);
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.layer, { top }]}>
+      <Toast
+        config={TOAST_CONFIG}
+        topOffset={spacing.sm}
+        onShow={measureToastAnchor}
+      />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
+  layer: { pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

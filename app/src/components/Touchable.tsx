@@ -28,6 +28,8 @@ export interface TouchableProps extends Omit<
   style?: StyleProp<ViewStyle>;
   /** Replaces the default background under the mouse. */
   hoverStyle?: StyleProp<ViewStyle>;
+  /** Replaces the default dimming. */
+  disabledStyle?: StyleProp<ViewStyle>;
   haptic?: HapticEffect;
   /** Identifies what a press does, for a control whose action can change. */
   actionKey?: string;
@@ -40,6 +42,7 @@ export function Touchable({
   onPress,
   style,
   hoverStyle,
+  disabledStyle = styles.disabled,
   haptic = 'press',
   actionKey,
   ...props
@@ -75,7 +78,7 @@ export function Touchable({
           !props.disabled &&
           (hoverStyle ?? { backgroundColor: theme.hover }),
         pressed && styles.pressed,
-        props.disabled && styles.disabled,
+        props.disabled && disabledStyle,
       ]}
       {...props}
     />

@@ -39,6 +39,8 @@ export const typography = {
   body: { fontSize: 15, lineHeight: 21 },
   bodyStrong: { fontSize: 15, lineHeight: 21, fontWeight: '600' },
   note: { fontSize: 15, lineHeight: 24 },
+  cell: { fontSize: 14, lineHeight: 20 },
+  cellStrong: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 13, lineHeight: 18 },
   label: { fontSize: 13, lineHeight: 18, fontWeight: '600' },
   small: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
@@ -73,6 +75,7 @@ export const breakpoints = {
 export const contentWidths = {
   form: 640,
   page: 1040,
+  wide: 1600,
   full: undefined,
 } as const;
 

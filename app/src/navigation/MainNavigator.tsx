@@ -8,10 +8,8 @@ import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { ConfirmationHost } from '../components/ConfirmationHost.tsx';
 import { Column } from '../components/Layout.tsx';
-import { Screen } from '../components/screen/Screen.tsx';
+import { ErrorScreen } from '../components/screen/ErrorScreen.tsx';
 import { IsRootScreenContext } from '../components/screen/ScreenHeader.tsx';
-import { ErrorState } from '../components/states/ErrorState.tsx';
-import { ApiError } from '../services/api/ApiError.ts';
 import { prefetchNextCase } from '../services/nextCasePrefetch.ts';
 import { useMember, type CurrentMember } from '../store/memberContext.ts';
 import { useIsDesktop } from '../utils/useLayout.ts';
@@ -36,11 +34,7 @@ function isPermitted(member: CurrentMember, screen: ScreenDefinition): boolean {
 
 function ForbiddenScreen(): ReactNode {
   const { t } = useTranslation();
-  return (
-    <Screen title={t('common.noAccess')}>
-      <ErrorState error={new ApiError('forbidden')} />
-    </Screen>
-  );
+  return <ErrorScreen title={t('common.noAccess')} code="forbidden" />;
 }
 
 function getComponent(

@@ -6,6 +6,7 @@ import i18next from 'i18next';
 import type { Option } from '../components/OptionSheet.tsx';
 import { joinLabels } from './caseLabels.ts';
 import { getDeviceTimezone } from './getDeviceTimezone.ts';
+import { formatZoneCity } from './zoneLabels.ts';
 
 // The lists come from packages, because Hermes has neither Intl.DisplayNames
 // nor Intl.supportedValuesOf.
@@ -30,10 +31,6 @@ export function listCountryOptions(): Option<string>[] {
     const [label, ...aliases] = listCountryNames(value);
     return label ? { value, label, caption: joinLabels(...aliases) } : [];
   }).sort((a, b) => collator.compare(a.label, b.label));
-}
-
-export function formatTimezone(timezone: string): string {
-  return timezone.replaceAll('_', ' ');
 }
 
 /** Such as `+1`, `UTC+5:30` and `GMT-03:00`. */
@@ -64,13 +61,16 @@ export function listTimezoneOptions(country: string): Option<string>[] {
     );
   return [...localZones, ...otherZones].map((zone) => ({
     value: zone.name,
-    label: formatTimezone(zone.name),
+    label: formatZoneCity(zone.name),
+    // The package names zones and their other cities in English only.
     caption: joinLabels(
-      zone.alternativeName,
       formatCountry(zone.countryCode),
-      zone.mainCities.join(', '),
+      ...(i18next.language === 'en'
+        ? [zone.alternativeName, zone.mainCities.join(', ')]
+        : [zone.abbreviation]),
     ),
     keywords: [
+      joinLabels(zone.alternativeName, ...zone.mainCities),
       ...zone.group,
       zone.abbreviation,
       zone.dstAbbreviation ?? zone.abbreviation,

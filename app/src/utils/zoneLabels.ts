@@ -1,6 +1,18 @@
 import { getWallClock, listInstants } from '@sagitta/core/time/zonedTime.ts';
 import i18next from 'i18next';
+import { POLISH_CITY_NAMES } from '../localization/polishCityNames.ts';
 import { formatDateTime, formatTime, formatTimestamp } from './dateFormats.ts';
+
+/** The city that an IANA zone is named after, in the app's language. */
+export function formatZoneCity(timeZone: string): string {
+  const city = timeZone.replace(/.*\//, '').replaceAll('_', ' ');
+  return i18next.language === 'pl' ? (POLISH_CITY_NAMES[city] ?? city) : city;
+}
+
+/** Such as "Warsaw time". */
+export function describeZone(timeZone: string): string {
+  return i18next.t('dateTime.zone', { city: formatZoneCity(timeZone) });
+}
 
 export function formatTimeWithZone(
   instant: string | number,
@@ -24,7 +36,7 @@ export function formatUnambiguousTime(
     : formatTime(instant, timeZone);
 }
 
-/** Such as "Warsaw time", unless the device's clock shows the same at `instant`. */
+/** Undefined if the device's clock shows the same as the zone's at `instant`. */
 export function describeForeignZone(
   timeZone: string,
   instant: string = new Date().toISOString(),
@@ -32,6 +44,5 @@ export function describeForeignZone(
   if (formatDateTime(instant, timeZone) === formatDateTime(instant)) {
     return undefined;
   }
-  const city = timeZone.replace(/.*\//, '').replaceAll('_', ' ');
-  return i18next.t('dateTime.zone', { city });
+  return describeZone(timeZone);
 }

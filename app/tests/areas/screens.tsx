@@ -429,7 +429,7 @@ const SCENARIOS = {
   },
   async LocationForm({ tenant }, openScreen) {
     await openScreen(tenant.admin, { locationId: tenant.location.id });
-    await expectText('Europe/London');
+    await expectText('London');
     await fillField('After-hours phone', '020 7946 0958');
     await pressButton('Save');
     await screen.findByText('Location saved');
@@ -495,7 +495,7 @@ const SCENARIOS = {
     await fillField('Search', 'Poland');
     await pressButton('Poland');
     await pressButton('Continue');
-    await screen.findByRole('button', { name: 'Time zone: Europe/Warsaw' });
+    await screen.findByRole('button', { name: 'Time zone: Warsaw' });
     await pressButton('Continue');
     await pressButton('Create organisation');
     await expectText('Baltic Radiology');

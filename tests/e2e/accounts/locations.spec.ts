@@ -11,7 +11,7 @@ test('adds a location, with its time zone found by a city @phone', async ({
   await getButton(page, 'Add location').click();
   await getField(page, 'Location name').fill('Bayou Imaging');
   await pickOption(page, 'Country', 'United States of America', 'usa');
-  await pickOption(page, 'Time zone', 'America/Chicago', 'houston');
+  await pickOption(page, 'Time zone', /^Chicago/, 'houston');
   await getField(page, 'Address').fill('1 Main Street\nHouston');
   await getField(page, 'After-hours phone').fill('713');
   await getField(page, 'MRN prefix').fill('BI-');

@@ -47,7 +47,7 @@ test('makes a new user the admin of a new tenant, with zero counts', async ({
   await getField(page, 'Location name').press('Enter');
   await pickOption(page, 'Country: United Kingdom', 'Poland', 'pol');
   await getButton(page, 'Continue').click();
-  await expect(getButton(page, 'Time zone: Europe/Warsaw')).toBeVisible();
+  await expect(getButton(page, 'Time zone: Warsaw')).toBeVisible();
   await getButton(page, 'Continue').click();
   await page.getByRole('radio', { name: 'Yes, I’m a radiologist' }).click();
   await getButton(page, 'Create organisation').click();

@@ -1,5 +1,4 @@
 import {
-  MODALITIES,
   PRIORITIES,
   type CaseOrder,
   type caseOrderSchema,
@@ -12,9 +11,10 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { listModalityOptions } from '../../utils/caseLabels.ts';
 import { useLocation } from '../../utils/useLocation.ts';
+import { ColumnPair } from '../ColumnPair.tsx';
 import { FormPhoneField } from '../fields/PhoneField.tsx';
-import { FieldPair } from '../forms/FieldPair.tsx';
 import {
   FormChoiceField,
   FormSelectField,
@@ -52,16 +52,13 @@ export function OrderFields({
   const location = useLocation(locationId);
   return (
     <Column gap="lg">
-      <FieldPair>
+      <ColumnPair>
         <FormSelectField
           control={control}
           name="modality"
           label={t('caseFields.modality')}
           icon={ScanLine}
-          options={MODALITIES.map((value) => ({
-            value,
-            label: t(`modality.${value}`),
-          }))}
+          options={listModalityOptions()}
         />
         <FormTextField
           control={control}
@@ -69,7 +66,7 @@ export function OrderFields({
           label={t('caseFields.bodyPart')}
           icon={PersonStanding}
         />
-      </FieldPair>
+      </ColumnPair>
       <FormChoiceField
         control={control}
         name="priority"
@@ -87,7 +84,7 @@ export function OrderFields({
         label={t('caseFields.history')}
         placeholder={t('orders.historyPlaceholder')}
       />
-      <FieldPair>
+      <ColumnPair>
         <FormTextField
           control={control}
           name="referrerName"
@@ -103,7 +100,7 @@ export function OrderFields({
           hint={t('orders.referrerPhoneHint')}
           country={location?.country}
         />
-      </FieldPair>
+      </ColumnPair>
       <FormTextField
         control={control}
         name="accessionNumber"

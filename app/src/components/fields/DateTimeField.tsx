@@ -1,4 +1,5 @@
 import { timestampSchema } from '@sagitta/core/api/fields.ts';
+import { parseTypedTime } from '@sagitta/core/text/typedTimes.ts';
 import { calendarDateSchema } from '@sagitta/core/time/calendarDates.ts';
 import {
   getWallClock,
@@ -21,8 +22,13 @@ import { Text } from '../Text.tsx';
 import { Field } from './Field.tsx';
 import { WallClockField } from './WallClockField';
 
+/** A single-line field can't contain it. */
+const PART_SEPARATOR = '\n';
+
 function isComplete({ date, time }: WallClock): boolean {
-  return calendarDateSchema.safeParse(date).success && time !== '';
+  return (
+    calendarDateSchema.safeParse(date).success && parseTypedTime(time) === time
+  );
 }
 
 function findInstants(wallClock: WallClock, timeZone: string): string[] {
@@ -33,13 +39,13 @@ function readWallClock(value: string, timeZone: string): WallClock {
   if (timestampSchema.safeParse(value).success) {
     return getWallClock(value, timeZone);
   }
-  const [date = '', time = ''] = value.split('T');
+  const [date = '', time = ''] = value.split(PART_SEPARATOR);
   return { date, time };
 }
 
 /**
  * An instant, entered as the date and time in `timeZone`. While they name no
- * instant, the form holds `<date>T<time>`, which fails validation.
+ * instant, the form holds both texts, which fail validation.
  */
 export function FormDateTimeField<Values extends FieldValues, Output>({
   timeZone,
@@ -55,7 +61,8 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
   function enterWallClock(entered: WallClock): void {
     enteredRef.current = entered;
     field.onChange(
-      findInstants(entered, timeZone)[0] ?? `${entered.date}T${entered.time}`,
+      findInstants(entered, timeZone)[0] ??
+        entered.date + PART_SEPARATOR + entered.time,
     );
   }
 
@@ -70,7 +77,7 @@ export function FormDateTimeField<Values extends FieldValues, Output>({
     return instants.length === 0 ? t('dateTime.skipped') : formError;
   }
   const error = getError();
-  // The browser's date input has its own order of day and month, so the date is spelled out.
+  // Spelled out, so that a swapped day and month are noticed.
   const note =
     error ??
     joinLabels(

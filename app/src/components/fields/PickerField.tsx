@@ -37,7 +37,9 @@ export function PickerField({
         aria-label={`${field.label}: ${shownText}`}
         aria-expanded={isOpen}
         disabled={disabled}
-        style={frameStyle}
+        style={[frameStyle, disabled && { borderColor: theme.border }]}
+        // A fixed value, such as a visit's patient, must stay readable.
+        disabledStyle={null}
         onPress={() => setIsOpen(true)}>
         {Icon && <Icon size={20} color={theme.text.muted} />}
         <Text
@@ -46,7 +48,7 @@ export function PickerField({
           style={styles.value}>
           {shownText}
         </Text>
-        <ChevronDown size={18} color={theme.text.muted} />
+        {!disabled && <ChevronDown size={18} color={theme.text.muted} />}
       </Touchable>
       {isOpen && renderPicker(() => setIsOpen(false))}
     </Field>

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import {
   findTimezoneCountry,
   formatCountry,
-  formatTimezone,
   listCountryOptions,
   listTimezoneOptions,
   suggestTimezone,
 } from '../../utils/regions.ts';
+import { formatZoneCity } from '../../utils/zoneLabels.ts';
 import { useFormField } from '../forms/useFormField.ts';
 import { OptionSheet } from '../OptionSheet.tsx';
 import { PickerField } from './PickerField.tsx';
@@ -84,7 +84,7 @@ export function FormTimezoneField<Values extends Region, Output>({
       label={t('admin.fields.timezone')}
       icon={Clock}
       error={error}
-      valueText={timezone ? formatTimezone(timezone) : undefined}
+      valueText={timezone ? formatZoneCity(timezone) : undefined}
       renderPicker={(closePicker) => (
         <OptionSheet
           title={t('admin.fields.timezone')}

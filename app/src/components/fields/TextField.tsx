@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
 import { spacing } from '../../constants/tokens.ts';
-import { IconButton } from '../IconButton.tsx';
+import { IconButton, type IconButtonProps } from '../IconButton.tsx';
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput.tsx';
 import { Field, useFieldFrameStyle, type FieldProps } from './Field.tsx';
 
@@ -14,6 +14,8 @@ export interface TextFieldProps extends FieldProps, BaseTextInputProps {
   icon?: LucideIcon;
   /** Hides the text, with a button that shows it. */
   isPassword?: boolean;
+  /** At the end of the frame. */
+  button?: IconButtonProps;
   trailing?: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export function TextField({
   error,
   icon: Icon,
   isPassword,
+  button,
   trailing,
   onFocus,
   onBlur,
@@ -34,9 +37,18 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const frameStyle = useFieldFrameStyle(Boolean(error), isFocused);
+  const endButton = isPassword
+    ? {
+        icon: isRevealed ? EyeOff : Eye,
+        label: t(
+          isRevealed ? 'common.hideCharacters' : 'common.showCharacters',
+        ),
+        onPress: () => setIsRevealed(!isRevealed),
+      }
+    : button;
   return (
     <Field label={label} hint={hint} error={error}>
-      <View style={[frameStyle, isPassword && styles.passwordFrame]}>
+      <View style={[frameStyle, endButton && styles.frameWithButton]}>
         {Icon && (
           <Icon
             size={20}
@@ -64,16 +76,7 @@ export function TextField({
           style={[props.multiline && styles.multiline, style]}
           {...props}
         />
-        {isPassword && (
-          <IconButton
-            isPlain
-            icon={isRevealed ? EyeOff : Eye}
-            label={t(
-              isRevealed ? 'common.hideCharacters' : 'common.showCharacters',
-            )}
-            onPress={() => setIsRevealed(!isRevealed)}
-          />
-        )}
+        {endButton && <IconButton isPlain {...endButton} />}
         {trailing}
       </View>
     </Field>
@@ -81,6 +84,6 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  passwordFrame: { paddingRight: spacing.xs },
+  frameWithButton: { paddingRight: spacing.xs },
   multiline: { minHeight: 96, paddingVertical: 14, verticalAlign: 'top' },
 });

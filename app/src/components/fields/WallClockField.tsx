@@ -4,36 +4,30 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
-import {
-  formatCalendarDate,
-  formatTime,
-  getLocale,
-} from '../../utils/dateFormats.ts';
+import { formatCalendarDate, getLocale } from '../../utils/dateFormats.ts';
 import { getDeviceTimezone } from '../../utils/getDeviceTimezone.ts';
 import { Button } from '../Button.tsx';
 import { Dialog } from '../Dialog.tsx';
 import { PickerField } from './PickerField.tsx';
-import { PART_ICONS, type WallClockFieldProps } from './wallClockParts.ts';
+import {
+  convertTimeToTimestamp,
+  formatTimeOfDay,
+  PART_ICONS,
+  type WallClockFieldProps,
+} from './wallClockParts.ts';
 
 /** The picker runs in UTC, where no clock change of the device can skip a time. */
 const PICKER_ZONE = 'UTC';
 
-function convertTimeToTimestamp(time: string): string {
-  return `2000-01-01T${time}:00Z`;
-}
-
 /** A date or a time of day, chosen with the platform's picker. */
 export function WallClockField(props: WallClockFieldProps): ReactNode {
   const { part, value, onChange, ...field } = props;
-  const formatValue = (): string =>
-    part === 'date'
-      ? formatCalendarDate(value)
-      : formatTime(convertTimeToTimestamp(value), PICKER_ZONE);
+  const formatValue = part === 'date' ? formatCalendarDate : formatTimeOfDay;
   return (
     <PickerField
       {...field}
       icon={PART_ICONS[part]}
-      valueText={value ? formatValue() : undefined}
+      valueText={value ? formatValue(value) : undefined}
       renderPicker={(closePicker) => (
         <PlatformPicker {...props} onDismiss={closePicker} />
       )}

@@ -1,48 +1,73 @@
-import { useState, type CSSProperties, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useTheme } from '../../constants/theme.ts';
-import { Field, useFieldFrameStyle } from './Field.tsx';
-import type { WallClockFieldProps } from './wallClockParts.ts';
+import { parseTypedTime } from '@sagitta/core/text/typedTimes.ts';
+import { calendarDateSchema } from '@sagitta/core/time/calendarDates.ts';
+import { getWallClock } from '@sagitta/core/time/zonedTime.ts';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getDeviceTimezone } from '../../utils/getDeviceTimezone.ts';
+import { Calendar } from '../calendar/Calendar.tsx';
+import { Dialog } from '../Dialog.tsx';
+import { DateField } from './DateField.tsx';
+import { MaskedField, type DigitFormat } from './MaskedField.tsx';
+import {
+  formatTimeOfDay,
+  PART_ICONS,
+  type WallClockFieldProps,
+} from './wallClockParts.ts';
 
-/** A date or a time of day, in the browser's own input, which brings its own icon. */
+const TIME_FORMAT: DigitFormat = {
+  groupLengths: [2, 2],
+  separator: ':',
+  formatValue: (time) =>
+    parseTypedTime(time) === time ? formatTimeOfDay(time) : time,
+  // The mask turns 930 into 93:0.
+  parseText: (text) => parseTypedTime(text.replace(/^([3-9]\d):/, '$1')),
+};
+
+/** A date or a time of day, typed. The browser's own inputs would follow its language instead of the app's. */
 export function WallClockField({
   part,
-  value,
-  onChange,
   ...field
 }: WallClockFieldProps): ReactNode {
-  const theme = useTheme();
-  const [isFocused, setIsFocused] = useState(false);
-  const frameStyle = useFieldFrameStyle(Boolean(field.error), isFocused);
+  const { t } = useTranslation();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  if (part === 'time') {
+    return (
+      <MaskedField
+        {...field}
+        icon={PART_ICONS.time}
+        placeholder={t('dateTime.timeOrder')}
+        format={TIME_FORMAT}
+      />
+    );
+  }
+  const today = getWallClock(
+    new Date().toISOString(),
+    getDeviceTimezone(),
+  ).date;
   return (
-    <Field {...field}>
-      <View style={frameStyle}>
-        <input
-          type={part}
-          // Without it, Chromium takes six digits for the year.
-          max={part === 'date' ? '9999-12-31' : undefined}
-          aria-label={field.label}
-          aria-invalid={Boolean(field.error)}
-          value={value}
-          onChange={(event) => onChange(event.target.value)}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => setIsFocused(false)}
-          style={{ ...inputStyle, color: theme.text.primary }}
-        />
-      </View>
-    </Field>
+    <>
+      <DateField
+        {...field}
+        icon={undefined}
+        hint={undefined}
+        button={{
+          icon: PART_ICONS.date,
+          label: t('appointments.calendar'),
+          onPress: () => setIsCalendarOpen(true),
+        }}
+      />
+      {isCalendarOpen && (
+        <Dialog title={field.label} onDismiss={() => setIsCalendarOpen(false)}>
+          <Calendar
+            date={calendarDateSchema.safeParse(field.value).data ?? today}
+            today={today}
+            onSelect={(date) => {
+              setIsCalendarOpen(false);
+              field.onChange(date);
+            }}
+          />
+        </Dialog>
+      )}
+    </>
   );
 }
-
-const inputStyle: CSSProperties = {
-  flex: 1,
-  alignSelf: 'stretch',
-  minWidth: 0,
-  padding: 0,
-  border: 'none',
-  background: 'none',
-  fontSize: '1rem',
-  // react-native-web's font stack.
-  fontFamily:
-    '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
-};

@@ -1,3 +1,4 @@
+import Mail from 'lucide-react-native/icons/mail';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Checkbox, type CheckboxProps } from '../Checkbox.tsx';
@@ -29,6 +30,20 @@ export function FormTextField<Values extends FieldValues, Output>({
       onChangeText={onChange}
       onBlur={onBlur}
       error={error}
+      {...props}
+    />
+  );
+}
+
+export function FormEmailField<Values extends FieldValues, Output>(
+  props: FormFieldProps<Values, Output> & Unbound<TextFieldProps>,
+): ReactNode {
+  return (
+    <FormTextField
+      icon={Mail}
+      inputMode="email"
+      autoCapitalize="none"
+      autoCorrect={false}
       {...props}
     />
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '../../services/api/ApiError.ts';
 import type { QueryState } from '../../services/api/getVisibleData.ts';
-import { Button } from '../Button.tsx';
+import { FooterButton } from '../screen/FooterButton.tsx';
 import { Screen } from '../screen/Screen.tsx';
 import type { ScreenHeaderProps } from '../screen/ScreenHeader.tsx';
 import { ErrorState } from '../states/ErrorState.tsx';
@@ -28,7 +28,7 @@ export function FormScreen({
     <Screen
       width="form"
       footer={
-        <Button
+        <FooterButton
           label={submitLabel ?? t('common.save')}
           isBusy={isSubmitting}
           onPress={onSubmit}

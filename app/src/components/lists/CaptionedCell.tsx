@@ -9,18 +9,25 @@ interface CaptionedCellProps {
   caption: string | null;
   /** Wraps `title` and `caption` instead of truncating them. */
   showsFullText?: boolean;
+  /** Names the row, so `title` is bold. */
+  isPrimary?: boolean;
 }
 
 /** A table cell of two lines. */
 export function CaptionedCell({
   title,
   caption,
-  showsFullText,
+  isPrimary,
+  showsFullText = isPrimary,
 }: CaptionedCellProps): ReactNode {
   const maxLineCount = showsFullText ? undefined : 2;
   return (
     <Column grows style={styles.cell}>
-      <Text numberOfLines={maxLineCount}>{title}</Text>
+      <Text
+        variant={isPrimary ? 'cellStrong' : 'cell'}
+        numberOfLines={maxLineCount}>
+        {title}
+      </Text>
       {Boolean(caption) && (
         <Text variant="caption" color="secondary" numberOfLines={maxLineCount}>
           {caption}

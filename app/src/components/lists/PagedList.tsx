@@ -7,15 +7,13 @@ import {
 } from '../../services/api/getVisibleData.ts';
 import type { PagedQuery } from '../../services/api/hooks.ts';
 import { useIsDesktop } from '../../utils/useLayout.ts';
+import { FLOATING_BUTTON_INSET } from '../screen/FloatingButton.tsx';
 import { useScreenGutter } from '../screen/useScreenGutter.ts';
 import { ErrorState } from '../states/ErrorState.tsx';
 import { QueryContent } from '../states/QueryContent.tsx';
 import { CardSkeletons } from '../states/Skeleton.tsx';
 import { MeasuredRow } from './MeasuredRow.tsx';
 import { TableHeader, TableRow, type TableDefinition } from './Table.tsx';
-
-/** Lets the last row scroll clear of the floating button. */
-const BOTTOM_PADDING = 88;
 
 /** A paged query, or rows derived from one. */
 export type ListQuery<Item> = Omit<QueryState<Item[]>, 'refetch'> &
@@ -132,7 +130,7 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     paddingTop: spacing.xs,
-    paddingBottom: BOTTOM_PADDING,
+    paddingBottom: FLOATING_BUTTON_INSET,
   },
   item: { marginBottom: spacing.sm },
   tableItem: { marginBottom: spacing.xs },

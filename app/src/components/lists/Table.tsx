@@ -12,6 +12,8 @@ export interface TableColumn<Item> {
   width?: number;
   flex?: number;
   isNumeric?: boolean;
+  /** Names the row, so its text is bold and never truncated. */
+  isPrimary?: boolean;
   /** A string becomes at most two lines of text. Not interactive; see `renderAction`. */
   renderCell: (item: Item) => ReactNode;
 }
@@ -82,7 +84,9 @@ export function TableRow<Item>({
     return (
       <Row key={column.title} style={getCellStyle(column)}>
         {typeof content === 'string' ? (
-          <Text numberOfLines={2} style={styles.cellText}>
+          <Text
+            variant={column.isPrimary ? 'cellStrong' : 'cell'}
+            numberOfLines={column.isPrimary ? undefined : 2}>
             {content}
           </Text>
         ) : (
@@ -130,5 +134,4 @@ const styles = StyleSheet.create({
   checkbox: { width: MIN_TOUCH_SIZE },
   headerAfterCheckbox: { paddingLeft: MIN_TOUCH_SIZE + spacing.xs + 1 },
   cellsAfterCheckbox: { paddingLeft: spacing.xs },
-  cellText: { fontSize: 14 },
 });

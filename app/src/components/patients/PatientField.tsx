@@ -1,106 +1,24 @@
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
-import type {
-  PatientListItem,
-  PatientSummary,
-} from '@sagitta/core/patients/schemas.ts';
+import type { PatientSummary } from '@sagitta/core/patients/schemas.ts';
 import Plus from 'lucide-react-native/icons/plus';
-import SearchX from 'lucide-react-native/icons/search-x';
 import User from 'lucide-react-native/icons/user';
 import { useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import {
-  usePatientQuery,
-  usePatientsQuery,
-} from '../../services/patientService.ts';
+import { usePatientQuery } from '../../services/patientService.ts';
 import { usePermission } from '../../store/memberContext.ts';
-import { joinLabels } from '../../utils/caseLabels.ts';
-import { useDebouncedValue } from '../../utils/useDebouncedValue.ts';
-import { useIsDesktop } from '../../utils/useLayout.ts';
 import { Button } from '../Button.tsx';
 import type { FieldProps } from '../fields/Field.tsx';
 import { PickerField } from '../fields/PickerField.tsx';
-import { SearchField } from '../fields/SearchField.tsx';
 import { useFormField, type FormFieldProps } from '../forms/useFormField.ts';
-import { Column } from '../Layout.tsx';
 import { Sheet } from '../Sheet.tsx';
-import { EmptyState } from '../states/EmptyState.tsx';
-import { QueryContent } from '../states/QueryContent.tsx';
-import { CardSkeletons } from '../states/Skeleton.tsx';
-import { Text } from '../Text.tsx';
-import { PatientRow } from './PatientRow.tsx';
+import { formatPatientLabel } from './patientLabels.ts';
+import { PatientOptions, type PatientOptionsProps } from './PatientOptions.tsx';
 import { RegistrationDialog } from './RegistrationDialog.tsx';
-
-const OPTION_COUNT = 5;
-
-interface PatientOptionsProps {
-  /** Offers only the patients of this location. */
-  locationId?: string;
-  onChange: (patient: PatientListItem) => void;
-}
 
 interface PatientFieldProps extends PatientOptionsProps, Partial<FieldProps> {
   value: PatientSummary | undefined;
   placeholder?: string;
   disabled?: boolean;
-}
-
-export function PatientOptions({
-  locationId,
-  onChange,
-  initialQuery = '',
-  excludedId,
-}: PatientOptionsProps & {
-  initialQuery?: string;
-  excludedId?: string;
-}): ReactNode {
-  const { t } = useTranslation();
-  const isDesktop = useIsDesktop();
-  const [text, setText] = useState(initialQuery);
-  const query = useDebouncedValue(text);
-  const patientsQuery = usePatientsQuery(
-    { query, locationId: locationId || undefined },
-    OPTION_COUNT,
-  );
-  const options = patientsQuery.data?.filter(({ id }) => id !== excludedId);
-  return (
-    <Column gap="sm" style={styles.options}>
-      <SearchField
-        label={t('patients.search')}
-        value={text}
-        onChangeText={setText}
-        autoFocus={isDesktop}
-      />
-      <QueryContent
-        query={{ ...patientsQuery, data: options }}
-        skeleton={<CardSkeletons count={4} />}>
-        {(patients) =>
-          patients.length === 0 ? (
-            <EmptyState
-              icon={SearchX}
-              message={t(
-                query ? 'patients.noMatches' : 'patients.noneAtLocation',
-              )}
-            />
-          ) : (
-            patients.map((patient) => (
-              <PatientRow
-                key={patient.id}
-                patient={patient}
-                onPress={() => onChange(patient)}
-              />
-            ))
-          )
-        }
-      </QueryContent>
-      {patientsQuery.hasNextPage && (
-        <Text variant="caption" color="secondary" align="center">
-          {t('common.searchForMore')}
-        </Text>
-      )}
-    </Column>
-  );
 }
 
 function PatientPicker({
@@ -146,7 +64,7 @@ export function PatientField({
     <PickerField
       label={t('caseFields.patient')}
       icon={User}
-      valueText={value && joinLabels(formatPatientName(value), value.mrn)}
+      valueText={value && formatPatientLabel(value)}
       renderPicker={(closePicker) => (
         <PatientPicker
           locationId={locationId}
@@ -187,7 +105,3 @@ export function FormPatientField<Values extends FieldValues, Output>({
     />
   );
 }
-
-const styles = StyleSheet.create({
-  options: { minHeight: 420 },
-});

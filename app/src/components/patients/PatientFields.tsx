@@ -1,15 +1,18 @@
 import { SEXES } from '@sagitta/core/patients/schemas.ts';
 import IdCard from 'lucide-react-native/icons/id-card';
-import Mail from 'lucide-react-native/icons/mail';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useLocation } from '../../utils/useLocation.ts';
+import { ColumnPair } from '../ColumnPair.tsx';
 import { FormDateField } from '../fields/DateField.tsx';
 import { FormPhoneField } from '../fields/PhoneField.tsx';
-import { FieldPair } from '../forms/FieldPair.tsx';
-import { FormChoiceField, FormTextField } from '../forms/FormFields.tsx';
+import {
+  FormChoiceField,
+  FormEmailField,
+  FormTextField,
+} from '../forms/FormFields.tsx';
 import { Column } from '../Layout.tsx';
 import {
   DuplicateWarning,
@@ -30,7 +33,7 @@ export function DemographicFields(props: DuplicateWarningProps): ReactNode {
   const { control } = props.form;
   return (
     <Column gap="lg">
-      <FieldPair>
+      <ColumnPair>
         <FormTextField
           control={control}
           name="firstName"
@@ -44,7 +47,7 @@ export function DemographicFields(props: DuplicateWarningProps): ReactNode {
           hint={t('patients.lastNameHint')}
           {...NAME_INPUT_PROPS}
         />
-      </FieldPair>
+      </ColumnPair>
       <FormDateField
         control={control}
         name="birthDate"
@@ -68,7 +71,7 @@ export function PatientIdentityFields(props: DuplicateWarningProps): ReactNode {
   return (
     <Column gap="lg">
       <DemographicFields {...props} />
-      <FieldPair>
+      <ColumnPair>
         <MrnField form={props.form} />
         <FormTextField
           control={control}
@@ -79,7 +82,7 @@ export function PatientIdentityFields(props: DuplicateWarningProps): ReactNode {
           autoCapitalize="none"
           autoCorrect={false}
         />
-      </FieldPair>
+      </ColumnPair>
     </Column>
   );
 }
@@ -94,23 +97,19 @@ export function PatientContactFields({
   const location = useLocation(useWatch({ control, name: 'locationId' }));
   return (
     <Column gap="lg">
-      <FieldPair>
+      <ColumnPair>
         <FormPhoneField
           control={control}
           name="phone"
           label={t('patientFields.phone')}
           country={location?.country}
         />
-        <FormTextField
+        <FormEmailField
           control={control}
           name="email"
           label={t('patientFields.email')}
-          icon={Mail}
-          inputMode="email"
-          autoCapitalize="none"
-          autoCorrect={false}
         />
-      </FieldPair>
+      </ColumnPair>
       <FormTextField
         multiline
         control={control}

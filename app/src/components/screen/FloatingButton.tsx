@@ -5,6 +5,9 @@ import { useTheme } from '../../constants/theme.ts';
 import { radii, spacing } from '../../constants/tokens.ts';
 import { Touchable } from '../Touchable.tsx';
 
+/** The bottom padding that lets the last row scroll clear of the button. */
+export const FLOATING_BUTTON_INSET = 88;
+
 export interface ScreenAction {
   label: string;
   icon: LucideIcon;

@@ -13,10 +13,15 @@ import { useIsDesktop, useIsTablet } from '../../utils/useLayout.ts';
 import { Button } from '../Button.tsx';
 import { Column } from '../Layout.tsx';
 import { OfflineBanner } from '../states/OfflineBanner.tsx';
-import { FloatingButton, type ScreenAction } from './FloatingButton.tsx';
+import {
+  FLOATING_BUTTON_INSET,
+  FloatingButton,
+  type ScreenAction,
+} from './FloatingButton.tsx';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader.tsx';
 import { useScreenFocus } from './useScreenFocus';
 import { useScreenGutter } from './useScreenGutter.ts';
+import { useToastAnchor } from './toastAnchor.ts';
 
 interface ScreenProps extends ScreenHeaderProps {
   /** The content's greatest width on a desktop. */
@@ -57,6 +62,7 @@ export function Screen({
   const floatingAction = !isDesktop && primaryAction;
   const containerRef = useRef(null);
   useScreenFocus(containerRef);
+  const headerRef = useToastAnchor();
 
   return (
     <SafeAreaView
@@ -68,7 +74,7 @@ export function Screen({
         keyboardVerticalOffset={bannerHeight}
         style={styles.fill}>
         <OfflineBanner />
-        <View style={widthStyle}>
+        <View ref={headerRef} collapsable={false} style={widthStyle}>
           <ScreenHeader
             {...header}
             // On a phone, a title between buttons needs the icon's width.
@@ -130,6 +136,6 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
     paddingBottom: spacing.xl,
   },
-  floatingButtonInset: { paddingBottom: 88 },
+  floatingButtonInset: { paddingBottom: FLOATING_BUTTON_INSET },
   footer: { paddingVertical: spacing.md, borderTopWidth: 1 },
 });

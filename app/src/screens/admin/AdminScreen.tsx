@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '../../components/Layout.tsx';
-import { ListRow } from '../../components/ListRow.tsx';
+import { MenuGrid } from '../../components/MenuGrid.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { useMember } from '../../store/memberContext.ts';
 import { ADMIN_MENU } from './adminMenu.ts';
@@ -12,18 +11,15 @@ export function AdminScreen(): ReactNode {
   const { tenantName } = useMember();
   const navigation = useNavigation();
   return (
-    <Screen title={t('sections.Admin')} subtitle={tenantName} width="form">
-      <Column gap="sm">
-        {ADMIN_MENU.map(({ screen, icon, title, description }) => (
-          <ListRow
-            key={screen}
-            icon={icon}
-            title={t(title)}
-            caption={t(description)}
-            onPress={() => navigation.navigate(screen)}
-          />
-        ))}
-      </Column>
+    <Screen title={t('sections.Admin')} subtitle={tenantName} width="wide">
+      <MenuGrid
+        items={ADMIN_MENU.map(({ screen, icon, title, description }) => ({
+          icon,
+          title: t(title),
+          caption: t(description),
+          onPress: () => navigation.navigate(screen),
+        }))}
+      />
     </Screen>
   );
 }

@@ -15,6 +15,8 @@ import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { Card } from '../../components/Card.tsx';
+import { ColumnPair } from '../../components/ColumnPair.tsx';
 import {
   FormCheckbox,
   FormSelectField,
@@ -26,7 +28,9 @@ import {
 } from '../../components/forms/FormScreen.tsx';
 import { useRecordSubmit } from '../../components/forms/useRecordSubmit.tsx';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
+import { Column, Row } from '../../components/Layout.tsx';
 import type { Option } from '../../components/OptionSheet.tsx';
+import { Text } from '../../components/Text.tsx';
 import {
   fetchTenant,
   useUpdateTenantMutation,
@@ -112,50 +116,59 @@ function TenantSettingsForm({ tenant }: { tenant: Tenant }): ReactNode {
         icon={Hospital}
         autoCapitalize="words"
       />
-      <FormTextField
-        control={control}
-        name="pendingThresholdHours"
-        label={t('admin.fields.pendingThresholdHours')}
-        hint={t('admin.settings.thresholdHint')}
-        icon={Hourglass}
-        inputMode="numeric"
-      />
-      {PRIORITIES.map((priority) => (
-        <FormTextField
-          key={priority}
+      <ColumnPair>
+        <FormSelectField
           control={control}
-          name={`${priority}TargetMinutes`}
-          label={t(`admin.fields.${priority}TargetMinutes`)}
-          hint={priority === 'routine' ? t('worklist.targetHint') : undefined}
-          icon={Timer}
+          name="currency"
+          label={t('admin.fields.currency')}
+          hint={t('admin.settings.currencyHint')}
+          icon={Banknote}
+          options={currencyOptions}
+        />
+        <FormSelectField
+          control={control}
+          name="reportLanguage"
+          label={t('admin.fields.reportLanguage')}
+          hint={t('admin.settings.reportLanguageHint')}
+          icon={Languages}
+          options={LANGUAGES.map((value) => ({
+            value,
+            label: LANGUAGE_NAMES[value],
+          }))}
+        />
+      </ColumnPair>
+      <Card title={t('admin.settings.deadlines')}>
+        <Text variant="caption" color="secondary">
+          {t('worklist.targetHint')}
+        </Text>
+        <Row wraps gap="md" align="flex-start">
+          {PRIORITIES.map((priority) => (
+            <Column key={priority} basis={170}>
+              <FormTextField
+                control={control}
+                name={`${priority}TargetMinutes`}
+                label={t(`admin.fields.${priority}TargetMinutes`)}
+                icon={Timer}
+                inputMode="numeric"
+              />
+            </Column>
+          ))}
+        </Row>
+        <FormTextField
+          control={control}
+          name="pendingThresholdHours"
+          label={t('admin.fields.pendingThresholdHours')}
+          hint={t('admin.settings.thresholdHint')}
+          icon={Hourglass}
           inputMode="numeric"
         />
-      ))}
+      </Card>
       <FormCheckbox
         isSwitch
         control={control}
         name="isAutoAllocationEnabled"
         label={t('admin.fields.isAutoAllocationEnabled')}
         caption={t('worklist.autoAllocationHint')}
-      />
-      <FormSelectField
-        control={control}
-        name="currency"
-        label={t('admin.fields.currency')}
-        hint={t('admin.settings.currencyHint')}
-        icon={Banknote}
-        options={currencyOptions}
-      />
-      <FormSelectField
-        control={control}
-        name="reportLanguage"
-        label={t('admin.fields.reportLanguage')}
-        hint={t('admin.settings.reportLanguageHint')}
-        icon={Languages}
-        options={LANGUAGES.map((value) => ({
-          value,
-          label: LANGUAGE_NAMES[value],
-        }))}
       />
       {conflictDialog}
     </FormScreen>

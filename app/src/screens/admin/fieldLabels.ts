@@ -6,7 +6,8 @@ import i18next from 'i18next';
 import type { Detail } from '../../components/DetailList.tsx';
 import { LANGUAGE_NAMES } from '../../store/preferencesStore.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
-import { formatCountry, formatTimezone } from '../../utils/regions.ts';
+import { formatCountry } from '../../utils/regions.ts';
+import { formatZoneCity } from '../../utils/zoneLabels.ts';
 
 const TEXT_FORMATTERS: Record<string, (text: string) => string> = {
   address: formatAddressLine,
@@ -16,7 +17,7 @@ const TEXT_FORMATTERS: Record<string, (text: string) => string> = {
   logoId: () => i18next.t('logo.image'),
   reportLanguage: (language) => LANGUAGE_NAMES[language as Language],
   role: (role) => i18next.t(`roles.${role as Role}`),
-  timezone: formatTimezone,
+  timezone: formatZoneCity,
 };
 
 export function formatAddressLine(address: string): string {

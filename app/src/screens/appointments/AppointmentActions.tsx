@@ -1,33 +1,25 @@
-import { useNavigation } from '@react-navigation/native';
-import {
-  isAppointmentActive,
-  type Appointment,
-  type AppointmentStatus,
+import type {
+  Appointment,
+  AppointmentStatus,
 } from '@sagitta/core/appointments/schemas.ts';
 import { formatPatientName } from '@sagitta/core/patients/names.ts';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
-import CalendarX from 'lucide-react-native/icons/calendar-x';
-import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import Trash from 'lucide-react-native/icons/trash';
-import Undo2 from 'lucide-react-native/icons/undo-2';
-import UserCheck from 'lucide-react-native/icons/user-check';
-import UserX from 'lucide-react-native/icons/user-x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, type ButtonProps } from '../../components/Button.tsx';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../components/Button.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
+import { spacing } from '../../constants/tokens.ts';
 import {
   getNextFreeStart,
   useUpdateAppointmentMutation,
 } from '../../services/appointmentService.ts';
-import { usePermission } from '../../store/memberContext.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 import { showErrorToast } from '../../utils/toasts.ts';
 import { useIsNarrow } from '../../utils/useLayout.ts';
 import { DeleteRecordDialog } from '../corrections/DeleteRecordDialog.tsx';
 import { OverlapNotice } from './OverlapNotice.tsx';
+import { useAppointmentButtons } from './useAppointmentButtons.ts';
 
 interface AppointmentActionsProps {
   appointment: Appointment;
@@ -43,11 +35,8 @@ export function AppointmentActions({
 }: AppointmentActionsProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
-  const navigation = useNavigation();
-  const canWrite = usePermission('records:write');
   const mutation = useUpdateAppointmentMutation();
-  const { id, revision, visitId, patientId, doctorId, locationId } =
-    appointment;
+  const { id, revision } = appointment;
   const [isDeleting, setIsDeleting] = useState(false);
   const nextFreeStart = getNextFreeStart(mutation.error);
 
@@ -61,98 +50,14 @@ export function AppointmentActions({
       });
   }
 
-  const bindStatus = (status: AppointmentStatus): Partial<ButtonProps> => ({
-    isBusy: mutation.isPending && mutation.variables.body.status === status,
-    onPress: () => changeStatus(status),
+  const [nextStep, ...otherActions] = useAppointmentButtons(appointment, {
+    pendingStatus: mutation.isPending
+      ? mutation.variables.body.status
+      : undefined,
+    onStatusChange: changeStatus,
+    onDelete: () => setIsDeleting(true),
+    onNavigate,
   });
-  const bindLink = (openScreen: () => void): Partial<ButtonProps> => ({
-    onPress() {
-      onNavigate?.();
-      openScreen();
-    },
-  });
-
-  function listActions(): ButtonProps[] {
-    if (visitId) {
-      return [
-        {
-          label: t('appointments.openVisit'),
-          icon: Stethoscope,
-          ...bindLink(() => navigation.navigate('Visit', { visitId })),
-        },
-      ];
-    }
-    if (!canWrite) return [];
-    const deleteAction = {
-      label: t('deletion.appointment.action'),
-      icon: Trash,
-      onPress: () => setIsDeleting(true),
-    };
-    if (!isAppointmentActive(appointment)) {
-      const params = {
-        patientId,
-        doctorId,
-        locationId,
-        durationMin: String(appointment.durationMin),
-      };
-      return [
-        {
-          label: t('appointments.bookAgain'),
-          icon: CalendarPlus,
-          ...bindLink(() => navigation.navigate('AppointmentForm', params)),
-        },
-        {
-          label: t('appointments.restore'),
-          icon: Undo2,
-          ...bindStatus('booked'),
-        },
-        deleteAction,
-      ];
-    }
-    const params = { appointmentId: id };
-    const arrivalActions =
-      appointment.status === 'booked'
-        ? [
-            {
-              label: t('appointments.markArrived'),
-              icon: UserCheck,
-              ...bindStatus('arrived'),
-            },
-            {
-              label: t('appointments.markNoShow'),
-              icon: UserX,
-              ...bindStatus('no_show'),
-            },
-          ]
-        : [
-            {
-              label: t('appointments.recordVisit'),
-              icon: Stethoscope,
-              ...bindLink(() => navigation.navigate('VisitForm', params)),
-            },
-            {
-              label: t('appointments.undoArrival'),
-              icon: Undo2,
-              ...bindStatus('booked'),
-            },
-          ];
-    return [
-      ...arrivalActions,
-      {
-        label: t('appointments.reschedule'),
-        icon: CalendarClock,
-        ...bindLink(() => navigation.navigate('AppointmentForm', params)),
-      },
-      {
-        label: t('appointments.cancel'),
-        icon: CalendarX,
-        ...bindStatus('cancelled'),
-      },
-      deleteAction,
-    ];
-  }
-
-  const [nextStep, ...otherActions] = listActions();
   return (
     <Column gap="sm">
       {nextFreeStart !== undefined && (
@@ -171,7 +76,7 @@ export function AppointmentActions({
             key={action.label}
             isCompact
             variant="secondary"
-            style={{ flexGrow: 1, flexBasis: isNarrow ? '100%' : '45%' }}
+            style={[styles.button, { flexBasis: isNarrow ? '100%' : '45%' }]}
             {...action}
           />
         ))}
@@ -191,3 +96,7 @@ export function AppointmentActions({
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, paddingHorizontal: spacing.sm },
+});

@@ -2,11 +2,11 @@ import {
   isAppointmentActive,
   type Appointment,
 } from '@sagitta/core/appointments/schemas.ts';
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import type { Location } from '@sagitta/core/tenants/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { APPOINTMENT_STATUS_TONES } from '../../components/records/AppointmentStatusChip.tsx';
 import { Text } from '../../components/Text.tsx';
 import { Touchable, type TouchableProps } from '../../components/Touchable.tsx';
@@ -36,7 +36,7 @@ export function AppointmentBlock({
   const tone = isElsewhere ? 'neutral' : APPOINTMENT_STATUS_TONES[status];
   const title = isElsewhere
     ? t('appointments.atLocation', { locationName })
-    : formatPatientName(patient);
+    : formatPatientTitle(patient);
   const times = formatSlotTimes(appointment, location.timezone);
   const statusText = t(
     visitId ? 'appointments.visitRecorded' : `appointmentStatus.${status}`,

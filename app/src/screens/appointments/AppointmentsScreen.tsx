@@ -27,7 +27,7 @@ import { useCurrentTime } from '../../utils/useCurrentTime.ts';
 import { useIsWorkspace } from '../../utils/useLayout.ts';
 import { describeForeignZone } from '../../utils/zoneLabels.ts';
 import { formatShortDate } from './appointmentLabels.ts';
-import { Calendar } from './Calendar.tsx';
+import { AppointmentCalendar } from './AppointmentCalendar.tsx';
 import { DaySchedule } from './DaySchedule.tsx';
 import { WaitingList } from './WaitingList.tsx';
 
@@ -138,7 +138,7 @@ function DayScreen({
         gap="xs"
         style={[{ paddingHorizontal: gutter }, isWide && styles.wide]}>
         <Column gap="lg" style={isWide && styles.sidePanel}>
-          <Calendar
+          <AppointmentCalendar
             locationId={locationId}
             date={date}
             today={today}

@@ -3,17 +3,18 @@ import {
   APPOINTMENT_STATUSES,
   type DaySummary,
 } from '@sagitta/core/appointments/schemas.ts';
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { SectionTitle, useCardStyle } from '../../components/Card.tsx';
+import { useCardStyle } from '../../components/Card.tsx';
 import { Chip } from '../../components/Chip.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
+import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { APPOINTMENT_STATUS_TONES } from '../../components/records/AppointmentStatusChip.tsx';
+import { Section } from '../../components/Section.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { Text } from '../../components/Text.tsx';
@@ -37,8 +38,7 @@ function TodaySummaries(): ReactNode {
   const { t } = useTranslation();
   const summariesQuery = useTodaySummariesQuery();
   return (
-    <Column gap="sm">
-      <SectionTitle title={t('appointments.todayTitle')} />
+    <Section title={t('appointments.todayTitle')}>
       <QueryContent
         query={summariesQuery}
         skeleton={<CardSkeletons count={1} minHeight={120} />}>
@@ -50,7 +50,7 @@ function TodaySummaries(): ReactNode {
           </Row>
         )}
       </QueryContent>
-    </Column>
+    </Section>
   );
 }
 
@@ -100,7 +100,7 @@ function SummaryCard({ summary }: { summary: DaySummary }): ReactNode {
           <Text variant="label" color="accent">
             {formatUnambiguousTime(start, locationTimezone)}
           </Text>
-          <Text variant="label">{`  ${formatPatientName(patient)}  `}</Text>
+          <Text variant="label">{`  ${formatPatientTitle(patient)}  `}</Text>
           {doctorName}
         </Text>
       ))}

@@ -4,9 +4,8 @@ import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { SectionTitle } from '../../components/Card.tsx';
-import { Column } from '../../components/Layout.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
+import { Section } from '../../components/Section.tsx';
 import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useDayAppointmentsQuery } from '../../services/appointmentService.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
@@ -22,8 +21,7 @@ export function WaitingList(day: LocationDate): ReactNode {
   if (!waiting?.length) return null;
   return (
     <ScrollView>
-      <Column gap="sm">
-        <SectionTitle title={t('appointments.waiting')} />
+      <Section title={t('appointments.waiting')}>
         {waiting.map(({ id, patient, start, locationTimezone, doctorName }) => (
           <ListRow
             key={id}
@@ -37,7 +35,7 @@ export function WaitingList(day: LocationDate): ReactNode {
             }
           />
         ))}
-      </Column>
+      </Section>
     </ScrollView>
   );
 }

@@ -1,11 +1,13 @@
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import Mail from 'lucide-react-native/icons/mail';
 import { MIN_PASSWORD_LENGTH } from '@sagitta/core/auth/schemas.ts';
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { TextFieldProps } from '../../components/fields/TextField.tsx';
-import { FormTextField } from '../../components/forms/FormFields.tsx';
+import {
+  FormEmailField,
+  FormTextField,
+} from '../../components/forms/FormFields.tsx';
 import type { FormFieldProps } from '../../components/forms/useFormField.ts';
 
 type AccountFieldProps<Values extends FieldValues, Output> = FormFieldProps<
@@ -24,13 +26,9 @@ export function EmailField<Values extends FieldValues, Output>(
 ): ReactNode {
   const { t } = useTranslation();
   return (
-    <FormTextField
+    <FormEmailField
       label={t('auth.email')}
-      icon={Mail}
-      inputMode="email"
       autoComplete="username"
-      autoCapitalize="none"
-      autoCorrect={false}
       enterKeyHint="next"
       {...props}
     />

@@ -2,13 +2,13 @@ import { registrationSchema } from '@sagitta/core/auth/schemas.ts';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.tsx';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
 import { startRegistration } from '../../services/authService.ts';
 import { EmailField, PasswordField } from './AccountFields.tsx';
 import { AuthLayout } from './AuthLayout.tsx';
 import type { StepProps } from './authSteps.ts';
+import { BackToSignInButton } from './BackToSignInButton.tsx';
 import { SubmitButton } from './SubmitButton.tsx';
 import { useAccountSubmit } from './useAccountSubmit.ts';
 
@@ -59,12 +59,7 @@ export function RegisterScreen({
         onSubmitEditing={submission.submitForm}
       />
       <SubmitButton label={t('auth.register.submit')} {...submission} />
-      <Button
-        isCompact
-        variant="text"
-        label={t('auth.backToSignIn')}
-        onPress={onBack}
-      />
+      <BackToSignInButton onPress={onBack} />
     </AuthLayout>
   );
 }

@@ -1,12 +1,12 @@
 import { credentialsSchema } from '@sagitta/core/auth/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.tsx';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
 import { startPasswordReset } from '../../services/authService.ts';
 import { EmailField } from './AccountFields.tsx';
 import { AuthLayout } from './AuthLayout.tsx';
 import type { StepProps } from './authSteps.ts';
+import { BackToSignInButton } from './BackToSignInButton.tsx';
 import { SubmitButton } from './SubmitButton.tsx';
 import { useAccountSubmit } from './useAccountSubmit.ts';
 
@@ -39,12 +39,7 @@ export function RequestResetScreen({
         onSubmitEditing={submission.submitForm}
       />
       <SubmitButton label={t('auth.reset.sendCode')} {...submission} />
-      <Button
-        isCompact
-        variant="text"
-        label={t('auth.backToSignIn')}
-        onPress={onBack}
-      />
+      <BackToSignInButton onPress={onBack} />
     </AuthLayout>
   );
 }

@@ -2,7 +2,6 @@ import Server from 'lucide-react-native/icons/server';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button } from '../../components/Button.tsx';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
 import { useServerUrl } from '../../services/platform/serverUrl';
@@ -15,6 +14,7 @@ import {
   formatServerUrl,
 } from '../../services/serverSetting/serverAddress.ts';
 import { AuthLayout } from './AuthLayout.tsx';
+import { BackToSignInButton } from './BackToSignInButton.tsx';
 import { SubmitButton } from './SubmitButton.tsx';
 import { useAccountSubmit } from './useAccountSubmit.ts';
 
@@ -59,14 +59,7 @@ export function ServerScreen({ onBack }: { onBack: () => void }): ReactNode {
         onSubmitEditing={submission.submitForm}
       />
       <SubmitButton label={t('server.connect')} {...submission} />
-      {currentUrl !== null && (
-        <Button
-          isCompact
-          variant="text"
-          label={t('auth.backToSignIn')}
-          onPress={onBack}
-        />
-      )}
+      {currentUrl !== null && <BackToSignInButton onPress={onBack} />}
     </AuthLayout>
   );
 }

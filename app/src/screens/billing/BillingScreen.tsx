@@ -28,8 +28,9 @@ import {
   useInvoicesQuery,
 } from '../../services/billingService.ts';
 import { useDebouncedValue } from '../../utils/useDebouncedValue.ts';
-import { InvoiceRow, useInvoiceTable } from './InvoiceRow.tsx';
+import { InvoiceRow } from './InvoiceRow.tsx';
 import { OutstandingTotals } from './OutstandingTotals.tsx';
+import { useInvoiceTable } from './useInvoiceTable.tsx';
 import { useLocationToday } from './useLocationToday.ts';
 import { VisitPickerSheet } from './VisitPickerSheet.tsx';
 

@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../components/Button.tsx';
 import { Row } from '../../components/Layout.tsx';
+import { FooterButton } from '../../components/screen/FooterButton.tsx';
 import { useGoBack } from '../../navigation/useGoBack.ts';
 import {
   useInvoicePdfDownload,
@@ -32,7 +33,7 @@ export function InvoiceNextStep({ invoice }: { invoice: Invoice }): ReactNode {
   const { id, revision } = invoice;
   if (invoice.status === 'draft') {
     return (
-      <Button
+      <FooterButton
         icon={FileCheck}
         label={t('billing.issue')}
         isBusy={mutation.isPending}
@@ -47,7 +48,7 @@ export function InvoiceNextStep({ invoice }: { invoice: Invoice }): ReactNode {
   }
   return (
     <>
-      <Button
+      <FooterButton
         icon={Banknote}
         label={t('billing.markPaid')}
         onPress={() => setIsSheetOpen(true)}

@@ -1,13 +1,11 @@
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import { foldText } from '@sagitta/core/text/foldText.ts';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingFormScreen } from '../../components/forms/FormScreen.tsx';
-import { Screen } from '../../components/screen/Screen.tsx';
-import { ErrorState } from '../../components/states/ErrorState.tsx';
+import { formatPatientLabel } from '../../components/patients/patientLabels.ts';
+import { ErrorScreen } from '../../components/screen/ErrorScreen.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { ApiError } from '../../services/api/ApiError.ts';
 import {
   useInvoiceDefaultsQuery,
   useInvoiceQuery,
@@ -17,7 +15,7 @@ import {
   useTenantQuery,
 } from '../../services/tenantService.ts';
 import { useVisitQuery } from '../../services/visitService.ts';
-import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
+import { formatStudyName } from '../../utils/caseLabels.ts';
 import { showSuccessToast } from '../../utils/toasts.ts';
 import { InvoiceEditor } from './InvoiceEditor.tsx';
 
@@ -56,11 +54,7 @@ export function InvoiceFormScreen({
       }
     : visitQuery.data;
   if (!visit || !tenantQuery.data) {
-    return (
-      <Screen {...header}>
-        <ErrorState error={new ApiError('not_found')} />
-      </Screen>
-    );
+    return <ErrorScreen {...header} code="not_found" />;
   }
 
   const { studies = [], prices = [], taxPct = '0' } = defaultsQuery.data ?? {};
@@ -79,10 +73,7 @@ export function InvoiceFormScreen({
       key={invoiceId ?? visitId}
       header={{
         ...header,
-        subtitle: joinLabels(
-          formatPatientName(visit.patient),
-          visit.patient.mrn,
-        ),
+        subtitle: formatPatientLabel(visit.patient),
       }}
       invoice={invoice}
       visit={visit}

@@ -3,8 +3,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
-import { SectionTitle } from '../../components/Card.tsx';
-import { Column } from '../../components/Layout.tsx';
+import { Section } from '../../components/Section.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { useInvoicesQuery } from '../../services/billingService.ts';
@@ -21,8 +20,7 @@ function InvoiceSection({ visitId }: { visitId: string }): ReactNode {
   const navigation = useNavigation();
   const invoicesQuery = useInvoicesQuery({ visitId });
   return (
-    <Column gap="sm">
-      <SectionTitle title={t('billing.invoices')} />
+    <Section title={t('billing.invoices')}>
       <QueryContent
         query={invoicesQuery}
         skeleton={<CardSkeletons count={1} />}>
@@ -45,6 +43,6 @@ function InvoiceSection({ visitId }: { visitId: string }): ReactNode {
           </>
         )}
       </QueryContent>
-    </Column>
+    </Section>
   );
 }

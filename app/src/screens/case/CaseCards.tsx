@@ -5,7 +5,6 @@ import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { Button } from '../../components/Button.tsx';
 import { Card } from '../../components/Card.tsx';
 import { DetailList } from '../../components/DetailList.tsx';
@@ -16,7 +15,7 @@ import {
   formatDateTime,
   formatDuration,
 } from '../../utils/dateFormats.ts';
-import { showErrorToast } from '../../utils/toasts.ts';
+import { dialPhoneNumber } from '../../utils/dialPhoneNumber.ts';
 import { useFormattedPhone } from '../secondaryChunk.ts';
 import { formatAgeAndSex } from './formatAgeAndSex.ts';
 
@@ -125,9 +124,7 @@ export function StudyCard({ caseDetail }: CaseCardProps): ReactNode {
             variant="secondary"
             icon={Phone}
             label={t('case.callReferrer')}
-            onPress={() =>
-              void Linking.openURL(`tel:${referrerPhone}`).catch(showErrorToast)
-            }
+            onPress={() => dialPhoneNumber(referrerPhone)}
           />
         </Row>
       )}

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, SectionTitle } from '../../components/Card.tsx';
-import { Column } from '../../components/Layout.tsx';
+import { Card } from '../../components/Card.tsx';
+import { ColumnPair } from '../../components/ColumnPair.tsx';
+import { Section } from '../../components/Section.tsx';
 import { usePriorCasesQuery } from '../../services/caseService.ts';
 import { useMeasurementSummaries } from '../../services/measurementService.ts';
 import { usePermission } from '../../store/memberContext.ts';
@@ -38,62 +39,53 @@ export function CaseOverview({ caseDetail }: { caseDetail: Case }): ReactNode {
       <CaseCriticalResults caseDetail={caseDetail} />
       <StudyNotices caseDetail={caseDetail} />
       <CaseReasons caseDetail={caseDetail} />
-      <HistoryCard caseDetail={caseDetail} />
-      {hasImages && (
-        <Card title={t('case.series')}>
-          <SeriesTiles
-            caseDetail={caseDetail}
-            onSelect={(seriesId) => {
-              showSeries(caseId, seriesId);
-              openViewer();
-            }}
-          />
-        </Card>
-      )}
-      {hasImages && <FlagResultButton caseDetail={caseDetail} />}
-      {(status === 'preliminary' || status === 'final') && (
-        <Section title={t('case.panels.report')}>
-          <SignedReport caseId={caseId} />
-        </Section>
-      )}
-      {hasImages && canReadInsights && (
-        <Section title={t('insights.title')}>
-          <InsightPanel
-            caseDetail={caseDetail}
-            onShowImages={openViewer}
-            onShowReport={() => navigation.navigate('Report', { caseId })}
-          />
-        </Section>
-      )}
-      {hasMeasurements && (
-        <Section title={t('case.panels.measurements')}>
-          <MeasurementList caseId={caseId} onJump={openViewer} />
-        </Section>
-      )}
-      {(priorsQuery.isError || Boolean(priorsQuery.data?.items.length)) && (
-        <Section title={t('case.panels.priors')}>
-          <PriorList caseDetail={caseDetail} onCompare={openViewer} />
-        </Section>
-      )}
-      <ChatCard caseId={caseId} />
-      <PatientCard caseDetail={caseDetail} />
-      <StudyCard caseDetail={caseDetail} />
-      <CaseDocuments caseDetail={caseDetail} />
+      <ColumnPair>
+        <>
+          <HistoryCard caseDetail={caseDetail} />
+          {hasImages && (
+            <Card title={t('case.series')}>
+              <SeriesTiles
+                caseDetail={caseDetail}
+                onSelect={(seriesId) => {
+                  showSeries(caseId, seriesId);
+                  openViewer();
+                }}
+              />
+            </Card>
+          )}
+          {hasImages && <FlagResultButton caseDetail={caseDetail} />}
+          {(status === 'preliminary' || status === 'final') && (
+            <Section title={t('case.panels.report')}>
+              <SignedReport caseId={caseId} />
+            </Section>
+          )}
+          {hasImages && canReadInsights && (
+            <Section title={t('insights.title')}>
+              <InsightPanel
+                caseDetail={caseDetail}
+                onShowImages={openViewer}
+                onShowReport={() => navigation.navigate('Report', { caseId })}
+              />
+            </Section>
+          )}
+          {hasMeasurements && (
+            <Section title={t('case.panels.measurements')}>
+              <MeasurementList caseId={caseId} onJump={openViewer} />
+            </Section>
+          )}
+          {(priorsQuery.isError || Boolean(priorsQuery.data?.items.length)) && (
+            <Section title={t('case.panels.priors')}>
+              <PriorList caseDetail={caseDetail} onCompare={openViewer} />
+            </Section>
+          )}
+        </>
+        <>
+          <ChatCard caseId={caseId} />
+          <PatientCard caseDetail={caseDetail} />
+          <StudyCard caseDetail={caseDetail} />
+          <CaseDocuments caseDetail={caseDetail} />
+        </>
+      </ColumnPair>
     </>
-  );
-}
-
-function Section({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactNode {
-  return (
-    <Column gap="sm">
-      <SectionTitle title={title} />
-      {children}
-    </Column>
   );
 }

@@ -1,9 +1,11 @@
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.tsx';
-import { formatPatientCaption } from '../../components/patients/patientLabels.ts';
+import {
+  formatPatientCaption,
+  formatPatientTitle,
+} from '../../components/patients/patientLabels.ts';
+import { FooterButton } from '../../components/screen/FooterButton.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
@@ -64,7 +66,7 @@ export function CaseScreen({
     </>
   );
   const uploadButton = canWrite && visibleCase?.status === 'uploading' && (
-    <Button
+    <FooterButton
       label={t('orders.upload')}
       onPress={() => navigation.navigate('Upload', { caseId })}
     />
@@ -74,7 +76,7 @@ export function CaseScreen({
     <Screen
       icon={ScanLine}
       title={
-        visibleCase ? formatPatientName(visibleCase.patient) : t('case.title')
+        visibleCase ? formatPatientTitle(visibleCase.patient) : t('case.title')
       }
       subtitle={
         visibleCase &&

@@ -1,7 +1,8 @@
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
+import { PanelInset } from '../../components/screen/PanelInset.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
@@ -24,7 +25,7 @@ export function ChatScreen({
     <Screen
       icon={MessageCircle}
       title={
-        caseDetail ? formatPatientName(caseDetail.patient) : t('chat.title')
+        caseDetail ? formatPatientTitle(caseDetail.patient) : t('chat.title')
       }
       subtitle={
         caseDetail &&
@@ -36,15 +37,17 @@ export function ChatScreen({
       }
       width="form"
       scrolls={false}>
-      <QueryContent query={caseQuery} skeleton={<ChatSkeleton />}>
-        {() => (
-          <ChatPanel
-            key={caseId}
-            caseId={caseId}
-            onOpenViewer={() => navigation.navigate('Viewer', { caseId })}
-          />
-        )}
-      </QueryContent>
+      <PanelInset>
+        <QueryContent query={caseQuery} skeleton={<ChatSkeleton />}>
+          {() => (
+            <ChatPanel
+              key={caseId}
+              caseId={caseId}
+              onOpenViewer={() => navigation.navigate('Viewer', { caseId })}
+            />
+          )}
+        </QueryContent>
+      </PanelInset>
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import type { PatientSummary } from '@sagitta/core/patients/schemas.ts';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Merge from 'lucide-react-native/icons/merge';
@@ -7,9 +6,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton.tsx';
 import { OptionSheet } from '../../components/OptionSheet.tsx';
+import { formatPatientLabel } from '../../components/patients/patientLabels.ts';
 import { useIsOffline } from '../../services/offline/useIsOffline.ts';
 import { usePermission } from '../../store/memberContext.ts';
-import { joinLabels } from '../../utils/caseLabels.ts';
 import { DeleteRecordDialog } from './DeleteRecordDialog.tsx';
 import { MergePatientsSheet } from './MergePatientsSheet.tsx';
 
@@ -63,7 +62,7 @@ export function PatientMenu({
         <DeleteRecordDialog
           kind="patient"
           recordId={patient.id}
-          recordName={joinLabels(formatPatientName(patient), patient.mrn)}
+          recordName={formatPatientLabel(patient)}
           onDeleted={onDeleted}
           onDismiss={closeSheet}
         />

@@ -1,17 +1,18 @@
 import type { CaseContact } from '@sagitta/core/criticalResults/schemas.ts';
+import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
+import { formatPatientCaption } from '../../components/patients/patientLabels.ts';
 import { Text } from '../../components/Text.tsx';
 import { radii, spacing } from '../../constants/tokens.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
-import { showErrorToast } from '../../utils/toasts.ts';
+import { dialPhoneNumber } from '../../utils/dialPhoneNumber.ts';
 import { useLocation } from '../../utils/useLocation.ts';
-import { formatPatientIdentity } from '../report/formatPatientIdentity.ts';
 import { useFormattedPhone } from '../secondaryChunk.ts';
 
 interface CaseContactProps {
@@ -22,8 +23,9 @@ export function CaseIdentity({ caseContact }: CaseContactProps): ReactNode {
   return (
     <Column>
       <Text selectable variant="bodyStrong">
-        {formatPatientIdentity(caseContact.patient)}
+        {formatPatientName(caseContact.patient)}
       </Text>
+      <Text selectable>{formatPatientCaption(caseContact.patient)}</Text>
       <Text variant="caption" color="secondary">
         {joinLabels(formatStudyName(caseContact), caseContact.locationName)}
       </Text>
@@ -79,13 +81,11 @@ function ContactRow({
           </Text>
         )}
       </Column>
-      {Boolean(phone) && (
+      {typeof phone === 'string' && (
         <IconButton
           icon={Phone}
           label={callLabel}
-          onPress={() =>
-            void Linking.openURL(`tel:${phone}`).catch(showErrorToast)
-          }
+          onPress={() => dialPhoneNumber(phone)}
         />
       )}
     </Row>

@@ -16,9 +16,9 @@ import TrendingUp from 'lucide-react-native/icons/trending-up';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionTitle } from '../../components/Card.tsx';
 import { CASE_STATUS_TONES } from '../../components/cases/CaseChips.tsx';
-import { Column, Row } from '../../components/Layout.tsx';
+import { Row } from '../../components/Layout.tsx';
+import { Section } from '../../components/Section.tsx';
 import { useOpenSection } from '../../navigation/sections.ts';
 import { replaceWorklistFilter } from '../../store/worklistFilterStore.ts';
 import { useIsTablet, useIsWorkspace } from '../../utils/useLayout.ts';
@@ -95,21 +95,21 @@ export function OpenCaseTiles({ dashboard }: CaseTilesProps): ReactNode {
 export function ClosedCaseTiles({ dashboard }: CaseTilesProps): ReactNode {
   const { t } = useTranslation();
   const openWorklist = useOpenWorklist();
-  const columnCount = useIsTablet() ? 3 : 2;
+  const wrappedColumnCount = useIsTablet() ? 3 : 2;
+  const columnCount = useIsWorkspace() ? 6 : wrappedColumnCount;
 
   function openFinalizedCases(): void {
     openWorklist({ statuses: ['final'], isRecentlyClosed: true });
   }
 
   return (
-    <Column gap="sm">
-      <SectionTitle title={t('worklist.recentlyClosed')} />
+    <Section title={t('worklist.recentlyClosed')}>
       <Row wraps align="stretch">
         <DashboardTile
           icon={FileCheck}
           tone="success"
           label={t('dashboard.finalized')}
-          value={dashboard?.finalizedCount}
+          value={dashboard?.finalizedCount.toString()}
           columnCount={columnCount}
           onPress={openFinalizedCases}
         />
@@ -125,7 +125,7 @@ export function ClosedCaseTiles({ dashboard }: CaseTilesProps): ReactNode {
           icon={Ban}
           tone="neutral"
           label={t('dashboard.cancelled')}
-          value={dashboard?.cancelledCount}
+          value={dashboard?.cancelledCount.toString()}
           columnCount={columnCount}
           onPress={() =>
             openWorklist({ statuses: ['cancelled'], isRecentlyClosed: true })
@@ -146,6 +146,6 @@ export function ClosedCaseTiles({ dashboard }: CaseTilesProps): ReactNode {
           />
         ))}
       </Row>
-    </Column>
+    </Section>
   );
 }

@@ -29,6 +29,7 @@ export function DashboardScreen(): ReactNode {
     <Screen
       title={t('sections.Dashboard')}
       subtitle={tenantName}
+      width="wide"
       actions={<HeaderSearchButton />}
       primaryAction={uploadAction}>
       <ReviewNotice />

@@ -15,7 +15,7 @@ interface DashboardTileProps {
   icon: LucideIcon;
   tone: Tone;
   label: string;
-  /** A skeleton while undefined. */
+  /** A skeleton while undefined. A number is set larger than a string. */
   value: string | number | undefined;
   /** The number of tiles that share a line. */
   columnCount: number;

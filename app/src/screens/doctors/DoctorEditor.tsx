@@ -11,8 +11,8 @@ import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ColumnPair } from '../../components/ColumnPair.tsx';
 import { FormPhoneField } from '../../components/fields/PhoneField.tsx';
-import { FieldPair } from '../../components/forms/FieldPair.tsx';
 import {
   FormChecklistField,
   FormSelectField,
@@ -125,7 +125,7 @@ export function DoctorEditor({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <FieldPair>
+      <ColumnPair>
         <FormTextField
           control={control}
           name="specialty"
@@ -138,7 +138,7 @@ export function DoctorEditor({
           label={t('doctors.phone')}
           country={otherCountry ? null : (country ?? null)}
         />
-      </FieldPair>
+      </ColumnPair>
       <FormChecklistField
         control={control}
         name="locationIds"

@@ -64,9 +64,8 @@ export function DoctorsScreen({
             {
               title: t('doctors.name'),
               flex: 2,
-              renderCell: ({ name }) => (
-                <Text variant="bodyStrong">{name}</Text>
-              ),
+              isPrimary: true,
+              renderCell: ({ name }) => name,
             },
             {
               title: t('doctors.specialty'),

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column } from '../../components/Layout.tsx';
-import { ListRow } from '../../components/ListRow.tsx';
+import { MenuGrid } from '../../components/MenuGrid.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import {
   SECTION_ICONS,
@@ -20,18 +19,15 @@ export function MoreScreen(): ReactNode {
     <Screen
       title={t('sections.More')}
       subtitle={joinLabels(displayName, tenantName)}
-      width="form">
-      <Column gap="sm">
-        {(overflow.length > 0 ? overflow : primary).map((name) => (
-          <ListRow
-            key={name}
-            icon={SECTION_ICONS[name]}
-            title={t(`sections.${name}`)}
-            caption={t(`sectionDescriptions.${name}`)}
-            onPress={() => openSection(name)}
-          />
-        ))}
-      </Column>
+      width="wide">
+      <MenuGrid
+        items={(overflow.length > 0 ? overflow : primary).map((name) => ({
+          icon: SECTION_ICONS[name],
+          title: t(`sections.${name}`),
+          caption: t(`sectionDescriptions.${name}`),
+          onPress: () => openSection(name),
+        }))}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { parsePersonNames } from '@sagitta/core/dicom/personNames.ts';
 import type { CaseNotification } from '@sagitta/core/notifications/schemas.ts';
-import { formatInitials } from '@sagitta/core/patients/names.ts';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
@@ -17,40 +15,28 @@ import {
 } from '../../services/notificationService.ts';
 import { openAlert } from '../../store/alertStore.ts';
 import { useMember } from '../../store/memberContext.ts';
-import {
-  formatPatientReference,
-  formatStudyName,
-  joinLabels,
-} from '../../utils/caseLabels.ts';
 import { hideAlarmToast } from '../../utils/toasts.ts';
 import { AlertRow } from './AlertRow.tsx';
+import { formatAlertSubject } from './formatAlertSubject.ts';
 import { OtherTenantAlerts } from './OtherTenantAlerts.tsx';
 import { PermissionPrompt } from './PermissionPrompt.tsx';
-
-function formatSubject(notification: CaseNotification): string {
-  const { patient, modality, bodyPart, filePatientName } = notification;
-  const [name] = parsePersonNames(filePatientName ?? '');
-  return patient && modality && bodyPart
-    ? joinLabels(
-        formatStudyName({ modality, bodyPart }),
-        formatPatientReference(patient),
-      )
-    : joinLabels(
-        name &&
-          formatInitials({
-            firstName: name.givenName,
-            lastName: name.familyName,
-          }),
-        notification.locationName,
-      );
-}
+import { useAlertColumns } from './useAlertColumns.tsx';
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
   const { tenantId } = useMember();
   const notificationsQuery = useNotificationsQuery();
   const unreadAlerts = useUnreadAlerts() ?? [];
+  const columns = useAlertColumns();
   useFocusEffect(hideAlarmToast);
+
+  function openNotification({
+    id,
+    caseId,
+    studyReviewId,
+  }: CaseNotification): void {
+    openAlert({ tenantId, caseId, studyReviewId, notificationId: id });
+  }
 
   function markAllRead(): void {
     for (const id of new Set(unreadAlerts.map((alert) => alert.tenantId))) {
@@ -61,6 +47,7 @@ export function NotificationsScreen(): ReactNode {
   return (
     <Screen
       title={t('sections.Notifications')}
+      width="full"
       scrolls={false}
       actions={
         <IconButton
@@ -73,6 +60,7 @@ export function NotificationsScreen(): ReactNode {
       <PagedList
         label={t('notifications.title')}
         query={notificationsQuery}
+        table={{ columns, onRowPress: openNotification }}
         header={
           <>
             <PermissionPrompt />
@@ -89,15 +77,8 @@ export function NotificationsScreen(): ReactNode {
         renderRow={(item) => (
           <AlertRow
             alert={item}
-            caption={formatSubject(item)}
-            onPress={() =>
-              openAlert({
-                tenantId,
-                caseId: item.caseId,
-                studyReviewId: item.studyReviewId,
-                notificationId: item.id,
-              })
-            }
+            caption={formatAlertSubject(item)}
+            onPress={() => openNotification(item)}
           />
         )}
       />

@@ -4,8 +4,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.tsx';
-import { SectionTitle } from '../../components/Card.tsx';
 import { Column } from '../../components/Layout.tsx';
+import { Section, SectionTitle } from '../../components/Section.tsx';
 import { spacing } from '../../constants/tokens.ts';
 import { openAlert } from '../../store/alertStore.ts';
 import { useMember } from '../../store/memberContext.ts';
@@ -30,8 +30,7 @@ export function OtherTenantAlerts({
   const hiddenCount = alerts.length - visibleAlerts.length;
   return (
     <Column gap="xl" style={styles.sections}>
-      <Column gap="sm">
-        <SectionTitle title={t('notifications.otherTenants')} />
+      <Section title={t('notifications.otherTenants')}>
         {visibleAlerts.map((alert) => (
           <AlertRow
             key={alert.notificationId}
@@ -48,7 +47,7 @@ export function OtherTenantAlerts({
             onPress={() => setIsExpanded(true)}
           />
         )}
-      </Column>
+      </Section>
       <SectionTitle title={tenantName} />
     </Column>
   );

@@ -1,7 +1,7 @@
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { DetailPane } from '../../components/screen/DetailPane.tsx';
 import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { usePatientQuery } from '../../services/patientService.ts';
@@ -25,7 +25,7 @@ export function PatientPane({
   return (
     <DetailPane
       label={t('patients.overview')}
-      title={patient && formatPatientName(patient)}
+      title={patient && formatPatientTitle(patient)}
       icon={User}
       width={580}
       actions={

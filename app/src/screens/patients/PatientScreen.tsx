@@ -1,8 +1,10 @@
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPatientCaption } from '../../components/patients/patientLabels.ts';
+import {
+  formatPatientCaption,
+  formatPatientTitle,
+} from '../../components/patients/patientLabels.ts';
 import { Screen } from '../../components/screen/Screen.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useGoBack } from '../../navigation/useGoBack.ts';
@@ -20,7 +22,7 @@ export function PatientScreen({ route }: ScreenProps<'Patient'>): ReactNode {
   const goBack = useGoBack();
   return (
     <Screen
-      title={patient ? formatPatientName(patient) : t('patients.overview')}
+      title={patient ? formatPatientTitle(patient) : t('patients.overview')}
       subtitle={patient && formatPatientCaption(patient)}
       icon={User}
       scrolls={false}

@@ -4,6 +4,7 @@ import { getZonedDate } from '@sagitta/core/time/zonedTime.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ChipRow } from '../../components/Chip.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { Text } from '../../components/Text.tsx';
@@ -58,11 +59,7 @@ export function TimelineRow({ entry }: { entry: RecordEntry }): ReactNode {
                 })}
               </Text>
             )}
-          {Boolean(chips) && (
-            <Row wraps gap="xs" style={styles.chips}>
-              {chips}
-            </Row>
-          )}
+          {Boolean(chips) && <ChipRow>{chips}</ChipRow>}
         </ListRow>
       </Column>
     </Row>
@@ -73,5 +70,4 @@ const styles = StyleSheet.create({
   iconColumn: { width: 24 },
   connector: { flex: 1, width: 1 },
   content: { paddingBottom: spacing.sm },
-  chips: { marginTop: spacing.xs },
 });

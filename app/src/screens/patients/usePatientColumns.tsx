@@ -3,7 +3,6 @@ import type { PatientListItem } from '@sagitta/core/patients/schemas.ts';
 import { formatPhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
 import { useTranslation } from 'react-i18next';
 import type { TableColumn } from '../../components/lists/Table.tsx';
-import { Text } from '../../components/Text.tsx';
 import { useLocationsQuery } from '../../services/tenantService.ts';
 import { formatCalendarDate } from '../../utils/dateFormats.ts';
 import { useLocationNames } from '../../utils/useLocationNames.ts';
@@ -19,9 +18,8 @@ export function usePatientColumns(isNarrow: boolean): PatientColumn[] {
     {
       title: t('patientFields.name'),
       flex: 1.6,
-      renderCell: (patient) => (
-        <Text variant="bodyStrong">{formatPatientName(patient)}</Text>
-      ),
+      isPrimary: true,
+      renderCell: (patient) => formatPatientName(patient),
     },
     { title: t('patientFields.mrn'), renderCell: ({ mrn }) => mrn },
     {

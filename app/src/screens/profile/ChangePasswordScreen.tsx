@@ -2,11 +2,10 @@ import { passwordChangeSchema } from '@sagitta/core/auth/schemas.ts';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.tsx';
 import { Callout } from '../../components/Callout.tsx';
+import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { useSubmit } from '../../components/forms/useSubmit.ts';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
-import { Screen } from '../../components/screen/Screen.tsx';
 import { useOpenSection } from '../../navigation/sections.ts';
 import { useChangePasswordMutation } from '../../services/profileService.ts';
 import { showSuccessToast } from '../../utils/toasts.ts';
@@ -15,19 +14,24 @@ import { PasswordField } from '../auth/AccountFields.tsx';
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslation();
   const openSection = useOpenSection();
-  const change = useChangePasswordMutation();
+  const mutation = useChangePasswordMutation();
   const form = useZodForm(passwordChangeSchema, {
     currentPassword: '',
     newPassword: '',
   });
   const submitForm = useSubmit(form, async (body) => {
-    await change.mutateAsync({ body });
+    await mutation.mutateAsync({ body });
     showSuccessToast(t('changePassword.saved'));
     openSection('Settings');
   });
 
   return (
-    <Screen title={t('changePassword.title')} icon={KeyRound} width="form">
+    <FormScreen
+      title={t('changePassword.title')}
+      icon={KeyRound}
+      submitLabel={t('changePassword.submit')}
+      isSubmitting={mutation.isPending}
+      onSubmit={submitForm}>
       <PasswordField
         control={form.control}
         name="currentPassword"
@@ -44,11 +48,6 @@ export function ChangePasswordScreen(): ReactNode {
         onSubmitEditing={submitForm}
       />
       <Callout tone="info" message={t('changePassword.note')} />
-      <Button
-        label={t('changePassword.submit')}
-        isBusy={change.isPending}
-        onPress={submitForm}
-      />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -44,7 +44,7 @@ export function DevicesScreen(): ReactNode {
 
 function DeviceRow({ session }: { session: SessionSummary }): ReactNode {
   const { t } = useTranslation();
-  const revocation = useRevokeSessionMutation();
+  const mutation = useRevokeSessionMutation();
   const name = session.deviceName || t('devices.unknown');
 
   async function confirmRevocation(): Promise<void> {
@@ -54,7 +54,7 @@ function DeviceRow({ session }: { session: SessionSummary }): ReactNode {
       confirmLabel: t('devices.revokeConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed) revocation.mutate({ params: { id: session.id } });
+    if (isConfirmed) mutation.mutate({ params: { id: session.id } });
   }
 
   return (
@@ -70,7 +70,7 @@ function DeviceRow({ session }: { session: SessionSummary }): ReactNode {
           <IconButton
             icon={LogOut}
             label={t('devices.revoke', { name })}
-            disabled={revocation.isPending}
+            disabled={mutation.isPending}
             onPress={() => void confirmRevocation()}
           />
         )

@@ -3,12 +3,11 @@ import Signature from 'lucide-react-native/icons/signature';
 import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.tsx';
 import { FormTextField } from '../../components/forms/FormFields.tsx';
+import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { useSubmit } from '../../components/forms/useSubmit.ts';
 import { useUnsavedChangesGuard } from '../../components/forms/useUnsavedChangesGuard.ts';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
-import { Screen } from '../../components/screen/Screen.tsx';
 import { useOpenSection } from '../../navigation/sections.ts';
 import { useUpdateProfileMutation } from '../../services/profileService.ts';
 import { useMember } from '../../store/memberContext.ts';
@@ -18,25 +17,26 @@ export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const openSection = useOpenSection();
   const { email, displayName, signatureName } = useMember();
-  const update = useUpdateProfileMutation();
+  const mutation = useUpdateProfileMutation();
   const form = useZodForm(profileNamesSchema, {
     displayName,
     signatureName: signatureName ?? '',
   });
   const releaseGuard = useUnsavedChangesGuard(form.formState.isDirty);
   const submitForm = useSubmit(form, async (body) => {
-    await update.mutateAsync({ body });
+    await mutation.mutateAsync({ body });
     showSuccessToast(t('profile.saved'));
     releaseGuard();
     openSection('Settings');
   });
 
   return (
-    <Screen
+    <FormScreen
       title={t('profile.title')}
       subtitle={email}
       icon={UserRound}
-      width="form">
+      isSubmitting={mutation.isPending}
+      onSubmit={submitForm}>
       <FormTextField
         control={form.control}
         name="displayName"
@@ -58,11 +58,6 @@ export function ProfileScreen(): ReactNode {
         enterKeyHint="done"
         onSubmitEditing={submitForm}
       />
-      <Button
-        label={t('common.save')}
-        isBusy={update.isPending}
-        onPress={submitForm}
-      />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -8,6 +8,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ColumnPair } from '../../components/ColumnPair.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { SettingsGroup, SettingsRow } from '../../components/SettingsGroup.tsx';
@@ -45,58 +46,64 @@ export function SettingsScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('sections.Settings')} width="form">
-      <ListRow
-        icon={UserRound}
-        title={displayName}
-        caption={email}
-        onPress={() => navigation.navigate('Profile')}>
-        <Text variant="caption" color="accent">
-          {t('settings.editProfile')}
-        </Text>
-      </ListRow>
-      <AvailabilityGroup />
-      <TenantSettingsGroup />
-      <AlertSettingsGroup />
-      <AppearanceGroup />
-      <SettingsGroup title={t('settings.security')}>
-        <SettingsRow
-          icon={KeyRound}
-          label={t('changePassword.title')}
-          onPress={() => navigation.navigate('ChangePassword')}
-        />
-        <SettingsRow
-          icon={MonitorSmartphone}
-          label={t('devices.title')}
-          onPress={() => navigation.navigate('Devices')}
-        />
-        <SettingsRow
-          icon={LockKeyhole}
-          label={t('settings.lockNow')}
-          caption={t('settings.lockCaption')}
-          onPress={lockSession}
-        />
-      </SettingsGroup>
-      <SettingsGroup>
-        {canChangeServer && (
-          <SettingsRow
-            icon={Server}
-            label={t('server.title')}
-            caption={formatServerUrl(getServerUrl())}
-          />
-        )}
-        <SettingsRow
-          icon={ShieldCheck}
-          label={t('disclaimer.title')}
-          onPress={() => setIsDisclaimerOpen(true)}
-        />
-        <SettingsRow
-          isDestructive
-          icon={LogOut}
-          label={t('auth.signOut')}
-          onPress={() => void confirmSignOut()}
-        />
-      </SettingsGroup>
+    <Screen title={t('sections.Settings')} width="wide">
+      <ColumnPair>
+        <>
+          <ListRow
+            icon={UserRound}
+            title={displayName}
+            caption={email}
+            onPress={() => navigation.navigate('Profile')}>
+            <Text variant="caption" color="accent">
+              {t('settings.editProfile')}
+            </Text>
+          </ListRow>
+          <AvailabilityGroup />
+          <TenantSettingsGroup />
+          <AlertSettingsGroup />
+        </>
+        <>
+          <AppearanceGroup />
+          <SettingsGroup title={t('settings.security')}>
+            <SettingsRow
+              icon={KeyRound}
+              label={t('changePassword.title')}
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+            <SettingsRow
+              icon={MonitorSmartphone}
+              label={t('devices.title')}
+              onPress={() => navigation.navigate('Devices')}
+            />
+            <SettingsRow
+              icon={LockKeyhole}
+              label={t('settings.lockNow')}
+              caption={t('settings.lockCaption')}
+              onPress={lockSession}
+            />
+          </SettingsGroup>
+          <SettingsGroup>
+            {canChangeServer && (
+              <SettingsRow
+                icon={Server}
+                label={t('server.title')}
+                caption={formatServerUrl(getServerUrl())}
+              />
+            )}
+            <SettingsRow
+              icon={ShieldCheck}
+              label={t('disclaimer.title')}
+              onPress={() => setIsDisclaimerOpen(true)}
+            />
+            <SettingsRow
+              isDestructive
+              icon={LogOut}
+              label={t('auth.signOut')}
+              onPress={() => void confirmSignOut()}
+            />
+          </SettingsGroup>
+        </>
+      </ColumnPair>
       {isDisclaimerOpen && disclaimerAcceptedAt !== null && (
         <DisclaimerDialog onDismiss={() => setIsDisclaimerOpen(false)}>
           <Text variant="caption" color="success">

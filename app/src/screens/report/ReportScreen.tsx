@@ -1,9 +1,10 @@
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import FileText from 'lucide-react-native/icons/file-text';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton.tsx';
+import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
+import { PanelInset } from '../../components/screen/PanelInset.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
@@ -29,7 +30,9 @@ export function ReportScreen({
   return (
     <Screen
       title={
-        visibleCase ? formatPatientName(visibleCase.patient) : t('report.title')
+        visibleCase
+          ? formatPatientTitle(visibleCase.patient)
+          : t('report.title')
       }
       subtitle={
         visibleCase &&
@@ -55,16 +58,18 @@ export function ReportScreen({
           )}
         </>
       }>
-      {visibleCase && <CompactStudyNotices caseDetail={visibleCase} />}
-      <QueryContent
-        query={caseQuery}
-        skeleton={
-          <PanelScrollView>
-            <ReportSkeleton />
-          </PanelScrollView>
-        }>
-        {(caseDetail) => <ReportPanel caseDetail={caseDetail} startsReport />}
-      </QueryContent>
+      <PanelInset>
+        {visibleCase && <CompactStudyNotices caseDetail={visibleCase} />}
+        <QueryContent
+          query={caseQuery}
+          skeleton={
+            <PanelScrollView>
+              <ReportSkeleton />
+            </PanelScrollView>
+          }>
+          {(caseDetail) => <ReportPanel caseDetail={caseDetail} startsReport />}
+        </QueryContent>
+      </PanelInset>
     </Screen>
   );
 }

@@ -6,9 +6,9 @@ import {
 import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SectionTitle } from '../../components/Card.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
-import { Column } from '../../components/Layout.tsx';
+import { Column, Row } from '../../components/Layout.tsx';
+import { SectionTitle } from '../../components/Section.tsx';
 import { Text } from '../../components/Text.tsx';
 import { Touchable } from '../../components/Touchable.tsx';
 import { useTheme } from '../../constants/theme.ts';
@@ -55,16 +55,16 @@ export function SearchResults({
                   id === activeId && { backgroundColor: theme.hover },
                 ]}>
                 <IconTile icon={icon} size={32} />
-                <Column basis={120}>
-                  <Text variant="bodyStrong" numberOfLines={2}>
-                    {title}
-                  </Text>
+                <Column grows>
+                  <Row wraps gap="xs" justify="space-between">
+                    <Text variant="bodyStrong">{title}</Text>
+                    <Row wraps gap="xs" style={styles.chips}>
+                      {chips}
+                    </Row>
+                  </Row>
                   <Text variant="caption" color="secondary">
                     {caption}
                   </Text>
-                </Column>
-                <Column gap="xs" align="flex-end">
-                  {chips}
                 </Column>
               </Touchable>
             </View>
@@ -88,8 +88,6 @@ const styles = StyleSheet.create({
   heading: { padding: spacing.sm, paddingTop: spacing.md },
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
     alignItems: 'center',
     gap: spacing.md,
     minHeight: 52,
@@ -97,5 +95,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     outlineOffset: -2,
   },
+  chips: { flexShrink: 1 },
   note: { padding: spacing.lg },
 });

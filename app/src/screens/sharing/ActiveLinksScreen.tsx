@@ -1,6 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { CaseCell } from '../../components/cases/CaseCell.tsx';
 import { Row } from '../../components/Layout.tsx';
 import { CaptionedCell } from '../../components/lists/CaptionedCell.tsx';
 import { PagedList } from '../../components/lists/PagedList.tsx';
@@ -9,18 +10,9 @@ import { EmptyState } from '../../components/states/EmptyState.tsx';
 import { MIN_TOUCH_SIZE } from '../../constants/tokens.ts';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useActiveLinksQuery } from '../../services/sharingService.ts';
-import {
-  formatPatientReference,
-  formatStudyName,
-  joinLabels,
-} from '../../utils/caseLabels.ts';
-import {
-  formatLinkExpiry,
-  formatLinkOpenings,
-  LinkChips,
-  LinkRow,
-  RevokeLinkButton,
-} from './LinkRow.tsx';
+import { formatCaseReference, joinLabels } from '../../utils/caseLabels.ts';
+import { formatLinkExpiry, formatLinkOpenings } from './linkLabels.ts';
+import { LinkChips, LinkRow, RevokeLinkButton } from './LinkRow.tsx';
 
 export function ActiveLinksScreen({
   navigation,
@@ -39,13 +31,7 @@ export function ActiveLinksScreen({
           columns: [
             {
               title: t('caseFields.study'),
-              renderCell: (link) => (
-                <CaptionedCell
-                  showsFullText
-                  title={formatStudyName(link.case)}
-                  caption={formatPatientReference(link.case.patient)}
-                />
-              ),
+              renderCell: (link) => <CaseCell caseSummary={link.case} />,
             },
             {
               title: t('sharing.links.creator'),
@@ -86,10 +72,7 @@ export function ActiveLinksScreen({
         renderRow={(link) => (
           <LinkRow
             link={link}
-            title={joinLabels(
-              formatStudyName(link.case),
-              formatPatientReference(link.case.patient),
-            )}
+            title={formatCaseReference(link.case)}
             caption={joinLabels(link.creatorName, link.case.locationName)}
             onPress={() =>
               navigation.navigate('Share', { caseId: link.case.id })

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
-import { SectionTitle } from '../../components/Card.tsx';
-import { Column } from '../../components/Layout.tsx';
+import { Section } from '../../components/Section.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { useCaseLinksQuery } from '../../services/sharingService.ts';
@@ -18,8 +17,7 @@ export function CaseLinks({ caseId }: { caseId: string }): ReactNode {
       skeleton={<CardSkeletons count={1} minHeight={96} />}>
       {(links) =>
         links.length > 0 && (
-          <Column gap="sm">
-            <SectionTitle title={t('sharing.links.ofCase')} />
+          <Section title={t('sharing.links.ofCase')}>
             {links.map((link) => (
               <LinkRow
                 key={link.id}
@@ -38,7 +36,7 @@ export function CaseLinks({ caseId }: { caseId: string }): ReactNode {
                 onPress={() => void linksQuery.fetchNextPage()}
               />
             )}
-          </Column>
+          </Section>
         )
       }
     </QueryContent>

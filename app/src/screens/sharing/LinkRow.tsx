@@ -1,20 +1,16 @@
 import type { ShareLink } from '@sagitta/core/sharing/schemas.ts';
-import i18next from 'i18next';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Chip } from '../../components/Chip.tsx';
+import { Chip, ChipRow } from '../../components/Chip.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
-import { Row } from '../../components/Layout.tsx';
 import { ListRow, type ListRowProps } from '../../components/ListRow.tsx';
 import { Text } from '../../components/Text.tsx';
 import type { Tone } from '../../constants/theme.ts';
-import { spacing } from '../../constants/tokens.ts';
 import { useRevokeLinkMutation } from '../../services/sharingService.ts';
 import { requestConfirmation } from '../../store/confirmationStore.ts';
-import { formatDateTime } from '../../utils/dateFormats.ts';
+import { formatLinkExpiry, formatLinkOpenings } from './linkLabels.ts';
 
 const STATUS_TONES: Record<ShareLink['status'], Tone> = {
   active: 'success',
@@ -25,25 +21,6 @@ const STATUS_TONES: Record<ShareLink['status'], Tone> = {
 
 interface LinkProps {
   link: ShareLink;
-}
-
-export function formatLinkExpiry({ status, expiresAt }: ShareLink): string {
-  return i18next.t(
-    status === 'expired' ? 'sharing.links.expired' : 'sharing.links.expires',
-    { time: formatDateTime(expiresAt) },
-  );
-}
-
-export function formatLinkOpenings({
-  openCount,
-  lastOpenedAt,
-}: ShareLink): string {
-  return lastOpenedAt
-    ? i18next.t('sharing.links.openings', {
-        count: openCount,
-        time: formatDateTime(lastOpenedAt),
-      })
-    : i18next.t('sharing.links.unopened');
 }
 
 export function LinkChips({ link }: LinkProps): ReactNode {
@@ -115,11 +92,9 @@ export function LinkRow({
       <Text variant="caption" color="secondary">
         {formatLinkOpenings(link)}
       </Text>
-      <Row wraps gap="xs" style={styles.chips}>
+      <ChipRow>
         <LinkChips link={link} />
-      </Row>
+      </ChipRow>
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({ chips: { marginTop: spacing.xs } });

@@ -1,5 +1,4 @@
 import type { Case } from '@sagitta/core/cases/schemas.ts';
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import { isCaseLinkable } from '@sagitta/core/sharing/rules.ts';
 import type { CreatedShareLink } from '@sagitta/core/sharing/schemas.ts';
 import Download from 'lucide-react-native/icons/download';
@@ -10,6 +9,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
 import { Callout } from '../../components/Callout.tsx';
 import { Card } from '../../components/Card.tsx';
+import { ColumnPair } from '../../components/ColumnPair.tsx';
+import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
@@ -37,11 +38,10 @@ export function ShareScreen({ route }: ScreenProps<'Share'>): ReactNode {
       subtitle={
         visibleCase &&
         joinLabels(
-          formatPatientName(visibleCase.patient),
+          formatPatientTitle(visibleCase.patient),
           formatStudyName(visibleCase),
         )
-      }
-      width="form">
+      }>
       <QueryContent
         query={caseQuery}
         skeleton={<CardSkeletons count={3} minHeight={160} />}>
@@ -62,14 +62,20 @@ function ShareOptions({ caseDetail }: { caseDetail: Case }): ReactNode {
   }
   return (
     <>
-      {isCaseLinkable(caseDetail) ? (
-        <LinkForm caseDetail={caseDetail} onCreated={setCreatedLink} />
-      ) : (
-        <Callout tone="neutral" message={t('sharing.form.unavailable')} />
-      )}
-      <CaseLinks caseId={id} />
-      <GrantsCard caseId={id} />
-      {hasImages && <ExportCard caseId={id} />}
+      <ColumnPair>
+        <>
+          {isCaseLinkable(caseDetail) ? (
+            <LinkForm caseDetail={caseDetail} onCreated={setCreatedLink} />
+          ) : (
+            <Callout tone="neutral" message={t('sharing.form.unavailable')} />
+          )}
+          <CaseLinks caseId={id} />
+        </>
+        <>
+          <GrantsCard caseId={id} />
+          {hasImages && <ExportCard caseId={id} />}
+        </>
+      </ColumnPair>
       {createdLink && (
         <SendLinkSheet
           link={createdLink}

@@ -2,26 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import Inbox from 'lucide-react-native/icons/inbox';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { CaseCell } from '../../components/cases/CaseCell.tsx';
 import {
   CaseStatusChip,
   PriorityChip,
 } from '../../components/cases/CaseChips.tsx';
-import { Chip } from '../../components/Chip.tsx';
-import { Row } from '../../components/Layout.tsx';
+import { Chip, ChipRow } from '../../components/Chip.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
-import { CaptionedCell } from '../../components/lists/CaptionedCell.tsx';
 import { PagedList } from '../../components/lists/PagedList.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
 import { Text } from '../../components/Text.tsx';
-import { spacing } from '../../constants/tokens.ts';
 import { useReceivedGrantsQuery } from '../../services/sharingService.ts';
-import {
-  formatPatientReference,
-  formatStudyName,
-  joinLabels,
-} from '../../utils/caseLabels.ts';
+import { formatCaseReference } from '../../utils/caseLabels.ts';
 import { formatGrantOrigin } from './formatGrantOrigin.ts';
 
 export function SharedCasesScreen(): ReactNode {
@@ -47,13 +40,7 @@ export function SharedCasesScreen(): ReactNode {
             },
             {
               title: t('caseFields.study'),
-              renderCell: (grant) => (
-                <CaptionedCell
-                  showsFullText
-                  title={formatStudyName(grant.case)}
-                  caption={formatPatientReference(grant.case.patient)}
-                />
-              ),
+              renderCell: (grant) => <CaseCell caseSummary={grant.case} />,
             },
             {
               title: t('caseFields.location'),
@@ -78,24 +65,19 @@ export function SharedCasesScreen(): ReactNode {
         }}
         renderRow={(grant) => (
           <ListRow
-            title={joinLabels(
-              formatStudyName(grant.case),
-              formatPatientReference(grant.case.patient),
-            )}
+            title={formatCaseReference(grant.case)}
             caption={formatGrantOrigin(grant)}
             onPress={() =>
               navigation.navigate('Case', { caseId: grant.case.id })
             }>
-            <Row wraps gap="xs" style={styles.chips}>
+            <ChipRow>
               <PriorityChip priority={grant.case.priority} />
               <CaseStatusChip caseState={grant.case} />
               <Chip label={grant.case.locationName} />
-            </Row>
+            </ChipRow>
           </ListRow>
         )}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ chips: { marginTop: spacing.xs } });

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { MODALITIES } from '@sagitta/core/cases/schemas.ts';
 import {
   templateFieldsSchema,
   type ReportTemplate,
@@ -9,17 +8,17 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.tsx';
 import {
   FormSelectField,
   FormTextField,
 } from '../../components/forms/FormFields.tsx';
+import {
+  FormScreen,
+  PendingFormScreen,
+} from '../../components/forms/FormScreen.tsx';
 import { useRecordSubmit } from '../../components/forms/useRecordSubmit.tsx';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
 import { IconButton } from '../../components/IconButton.tsx';
-import { Screen } from '../../components/screen/Screen.tsx';
-import { ErrorState } from '../../components/states/ErrorState.tsx';
-import { FormSkeleton } from '../../components/states/Skeleton.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
 import {
   fetchTemplate,
@@ -29,6 +28,7 @@ import {
   useUpdateTemplateMutation,
 } from '../../services/reportService.ts';
 import { requestConfirmation } from '../../store/confirmationStore.ts';
+import { listModalityOptions } from '../../utils/caseLabels.ts';
 import { showSuccessToast } from '../../utils/toasts.ts';
 import { buildBlankSections } from './buildBlankSections.ts';
 import { SectionFields } from './SectionFields.tsx';
@@ -38,17 +38,16 @@ export function TemplateFormScreen({
 }: ScreenProps<'TemplateForm'>): ReactNode {
   const { t } = useTranslation();
   const templateId = route.params?.templateId;
-  const { data: template, error, refetch } = useTemplateQuery(templateId);
+  const templateQuery = useTemplateQuery(templateId);
+  const template = templateQuery.data;
   if (template || !templateId)
     return <TemplateForm key={templateId} template={template} />;
   return (
-    <Screen title={t('templates.edit')} icon={FileText} width="form">
-      {error ? (
-        <ErrorState error={error} onRetry={refetch} />
-      ) : (
-        <FormSkeleton />
-      )}
-    </Screen>
+    <PendingFormScreen
+      title={t('templates.edit')}
+      icon={FileText}
+      query={templateQuery}
+    />
   );
 }
 
@@ -125,10 +124,10 @@ function TemplateForm({ template }: { template?: ReportTemplate }): ReactNode {
   }
 
   return (
-    <Screen
+    <FormScreen
       title={t(template ? 'templates.edit' : 'templates.new')}
       icon={FileText}
-      width="form"
+
       actions={
         template && (
           <IconButton
@@ -138,13 +137,8 @@ function TemplateForm({ template }: { template?: ReportTemplate }): ReactNode {
           />
         )
       }
-      footer={
-        <Button
-          label={t('common.save')}
-          isBusy={form.formState.isSubmitting}
-          onPress={submitForm}
-        />
-      }>
+      isSubmitting={form.formState.isSubmitting}
+      onSubmit={submitForm}>
       <FormTextField
         control={form.control}
         name="name"
@@ -154,10 +148,7 @@ function TemplateForm({ template }: { template?: ReportTemplate }): ReactNode {
         control={form.control}
         name="modality"
         label={t('caseFields.modality')}
-        options={MODALITIES.map((value) => ({
-          value,
-          label: t(`modality.${value}`),
-        }))}
+        options={listModalityOptions()}
       />
       <FormTextField
         control={form.control}
@@ -168,6 +159,6 @@ function TemplateForm({ template }: { template?: ReportTemplate }): ReactNode {
       />
       <SectionFields form={form} />
       {conflictDialog}
-    </Screen>
+    </FormScreen>
   );
 }

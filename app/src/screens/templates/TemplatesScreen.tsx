@@ -1,5 +1,4 @@
 import type { ReportTemplate } from '@sagitta/core/reports/schemas.ts';
-import { foldText } from '@sagitta/core/text/foldText.ts';
 import FileText from 'lucide-react-native/icons/file-text';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -9,8 +8,10 @@ import { ListRow } from '../../components/ListRow.tsx';
 import { PagedList } from '../../components/lists/PagedList.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
+import { Text } from '../../components/Text.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useTemplatesQuery } from '../../services/reportService.ts';
+import { matchesQuery } from '../../utils/searchOptions.ts';
 
 export function TemplatesScreen({
   navigation,
@@ -18,11 +19,8 @@ export function TemplatesScreen({
   const { t } = useTranslation();
   const templatesQuery = useTemplatesQuery();
   const [searchText, setSearchText] = useState('');
-  const terms = foldText(searchText).split(/\s+/);
   const matches = templatesQuery.data?.filter(({ name, modality, bodyParts }) =>
-    terms.every((term) =>
-      foldText(`${name} ${modality} ${bodyParts}`).includes(term),
-    ),
+    matchesQuery(`${name} ${modality} ${bodyParts}`, searchText),
   );
   const openTemplate = ({ id }: ReportTemplate): void =>
     navigation.navigate('TemplateForm', { templateId: id });
@@ -65,7 +63,11 @@ export function TemplatesScreen({
         table={{
           onRowPress: openTemplate,
           columns: [
-            { title: t('templates.name'), renderCell: ({ name }) => name },
+            {
+              title: t('templates.name'),
+              isPrimary: true,
+              renderCell: ({ name }) => name,
+            },
             {
               title: t('caseFields.modality'),
               renderCell: ({ modality }) => t(`modality.${modality}`),
@@ -73,7 +75,11 @@ export function TemplatesScreen({
             {
               title: t('templates.bodyParts'),
               flex: 1.6,
-              renderCell: ({ bodyParts }) => bodyParts,
+              renderCell: ({ bodyParts }) => (
+                <Text variant="caption" color="secondary" numberOfLines={1}>
+                  {bodyParts}
+                </Text>
+              ),
             },
           ],
         }}

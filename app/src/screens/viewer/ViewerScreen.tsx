@@ -1,4 +1,3 @@
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import FileText from 'lucide-react-native/icons/file-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useLayoutEffect, type ReactNode } from 'react';
@@ -7,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton.tsx';
 import { Column } from '../../components/Layout.tsx';
+import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { BackButton } from '../../components/screen/ScreenHeader.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
@@ -64,7 +64,7 @@ export function ViewerScreen({
   return (
     <Screen
       title={
-        caseDetail ? formatPatientName(caseDetail.patient) : t('viewer.title')
+        caseDetail ? formatPatientTitle(caseDetail.patient) : t('viewer.title')
       }
       subtitle={
         caseDetail &&

@@ -1,10 +1,10 @@
 // Feeds the engine's store from the server's data.
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import type { Manifest } from '@sagitta/core/imaging/manifest.ts';
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { translateOverlayText } from '../../localization/translateOverlayText.ts';
 import {
   getVisibleData,
@@ -66,7 +66,7 @@ export function useStudy(
     const { patient } = caseDetail;
     const { studyDate, studyTime } = manifest;
     const stacks = buildStacks(manifest, {
-      patientName: formatPatientName(patient),
+      patientName: formatPatientTitle(patient),
       patientDetails: joinLabels(
         patient.mrn,
         formatCalendarDate(patient.birthDate),

@@ -1,6 +1,5 @@
 import { caseOrderSchema, type Case } from '@sagitta/core/cases/schemas.ts';
 import { isCaseOpen } from '@sagitta/core/cases/status.ts';
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import type { Visit } from '@sagitta/core/visits/schemas.ts';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
@@ -13,12 +12,12 @@ import {
 import { FormScreen } from '../../components/forms/FormScreen.tsx';
 import { useRecordSubmit } from '../../components/forms/useRecordSubmit.tsx';
 import { useZodForm } from '../../components/forms/useZodForm.ts';
+import { formatPatientLabel } from '../../components/patients/patientLabels.ts';
 import {
   fetchOrder,
   useOrderStudyMutation,
   useUpdateOrderMutation,
 } from '../../services/visitService.ts';
-import { joinLabels } from '../../utils/caseLabels.ts';
 import { buildOrderValues, describeOrderValues } from './orderValues.ts';
 
 interface OrderEditorProps {
@@ -58,10 +57,7 @@ export function OrderEditor({
   return (
     <FormScreen
       title={t(editedCase ? 'orders.edit' : 'orders.order')}
-      subtitle={joinLabels(
-        formatPatientName(source.patient),
-        source.patient.mrn,
-      )}
+      subtitle={formatPatientLabel(source.patient)}
       icon={ScanLine}
       submitLabel={editedCase ? undefined : t('orders.submit')}
       isSubmitting={form.formState.isSubmitting}

@@ -3,10 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EMPTY_ORDER_VALUES } from '../../components/cases/OrderFields.tsx';
 import { PendingFormScreen } from '../../components/forms/FormScreen.tsx';
-import { Screen } from '../../components/screen/Screen.tsx';
-import { ErrorState } from '../../components/states/ErrorState.tsx';
+import { ErrorScreen } from '../../components/screen/ErrorScreen.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
-import { ApiError } from '../../services/api/ApiError.ts';
 import { useCaseQuery } from '../../services/caseService.ts';
 import { useDoctorsQuery } from '../../services/doctorService.ts';
 import { useVisitQuery } from '../../services/visitService.ts';
@@ -95,9 +93,5 @@ export function OrderFormScreen({
     return (
       <NewOrderForm key={visitId} visitId={visitId} navigation={navigation} />
     );
-  return (
-    <Screen title={t('orders.order')}>
-      <ErrorState error={new ApiError('not_found')} />
-    </Screen>
-  );
+  return <ErrorScreen title={t('orders.order')} code="not_found" />;
 }

@@ -6,20 +6,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button.tsx';
-import { SectionTitle } from '../../components/Card.tsx';
 import {
   CaseStatusChip,
   PriorityChip,
 } from '../../components/cases/CaseChips.tsx';
+import { ChipRow } from '../../components/Chip.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
-import { Column, Row } from '../../components/Layout.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
+import { Section } from '../../components/Section.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { Text } from '../../components/Text.tsx';
-import { spacing } from '../../constants/tokens.ts';
 import { useVisitCasesQuery } from '../../services/visitService.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import { formatStudyName } from '../../utils/caseLabels.ts';
@@ -46,10 +44,10 @@ function OrderRow({ order }: { order: CaseSummary }): ReactNode {
             />
           )
         }>
-        <Row wraps gap="xs" style={styles.chips}>
+        <ChipRow>
           <PriorityChip priority={order.priority} />
           <CaseStatusChip caseState={order} />
-        </Row>
+        </ChipRow>
       </ListRow>
       {canWrite && order.status === 'uploading' && (
         <Button
@@ -70,8 +68,7 @@ export function VisitStudies({ visitId }: { visitId: string }): ReactNode {
   const canWrite = usePermission('cases:write');
   const casesQuery = useVisitCasesQuery(visitId);
   return (
-    <Column gap="sm">
-      <SectionTitle title={t('visits.studies')} />
+    <Section title={t('visits.studies')}>
       <QueryContent query={casesQuery} skeleton={<CardSkeletons count={1} />}>
         {({ items }) => (
           <>
@@ -96,10 +93,6 @@ export function VisitStudies({ visitId }: { visitId: string }): ReactNode {
           </>
         )}
       </QueryContent>
-    </Column>
+    </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { marginTop: spacing.xs },
-});

@@ -39,9 +39,8 @@ export function VisitsScreen(): ReactNode {
     {
       title: t('caseFields.patient'),
       flex: 1.6,
-      renderCell: ({ patient }) => (
-        <Text variant="bodyStrong">{formatPatientName(patient)}</Text>
-      ),
+      isPrimary: true,
+      renderCell: ({ patient }) => formatPatientName(patient),
     },
     {
       title: t('patientFields.mrn'),

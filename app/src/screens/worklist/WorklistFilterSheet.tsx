@@ -1,4 +1,4 @@
-import { MODALITIES, PRIORITIES } from '@sagitta/core/cases/schemas.ts';
+import { PRIORITIES } from '@sagitta/core/cases/schemas.ts';
 import { CASE_STATUSES } from '@sagitta/core/cases/status.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +13,7 @@ import {
   updateWorklistFilter,
   useWorklistFilter,
 } from '../../store/worklistFilterStore.ts';
+import { listModalityOptions } from '../../utils/caseLabels.ts';
 
 export function WorklistFilterSheet({
   onDismiss,
@@ -73,13 +74,7 @@ export function WorklistFilterSheet({
       <SelectField
         label={t('caseFields.modality')}
         value={filter.modality}
-        options={[
-          anyOption,
-          ...MODALITIES.map((value) => ({
-            value,
-            label: t(`modality.${value}`),
-          })),
-        ]}
+        options={[anyOption, ...listModalityOptions()]}
         onChange={(modality) => updateWorklistFilter({ modality })}
       />
       <SelectField

@@ -1,11 +1,11 @@
 import type { AuditEvent } from '@sagitta/core/audit/schemas.ts';
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card.tsx';
 import { Chip } from '../../../components/Chip.tsx';
 import { Row } from '../../../components/Layout.tsx';
+import { formatPatientLabel } from '../../../components/patients/patientLabels.ts';
 import { Text } from '../../../components/Text.tsx';
 import { radii, spacing } from '../../../constants/tokens.ts';
 import { joinLabels } from '../../../utils/caseLabels.ts';
@@ -22,7 +22,7 @@ export function AuditActionText({
 }: Pick<AuditEvent, 'action'>): ReactNode {
   const isRefusal = /_(refused|failed)$/.test(action);
   return (
-    <Text variant="bodyStrong" color={isRefusal ? 'error' : 'primary'}>
+    <Text variant="cellStrong" color={isRefusal ? 'error' : 'primary'}>
       {formatAction(action)}
     </Text>
   );
@@ -44,10 +44,7 @@ export function AuditEventRow({ event }: { event: AuditEvent }): ReactNode {
       {details !== '' && <Text variant="caption">{details}</Text>}
       {patient && (
         <Row>
-          <Chip
-            icon={User}
-            label={joinLabels(formatPatientName(patient), patient.mrn)}
-          />
+          <Chip icon={User} label={formatPatientLabel(patient)} />
         </Row>
       )}
     </Card>

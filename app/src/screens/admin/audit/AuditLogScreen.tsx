@@ -16,8 +16,8 @@ import {
   useAuditExportMutation,
 } from '../../../services/auditService.ts';
 import { getDeviceTimezone } from '../../../utils/getDeviceTimezone.ts';
-import { formatTimezone } from '../../../utils/regions.ts';
 import { useIsDesktop } from '../../../utils/useLayout.ts';
+import { describeZone } from '../../../utils/zoneLabels.ts';
 import { AuditEventRow } from './AuditEventRow.tsx';
 import { AuditFilterFields } from './AuditFilterFields.tsx';
 import {
@@ -62,7 +62,7 @@ export function AuditLogScreen(): ReactNode {
   return (
     <Screen
       title={t('audit.title')}
-      subtitle={t('audit.timesIn', { timezone: formatTimezone(timezone) })}
+      subtitle={describeZone(timezone)}
       icon={ScrollText}
       width="full"
       scrolls={false}

@@ -1,7 +1,7 @@
 import type { AuditEvent } from '@sagitta/core/audit/schemas.ts';
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import { useTranslation } from 'react-i18next';
 import type { TableDefinition } from '../../../components/lists/Table.tsx';
+import { formatPatientTitle } from '../../../components/patients/patientLabels.ts';
 import { Text } from '../../../components/Text.tsx';
 import { formatDate } from '../../../utils/dateFormats.ts';
 import { CaptionedCell } from '../../../components/lists/CaptionedCell.tsx';
@@ -38,7 +38,7 @@ export function useAuditTable(): TableDefinition<AuditEvent> {
       },
       {
         title: t('audit.action'),
-        flex: 2,
+        flex: 2.6,
         renderCell: ({ action }) => <AuditActionText action={action} />,
       },
       {
@@ -47,14 +47,14 @@ export function useAuditTable(): TableDefinition<AuditEvent> {
         renderCell: ({ patient }) =>
           patient && (
             <CaptionedCell
-              title={formatPatientName(patient)}
+              title={formatPatientTitle(patient)}
               caption={patient.mrn}
             />
           ),
       },
       {
         title: t('audit.details'),
-        flex: 4,
+        flex: 3,
         renderCell: (event) => (
           <Text variant="caption" selectable>
             {formatEventDetails(event)}

@@ -10,12 +10,12 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { ColumnPair } from '../../../components/ColumnPair.tsx';
 import { FormPhoneField } from '../../../components/fields/PhoneField.tsx';
 import {
   FormCountryField,
   FormTimezoneField,
 } from '../../../components/fields/RegionFields.tsx';
-import { FieldPair } from '../../../components/forms/FieldPair.tsx';
 import { FormTextField } from '../../../components/forms/FormFields.tsx';
 import {
   FormScreen,
@@ -126,17 +126,17 @@ function LocationForm({
         icon={Building}
         autoCapitalize="words"
       />
-      <FieldPair>
+      <ColumnPair>
         <FormCountryField control={control} />
         <FormTimezoneField control={control} />
-      </FieldPair>
+      </ColumnPair>
       <FormTextField
         control={control}
         name="address"
         label={t('admin.fields.address')}
         multiline
       />
-      <FieldPair>
+      <ColumnPair>
         <FormPhoneField
           control={control}
           name="afterHoursPhone"
@@ -153,7 +153,7 @@ function LocationForm({
           autoCapitalize="characters"
           autoCorrect={false}
         />
-      </FieldPair>
+      </ColumnPair>
       <FormLogoField control={control} name="logoId" />
       {conflictDialog}
     </FormScreen>

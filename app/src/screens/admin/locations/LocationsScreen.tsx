@@ -1,3 +1,4 @@
+import type { Location } from '@sagitta/core/tenants/schemas.ts';
 import { formatPhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
 import Building from 'lucide-react-native/icons/building';
 import Clock from 'lucide-react-native/icons/clock';
@@ -6,30 +7,94 @@ import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Chip } from '../../../components/Chip.tsx';
-import { Column, Row } from '../../../components/Layout.tsx';
+import { Chip, ChipRow } from '../../../components/Chip.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
+import { ShortList } from '../../../components/lists/ShortList.tsx';
+import type { TableColumn } from '../../../components/lists/Table.tsx';
 import { Screen } from '../../../components/screen/Screen.tsx';
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
-import { spacing } from '../../../constants/tokens.ts';
 import type { ScreenProps } from '../../../navigation/types.ts';
 import { useLocationsQuery } from '../../../services/tenantService.ts';
 import { joinLabels } from '../../../utils/caseLabels.ts';
-import { formatCountry, formatTimezone } from '../../../utils/regions.ts';
+import { formatCountry } from '../../../utils/regions.ts';
+import { formatZoneCity } from '../../../utils/zoneLabels.ts';
 import { formatAddressLine } from '../fieldLabels.ts';
+
+function formatAddress({ address, country }: Location): string {
+  return joinLabels(
+    formatAddressLine(address),
+    country && formatCountry(country),
+  );
+}
+
+function useLocationColumns(): TableColumn<Location>[] {
+  const { t } = useTranslation();
+  return [
+    {
+      title: t('admin.fields.name'),
+      flex: 2,
+      isPrimary: true,
+      renderCell: ({ name }) => name,
+    },
+    { title: t('admin.fields.address'), flex: 2.4, renderCell: formatAddress },
+    {
+      title: t('admin.fields.timezone'),
+      width: 120,
+      renderCell: ({ timezone }) => formatZoneCity(timezone),
+    },
+    {
+      title: t('admin.fields.afterHoursPhone'),
+      width: 150,
+      renderCell: ({ afterHoursPhone }) =>
+        afterHoursPhone && formatPhoneNumber(afterHoursPhone),
+    },
+    {
+      title: t('admin.fields.mrnPrefix'),
+      width: 150,
+      renderCell: ({ mrnPrefix }) => mrnPrefix,
+    },
+  ];
+}
+
+function LocationRow({
+  location,
+  onPress,
+}: {
+  location: Location;
+  onPress: () => void;
+}): ReactNode {
+  const { name, timezone, mrnPrefix, afterHoursPhone } = location;
+  return (
+    <ListRow
+      icon={Building}
+      title={name}
+      caption={formatAddress(location)}
+      onPress={onPress}>
+      <ChipRow>
+        <Chip icon={Clock} label={formatZoneCity(timezone)} />
+        {mrnPrefix !== '' && <Chip icon={Hash} label={mrnPrefix} />}
+        {afterHoursPhone !== null && (
+          <Chip icon={Phone} label={formatPhoneNumber(afterHoursPhone)} />
+        )}
+      </ChipRow>
+    </ListRow>
+  );
+}
 
 export function LocationsScreen({
   navigation,
 }: ScreenProps<'Locations'>): ReactNode {
   const { t } = useTranslation();
   const locationsQuery = useLocationsQuery();
+  const columns = useLocationColumns();
+  const openLocation = ({ id }: Location): void =>
+    navigation.navigate('LocationForm', { locationId: id });
   return (
     <Screen
       title={t('admin.locations.title')}
       icon={Building}
-      width="form"
+
       primaryAction={{
         label: t('admin.locations.add'),
         icon: Plus,
@@ -39,48 +104,19 @@ export function LocationsScreen({
         query={locationsQuery}
         skeleton={<CardSkeletons count={3} minHeight={96} />}>
         {({ items }) => (
-          <Column gap="sm">
-            {items.map(
-              ({
-                id,
-                name,
-                address,
-                country,
-                timezone,
-                afterHoursPhone,
-                mrnPrefix,
-              }) => (
-                <ListRow
-                  key={id}
-                  icon={Building}
-                  title={name}
-                  caption={joinLabels(
-                    formatAddressLine(address),
-                    country && formatCountry(country),
-                  )}
-                  onPress={() =>
-                    navigation.navigate('LocationForm', { locationId: id })
-                  }>
-                  <Row wraps gap="xs" style={styles.chips}>
-                    <Chip icon={Clock} label={formatTimezone(timezone)} />
-                    {mrnPrefix !== '' && <Chip icon={Hash} label={mrnPrefix} />}
-                    {afterHoursPhone !== null && (
-                      <Chip
-                        icon={Phone}
-                        label={formatPhoneNumber(afterHoursPhone)}
-                      />
-                    )}
-                  </Row>
-                </ListRow>
-              ),
+          <ShortList
+            items={items}
+            getKey={({ id }) => id}
+            table={{ columns, onRowPress: openLocation }}
+            renderRow={(location) => (
+              <LocationRow
+                location={location}
+                onPress={() => openLocation(location)}
+              />
             )}
-          </Column>
+          />
         )}
       </QueryContent>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { marginTop: spacing.xs },
-});

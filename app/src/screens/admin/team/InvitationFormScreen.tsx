@@ -6,11 +6,10 @@ import {
 } from '@sagitta/core/tenants/schemas.ts';
 import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import Mail from 'lucide-react-native/icons/mail';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '../../../components/forms/FormFields.tsx';
+import { FormEmailField } from '../../../components/forms/FormFields.tsx';
 import {
   FormScreen,
   PendingFormScreen,
@@ -70,18 +69,13 @@ function InvitationForm({ locations }: { locations: Location[] }): ReactNode {
       submitLabel={t('admin.invitation.send')}
       isSubmitting={form.formState.isSubmitting}
       onSubmit={submitForm}>
-      <FormTextField
+      <FormEmailField
         control={form.control}
         name="email"
         label={t('admin.fields.email')}
         hint={t('admin.invitation.emailHint', {
           dayCount: INVITATION_LIFETIME_DAYS,
         })}
-        icon={Mail}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
       />
       <AccessFields control={form.control} />
     </FormScreen>

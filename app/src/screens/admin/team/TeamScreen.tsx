@@ -74,7 +74,7 @@ export function TeamScreen({ navigation }: ScreenProps<'Team'>): ReactNode {
       title: t('admin.team.person'),
       flex: 3,
       renderCell: ({ title, caption }) => (
-        <CaptionedCell title={title} caption={caption} />
+        <CaptionedCell isPrimary title={title} caption={caption} />
       ),
     },
     {

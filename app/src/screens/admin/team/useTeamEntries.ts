@@ -1,6 +1,5 @@
 import type { Role } from '@sagitta/core/tenants/permissions.ts';
 import type { Invitation, Membership } from '@sagitta/core/tenants/schemas.ts';
-import { foldText } from '@sagitta/core/text/foldText.ts';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListQuery } from '../../../components/lists/PagedList.tsx';
@@ -11,6 +10,7 @@ import {
 import { useLocationsQuery } from '../../../services/tenantService.ts';
 import { useMember } from '../../../store/memberContext.ts';
 import { formatDate } from '../../../utils/dateFormats.ts';
+import { matchesQuery } from '../../../utils/searchOptions.ts';
 import { formatLocations, formatRole } from '../accessLabels.ts';
 
 /** A member or an invitation, in words. */
@@ -47,15 +47,13 @@ export function useTeamEntries(query: string): ListQuery<TeamEntry> {
       const roleLabel = formatRole(record);
       const locationsLabel = formatLocations(record, locations);
       const statusLabel = t(`admin.team.status.${texts.status}`);
-      const searchText = foldText(
-        [
-          texts.title,
-          texts.caption,
-          roleLabel,
-          locationsLabel,
-          statusLabel,
-        ].join(' '),
-      );
+      const searchText = [
+        texts.title,
+        texts.caption,
+        roleLabel,
+        locationsLabel,
+        statusLabel,
+      ].join(' ');
       return { ...texts, id, role, roleLabel, locationsLabel, searchText };
     };
     return [
@@ -83,13 +81,10 @@ export function useTeamEntries(query: string): ListQuery<TeamEntry> {
     ];
   }, [memberships, invitations, locations, ownId, t]);
 
-  const terms = foldText(query).split(/\s+/);
   const queries = [membershipsQuery, invitationsQuery, locationsQuery];
   return {
     ...membershipsQuery,
-    data: entries?.filter(({ searchText }) =>
-      terms.every((term) => searchText.includes(term)),
-    ),
+    data: entries?.filter(({ searchText }) => matchesQuery(searchText, query)),
     error: queries.find(({ error }) => error)?.error ?? null,
     refetch: () => Promise.all(queries.map(({ refetch }) => refetch())),
   };

@@ -7,11 +7,11 @@ import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Download from 'lucide-react-native/icons/download';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionTitle } from '../../../components/Card.tsx';
 import { SelectField } from '../../../components/fields/SelectField.tsx';
 import { FilterTabs } from '../../../components/FilterTabs.tsx';
 import { IconButton } from '../../../components/IconButton.tsx';
 import { Column, Row } from '../../../components/Layout.tsx';
+import { Section } from '../../../components/Section.tsx';
 import { EmptyState } from '../../../components/states/EmptyState.tsx';
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
@@ -36,47 +36,49 @@ export function StatisticsSection(): ReactNode {
   const unfiltered = useStatisticsQuery(period).data;
   const csvDownload = useStatisticsCsvDownload(filter);
   return (
-    <Column gap="sm">
-      <SectionTitle
-        title={t('dashboard.statistics')}
-        action={
-          <IconButton
-            icon={Download}
-            label={t('dashboard.export')}
-            disabled={csvDownload.isPending}
-            onPress={() => csvDownload.mutate()}
+    <Section
+      title={t('dashboard.statistics')}
+      action={
+        <IconButton
+          icon={Download}
+          label={t('dashboard.export')}
+          disabled={csvDownload.isPending}
+          onPress={() => csvDownload.mutate()}
+        />
+      }>
+      <Row wraps align="flex-end">
+        <Column basis={340}>
+          <FilterTabs
+            label={t('dashboard.period')}
+            options={DAY_COUNTS.map((dayCount) => ({
+              value: dayCount,
+              label: t('dashboard.days', { dayCount }),
+            }))}
+            value={filter.dayCount}
+            onChange={(dayCount) => setFilter({ ...filter, dayCount })}
           />
-        }
-      />
-      <FilterTabs
-        label={t('dashboard.period')}
-        options={DAY_COUNTS.map((dayCount) => ({
-          value: dayCount,
-          label: t('dashboard.days', { dayCount }),
-        }))}
-        value={filter.dayCount}
-        onChange={(dayCount) => setFilter({ ...filter, dayCount })}
-      />
-      <Row>
-        <GroupFilter
-          label={t('caseFields.location')}
-          groups={unfiltered?.locations}
-          value={locationId}
-          onChange={(id) => setFilter({ ...filter, locationId: id })}
-        />
-        <GroupFilter
-          label={t('caseFields.assignee')}
-          groups={unfiltered?.radiologists}
-          value={radiologistId}
-          onChange={(id) => setFilter({ ...filter, radiologistId: id })}
-        />
+        </Column>
+        <Row basis={340}>
+          <GroupFilter
+            label={t('caseFields.location')}
+            groups={unfiltered?.locations}
+            value={locationId}
+            onChange={(id) => setFilter({ ...filter, locationId: id })}
+          />
+          <GroupFilter
+            label={t('caseFields.assignee')}
+            groups={unfiltered?.radiologists}
+            value={radiologistId}
+            onChange={(id) => setFilter({ ...filter, radiologistId: id })}
+          />
+        </Row>
       </Row>
       <QueryContent
         query={statisticsQuery}
         skeleton={<CardSkeletons count={2} minHeight={280} />}>
         {(statistics) => <StatisticsCards {...statistics} />}
       </QueryContent>
-    </Column>
+    </Section>
   );
 }
 

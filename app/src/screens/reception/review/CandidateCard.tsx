@@ -6,8 +6,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PriorityChip } from '../../../components/cases/CaseChips.tsx';
-import { Chip } from '../../../components/Chip.tsx';
-import { Column, Row } from '../../../components/Layout.tsx';
+import { Chip, ChipRow } from '../../../components/Chip.tsx';
+import { Column } from '../../../components/Layout.tsx';
 import { formatPatientCaption } from '../../../components/patients/patientLabels.ts';
 import { SelectionCard } from '../../../components/SelectionCard.tsx';
 import { Text } from '../../../components/Text.tsx';
@@ -90,7 +90,7 @@ export function CandidateCard({
           )}
         </Text>
       )}
-      <Row wraps gap="xs" style={styles.chips}>
+      <ChipRow>
         <Chip
           tone={order ? 'accent' : 'neutral'}
           label={t(`studyReview.${getCandidateKind(candidate)}`)}
@@ -98,7 +98,7 @@ export function CandidateCard({
         {order && order.priority !== 'routine' && (
           <PriorityChip priority={order.priority} />
         )}
-      </Row>
+      </ChipRow>
       {listDifferences(review, candidate).map(
         ({ label, recordValue, fileValue }) => (
           <Column
@@ -121,7 +121,6 @@ export function CandidateCard({
 }
 
 const styles = StyleSheet.create({
-  chips: { marginTop: spacing.xs },
   difference: {
     marginTop: spacing.xs,
     paddingHorizontal: spacing.sm,

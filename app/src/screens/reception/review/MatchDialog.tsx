@@ -2,8 +2,8 @@ import type { DicomPatient } from '@sagitta/core/dicom/header.ts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.tsx';
-import { Checkbox } from '../../../components/Checkbox.tsx';
 import { Dialog } from '../../../components/Dialog.tsx';
+import { AttestationCheckbox } from '../../upload/patientCheck/AttestationCheckbox.tsx';
 import { PatientComparison } from '../../upload/patientCheck/PatientComparison.tsx';
 import { getCandidateKind, type Candidate } from './useCandidates.ts';
 
@@ -40,12 +40,7 @@ export function MatchDialog({
         record={candidate.patient}
         mismatchedFields={candidate.mismatchedFields}
       />
-      <Checkbox
-        label={t('upload.mismatch.attestation')}
-        caption={t('upload.mismatch.audited')}
-        value={isAttested}
-        onChange={setIsAttested}
-      />
+      <AttestationCheckbox value={isAttested} onChange={setIsAttested} />
       <Button
         label={t(CONFIRM_LABELS[getCandidateKind(candidate)])}
         disabled={!isAttested}

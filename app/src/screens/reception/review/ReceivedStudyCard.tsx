@@ -1,11 +1,13 @@
 import type { StudyReview } from '@sagitta/core/reception/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, SectionTitle } from '../../../components/Card.tsx';
+import { Card } from '../../../components/Card.tsx';
 import { PriorityChip } from '../../../components/cases/CaseChips.tsx';
 import { Chip } from '../../../components/Chip.tsx';
 import { DetailList } from '../../../components/DetailList.tsx';
-import { Column, Row } from '../../../components/Layout.tsx';
+import { Row } from '../../../components/Layout.tsx';
+import { LongDetail } from '../../../components/LongDetail.tsx';
+import { Section } from '../../../components/Section.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { formatStudyName, joinLabels } from '../../../utils/caseLabels.ts';
 import { formatCalendarDate } from '../../../utils/dateFormats.ts';
@@ -23,8 +25,7 @@ export function ReceivedStudyCard({
   const { filePatient, studyDate, history } = review;
   const demographics = formatFileDemographics(filePatient);
   return (
-    <Column gap="sm">
-      <SectionTitle title={t('upload.mismatch.inFiles')} />
+    <Section title={t('upload.mismatch.inFiles')}>
       <Card>
         <Text selectable variant="title">
           {formatFilePatientName(filePatient)}
@@ -64,15 +65,8 @@ export function ReceivedStudyCard({
             { label: t('caseFields.referrerName'), value: review.referrerName },
           ]}
         />
-        {history !== '' && (
-          <Column>
-            <Text variant="caption" color="secondary">
-              {t('caseFields.history')}
-            </Text>
-            <Text selectable>{history}</Text>
-          </Column>
-        )}
+        <LongDetail label={t('caseFields.history')} value={history} />
       </Card>
-    </Column>
+    </Section>
   );
 }

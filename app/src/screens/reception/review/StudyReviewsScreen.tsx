@@ -5,7 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { PriorityChip } from '../../../components/cases/CaseChips.tsx';
-import { Row } from '../../../components/Layout.tsx';
+import { ChipRow } from '../../../components/Chip.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
 import { CaptionedCell } from '../../../components/lists/CaptionedCell.tsx';
 import { PagedList } from '../../../components/lists/PagedList.tsx';
@@ -33,9 +33,10 @@ function useReviewColumns(): TableColumn<StudyReviewSummary>[] {
     },
     {
       title: t('studyReview.filePatient'),
+      flex: 1.4,
       renderCell: ({ filePatient }) => (
         <CaptionedCell
-          showsFullText
+          isPrimary
           title={formatFilePatientName(filePatient)}
           caption={formatFilePatientCaption(filePatient)}
         />
@@ -54,7 +55,9 @@ function useReviewColumns(): TableColumn<StudyReviewSummary>[] {
       title: t('studyReview.reason'),
       flex: 1.3,
       renderCell: ({ reason }) => (
-        <Text color="warning">{t(`studyReview.reasons.${reason}`)}</Text>
+        <Text variant="cell" color="warning">
+          {t(`studyReview.reasons.${reason}`)}
+        </Text>
       ),
     },
     {
@@ -98,10 +101,10 @@ export function StudyReviewsScreen({
             <Text variant="label" color="warning" style={styles.spaced}>
               {t(`studyReview.reasons.${review.reason}`)}
             </Text>
-            <Row wraps gap="xs" style={styles.spaced}>
+            <ChipRow>
               <PriorityChip priority={review.priority} />
               <WaitingTimeChip createdAt={review.createdAt} />
-            </Row>
+            </ChipRow>
           </ListRow>
         )}
       />

@@ -8,15 +8,14 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserPlus from 'lucide-react-native/icons/user-round-plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button.tsx';
 import { Callout } from '../../../components/Callout.tsx';
-import { SectionTitle } from '../../../components/Card.tsx';
-import { FieldPair } from '../../../components/forms/FieldPair.tsx';
+import { ColumnPair } from '../../../components/ColumnPair.tsx';
 import { Column } from '../../../components/Layout.tsx';
-import { PatientOptions } from '../../../components/patients/PatientField.tsx';
+import { PatientOptions } from '../../../components/patients/PatientOptions.tsx';
+import { FooterButton } from '../../../components/screen/FooterButton.tsx';
 import { Screen } from '../../../components/screen/Screen.tsx';
 import type { ScreenHeaderProps } from '../../../components/screen/ScreenHeader.tsx';
+import { Section } from '../../../components/Section.tsx';
 import {
   SettingsGroup,
   SettingsRow,
@@ -27,7 +26,6 @@ import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { requestConfirmation } from '../../../store/confirmationStore.ts';
 import { showErrorToast } from '../../../utils/toasts.ts';
-import { useIsDesktop } from '../../../utils/useLayout.ts';
 import { CandidateCard } from './CandidateCard.tsx';
 import { MatchDialog } from './MatchDialog.tsx';
 import { NewPatientDialog } from './NewPatientDialog.tsx';
@@ -47,7 +45,6 @@ export function WaitingReview({
   ...header
 }: WaitingReviewProps): ReactNode {
   const { t } = useTranslation();
-  const isDesktop = useIsDesktop();
   const [selectedId, setSelectedId] = useState<string>();
   const [foundPatient, setFoundPatient] = useState<PatientSummary>();
   const [overlay, setOverlay] = useState<'match' | 'search' | 'newPatient'>();
@@ -75,10 +72,10 @@ export function WaitingReview({
     <Screen
       {...header}
       footer={
-        <Button
+        <FooterButton
           label={t('common.continue')}
           disabled={!selected}
-          style={isDesktop && styles.desktopButton}
+
           onPress={() => setOverlay('match')}
         />
       }>
@@ -87,11 +84,10 @@ export function WaitingReview({
         title={t(`studyReview.reasons.${review.reason}`)}
         message={t(`studyReview.advice.${review.reason}`)}
       />
-      <FieldPair>
+      <ColumnPair>
         <ReceivedStudyCard review={review} />
         <Column gap="lg">
-          <Column gap="sm">
-            <SectionTitle title={t('studyReview.candidates')} />
+          <Section title={t('studyReview.candidates')}>
             {candidates.length === 0 && !foundPatient && (
               <Text color="secondary">{t('studyReview.noCandidates')}</Text>
             )}
@@ -119,7 +115,7 @@ export function WaitingReview({
                 {() => null}
               </QueryContent>
             )}
-          </Column>
+          </Section>
           <SettingsGroup>
             <SettingsRow
               icon={Search}
@@ -139,7 +135,7 @@ export function WaitingReview({
             />
           </SettingsGroup>
         </Column>
-      </FieldPair>
+      </ColumnPair>
       {overlay === 'match' && selected && (
         <MatchDialog
           filePatient={review.filePatient}
@@ -170,7 +166,3 @@ export function WaitingReview({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  desktopButton: { alignSelf: 'flex-end', minWidth: 280 },
-});

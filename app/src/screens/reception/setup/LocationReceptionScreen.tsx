@@ -3,7 +3,7 @@ import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout.tsx';
-import { FieldPair } from '../../../components/forms/FieldPair.tsx';
+import { ColumnPair } from '../../../components/ColumnPair.tsx';
 import { Column } from '../../../components/Layout.tsx';
 import { Screen } from '../../../components/screen/Screen.tsx';
 import { ErrorState } from '../../../components/states/ErrorState.tsx';
@@ -66,7 +66,7 @@ function ReceptionSettings({
         ({ id, name, gateway }) =>
           gateway && <GatewayCard key={id} name={name} gateway={gateway} />,
       )}
-      <FieldPair>
+      <ColumnPair>
         <Column gap="lg">
           <ScannerGroup locationId={locationId} receiver={receiver} />
           <OrthancGroup locationId={locationId} receiver={receiver} />
@@ -75,7 +75,7 @@ function ReceptionSettings({
           <ApiKeyGroup locationId={locationId} apiKeys={apiKeys} />
           <ConnectionGroup />
         </Column>
-      </FieldPair>
+      </ColumnPair>
     </>
   );
 }

@@ -3,15 +3,15 @@ import Building from 'lucide-react-native/icons/building';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Chip } from '../../../components/Chip.tsx';
-import { Column, Row } from '../../../components/Layout.tsx';
+import { Chip, ChipRow } from '../../../components/Chip.tsx';
+import { Row } from '../../../components/Layout.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
+import { ShortList } from '../../../components/lists/ShortList.tsx';
+import type { TableColumn } from '../../../components/lists/Table.tsx';
 import { Screen } from '../../../components/screen/Screen.tsx';
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import { Text } from '../../../components/Text.tsx';
-import { spacing } from '../../../constants/tokens.ts';
 import type { ScreenProps } from '../../../navigation/types.ts';
 import { useLocationReceptionsQuery } from '../../../services/receptionService.ts';
 import { joinLabels } from '../../../utils/caseLabels.ts';
@@ -22,34 +22,57 @@ export function ReceptionScreen({
 }: ScreenProps<'Reception'>): ReactNode {
   const { t } = useTranslation();
   const receptionsQuery = useLocationReceptionsQuery();
+  const openLocation = ({ locationId }: LocationReception): void =>
+    navigation.navigate('LocationReception', { locationId });
+  const formatScannerCount = ({ receiver }: LocationReception): string =>
+    t('reception.scannerCount', { count: receiver.scanners.length });
+  const formatKeyCount = ({ apiKeys }: LocationReception): string =>
+    t('reception.keyCount', { count: apiKeys.length });
+  const columns: TableColumn<LocationReception>[] = [
+    {
+      title: t('caseFields.location'),
+      flex: 2,
+      isPrimary: true,
+      renderCell: ({ locationName }) => locationName,
+    },
+    { title: t('reception.title'), renderCell: formatScannerCount },
+    { title: t('reception.keys.title'), renderCell: formatKeyCount },
+    {
+      title: t('caseFields.status'),
+      flex: 2,
+      renderCell: ({ apiKeys }) => (
+        <Row grows wraps gap="xs">
+          <GatewayChips apiKeys={apiKeys} />
+        </Row>
+      ),
+    },
+  ];
   return (
-    <Screen title={t('reception.title')} icon={ScanLine} width="form">
+    <Screen title={t('reception.title')} icon={ScanLine}>
       <Text color="secondary">{t('reception.introduction')}</Text>
       <QueryContent
         query={receptionsQuery}
         skeleton={<CardSkeletons count={3} minHeight={96} />}>
         {({ locations }) => (
-          <Column gap="sm">
-            {locations.map(
-              ({ locationId, locationName, receiver, apiKeys }) => (
-                <ListRow
-                  key={locationId}
-                  icon={Building}
-                  title={locationName}
-                  caption={joinLabels(
-                    t('reception.scannerCount', {
-                      count: receiver.scanners.length,
-                    }),
-                    t('reception.keyCount', { count: apiKeys.length }),
-                  )}
-                  onPress={() =>
-                    navigation.navigate('LocationReception', { locationId })
-                  }>
-                  <GatewayChips apiKeys={apiKeys} />
-                </ListRow>
-              ),
+          <ShortList
+            items={locations}
+            getKey={({ locationId }) => locationId}
+            table={{ columns, onRowPress: openLocation }}
+            renderRow={(item) => (
+              <ListRow
+                icon={Building}
+                title={item.locationName}
+                caption={joinLabels(
+                  formatScannerCount(item),
+                  formatKeyCount(item),
+                )}
+                onPress={() => openLocation(item)}>
+                <ChipRow>
+                  <GatewayChips apiKeys={item.apiKeys} />
+                </ChipRow>
+              </ListRow>
             )}
-          </Column>
+          />
         )}
       </QueryContent>
     </Screen>
@@ -67,7 +90,7 @@ function GatewayChips({
     0,
   );
   return (
-    <Row wraps gap="xs" style={styles.chips}>
+    <>
       {gateways.length === 0 && <Chip label={t('reception.gateway.none')} />}
       {[...statuses].map((status) => (
         <GatewayStatusChip key={status} status={status} />
@@ -78,10 +101,6 @@ function GatewayChips({
           label={t('reception.gateway.waitingCount', { count: backlogCount })}
         />
       )}
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { marginTop: spacing.xs },
-});

@@ -1,5 +1,4 @@
 import type { Macro } from '@sagitta/core/reports/schemas.ts';
-import { foldText } from '@sagitta/core/text/foldText.ts';
 import { randomUUID } from 'expo-crypto';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,6 +14,7 @@ import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { useMacrosQuery } from '../../../services/reportService.ts';
+import { matchesQuery } from '../../../utils/searchOptions.ts';
 import { MacroDialog } from './MacroDialog.tsx';
 
 const SEARCH_THRESHOLD = 6;
@@ -77,7 +77,7 @@ function MacroList({ macros, onSelect, onEdit }: MacroListProps): ReactNode {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const matches = macros.filter(({ shortcut, text }) =>
-    foldText(`.${shortcut} ${text}`).includes(foldText(query.trim())),
+    matchesQuery(`.${shortcut} ${text}`, query),
   );
   return (
     <>

@@ -11,12 +11,12 @@ import { FormTextField } from '../../../components/forms/FormFields.tsx';
 import { useSubmit } from '../../../components/forms/useSubmit.ts';
 import { useZodForm } from '../../../components/forms/useZodForm.ts';
 import { Column } from '../../../components/Layout.tsx';
+import { formatPatientIdentity } from '../../../components/patients/patientLabels.ts';
 import { Text } from '../../../components/Text.tsx';
 import { hasErrorCode } from '../../../services/api/ApiError.ts';
 import { requestReauthToken } from '../../../services/reportService.ts';
 import { formatStudyName } from '../../../utils/caseLabels.ts';
 import { getErrorMessage } from '../../../utils/errorMessages.ts';
-import { formatPatientIdentity } from '../formatPatientIdentity.ts';
 
 interface SignatureDialogProps {
   title: string;

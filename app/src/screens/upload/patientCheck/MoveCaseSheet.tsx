@@ -8,7 +8,6 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.tsx';
-import { Checkbox } from '../../../components/Checkbox.tsx';
 import { PatientField } from '../../../components/patients/PatientField.tsx';
 import { Sheet } from '../../../components/Sheet.tsx';
 import { Text } from '../../../components/Text.tsx';
@@ -18,6 +17,7 @@ import {
   useMoveCaseMutation,
 } from '../../../services/uploadService.ts';
 import { showErrorToast, showSuccessToast } from '../../../utils/toasts.ts';
+import { AttestationCheckbox } from './AttestationCheckbox.tsx';
 import { PatientComparison } from './PatientComparison.tsx';
 
 interface Choice {
@@ -82,9 +82,7 @@ export function MoveCaseSheet({
         />
       )}
       {choice && mismatchedFields.length > 0 && (
-        <Checkbox
-          label={t('upload.mismatch.attestation')}
-          caption={t('upload.mismatch.audited')}
+        <AttestationCheckbox
           value={Boolean(choice.isConfirmed)}
           onChange={(isConfirmed) => setChoice({ ...choice, isConfirmed })}
         />

@@ -3,7 +3,6 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.tsx';
 import { Card } from '../../../components/Card.tsx';
-import { Checkbox } from '../../../components/Checkbox.tsx';
 import { Column, Row } from '../../../components/Layout.tsx';
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
@@ -14,6 +13,7 @@ import {
   useResolveMismatchMutation,
 } from '../../../services/uploadService.ts';
 import { requestConfirmation } from '../../../store/confirmationStore.ts';
+import { AttestationCheckbox } from './AttestationCheckbox.tsx';
 import { PatientComparison } from './PatientComparison.tsx';
 
 interface MismatchCardProps extends Pick<PatientMismatches, 'record'> {
@@ -56,12 +56,7 @@ function MismatchCard({
         </Text>
       </Column>
       <PatientComparison record={record} {...mismatch} />
-      <Checkbox
-        label={t('upload.mismatch.attestation')}
-        caption={t('upload.mismatch.audited')}
-        value={isChecked}
-        onChange={setIsChecked}
-      />
+      <AttestationCheckbox value={isChecked} onChange={setIsChecked} />
       <Row wraps>
         <Button
           isCompact

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
@@ -16,12 +15,13 @@ import { PriorityChip } from '../../../components/cases/CaseChips.tsx';
 import { IconButton } from '../../../components/IconButton.tsx';
 import { IconTile } from '../../../components/IconTile.tsx';
 import { Column, Row } from '../../../components/Layout.tsx';
+import { formatPatientLabel } from '../../../components/patients/patientLabels.ts';
 import { ProgressBar } from '../../../components/ProgressBar.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { requestConfirmation } from '../../../store/confirmationStore.ts';
 import { isUploadUnfinished, uploadQueue } from '../../../store/uploadStore.ts';
 import type { UploadSnapshot } from '../../../upload/queue/types.ts';
-import { formatStudyName, joinLabels } from '../../../utils/caseLabels.ts';
+import { formatStudyName } from '../../../utils/caseLabels.ts';
 import { getErrorMessage } from '../../../utils/errorMessages.ts';
 import { formatByteCount } from '../../../utils/formatByteCount.ts';
 import { PatientMismatchPanel } from '../patientCheck/PatientMismatchPanel.tsx';
@@ -98,10 +98,7 @@ export function UploadCard({
               )}
             </Row>
             <Text variant="caption" color="secondary" numberOfLines={2}>
-              {joinLabels(
-                formatPatientName(caseSummary.patient),
-                caseSummary.patient.mrn,
-              )}
+              {formatPatientLabel(caseSummary.patient)}
             </Text>
           </Column>
           <IconButton

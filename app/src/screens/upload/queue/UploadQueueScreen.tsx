@@ -3,10 +3,11 @@ import Upload from 'lucide-react-native/icons/upload';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
-import { SectionTitle } from '../../../components/Card.tsx';
 import { Column, Row } from '../../../components/Layout.tsx';
+import { FLOATING_BUTTON_INSET } from '../../../components/screen/FloatingButton.tsx';
 import { Screen } from '../../../components/screen/Screen.tsx';
 import { useScreenGutter } from '../../../components/screen/useScreenGutter.ts';
+import { SectionTitle } from '../../../components/Section.tsx';
 import { EmptyState } from '../../../components/states/EmptyState.tsx';
 import { spacing } from '../../../constants/tokens.ts';
 import type { ScreenProps } from '../../../navigation/types.ts';
@@ -112,5 +113,5 @@ const styles = StyleSheet.create({
   column: { flex: 1 },
   cards: { gap: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.xl },
   listHeader: { marginBottom: spacing.sm },
-  list: { paddingTop: spacing.xs, paddingBottom: 88 },
+  list: { paddingTop: spacing.xs, paddingBottom: FLOATING_BUTTON_INSET },
 });

@@ -2,8 +2,7 @@ import type { Case } from '@sagitta/core/cases/schemas.ts';
 import { useEffect, useImperativeHandle, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../../../components/Callout.tsx';
-import { SectionTitle } from '../../../components/Card.tsx';
-import { Column } from '../../../components/Layout.tsx';
+import { Section } from '../../../components/Section.tsx';
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import { useStudyMatchesQuery } from '../../../services/uploadService.ts';
@@ -42,8 +41,7 @@ export function CaseDestination({
   }));
 
   return (
-    <Column gap="sm">
-      <SectionTitle title={t('upload.destination')} />
+    <Section title={t('upload.destination')}>
       <QueryContent
         query={matchesQuery}
         skeleton={<CardSkeletons count={1} minHeight={110} />}>
@@ -64,6 +62,6 @@ export function CaseDestination({
           )
         }
       </QueryContent>
-    </Column>
+    </Section>
   );
 }

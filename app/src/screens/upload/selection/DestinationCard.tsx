@@ -6,18 +6,15 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Callout } from '../../../components/Callout.tsx';
 import {
   CaseStatusChip,
   PriorityChip,
 } from '../../../components/cases/CaseChips.tsx';
-import { Chip } from '../../../components/Chip.tsx';
-import { Row } from '../../../components/Layout.tsx';
+import { Chip, ChipRow } from '../../../components/Chip.tsx';
 import { formatPatientCaption } from '../../../components/patients/patientLabels.ts';
 import { SelectionCard } from '../../../components/SelectionCard.tsx';
 import { Text } from '../../../components/Text.tsx';
-import { spacing } from '../../../constants/tokens.ts';
 import type { Destination } from '../../../upload/selection/destinations.ts';
 import { formatStudyName, joinLabels } from '../../../utils/caseLabels.ts';
 import { formatDate } from '../../../utils/dateFormats.ts';
@@ -70,7 +67,7 @@ export function DestinationCard({
             )}
           </Text>
         )}
-        <Row wraps gap="xs" style={styles.chips}>
+        <ChipRow>
           {caseSummary ? (
             <CaseStatusChip caseState={caseSummary} />
           ) : (
@@ -82,7 +79,7 @@ export function DestinationCard({
           {isMismatched && (
             <Chip label={t('upload.detailsDiffer')} tone="warning" />
           )}
-        </Row>
+        </ChipRow>
       </SelectionCard>
     )
   );
@@ -117,7 +114,3 @@ export function DestinationNotes({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { marginTop: spacing.xs },
-});

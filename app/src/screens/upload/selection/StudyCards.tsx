@@ -3,9 +3,9 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.tsx';
-import { SectionTitle } from '../../../components/Card.tsx';
 import { Column } from '../../../components/Layout.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
+import { Section } from '../../../components/Section.tsx';
 import { SelectionCard } from '../../../components/SelectionCard.tsx';
 import { Text } from '../../../components/Text.tsx';
 import type { SelectedStudy } from '../../../upload/selection/groupStudies.ts';
@@ -77,8 +77,7 @@ export function StudyCards({
   }
 
   return (
-    <Column gap="sm">
-      <SectionTitle title={title} />
+    <Section title={title}>
       {studies.length > 1 && (
         <Text color="secondary">{t('upload.chooseStudy')}</Text>
       )}
@@ -93,6 +92,6 @@ export function StudyCards({
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}
-    </Column>
+    </Section>
   );
 }

@@ -12,12 +12,12 @@ import {
 } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SectionTitle } from '../../../components/Card.tsx';
 import { OrderFields } from '../../../components/cases/OrderFields.tsx';
 import { FormLocationField } from '../../../components/fields/LocationField.tsx';
 import { Column } from '../../../components/Layout.tsx';
 import { PatientField } from '../../../components/patients/PatientField.tsx';
 import { PatientIdentityFields } from '../../../components/patients/PatientFields.tsx';
+import { Section } from '../../../components/Section.tsx';
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import { Text } from '../../../components/Text.tsx';
@@ -98,8 +98,7 @@ export function StudyForm({
         locationIds={initialPatient?.locationIds}
       />
       {Boolean(locationId) && (
-        <Column gap="sm">
-          <SectionTitle title={t('upload.destination')} />
+        <Section title={t('upload.destination')}>
           {matchesQuery.data && !destination && (
             <Text color="secondary">{t('upload.chooseDestination')}</Text>
           )}
@@ -122,7 +121,7 @@ export function StudyForm({
               </Column>
             )}
           </QueryContent>
-        </Column>
+        </Section>
       )}
       {destination?.kind === 'otherPatient' && (
         <PatientField
@@ -133,19 +132,17 @@ export function StudyForm({
       )}
       {destination && <DestinationNotes destination={destination} />}
       {destination?.kind === 'newPatient' && (
-        <Column gap="sm">
-          <SectionTitle title={t('upload.patientSection')} />
+        <Section title={t('upload.patientSection')}>
           <PatientIdentityFields
             form={patientForm}
             onDuplicatePress={chooseOtherPatient}
           />
-        </Column>
+        </Section>
       )}
       {destination && !destination.caseSummary && (
-        <Column gap="sm">
-          <SectionTitle title={t('upload.orderSection')} />
+        <Section title={t('upload.orderSection')}>
           <OrderFields control={orderForm.control} locationId={locationId} />
-        </Column>
+        </Section>
       )}
     </>
   );

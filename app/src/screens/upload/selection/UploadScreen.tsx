@@ -1,16 +1,6 @@
-import type { Case, CaseSummary } from '@sagitta/core/cases/schemas.ts';
-import type { Patient } from '@sagitta/core/patients/schemas.ts';
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
 import Upload from 'lucide-react-native/icons/upload';
-import { useRef, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button } from '../../../components/Button.tsx';
-import {
-  confirmDiscard,
-  useUnsavedChangesGuard,
-} from '../../../components/forms/useUnsavedChangesGuard.ts';
-import { Column } from '../../../components/Layout.tsx';
 import { Screen } from '../../../components/screen/Screen.tsx';
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
@@ -18,37 +8,13 @@ import type { ScreenProps } from '../../../navigation/types.ts';
 import type { QueryState } from '../../../services/api/getVisibleData.ts';
 import { useCaseQuery } from '../../../services/caseService.ts';
 import { usePatientQuery } from '../../../services/patientService.ts';
-import { useMember } from '../../../store/memberContext.ts';
-import {
-  listUnfinishedUploads,
-  startUpload,
-} from '../../../store/uploadStore.ts';
-import {
-  exceedsCaseLimits,
-  type SelectedStudy,
-} from '../../../upload/selection/groupStudies.ts';
-import { useFileSelection } from '../../../upload/selection/useFileSelection.ts';
-import { formatStudyName, joinLabels } from '../../../utils/caseLabels.ts';
-import { showInfoToast } from '../../../utils/toasts.ts';
-import { useIsDesktop } from '../../../utils/useLayout.ts';
-import { CaseDestination } from './CaseDestination.tsx';
-import { DropArea } from './DropArea.tsx';
-import { ExcludedFiles } from './ExcludedFiles.tsx';
-import { StudyCards } from './StudyCards.tsx';
-import { StudyForm, type DestinationHandle } from './StudyForm.tsx';
+import { UploadEditor, type UploadEditorProps } from './UploadEditor.tsx';
 
-type UploadScreenProps = ScreenProps<'Upload'>;
-
-interface UploadContentProps extends Pick<UploadScreenProps, 'navigation'> {
-  /** The case or the patient from which the upload was started. */
-  caseDetail?: Case;
-  patient?: Patient;
-}
-
+/** Loads the case or the patient that the upload is for. */
 export function UploadScreen({
   navigation,
   route,
-}: UploadScreenProps): ReactNode {
+}: ScreenProps<'Upload'>): ReactNode {
   const { caseId, patientId } = route.params ?? {};
   const patientQuery = usePatientQuery(caseId ? undefined : patientId);
   if (caseId)
@@ -56,7 +22,7 @@ export function UploadScreen({
   if (patientId && !patientQuery.data)
     return <LoadingScreen query={patientQuery} />;
   return (
-    <UploadContent
+    <UploadEditor
       key={patientId}
       navigation={navigation}
       patient={patientQuery.data}
@@ -67,11 +33,11 @@ export function UploadScreen({
 function CaseUploadScreen({
   navigation,
   caseId,
-}: UploadContentProps & { caseId: string }): ReactNode {
+}: UploadEditorProps & { caseId: string }): ReactNode {
   const caseQuery = useCaseQuery(caseId);
   if (!caseQuery.data) return <LoadingScreen query={caseQuery} />;
   return (
-    <UploadContent
+    <UploadEditor
       key={caseId}
       navigation={navigation}
       caseDetail={caseQuery.data}
@@ -91,141 +57,3 @@ function LoadingScreen({ query }: { query: QueryState<unknown> }): ReactNode {
     </Screen>
   );
 }
-
-function UploadContent({
-  navigation,
-  caseDetail,
-  patient,
-}: UploadContentProps): ReactNode {
-  const { t } = useTranslation();
-  const { tenantId } = useMember();
-  const isDesktop = useIsDesktop();
-  const selection = useFileSelection();
-  const [chosenKey, setChosenKey] = useState<string>();
-  const [isReady, setIsReady] = useState(false);
-  const [isStarting, setIsStarting] = useState(false);
-  const destinationRef = useRef<DestinationHandle>(null);
-  const { studies, scanProgress } = selection;
-  const releaseGuard = useUnsavedChangesGuard(studies.length > 0);
-
-  const caseStudyUid =
-    caseDetail?.studyInstanceUid ??
-    listUnfinishedUploads().find(
-      ({ caseSummary }) => caseSummary.id === caseDetail?.id,
-    )?.studyInstanceUid;
-
-  function getIneligibilityReason(study: SelectedStudy): string | undefined {
-    if ((caseStudyUid ?? study.studyInstanceUid) !== study.studyInstanceUid) {
-      return t('upload.otherStudy');
-    }
-    return exceedsCaseLimits(study) ? t('errors.case_too_large') : undefined;
-  }
-
-  const eligibleStudies = studies.filter(
-    (study) => !getIneligibilityReason(study),
-  );
-  const study =
-    eligibleStudies.length === 1
-      ? eligibleStudies[0]
-      : eligibleStudies.find(({ key }) => key === chosenKey);
-  // The form stays open, with what was typed, when another study joins the selection.
-  if (study && study.key !== chosenKey) setChosenKey(study.key);
-
-  async function chooseStudy(key: string): Promise<void> {
-    if (key === study?.key || isStarting) return;
-    if (!destinationRef.current?.hasEdits || (await confirmDiscard()))
-      setChosenKey(key);
-  }
-
-  function handleCaseResolved(caseSummary: CaseSummary | undefined): void {
-    // The form is gone if the user left the screen or signed out meanwhile.
-    if (!caseSummary || !study || !destinationRef.current) return;
-    startUpload(
-      { tenantId, caseSummary, studyInstanceUid: study.studyInstanceUid },
-      study,
-    );
-    if (studies.length > 1 && !caseDetail) {
-      selection.removeStudy(study);
-      showInfoToast(
-        t('upload.startedToast', { study: formatStudyName(caseSummary) }),
-      );
-    } else {
-      releaseGuard();
-      navigation.replace('UploadQueue', { caseId: caseSummary.id });
-    }
-  }
-
-  function submitStudy(): void {
-    setIsStarting(true);
-    void Promise.resolve(destinationRef.current?.resolveCase())
-      .then(handleCaseResolved)
-      .finally(() => setIsStarting(false));
-  }
-
-  const subject = caseDetail?.patient ?? patient;
-  return (
-    <Screen
-      title={t('upload.title')}
-      subtitle={
-        subject &&
-        joinLabels(
-          formatPatientName(subject),
-          caseDetail && formatStudyName(caseDetail),
-        )
-      }
-      icon={Upload}
-      footer={
-        study && (
-          <Button
-            label={t('upload.start', { count: study.files.length })}
-            icon={Upload}
-            isBusy={isStarting}
-            disabled={!isReady || scanProgress !== null}
-            onPress={submitStudy}
-            style={isDesktop && styles.desktopButton}
-          />
-        )
-      }>
-      <Column gap="xl" style={isDesktop && styles.columns}>
-        <Column gap="lg" grows={isDesktop}>
-          <DropArea selection={selection} isDisabled={isStarting} />
-          <StudyCards
-            studies={studies}
-            selectedKey={study?.key}
-            getIneligibilityReason={getIneligibilityReason}
-            onSelect={(key) => void chooseStudy(key)}
-          />
-          <ExcludedFiles selection={selection} />
-        </Column>
-        {study && (
-          <Column
-            key={study.key}
-            gap="lg"
-            style={isDesktop && styles.formColumn}>
-            {caseDetail ? (
-              <CaseDestination
-                ref={destinationRef}
-                study={study}
-                onReadyChange={setIsReady}
-                caseDetail={caseDetail}
-              />
-            ) : (
-              <StudyForm
-                ref={destinationRef}
-                study={study}
-                onReadyChange={setIsReady}
-                initialPatient={patient}
-              />
-            )}
-          </Column>
-        )}
-      </Column>
-    </Screen>
-  );
-}
-
-const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', alignItems: 'flex-start' },
-  formColumn: { flex: 1.4 },
-  desktopButton: { alignSelf: 'flex-end', minWidth: 280 },
-});

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionTitle } from '../../../components/Card.tsx';
 import { Chip } from '../../../components/Chip.tsx';
 import { Column, Row } from '../../../components/Layout.tsx';
+import { SectionTitle } from '../../../components/Section.tsx';
 import { Sheet } from '../../../components/Sheet.tsx';
 import { Text } from '../../../components/Text.tsx';
 import type { CommandName } from '../../../viewer/input/commands.ts';

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../../components/fields/SearchField.tsx';
 import { Column } from '../../../components/Layout.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
+import { ShortList } from '../../../components/lists/ShortList.tsx';
+import type { TableColumn } from '../../../components/lists/Table.tsx';
 import { EmptyState } from '../../../components/states/EmptyState.tsx';
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
 import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
@@ -21,6 +23,8 @@ const SEARCH_THRESHOLD = 8;
 
 interface ReaderListProps {
   getNote?: (reader: Reader) => string | undefined;
+  /** Makes the list a table on a desktop. */
+  columns?: TableColumn<Reader>[];
   disabled?: boolean;
   onSelect: (reader: Reader) => void;
 }
@@ -28,6 +32,7 @@ interface ReaderListProps {
 /** Each reader with their load. Ordered by name, so that a live change of load moves no row. */
 export function ReaderList({
   getNote,
+  columns,
   disabled,
   onSelect,
 }: ReaderListProps): ReactNode {
@@ -47,24 +52,31 @@ export function ReaderList({
           message={t(query ? 'common.noMatches' : 'readers.empty')}
         />
       );
-    return matches.map(({ value: reader }) => (
-      <ListRow
-        showsFullText
-        key={reader.userId}
-        icon={getAvailabilityIcon(reader)}
-        iconTone={reader.isAvailable ? 'success' : 'neutral'}
-        title={reader.displayName}
-        caption={joinLabels(formatAvailability(reader), getNote?.(reader))}
-        disabled={disabled}
-        onPress={() => onSelect(reader)}>
-        <Text variant="caption">
-          {t('readers.load', {
-            assignedCount: reader.assignedCount,
-            inProgressCount: reader.inProgressCount,
-          })}
-        </Text>
-      </ListRow>
-    ));
+    return (
+      <ShortList
+        items={matches.map(({ value }) => value)}
+        getKey={({ userId }) => userId}
+        table={columns && { columns, onRowPress: onSelect }}
+        renderRow={(reader) => (
+          <ListRow
+            showsFullText
+
+            icon={getAvailabilityIcon(reader)}
+            iconTone={reader.isAvailable ? 'success' : 'neutral'}
+            title={reader.displayName}
+            caption={joinLabels(formatAvailability(reader), getNote?.(reader))}
+            disabled={disabled}
+            onPress={() => onSelect(reader)}>
+            <Text variant="caption">
+              {t('readers.load', {
+                assignedCount: reader.assignedCount,
+                inProgressCount: reader.inProgressCount,
+              })}
+            </Text>
+          </ListRow>
+        )}
+      />
+    );
   }
 
   return (

@@ -6,14 +6,16 @@ import { Screen } from '../../../components/screen/Screen.tsx';
 import { AvailabilitySheet } from './AvailabilitySheet.tsx';
 import { CoverageWarning } from './CoverageWarning.tsx';
 import { ReaderList } from './ReaderList.tsx';
+import { useReaderColumns } from './useReaderColumns.tsx';
 
 export function ReadersScreen(): ReactNode {
   const { t } = useTranslation();
   const [reader, setReader] = useState<Reader>();
+  const columns = useReaderColumns();
   return (
-    <Screen title={t('readers.title')} icon={UserCheck} width="form">
+    <Screen title={t('readers.title')} icon={UserCheck}>
       <CoverageWarning />
-      <ReaderList onSelect={setReader} />
+      <ReaderList columns={columns} onSelect={setReader} />
       {reader && (
         <AvailabilitySheet
           title={reader.displayName}

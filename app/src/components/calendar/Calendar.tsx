@@ -9,38 +9,41 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card.tsx';
-import { IconButton } from '../../components/IconButton.tsx';
-import { Row } from '../../components/Layout.tsx';
-import { Text } from '../../components/Text.tsx';
-import { Touchable } from '../../components/Touchable.tsx';
+import { Card } from '../Card.tsx';
+import { IconButton } from '../IconButton.tsx';
+import { Row } from '../Layout.tsx';
+import { Text } from '../Text.tsx';
+import { Touchable } from '../Touchable.tsx';
 import { useTheme } from '../../constants/theme.ts';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../constants/tokens.ts';
-import { useBusyDatesQuery } from '../../services/appointmentService.ts';
 import { formatTimestamp } from '../../utils/dateFormats.ts';
 import { CalendarDay } from './CalendarDay.tsx';
 
 /** 0 is Sunday, which expo-localization numbers 1. */
 const FIRST_WEEKDAY = (getCalendars()[0]?.firstWeekday ?? 2) - 1;
 
-interface CalendarProps {
-  locationId: string;
+export interface CalendarProps {
   date: string;
   today: string;
+  /** Marked with a dot. */
+  busyDates?: string[];
   /** Shows one week until the month's name is pressed. */
-  isCollapsible: boolean;
+  isCollapsible?: boolean;
   onSelect: (date: string) => void;
+  /** Called with the first day of the month in view. */
+  onMonthChange?: (monthStart: string) => void;
 }
 
 export function Calendar({
-  locationId,
   date,
   today,
+  busyDates,
   isCollapsible,
   onSelect,
+  onMonthChange,
 }: CalendarProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
@@ -49,10 +52,8 @@ export function Calendar({
   const [paging, setPaging] = useState({ date, visibleDate: date });
   if (paging.date !== date) setPaging({ date, visibleDate: date });
   const { visibleDate } = paging;
-  const busyDates = useBusyDatesQuery({
-    locationId,
-    date: getMonthStart(visibleDate),
-  }).data?.items;
+  const monthStart = getMonthStart(visibleDate);
+  useEffect(() => onMonthChange?.(monthStart), [monthStart, onMonthChange]);
 
   const period = isCollapsible && !isExpanded ? 'week' : 'month';
   const week = listWeekDates(visibleDate, FIRST_WEEKDAY);
@@ -128,10 +129,7 @@ export function Calendar({
               isSelected={day === date}
               isToday={day === today}
               isBusy={busyDates?.includes(day) ?? false}
-              isMuted={
-                period === 'month' &&
-                getMonthStart(day) !== getMonthStart(visibleDate)
-              }
+              isMuted={period === 'month' && getMonthStart(day) !== monthStart}
               onPress={() => {
                 setIsExpanded(false);
                 setPaging({ date, visibleDate: day });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../components/Text.tsx';
-import { Touchable } from '../../components/Touchable.tsx';
+import { Text } from '../Text.tsx';
+import { Touchable } from '../Touchable.tsx';
 import { useTheme, type TextColor } from '../../constants/theme.ts';
 import { radii } from '../../constants/tokens.ts';
 import { formatLongDate } from '../../utils/dateFormats.ts';
