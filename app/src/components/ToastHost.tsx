@@ -93,7 +93,7 @@ export function ToastHost(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  layer: { pointerEvents: 'box-none' },
+  layer: { overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -21,7 +21,7 @@ test('adds a location, with its time zone found by a city @phone', async ({
   await getButton(page, 'Save').click();
 
   await expect(page.getByRole('button', { name: 'Bayou Imaging' })).toHaveText(
-    /1 Main Street, Houston · United States.*America\/Chicago.*BI-.*\+1 713 555 0142/,
+    /1 Main Street, Houston · United States.*Chicago.*BI-.*\+1 713 555 0142/,
   );
 });
 

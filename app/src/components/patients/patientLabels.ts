@@ -1,20 +1,12 @@
 import { computeAge } from '@sagitta/core/patients/computeAge.ts';
-import { formatPatientName } from '@sagitta/core/patients/names.ts';
+import {
+  formatPatientName,
+  formatPatientTitle,
+} from '@sagitta/core/patients/names.ts';
 import type { PatientSummary } from '@sagitta/core/patients/schemas.ts';
 import i18next from 'i18next';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatCalendarDate } from '../../utils/dateFormats.ts';
-
-/** What the two lines of a phone's header hold beside three buttons. */
-const MAX_TITLE_LENGTH = 26;
-
-/** For text that may be truncated: a long name starts with the surname. */
-export function formatPatientTitle(patient: PatientSummary): string {
-  const name = formatPatientName(patient);
-  return name.length > MAX_TITLE_LENGTH && patient.firstName
-    ? `${patient.lastName}, ${patient.firstName}`
-    : name;
-}
 
 export function formatPatientLabel(patient: PatientSummary): string {
   return joinLabels(formatPatientTitle(patient), patient.mrn);

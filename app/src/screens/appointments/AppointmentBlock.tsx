@@ -2,11 +2,11 @@ import {
   isAppointmentActive,
   type Appointment,
 } from '@sagitta/core/appointments/schemas.ts';
+import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
 import type { Location } from '@sagitta/core/tenants/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { APPOINTMENT_STATUS_TONES } from '../../components/records/AppointmentStatusChip.tsx';
 import { Text } from '../../components/Text.tsx';
 import { Touchable, type TouchableProps } from '../../components/Touchable.tsx';

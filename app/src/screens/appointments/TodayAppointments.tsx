@@ -3,6 +3,7 @@ import {
   APPOINTMENT_STATUSES,
   type DaySummary,
 } from '@sagitta/core/appointments/schemas.ts';
+import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
@@ -12,7 +13,6 @@ import { useCardStyle } from '../../components/Card.tsx';
 import { Chip } from '../../components/Chip.tsx';
 import { IconTile } from '../../components/IconTile.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
-import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { APPOINTMENT_STATUS_TONES } from '../../components/records/AppointmentStatusChip.tsx';
 import { Section } from '../../components/Section.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';

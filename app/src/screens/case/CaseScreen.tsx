@@ -1,10 +1,8 @@
+import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  formatPatientCaption,
-  formatPatientTitle,
-} from '../../components/patients/patientLabels.ts';
+import { formatPatientCaption } from '../../components/patients/patientLabels.ts';
 import { FooterButton } from '../../components/screen/FooterButton.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';

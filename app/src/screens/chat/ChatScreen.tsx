@@ -1,7 +1,7 @@
+import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { PanelInset } from '../../components/screen/PanelInset.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';

@@ -1,7 +1,7 @@
+import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { DetailPane } from '../../components/screen/DetailPane.tsx';
 import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { usePatientQuery } from '../../services/patientService.ts';

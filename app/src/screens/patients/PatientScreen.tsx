@@ -1,10 +1,8 @@
+import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
 import User from 'lucide-react-native/icons/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  formatPatientCaption,
-  formatPatientTitle,
-} from '../../components/patients/patientLabels.ts';
+import { formatPatientCaption } from '../../components/patients/patientLabels.ts';
 import { Screen } from '../../components/screen/Screen.tsx';
 import type { ScreenProps } from '../../navigation/types.ts';
 import { useGoBack } from '../../navigation/useGoBack.ts';

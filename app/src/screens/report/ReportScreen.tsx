@@ -1,9 +1,9 @@
+import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
 import FileText from 'lucide-react-native/icons/file-text';
 import ScanEye from 'lucide-react-native/icons/scan-eye';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton.tsx';
-import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { PanelInset } from '../../components/screen/PanelInset.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';

@@ -1,4 +1,5 @@
 import type { Case } from '@sagitta/core/cases/schemas.ts';
+import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
 import { isCaseLinkable } from '@sagitta/core/sharing/rules.ts';
 import type { CreatedShareLink } from '@sagitta/core/sharing/schemas.ts';
 import Download from 'lucide-react-native/icons/download';
@@ -10,7 +11,6 @@ import { Button } from '../../components/Button.tsx';
 import { Callout } from '../../components/Callout.tsx';
 import { Card } from '../../components/Card.tsx';
 import { ColumnPair } from '../../components/ColumnPair.tsx';
-import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';

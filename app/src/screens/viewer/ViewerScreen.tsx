@@ -1,3 +1,4 @@
+import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
 import FileText from 'lucide-react-native/icons/file-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useLayoutEffect, type ReactNode } from 'react';
@@ -6,7 +7,6 @@ import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { IconButton } from '../../components/IconButton.tsx';
 import { Column } from '../../components/Layout.tsx';
-import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { BackButton } from '../../components/screen/ScreenHeader.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';

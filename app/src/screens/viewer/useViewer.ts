@@ -1,10 +1,10 @@
 // Feeds the engine's store from the server's data.
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import type { Manifest } from '@sagitta/core/imaging/manifest.ts';
+import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useLayoutEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatPatientTitle } from '../../components/patients/patientLabels.ts';
 import { translateOverlayText } from '../../localization/translateOverlayText.ts';
 import {
   getVisibleData,

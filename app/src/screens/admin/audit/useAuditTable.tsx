@@ -1,7 +1,7 @@
 import type { AuditEvent } from '@sagitta/core/audit/schemas.ts';
+import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
 import { useTranslation } from 'react-i18next';
 import type { TableDefinition } from '../../../components/lists/Table.tsx';
-import { formatPatientTitle } from '../../../components/patients/patientLabels.ts';
 import { Text } from '../../../components/Text.tsx';
 import { formatDate } from '../../../utils/dateFormats.ts';
 import { CaptionedCell } from '../../../components/lists/CaptionedCell.tsx';

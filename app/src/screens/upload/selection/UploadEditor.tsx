@@ -1,4 +1,5 @@
 import type { Case, CaseSummary } from '@sagitta/core/cases/schemas.ts';
+import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
 import type { Patient } from '@sagitta/core/patients/schemas.ts';
 import Upload from 'lucide-react-native/icons/upload';
 import { useRef, useState, type ReactNode } from 'react';
@@ -9,7 +10,6 @@ import {
   useUnsavedChangesGuard,
 } from '../../../components/forms/useUnsavedChangesGuard.ts';
 import { Column } from '../../../components/Layout.tsx';
-import { formatPatientTitle } from '../../../components/patients/patientLabels.ts';
 import { FooterButton } from '../../../components/screen/FooterButton.tsx';
 import { Screen } from '../../../components/screen/Screen.tsx';
 import type { ScreenProps } from '../../../navigation/types.ts';

@@ -3,7 +3,11 @@ import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from '../../../../constants/theme.ts';
 import { buildEditorCss } from '../buildEditorCss.ts';
-import { createTipTapEditor, EDITOR_CLASS } from './createTipTapEditor.ts';
+import {
+  createTipTapEditor,
+  EDITOR_CLASS,
+  setEditorLabel,
+} from './createTipTapEditor.ts';
 import { createTipTapHandle } from './createTipTapHandle.ts';
 import type { RichTextEditorProps } from '../types.ts';
 
@@ -16,18 +20,23 @@ export function TipTapEditor(props: RichTextEditorProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const containerRef = useRef<HTMLDivElement>(null);
+  const editorRef = useRef<Editor>(null);
   const getProps = useEffectEvent(() => props);
 
   useEffect(() => {
     const editor: Editor = createTipTapEditor(containerRef.current, () =>
       getProps(),
     );
+    editorRef.current = editor;
     const detachEditor = getProps().onAttach(createTipTapHandle(editor));
     return () => {
       detachEditor();
       editor.destroy();
     };
   }, []);
+  useEffect(() => {
+    if (editorRef.current) setEditorLabel(editorRef.current, props.label);
+  }, [props.label]);
 
   return (
     <>

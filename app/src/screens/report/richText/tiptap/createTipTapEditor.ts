@@ -20,6 +20,24 @@ function cleanPastedHtml(html: string): string {
   }
 }
 
+function buildAttributes(label: string): Record<string, string> {
+  return {
+    class: EDITOR_CLASS,
+    role: 'textbox',
+    'aria-multiline': 'true',
+    'aria-label': label,
+  };
+}
+
+export function setEditorLabel(editor: Editor, label: string): void {
+  editor.setOptions({
+    editorProps: {
+      ...editor.options.editorProps,
+      attributes: buildAttributes(label),
+    },
+  });
+}
+
 export function createTipTapEditor(
   element: HTMLElement | null,
   getProps: () => RichTextEditorProps,
@@ -34,12 +52,7 @@ export function createTipTapEditor(
     enablePasteRules: false,
     enableCoreExtensions: { delete: false },
     editorProps: {
-      attributes: {
-        class: EDITOR_CLASS,
-        role: 'textbox',
-        'aria-multiline': 'true',
-        'aria-label': getProps().label,
-      },
+      attributes: buildAttributes(getProps().label),
       scrollMargin: SCROLL_MARGIN,
       scrollThreshold: SCROLL_MARGIN,
       transformPastedHTML: cleanPastedHtml,
