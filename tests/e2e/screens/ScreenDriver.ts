@@ -4,6 +4,8 @@ import { catalogue, type Action, type CatalogueEntry } from './catalogue.ts';
 import { translations } from './translations.ts';
 
 const DESKTOP_WIDTH = 900;
+const DATA_RESOURCE_TYPES = ['fetch', 'xhr'];
+const SESSION_PATH_PATTERN = /^\/(auth|health|me|socket\.io)\b/;
 export const PLACEHOLDER_SELECTOR =
   '[role=progressbar]:not([aria-valuenow]), [aria-busy=true]';
 
@@ -37,12 +39,15 @@ export class ScreenDriver {
   readonly page: Page;
   readonly server;
   readonly seed;
+  themeName = 'dark';
   language = 'en';
   readonly t = (key, options?) =>
     translations.t(key, { ...options, lng: this.language });
 
   #userName;
   #pendingRequests = new Set();
+  #interception;
+  #suspendedRoutes;
 
   constructor(page, server, seed) {
     this.page = page;
@@ -50,31 +55,71 @@ export class ScreenDriver {
     this.seed = seed;
     page.on('request', (request) => {
       if (request.isNavigationRequest()) this.#pendingRequests.clear();
-      if (['fetch', 'xhr'].includes(request.resourceType()))
+      if (
+        DATA_RESOURCE_TYPES.includes(request.resourceType()) ||
+        request.url().includes('/_expo/')
+      )
         this.#pendingRequests.add(request);
     });
     for (const event of ['requestfinished', 'requestfailed'])
       page.on(event, (request) => this.#pendingRequests.delete(request));
   }
 
-  /** Takes effect when the app next loads. */
+  /** Call it before the first screen opens. */
   async setPreferences({ themeName = 'dark', language = 'en' }) {
-    this.language = language;
-    await this.page.emulateMedia({ colorScheme: themeName });
-    await this.page.addInitScript(
-      (state) => {
-        localStorage.setItem(
-          'sagitta.preferences',
-          JSON.stringify({ state, version: 0 }),
-        );
-        // The share link's page follows the browser's language.
-        Object.defineProperty(navigator, 'languages', {
-          value: [state.language, ...navigator.languages],
-          configurable: true,
-        });
+    Object.assign(this, { themeName, language });
+    await this.page.addInitScript(([key, initialValue]) => {
+      localStorage[key] ??= initialValue;
+      // The share link's page follows the browser's language.
+      Object.defineProperty(navigator, 'languages', {
+        value: [
+          JSON.parse(localStorage[key]).state.language,
+          ...navigator.languages,
+        ],
+      });
+    }, this.#serializePreferences());
+  }
+
+  /** Switches to the other theme and the other language in place, as another window of the app would. */
+  async togglePreferences() {
+    this.themeName = this.themeName === 'dark' ? 'light' : 'dark';
+    this.language = this.language === 'en' ? 'pl' : 'en';
+    await this.page.evaluate(([key, value]) => {
+      localStorage[key] = value;
+      dispatchEvent(new StorageEvent('storage', { key }));
+    }, this.#serializePreferences());
+    await this.waitUntilIdle();
+  }
+
+  #serializePreferences() {
+    const { themeName, language } = this;
+    return [
+      'sagitta.preferences',
+      JSON.stringify({ state: { themeName, language }, version: 0 }),
+    ];
+  }
+
+  /** Leaves requests for a tenant's data unanswered, so that screens stay in their loading state. */
+  async suspendRequests() {
+    this.#suspendedRoutes = [];
+    await (this.#interception ??= this.page.route(
+      ({ pathname }) => !SESSION_PATH_PATTERN.test(pathname),
+      (route) => {
+        if (!DATA_RESOURCE_TYPES.includes(route.request().resourceType()))
+          return route.continue();
+        if (!this.#suspendedRoutes) return route.fulfill({ status: 500 });
+        this.#pendingRequests.delete(route.request());
+        this.#suspendedRoutes.push(route);
       },
-      { themeName, language },
-    );
+    ));
+  }
+
+  /** Answers the suspended requests, and those that follow, with status 500. */
+  async failRequests() {
+    const routes = this.#suspendedRoutes;
+    this.#suspendedRoutes = undefined;
+    await Promise.all(routes.map((route) => route.fulfill({ status: 500 })));
+    await this.waitUntilIdle();
   }
 
   /** Calls `onScreen(name)` on each screen and state of a user. One that doesn't open fails the test softly. */
@@ -155,9 +200,12 @@ export class ScreenDriver {
   }
 
   waitUntilIdle() {
+    const placeholderSelector = this.#suspendedRoutes
+      ? ':not(*)'
+      : PLACEHOLDER_SELECTOR;
     const isIdle = async () =>
       this.#pendingRequests.size === 0 &&
-      (await this.page.evaluate(checkRenderIdle, PLACEHOLDER_SELECTOR)) &&
+      (await this.page.evaluate(checkRenderIdle, placeholderSelector)) &&
       this.#pendingRequests.size === 0;
     return expect
       .poll(isIdle, {

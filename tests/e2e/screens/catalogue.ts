@@ -1,7 +1,12 @@
-import { createTestMember } from '../../../dev/fixtures/tenants.ts';
-import { createTestUser, TEST_PASSWORD } from '../../../dev/fixtures/users.ts';
-import { openApp } from '../../support/browserTest.ts';
 import { chooseFiles } from '../../support/uploadSteps.ts';
+import {
+  causeDraftConflict,
+  chooseCandidate,
+  chooseDuplicate,
+  createPanelAction,
+  lockSession,
+  requestCode,
+} from './actions.ts';
 import type { ScreenDriver } from './ScreenDriver.ts';
 
 /** The translation keys of the controls to press in turn, or a function. */
@@ -17,30 +22,6 @@ export interface CatalogueEntry {
   /** Visited before `states`, in that layout only. */
   phoneStates?: Record<string, Action>;
   desktopStates?: Record<string, Action>;
-}
-
-/** Uses a new account each time, because codes are rate-limited per address. */
-async function requestCode(driver, submitKey) {
-  const { page, server } = driver;
-  const { email } = await createTestUser(server);
-  await page.locator('input[type=email]').fill(email);
-  for (const field of await page.locator('input[type=password]').all())
-    await field.fill(TEST_PASSWORD);
-  await driver.pressControl(submitKey);
-  await page.locator('input[autocomplete=one-time-code]').waitFor();
-}
-
-/** Uses a new member, because the lock also holds on the server. */
-async function lockSession(driver) {
-  const { page, server, seed } = driver;
-  const member = await createTestMember(server, {
-    tenantId: seed.tenantId,
-    role: 'staff',
-    locationIds: [seed.location.id],
-  });
-  await openApp(page, member, 'settings');
-  await driver.waitUntilIdle();
-  await driver.pressControl('settings.lockNow');
 }
 
 const visitor: CatalogueEntry[] = [
@@ -89,6 +70,14 @@ const admin: CatalogueEntry[] = [
     name: 'Case (final)',
     path: 'cases/:finalCaseId',
   },
+  {
+    name: 'Patient',
+    path: 'patients/:patientId',
+    states: {
+      merge: chooseDuplicate,
+      delete: ['merge.patientActions', 'deletion.patient.action'],
+    },
+  },
   { name: 'Admin', path: 'admin' },
   { name: 'Team', path: 'admin/team' },
   { name: 'Member', path: 'admin/team/:membershipId' },
@@ -133,7 +122,14 @@ const staff: CatalogueEntry[] = [
       },
     },
   },
-  { name: 'Patients', path: 'patients' },
+  {
+    name: 'Patients',
+    path: 'patients',
+    desktopStates: {
+      pane: ({ page }) =>
+        page.getByRole('button', { name: 'NG-000100' }).click(),
+    },
+  },
   { name: 'Patient', path: 'patients/:patientId' },
   {
     name: 'PatientForm',
@@ -149,7 +145,11 @@ const staff: CatalogueEntry[] = [
   },
   { name: 'Visits', path: 'visits' },
   { name: 'Visit', path: 'visits/:visitId' },
-  { name: 'VisitForm', path: 'visits/form?visitId=:visitId' },
+  {
+    name: 'VisitForm',
+    path: 'visits/form?visitId=:visitId',
+    states: { calendar: ['appointments.calendar'] },
+  },
   { name: 'OrderForm', path: 'orders/form?visitId=:visitId' },
   { name: 'Case (order)', path: 'cases/:orderId' },
   {
@@ -167,7 +167,10 @@ const staff: CatalogueEntry[] = [
   {
     name: 'StudyReview',
     path: 'worklist/review/:studyReviewId',
-    states: { 'new patient': ['studyReview.newPatient'] },
+    states: {
+      match: chooseCandidate,
+      'new patient': ['studyReview.newPatient'],
+    },
   },
   {
     name: 'Share',
@@ -212,11 +215,10 @@ const radiologist: CatalogueEntry[] = [
     name: 'Case',
     path: 'cases/:caseId',
     desktopStates: {
-      insights: ['case.panels.insights'],
-      details: ['case.panels.details'],
-      measurements: ({ page, t }) =>
-        page.getByRole('tab', { name: t('case.panels.measurements') }).click(),
-      priors: ['case.panels.priors'],
+      insights: createPanelAction('insights'),
+      details: createPanelAction('details'),
+      measurements: createPanelAction('measurements'),
+      priors: createPanelAction('priors'),
     },
     states: { release: ['case.actions', 'worklist.release.title'] },
   },
@@ -259,11 +261,25 @@ const radiologist: CatalogueEntry[] = [
   },
 ];
 
+const otherRadiologist: CatalogueEntry[] = [
+  {
+    name: 'Report (preliminary)',
+    path: 'cases/:criticalCaseId/report',
+    states: { conflict: causeDraftConflict },
+  },
+];
+
 const otherStaff: CatalogueEntry[] = [
   {
     name: 'Worklist (critical result)',
     path: 'worklist',
-    states: { banner: [] },
+    states: {
+      banner: [],
+      'phone call': [
+        'criticalResults.pendingCount_one',
+        'criticalResults.recordCall',
+      ],
+    },
   },
 ];
 
@@ -275,5 +291,6 @@ export const catalogue = {
   admin,
   staff,
   radiologist,
+  otherRadiologist,
   otherStaff,
 };

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
+import { findContrastViolations, findMarkupViolations } from './axeChecks.ts';
 import {
-  findAxeViolations,
   findCompressedContent,
   findMissingTranslations,
   findOverflow,
@@ -8,11 +8,22 @@ import {
 } from './checks.ts';
 
 test.describe('the screen checks', { tag: '@desktop' }, () => {
-  test('report an unnamed button and low contrast', async ({ page }) => {
-    await page.setContent('<button></button><p style="color:#bbb">Faint</p>');
-    const findings = (await findAxeViolations(page)).join('\n');
-    expect(findings).toContain('button-name (critical)');
-    expect(findings).toContain('color-contrast (serious)');
+  test('report an unnamed button', async ({ page }) => {
+    await page.setContent('<button></button>');
+    expect((await findMarkupViolations(page)).join()).toContain(
+      'button-name (critical)',
+    );
+  });
+
+  test('report low contrast, also after only a background has changed', async ({
+    page,
+  }) => {
+    await page.setContent('<div><p style="color: #555">Caption</p></div>');
+    expect(await findContrastViolations(page)).toEqual([]);
+    await page.addStyleTag({ content: 'div { background: #222 }' });
+    expect(await findContrastViolations(page)).toEqual([
+      expect.stringContaining('color-contrast (serious)'),
+    ]);
   });
 
   test('report console errors and warnings', async ({ page }) => {

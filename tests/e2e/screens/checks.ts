@@ -1,39 +1,23 @@
 // Each check returns its findings as lines of text.
-import { AxeBuilder } from '@axe-core/playwright';
 import { translations } from './translations.ts';
 
-/** Applies all of axe's default rules, whatever their impact, to the open dialog or else the page. */
-export async function findAxeViolations(page) {
-  // Evaluating axe's source costs more than a run, so it happens once per document.
-  const isLoaded = await page.evaluate(() => 'axe' in window);
-  const axeSource = isLoaded ? ';' : undefined;
-  const builder = new AxeBuilder({ page, axeSource });
-  if (await page.locator('[role=dialog]').count())
-    builder.include('[role=dialog]');
-  const { violations } = await builder
-    // The default mode opens a second page per run, to merge the results of cross-origin frames.
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations.flatMap(({ id, impact, nodes }) =>
-    nodes.map(({ html, failureSummary }) =>
-      `axe ${id} (${impact}): ${html.replace(/ (class|style)="[^"]*"/g, '').slice(0, 160)} ${failureSummary}`.replace(
-        /\s+/g,
-        ' ',
-      ),
-    ),
-  );
-}
-
 /** Returns a function that takes the errors and warnings logged since its last call. */
-export function recordConsoleProblems(page) {
+export function recordConsoleProblems(
+  page,
+  { allowsFailedRequests = false } = {},
+) {
   const problems = [];
   page.on('console', (message) => {
     // Chromium logs the status of a page that is itself a refusal, such as a revoked link's 410.
     const isPageStatus =
       message.location().url === page.url() &&
       /^Failed to load resource: .* 4\d\d /.test(message.text());
-    if (['error', 'warning'].includes(message.type()) && !isPageStatus)
+    const isExpected =
+      isPageStatus ||
+      message.text() === 'Service Worker registration blocked by Playwright' ||
+      (allowsFailedRequests &&
+        /^(Failed to load resource|WebSocket connection)/.test(message.text()));
+    if (['error', 'warning'].includes(message.type()) && !isExpected)
       problems.push(`console: ${message.text()} (${message.location().url})`);
   });
   return () => problems.splice(0);
@@ -59,7 +43,12 @@ export function findOverflow(page) {
           parent === document.body &&
           property === 'overflowY' &&
           style.overflowY === 'visible';
-        if (isScrollingPage || /auto|scroll/.test(style[property])) return 0;
+        // A toast slides in from beyond its layer.
+        const isToast =
+          parent.dataset.testid === 'toastAnimatedContainer' &&
+          property === 'overflowY';
+        if (isScrollingPage || isToast || /auto|scroll/.test(style[property]))
+          return 0;
         const isBoundary =
           style[property] !== 'visible' ||
           style.backgroundColor !== 'rgba(0, 0, 0, 0)';
@@ -140,11 +129,12 @@ const UNRESOLVED_PATTERN = new RegExp(
 /** Text of the seeded records and a key's name, which the app's own English also has. */
 const VERBATIM_TEXTS = ['Findings', 'Impression', 'Consultation', 'Delete'];
 
-/** Finds unresolved keys and placeholders, and English texts in another language's screen. */
+const ENGLISH_ONLY_TEXTS = new Set(listTexts(getBundle('en'))).difference(
+  new Set([...listTexts(getBundle('pl')), ...VERBATIM_TEXTS]),
+);
+
+/** Finds unresolved keys and placeholders, and English texts in a Polish screen. */
 export async function findMissingTranslations(page, language) {
-  const englishOnlyTexts = new Set(listTexts(getBundle('en'))).difference(
-    new Set([...listTexts(getBundle(language)), ...VERBATIM_TEXTS]),
-  );
   const texts = await page.evaluate(() =>
     [...document.body.querySelectorAll(':not(textarea)')]
       .filter((element) => element.checkVisibility())
@@ -157,7 +147,9 @@ export async function findMissingTranslations(page, language) {
   );
   return texts
     .filter(
-      (text) => UNRESOLVED_PATTERN.test(text) || englishOnlyTexts.has(text),
+      (text) =>
+        UNRESOLVED_PATTERN.test(text) ||
+        (language === 'pl' && ENGLISH_ONLY_TEXTS.has(text)),
     )
     .map((text) => `missing translation: ${text}`);
 }

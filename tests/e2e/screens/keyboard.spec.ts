@@ -17,7 +17,7 @@ const getTitle = (page) => page.getByRole('heading', { level: 1 });
 function findInvisibleFocus() {
   const element = document.activeElement;
   const isIndicated =
-    element.matches('body, :read-write, input[type=date], input[type=time]') ||
+    element.matches('body, :read-write') ||
     getComputedStyle(element).outlineStyle !== 'none';
   return isIndicated ? undefined : element.outerHTML.slice(0, 300);
 }

@@ -11,6 +11,8 @@ export const test = browserTest.extend<
   { driver: ScreenDriver },
   { seed: Awaited<ReturnType<typeof seedScreens>> }
 >({
+  // Without animations, a screen settles in a few frames.
+  reducedMotion: 'reduce',
   seed: [
     async ({ server }, use) => use(await seedScreens(server)),
     { scope: 'worker', timeout: 180_000 },

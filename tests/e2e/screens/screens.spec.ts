@@ -1,36 +1,56 @@
 import { catalogue } from './catalogue.ts';
-import {
-  findAxeViolations,
-  findMissingTranslations,
-  findOverflow,
-  recordConsoleProblems,
-} from './checks.ts';
+import { recordConsoleProblems } from './checks.ts';
+import { expectNoDefectsInEitherTheme } from './expectNoDefects.ts';
 import { expect, test } from './screenTest.ts';
 
-// Blocking the service worker would log a warning.
-test.use({ serviceWorkers: 'allow' });
-
-for (const themeName of ['dark', 'light']) {
-  for (const userName of Object.keys(catalogue)) {
-    test(`finds no defect in the ${themeName} screens of ${userName}`, async ({
-      page,
-      driver,
-      isMobile,
-    }) => {
-      test.slow();
-      // Each size and each theme is seen in both languages.
-      const language = isMobile === (themeName === 'dark') ? 'en' : 'pl';
-      await driver.setPreferences({ themeName, language });
-      const takeConsoleProblems = recordConsoleProblems(page);
-      await driver.visitScreens(userName, async (screenName) => {
-        const findings = [
-          ...(await findAxeViolations(page)),
-          ...(await findOverflow(page)),
-          ...(await findMissingTranslations(page, language)),
-          ...takeConsoleProblems(),
-        ];
-        expect.soft(findings, screenName).toEqual([]);
-      });
+for (const userName of Object.keys(catalogue)) {
+  test(`finds no defect in the screens of ${userName}`, async ({
+    page,
+    driver,
+    isMobile,
+  }) => {
+    test.slow();
+    // Between them, the two sizes show each theme in both languages.
+    await driver.setPreferences({ language: isMobile ? 'en' : 'pl' });
+    const takeConsoleProblems = recordConsoleProblems(page, {
+      // The server answers a draft conflict with 409.
+      allowsFailedRequests: userName === 'otherRadiologist',
     });
-  }
+    await driver.visitScreens(userName, async (screenName) => {
+      await expectNoDefectsInEitherTheme(driver, screenName);
+      expect.soft(takeConsoleProblems(), screenName).toEqual([]);
+    });
+  });
 }
+
+test('takes dates and names zones in the app’s language, not the browser’s @phone', async ({
+  page,
+  driver,
+}) => {
+  await driver.setPreferences({ language: 'pl' });
+  await driver.openPath('admin', 'admin/location/:locationId');
+  await expect(
+    page.getByRole('button', { name: 'Strefa czasowa: Londyn' }),
+  ).toBeVisible();
+
+  await test.step('a toast leaves the title visible', async () => {
+    const title = await page.getByRole('heading', { level: 1 }).boundingBox();
+    await driver.getControl('common.save').click();
+    const toast = page.getByRole('alert').filter({ hasText: 'Zapisano' });
+    await expect
+      .poll(async () => (await toast.boundingBox()).y)
+      .toBeGreaterThan(title.y + title.height);
+  });
+
+  await driver.openPath('admin', 'visits/form?visitId=:visitId');
+  const dateField = page.getByRole('textbox', { name: 'Data' });
+  const timeField = page.getByRole('textbox', { name: 'Godzina' });
+  await dateField.clear();
+  await dateField.pressSequentially('01072026');
+  await timeField.clear();
+  await timeField.pressSequentially('930');
+  await driver.pressControl('appointments.calendar');
+  await page.getByRole('button', { name: 'piątek, 3 lipca 2026' }).click();
+  await expect(dateField).toHaveValue('03.07.2026');
+  await expect(timeField).toHaveValue('09:30');
+});

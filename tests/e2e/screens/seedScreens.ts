@@ -169,7 +169,7 @@ async function seedWorklist(server, tenant, patients) {
   });
   await flagTestResult(tenant.otherRadiologist, criticalCaseId);
   await createTestGrant(tenant.admin, criticalCaseId, tenant.radiologist);
-  return { startedCaseId };
+  return { startedCaseId, criticalCaseId };
 }
 
 async function seedOpenCase(server, tenant, patient, { files }) {
