@@ -4,9 +4,16 @@ import i18next from 'i18next';
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+// In a browser, getLocales creates several Intl objects per call.
+const localesByLanguage: Record<string, string> = {};
+
 /** The app's language, in the device's regional variant if it has one. */
 export function getLocale(): string {
   const { language } = i18next;
+  return (localesByLanguage[language] ??= findLocale(language));
+}
+
+function findLocale(language: string): string {
   const match = getLocales().find((locale) => locale.languageCode === language);
   // Some systems report tags such as en-US@posix, which Intl refuses.
   const deviceTag = /^[a-z]{2}-[A-Z]{2}/.exec(match?.languageTag ?? '')?.[0];

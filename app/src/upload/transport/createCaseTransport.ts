@@ -2,6 +2,7 @@ import { systemRoutes } from '@sagitta/core/system/routes.ts';
 import { MAX_OMITTED_FILES_PER_REQUEST } from '@sagitta/core/uploads/limits.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import { chooseTransportEncoding } from '@sagitta/core/uploads/transport.ts';
+import createLimit from 'p-limit';
 import { ApiError } from '../../services/api/ApiError.ts';
 import { callApi } from '../../services/api/client.ts';
 import { useSessionStore } from '../../store/sessionStore.ts';
@@ -17,6 +18,8 @@ const OMISSION_BATCH_SIZE = MAX_OMITTED_FILES_PER_REQUEST / 4;
 
 /** A browser opens six HTTP/1.1 connections to a host. One stays free for the rest of the app. */
 const scheduler = new ConnectionScheduler(5);
+/** One is read while the other is encoded. More would share the thread, finish together and leave the link idle meanwhile. */
+const limitPreparations = createLimit(2);
 
 /** Every call names the tenant that the upload started in, whichever the user is in by then. */
 export function createCaseTransport({
@@ -37,7 +40,9 @@ export function createCaseTransport({
         storedHashes.length > 0
           ? 'identity'
           : chooseTransportEncoding(file.header);
-      const body = await prepareBody(file, encoding, options.signal);
+      const body = await limitPreparations(() =>
+        prepareBody(file, encoding, options.signal),
+      );
       try {
         return storedHashes.includes(body.sha256)
           ? { uploadStatus: 'duplicate', reason: null, isWithheld: false }
