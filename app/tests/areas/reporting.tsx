@@ -1,4 +1,5 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import {
   captureInsertionPoint,
@@ -41,6 +42,10 @@ test('writes a report from a template, survives a WebView crash, and signs', asy
   expect(listPageCommands()).toEqual([
     expect.stringContaining('Normal CT of the chest.'),
   ]);
+  // The presets' fontScale is 2.
+  expect(screen.getByTestId('web-view').props.source.html).toContain(
+    Platform.OS === 'ios' ? 'font: 30px/48px' : 'font: 15px/24px',
+  );
 
   await sendPageState({
     html: '<h2>Impression</h2><div>Nodes &lt;5 mm.</div>',

@@ -2,6 +2,7 @@ import { sanitizeReportHtml } from '@sagitta/core/reports/document/sanitizeRepor
 import type { EditorText } from '@sagitta/core/reports/document/textPositions.ts';
 import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform, useWindowDimensions } from 'react-native';
 import { RichEditor } from 'react-native-pell-rich-editor';
 import { useTheme } from '../../../constants/theme.ts';
 import { subscribeToKeyboardDismissal } from '../../../services/platform/keyboard';
@@ -23,10 +24,13 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
   const textRef = useRef<EditorText>({ blocks: [], selection: null });
   const detachRef = useRef<() => void>(undefined);
   const [crashCount, setCrashCount] = useState(0);
+  const { fontScale } = useWindowDimensions();
   const cssText = buildEditorCss(
     'body [contenteditable]',
     theme,
     t('report.aiSuggested'),
+    // Android's WebView applies the system's text size by itself.
+    Platform.OS === 'ios' ? fontScale : 1,
   );
   const editorStyle = useMemo(
     () => ({ backgroundColor: theme.card, color: theme.text.primary, cssText }),

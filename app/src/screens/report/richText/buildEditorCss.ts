@@ -10,6 +10,7 @@ export function buildEditorCss(
   selector: string,
   theme: Theme,
   aiLabel: string,
+  fontScale = browserFontScale,
 ): string {
   const { note, label } = typography;
   const aiBlock = `${selector} :is(p, div, li):has(> [${AI_SUGGESTED_ATTRIBUTE}])`;
@@ -21,7 +22,7 @@ export function buildEditorCss(
       overflow-wrap: anywhere;
       color: ${theme.text.primary};
       caret-color: ${theme.text.accent};
-      font: ${note.fontSize * browserFontScale}px/${note.lineHeight * browserFontScale}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
+      font: ${note.fontSize * fontScale}px/${note.lineHeight * fontScale}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
     }
     ${selector} :is(p, div, ul, ol) { margin: 0 0 ${spacing.xs}px; }
     ${selector} :is(ul, ol) { padding-left: ${spacing.xl}px; }
@@ -49,7 +50,7 @@ export function buildEditorCss(
       content: ${JSON.stringify(aiLabel)};
       display: block;
       color: ${theme.text.ai};
-      font-size: ${label.fontSize * browserFontScale}px;
+      font-size: ${label.fontSize * fontScale}px;
       font-weight: ${label.fontWeight};
     }`;
 }
