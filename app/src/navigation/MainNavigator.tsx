@@ -9,7 +9,9 @@ import { Portal } from 'react-native-paper';
 import { ConfirmationHost } from '../components/ConfirmationHost.tsx';
 import { Column } from '../components/Layout.tsx';
 import { ErrorScreen } from '../components/screen/ErrorScreen.tsx';
+import { Screen } from '../components/screen/Screen.tsx';
 import { IsRootScreenContext } from '../components/screen/ScreenHeader.tsx';
+import { ErrorBoundary } from '../components/states/ErrorBoundary.tsx';
 import { prefetchNextCase } from '../services/nextCasePrefetch.ts';
 import { useMember, type CurrentMember } from '../store/memberContext.ts';
 import { useIsDesktop } from '../utils/useLayout.ts';
@@ -35,6 +37,11 @@ function isPermitted(member: CurrentMember, screen: ScreenDefinition): boolean {
 function ForbiddenScreen(): ReactNode {
   const { t } = useTranslation();
   return <ErrorScreen title={t('common.noAccess')} code="forbidden" />;
+}
+
+function FailedScreen({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  return <Screen title={t('common.notLoaded')}>{children}</Screen>;
 }
 
 function getComponent(
@@ -64,7 +71,7 @@ function SectionNavigator(): ReactNode {
               navigation.getState().routes[navigation.getState().index]?.key !==
                 route.key && styles.hidden
             }>
-            {children}
+            <ErrorBoundary Frame={FailedScreen}>{children}</ErrorBoundary>
           </Column>
         </IsRootScreenContext>
       )}
@@ -97,6 +104,9 @@ export function MainNavigator(): ReactNode {
       <Portal.Host>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => (
+            <ErrorBoundary Frame={FailedScreen}>{children}</ErrorBoundary>
+          )}
           layout={({ state: { routes }, children }) => (
             <View style={styles.shell}>
               {isDesktop && routes.at(-1)?.name !== 'ViewerWindow' && (

@@ -4,9 +4,11 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
+import { ErrorBoundary } from '../components/states/ErrorBoundary.tsx';
 import { useTheme } from '../constants/theme.ts';
 import { AccountGate } from '../screens/auth/AccountGate.tsx';
 import { AuthFlow } from '../screens/auth/AuthFlow.tsx';
+import { AuthLayout } from '../screens/auth/AuthLayout.tsx';
 import { SessionCover } from '../screens/auth/SessionCover.tsx';
 import { AlertHost } from '../screens/notifications/AlertHost.tsx';
 import {
@@ -32,7 +34,10 @@ export function Navigation(): ReactNode {
       ) : (
         <AccountGate>
           <TenantGate>
-            <MemberNavigation />
+            {/* For dialogs and banners, which render outside their screen. */}
+            <ErrorBoundary Frame={AuthLayout}>
+              <MemberNavigation />
+            </ErrorBoundary>
           </TenantGate>
           <AlertTenantSwitch />
         </AccountGate>

@@ -1,4 +1,5 @@
 import { MINUTES_PER_DAY } from '@sagitta/core/time/durations.ts';
+import { getPortableZoneName } from '@sagitta/core/time/getPortableZoneName.ts';
 import { getLocales } from 'expo-localization';
 import i18next from 'i18next';
 
@@ -27,7 +28,11 @@ export function formatTimestamp(
 ): string {
   const key = i18next.language + JSON.stringify(options);
   const formatter =
-    formatters.get(key) ?? new Intl.DateTimeFormat(getLocale(), options);
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(getLocale(), {
+      ...options,
+      timeZone: options.timeZone && getPortableZoneName(options.timeZone),
+    });
   formatters.set(key, formatter);
   return formatter.format(new Date(timestamp));
 }

@@ -1,3 +1,4 @@
+import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
@@ -11,6 +12,7 @@ import {
   expectText,
   fillField,
   pressButton,
+  pressControl,
 } from '../support/actions.ts';
 import {
   fixtures,
@@ -18,6 +20,7 @@ import {
   requireDevModule,
 } from '../support/renderApp.tsx';
 
+const { createTestAppointment } = requireDevModule('fixtures/appointments.ts');
 const { createAssignedCase, saveTestDraft } = requireDevModule(
   'fixtures/reports.ts',
 );
@@ -56,6 +59,36 @@ test('deletes the photo that a killed process left in the cache', () => {
   file.create({ intermediates: true });
   deleteLeftoverFiles();
   expect(file.exists).toBe(false);
+});
+
+async function openAppointmentInZone(timezone) {
+  const { tenant } = fixtures;
+  await tenant.admin.api.callRoute(tenantRoutes.updateLocation, {
+    params: tenant.location,
+    body: { timezone },
+  });
+  const { id } = await createTestAppointment(tenant, {
+    start: '2026-01-15T08:00:00Z',
+  });
+  await renderApp(tenant.staff, `appointments/${id}`);
+}
+
+test("shows the time in a zone whose name is newer than the phone's data", async () => {
+  await openAppointmentInZone('Europe/Kyiv');
+  await expectText(/10:00/);
+});
+
+test('keeps the app open when a screen fails to render', async () => {
+  await console.error.withImplementation(
+    () => undefined,
+    async () => {
+      await openAppointmentInZone('America/Ciudad_Juarez');
+      await expectText('Not loaded');
+      await pressButton('Back');
+      await pressControl('tab', 'Patients');
+      await expectText(/Lindqvist/);
+    },
+  );
 });
 
 if (Platform.OS === 'android') {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { getPortableZoneName } from '../time/getPortableZoneName.ts';
 
 // The message of a check is a validation code; see getValidationCode.
 
@@ -42,7 +43,7 @@ export const phoneInputSchema = createTextSchema(40).nullish();
 
 function isTimezoneName(timeZone: string): boolean {
   try {
-    new Intl.DateTimeFormat('en', { timeZone });
+    new Intl.DateTimeFormat('en', { timeZone: getPortableZoneName(timeZone) });
     // Intl also accepts offsets such as +02:00, which PostgreSQL reads with the opposite sign.
     return /^[A-Za-z]/.test(timeZone);
   } catch {

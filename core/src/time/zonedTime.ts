@@ -5,6 +5,7 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc.js';
 import { addDays, DATE_FORMAT } from './calendarDates.ts';
+import { getPortableZoneName } from './getPortableZoneName.ts';
 
 dayjs.extend(utc);
 
@@ -24,7 +25,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   const formatter =
     formatters.get(timeZone) ??
     new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: getPortableZoneName(timeZone),
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
