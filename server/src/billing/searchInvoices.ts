@@ -11,12 +11,15 @@ import {
   decodeCursor,
   fetchPage,
 } from '../infrastructure/database/pagination.ts';
-
-import { buildPatientIdArray } from '../patients/patientConditions.ts';
+import { buildPatientFilter, estimateMatchRate } from '../patients/patientConditions.ts';
 import { selectInvoiceSummaries } from './invoiceQueries.ts';
 
 /** With more matches, the list is quicker to filter than to look up by id. */
 const MAX_LOOKUP_COUNT = 500;
+/** The same limit as a share of the patients. */
+const MAX_LOOKUP_RATE = 0.002;
+/** With a larger share of the patients, testing each invoice's is quicker than listing them. */
+const MAX_HASHED_RATE = 0.02;
 
 export async function searchInvoices(
   context: MemberContext,
@@ -85,44 +88,46 @@ async function buildMatchSource(
   if (visitId) conditions.push(sql`visit_id = ${visitId}`);
   if (fromDate) conditions.push(sql`date >= ${fromDate}`);
   if (toDate) conditions.push(sql`date <= ${toDate}`);
-  if (query) conditions.push(await buildTextCondition(context, query));
+  if (query) {
+    const matchesNumber = await buildNumberCondition(context, query);
+    const matchesPatient = await buildPatientCondition(context, query);
+    conditions.push(sql`(${matchesNumber} OR ${matchesPatient})`);
+  }
   return sql`FROM invoices WHERE ${sql.join(conditions, sql` AND `)}`;
 }
 
-/** A join of patients would be repeated for each location and status, so this matches their ids. */
-async function buildTextCondition(
-  { db, tenantId }: MemberContext,
+/** A join of patients would be repeated for each location and status. */
+async function buildPatientCondition(
+  context: MemberContext,
   query: string,
 ): Promise<RawBuilder<boolean>> {
-  // The name index shows that a last name is common without reading the table.
-  const prefix = sql`(split_search_terms(${query}))[1]`;
-  const isCommonLastName = sql`EXISTS (
-    SELECT FROM patients
-    WHERE tenant_id = ${tenantId} AND sort_name >= ${prefix} AND sort_name < ${prefix} || chr(1114111)
-      AND search_text LIKE ALL (build_name_patterns(${query}))
-    ORDER BY sort_name OFFSET ${MAX_LOOKUP_COUNT})`;
-  const { invoiceIds, patientIdArray } = await db
-    .selectNoFrom([
-      sql<
-        string[]
-      >`match_invoice_numbers(${query}, ${MAX_LOOKUP_COUNT + 1})`.as(
-        'invoiceIds',
-      ),
-      sql<string | null>`CASE WHEN NOT ${isCommonLastName}
-        THEN ${buildPatientIdArray(query, MAX_LOOKUP_COUNT)} END`.as(
-        'patientIdArray',
-      ),
-    ])
+  const locationIds = sql<string[]>`(SELECT get_record_location_ids())`;
+  const matchRate = await estimateMatchRate(context, query, locationIds);
+  if (matchRate > MAX_HASHED_RATE) {
+    return buildPatientFilter(context, 'invoices.patientId', query);
+  }
+  const patientIds = sql`(SELECT id FROM match_patients(${query}, ${locationIds}, NULL))`;
+  if (matchRate > MAX_LOOKUP_RATE) return sql`patient_id IN ${patientIds}`;
+  // As a parameter, the array tells the planner how few they are.
+  const { idArray } = await context.db
+    .selectNoFrom(sql<string>`ARRAY${patientIds}::text`.as('idArray'))
     .executeTakeFirstOrThrow();
-  const conditions = [
-    invoiceIds.length > MAX_LOOKUP_COUNT
-      ? sql`search_text LIKE build_number_pattern(${query})`
-      : sql`id = ANY (${invoiceIds}::uuid[])`,
-    patientIdArray === null
-      ? sql`patient_id IN (SELECT id FROM match_patients(${query}, NULL, NULL))`
-      : sql`patient_id = ANY (${patientIdArray}::uuid[])`,
-  ];
+  return sql`patient_id = ANY (${idArray}::uuid[])`;
+}
+
+async function buildNumberCondition(
+  { db }: MemberContext,
+  query: string,
+): Promise<RawBuilder<boolean>> {
   // Too short for the trigram index.
-  if (/^\d{1,2}$/.test(query)) conditions.push(sql`sequence_number = ${query}`);
-  return sql`(${sql.join(conditions, sql` OR `)})`;
+  if (/^\d{1,2}$/.test(query)) return sql`sequence_number = ${query}`;
+  const matches = sql<
+    string[]
+  >`match_invoice_numbers(${query}, ${MAX_LOOKUP_COUNT + 1})`;
+  const { ids } = await db
+    .selectNoFrom(matches.as('ids'))
+    .executeTakeFirstOrThrow();
+  return ids.length > MAX_LOOKUP_COUNT
+    ? sql`search_text LIKE build_number_pattern(${query})`
+    : sql`id = ANY (${ids}::uuid[])`;
 }

@@ -1,16 +1,42 @@
-import { sql, type RawBuilder } from 'kysely';
-import type { TenantScope } from '../infrastructure/database/contexts.ts';
+import { sql, type Expression, type RawBuilder } from 'kysely';
+import {
+  runAsSystem,
+  type TenantContext,
+  type TenantScope,
+} from '../infrastructure/database/contexts.ts';
 
-/** With more matches, a list is quicker to filter than to look up by patient. */
-const MAX_LOOKUP_COUNT = 5000;
+const SAMPLE_SIZE = 3000;
 
-/** The ids of the patients that match `query` as an array literal, or NULL if there are more than `maxCount`. */
-export function buildPatientIdArray(
+/**
+ * Estimates the share of the tenant's patients that match `query` and are at
+ * one of `locationIds`, which the planner can't. Ids are random, so the first
+ * ones are a fair sample.
+ */
+export async function estimateMatchRate(
+  context: TenantContext,
   query: string,
-  maxCount: number,
-): RawBuilder<string | null> {
-  return sql`(SELECT CASE WHEN count(*) <= ${maxCount} THEN coalesce(array_agg(id), '{}')::text END
-    FROM match_patients(${query}, NULL, ${maxCount + 1}))`;
+  locationIds: Expression<string[]>,
+): Promise<number> {
+  const { tenantId } = context;
+  const { matchCount } = await runAsSystem(context, tenantId, ({ db }) => {
+    const sample = db
+      .selectFrom('patients')
+      .select(['searchText', 'locationIds'])
+      .where('tenantId', '=', tenantId)
+      .orderBy('id')
+      .limit(sql.lit(SAMPLE_SIZE));
+    return db
+      .selectFrom(sample.as('sample'))
+      .select(db.fn.countAll<number>().as('matchCount'))
+      .where(buildTextMatch(query))
+      .where('locationIds', '&&', locationIds)
+      .executeTakeFirstOrThrow();
+  });
+  return matchCount / SAMPLE_SIZE;
+}
+
+function buildTextMatch(query: string): RawBuilder<boolean> {
+  return sql`search_text LIKE ALL ((SELECT build_name_patterns(${query}))::text[])`;
 }
 
 /** Tests the name and MRN of each row's patient. A scalar subquery, because IN would run the row policy on every patient. */
@@ -19,20 +45,6 @@ export function buildPatientFilter(
   patientIdColumn: string,
   query: string,
 ): RawBuilder<boolean> {
-  return sql`(SELECT search_text FROM patients matched WHERE tenant_id = ${tenantId} AND matched.id = ${sql.ref(patientIdColumn)})
-    LIKE ALL ((SELECT build_name_patterns(${query}))::text[])`;
-}
-
-/** Looks up the matching patients first, and falls back to `buildPatientFilter` if they are many. */
-export async function buildPatientCondition(
-  scope: TenantScope,
-  patientIdColumn: string,
-  query: string,
-): Promise<RawBuilder<boolean>> {
-  const { idArray } = await scope.db
-    .selectNoFrom(buildPatientIdArray(query, MAX_LOOKUP_COUNT).as('idArray'))
-    .executeTakeFirstOrThrow();
-  return idArray
-    ? sql`${sql.ref(patientIdColumn)} = ANY (${idArray}::uuid[])`
-    : buildPatientFilter(scope, patientIdColumn, query);
+  return sql`(SELECT ${buildTextMatch(query)} FROM patients matched
+    WHERE tenant_id = ${tenantId} AND matched.id = ${sql.ref(patientIdColumn)})`;
 }

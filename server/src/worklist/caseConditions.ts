@@ -15,6 +15,7 @@ import {
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import type { DB } from '../infrastructure/database/schema.generated.ts';
 import { isMemberLocation } from '../tenants/locations.ts';
+import { includesOpenCases } from './worklistOrder.ts';
 
 export type WorklistScope = Pick<
   MemberContext,
@@ -22,17 +23,16 @@ export type WorklistScope = Pick<
 >;
 
 /** In literals, so that the plan of a prepared query knows how few cases are open. */
-export function buildStatusArray(
+export function buildStatusList(
   statuses: readonly CaseStatus[],
-): RawBuilder<CaseStatus[]> {
-  const distinctStatuses = [...new Set(statuses)];
-  return sql`ARRAY[${sql.join(distinctStatuses.map((status) => sql.lit(status)))}]`;
+): RawBuilder<unknown> {
+  return sql.join(Array.from(new Set(statuses), (status) => sql.lit(status)));
 }
 
 export function hasStatus(
   statuses: readonly CaseStatus[],
 ): RawBuilder<boolean> {
-  return sql`cases.status = ANY (${buildStatusArray(statuses)})`;
+  return sql`cases.status IN (${buildStatusList(statuses)})`;
 }
 
 /** SQL condition on `cases` for every part of `filter` but `statuses` and `query`. */
@@ -42,6 +42,10 @@ export function buildAttributeCondition(
 ): Expression<SqlBool> {
   const eb = expressionBuilder<DB, 'cases'>();
   const { priorities, modality, locationId, assigneeId } = filter;
+  // The second form matches a partial index.
+  const endTime = includesOpenCases(filter)
+    ? eb.fn.coalesce('cases.closedAt', eb.val(now))
+    : eb.ref('cases.closedAt');
   const conditions = [
     eb('cases.tenantId', '=', tenantId),
     priorities && eb('cases.priority', 'in', priorities),
@@ -50,7 +54,7 @@ export function buildAttributeCondition(
     assigneeId && eb('cases.assigneeId', '=', assigneeId),
     filter.isMine && eb('cases.assigneeId', '=', userId),
     filter.isOverdue &&
-      eb('cases.dueAt', '<', eb.fn.coalesce('cases.closedAt', eb.val(now))),
+      eb('cases.dueAt', '<', endTime),
     filter.isRecentlyClosed &&
       eb('cases.closedAt', '>=', addMinutes(now, -RECENT_PERIOD_MINUTES)),
     filter.hasUnacknowledgedImages &&
@@ -59,15 +63,17 @@ export function buildAttributeCondition(
   return eb.and(conditions.flatMap((condition) => condition || []));
 }
 
-/**
- * SQL condition on `cases` for the rows that the worklist shows for `filter`,
- * without its `query`. It leaves out the cases that the caller reads only as priors.
- */
+/** False for a case that the caller reads only as a prior or through a grant. */
+export function isOwnCase(userId: string): RawBuilder<boolean> {
+  return sql`(${isMemberLocation('cases.locationId')} OR cases.assignee_id = ${userId})`;
+}
+
+/** SQL condition on `cases` for the rows that the worklist shows for `filter`, without its `query`. */
 export function buildWorklistCondition(
   context: WorklistScope,
   filter: WorklistFilter,
 ): RawBuilder<boolean> {
   return sql`${buildAttributeCondition(context, filter)}
     AND ${hasStatus(filter.statuses ?? OPEN_CASE_STATUSES)}
-    AND (${isMemberLocation('cases.locationId')} OR cases.assignee_id = ${context.userId})`;
+    AND ${isOwnCase(context.userId)}`;
 }

@@ -8,7 +8,7 @@ import { definePreparedQuery } from '../infrastructure/database/definePreparedQu
 import type { DB } from '../infrastructure/database/schema.generated.ts';
 import { lockAssignee } from '../tenants/assignees.ts';
 import { isMemberLocation } from '../tenants/locations.ts';
-import { hasStatus, type WorklistScope } from './caseConditions.ts';
+import { hasStatus, isOwnCase, type WorklistScope } from './caseConditions.ts';
 
 /**
  * Within a priority, the caller's own cases come before unclaimed ones, so a
@@ -19,9 +19,11 @@ function selectNextCase({
   tenantId,
   userId,
 }: WorklistScope): SelectQueryBuilder<DB, 'cases', object> {
+  // `isOwnCase` is implied, but spares other centres' cases the row policy's lookups.
   return db
     .selectFrom('cases')
     .where('tenantId', '=', tenantId)
+    .where(isOwnCase(userId))
     .where((eb) =>
       eb.or([
         eb.and([
