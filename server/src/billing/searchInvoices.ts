@@ -11,7 +11,10 @@ import {
   decodeCursor,
   fetchPage,
 } from '../infrastructure/database/pagination.ts';
-import { buildPatientFilter, estimateMatchRate } from '../patients/patientConditions.ts';
+import {
+  buildPatientFilter,
+  estimateMatchRate,
+} from '../patients/patientConditions.ts';
 import { selectInvoiceSummaries } from './invoiceQueries.ts';
 
 /** With more matches, the list is quicker to filter than to look up by id. */

@@ -53,8 +53,7 @@ export function buildAttributeCondition(
     locationId && eb('cases.locationId', '=', locationId),
     assigneeId && eb('cases.assigneeId', '=', assigneeId),
     filter.isMine && eb('cases.assigneeId', '=', userId),
-    filter.isOverdue &&
-      eb('cases.dueAt', '<', endTime),
+    filter.isOverdue && eb('cases.dueAt', '<', endTime),
     filter.isRecentlyClosed &&
       eb('cases.closedAt', '>=', addMinutes(now, -RECENT_PERIOD_MINUTES)),
     filter.hasUnacknowledgedImages &&
@@ -66,6 +65,13 @@ export function buildAttributeCondition(
 /** False for a case that the caller reads only as a prior or through a grant. */
 export function isOwnCase(userId: string): RawBuilder<boolean> {
   return sql`(${isMemberLocation('cases.locationId')} OR cases.assignee_id = ${userId})`;
+}
+
+/** SQL condition on `locations`. The order holds the planner to the assignee's index. */
+export function hasAssignedCase(userId: string): RawBuilder<boolean> {
+  return sql`(SELECT true FROM cases
+    WHERE tenant_id = locations.tenant_id AND assignee_id = ${userId} AND location_id = locations.id
+    ORDER BY status, closed_at LIMIT 1)`;
 }
 
 /** SQL condition on `cases` for the rows that the worklist shows for `filter`, without its `query`. */

@@ -14,6 +14,7 @@ import {
 import { isMemberLocation } from '../tenants/locations.ts';
 import {
   buildWorklistCondition,
+  hasAssignedCase,
   type WorklistScope,
 } from './caseConditions.ts';
 import { selectPageIds } from './selectPageIds.ts';
@@ -23,23 +24,20 @@ type HistoryRequest = WorklistRequest & { query: string };
 
 /** Where both ways cost the same, at a million cases. */
 const MIN_COMMON_RATE = 0.004;
-const MAX_SCAN_COUNT = 20_000;
+export const MAX_SCAN_COUNT = 20_000;
 
 /** The caller's own locations, and those of the cases that they were ever assigned. */
 async function listWorklistLocationIds(
   { db, tenantId, userId }: WorklistScope,
   locationId: string | undefined,
 ): Promise<string[]> {
-  // The order holds the planner to the assignee's index.
-  const hasAssignedCase = sql<boolean>`(
-    SELECT true FROM cases
-    WHERE tenant_id = ${tenantId} AND assignee_id = ${userId} AND location_id = locations.id
-    ORDER BY status, closed_at LIMIT 1)`;
   const rows = await db
     .selectFrom('locations')
     .select('id')
     .where((eb) => eb.and({ tenantId, id: locationId }))
-    .where((eb) => eb.or([isMemberLocation('locations.id'), hasAssignedCase]))
+    .where((eb) =>
+      eb.or([isMemberLocation('locations.id'), hasAssignedCase(userId)]),
+    )
     .execute();
   return rows.map(({ id }) => id);
 }

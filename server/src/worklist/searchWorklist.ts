@@ -30,7 +30,10 @@ const queryFirstPage = definePreparedQuery(
   ['tenantId', 'userId', 'now', 'limit'],
   ({ limit, ...scope }: WorklistScope & { limit: number }) =>
     selectPageRows(
-      selectCases(scope, sql`ARRAY${selectPageIds(scope, { limit }, MAX_PAGE_SIZE)}`),
+      selectCases(
+        scope,
+        sql`ARRAY${selectPageIds(scope, { limit }, MAX_PAGE_SIZE)}`,
+      ),
       getWorklistOrder({}),
       { limit },
     ),

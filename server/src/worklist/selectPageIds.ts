@@ -4,7 +4,12 @@ import { limitToPage } from '../infrastructure/database/pagination.ts';
 import type { DB } from '../infrastructure/database/schema.generated.ts';
 import { buildPatientFilter } from '../patients/patientConditions.ts';
 import { isMemberLocation } from '../tenants/locations.ts';
-import { buildAttributeCondition, buildStatusList, type WorklistScope } from './caseConditions.ts';
+import {
+  buildAttributeCondition,
+  buildStatusList,
+  hasAssignedCase,
+  type WorklistScope,
+} from './caseConditions.ts';
 import {
   getWorklistOrder,
   includesOpenCases,
@@ -49,6 +54,10 @@ export function selectPageIds(
     WHERE locations.tenant_id = ${tenantId} AND ${isOwnLocation}
     UNION ALL
     SELECT page.* FROM ${ranges}, LATERAL ${assignedPage} page
-    WHERE locations.tenant_id = ${tenantId} AND NOT ${isOwnLocation})`;
-  return limitToPage(db.selectFrom(candidates.as('cases')).select('cases.id'), order, request);
+    WHERE locations.tenant_id = ${tenantId} AND NOT ${isOwnLocation} AND ${hasAssignedCase(userId)})`;
+  return limitToPage(
+    db.selectFrom(candidates.as('cases')).select('cases.id'),
+    order,
+    request,
+  );
 }
