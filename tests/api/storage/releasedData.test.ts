@@ -1,120 +1,47 @@
-// release-0.1.0/ holds what that version wrote (pg_dump --data-only --column-inserts,
-// and the stored objects), and what readCaseContent returned from it.
-import { readFile } from 'node:fs/promises';
-import path from 'node:path';
+import { receptionRoutes } from '@sagitta/core/reception/routes.ts';
+import { linkRoutes } from '@sagitta/core/sharing/linkRoutes.ts';
+import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
+import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import { verifyCommand } from '@sagitta/server/commands/verifyCommand.ts';
-import { connectToDatabase } from '@sagitta/server/infrastructure/database/connectToDatabase.ts';
-import { silentWorkerLogger } from '@sagitta/server/infrastructure/jobs/silentWorkerLogger.ts';
-import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
-import { runMigrations } from 'graphile-worker';
-import { runner } from 'node-pg-migrate';
 import { expect, test } from 'vitest';
 import { ApiClient } from '../../../dev/ApiClient.ts';
-import { parseDevConfig, PROJECT_DIRECTORY } from '../../../dev/config.ts';
-import { createOrdinaryOwner } from '../../../dev/database/createOrdinaryOwner.ts';
-import { createTemporaryDatabase } from '../../../dev/database/databases.ts';
-import { MemoryBlobStore } from '../../../dev/standIns/MemoryBlobStore.ts';
-import { MemoryMailer } from '../../../dev/standIns/MemoryMailer.ts';
-import { MemoryPushSender } from '../../../dev/standIns/MemoryPushSender.ts';
-import { plainHttpTransport } from '../../../dev/standIns/plainHttpTransport.ts';
-import { startFixtureServer } from '../../../dev/startFixtureServer.ts';
+import { TEST_PATIENT } from '../../../dev/fixtures/patients.ts';
+import { openTestDraft } from '../../../dev/fixtures/reports.ts';
 import { renewSession } from '../../../dev/fixtures/users.ts';
 import { readCaseContent } from '../../support/caseContent.ts';
 import { runCommand } from './maintenanceTest.ts';
-import release from './release-0.1.0/content.json' with { type: 'json' };
+import { restoreRelease } from './restoreRelease.ts';
 
-const LAST_RELEASED_MIGRATION = 1120;
-
-async function loadReleasedDatabase(client, databaseUrl) {
-  await runMigrations({
-    connectionString: databaseUrl,
-    logger: silentWorkerLogger,
-  });
-  await runner({
-    dbClient: client,
-    dir: path.join(PROJECT_DIRECTORY, 'server/migrations'),
-    migrationsTable: 'migrations',
-    direction: 'up',
-    count: LAST_RELEASED_MIGRATION,
-    timestamp: true,
-    singleTransaction: true,
-    log: () => undefined,
-  });
-  // Some policies accept a new row only from its author.
-  const { rows } = await client.query(
-    'SELECT relname FROM pg_class WHERE relforcerowsecurity',
+/** A server with the wrong key migrates, and stops before it changes anything else. */
+async function migrateRelease(release) {
+  await expect(release.startServer(btoa('x'.repeat(32)))).rejects.toThrow(
+    'STORAGE_ENCRYPTION_KEY is not the key',
   );
-  const setRowSecurity = (mode) =>
-    client.query(
-      rows
-        .map(
-          ({ relname }) => `ALTER TABLE ${relname} ${mode} ROW LEVEL SECURITY;`,
-        )
-        .join(''),
-    );
-  await setRowSecurity('NO FORCE');
-  await client.query(
-    await readFile(
-      path.join(import.meta.dirname, 'release-0.1.0/rows.sql'),
-      'utf8',
-    ),
-  );
-  await setRowSecurity('FORCE');
+  return release.selectRows();
 }
 
-async function selectRowsByTable(client) {
-  const { rows: tables } = await client.query(
-    "SELECT tablename FROM pg_tables WHERE schemaname = 'public'",
+async function signIn(server, { tenantId }, userId) {
+  const user = { userId, api: new ApiClient(server.url, undefined, tenantId) };
+  await renewSession(server, user);
+  return user;
+}
+
+async function expectIntactContent(server, release, { api }) {
+  const { content, objectCount } = release;
+  expect(await readCaseContent(api, content.case.id)).toMatchObject(content);
+  const { lines } = await runCommand(server, verifyCommand);
+  expect(lines.at(-1)).toBe(
+    `Total: ${objectCount} intact, 0 to restore, 0 queued for rebuilding`,
   );
-  const entries = await Array.fromAsync(tables, async ({ tablename }) => [
-    tablename,
-    (await client.query(`SELECT * FROM ${tablename} AS t ORDER BY t::text`))
-      .rows,
-  ]);
-  return Object.fromEntries(entries);
 }
 
 test('opens the data of version 0.1.0 whole, and only with its key', async () => {
-  await using resources = new AsyncDisposableStack();
-  const owner = resources.use(await createOrdinaryOwner());
-  const { url } = resources.use(await createTemporaryDatabase(owner.url));
-  const client = await connectToDatabase(url);
-  resources.defer(() => client.end());
-  await loadReleasedDatabase(client, url);
-  await client.query(`UPDATE patients SET notes = 'Has a pacemaker',
+  await using release = await restoreRelease('0.1.0');
+  await release.client.query(`UPDATE patients SET notes = 'Has a pacemaker',
     location_ids = ARRAY(SELECT id FROM locations WHERE tenant_id = patients.tenant_id ORDER BY id)`);
-  const { migrations, patients, ...releasedRows } =
-    await selectRowsByTable(client);
+  const { migrations, patients, ...releasedRows } = await release.selectRows();
   expect(migrations).toHaveLength(37);
-
-  const blobStore = new MemoryBlobStore();
-  for (const [key, base64] of Object.entries(release.objects)) {
-    await blobStore.writeBlob(key, [Buffer.from(base64, 'base64')]);
-  }
-  const startServer = (STORAGE_ENCRYPTION_KEY) =>
-    startFixtureServer(
-      parseDevConfig({
-        DATABASE_URL: url,
-        HOST: '127.0.0.1',
-        PORT: '0',
-        STORAGE_ENCRYPTION_KEY,
-      }),
-      {
-        blobStore,
-        mailer: new MemoryMailer(),
-        pushSender: new MemoryPushSender(),
-        transport: plainHttpTransport,
-        transcriber: null,
-        imageAnalyzer: null,
-        logger: createLogger('warn'),
-      },
-    );
-  await expect(startServer(btoa('x'.repeat(32)))).rejects.toThrow(
-    'STORAGE_ENCRYPTION_KEY is not the key',
-  );
-  const migratedRows = await selectRowsByTable(client);
-  expect(migratedRows.migrations.length).toBeGreaterThan(migrations.length);
-  expect(migratedRows).toMatchObject({
+  expect(await migrateRelease(release)).toMatchObject({
     ...releasedRows,
     patients: patients.map(({ notes, ...columns }) => columns),
     patient_notes: patients.flatMap(({ id, location_ids, notes }) =>
@@ -126,14 +53,64 @@ test('opens the data of version 0.1.0 whole, and only with its key', async () =>
     ),
   });
 
-  const server = resources.use(await startServer(release.encryptionKey));
-  const api = new ApiClient(server.url, undefined, release.tenantId);
-  await renewSession(server, { userId: release.userId, api });
-  expect(await readCaseContent(api, release.content.case.id)).toMatchObject(
-    release.content,
+  await using server = await release.startServer();
+  const admin = await signIn(server, release, release.userId);
+  await expectIntactContent(server, release, admin);
+});
+
+test('opens the data of version 0.2.0 whole, and continues its unfinished work', async () => {
+  await using release = await restoreRelease('0.2.0');
+  const { migrations, ...releasedRows } = await release.selectRows();
+  expect(migrations).toHaveLength(53);
+  expect(await migrateRelease(release)).toMatchObject(releasedRows);
+
+  await using server = await release.startServer();
+  server.clock.setTime(releasedRows.share_links[0].created_at);
+  const { api } = await signIn(server, release, release.userId);
+  await expectIntactContent(server, release, { api });
+
+  // That version showed the ultrasound series through this link.
+  const linkHolder = new ApiClient(server.url, release.linkToken);
+  expect(await linkHolder.callRoute(linkRoutes.openLinkedCase)).toMatchObject({
+    series: [{ modality: 'CT' }],
+    withheldSeries: [{ modality: 'US' }],
+  });
+
+  const params = { id: release.draftCaseId };
+  const reader = await signIn(server, release, release.readerId);
+  expect(await openTestDraft(reader, params.id)).toMatchObject({
+    bodyHtml: '<p>Unfinished.</p>',
+  });
+
+  const { mismatches } = await api.callRoute(
+    uploadRoutes.getPatientMismatches,
+    { params },
   );
-  const { lines } = await runCommand(server, verifyCommand);
-  expect(lines.at(-1)).toBe(
-    `Total: ${blobStore.blobs.size} intact, 0 to restore, 0 queued for rebuilding`,
+  await api.callRoute(uploadRoutes.resolvePatientMismatch, {
+    params,
+    body: { mismatchId: mismatches[0].mismatchId, resolution: 'confirm' },
+  });
+  const { items } = await api.callRoute(receptionRoutes.listStudyReviews);
+  const { caseId } = await api.callRoute(receptionRoutes.resolveStudyReview, {
+    params: items[0],
+    body: { resolution: 'new_patient', patient: TEST_PATIENT },
+  });
+  const frameStatuses = await Array.fromAsync(
+    [params.id, caseId],
+    async (id) => {
+      const { series } = await api.callRoute(imagingRoutes.getManifest, {
+        params: { id },
+      });
+      return Array.fromAsync(
+        series,
+        async ({ id }) =>
+          (
+            await api.fetchRoute(imagingRoutes.getFrame, {
+              params: { id, n: 0 },
+            })
+          ).status,
+      );
+    },
   );
+  expect(frameStatuses).toEqual([[200, 200], [200]]);
 });
