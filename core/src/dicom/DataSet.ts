@@ -3,6 +3,7 @@ import { decodeText, type TextVr } from './decodeText.ts';
 import {
   getItemEncoding,
   walkElements,
+  type DataElement,
   type ElementHeader,
   type ElementMap,
   type ElementVisitor,
@@ -39,15 +40,19 @@ export class DataSet {
     this.#parent = parent;
   }
 
-  /** Adds the complete elements at the start of `bytes`. Only those of `KNOWN_TAGS` are kept. */
+  /** Only those of `KNOWN_TAGS` are kept. */
+  addElement(tag: number, element: DataElement): void {
+    if (KNOWN_TAGS.has(tag)) this.#elements.set(tag, element);
+  }
+
+  /** Adds the complete elements at the start of `bytes`. */
   readElements(
     bytes: Uint8Array,
     shouldStop?: (header: ElementHeader) => boolean,
   ): WalkResult {
     return walkElements(bytes, this.encoding, {
       shouldStop,
-      visitElement: (tag, element) =>
-        KNOWN_TAGS.has(tag) && this.#elements.set(tag, element),
+      visitElement: (tag, element) => this.addElement(tag, element),
     });
   }
 

@@ -99,7 +99,7 @@ export interface WalkResult {
   stopHeader: ElementHeader | null;
 }
 
-const DELIMITER_SEARCH: ElementVisitor = { shouldStop: isDelimiter };
+export const DELIMITER_SEARCH: ElementVisitor = { shouldStop: isDelimiter };
 
 /** Visits the complete elements of a data set, or the items of a sequence. */
 export function walkElements(

@@ -4,7 +4,7 @@ import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
 import { isHeaderRedundant } from '@sagitta/core/reception/groupHeaders.ts';
 import { sql } from 'kysely';
 import { ByteReader } from '../imaging/dicom/ByteReader.ts';
-import { peekFileMeta } from '../imaging/dicom/scanDicomFile.ts';
+import { peekFileMeta } from '../imaging/dicom/scanHeader.ts';
 import { definePreparedQuery } from '../infrastructure/database/definePreparedQuery.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { checkCaseSize } from '../uploads/caseRules.ts';

@@ -10,7 +10,7 @@ import type {
 import { sql } from 'kysely';
 import type { CaseRow } from '../cases/caseUpdates.ts';
 import { ByteReader } from '../imaging/dicom/ByteReader.ts';
-import { peekFileMeta } from '../imaging/dicom/scanDicomFile.ts';
+import { peekFileMeta } from '../imaging/dicom/scanHeader.ts';
 import type { Database } from '../infrastructure/database/Database.ts';
 import { ApiError, requireRow } from '../infrastructure/http/ApiError.ts';
 import type { Services } from '../services.ts';

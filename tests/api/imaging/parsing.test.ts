@@ -1,14 +1,14 @@
+import { setImmediate } from 'node:timers/promises';
 import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import { readDicomHeader } from '@sagitta/core/dicom/readDicomHeader.ts';
 import { buildOrderFields } from '@sagitta/core/uploads/prefill.ts';
 import { ByteReader } from '@sagitta/server/imaging/dicom/ByteReader.ts';
-import {
-  peekFileMeta,
-  scanDicomFile,
-} from '@sagitta/server/imaging/dicom/scanDicomFile.ts';
+import { scanDicomFile } from '@sagitta/server/imaging/dicom/scanDicomFile.ts';
+import { peekFileMeta } from '@sagitta/server/imaging/dicom/scanHeader.ts';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { PIXEL_FIXTURES } from '../../../dev/dicom/pixelFixtures.ts';
+import { TRANSFER_SYNTAX_UIDS } from '../../../dev/dicom/uids.ts';
 import { buildImage } from '../uploads/testFiles.ts';
 
 const files = await Array.fromAsync(
@@ -127,6 +127,37 @@ test.each([
     (await scanBytes(file)).image,
   );
 });
+
+test.each(['implicitLittleEndian', 'explicitLittleEndian'])(
+  'reads a sequence of 1 MB in %s over several turns of the event loop',
+  async (syntaxName) => {
+    const items = [10, 20, 30].map((WindowCenter) => ({
+      ReferencedImageSequence: Array(40).fill({
+        ImageComments: 'x'.repeat(9000),
+      }),
+      FrameVOILUTSequence: [{ WindowCenter, WindowWidth: 400 }],
+    }));
+    const file = buildImage(
+      { NumberOfFrames: 3, PerFrameFunctionalGroupsSequence: items },
+      {
+        pixelData: new Uint16Array(12),
+        transferSyntaxUid: TRANSFER_SYNTAX_UIDS[syntaxName],
+      },
+    );
+    let isDone = false;
+    let turnCount = 0;
+    const scan = scanBytes(file).finally(() => (isDone = true));
+    for (; !isDone; turnCount++) await setImmediate();
+    const { frames } = (await scan).image;
+    expect(frames.map(({ windows }) => windows[0].center)).toEqual([
+      10, 20, 30,
+    ]);
+    expect(turnCount).toBeGreaterThan(7);
+    await expect(scanBytes(file.subarray(0, 600_000))).rejects.toMatchObject({
+      code: 'dicom_truncated',
+    });
+  },
+);
 
 test('refuses sequences that are nested without end', async () => {
   const nesting =

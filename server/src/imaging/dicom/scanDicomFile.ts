@@ -1,24 +1,17 @@
 import { setImmediate } from 'node:timers/promises';
 import type { DataSet } from '@sagitta/core/dicom/DataSet.ts';
-import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import {
   UNDEFINED_LENGTH,
   type ElementHeader,
 } from '@sagitta/core/dicom/elements.ts';
 import {
   createRootDataSet,
-  readFileMeta,
   type FileMeta,
 } from '@sagitta/core/dicom/fileMeta.ts';
 import {
   buildDicomHeader,
   type DicomHeader,
 } from '@sagitta/core/dicom/header.ts';
-import {
-  INITIAL_HEADER_BYTES,
-  MAX_HEADER_BYTES,
-} from '@sagitta/core/dicom/readDicomHeader.ts';
-import { KNOWN_TAGS, TAGS } from '@sagitta/core/dicom/tags.ts';
 import {
   DEFLATED_LITTLE_ENDIAN,
   getCompression,
@@ -39,6 +32,11 @@ import {
   readPixelFormat,
   type PixelLayout,
 } from './pixelFormat.ts';
+import {
+  createTruncationError,
+  PIXEL_DATA_TAGS,
+  readUntilContent,
+} from './scanHeader.ts';
 import { scanPixelData, skipValue } from './scanPixelData.ts';
 import {
   getSeriesKind,
@@ -46,13 +44,7 @@ import {
   requiresPixelData,
 } from './sopClasses.ts';
 
-const PIXEL_DATA_TAGS: number[] = [
-  TAGS.PixelData,
-  TAGS.FloatPixelData,
-  TAGS.DoubleFloatPixelData,
-];
-const MAX_BUFFERED_VALUE_BYTES = 64 * 1024;
-const FRAMES_PER_EVENT_LOOP_TURN = 128;
+const FRAMES_PER_EVENT_LOOP_TURN = 64;
 
 /** The value of PixelData or EncapsulatedDocument; empty for other objects. */
 export interface InstanceContent {
@@ -79,75 +71,6 @@ export interface ScannedFile {
   title: string;
   content: InstanceContent;
   image: ScannedImage | null;
-}
-
-function createTruncationError(reader: ByteReader): DicomError {
-  return new DicomError(
-    'dicom_truncated',
-    `file is truncated in its header, after offset ${reader.position}`,
-  );
-}
-
-function enlargeWindow(byteCount: number): number {
-  if (byteCount < MAX_HEADER_BYTES) return byteCount * 4;
-  throw new DicomError(
-    'dicom_invalid',
-    `header exceeds ${MAX_HEADER_BYTES} bytes`,
-  );
-}
-
-/** Reads the file meta information without consuming it. */
-export async function peekFileMeta(reader: ByteReader): Promise<FileMeta> {
-  for (let byteCount = 1024; ; byteCount = enlargeWindow(byteCount)) {
-    const bytes = await reader.peekBytes(byteCount);
-    const meta = readFileMeta(bytes);
-    if (meta) return meta;
-    if (bytes.length < byteCount) throw createTruncationError(reader);
-  }
-}
-
-function isContent({ tag }: ElementHeader): boolean {
-  return PIXEL_DATA_TAGS.includes(tag) || tag === TAGS.EncapsulatedDocument;
-}
-
-function isStreamed(element: ElementHeader): boolean {
-  const { tag, valueLength } = element;
-  return (
-    isContent(element) ||
-    (valueLength > MAX_BUFFERED_VALUE_BYTES &&
-      valueLength !== UNDEFINED_LENGTH &&
-      !KNOWN_TAGS.has(tag))
-  );
-}
-
-/** Fills `dataSet` up to the value of the content element. Returns null if there is none. */
-async function readUntilContent(
-  reader: ByteReader,
-  dataSet: DataSet,
-): Promise<ElementHeader | null> {
-  let windowBytes = INITIAL_HEADER_BYTES;
-  for (let headerBytes = 0; headerBytes <= MAX_HEADER_BYTES;) {
-    const bytes = await reader.peekBytes(windowBytes);
-    const { offset, stopHeader } = dataSet.readElements(bytes, isStreamed);
-    const consumedBytes = offset + (stopHeader?.headerLength ?? 0);
-    await reader.skipBytes(consumedBytes);
-    headerBytes += consumedBytes;
-    if (stopHeader) {
-      if (isContent(stopHeader)) return stopHeader;
-      await skipValue(reader, stopHeader.valueLength);
-      windowBytes = INITIAL_HEADER_BYTES;
-    } else if (bytes.length < windowBytes) {
-      // Some media pad a file with zeros.
-      if (bytes.subarray(offset).every((byte) => byte === 0)) return null;
-      throw createTruncationError(reader);
-    } else if (offset === 0) {
-      windowBytes = enlargeWindow(windowBytes);
-    }
-  }
-  throw new DicomError(
-    'dicom_invalid',
-    `header exceeds ${MAX_HEADER_BYTES} bytes`,
-  );
 }
 
 async function scanImage(
