@@ -6,7 +6,7 @@ import {
   readFrameHeader,
 } from './frameFormat.ts';
 
-/** About 2 ms of decoding with a JIT, which a slice change can afford. */
+/** About 1 ms of decoding with a JIT, which a slice change can afford. */
 const MAX_LAZY_PIXELS = 512 * 512;
 /** Two for each viewport. */
 const MAX_DECODED_FRAMES = 8;

@@ -103,10 +103,7 @@ export function getResidualsOffset(body: Uint8Array): number {
   return LENGTH_FIELD_BYTES + 2 * wordCount;
 }
 
-/**
- * Replaces the previous row in `row` with the next, and returns the next literal's index.
- * Without a JIT, branches are twice as fast as `Math.min` and `Math.max`.
- */
+/** Replaces the previous row in `row` with the next, and returns the next literal's index. */
 function advanceRow(
   row: Words,
   residuals: Int8Array,
@@ -120,12 +117,14 @@ function advanceRow(
     const residual = residuals[x]!;
     if (residual === ESCAPE) {
       left = literals[literalIndex++]!;
-    } else if (left < above ? corner >= above : corner <= above) {
-      left += residual;
-    } else if (left < above ? corner <= left : corner >= left) {
-      left = above + residual;
     } else {
-      left += above - corner + residual;
+      // The prediction minus `left` is the median of 0 and these two: the one nearer to 0, or 0
+      // if their signs differ. Sign masks select it, because noise defeats branch prediction.
+      const toAbove = above - left;
+      const gradient = above - corner;
+      const difference = corner - left;
+      const nearer = gradient + (difference & ((difference ^ toAbove) >> 31));
+      left += residual + (nearer & ~((toAbove ^ gradient) >> 31));
     }
     row[x] = left;
     corner = above;
