@@ -60,6 +60,15 @@ export type UltrasoundRegion = z.infer<typeof ultrasoundRegionSchema>;
 const vectorSchema = z.tuple([z.number(), z.number(), z.number()]);
 export type Vector3 = z.infer<typeof vectorSchema>;
 
+const imagePointSchema = z.tuple([z.number(), z.number()]);
+
+/** The opening of a display shutter, in image pixels. `radius` counts columns. */
+const shutterSchema = z.union([
+  z.object({ points: z.array(imagePointSchema) }),
+  z.object({ center: imagePointSchema, radius: z.number() }),
+]);
+export type Shutter = z.infer<typeof shutterSchema>;
+
 export const frameInfoSchema = frameReferenceSchema.extend({
   instanceNumber: z.number().nullable(),
   rows: z.int(),
@@ -91,9 +100,11 @@ export const frameInfoSchema = frameReferenceSchema.extend({
   /** Such as `PA` or `MLO`. */
   view: z.string().nullable(),
   isLossy: z.boolean(),
-  /** Neither is applied to the pixels, so the viewer says that the frame has one. */
+  /** `getInstanceOverlays` has its content. */
   hasOverlayPlane: z.boolean(),
   hasDisplayShutter: z.boolean(),
+  /** Empty if the shutter is a bitmap or is invalid. Absent in an instance that version 0.2 or earlier received. */
+  shutters: z.array(shutterSchema).optional(),
   frameTimeMs: z.number().nullable(),
 });
 export type FrameInfo = z.infer<typeof frameInfoSchema>;

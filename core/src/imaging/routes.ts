@@ -4,6 +4,7 @@ import { idParamsSchema, idSchema } from '../api/fields.ts';
 import { FRAME_CONTENT_TYPE } from './frameFormat.ts';
 import { frameReferenceSchema } from './frameInfo.ts';
 import { manifestSchema } from './manifest.ts';
+import { instanceOverlaysSchema } from './overlayPlanes.ts';
 
 export const MAX_BATCH_FRAMES = 512;
 
@@ -93,6 +94,15 @@ export const imagingRoutes = {
     params: frameReferenceSchema.extend({ frameNumber: integerSchema.min(1) }),
     query: renderQuerySchema,
     responseContentType: 'image/png',
+  }),
+  getInstanceOverlays: defineRoute({
+    method: 'GET',
+    path: '/instances/:instanceId/overlays',
+    summary: "Get an instance's overlay planes as runs of pixels",
+    access: 'cases:read',
+    rateClass: 'bulk',
+    params: frameReferenceSchema.pick({ instanceId: true }),
+    response: instanceOverlaysSchema,
   }),
   getSeriesThumbnail: defineRoute({
     method: 'GET',

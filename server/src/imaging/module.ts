@@ -1,18 +1,31 @@
 import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
+import type { Member } from '../infrastructure/database/contexts.ts';
 import {
   implementRoute,
   implementSeriesRoute,
 } from '../infrastructure/http/implementRoute.ts';
-import type { DomainModule } from '../services.ts';
+import type { DomainModule, Services } from '../services.ts';
 import { deleteObjectsHandler } from './deleteObjectsJob.ts';
 import { getSeriesVersionOfInstance } from './findFrames.ts';
 import { findOpeningSeries, sendFirstFrame } from './firstFrame.ts';
 import { buildManifest, openStudy } from './manifest.ts';
 import { expirePacksHandler } from './packs/expirePacksJob.ts';
 import { transcodeSeriesHandler } from './packs/transcodeSeriesJob.ts';
+import { readOverlays } from './readOverlays.ts';
 import { renderFrame, renderThumbnail } from './renderFrame.ts';
 import { sendFrame, sendFrameBatch } from './sendFrames.ts';
+import type { SeriesVersion } from './seriesFrames.ts';
+
+function authorizeInstance(call: {
+  services: Services;
+  member: Member;
+  params: { instanceId: string };
+}): Promise<SeriesVersion> {
+  return call.services.database.runInTenantTransaction(call.member, (context) =>
+    getSeriesVersionOfInstance(context, call.params.instanceId),
+  );
+}
 
 export const imagingModule: DomainModule = {
   routes: [
@@ -63,13 +76,17 @@ export const imagingModule: DomainModule = {
       },
     ),
     implementRoute(imagingRoutes.getRenderedInstanceFrame, async (call) => {
-      const { services, member, response, params, query } = call;
-      const series = await services.database.runInTenantTransaction(
-        member,
-        (context) => getSeriesVersionOfInstance(context, params.instanceId),
-      );
+      const { services, response, params, query } = call;
+      const series = await authorizeInstance(call);
       response.send(await renderFrame(services, series, params, query));
     }),
+    implementRoute(imagingRoutes.getInstanceOverlays, async (call) =>
+      readOverlays(
+        call.services,
+        await authorizeInstance(call),
+        call.params.instanceId,
+      ),
+    ),
     implementSeriesRoute(
       imagingRoutes.getSeriesThumbnail,
       async (series, call) => {

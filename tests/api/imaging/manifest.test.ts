@@ -1,5 +1,6 @@
 import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
 import { expect } from 'vitest';
+import { addOverlayPlane } from '../../../dev/dicom/addOverlayPlane.ts';
 import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { listAuditActions } from '../../support/listAuditActions.ts';
 import { buildImage, buildSlices } from '../uploads/testFiles.ts';
@@ -117,7 +118,35 @@ test.for([
     { frameTimeMs: 40, windows: [], isLossy: false },
   ],
   [{}, { hasOverlayPlane: false, hasDisplayShutter: false }],
-  [{ ShutterShape: 'CIRCULAR' }, { hasDisplayShutter: true }],
+  [{ ShutterShape: 'CIRCULAR' }, { hasDisplayShutter: true, shutters: [] }],
+  [
+    {
+      ShutterShape: 'RECTANGULAR',
+      ShutterLeftVerticalEdge: 0,
+      ShutterRightVerticalEdge: 0,
+    },
+    { hasDisplayShutter: true, shutters: [] },
+  ],
+  [
+    {
+      ShutterShape: ['CIRCULAR', 'POLYGONAL'],
+      CenterOfCircularShutter: [3, 5],
+      RadiusOfCircularShutter: 2,
+      VerticesOfThePolygonalShutter: [1, 2, 8, 2, 8, 7],
+    },
+    {
+      shutters: [
+        { center: [4.5, 2.5], radius: 2 },
+        {
+          points: [
+            [1.5, 0.5],
+            [1.5, 7.5],
+            [6.5, 7.5],
+          ],
+        },
+      ],
+    },
+  ],
   [
     { ShutterShape: 'RECTANGULAR', ShutterLeftVerticalEdge: 2 },
     { hasDisplayShutter: true },
@@ -191,20 +220,51 @@ test.for([
   expect(await uploadSeries(tenant, buildFiles())).toMatchObject({ kind });
 });
 
-test.for(['0060', '1e60'])(
-  'flags an overlay plane whose group is encoded as %s',
-  async (group, { tenant }) => {
-    const file = Buffer.from(buildImage());
-    const pixelDataOffset = file.lastIndexOf('e07f1000', -1, 'hex');
-    const overlayRows = Buffer.from(`${group}1000555302000200`, 'hex');
+test.for([
+  [
+    'a run that continues on the next row',
+    [{ bitmap: ['#..##', '##...'] }],
+    [
+      {
+        frameNumber: null,
+        runs: [
+          [0, 0, 1],
+          [3, 0, 2],
+          [0, 1, 2],
+        ],
+      },
+    ],
+  ],
+  [
+    'two groups, an origin and several frames',
+    [
+      { bitmap: ['.'.repeat(9) + '#'.repeat(23)], origin: [3, -1] },
+      {
+        group: 0x601e,
+        bitmap: ['#.', '..', '.#'],
+        frames: { count: 3, firstNumber: 2 },
+      },
+    ],
+    [
+      { frameNumber: null, runs: [[7, 2, 23]] },
+      { frameNumber: 2, runs: [[0, 0, 1]] },
+      { frameNumber: 4, runs: [[1, 0, 1]] },
+    ],
+  ],
+  ['too few bits', [{ bitmap: ['#'.repeat(16), ''] }], []],
+  ['too many runs', [{ bitmap: Array(301).fill('#.'.repeat(100)) }], []],
+])(
+  'reads overlay planes with %s',
+  async ([, overlays, planes], { tenant, api }) => {
     const { frames } = await uploadSeries(tenant, [
-      Buffer.concat([
-        file.subarray(0, pixelDataOffset),
-        overlayRows,
-        file.subarray(pixelDataOffset),
-      ]),
+      overlays.reduce(addOverlayPlane, buildImage()),
     ]);
     expect(frames).toMatchObject([{ hasOverlayPlane: true }]);
+    expect(
+      await api.callRoute(imagingRoutes.getInstanceOverlays, {
+        params: frames[0],
+      }),
+    ).toEqual({ planes, isComplete: planes.length > 0 });
   },
 );
 

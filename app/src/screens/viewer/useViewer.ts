@@ -16,6 +16,7 @@ import {
   useManifestQuery,
 } from '../../services/imagingService.ts';
 import { useInsightQuery } from '../../services/insightService.ts';
+import { loadVisibleOverlays } from '../../services/loadVisibleOverlays.ts';
 import {
   useMeasurementActions,
   useMeasurementsQuery,
@@ -32,6 +33,7 @@ export function useViewer(caseId: string): Viewer {
   const store = getViewerStore(caseId);
 
   useEffect(() => preloadFirstFrame(caseId), [caseId]);
+  useEffect(() => loadVisibleOverlays(store), [store]);
 
   const findings = useInsightQuery(caseId).data?.insight?.findings;
   useEffect(

@@ -20,6 +20,8 @@ const PATH_ATTRIBUTES = [
   ['d', 'data'],
   ['stroke', 'color'],
   ['stroke-width', 'strokeWidth'],
+  ['fill', 'fill'],
+  ['transform', 'transform'],
 ] as const;
 export const FILL_PARENT_STYLE =
   'position:absolute;left:0;top:0;width:100%;height:100%;';
@@ -54,8 +56,9 @@ function updatePath(
   previous?: OverlayPath,
 ): void {
   for (const [attribute, name] of PATH_ATTRIBUTES) {
-    if (path[name] !== previous?.[name])
-      element.setAttribute(attribute, `${path[name]}`);
+    if (path[name] === previous?.[name]) continue;
+    if (path[name] === undefined) element.removeAttribute(attribute);
+    else element.setAttribute(attribute, `${path[name]}`);
   }
 }
 
@@ -93,7 +96,7 @@ export function mountOverlay(
     font:500 ${FONT_SIZE}px/${LINE_HEIGHT}px -apple-system,'Segoe UI',Roboto,Helvetica,Arial,sans-serif;font-variant-numeric:tabular-nums;
     text-shadow:1px 1px ${shadow},-1px 1px ${shadow},1px -1px ${shadow},-1px -1px ${shadow}`;
   const svg = layer.appendChild(document.createElementNS(SVG_NAMESPACE, 'svg'));
-  svg.style.cssText = `${FILL_PARENT_STYLE}fill:none;stroke-linecap:round;stroke-linejoin:round`;
+  svg.style.cssText = `${FILL_PARENT_STYLE}fill:none;fill-rule:evenodd;stroke-linecap:round;stroke-linejoin:round`;
   svg.ariaHidden = 'true';
   const updatePaths = createChildUpdater(
     svg,

@@ -110,6 +110,10 @@ export function describeCaptions(
   const isKeyImage = getFrameMeasurements(state, viewport).some(
     ({ kind }) => kind === 'key_image',
   );
+  const isOverlayDrawn =
+    state.showsDetails &&
+    state.overlaysByInstanceId[image.instanceId]?.isComplete;
+  const isShutterDrawn = state.showsDetails && Boolean(image.shutters?.length);
   const studyColor = caption.isPrior ? warning : undefined;
 
   const right =
@@ -168,13 +172,14 @@ export function describeCaptions(
     ['lossy', image.isLossy && translateText('lossy'), warning],
     [
       'overlayPlane',
-      image.hasOverlayPlane && translateText('overlayPlane'),
+      image.hasOverlayPlane && !isOverlayDrawn && translateText('overlayPlane'),
       warning,
     ],
     [
       'displayShutter',
-      image.hasDisplayShutter && translateText('displayShutter'),
-      warning,
+      image.hasDisplayShutter &&
+        translateText(isShutterDrawn ? 'shutterApplied' : 'displayShutter'),
+      isShutterDrawn ? undefined : warning,
     ],
     [
       'mirrored',

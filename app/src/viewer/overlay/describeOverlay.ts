@@ -4,6 +4,7 @@ import type { Viewer } from '../Viewer.ts';
 import { describeAnnotations } from './annotations.ts';
 import { describeCaptions } from './captions.ts';
 import { describeCrosshair } from './crosshair.ts';
+import { describeFileGraphics } from './fileGraphics.ts';
 import type { OverlayItem } from './primitives.ts';
 import { describeReferenceLines } from './referenceLines.ts';
 import { describeScaleBar } from './scaleBar.ts';
@@ -19,6 +20,7 @@ export function describeOverlay(
   const hoverPoint = crosshairPoint ?? mousePoint;
   const hasGuides = scene.content && state.showsDetails;
   return [
+    ...(hasGuides ? describeFileGraphics(state, scene) : []),
     ...(hasGuides ? describeReferenceLines(state, scene) : []),
     ...(hasGuides ? describeScaleBar(viewer.translateText, scene) : []),
     ...(scene.content ? describeAnnotations(viewer, scene, hoverPoint) : []),

@@ -37,6 +37,10 @@ export interface OverlayPath {
   data: string;
   color: string;
   strokeWidth: number;
+  /** A colour, applied by the even-odd rule. */
+  fill?: string;
+  /** An SVG transform, for `data` in image coordinates. */
+  transform?: string;
 }
 
 /** What is drawn over the pixels, in the viewport's layout units. Keys are unique. */

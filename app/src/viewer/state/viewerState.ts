@@ -4,6 +4,7 @@ import type {
   VoiWindow,
 } from '@sagitta/core/imaging/frameInfo.ts';
 import type { Voi } from '@sagitta/core/imaging/lookupTable.ts';
+import type { InstanceOverlays } from '@sagitta/core/imaging/overlayPlanes.ts';
 import type { StoredFinding } from '@sagitta/core/insights/schemas.ts';
 import type { Measurement } from '@sagitta/core/measurements/schemas.ts';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -78,6 +79,7 @@ export interface ViewerState {
   showsDetails: boolean;
   showsFindings: boolean;
   findings: StoredFinding[];
+  overlaysByInstanceId: Record<string, InstanceOverlays>;
   measurementsByCaseId: Record<string, Measurement[]>;
   /** Being drawn or dragged. It hides the saved measurement with the same id. */
   draft: Measurement | null;
@@ -113,6 +115,7 @@ export function createViewerStore(caseId: string): ViewerStore {
     showsDetails: true,
     showsFindings: false,
     findings: [],
+    overlaysByInstanceId: {},
     measurementsByCaseId: {},
     draft: null,
     selectedMeasurementId: null,

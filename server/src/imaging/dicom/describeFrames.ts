@@ -16,6 +16,7 @@ import {
 } from './frameGeometry.ts';
 import type { PixelFormat } from './pixelFormat.ts';
 import { readLut } from './readLuts.ts';
+import { readShutters } from './readShutters.ts';
 
 type ValueScale = Pick<
   FrameInfo,
@@ -127,23 +128,6 @@ function readFrameTime(root: DataSet): number | null {
   return frameTimes.find((time) => time > 0 && time < Infinity) ?? null;
 }
 
-/** Many detectors state a rectangle around the whole image, which hides nothing (PS3.3 C.7.6.11). */
-function hasDisplayShutter(
-  shutter: DataSet,
-  { rows, columns }: PixelFormat,
-): boolean {
-  return shutter.getTexts('ShutterShape').some(
-    (shape) =>
-      shape !== 'RECTANGULAR' ||
-      (shutter.getNumber('ShutterLeftVerticalEdge') ?? 1) > 1 ||
-      (shutter.getNumber('ShutterUpperHorizontalEdge') ?? 1) > 1 ||
-      // The edges are one-based, but some writers count from 0.
-      (shutter.getNumber('ShutterRightVerticalEdge') ?? columns) <
-        columns - 1 ||
-      (shutter.getNumber('ShutterLowerHorizontalEdge') ?? rows) < rows - 1,
-  );
-}
-
 /** Yields the frames of an image in stored order. */
 export function* describeFrames(
   instanceId: string,
@@ -200,10 +184,7 @@ export function* describeFrames(
       frameNumber,
       ...readFrameGeometry(root, getGroup, instanceFields.ultrasoundRegions),
       ...scale,
-      hasDisplayShutter: hasDisplayShutter(
-        getGroup('FrameDisplayShutterSequence'),
-        format,
-      ),
+      ...readShutters(getGroup('FrameDisplayShutterSequence'), format),
       laterality:
         getGroup('FrameAnatomySequence').getText('FrameLaterality') ||
         root.getText('ImageLaterality') ||

@@ -22,5 +22,8 @@ export default {
   getRenderedInstanceFrame: createExpectation(({ frames }) => ({
     params: frames[0],
   })),
+  getInstanceOverlays: createExpectation(({ frames: [{ instanceId }] }) => ({
+    params: { instanceId },
+  })),
   getSeriesThumbnail: createExpectation(({ id }) => ({ params: { id } })),
 };

@@ -29,11 +29,15 @@ const Stroke = memo(function Stroke({
   data,
   color,
   strokeWidth,
+  fill = 'none',
+  transform,
 }: Omit<OverlayPath, 'key'>): ReactNode {
   return (
     <Path
       d={data}
-      fill="none"
+      fill={fill}
+      fillRule="evenodd"
+      transform={transform}
       stroke={color}
       strokeWidth={strokeWidth}
       strokeLinecap="round"
