@@ -3,7 +3,7 @@ import type { InstanceOverlays } from '@sagitta/core/imaging/overlayPlanes.ts';
 import type { Services } from '../services.ts';
 import { ByteReader } from './dicom/ByteReader.ts';
 import { parseOverlayPlanes } from './dicom/parseOverlayPlanes.ts';
-import { peekFileMeta } from './dicom/scanDicomFile.ts';
+import { peekFileMeta } from './dicom/scanHeader.ts';
 import { findFrame } from './findFrames.ts';
 import type { SeriesVersion } from './seriesFrames.ts';
 import { OriginalReader } from './transcoding/OriginalReader.ts';
