@@ -1,12 +1,6 @@
-import {
-  MODALITIES,
-  type CaseSummary,
-  type Modality,
-} from '@sagitta/core/cases/schemas.ts';
+import type { CaseSummary } from '@sagitta/core/cases/schemas.ts';
 import { formatInitials } from '@sagitta/core/patients/names.ts';
 import type { PatientSummary } from '@sagitta/core/patients/schemas.ts';
-import i18next from 'i18next';
-import type { Option } from '../components/OptionSheet.tsx';
 
 const RIGHT_TO_LEFT_PATTERN = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
@@ -29,13 +23,6 @@ export function formatStudyName({
   bodyPart,
 }: Pick<CaseSummary, 'modality' | 'bodyPart'>): string {
   return `${modality} ${bodyPart}`;
-}
-
-export function listModalityOptions(): Option<Modality>[] {
-  return MODALITIES.map((value) => ({
-    value,
-    label: i18next.t(`modality.${value}`),
-  }));
 }
 
 /** Initials and MRN, for lists that a passer-by may see. */

@@ -36,6 +36,12 @@ export function createPanelAction(name) {
       .click();
 }
 
+/** A confirmation keeps the language that it was asked in, and English in a Polish screen is a finding. */
+export async function requestSignOut(driver) {
+  if (driver.language === 'en') await driver.togglePreferences();
+  await driver.pressControl('auth.signOut');
+}
+
 export async function chooseDuplicate(driver) {
   await driver.runAction(['merge.patientActions', 'merge.title']);
   const dialog = driver.page.getByRole('dialog');

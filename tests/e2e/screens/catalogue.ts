@@ -6,6 +6,7 @@ import {
   createPanelAction,
   lockSession,
   requestCode,
+  requestSignOut,
 } from './actions.ts';
 import type { ScreenDriver } from './ScreenDriver.ts';
 
@@ -257,7 +258,7 @@ const radiologist: CatalogueEntry[] = [
   {
     name: 'Settings',
     path: 'settings',
-    states: { 'sign out': ['auth.signOut'], locked: lockSession },
+    states: { 'sign out': requestSignOut, locked: lockSession },
   },
 ];
 

@@ -11,7 +11,6 @@ import type { ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { listModalityOptions } from '../../utils/caseLabels.ts';
 import { useLocation } from '../../utils/useLocation.ts';
 import { ColumnPair } from '../ColumnPair.tsx';
 import { FormPhoneField } from '../fields/PhoneField.tsx';
@@ -22,6 +21,7 @@ import {
 } from '../forms/FormFields.tsx';
 import { Column } from '../Layout.tsx';
 import { PRIORITY_TONES } from './CaseChips.tsx';
+import { listModalityOptions } from './listModalityOptions.ts';
 
 export type OrderFormValues = z.input<typeof caseOrderSchema>;
 

@@ -8,6 +8,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listModalityOptions } from '../../components/cases/listModalityOptions.ts';
 import {
   FormSelectField,
   FormTextField,
@@ -28,7 +29,6 @@ import {
   useUpdateTemplateMutation,
 } from '../../services/reportService.ts';
 import { requestConfirmation } from '../../store/confirmationStore.ts';
-import { listModalityOptions } from '../../utils/caseLabels.ts';
 import { showSuccessToast } from '../../utils/toasts.ts';
 import { buildBlankSections } from './buildBlankSections.ts';
 import { SectionFields } from './SectionFields.tsx';

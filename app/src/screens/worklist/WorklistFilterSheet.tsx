@@ -3,6 +3,7 @@ import { CASE_STATUSES } from '@sagitta/core/cases/status.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
+import { listModalityOptions } from '../../components/cases/listModalityOptions.ts';
 import { Checkbox } from '../../components/Checkbox.tsx';
 import { SelectField } from '../../components/fields/SelectField.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
@@ -13,7 +14,6 @@ import {
   updateWorklistFilter,
   useWorklistFilter,
 } from '../../store/worklistFilterStore.ts';
-import { listModalityOptions } from '../../utils/caseLabels.ts';
 
 export function WorklistFilterSheet({
   onDismiss,
