@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { useTheme } from '../constants/theme.ts';
 import { radii, spacing } from '../constants/tokens.ts';
-import { SectionTitle } from './Section.tsx';
+import { IsInSectionContext, SectionTitle } from './Section.tsx';
 
 /** The surface of a card, for components that are pressable cards. */
 export function useCardStyle(): ViewStyle {
@@ -33,7 +33,7 @@ export function Card({
   return (
     <View style={[cardStyle, styles.card, style]} {...props}>
       {title !== undefined && <SectionTitle title={title} action={action} />}
-      {children}
+      <IsInSectionContext value>{children}</IsInSectionContext>
     </View>
   );
 }

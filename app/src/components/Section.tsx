@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { Column, Row } from './Layout.tsx';
 import { Text } from './Text.tsx';
+
+/** True in a part of a screen, whose failure must leave room for the other parts. */
+export const IsInSectionContext = createContext(false);
 
 interface SectionTitleProps {
   title: string;
@@ -26,7 +29,7 @@ export function Section({
   return (
     <Column gap="sm">
       <SectionTitle {...props} />
-      {children}
+      <IsInSectionContext value>{children}</IsInSectionContext>
     </Column>
   );
 }

@@ -5,8 +5,8 @@ import polish from 'i18n-iso-countries/langs/pl.json';
 import i18next from 'i18next';
 import type { Option } from '../components/OptionSheet.tsx';
 import { joinLabels } from './caseLabels.ts';
+import { formatZoneCity } from './formatZoneCity.ts';
 import { getDeviceTimezone } from './getDeviceTimezone.ts';
-import { formatZoneCity } from './zoneLabels.ts';
 
 // The lists come from packages, because Hermes has neither Intl.DisplayNames
 // nor Intl.supportedValuesOf.

@@ -1,13 +1,7 @@
 import { getWallClock, listInstants } from '@sagitta/core/time/zonedTime.ts';
 import i18next from 'i18next';
-import { POLISH_CITY_NAMES } from '../localization/polishCityNames.ts';
 import { formatDateTime, formatTime, formatTimestamp } from './dateFormats.ts';
-
-/** The city that an IANA zone is named after, in the app's language. */
-export function formatZoneCity(timeZone: string): string {
-  const city = timeZone.replace(/.*\//, '').replaceAll('_', ' ');
-  return i18next.language === 'pl' ? (POLISH_CITY_NAMES[city] ?? city) : city;
-}
+import { formatZoneCity } from './formatZoneCity.ts';
 
 /** Such as "Warsaw time". */
 export function describeZone(timeZone: string): string {

@@ -3,6 +3,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import type { ReactNode } from 'react';
 import { useWatch, type Control, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { formatZoneCity } from '../../utils/formatZoneCity.ts';
 import {
   findTimezoneCountry,
   formatCountry,
@@ -10,7 +11,6 @@ import {
   listTimezoneOptions,
   suggestTimezone,
 } from '../../utils/regions.ts';
-import { formatZoneCity } from '../../utils/zoneLabels.ts';
 import { useFormField } from '../forms/useFormField.ts';
 import { OptionSheet } from '../OptionSheet.tsx';
 import { PickerField } from './PickerField.tsx';

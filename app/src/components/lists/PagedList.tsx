@@ -12,6 +12,7 @@ import { useScreenGutter } from '../screen/useScreenGutter.ts';
 import { ErrorState } from '../states/ErrorState.tsx';
 import { QueryContent } from '../states/QueryContent.tsx';
 import { CardSkeletons } from '../states/Skeleton.tsx';
+import { ListSkeleton } from './ListSkeleton.tsx';
 import { MeasuredRow } from './MeasuredRow.tsx';
 import { TableHeader, TableRow, type TableDefinition } from './Table.tsx';
 
@@ -99,7 +100,7 @@ export function PagedList<Item extends { id: string }>({
         </>
       }
       ListEmptyComponent={
-        <QueryContent query={query} skeleton={<CardSkeletons />}>
+        <QueryContent query={query} skeleton={<ListSkeleton table={table} />}>
           {() => emptyState}
         </QueryContent>
       }

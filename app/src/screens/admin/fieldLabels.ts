@@ -6,8 +6,8 @@ import i18next from 'i18next';
 import type { Detail } from '../../components/DetailList.tsx';
 import { LANGUAGE_NAMES } from '../../store/preferencesStore.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
+import { formatZoneCity } from '../../utils/formatZoneCity.ts';
 import { formatCountry } from '../../utils/regions.ts';
-import { formatZoneCity } from '../../utils/zoneLabels.ts';
 
 const TEXT_FORMATTERS: Record<string, (text: string) => string> = {
   address: formatAddressLine,

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/screen/Screen.tsx';
-import { QueryContent } from '../../components/states/QueryContent.tsx';
+import { ErrorState } from '../../components/states/ErrorState.tsx';
 import { getVisibleData } from '../../services/api/getVisibleData.ts';
 import { useDashboardQuery } from '../../services/dashboardService.ts';
 import { useMember, usePermission } from '../../store/memberContext.ts';
@@ -38,15 +38,20 @@ export function DashboardScreen(): ReactNode {
       {canManage && (
         <CoverageWarning onPress={() => navigation.navigate('Readers')} />
       )}
-      <QueryContent query={dashboardQuery} skeleton={<OpenCaseTiles />}>
-        {() => <OpenCaseTiles dashboard={dashboard} />}
-      </QueryContent>
-      <NextCases />
-      <TodayAppointments />
-      {(dashboard !== undefined || !dashboardQuery.error) && (
-        <ClosedCaseTiles dashboard={dashboard} />
+      {dashboardQuery.error && !dashboard ? (
+        <ErrorState
+          error={dashboardQuery.error}
+          onRetry={dashboardQuery.refetch}
+        />
+      ) : (
+        <>
+          <OpenCaseTiles dashboard={dashboard} />
+          <NextCases />
+          <TodayAppointments />
+          <ClosedCaseTiles dashboard={dashboard} />
+          <StatisticsSection />
+        </>
       )}
-      <StatisticsSection />
     </Screen>
   );
 }

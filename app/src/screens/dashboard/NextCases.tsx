@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ListSkeleton } from '../../components/lists/ListSkeleton.tsx';
 import { ShortList } from '../../components/lists/ShortList.tsx';
 import { StableRowsArea } from '../../components/lists/StableRowsArea.tsx';
 import { useStableRows } from '../../components/lists/useStableRows.ts';
 import { Section } from '../../components/Section.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
-import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { useWorklistQuery } from '../../services/worklistService.ts';
-import { useIsDesktop } from '../../utils/useLayout.ts';
 import { useCaseActions } from '../worklist/actions/useCaseActions.tsx';
 import { CaseRow } from '../worklist/CaseRow.tsx';
 import { useCaseTable } from '../worklist/useCaseTable.tsx';
@@ -21,7 +20,6 @@ export function NextCases(): ReactNode {
   const stableRows = useStableRows(casesQuery.data);
   const caseActions = useCaseActions();
   const table = useCaseTable({ caseActions });
-  const rowHeight = useIsDesktop() ? undefined : 120;
   return (
     <StableRowsArea stableRows={stableRows}>
       <Section title={t('dashboard.nextCases')}>
@@ -31,7 +29,11 @@ export function NextCases(): ReactNode {
             data: stableRows.rows?.slice(0, NEXT_CASE_COUNT),
           }}
           skeleton={
-            <CardSkeletons count={NEXT_CASE_COUNT} minHeight={rowHeight} />
+            <ListSkeleton
+              table={table}
+              count={NEXT_CASE_COUNT}
+              minHeight={120}
+            />
           }>
           {(cases) =>
             cases.length > 0 ? (

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button.tsx';
 import { IconButton } from '../../components/IconButton.tsx';
+import { useIsOffline } from '../../services/offline/useIsOffline.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import { useIsDesktop } from '../../utils/useLayout.ts';
 import type { OwnAvailability } from './readers/useOwnAvailability.tsx';
@@ -18,6 +19,7 @@ export function WorklistHeaderButtons({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isDesktop = useIsDesktop();
+  const isOffline = useIsOffline();
   const canManage = usePermission('cases:manage');
   const canClaim = usePermission('cases:claim');
   const { openNextCase, isPending } = useNextCase();
@@ -43,6 +45,7 @@ export function WorklistHeaderButtons({
           variant={canManage ? 'tinted' : 'primary'}
           icon={isDesktop ? SkipForward : undefined}
           label={t('worklist.nextCase')}
+          disabled={isOffline}
           isBusy={isPending}
           onPress={openNextCase}
         />

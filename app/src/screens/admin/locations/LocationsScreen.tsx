@@ -9,16 +9,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/Chip.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
+import { ListSkeleton } from '../../../components/lists/ListSkeleton.tsx';
 import { ShortList } from '../../../components/lists/ShortList.tsx';
 import type { TableColumn } from '../../../components/lists/Table.tsx';
 import { Screen } from '../../../components/screen/Screen.tsx';
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
-import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import type { ScreenProps } from '../../../navigation/types.ts';
 import { useLocationsQuery } from '../../../services/tenantService.ts';
 import { joinLabels } from '../../../utils/caseLabels.ts';
+import { formatZoneCity } from '../../../utils/formatZoneCity.ts';
 import { formatCountry } from '../../../utils/regions.ts';
-import { formatZoneCity } from '../../../utils/zoneLabels.ts';
 import { formatAddressLine } from '../fieldLabels.ts';
 
 function formatAddress({ address, country }: Location): string {
@@ -102,7 +102,9 @@ export function LocationsScreen({
       }}>
       <QueryContent
         query={locationsQuery}
-        skeleton={<CardSkeletons count={3} minHeight={96} />}>
+        skeleton={
+          <ListSkeleton table={{ columns }} count={3} minHeight={96} />
+        }>
         {({ items }) => (
           <ShortList
             items={items}

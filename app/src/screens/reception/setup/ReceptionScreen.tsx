@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '../../../components/Chip.tsx';
 import { Row } from '../../../components/Layout.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
+import { ListSkeleton } from '../../../components/lists/ListSkeleton.tsx';
 import { ShortList } from '../../../components/lists/ShortList.tsx';
 import type { TableColumn } from '../../../components/lists/Table.tsx';
 import { Screen } from '../../../components/screen/Screen.tsx';
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
-import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import { Text } from '../../../components/Text.tsx';
 import type { ScreenProps } from '../../../navigation/types.ts';
 import { useLocationReceptionsQuery } from '../../../services/receptionService.ts';
@@ -52,7 +52,9 @@ export function ReceptionScreen({
       <Text color="secondary">{t('reception.introduction')}</Text>
       <QueryContent
         query={receptionsQuery}
-        skeleton={<CardSkeletons count={3} minHeight={96} />}>
+        skeleton={
+          <ListSkeleton table={{ columns }} count={3} minHeight={96} />
+        }>
         {({ locations }) => (
           <ShortList
             items={locations}

@@ -5,11 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../../components/fields/SearchField.tsx';
 import { Column } from '../../../components/Layout.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
+import { ListSkeleton } from '../../../components/lists/ListSkeleton.tsx';
 import { ShortList } from '../../../components/lists/ShortList.tsx';
 import type { TableColumn } from '../../../components/lists/Table.tsx';
 import { EmptyState } from '../../../components/states/EmptyState.tsx';
 import { QueryContent } from '../../../components/states/QueryContent.tsx';
-import { CardSkeletons } from '../../../components/states/Skeleton.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { useCoverageQuery } from '../../../services/allocationService.ts';
 import { joinLabels } from '../../../utils/caseLabels.ts';
@@ -82,7 +82,9 @@ export function ReaderList({
   return (
     <QueryContent
       query={coverageQuery}
-      skeleton={<CardSkeletons count={2} minHeight={88} />}>
+      skeleton={
+        <ListSkeleton table={columns && { columns }} count={2} minHeight={88} />
+      }>
       {({ readers }) => (
         <Column gap="sm">
           {readers.length > SEARCH_THRESHOLD && (

@@ -15,6 +15,7 @@ export function useReaderColumns(): TableColumn<Reader>[] {
   return [
     {
       title: t('caseFields.assignee'),
+      flex: 1.4,
       isPrimary: true,
       renderCell: ({ displayName }) => displayName,
     },
