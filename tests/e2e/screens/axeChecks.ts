@@ -1,18 +1,25 @@
 // Each check covers the open dialog or else the page, and returns its findings as lines of text.
 import axe from 'axe-core';
 
-/** Runs in the page. Returns the texts whose colours, size and backgrounds no earlier call has returned. */
-function listUncheckedTexts(scope) {
-  const checkedKeys = (window['checkedColorKeys'] ??= new Set());
+/** Runs in the page. Groups the texts by their colour, size and backgrounds, and leaves out `checkedKeys`. */
+function groupUncheckedTexts(scope, checkedKeys) {
+  const surfaceKeys = new Map([[null, '']]);
   function getSurfaceKey(element) {
-    if (!element) return '';
-    const { backgroundColor, opacity } = getComputedStyle(element);
-    const isTransparent =
-      backgroundColor === 'rgba(0, 0, 0, 0)' && opacity === '1';
-    return (
-      getSurfaceKey(element.parentElement) +
-      (isTransparent ? '' : backgroundColor + opacity)
-    );
+    if (!surfaceKeys.has(element)) {
+      const { backgroundColor, opacity } = getComputedStyle(element);
+      const isTransparent =
+        backgroundColor === 'rgba(0, 0, 0, 0)' && opacity === '1';
+      surfaceKeys.set(
+        element,
+        getSurfaceKey(element.parentElement) +
+          (isTransparent ? '' : backgroundColor + opacity),
+      );
+    }
+    return surfaceKeys.get(element);
+  }
+  function isFadingIn(element) {
+    const toast = element.closest('[data-testid=toastAnimatedContainer]');
+    return toast && getComputedStyle(toast).opacity !== '1';
   }
   const texts = [
     ...scope.querySelectorAll(':not([aria-hidden=true] *)'),
@@ -20,25 +27,19 @@ function listUncheckedTexts(scope) {
     (element) =>
       (element.matches('input, textarea, select') ||
         [...element.childNodes].some((node) => node instanceof Text)) &&
-      element.checkVisibility(),
+      element.checkVisibility() &&
+      !isFadingIn(element),
   );
   const textsByKey = Map.groupBy(texts, (element) => {
-    const { color, fontSize, fontWeight } = getComputedStyle(element);
+    const { color, fontSize } = getComputedStyle(element);
+    // From 14 pt, bold text needs less contrast.
+    const isLarge = parseFloat(fontSize) > 18.6;
     // axe can't judge text that is scrolled out of view.
     const isInView = element.getBoundingClientRect().bottom < innerHeight;
-    return [
-      color,
-      fontSize,
-      fontWeight,
-      isInView,
-      getSurfaceKey(element),
-    ].join();
+    return [color, isLarge, isInView, getSurfaceKey(element)].join();
   });
-  return [...textsByKey].flatMap(([key, elements]) => {
-    if (checkedKeys.has(key)) return [];
-    checkedKeys.add(key);
-    return elements;
-  });
+  for (const key of checkedKeys) textsByKey.delete(key);
+  return textsByKey;
 }
 
 const getScope = (page) => page.locator('html, [role=dialog]').last();
@@ -48,8 +49,10 @@ async function runAxe(page, contextHandle, options) {
   if (!(await page.evaluate(() => 'axe' in window)))
     await page.evaluate(axe.source);
   return contextHandle.evaluate(async (context, options) => {
-    if (context.length === 0) return [];
-    const { violations } = await window['axe'].run(context, {
+    // A toast may have gone since it was listed.
+    const elements = [context].flat().filter((element) => element.isConnected);
+    if (elements.length === 0) return [];
+    const { violations } = await window['axe'].run(elements, {
       ...options,
       reporter: 'no-passes',
       selectors: false,
@@ -66,11 +69,18 @@ async function runAxe(page, contextHandle, options) {
   }, options);
 }
 
-/** This rule costs more than all the others, so a document is checked once per combination of colours. */
-export async function findContrastViolations(page) {
-  return runAxe(page, await getScope(page).evaluateHandle(listUncheckedTexts), {
-    runOnly: ['color-contrast'],
-  });
+/** This rule costs more than all the others, so it skips the combinations of colours in `checkedKeys`, and adds to them. */
+export async function findContrastViolations(page, checkedKeys: Set<string>) {
+  const textsByKey = await getScope(page).evaluateHandle(groupUncheckedTexts, [
+    ...checkedKeys,
+  ]);
+  const keys = await textsByKey.evaluate((map) => [...map.keys()]);
+  if (keys.length === 0) return [];
+  for (const key of keys) checkedKeys.add(key);
+  const texts = await textsByKey.evaluateHandle((map) =>
+    [...map.values()].flat(),
+  );
+  return runAxe(page, texts, { runOnly: ['color-contrast'] });
 }
 
 /** Applies axe's other default rules, whatever their impact. */

@@ -20,7 +20,7 @@ export interface CatalogueEntry {
   path: string;
   /** Sheets, dialogs and steps. Each starts where the previous one ended, with its dialog closed. */
   states?: Record<string, Action>;
-  /** Visited before `states`, in that layout only. */
+  /** Visited before `states`, in that layout only. A dialog that is no wider on a desktop needs only the phone. */
   phoneStates?: Record<string, Action>;
   desktopStates?: Record<string, Action>;
 }
@@ -29,7 +29,7 @@ const visitor: CatalogueEntry[] = [
   {
     name: 'SignIn',
     path: '/app/',
-    states: {
+    phoneStates: {
       invalid: ['auth.signIn.submit'],
       register: ['auth.signIn.register'],
       'request reset': ['auth.backToSignIn', 'auth.signIn.forgotPassword'],
@@ -52,7 +52,11 @@ const visitor: CatalogueEntry[] = [
 const newcomer: CatalogueEntry[] = [{ name: 'Disclaimer', path: '' }];
 
 const invitee: CatalogueEntry[] = [
-  { name: 'TenantChoice', path: '', states: { create: ['tenants.create'] } },
+  {
+    name: 'TenantChoice',
+    path: '',
+    phoneStates: { create: ['tenants.create'] },
+  },
 ];
 
 const admin: CatalogueEntry[] = [
@@ -60,7 +64,7 @@ const admin: CatalogueEntry[] = [
   {
     name: 'Worklist',
     path: 'worklist',
-    states: {
+    phoneStates: {
       options: ['worklist.options'],
       assign: ['worklist.options', 'worklist.assign'],
       priority: ['worklist.options', 'worklist.changePriority'],
@@ -74,7 +78,7 @@ const admin: CatalogueEntry[] = [
   {
     name: 'Patient',
     path: 'patients/:patientId',
-    states: {
+    phoneStates: {
       merge: chooseDuplicate,
       delete: ['merge.patientActions', 'deletion.patient.action'],
     },
@@ -99,7 +103,7 @@ const admin: CatalogueEntry[] = [
   {
     name: 'LocationReception',
     path: 'admin/scanners/:locationId',
-    states: {
+    phoneStates: {
       scanner: ['reception.scanners.add'],
       'API key': ['reception.keys.create'],
       configuration: ['reception.orthanc.configuration'],
@@ -116,7 +120,7 @@ const staff: CatalogueEntry[] = [
   {
     name: 'Search',
     path: 'search',
-    states: {
+    phoneStates: {
       results: async ({ page }) => {
         await page.getByRole('searchbox').fill('Wolfe');
         await page.getByText('NG-000100').first().waitFor();
@@ -135,33 +139,33 @@ const staff: CatalogueEntry[] = [
   {
     name: 'PatientForm',
     path: 'patients/form',
-    states: { invalid: ['common.save'] },
+    phoneStates: { invalid: ['common.save'] },
   },
   { name: 'Appointments', path: 'appointments' },
   { name: 'Appointment', path: 'appointments/:appointmentId' },
   {
     name: 'AppointmentForm',
     path: 'appointments/form',
-    states: { 'patient picker': ['caseFields.patient'] },
+    phoneStates: { 'patient picker': ['caseFields.patient'] },
   },
   { name: 'Visits', path: 'visits' },
   { name: 'Visit', path: 'visits/:visitId' },
   {
     name: 'VisitForm',
     path: 'visits/form?visitId=:visitId',
-    states: { calendar: ['appointments.calendar'] },
+    phoneStates: { calendar: ['appointments.calendar'] },
   },
   { name: 'OrderForm', path: 'orders/form?visitId=:visitId' },
   { name: 'Case (order)', path: 'cases/:orderId' },
   {
     name: 'Billing',
     path: 'billing',
-    states: { 'visit picker': ['billing.create'] },
+    phoneStates: { 'visit picker': ['billing.create'] },
   },
   {
     name: 'Invoice',
     path: 'invoices/:invoiceId',
-    states: { payment: ['billing.markPaid'] },
+    phoneStates: { payment: ['billing.markPaid'] },
   },
   { name: 'InvoiceForm', path: 'invoices/form?visitId=:visitId' },
   { name: 'StudyReviews', path: 'worklist/review' },
@@ -176,7 +180,7 @@ const staff: CatalogueEntry[] = [
   {
     name: 'Share',
     path: 'cases/:finalCaseId/share',
-    states: {
+    phoneStates: {
       colleague: ['sharing.grants.add'],
       'new link': ['sharing.form.submit'],
     },
@@ -205,7 +209,7 @@ const radiologist: CatalogueEntry[] = [
     name: 'Worklist',
     path: 'worklist',
     desktopStates: { preview: ['worklist.preview'] },
-    states: {
+    phoneStates: {
       filters: ['worklist.filters'],
       availability: ['availability.title'],
     },
@@ -221,7 +225,7 @@ const radiologist: CatalogueEntry[] = [
       measurements: createPanelAction('measurements'),
       priors: createPanelAction('priors'),
     },
-    states: { release: ['case.actions', 'worklist.release.title'] },
+    phoneStates: { release: ['case.actions', 'worklist.release.title'] },
   },
   {
     name: 'Viewer',
@@ -229,21 +233,21 @@ const radiologist: CatalogueEntry[] = [
     phoneStates: {
       series: ['viewer.actions.series'],
       'more tools': ['viewer.actions.more'],
+      presets: ['viewer.actions.presets'],
     },
     desktopStates: { shortcuts: ['viewer.actions.shortcuts'] },
-    states: { presets: ['viewer.actions.presets'] },
   },
   { name: 'ViewerWindow', path: 'images' },
   { name: 'Report (new)', path: 'cases/:startedCaseId/report' },
   {
     name: 'Report',
     path: 'cases/:caseId/report',
-    states: {
+    phoneStates: {
       templates: ['report.templates.change'],
       macros: ['report.macros.title'],
       'critical result': ['criticalResults.flag'],
-      signing: ['report.editor.sign'],
     },
+    states: { signing: ['report.editor.sign'] },
   },
   {
     name: 'Report (final)',
@@ -258,7 +262,7 @@ const radiologist: CatalogueEntry[] = [
   {
     name: 'Settings',
     path: 'settings',
-    states: { 'sign out': requestSignOut, locked: lockSession },
+    phoneStates: { 'sign out': requestSignOut, locked: lockSession },
   },
 ];
 

@@ -18,10 +18,11 @@ test.describe('the screen checks', { tag: '@desktop' }, () => {
   test('report low contrast, also after only a background has changed', async ({
     page,
   }) => {
+    const checkedKeys = new Set<string>();
     await page.setContent('<div><p style="color: #555">Caption</p></div>');
-    expect(await findContrastViolations(page)).toEqual([]);
+    expect(await findContrastViolations(page, checkedKeys)).toEqual([]);
     await page.addStyleTag({ content: 'div { background: #222 }' });
-    expect(await findContrastViolations(page)).toEqual([
+    expect(await findContrastViolations(page, checkedKeys)).toEqual([
       expect.stringContaining('color-contrast (serious)'),
     ]);
   });

@@ -135,8 +135,13 @@ const ENGLISH_ONLY_TEXTS = new Set(listTexts(getBundle('en'))).difference(
 
 /** Finds unresolved keys and placeholders, and English texts in a Polish screen. */
 export async function findMissingTranslations(page, language) {
+  // A toast keeps the language that it appeared in.
   const texts = await page.evaluate(() =>
-    [...document.body.querySelectorAll(':not(textarea)')]
+    [
+      ...document.body.querySelectorAll(
+        ':not(textarea, [data-testid=toastAnimatedContainer] *)',
+      ),
+    ]
       .filter((element) => element.checkVisibility())
       .flatMap((element) => [
         ...[...element.childNodes].map((node) => node.nodeValue),

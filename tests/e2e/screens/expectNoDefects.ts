@@ -3,6 +3,9 @@ import { findContrastViolations, findMarkupViolations } from './axeChecks.ts';
 import { findMissingTranslations, findOverflow } from './checks.ts';
 import type { ScreenDriver } from './ScreenDriver.ts';
 
+/** Shared by the tests of a worker. */
+const checkedColorKeys = new Set<string>();
+
 export async function expectNoDefects(
   { page, themeName, language }: ScreenDriver,
   screenName,
@@ -10,7 +13,7 @@ export async function expectNoDefects(
 ) {
   const findings = [
     ...(checksMarkup ? await findMarkupViolations(page) : []),
-    ...(await findContrastViolations(page)),
+    ...(await findContrastViolations(page, checkedColorKeys)),
     ...(await findOverflow(page)),
     ...(await findMissingTranslations(page, language)),
   ];

@@ -26,8 +26,9 @@ function findInvisibleFocus() {
 async function moveFocusTo(target, key = 'Tab') {
   const page = target.page();
   await expect(target).toBeEnabled();
+  const element = await target.elementHandle();
   for (let tabCount = 0; tabCount < MAX_TAB_COUNT; tabCount++) {
-    if (await target.evaluate((node) => node === document.activeElement))
+    if (await element.evaluate((node) => node === document.activeElement))
       return;
     await page.keyboard.press(key);
     expect(await page.evaluate(findInvisibleFocus)).toBeUndefined();

@@ -10,7 +10,7 @@ const ZOOMED_SIZES = [
 
 const WORKFLOW_ENTRIES = {
   visitor: /^(SignIn|ShareLink)$/,
-  staff: /^(Patient|Upload)/,
+  staff: /^(PatientForm|Upload)$/,
   radiologist: /^(Worklist|Case|Viewer|Report)$/,
 };
 

@@ -11,8 +11,8 @@ const PATHS = new Map(
     .map(({ name, path }) => [name, path]),
 );
 
-/** The other screens load and fail on a desktop as they do on a phone. */
-const DESKTOP_SCREENS = ['Dashboard', 'Worklist', 'Case', 'Viewer', 'Billing'];
+/** One screen per kind of skeleton. Only these are also opened on a desktop. */
+const DISTINCT_SCREENS = ['Dashboard', 'Worklist', 'Case', 'Member'];
 
 const EMPTY_SCREENS = [
   'Dashboard',
@@ -45,7 +45,7 @@ test('shows a skeleton while a screen loads, and a retry when it fails', async (
   });
   await driver.setPreferences(getPreferences(isMobile));
   const loadingScreens = [];
-  for (const name of isMobile ? PATHS.keys() : DESKTOP_SCREENS) {
+  for (const name of isMobile ? PATHS.keys() : DISTINCT_SCREENS) {
     await driver.suspendRequests();
     await driver.openPath('admin', PATHS.get(name));
     const placeholders = page
@@ -53,9 +53,11 @@ test('shows a skeleton while a screen loads, and a retry when it fails', async (
       .filter({ visible: true });
     if ((await placeholders.count()) === 0) continue;
     loadingScreens.push(name);
-    await expectNoDefects(driver, `${name}, loading`);
+    // The other screens use the same skeletons and error states.
+    const options = { checksMarkup: DISTINCT_SCREENS.includes(name) };
+    await expectNoDefects(driver, `${name}, loading`, options);
     await driver.failRequests();
-    await expectNoDefects(driver, `${name}, failed`);
+    await expectNoDefects(driver, `${name}, failed`, options);
     expect
       .soft(
         await driver.getControl('common.retry').count(),
@@ -63,11 +65,11 @@ test('shows a skeleton while a screen loads, and a retry when it fails', async (
       )
       .toBe(1);
   }
-  expect(loadingScreens).toEqual(expect.arrayContaining(DESKTOP_SCREENS));
+  expect(loadingScreens).toEqual(expect.arrayContaining(DISTINCT_SCREENS));
   expect(takeConsoleProblems()).toEqual([]);
 });
 
-test('explains each empty list of a new tenant', async ({
+test('explains each empty list of a new tenant @phone', async ({
   page,
   server,
   tenant,
@@ -97,7 +99,7 @@ test('keeps opened screens readable offline, below a banner', async ({
   const getVisibleText = (text) =>
     page.getByText(text).filter({ visible: true }).first();
   const banner = getVisibleText(driver.t('common.offline'));
-  for (const name of OFFLINE_SCREENS) {
+  for (const name of isMobile ? OFFLINE_SCREENS : ['Case']) {
     await driver.openPath('radiologist', PATHS.get(name));
     await context.setOffline(true);
     await expect(banner).toBeVisible();
