@@ -10,7 +10,15 @@ const MAX_QUEUE_SIZE = 100;
 export class PdfRenderer {
   readonly #pool = createWorkerPool<PdfDocument, Uint8Array>(
     new URL('pdfWorker.ts', import.meta.url),
-    { maxThreads: THREAD_COUNT, idleTimeout: 600_000 },
+    {
+      maxThreads: THREAD_COUNT,
+      idleTimeout: 600_000,
+      // From a limit of 2 GB, V8 lets a heap grow to four times its live size before it collects.
+      resourceLimits: {
+        maxOldGenerationSizeMb: 1024,
+        maxYoungGenerationSizeMb: 24,
+      },
+    },
   );
 
   /** Call it outside a transaction, which would hold a connection meanwhile. */
