@@ -7,7 +7,7 @@ import { HttpStatusError } from './errors.ts';
 interface PollerOptions {
   serviceName: string;
   /** Returns true to be called again at once. */
-  poll: () => Promise<boolean | void>;
+  pollService: () => Promise<boolean | void>;
   intervalMs: number;
   /** Limits the rate of `requestPoll`. */
   minIntervalMs: number;
@@ -45,7 +45,7 @@ export class Poller extends EventEmitter<{
   }
 
   /** Makes the service unavailable until a poll shows that `error` was not the start of an outage. */
-  suspend(error: unknown): void {
+  suspendService(error: unknown): void {
     this.#isSuspended = true;
     this.#applyRetryAfter(error);
     this.requestPoll();
@@ -73,8 +73,8 @@ export class Poller extends EventEmitter<{
   }
 
   /** Resolves after `signal` has aborted. */
-  async run(signal: AbortSignal): Promise<void> {
-    const { serviceName, poll, minIntervalMs, logger } = this.#options;
+  async runPolls(signal: AbortSignal): Promise<void> {
+    const { serviceName, pollService, minIntervalMs, logger } = this.#options;
     let failureCount = 0;
     while (!signal.aborted) {
       try {
@@ -84,7 +84,7 @@ export class Poller extends EventEmitter<{
         }
         this.#isPollRequested = false;
         const wasSuspended = this.#isSuspended;
-        const hasMore = await poll();
+        const hasMore = await pollService();
         if (wasSuspended) this.#isSuspended = false;
         failureCount = 0;
         if (!this.#isReachable) {

@@ -4,7 +4,8 @@ import path from 'node:path';
 import { rootCertificates } from 'node:tls';
 import { expect, test } from 'vitest';
 import { createTemporaryDirectory } from '../../dev/system/createTemporaryDirectory.ts';
-import { parseConfig, readSettingsFile } from './config.ts';
+import { parseConfig } from './config.ts';
+import { readSettingsFile } from './readSettingsFile.ts';
 
 const REQUIRED_SETTINGS = {
   SAGITTA_URL: 'https://sagitta.test',
@@ -39,6 +40,7 @@ test.for([
   ['SAGITTA_API_KEY', '<secret>'],
   ['ORTHANC_URL', 'localhost:8042'],
   ['ORTHANC_STABLE_AGE_SECONDS', '1.200'],
+  ['IDLE_TIMEOUT_SECONDS', '1.000'],
   ['FORWARD_SINCE', '01/02/2026'],
   ['DELETE_AFTER_FORWARDING', 'sometimes'],
   ['IDLE_TIMEOUT_SECONDS', '2 minutes'],
@@ -76,9 +78,10 @@ test.for(['utf8', 'utf16le'])(
     await using directory = await createDirectory();
     const filePath = path.join(directory.path, 'gateway.env');
     const text =
-      '\ufeffSAGITTA_API_KEY = "secret"\r\n\r\n; Note\r\n # Note\r\nca_file=C:\\new\\ca.cer\r\n';
+      '\ufeffSAGITTA_API_KEY = "secret"\r\n\r\n; Note\r\n # Note\r\nca_file=C:\\new\\ca.cer # Note\r\nORTHANC_PASSWORD="a#b"\r\n';
     await writeFile(filePath, text, encoding);
     expect(readSettingsFile(filePath)).toEqual({
+      ORTHANC_PASSWORD: 'a#b',
       SAGITTA_API_KEY: 'secret',
       CA_FILE: 'C:\\new\\ca.cer',
     });
@@ -90,6 +93,7 @@ test.for([
   ['FORWARD_SINCE: secret', 'expected NAME=value'],
   ['set LOG_LEVEL=secret', 'expected NAME=value'],
   ['secret', 'expected NAME=value'],
+  ['ORTHANC_PASSWORD=secret#1', 'put a value that contains # in single quotes'],
   ['ORTHANC_PASSWORD=secreté', 'save the file with the encoding UTF-8'],
 ])(
   'refuses the line %j by its number, without quoting it',

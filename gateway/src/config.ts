@@ -1,7 +1,6 @@
 import { X509Certificate } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
-import { parseEnv } from 'node:util';
 import {
   ORTHANC_HTTP_PORT,
   ORTHANC_STABLE_AGE_SECONDS,
@@ -9,10 +8,8 @@ import {
 import { z } from 'zod';
 import { StartupError } from './errors.ts';
 
-type Settings = Record<string, string | undefined>;
+export type Settings = Record<string, string | undefined>;
 
-/** An empty line or a comment. */
-const IGNORED_LINE_PATTERN = /^\s*([#;]|$)/;
 const LOOPBACK_HOST_PATTERN = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 const urlSchema = z
@@ -32,11 +29,11 @@ const pathSchema = z
   .string()
   .regex(/^[^\n]*$/, 'write the path without double quotes');
 
-const secondsSchema = z.coerce
-  .number('expected a number of seconds')
-  .int('expected a whole number of seconds')
-  .min(1)
-  .max(86_400);
+const secondsSchema = z
+  .string()
+  .regex(/^\d+$/, 'expected a whole number of seconds, in digits only')
+  .transform(Number)
+  .pipe(z.number().min(1).max(86_400));
 
 const settingsSchema = z.object({
   SAGITTA_URL: serviceUrlSchema
@@ -70,51 +67,11 @@ const settingsSchema = z.object({
     .default('info'),
 });
 
+export const SETTING_NAMES = Object.keys(settingsSchema.shape);
+
 export interface Config extends z.infer<typeof settingsSchema> {
   /** The content of `CA_FILE`, in PEM. */
   caCertificates: string[];
-}
-
-/** `parseEnv` alone skips a mistyped line. A message never quotes the line, which may hold a secret. */
-function parseSettingLine(
-  line: string,
-  position: string,
-): [name: string, value: string | undefined] {
-  const [givenName = '', value] = Object.entries(parseEnv(line))[0] ?? [];
-  const name = givenName.toUpperCase();
-  const names = Object.keys(settingsSchema.shape);
-  if (line.includes('\ufffd')) {
-    throw new StartupError(
-      `Invalid settings. ${position}: save the file with the encoding UTF-8`,
-    );
-  }
-  if (!names.includes(name)) {
-    throw new StartupError(
-      `Invalid settings. ${position}: expected NAME=value, where NAME is one of ${names.join(', ')}`,
-    );
-  }
-  return [name, value];
-}
-
-/** Reads UTF-8, and the UTF-16 that Windows PowerShell writes. */
-export function readSettingsFile(filePath: string): Settings {
-  let bytes: Buffer;
-  try {
-    bytes = readFileSync(filePath);
-  } catch (error) {
-    throw new StartupError(
-      `Cannot read the settings file: ${(error as Error).message}`,
-    );
-  }
-  const encoding = bytes[0] === 0xff ? 'utf-16le' : 'utf-8';
-  const lines = new TextDecoder(encoding).decode(bytes).split(/\r\n?|\n/);
-  return Object.fromEntries(
-    lines.flatMap((line, index) =>
-      IGNORED_LINE_PATTERN.test(line)
-        ? []
-        : [parseSettingLine(line, `Line ${index + 1} of ${filePath}`)],
-    ),
-  );
 }
 
 /** Reads PEM, and the DER that Windows exports by default. */

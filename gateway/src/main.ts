@@ -1,7 +1,8 @@
 // Usage: node sagitta-gateway.mjs [settings file]
 import { existsSync } from 'node:fs';
 import path from 'node:path';
-import { parseConfig, readSettingsFile } from './config.ts';
+import { parseConfig } from './config.ts';
+import { readSettingsFile } from './readSettingsFile.ts';
 import { StartupError } from './errors.ts';
 import { createLogger } from './logger.ts';
 import { runGateway } from './runGateway.ts';

@@ -33,14 +33,14 @@ export async function runGateway(
   const feed = new ChangeFeed(services);
   const changePoller = new Poller({
     serviceName: 'Orthanc',
-    poll: () => feed.readPage(),
+    pollService: () => feed.readPage(),
     intervalMs: CHANGE_POLL_INTERVAL_MS,
     minIntervalMs: 0,
     logger,
   });
   const heartbeatPoller = new Poller({
     serviceName: 'Sagitta',
-    poll: () =>
+    pollService: () =>
       sagitta.sendHeartbeat({
         version,
         isOrthancReachable: changePoller.isAvailable,
@@ -64,7 +64,7 @@ export async function runGateway(
         { studyId: study.id, instanceId: instance?.id, error },
         'transfer failed; retrying',
       );
-      heartbeatPoller.suspend(error);
+      heartbeatPoller.suspendService(error);
     },
   });
 
@@ -88,8 +88,8 @@ export async function runGateway(
     aborted,
   ]);
   await Promise.all([
-    changePoller.run(signal),
-    firstPoll.then(() => heartbeatPoller.run(signal)),
+    changePoller.runPolls(signal),
+    firstPoll.then(() => heartbeatPoller.runPolls(signal)),
     aborted.then(() => clients.dispose()),
   ]);
   await runner.waitForTasks();

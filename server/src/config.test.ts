@@ -10,3 +10,10 @@ test('names each missing or invalid setting without its value', () => {
   );
   expect(parseInvalidSettings).not.toThrow(btoa('secret'));
 });
+
+test.for([
+  ['RATE_LIMIT_PER_MINUTE', '12.000', 'expected an integer'],
+  ['STORAGE_DIRECTORY', '/srv/zdj\ufffdcia', 'not in UTF-8'],
+])('refuses %s=%s instead of misreading it', ([name, value, problem]) => {
+  expect(() => parseConfig({ [name]: value })).toThrow(`${name}: ${problem}`);
+});

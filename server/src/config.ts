@@ -105,7 +105,9 @@ export function parseConfig(
   const problems: SettingsProblems = {};
   for (const [name, schema] of Object.entries(configSchema.shape)) {
     const { data, error } = schema.safeParse(settings[name]);
-    if (error)
+    if (settings[name]?.includes('\ufffd'))
+      problems[name] = 'not in UTF-8. Save the file with that encoding';
+    else if (error)
       problems[name] = settings[name] ? error.issues[0]?.message : 'not set';
     else Object.assign(config, { [name]: data });
   }

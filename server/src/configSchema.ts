@@ -17,10 +17,19 @@ const listSchema = z
       .filter(Boolean),
   );
 
-const portSchema = z
-  .string()
-  .transform(Number)
-  .pipe(z.int('expected an integer').min(0).max(65_535));
+/** Digits only, because `Number` reads the European 12.000 as 12. */
+function createIntegerSchema(
+  min: number,
+  max = Number.MAX_SAFE_INTEGER,
+): z.ZodType<number, string> {
+  return z
+    .string()
+    .regex(/^\d+$/, 'expected an integer, without a unit or separators')
+    .transform(Number)
+    .pipe(z.number().min(min).max(max));
+}
+
+const portSchema = createIntegerSchema(0, 65_535);
 
 export const secureUrlSchema = z
   .url({ protocol: /^https?$/, abort: true })
@@ -59,7 +68,7 @@ export const configSchema = z.object({
         return z.NEVER;
       }
     }),
-  DATABASE_POOL_SIZE: numberSchema.int().min(2).default(16),
+  DATABASE_POOL_SIZE: createIntegerSchema(2).default(16),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema,
   PROCESS_ROLE: keywordSchema
@@ -68,9 +77,9 @@ export const configSchema = z.object({
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: portSchema.optional(),
   SHUTDOWN_DELAY_SECONDS: numberSchema.min(0).max(600).default(0),
-  SHUTDOWN_TIMEOUT_SECONDS: numberSchema.int().min(1).max(86_400).default(25),
-  RATE_LIMIT_PER_MINUTE: numberSchema.int().min(1).default(12_000),
-  BULK_RATE_LIMIT_PER_MINUTE: numberSchema.int().min(1).default(300_000),
+  SHUTDOWN_TIMEOUT_SECONDS: createIntegerSchema(1, 86_400).default(25),
+  RATE_LIMIT_PER_MINUTE: createIntegerSchema(1).default(12_000),
+  BULK_RATE_LIMIT_PER_MINUTE: createIntegerSchema(1).default(300_000),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, error: 'expected an https:// URL' })
     .transform((url) => new URL(url).origin),
@@ -100,7 +109,7 @@ export const configSchema = z.object({
   }),
   MAIL_FROM: z.string().regex(/\S@\S/, 'expected an e-mail address'),
   SIGNUP_ALLOWLIST: listSchema,
-  STOW_INACTIVITY_SECONDS: numberSchema.int().min(1).max(3600).default(60),
+  STOW_INACTIVITY_SECONDS: createIntegerSchema(1, 3600).default(60),
   TRANSCRIBER_URL: serviceUrlSchema,
   TRANSCRIBER_MODEL: z.string().optional(),
   TRANSCRIBER_API_KEY: z.string().optional(),
