@@ -125,23 +125,27 @@ export function listCaseRooms(
   ];
 }
 
+/** `extraUserId` is someone outside the case's rooms, such as its previous assignee or a grant's recipient. */
 function buildCaseEvent(
   tenantId: string,
   caseRow: CaseAudience,
-  previousAssigneeId: string | null | undefined,
+  extraUserId: string | null | undefined,
 ): { roomNames: string[]; payload: { caseId: string } } {
   const roomNames = listCaseRooms(tenantId, caseRow);
-  if (previousAssigneeId)
-    roomNames.push(rooms.forUser(tenantId, previousAssigneeId));
+  if (extraUserId) roomNames.push(rooms.forUser(tenantId, extraUserId));
   return { roomNames, payload: { caseId: caseRow.id } };
 }
 
 export function publishCaseUpdate(
   context: TenantContext,
-  caseRow: CaseAudience,
-  previousAssigneeId: string | null = null,
+  cases: CaseAudience | CaseAudience[],
+  extraUserId: string | null = null,
 ): Promise<void> {
-  return publishEvents(context, 'case:updated', [
-    buildCaseEvent(context.tenantId, caseRow, previousAssigneeId),
-  ]);
+  return publishEvents(
+    context,
+    'case:updated',
+    [cases]
+      .flat()
+      .map((row) => buildCaseEvent(context.tenantId, row, extraUserId)),
+  );
 }

@@ -103,17 +103,14 @@ export async function removeDoctor(
   return { isArchived: false };
 }
 
-/** One event per location, because a notification holds 8,000 bytes at most. */
-async function publishDoctorUpdate(
+function publishDoctorUpdate(
   context: MemberContext,
   doctorId: string,
   locationIds: string[],
 ): Promise<void> {
-  for (const locationId of new Set(locationIds)) {
-    await publishLocationEvent(context, [locationId], 'doctor:updated', {
-      doctorId,
-    });
-  }
+  return publishLocationEvent(context, locationIds, 'doctor:updated', {
+    doctorId,
+  });
 }
 
 async function checkReferences(

@@ -3,12 +3,8 @@ import { getFrameKey } from '@sagitta/core/imaging/frameList.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { requireRow } from '../infrastructure/http/ApiError.ts';
 import type { Services } from '../services.ts';
-import {
-  getSeriesFrames,
-  selectSeriesVersions,
-  type SeriesFrame,
-  type SeriesVersion,
-} from './seriesFrames.ts';
+import { getSeriesFrames, type SeriesFrame } from './seriesFrames.ts';
+import { selectSeriesVersions, type SeriesVersion } from './seriesVersions.ts';
 
 /** A zero-based index in display order, or a lasting identity. */
 export type FrameSelector = number | FrameReference;

@@ -6,7 +6,7 @@ import { requireRow } from '../infrastructure/http/ApiError.ts';
 import type { Services } from '../services.ts';
 import { listSeries } from './listSeries.ts';
 import { sendFrame } from './sendFrames.ts';
-import type { SeriesVersion } from './seriesFrames.ts';
+import type { SeriesVersion } from './seriesVersions.ts';
 
 const RADIOGRAPH_MODALITIES = ['CR', 'DX', 'MG'];
 

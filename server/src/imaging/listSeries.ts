@@ -1,7 +1,7 @@
 import type { Series } from '@sagitta/core/imaging/series.ts';
 import type { TenantScope } from '../infrastructure/database/contexts.ts';
 import { definePreparedQuery } from '../infrastructure/database/definePreparedQuery.ts';
-import type { SeriesVersion } from './seriesFrames.ts';
+import type { SeriesVersion } from './seriesVersions.ts';
 
 const querySeries = definePreparedQuery(
   ['tenantId', 'caseId'],

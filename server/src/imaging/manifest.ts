@@ -9,7 +9,8 @@ import type { Services } from '../services.ts';
 import { countCaseFiles } from '../uploads/caseFiles.ts';
 import { listSeries } from './listSeries.ts';
 import { enqueueCaseTranscoding } from './packs/transcodeSeriesJob.ts';
-import { getSeriesFrames, type SeriesVersion } from './seriesFrames.ts';
+import { listSeriesFrames } from './seriesFrames.ts';
+import type { SeriesVersion } from './seriesVersions.ts';
 
 export interface OpenedStudy extends Omit<Manifest, 'series'> {
   patientId: string;
@@ -71,11 +72,13 @@ export async function buildManifest(
   { database }: Services,
   study: OpenedStudy,
 ): Promise<Manifest> {
-  const allSeries = await Array.fromAsync(study.series, async (series) => {
-    const { manifestFrames: frames } = await getSeriesFrames(database, series);
-    // An image may have arrived, or proved undisplayable, since the row was read.
-    return { ...series, frames, frameCount: frames.length };
-  });
+  const stacks = await listSeriesFrames(database, study.series);
+  // An image may have arrived, or proved undisplayable, since the row was read.
+  const allSeries = stacks.map(({ series, manifestFrames: frames }) => ({
+    ...series,
+    frames,
+    frameCount: frames.length,
+  }));
   return {
     ...study,
     series: allSeries.filter(({ frameCount }) => frameCount > 0),

@@ -15,7 +15,7 @@ import { transcodeSeriesHandler } from './packs/transcodeSeriesJob.ts';
 import { readOverlays } from './readOverlays.ts';
 import { renderFrame, renderThumbnail } from './renderFrame.ts';
 import { sendFrame, sendFrameBatch } from './sendFrames.ts';
-import type { SeriesVersion } from './seriesFrames.ts';
+import type { SeriesVersion } from './seriesVersions.ts';
 
 function authorizeInstance(call: {
   services: Services;

@@ -3,7 +3,8 @@ import { ApiError } from '../infrastructure/http/ApiError.ts';
 import type { Services } from '../services.ts';
 import { getPackedFrames, type PackedFrame } from './packs/framePacks.ts';
 import { readPackedFrames } from './packs/readPackedFrames.ts';
-import type { SeriesFrame, SeriesVersion } from './seriesFrames.ts';
+import type { SeriesFrame } from './seriesFrames.ts';
+import type { SeriesVersion } from './seriesVersions.ts';
 import { transcodeSeriesFrames } from './transcodeSeriesFrames.ts';
 import type { DeflatedFrame } from './transcoding/deflatedFrames.ts';
 

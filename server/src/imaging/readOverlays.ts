@@ -5,7 +5,7 @@ import { ByteReader } from './dicom/ByteReader.ts';
 import { parseOverlayPlanes } from './dicom/parseOverlayPlanes.ts';
 import { peekFileMeta } from './dicom/scanHeader.ts';
 import { findFrame } from './findFrames.ts';
-import type { SeriesVersion } from './seriesFrames.ts';
+import type { SeriesVersion } from './seriesVersions.ts';
 import { OriginalReader } from './transcoding/OriginalReader.ts';
 
 /** Bounds the memory and the event loop's delay. */

@@ -10,7 +10,8 @@ import sharp from 'sharp';
 import type { Services } from '../services.ts';
 import { findFrame, type FrameSelector } from './findFrames.ts';
 import { readFrame } from './readFrames.ts';
-import { getSeriesFrames, type SeriesVersion } from './seriesFrames.ts';
+import { getSeriesFrames } from './seriesFrames.ts';
+import type { SeriesVersion } from './seriesVersions.ts';
 import { inflateFrame } from './transcoding/deflatedFrames.ts';
 
 const THUMBNAIL_SIZE = 256;

@@ -10,7 +10,8 @@ import { sendStream } from '../infrastructure/http/sendStream.ts';
 import type { Services } from '../services.ts';
 import { findFrame } from './findFrames.ts';
 import { readFrame, readFrames } from './readFrames.ts';
-import { getSeriesFrames, type SeriesVersion } from './seriesFrames.ts';
+import { getSeriesFrames } from './seriesFrames.ts';
+import type { SeriesVersion } from './seriesVersions.ts';
 import {
   GzipMemberWriter,
   inflateFrame,

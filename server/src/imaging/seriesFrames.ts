@@ -6,32 +6,17 @@ import {
   getFrameKey,
   type CompactFrames,
 } from '@sagitta/core/imaging/frameList.ts';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { LRUCache } from 'lru-cache';
-import type {
-  DatabaseIdentity,
-  TenantContext,
-} from '../infrastructure/database/contexts.ts';
+import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import type { Database } from '../infrastructure/database/Database.ts';
-import type { DB } from '../infrastructure/database/schema.generated.ts';
-import { requireRow } from '../infrastructure/http/ApiError.ts';
+import { createSeriesCache } from './createSeriesCache.ts';
 import { orderFrames } from './orderFrames.ts';
+import type { SeriesVersion } from './seriesVersions.ts';
 import type {
   FrameSource,
   ImageInstance,
 } from './transcoding/OriginalReader.ts';
 
-const MAX_CACHED_FRAMES = 60_000;
 const BATCH_SIZE = 256;
-
-/** Reading it under the caller's row policies is the access check for all of a series' pixels. */
-export interface SeriesVersion {
-  tenantId: string;
-  id: string;
-  caseId: string;
-  instanceRevision: number;
-  packRevision: number;
-}
 
 export interface SeriesFrame extends FrameSource {
   key: string;
@@ -45,71 +30,9 @@ export interface SeriesFrames {
   manifestFrames: CompactFrames;
 }
 
-export function selectSeriesVersions({
-  db,
-  tenantId,
-}: TenantContext): SelectQueryBuilder<DB, 'series', SeriesVersion> {
-  return db
-    .selectFrom('series')
-    .select(['tenantId', 'id', 'caseId', 'instanceRevision', 'packRevision'])
-    .where('tenantId', '=', tenantId);
-}
-
-export async function getSeriesVersion(
-  context: TenantContext,
-  seriesId: string,
-): Promise<SeriesVersion> {
-  const query = selectSeriesVersions(context).where('id', '=', seriesId);
-  return requireRow(await query.executeTakeFirst(), 'series');
-}
-
-/** The access check before each frame, in one round trip. Call it outside a transaction. */
-export async function querySeriesVersion(
-  database: Database,
-  identity: DatabaseIdentity,
-  seriesId: string,
-): Promise<SeriesVersion> {
-  const series = await database.queryRow(
-    identity,
-    sql<SeriesVersion>`SELECT * FROM get_series_version(${sql.lit(seriesId)})`,
-  );
-  return requireRow(series, 'series');
-}
-
-/**
- * Caches what `loadValue` reads until the series' revision changes. The result
- * opens a transaction on a miss, so call it outside one.
- */
-export function createSeriesCache<Value extends object>(
-  revisionName: 'instanceRevision' | 'packRevision',
-  loadValue: (context: TenantContext, seriesId: string) => Promise<Value>,
-  countFrames: (value: Value) => number,
-): (database: Database, series: SeriesVersion) => Promise<Value> {
-  const cache = new LRUCache<string, Value, () => Promise<Value>>({
-    max: 500,
-    maxSize: MAX_CACHED_FRAMES,
-    sizeCalculation: (value) =>
-      Math.min(countFrames(value) + 1, MAX_CACHED_FRAMES),
-    ignoreFetchAbort: true,
-    fetchMethod(key, _staleValue, { context: load }) {
-      // A growing series would otherwise fill the cache with its earlier revisions.
-      const seriesPrefix = key.slice(0, key.lastIndexOf(':') + 1);
-      for (const cachedKey of [...cache.keys()]) {
-        if (cachedKey.startsWith(seriesPrefix)) cache.delete(cachedKey);
-      }
-      return load();
-    },
-  });
-  return (database, series) =>
-    cache.forceFetch(
-      `${series.tenantId}:${series.id}:${series[revisionName]}`,
-      {
-        context: () =>
-          database.runInSystemTransaction(series.tenantId, (context) =>
-            loadValue(context, series.id),
-          ),
-      },
-    );
+interface InstanceRow extends ImageInstance {
+  seriesId: string;
+  frames: CompactFrames;
 }
 
 /** Lets the event loop run between batches. */
@@ -120,27 +43,34 @@ async function* iterateBatches<Item>(items: Item[]): AsyncGenerator<Item[]> {
   }
 }
 
-async function querySeriesFrames(
+function queryInstances(
   { db, tenantId }: TenantContext,
-  seriesId: string,
-): Promise<SeriesFrames> {
-  const rows = await db
-    .selectFrom('instances')
-    .select([
-      'id',
-      'objectKey',
-      'byteCount',
-      'content',
-      'pixelLayout',
-      'frames',
-    ])
-    .where((eb) => eb.and({ tenantId, seriesId }))
-    .where('undisplayableReason', 'is', null)
-    // Breaks ties of InstanceNumber: a scanner's UIDs count upwards.
-    .orderBy((eb) => eb.fn('length', ['sopInstanceUid']))
-    .orderBy('sopInstanceUid')
-    .$castTo<ImageInstance & { frames: CompactFrames }>()
-    .execute();
+  seriesIds: string[],
+): Promise<InstanceRow[]> {
+  return (
+    db
+      .selectFrom('instances')
+      .select([
+        'id',
+        'seriesId',
+        'objectKey',
+        'byteCount',
+        'content',
+        'pixelLayout',
+        'frames',
+      ])
+      .where('tenantId', '=', tenantId)
+      .where('seriesId', 'in', seriesIds)
+      .where('undisplayableReason', 'is', null)
+      // Breaks ties of InstanceNumber: a scanner's UIDs count upwards.
+      .orderBy((eb) => eb.fn('length', ['sopInstanceUid']))
+      .orderBy('sopInstanceUid')
+      .$castTo<InstanceRow>()
+      .execute()
+  );
+}
+
+async function buildSeriesFrames(rows: InstanceRow[]): Promise<SeriesFrames> {
   const instances = new Map<string, ImageInstance>();
   const unorderedFrames: FrameInfo[][] = [];
   for await (const batch of iterateBatches(rows)) {
@@ -174,8 +104,22 @@ async function querySeriesFrames(
   };
 }
 
-export const getSeriesFrames = createSeriesCache(
-  'instanceRevision',
-  querySeriesFrames,
-  ({ frames }) => frames.length,
-);
+export const getSeriesFrames = createSeriesCache({
+  revisionName: 'instanceRevision',
+  queryRows: queryInstances,
+  buildValue: buildSeriesFrames,
+  countFrames: ({ frames }) => frames.length,
+});
+
+/** Does what `getSeriesFrames` does for each series of a case, in one query. */
+export function listSeriesFrames<Item extends SeriesVersion>(
+  database: Database,
+  seriesList: Item[],
+): Promise<(SeriesFrames & { series: Item })[]> {
+  return Promise.all(
+    seriesList.map(async (series) => ({
+      series,
+      ...(await getSeriesFrames(database, series)),
+    })),
+  );
+}

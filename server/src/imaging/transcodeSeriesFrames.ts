@@ -1,6 +1,7 @@
 import { lockCase, publishCaseUpdate } from '../cases/caseUpdates.ts';
 import type { Services } from '../services.ts';
-import type { SeriesFrame, SeriesVersion } from './seriesFrames.ts';
+import type { SeriesFrame } from './seriesFrames.ts';
+import type { SeriesVersion } from './seriesVersions.ts';
 import {
   transcodeFrames,
   type TranscodeResult,

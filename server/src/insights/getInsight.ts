@@ -1,10 +1,8 @@
 import { getFrameKey } from '@sagitta/core/imaging/frameList.ts';
 import type { AiInsight, Finding } from '@sagitta/core/insights/schemas.ts';
 import { requireReadableCase } from '../cases/caseQueries.ts';
-import {
-  getSeriesFrames,
-  selectSeriesVersions,
-} from '../imaging/seriesFrames.ts';
+import { listSeriesFrames } from '../imaging/seriesFrames.ts';
+import { selectSeriesVersions } from '../imaging/seriesVersions.ts';
 import type { Member } from '../infrastructure/database/contexts.ts';
 import type { Database } from '../infrastructure/database/Database.ts';
 import { findInsight } from './findInsight.ts';
@@ -31,8 +29,11 @@ export async function getInsight(
   if (!insight) return null;
 
   const positions = new Map<string, Pick<Finding, 'seriesUid' | 'frame'>>();
-  for (const series of insight.findings.length > 0 ? seriesList : []) {
-    const { frames } = await getSeriesFrames(database, series);
+  const stacks = await listSeriesFrames(
+    database,
+    insight.findings.length > 0 ? seriesList : [],
+  );
+  for (const { series, frames } of stacks) {
     frames.forEach(({ key }, frame) =>
       positions.set(key, { seriesUid: series.seriesUid, frame }),
     );

@@ -2,7 +2,7 @@ import { MODALITIES } from '@sagitta/core/cases/schemas.ts';
 import type { FrameReference } from '@sagitta/core/imaging/frameInfo.ts';
 import { listSeries } from '../imaging/listSeries.ts';
 import { renderFrame } from '../imaging/renderFrame.ts';
-import { getSeriesFrames } from '../imaging/seriesFrames.ts';
+import { listSeriesFrames } from '../imaging/seriesFrames.ts';
 import type { Services } from '../services.ts';
 import type { AnalysisImage } from './ImageAnalyzer.ts';
 
@@ -48,17 +48,15 @@ export async function sampleStudy(
         .execute(),
     }));
   const allowedIds = new Set(instances.map(({ id }) => id));
-  const stacks = await Array.fromAsync(
+  const stacks = await listSeriesFrames(
+    database,
     allSeries.filter(({ kind }) => kind === 'diagnostic'),
-    async (series) => {
-      const { frames } = await getSeriesFrames(database, series);
-      return {
-        series,
-        frames: frames.filter(({ instance }) => allowedIds.has(instance.id)),
-      };
-    },
   );
   const sampledStacks = stacks
+    .map(({ series, frames }) => ({
+      series,
+      frames: frames.filter(({ instance }) => allowedIds.has(instance.id)),
+    }))
     .filter(({ frames }) => frames.length > 0)
     .slice(0, MAX_FRAMES_PER_STUDY);
   const framesPerSeries = Math.min(

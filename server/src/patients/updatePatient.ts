@@ -43,7 +43,7 @@ export async function publishOpenCases(
     .where((eb) => eb.and({ tenantId: context.tenantId, patientId }))
     .where('status', 'in', OPEN_CASE_STATUSES)
     .execute();
-  for (const openCase of openCases) await publishCaseUpdate(context, openCase);
+  await publishCaseUpdate(context, openCases);
 }
 
 export async function updatePatient(

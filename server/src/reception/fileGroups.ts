@@ -230,11 +230,12 @@ export async function assignFileGroup(
     );
   }
   // A discarded study that is sent again must arrive whole.
-  for (const { id: fileGroupId, isClosed } of groups) {
-    if (!isClosed) continue;
+  const closedIds = groups.flatMap(({ id, isClosed }) => (isClosed ? id : []));
+  if (closedIds.length > 0) {
     await db
       .deleteFrom('discardedInstances')
-      .where((eb) => eb.and({ tenantId, fileGroupId }))
+      .where('tenantId', '=', tenantId)
+      .where('fileGroupId', 'in', closedIds)
       .execute();
   }
   const hasOtherPatient = groups.some(({ status }) => status === 'waiting');

@@ -2,7 +2,7 @@ import { linkRoutes } from '@sagitta/core/sharing/linkRoutes.ts';
 import { parseLinkToken } from '@sagitta/core/sharing/rules.ts';
 import { findOpeningSeries, sendFirstFrame } from '../imaging/firstFrame.ts';
 import { sendFrame, sendFrameBatch } from '../imaging/sendFrames.ts';
-import { querySeriesVersion } from '../imaging/seriesFrames.ts';
+import { querySeriesVersion } from '../imaging/seriesVersions.ts';
 import {
   implementRoute,
   type RouteHandler,

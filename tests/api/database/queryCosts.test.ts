@@ -1,12 +1,15 @@
 import { caseRoutes } from '@sagitta/core/cases/routes.ts';
 import { dashboardRoutes } from '@sagitta/core/dashboard/routes.ts';
+import { imagingRoutes } from '@sagitta/core/imaging/routes.ts';
 import { notificationRoutes } from '@sagitta/core/notifications/routes.ts';
 import { worklistRoutes } from '@sagitta/core/worklist/routes.ts';
 import { CompiledQuery, sql } from 'kysely';
 import { afterAll, expect, test } from 'vitest';
 import { parseDevConfig } from '../../../dev/config.ts';
 import { startStatementRecorder } from '../../../dev/database/startStatementRecorder.ts';
+import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
 import { subscribeTestDevice } from '../../../dev/fixtures/push.ts';
+import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import {
   changeMembership,
   createTestMember,
@@ -102,6 +105,24 @@ test('alerts 8 more readers and their devices with no more statements', async ()
       );
       expect(await listAlerts(readers.at(-1))).toMatchObject([{ caseId: id }]);
       return count;
+    },
+  );
+  expect(manyCount).toBe(oneCount);
+});
+
+test('builds the manifest of 8 series with as many statements as that of one', async () => {
+  const tenant = await createTestTenant(server);
+  const [oneCount, manyCount] = await Array.fromAsync(
+    [1, 8],
+    async (length) => {
+      const series = Array(length).fill({ sliceCount: 1, rows: 8, columns: 8 });
+      const params = await uploadTestStudy(
+        tenant,
+        buildTestStudy({ series }).files,
+      );
+      return countStatements(() =>
+        tenant.staff.api.callRoute(imagingRoutes.getManifest, { params }),
+      );
     },
   );
   expect(manyCount).toBe(oneCount);

@@ -5,7 +5,7 @@ import type {
   EncryptedStore,
   StoredObject,
 } from '../../infrastructure/storage/EncryptedStore.ts';
-import { createSeriesCache } from '../seriesFrames.ts';
+import { createSeriesCache } from '../createSeriesCache.ts';
 import type { DeflatedFrame } from '../transcoding/deflatedFrames.ts';
 import type { TranscodedFrame } from '../transcoding/transcodeWorker.ts';
 
@@ -45,16 +45,22 @@ export async function writePack(
   return { ...(await store.writeObject(tenantId, chunks)), entries };
 }
 
-async function queryPackedFrames(
+type PackRow = FramePack & { seriesId: string };
+
+function queryPacks(
   { db, tenantId }: TenantContext,
-  seriesId: string,
-): Promise<Map<string, PackedFrame>> {
-  const packs = await db
+  seriesIds: string[],
+): Promise<PackRow[]> {
+  return db
     .selectFrom('framePacks')
-    .select(['objectKey', 'byteCount', 'entries'])
-    .where((eb) => eb.and({ tenantId, seriesId }))
-    .$castTo<FramePack>()
+    .select(['seriesId', 'objectKey', 'byteCount', 'entries'])
+    .where('tenantId', '=', tenantId)
+    .where('seriesId', 'in', seriesIds)
+    .$castTo<PackRow>()
     .execute();
+}
+
+function indexPackedFrames(packs: PackRow[]): Map<string, PackedFrame> {
   return new Map(
     packs.flatMap(({ entries, ...pack }) =>
       Object.entries(entries).map(([key, entry]) => [key, { ...entry, pack }]),
@@ -62,8 +68,9 @@ async function queryPackedFrames(
   );
 }
 
-export const getPackedFrames = createSeriesCache(
-  'packRevision',
-  queryPackedFrames,
-  (frames) => frames.size,
-);
+export const getPackedFrames = createSeriesCache({
+  revisionName: 'packRevision',
+  queryRows: queryPacks,
+  buildValue: indexPackedFrames,
+  countFrames: (frames) => frames.size,
+});

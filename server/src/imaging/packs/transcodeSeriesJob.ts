@@ -6,12 +6,8 @@ import {
   implementJob,
 } from '../../infrastructure/jobs/defineJob.ts';
 import type { Services } from '../../services.ts';
-import {
-  getSeriesFrames,
-  getSeriesVersion,
-  type SeriesFrame,
-  type SeriesVersion,
-} from '../seriesFrames.ts';
+import { getSeriesFrames, type SeriesFrame } from '../seriesFrames.ts';
+import { getSeriesVersion, type SeriesVersion } from '../seriesVersions.ts';
 import { transcodeSeriesFrames } from '../transcodeSeriesFrames.ts';
 import type { TranscodedFrame } from '../transcoding/transcodeWorker.ts';
 import { schedulePackExpiry } from './expirePacksJob.ts';

@@ -1,6 +1,6 @@
 import { idSchema } from '@sagitta/core/api/fields.ts';
 import { sql } from 'kysely';
-import type { SeriesVersion } from '../../imaging/seriesFrames.ts';
+import type { SeriesVersion } from '../../imaging/seriesVersions.ts';
 import type { Services } from '../../services.ts';
 import type { Member } from '../database/contexts.ts';
 import { definePreparedQuery } from '../database/definePreparedQuery.ts';

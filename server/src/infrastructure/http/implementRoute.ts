@@ -5,7 +5,7 @@ import type {
 } from '@sagitta/core/api/defineRoute.ts';
 import type { Permission } from '@sagitta/core/tenants/permissions.ts';
 import type { Request, Response } from 'express';
-import type { SeriesVersion } from '../../imaging/seriesFrames.ts';
+import type { SeriesVersion } from '../../imaging/seriesVersions.ts';
 import type { ApiKeyIdentity } from '../../reception/authenticateApiKey.ts';
 import type { Services } from '../../services.ts';
 import type { LinkIdentity } from '../../sharing/linkAccess.ts';

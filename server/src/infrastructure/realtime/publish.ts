@@ -7,6 +7,8 @@ import type { QueryBuilder } from '../database/createPool.ts';
 import { rooms } from './rooms.ts';
 
 export const REALTIME_CHANNEL = 'sagitta_realtime';
+/** Of one command, because a notification holds at most 8,000 bytes. */
+const MAX_ROOM_COUNT = 64;
 
 export interface EmitCommand {
   type: 'emit';
@@ -52,7 +54,11 @@ export function publishLocationEvent<Name extends ServerEventName>(
     rooms.forAdmins(tenantId),
     ...locationIds.map((locationId) => rooms.forLocation(tenantId, locationId)),
   ];
-  return publishEvent(context, roomNames, eventName, payload);
+  const events = [];
+  while (roomNames.length > 0) {
+    events.push({ roomNames: roomNames.splice(0, MAX_ROOM_COUNT), payload });
+  }
+  return publishEvents(context, eventName, events);
 }
 
 /** Closes sockets after an access change. Their clients reconnect and are authorized anew. */

@@ -1,6 +1,10 @@
 import type { OmittedFile } from '@sagitta/core/uploads/schemas.ts';
 import { sql } from 'kysely';
-import { lockCase, publishCaseUpdate } from '../../cases/caseUpdates.ts';
+import {
+  lockCase,
+  lockCases,
+  publishCaseUpdate,
+} from '../../cases/caseUpdates.ts';
 import type { TenantContext } from '../../infrastructure/database/contexts.ts';
 import { ApiError } from '../../infrastructure/http/ApiError.ts';
 import { notifyStaffOrAdmins } from '../../notifications/notifyLocationMembers.ts';
@@ -99,7 +103,7 @@ export async function finishStudy(
   );
   if (waitingGroups.length > 0 || caseIds.size === 0) return;
   // Completion takes the allocation lock, which must follow every case's.
-  for (const caseId of [...caseIds].sort()) await lockCase(context, caseId);
+  await lockCases(context, [...caseIds]);
   const omissions = await takeOmissions(context, lockedStudy);
   for (const caseId of caseIds) {
     await completeCase(context, services, caseId, omissions);

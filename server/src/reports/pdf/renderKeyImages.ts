@@ -1,7 +1,7 @@
 import { getFrameKey } from '@sagitta/core/imaging/frameList.ts';
 import { listSeries } from '../../imaging/listSeries.ts';
 import { renderFrame } from '../../imaging/renderFrame.ts';
-import { getSeriesFrames } from '../../imaging/seriesFrames.ts';
+import { listSeriesFrames } from '../../imaging/seriesFrames.ts';
 import type { Services } from '../../services.ts';
 import type { ReportExport } from './reportExport.ts';
 
@@ -24,14 +24,11 @@ export async function renderKeyImages(
 ): Promise<RenderedKeyImage[]> {
   if (report.keyImages.length === 0) return [];
   const { database } = services;
-  const stacks = await Array.fromAsync(
+  const stacks = await listSeriesFrames(
+    database,
     await database.runInSystemTransaction(tenantId, (context) =>
       listSeries(context, report.caseId),
     ),
-    async (series) => ({
-      series,
-      ...(await getSeriesFrames(database, series)),
-    }),
   );
   const images: RenderedKeyImage[] = [];
   for (const keyImage of report.keyImages.slice(0, MAX_KEY_IMAGE_COUNT)) {
