@@ -1,6 +1,6 @@
 import type { Frame } from '@sagitta/core/imaging/frame.ts';
 import type { Voi } from '@sagitta/core/imaging/lookupTable.ts';
-import type { Point } from './geometry/points.ts';
+import { clampValue, type Point } from './geometry/points.ts';
 import {
   getImageMatrix,
   invertMatrix,
@@ -71,4 +71,13 @@ export function findImagePoint(
   return x >= 0 && y >= 0 && x < image.columns && y < image.rows
     ? [x, y]
     : null;
+}
+
+/** The nearest point of the image. */
+export function convertToImagePoint(
+  { matrix, image }: Scene,
+  screenPoint: Point,
+): Point {
+  const [x, y] = transformPoint(invertMatrix(matrix), screenPoint);
+  return [clampValue(x, 0, image.columns), clampValue(y, 0, image.rows)];
 }

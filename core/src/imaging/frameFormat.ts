@@ -16,7 +16,7 @@ import {
 } from './medianResiduals.ts';
 
 /** The body has delta planes in version 1, and median residuals in version 2. */
-export type FormatVersion = 1 | 2;
+type FormatVersion = 1 | 2;
 
 export const FRAME_CONTENT_TYPE = 'application/vnd.sagitta.frames';
 /** The `Accept` header of a client that decodes both versions. */

@@ -15,7 +15,7 @@ import { translateOverlayText } from '../../localization/translateOverlayText.ts
 import { useManifestQuery } from '../../services/imagingService.ts';
 import { showFrame } from '../../store/viewerStore.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
-import { formatVoi } from '../../viewer/overlay/captions.ts';
+import { formatVoi } from '../../viewer/overlay/cornerLines.ts';
 import { formatSeriesName } from '../../viewer/state/study.ts';
 import type { ChatProps } from './ChatPanel.tsx';
 

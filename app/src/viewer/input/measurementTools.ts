@@ -21,7 +21,12 @@ import {
   getOutline,
 } from '../measuring/measurementGeometry.ts';
 import { readEllipse, readPixel } from '../measuring/pixelValues.ts';
-import { buildScene, getLosslessFrame, type Scene } from '../scene.ts';
+import {
+  buildScene,
+  convertToImagePoint,
+  getLosslessFrame,
+  type Scene,
+} from '../scene.ts';
 import {
   getFrameMeasurements,
   type MeasurementTool,
@@ -51,15 +56,6 @@ export function createMeasurement(
     window: voi && isVoiWindow(voi) ? voi : null,
     isEditable: true,
   };
-}
-
-/** The nearest point of the image. */
-export function convertToImagePoint(
-  { matrix, image }: Scene,
-  screenPoint: Point,
-): Point {
-  const [x, y] = transformPoint(invertMatrix(matrix), screenPoint);
-  return [clampValue(x, 0, image.columns), clampValue(y, 0, image.rows)];
 }
 
 function setPoints(

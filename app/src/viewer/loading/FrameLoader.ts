@@ -5,11 +5,7 @@ import type { FrameQuality } from '@sagitta/core/imaging/routes.ts';
 import type { Stack } from '../state/study.ts';
 import { getCurrentFrame } from '../state/viewerState.ts';
 import type { FrameCache } from './FrameCache.ts';
-import type {
-  FirstFrameRequest,
-  FrameRequest,
-  FrameTransport,
-} from './FrameTransport.ts';
+import type { FirstFrameRequest, FrameTransport } from './FrameTransport.ts';
 import {
   iteratePrefetchItems,
   listVisibleItems,
@@ -17,6 +13,12 @@ import {
   type LoadItem,
   type LoadTarget,
 } from './loadOrder.ts';
+import {
+  countRemainingPixels,
+  isForPreviews,
+  isSpeculative,
+  type OpenRequest,
+} from './openRequests.ts';
 import { ThroughputMeter } from './ThroughputMeter.ts';
 
 /** Of HTTP/1.1's six connections, one stays free for saving a report. */
@@ -29,31 +31,6 @@ const RETRY_DELAY_MS = 5000;
 
 /** An `offline` frame is retried on a timer; an `unavailable` one only on request. */
 export type FrameFailure = 'offline' | 'unavailable';
-
-interface OpenRequest {
-  input: FirstFrameRequest | FrameRequest;
-  purpose: 'first' | 'visible' | 'prefetch' | 'upcoming';
-  remainingItems: Map<string, LoadItem>;
-  splitter: FrameSplitter;
-  controller: AbortController;
-}
-
-function countRemainingPixels(requests: OpenRequest[]): number {
-  let pixelCount = 0;
-  for (const { remainingItems, splitter } of requests) {
-    for (const item of remainingItems.values()) pixelCount += item.pixelCount;
-    pixelCount -= splitter.pendingPixelCount;
-  }
-  return pixelCount;
-}
-
-function isForPreviews({ input }: OpenRequest): boolean {
-  return 'quality' in input && input.quality === 'preview';
-}
-
-function isSpeculative({ purpose }: OpenRequest): boolean {
-  return purpose === 'prefetch' || purpose === 'upcoming';
-}
 
 /** Fills the cache with what the viewports show, and then with what they may show next. */
 export class FrameLoader {

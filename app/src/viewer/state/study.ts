@@ -10,7 +10,7 @@ import {
 } from '../geometry/patientSpace.ts';
 
 /** It travels with each stack, so that pixels and the name above them come from one object. */
-export interface StudyCaption {
+interface StudyCaption {
   patientName: string;
   patientDetails: string;
   studyName: string;

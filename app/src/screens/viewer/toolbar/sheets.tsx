@@ -7,7 +7,7 @@ import { OptionSheet } from '../../../components/OptionSheet.tsx';
 import { SectionTitle } from '../../../components/Section.tsx';
 import { Sheet } from '../../../components/Sheet.tsx';
 import { selectVoi } from '../../../viewer/input/commands.ts';
-import { formatVoi } from '../../../viewer/overlay/captions.ts';
+import { formatVoi } from '../../../viewer/overlay/cornerLines.ts';
 import { setViewportCount } from '../../../viewer/state/arrangement.ts';
 import { listPresets } from '../../../viewer/state/listPresets.ts';
 import {

@@ -9,7 +9,7 @@ import {
 import { AppState, PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import type { ViewportSize } from '../../../viewer/geometry/viewTransform.ts';
-import { formatImageNumber } from '../../../viewer/overlay/captions.ts';
+import { formatImageNumber } from '../../../viewer/overlay/cornerLines.ts';
 import { GlRenderer } from '../../../viewer/rendering/GlRenderer.ts';
 import {
   ViewportController,
