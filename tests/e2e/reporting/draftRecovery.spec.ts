@@ -35,7 +35,7 @@ async function expectRecoveredText(page, draft) {
   expect(await draft.getServerHtml()).toContain(EXPECTED_TEXT);
 }
 
-test('syncs text typed offline on reconnect', async ({
+test('syncs text typed offline on reconnect @phone', async ({
   page,
   context,
   draft,
@@ -229,7 +229,7 @@ test('shows both versions after a second tab has saved, and keeps the chosen one
   await expect(getReportEditor(secondPage)).toContainText(EXPECTED_TEXT);
 });
 
-test('keeps an unsigned addendum within reach after access to its case has ended', async ({
+test('keeps an unsigned addendum within reach after access to its case has ended @phone', async ({
   page,
   server,
   tenant,
@@ -253,6 +253,13 @@ test('keeps an unsigned addendum within reach after access to its case has ended
   await banner.click();
   const addendum = page.getByRole('region', { name: 'Unsigned addendum' });
   await expect(addendum).toContainText('A small effusion was missed.');
+
+  // The dialog stays open while the refused case is refetched.
+  await page.context().setOffline(true);
+  await Promise.all([
+    page.waitForResponse(`**/cases/${draft.caseId}`),
+    page.context().setOffline(false),
+  ]);
   await getButton(addendum, 'Discard').click();
   await getButton(page.getByLabel(/^Discard/), 'Discard').click();
   await expect(banner).toBeHidden();

@@ -32,16 +32,22 @@ function useDeniedCases(
   caseIds: string[],
   isAllowed: (caseDetail: Case) => boolean,
 ): DeniedCase[] {
-  return useCaseQueries(caseIds, (queries) =>
-    caseIds.flatMap((caseId, index): DeniedCase[] => {
+  const deniedCases = useCaseQueries(caseIds, (queries) => {
+    // A refetch clears the error of a query without data, which doesn't mean that access is back.
+    if (queries.some((query) => query.isLoading && query.errorUpdateCount > 0))
+      return null;
+    return caseIds.flatMap((caseId, index): DeniedCase[] => {
       const { data, error } = queries[index] ?? {};
       if (hasErrorCode(error, 'not_found'))
         return [{ caseId, caseName: undefined }];
       return data && !isAllowed(data)
         ? [{ caseId, caseName: formatCaseReference(data) }]
         : [];
-    }),
-  );
+    });
+  });
+  const [settledCases, setSettledCases] = useState(deniedCases ?? []);
+  if (deniedCases && deniedCases !== settledCases) setSettledCases(deniedCases);
+  return settledCases;
 }
 
 export function useOrphanedAddenda(): (LocalAddendum & DeniedCase)[] {
