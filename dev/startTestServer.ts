@@ -2,6 +2,7 @@ import type { Environment } from '@sagitta/server/config.ts';
 import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
 import type { Adapters } from '@sagitta/server/services.ts';
 import { parseDevConfig } from './config.ts';
+import { createMigratedDatabase } from './database/createMigratedDatabase.ts';
 import { createTemporaryDatabase } from './database/databases.ts';
 import { FakeImageAnalyzer } from './standIns/FakeImageAnalyzer.ts';
 import { FakeTranscriber } from './standIns/FakeTranscriber.ts';
@@ -22,7 +23,7 @@ export interface TestServer extends FixtureServer {
 }
 
 export interface TestServerOptions {
-  /** A `DATABASE_URL` here names the PostgreSQL server and user, not the database. */
+  /** A `DATABASE_URL` here names the PostgreSQL server and the user who runs the migrations, not the database. */
   settings?: Environment;
   /** Replace the in-memory adapters. */
   adapters?: Partial<Omit<Adapters, 'clock'>>;
@@ -35,10 +36,12 @@ export async function startTestServer({
 }: TestServerOptions = {}): Promise<TestServer> {
   await using resources = new AsyncDisposableStack();
   const database = resources.use(
-    await createTemporaryDatabase(settings?.DATABASE_URL),
+    settings?.DATABASE_URL
+      ? await createTemporaryDatabase(settings.DATABASE_URL)
+      : await createMigratedDatabase(),
   );
   const config = parseDevConfig({
-    DATABASE_POOL_SIZE: '8',
+    DATABASE_POOL_SIZE: '6',
     HOST: '127.0.0.1',
     PORT: '0',
     SIGNUP_ALLOWLIST: '*',

@@ -7,6 +7,7 @@ import { parseDevConfig } from '../config.ts';
 const INVALID_CATALOG_NAME = '3D000';
 
 export interface TemporaryDatabase extends AsyncDisposable {
+  name: string;
   url: string;
 }
 
@@ -47,17 +48,25 @@ export async function createDatabaseIfMissing(url: string): Promise<void> {
   }
 }
 
-function buildCreateStatement(name: string): string {
-  return `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`;
+function buildCreateStatement(
+  name: string,
+  templateName = 'template0',
+): string {
+  return `CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE ${templateName} ENCODING 'UTF8'`;
 }
 
-/** Creates an empty database on the server of `serverUrl`. Disposing of it drops it. */
+/** Creates a database on the server of `serverUrl`, empty or a copy of `templateName`. Disposing of it drops it. */
 export async function createTemporaryDatabase(
   serverUrl: string = parseDevConfig().DATABASE_URL,
+  templateName?: string,
 ): Promise<TemporaryDatabase> {
   const name = `sagitta_test_${randomBytes(6).toString('hex')}`;
-  await runMaintenanceStatement(serverUrl, buildCreateStatement(name));
+  await runMaintenanceStatement(
+    serverUrl,
+    buildCreateStatement(name, templateName),
+  );
   return {
+    name,
     url: replaceDatabaseName(serverUrl, name),
     [Symbol.asyncDispose]: () =>
       runMaintenanceStatement(serverUrl, `DROP DATABASE ${name}`),

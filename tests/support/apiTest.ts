@@ -1,3 +1,7 @@
+import { Transcoder } from '@sagitta/server/imaging/transcoding/Transcoder.ts';
+import { PdfRenderer } from '@sagitta/server/infrastructure/pdf/PdfRenderer.ts';
+import type { Services } from '@sagitta/server/services.ts';
+import { createScanPool } from '@sagitta/server/uploads/createScanPool.ts';
 import { test as baseTest } from 'vitest';
 import {
   createTestTenant,
@@ -8,16 +12,29 @@ import { startTestServer, type TestServer } from '../../dev/startTestServer.ts';
 export { describe, expect } from 'vitest';
 
 /** `server` is shared by the tests of one file; `tenant` is new for each test. */
-export const test = baseTest.extend<{ server: TestServer; tenant: TestTenant }>(
-  {
-    server: [
-      async ({}, use) => {
-        const server = await startTestServer();
-        await use(server);
-        await server.close();
-      },
-      { scope: 'file' },
-    ],
-    tenant: async ({ server }, use) => use(await createTestTenant(server)),
-  },
-);
+export const test = baseTest.extend<{
+  threadPools: Pick<Services, 'pdfRenderer' | 'scanPool' | 'transcoder'>;
+  server: TestServer;
+  tenant: TestTenant;
+}>({
+  // They hold no state, and their threads take longer to start than most tests to run.
+  threadPools: [
+    async ({}, use) => {
+      await using pdfRenderer = new PdfRenderer();
+      await using transcoder = new Transcoder();
+      const scanPool = createScanPool();
+      await use({ pdfRenderer, scanPool, transcoder });
+      await scanPool.destroy();
+    },
+    { scope: 'worker' },
+  ],
+  server: [
+    async ({ threadPools }, use) => {
+      await using server = await startTestServer();
+      Object.assign(server.services, threadPools);
+      await use(server);
+    },
+    { scope: 'file' },
+  ],
+  tenant: async ({ server }, use) => use(await createTestTenant(server)),
+});
