@@ -1,7 +1,23 @@
-import './tests/support/loadEnvFile.ts';
+import './tests/support/configureEnvironment.ts';
 import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './dev/getChromiumOptions.ts';
 import workerCount from './tests/support/workerCount.cjs';
+
+const V8_FLAGS = [
+  // Later tests in the same renderer process run the same functions.
+  '--no-flush-bytecode',
+  // Optimized code is lost with its page, so only the pixel loops repay compiling it.
+  '--no-maglev',
+  '--invocation-count-for-turbofan=50000',
+  '--min-semi-space-size=32',
+];
+
+const launchOptions = getChromiumOptions();
+launchOptions.args?.push(
+  `--js-flags=${V8_FLAGS.join(' ')}`,
+  '--use-fake-device-for-media-stream',
+  '--use-fake-ui-for-media-stream',
+);
 
 export default defineConfig({
   testDir: 'tests/e2e',
@@ -14,16 +30,15 @@ export default defineConfig({
   fullyParallel: true,
   workers: workerCount,
   forbidOnly: Boolean(process.env.CI),
-  // A test that passes only on its retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    launchOptions: getChromiumOptions(),
+    launchOptions,
     actionTimeout: 20_000,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
+    reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
     // page.route can't see what a service worker answers.
     serviceWorkers: 'block',

@@ -1,4 +1,4 @@
-import './tests/support/loadEnvFile.ts';
+import './tests/support/configureEnvironment.ts';
 import { defineConfig } from 'vitest/config';
 import workerCount from './tests/support/workerCount.cjs';
 

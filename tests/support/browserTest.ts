@@ -9,6 +9,7 @@ import {
   type MailReceiver,
 } from '../../dev/mail/startMailReceiver.ts';
 import { startTestServer, type TestServer } from '../../dev/startTestServer.ts';
+import { ContextPool } from './ContextPool.ts';
 
 export { openApp } from '../../dev/fixtures/openApp.ts';
 export { expect };
@@ -20,7 +21,7 @@ export { expect };
  */
 export const test = baseTest.extend<
   { tenant: TestTenant; openSecondBrowser: () => Promise<Page> },
-  { server: TestServer; mailbox: MailReceiver }
+  { server: TestServer; mailbox: MailReceiver; contextPool: ContextPool }
 >({
   mailbox: [
     async ({}, use) => {
@@ -40,22 +41,57 @@ export const test = baseTest.extend<
     { scope: 'worker' },
   ],
   tenant: async ({ server }, use) => use(await createTestTenant(server)),
-  context: async ({ context, server }, use) => {
+  contextPool: [
+    async ({ browser, server }, use) => {
+      await using pool = new ContextPool(browser, server.url);
+      await use(pool);
+    },
+    { scope: 'worker' },
+  ],
+  /** Each call returns a page with its own storage, for another user. */
+  openSecondBrowser: async (
+    {
+      contextPool,
+      server,
+      bypassCSP,
+      colorScheme,
+      deviceScaleFactor,
+      hasTouch,
+      isMobile,
+      locale,
+      permissions,
+      reducedMotion,
+      serviceWorkers,
+      timezoneId,
+      viewport,
+    },
+    use,
+    testInfo,
+  ) => {
+    const optionsKey = JSON.stringify([
+      [bypassCSP, permissions, serviceWorkers],
+      [colorScheme, locale, reducedMotion, timezoneId],
+      [deviceScaleFactor, hasTouch, isMobile, viewport],
+    ]);
     const pageErrors = [];
-    context.on('weberror', (event) => pageErrors.push(event.error()));
-    await use(context);
+    const recordError = (event) => pageErrors.push(event.error());
+    await using resources = new AsyncDisposableStack();
+    await use(async () => {
+      const entry = await contextPool.acquireEntry(optionsKey);
+      entry.context.on('weberror', recordError);
+      resources.defer(() => {
+        entry.context.off('weberror', recordError);
+        // Playwright saves a failed test's page snapshot when its context closes.
+        if (testInfo.errors.length > 0) entry.isReusable = false;
+        return contextPool.releaseEntry(entry);
+      });
+      return entry.page;
+    });
     server.clock.setTime(new Date());
     expect(pageErrors).toEqual([]);
   },
-  /** Returns a page with its own storage, for a second user. */
-  openSecondBrowser: async ({ browser }, use) => {
-    const pages = [];
-    await use(async () => {
-      pages.push(await browser.newPage());
-      return pages.at(-1);
-    });
-    await Promise.all(pages.map((page) => page.close()));
-  },
+  page: async ({ openSecondBrowser }, use) => use(await openSecondBrowser()),
+  context: ({ page }, use) => use(page.context()),
 });
 
 /** Opens a section from the side rail, the tab bar or the More tab. */

@@ -13,7 +13,7 @@ const readStorageKey = (page) =>
     () => JSON.parse(sessionStorage.getItem('sagitta.window')).storageKey,
   );
 
-test('locks 15 minutes after the last input, and keeps a half-filled form', async ({
+test('locks 15 minutes after the last input, and keeps a half-filled form @desktop', async ({
   page,
   tenant: { staff },
 }) => {

@@ -3,7 +3,7 @@ import { renewSession, TEST_PASSWORD } from '../../../dev/fixtures/users.ts';
 import { expect, openApp, test } from '../../support/browserTest.ts';
 import { getButton, getField } from '../../support/signIn.ts';
 
-test('edits the names, revokes a device, and changes the password, theme and language', async ({
+test('edits the names, revokes a device, and changes the password, theme and language @phone', async ({
   page,
   server,
   tenant: { radiologist },

@@ -19,7 +19,7 @@ import {
 
 const getRow = (page, hasText) => page.getByRole('article').filter({ hasText });
 
-test('takes an invited person from the e-mail to their own worklist', async ({
+test('takes an invited person from the e-mail to their own worklist @phone', async ({
   page,
   mailbox,
   tenant,

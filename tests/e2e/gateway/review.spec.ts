@@ -92,7 +92,7 @@ test('matches a STOW-RS study with another birth date to its order', async ({
   });
 });
 
-test('opens a study from its alert, and registers its patient', async ({
+test('opens a study from its alert, and registers its patient @phone', async ({
   page,
   tenant,
 }) => {
@@ -111,7 +111,10 @@ test('opens a study from its alert, and registers its patient', async ({
   });
 });
 
-test("offers a searched patient's open order", async ({ page, tenant }) => {
+test("offers a searched patient's open order @desktop", async ({
+  page,
+  tenant,
+}) => {
   const order = await createTestCase(tenant);
   await sendIncompleteStudy(tenant);
   await openApp(page, tenant.staff);
@@ -127,7 +130,7 @@ test("offers a searched patient's open order", async ({ page, tenant }) => {
   expect((await getOpenedCase(page, tenant)).id).toBe(order.id);
 });
 
-test('discards a study after confirmation, and says when a colleague was first', async ({
+test('discards a study after confirmation, and says when a colleague was first @phone', async ({
   page,
   tenant,
 }) => {

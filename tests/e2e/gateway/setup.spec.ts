@@ -25,7 +25,7 @@ async function downloadFile(page, fileName) {
   return readFile(await download.path(), 'utf8');
 }
 
-test('creates a key that is shown once, sends by STOW-RS and stops when revoked', async ({
+test('creates a key that is shown once, sends by STOW-RS and stops when revoked @desktop', async ({
   page,
   server,
   tenant,
@@ -73,7 +73,7 @@ test('creates a key that is shown once, sends by STOW-RS and stops when revoked'
   await expect(page.getByText('Revoked an API key')).toBeVisible();
 });
 
-test('builds an Orthanc configuration from the listed scanners', async ({
+test('builds an Orthanc configuration from the listed scanners @phone', async ({
   page,
   tenant,
 }) => {
@@ -111,7 +111,7 @@ test('builds an Orthanc configuration from the listed scanners', async ({
   ]);
 });
 
-test("follows a gateway's heartbeats, and opens its status from the outage alert", async ({
+test("follows a gateway's heartbeats, and opens its status from the outage alert @phone", async ({
   page,
   server,
   tenant,

@@ -35,7 +35,7 @@ test('refuses 10:15 for 20 minutes after 10:00 to 10:30, and offers the next fre
   ).toBeInViewport();
 });
 
-test('reschedules across midnight, then leads from the arrival to the visit', async ({
+test('reschedules across midnight, then leads from the arrival to the visit @desktop', async ({
   page,
   tenant,
 }) => {

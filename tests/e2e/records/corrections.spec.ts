@@ -57,7 +57,7 @@ test('deletes each kind of record, and says why one cannot go yet', async ({
   await expect(page.getByText('Add your first patient')).toBeVisible();
 });
 
-test('merges a duplicate once the admin has confirmed it', async ({
+test('merges a duplicate once the admin has confirmed it @phone', async ({
   page,
   tenant,
 }) => {

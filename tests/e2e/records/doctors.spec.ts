@@ -1,7 +1,7 @@
 import { createTestAppointment } from '../../../dev/fixtures/appointments.ts';
 import { expect, openApp, test } from '../../support/browserTest.ts';
 
-test("adds a location's first doctor from today's empty day view", async ({
+test("adds a location's first doctor from today's empty day view @phone", async ({
   page,
   tenant,
 }) => {

@@ -8,6 +8,9 @@ import {
 } from '../../support/patientForm.ts';
 import { uploadStudy } from '../../support/uploadSteps.ts';
 
+// The other tests run without animations.
+test.use({ reducedMotion: 'no-preference' });
+
 test('registers, books, marks arrived, records, orders, uploads, invoices and marks paid without retyping', async ({
   page,
   tenant,

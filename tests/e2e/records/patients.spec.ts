@@ -107,7 +107,7 @@ for (const [timezoneId, locale, order, expectedText] of [
   });
 }
 
-test("merges a colleague's edit, and asks about the field that both changed", async ({
+test("merges a colleague's edit, and asks about the field that both changed @phone", async ({
   page,
   tenant,
 }) => {

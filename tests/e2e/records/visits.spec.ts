@@ -8,7 +8,7 @@ import {
   getTextbox,
 } from '../../support/patientForm.ts';
 
-test("records a walk-in visit in the location's time, edits it, and orders and edits a study", async ({
+test("records a walk-in visit in the location's time, edits it, and orders and edits a study @desktop", async ({
   page,
   server,
   tenant,

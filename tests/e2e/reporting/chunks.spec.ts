@@ -38,7 +38,7 @@ test('serves each first script precompressed and immutable @desktop', async ({
   }
 });
 
-test('keeps an unsent draft while the editor fails to load, and retries', async ({
+test('keeps an unsent draft while the editor fails to load, and retries @desktop', async ({
   page,
   draft,
 }) => {
@@ -65,7 +65,7 @@ test('keeps an unsent draft while the editor fails to load, and retries', async 
   await expect(getReportEditor(page)).toHaveText('Small left effusion.');
 });
 
-test('retries a screen that fails to load', async ({ page, tenant }) => {
+test('retries a screen that fails to load @phone', async ({ page, tenant }) => {
   await page.route(SECONDARY_URL, (route) => route.abort());
   await openApp(page, tenant.staff, 'patients');
   await expect(page.getByText('didn’t load')).toBeVisible();

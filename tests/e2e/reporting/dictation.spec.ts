@@ -3,7 +3,6 @@ import {
   createAssignedCase,
   saveTestDraft,
 } from '../../../dev/fixtures/reports.ts';
-import { getChromiumOptions } from '../../../dev/getChromiumOptions.ts';
 import { DEMO_TRANSCRIPT } from '../../../dev/standIns/FakeTranscriber.ts';
 import {
   focusSection,
@@ -13,12 +12,7 @@ import {
 import { getButton } from '../../support/signIn.ts';
 import { expect, SCRIPT_TEXT, test } from './adapterTest.ts';
 
-const launchOptions = getChromiumOptions();
-launchOptions.args.push(
-  '--use-fake-device-for-media-stream',
-  '--use-fake-ui-for-media-stream',
-);
-test.use({ launchOptions, permissions: ['microphone'] });
+test.use({ permissions: ['microphone'] });
 
 async function startDictation(page) {
   await getButton(page, 'Dictate').click();
@@ -156,7 +150,7 @@ test('transcribes what was said before the microphone was lost @desktop', async 
   await expect(getReportEditor(page)).toContainText(DEMO_TRANSCRIPT);
 });
 
-test('keeps a recording within reach after its case is cancelled', async ({
+test('keeps a recording within reach after its case is cancelled @desktop', async ({
   page,
   tenant,
   draft,
@@ -221,7 +215,7 @@ test('says so on a server without a transcriber @desktop', async ({
   await expect(getButton(page, 'Dictate')).toBeHidden();
 });
 
-test('hides the button while the microphone is denied, and typing works', async ({
+test('hides the button while the microphone is denied, and typing works @phone', async ({
   page,
   context,
   draft,

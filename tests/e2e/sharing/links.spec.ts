@@ -16,7 +16,7 @@ import {
   waitForLosslessFrame,
 } from '../../support/viewer.ts';
 
-test('shows "expired" 61 minutes after a one-hour link was copied', async ({
+test('shows "expired" 61 minutes after a one-hour link was copied @desktop', async ({
   page,
   context,
   server,

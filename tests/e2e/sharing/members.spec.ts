@@ -8,7 +8,7 @@ import {
   test,
 } from '../../support/browserTest.ts';
 
-test('shares a case with a radiologist of another location, and withdraws it', async ({
+test('shares a case with a radiologist of another location, and withdraws it @phone', async ({
   page,
   tenant,
   openSecondBrowser,

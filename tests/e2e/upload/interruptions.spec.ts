@@ -31,7 +31,7 @@ async function startInterruptedUpload(page, tenant) {
   return { caseId, files, link };
 }
 
-test('resumes by itself after a dropped connection and a server restart', async ({
+test('resumes by itself after a dropped connection and a server restart @phone', async ({
   page,
   server,
   tenant,
@@ -145,7 +145,7 @@ test('finishes unseen in another organisation and behind the lock @desktop', asy
   await expect(page.getByText(/CT Chest|Lindqvist/)).toHaveCount(0);
 });
 
-test('names a truncated file, waits for a decision, and tells the reader', async ({
+test('names a truncated file, waits for a decision, and tells the reader @phone', async ({
   page,
   tenant,
 }) => {

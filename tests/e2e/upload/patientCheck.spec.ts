@@ -24,7 +24,7 @@ async function uploadMismatchedStudy(page, tenant) {
   return startUpload(page);
 }
 
-test("withholds another patient's files until they are compared and confirmed", async ({
+test("withholds another patient's files until they are compared and confirmed @phone", async ({
   page,
   server,
   tenant,
@@ -80,7 +80,7 @@ test('leaves the case free for the right study after a discard @desktop', async 
   });
 });
 
-test('lets an admin move a case to the patient whom its files name', async ({
+test('lets an admin move a case to the patient whom its files name @desktop', async ({
   page,
   tenant,
 }) => {

@@ -110,7 +110,7 @@ test('a 3-series CT becomes unassigned and opens in the Viewer', async ({
   for (const { description } of series) await openSeries(page, description);
 });
 
-test('takes a zipped CD byte for byte, registers its patient and lists what it left out', async ({
+test('takes a zipped CD byte for byte, registers its patient and lists what it left out @desktop', async ({
   page,
   tenant,
 }) => {
