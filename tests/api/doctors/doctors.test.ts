@@ -71,6 +71,28 @@ test('changes only the fields sent, and refuses a stale revision', async ({
   });
 });
 
+test('saves a doctor of more locations than one event can name', async ({
+  server,
+  tenant,
+}) => {
+  const { tenantId } = tenant;
+  const locations = await server.ownerDb
+    .insertInto('locations')
+    .values(
+      Array.from({ length: 130 }, (_, index) => ({
+        tenantId,
+        name: `Centre ${index}`,
+        timezone: 'UTC',
+      })),
+    )
+    .returning('id')
+    .execute();
+  const doctor = await createTestDoctor(tenant, {
+    locationIds: locations.map(({ id }) => id),
+  });
+  expect(doctor.locationIds).toHaveLength(130);
+});
+
 test('deletes a doctor without history', async ({ tenant }) => {
   const { id } = await createTestDoctor(tenant);
   expect(await removeDoctor(tenant, id)).toEqual({ isArchived: false });

@@ -1,5 +1,6 @@
 import { sharingRoutes } from '@sagitta/core/sharing/routes.ts';
 import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
+import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
 import {
   signTestAddendum,
   signTestReport,
@@ -16,6 +17,14 @@ import {
   waitForLosslessFrame,
 } from '../../support/viewer.ts';
 
+const { files: ANNOTATED_FILES } = buildTestStudy({
+  series: [
+    { description: 'Soft tissue' },
+    { description: 'Lung' },
+    { description: 'Scan', attributes: { BurnedInAnnotation: 'YES' } },
+  ],
+});
+
 test('shows "expired" 61 minutes after a one-hour link was copied @desktop', async ({
   page,
   context,
@@ -24,9 +33,12 @@ test('shows "expired" 61 minutes after a one-hour link was copied @desktop', asy
   openSecondBrowser,
 }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
-  const { id } = await uploadTestStudy(tenant);
+  const { id } = await uploadTestStudy(tenant, ANNOTATED_FILES);
   await openApp(page, tenant.staff, `cases/${id}`);
   await getButton(page, 'Share').click();
+  await expect(
+    page.getByText('Left out of the link: Series 3 (Scan).'),
+  ).toBeVisible();
   await page.getByText('1 h', { exact: true }).click();
   await getButton(page, 'Create link').click();
   await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
@@ -140,12 +152,14 @@ test('shows the final report and an addendum that are signed while the page is o
   page,
   tenant,
 }) => {
-  const { id, series } = await uploadTestStudy(tenant);
+  const { id, series } = await uploadTestStudy(tenant, ANNOTATED_FILES);
   const link = await createTestLink(tenant.staff, id, { includeReport: true });
   await page.clock.install();
   await page.goto(link.url);
   await page.getByLabel('Series').selectOption(series[1].id);
   await expect(getViewport(page)).toContainText(series[1].description);
+  const withheldNotice = page.getByText('are left out: Series 3 (Scan).');
+  await expect(withheldNotice).toBeVisible();
   await getButton(page, 'Report').click();
   await expect(page.getByText('The report isn’t final yet')).toBeVisible();
 
@@ -156,6 +170,8 @@ test('shows the final report and an addendum that are signed while the page is o
   await getButton(page, 'Images').click();
   await waitForLosslessFrame(page);
   await expect(getViewport(page)).toContainText(series[1].description);
+  await expect(withheldNotice).toBeHidden();
+  await expect(page.getByLabel('Series')).toContainText('Scan');
 
   await tenant.staff.api.callRoute(sharingRoutes.revokeShareLink, {
     params: link,
