@@ -43,12 +43,14 @@ function listWarnings(
   { withheldSeries, includeReport }: LinkedCase,
   { series, missingFileCount, withheldFileCount }: Manifest,
 ): string[] {
-  if (series.length + withheldSeries.length === 0)
-    return [t('viewer.noImages')];
+  const totalCount = series.length + withheldSeries.length;
+  if (totalCount === 0) return [t('viewer.noImages')];
   const warnings: string[] = [];
   if (withheldSeries.length > 0) {
     warnings.push(
-      t('linkPage.withheld', { names: formatSeriesNames(withheldSeries) }),
+      t('linkPage.withheld', {
+        names: formatSeriesNames(withheldSeries, totalCount),
+      }),
       t(includeReport ? 'linkPage.withheldUntilFinal' : 'linkPage.askSender'),
     );
   }
@@ -78,12 +80,13 @@ export function mountStudyPage(client: LinkClient, viewer: Viewer): StudyPage {
     },
     failureNotice,
   );
+  const controls = createViewerControls(viewer);
   const imagePanel = createElement(
     'main',
     { class: 'panel' },
     warning,
     viewport,
-    createViewerControls(viewer),
+    controls,
   );
   const reportPanel = createElement('main', { class: 'panel', tabindex: '0' });
   const tabs = [
@@ -144,6 +147,7 @@ export function mountStudyPage(client: LinkClient, viewer: Viewer): StudyPage {
       const warnings = listWarnings(linkedCase, manifest);
       warning.hidden = warnings.length === 0;
       warning.textContent = warnings.join(' ');
+      controls.hidden = manifest.series.length === 0;
       tabBar.hidden = !linkedCase.includeReport;
       reportPanel.replaceChildren(createReportView(client, linkedCase));
       showStacks(viewer, linkedCase, manifest);

@@ -113,7 +113,12 @@ export function LinkForm({ caseDetail, onCreated }: LinkFormProps): ReactNode {
           label={t('sharing.form.includeIdentifyingSeries')}
           caption={t(
             `sharing.form.identifyingSeries.${includeIdentifyingSeries ? 'included' : omissionKey}`,
-            { names: formatSeriesNames(identifyingSeries) },
+            {
+              names: formatSeriesNames(
+                identifyingSeries,
+                caseDetail.series.length,
+              ),
+            },
           )}
         />
       )}
