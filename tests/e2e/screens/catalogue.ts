@@ -204,7 +204,6 @@ const staff: CatalogueEntry[] = [
 ];
 
 const radiologist: CatalogueEntry[] = [
-  { name: 'Dashboard', path: '' },
   {
     name: 'Worklist',
     path: 'worklist',
@@ -252,7 +251,7 @@ const radiologist: CatalogueEntry[] = [
   {
     name: 'Report (final)',
     path: 'cases/:finalCaseId/report',
-    states: { addendum: ['report.addendum.add'] },
+    phoneStates: { addendum: ['report.addendum.add'] },
   },
   { name: 'Chat', path: 'cases/:caseId/chat' },
   { name: 'More', path: 'more' },
@@ -278,7 +277,8 @@ const otherStaff: CatalogueEntry[] = [
   {
     name: 'Worklist (critical result)',
     path: 'worklist',
-    states: {
+    desktopStates: { banner: [] },
+    phoneStates: {
       banner: [],
       'phone call': [
         'criticalResults.pendingCount_one',

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button.tsx';
 import { Callout } from '../../components/Callout.tsx';
 import { formatTimeFrom } from './appointmentLabels.ts';
 
@@ -26,13 +25,10 @@ export function OverlapNotice({
     <Callout
       tone="warning"
       title={title}
-      message={t('appointments.nextFree', { time })}>
-      <Button
-        isCompact
-        variant="secondary"
-        label={t('appointments.bookInstead', { time })}
-        onPress={onAccept}
-      />
-    </Callout>
+      message={t('appointments.nextFree', { time })}
+      actions={[
+        { label: t('appointments.bookInstead', { time }), onPress: onAccept },
+      ]}
+    />
   );
 }

@@ -73,19 +73,20 @@ export function RestoreDoctorNotice({
   const { t } = useTranslation();
   const mutation = useUpdateDoctorMutation();
   return (
-    <Callout tone="info" message={t('doctors.archivedNotice')}>
-      <Button
-        isCompact
-        variant="secondary"
-        label={t('doctors.restore')}
-        isBusy={mutation.isPending}
-        onPress={() =>
-          mutation.mutate({
-            params: { id },
-            body: { isArchived: false, revision },
-          })
-        }
-      />
-    </Callout>
+    <Callout
+      tone="info"
+      message={t('doctors.archivedNotice')}
+      actions={[
+        {
+          label: t('doctors.restore'),
+          isBusy: mutation.isPending,
+          onPress: () =>
+            mutation.mutate({
+              params: { id },
+              body: { isArchived: false, revision },
+            }),
+        },
+      ]}
+    />
   );
 }

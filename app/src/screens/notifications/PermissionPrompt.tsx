@@ -2,9 +2,8 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../components/Button.tsx';
 import { Callout } from '../../components/Callout.tsx';
-import { Column, Row } from '../../components/Layout.tsx';
+import { Column } from '../../components/Layout.tsx';
 import { spacing } from '../../constants/tokens.ts';
 import { requestAlertPermission } from '../../services/pushService.ts';
 import { useAlertStore } from '../../store/alertStore.ts';
@@ -23,31 +22,28 @@ export function PermissionPrompt(): ReactNode {
       <Callout
         tone="accent"
         title={t('notifications.prompt.title')}
-        message={t('notifications.prompt.message')}>
-        <Row gap="sm" style={styles.actions}>
-          <Button
-            isCompact
-            icon={BellRing}
-            label={t('notifications.turnOn')}
-            onPress={() => void requestAlertPermission()}
-          />
-          <Button
-            isCompact
-            variant="text"
-            label={t('notifications.prompt.dismiss')}
-            onPress={() =>
+        message={t('notifications.prompt.message')}
+        actions={[
+          {
+            variant: 'primary',
+            icon: BellRing,
+            label: t('notifications.turnOn'),
+            onPress: () => void requestAlertPermission(),
+          },
+          {
+            variant: 'text',
+            label: t('notifications.prompt.dismiss'),
+            onPress: () =>
               void usePreferencesStore.setState({
                 isAlertPromptDismissed: true,
-              })
-            }
-          />
-        </Row>
-      </Callout>
+              }),
+          },
+        ]}
+      />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   prompt: { marginBottom: spacing.lg },
-  actions: { flexWrap: 'wrap', marginTop: spacing.sm },
 });

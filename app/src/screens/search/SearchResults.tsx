@@ -57,8 +57,10 @@ export function SearchResults({
                 <IconTile icon={icon} size={32} />
                 <Column grows>
                   <Row wraps gap="xs" justify="space-between">
-                    <Text variant="bodyStrong">{title}</Text>
-                    <Row wraps gap="xs" style={styles.chips}>
+                    <Text variant="bodyStrong" style={styles.bounded}>
+                      {title}
+                    </Text>
+                    <Row wraps gap="xs" style={styles.bounded}>
                       {chips}
                     </Row>
                   </Row>
@@ -95,6 +97,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     outlineOffset: -2,
   },
-  chips: { flexShrink: 1 },
+  bounded: { maxWidth: '100%' },
   note: { padding: spacing.lg },
 });

@@ -7,6 +7,7 @@ import { Row } from '../../../components/Layout.tsx';
 import { Sheet } from '../../../components/Sheet.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { contentWidths, spacing } from '../../../constants/tokens.ts';
+import { useIsNarrow } from '../../../utils/useLayout.ts';
 import { SignedReport } from '../SignedReport.tsx';
 import { TemplateButton } from '../templates/TemplateButton.tsx';
 import type { DraftProps } from './DraftProps.ts';
@@ -14,12 +15,13 @@ import { SaveFailureNotice, SaveStatusChip } from './SaveStatus.tsx';
 
 export function DraftHeader({ caseDetail, session }: DraftProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   const [showsPreliminary, setShowsPreliminary] = useState(false);
   return (
     <ScrollView style={styles.header} contentContainerStyle={styles.content}>
-      <Row justify="space-between">
+      <Row wraps={isNarrow} justify="space-between">
         <TemplateButton caseDetail={caseDetail} session={session} />
-        <Row gap="xs">
+        <Row gap="xs" style={styles.status}>
           {caseDetail.status === 'preliminary' && (
             <IconButton
               icon={FileClock}
@@ -50,6 +52,7 @@ export function DraftHeader({ caseDetail, session }: DraftProps): ReactNode {
 
 const styles = StyleSheet.create({
   header: { flexGrow: 0, maxHeight: '50%' },
+  status: { maxWidth: '100%' },
   note: { paddingHorizontal: spacing.sm },
   content: { gap: spacing.xs, paddingBottom: spacing.xs },
 });

@@ -2,12 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button.tsx';
 import { Callout } from '../../../components/Callout.tsx';
 import { useAcknowledgeImagesMutation } from '../../../services/uploadService.ts';
 import { requestConfirmation } from '../../../store/confirmationStore.ts';
 import { useMember, usePermission } from '../../../store/memberContext.ts';
-import { NoticeActions } from './NoticeActions.tsx';
 
 export function hasLateImages({
   status,
@@ -36,6 +34,10 @@ export function LateImagesNotice({
     (assigneeId === userId ||
       (isFinal && (role === 'admin' || locationIds.includes(locationId))));
 
+  const readerMessageKey = isFinal
+    ? 'studyNotices.lateFinalReader'
+    : 'studyNotices.lateReader';
+
   // It sends the revision that was on screen at the tap, so that later images stay unacknowledged.
   async function acknowledgeImages(): Promise<void> {
     const isConfirmed =
@@ -54,34 +56,21 @@ export function LateImagesNotice({
       title={t(
         isFinal ? 'studyNotices.lateFinalTitle' : 'studyNotices.lateTitle',
       )}
-      message={t(
-        isReader
-          ? isFinal
-            ? 'studyNotices.lateFinalReader'
-            : 'studyNotices.lateReader'
-          : 'studyNotices.lateOthers',
-      )}>
-      {isReader && (
-        <NoticeActions>
-          <Button
-            isCompact
-            variant="secondary"
-            label={t(
-              isFinal ? 'studyNotices.noChange' : 'studyNotices.acknowledge',
-            )}
-            isBusy={isPending}
-            onPress={() => void acknowledgeImages()}
-          />
-          {isFinal && (
-            <Button
-              isCompact
-              variant="secondary"
-              label={t('studyNotices.addAddendum')}
-              onPress={() => navigation.navigate('Report', { caseId: id })}
-            />
-          )}
-        </NoticeActions>
-      )}
-    </Callout>
+      message={t(isReader ? readerMessageKey : 'studyNotices.lateOthers')}
+      actions={[
+        isReader && {
+          label: t(
+            isFinal ? 'studyNotices.noChange' : 'studyNotices.acknowledge',
+          ),
+          isBusy: isPending,
+          onPress: () => void acknowledgeImages(),
+        },
+        isReader &&
+          isFinal && {
+            label: t('studyNotices.addAddendum'),
+            onPress: () => navigation.navigate('Report', { caseId: id }),
+          },
+      ]}
+    />
   );
 }

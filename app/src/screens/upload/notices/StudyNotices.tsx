@@ -1,7 +1,6 @@
 import type { Case } from '@sagitta/core/cases/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button.tsx';
 import { Callout } from '../../../components/Callout.tsx';
 import { useCaseFilesQuery } from '../../../services/uploadService.ts';
 import { useCasePermission } from '../../../store/memberContext.ts';
@@ -9,7 +8,6 @@ import { useHasUnfinishedUpload } from '../../../store/uploadStore.ts';
 import { FileReasonList, SkippedFiles } from '../FileReasonList.tsx';
 import { PatientMismatchPanel } from '../patientCheck/PatientMismatchPanel.tsx';
 import { LateImagesNotice } from './LateImagesNotice.tsx';
-import { NoticeActions } from './NoticeActions.tsx';
 import { UnfinishedUploadNotice } from './UnfinishedUploadNotice.tsx';
 
 /**
@@ -38,16 +36,16 @@ function FileNotices({ caseDetail }: { caseDetail: Case }): ReactNode {
     // Silence would read as a complete study.
     return (
       error && (
-        <Callout tone="warning" message={t('studyNotices.unknown')}>
-          <NoticeActions>
-            <Button
-              isCompact
-              variant="secondary"
-              label={t('studyNotices.checkAgain')}
-              onPress={() => void refetch()}
-            />
-          </NoticeActions>
-        </Callout>
+        <Callout
+          tone="warning"
+          message={t('studyNotices.unknown')}
+          actions={[
+            {
+              label: t('studyNotices.checkAgain'),
+              onPress: () => void refetch(),
+            },
+          ]}
+        />
       )
     );
   }

@@ -3,12 +3,10 @@ import type { Case } from '@sagitta/core/cases/schemas.ts';
 import type { CaseFiles } from '@sagitta/core/uploads/schemas.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button.tsx';
 import { Callout } from '../../../components/Callout.tsx';
 import { useCompleteUploadMutation } from '../../../services/uploadService.ts';
 import { useHasUnfinishedUpload } from '../../../store/uploadStore.ts';
 import { confirmDroppingFiles } from '../queue/confirmDroppingFiles.ts';
-import { NoticeActions } from './NoticeActions.tsx';
 
 /** For a case that is still `uploading`. */
 export function UnfinishedUploadNotice({
@@ -40,16 +38,14 @@ export function UnfinishedUploadNotice({
       <Callout
         tone="info"
         title={t('studyNotices.unfinishedTitle')}
-        message={t('studyNotices.uploadingHere')}>
-        <NoticeActions>
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('studyNotices.showProgress')}
-            onPress={() => navigation.navigate('UploadQueue', { caseId })}
-          />
-        </NoticeActions>
-      </Callout>
+        message={t('studyNotices.uploadingHere')}
+        actions={[
+          {
+            label: t('studyNotices.showProgress'),
+            onPress: () => navigation.navigate('UploadQueue', { caseId }),
+          },
+        ]}
+      />
     );
   }
   if (transferStatus && transferStatus !== 'complete') {
@@ -57,18 +53,14 @@ export function UnfinishedUploadNotice({
       <Callout
         tone="info"
         title={t('reception.arrivingTitle')}
-        message={t('reception.arrivingMessage')}>
-        {canUpload && (
-          <NoticeActions>
-            <Button
-              isCompact
-              variant="secondary"
-              label={t('reception.uploadInstead')}
-              onPress={() => navigation.navigate('Upload', { caseId })}
-            />
-          </NoticeActions>
-        )}
-      </Callout>
+        message={t('reception.arrivingMessage')}
+        actions={[
+          canUpload && {
+            label: t('reception.uploadInstead'),
+            onPress: () => navigation.navigate('Upload', { caseId }),
+          },
+        ]}
+      />
     );
   }
   return (
@@ -79,26 +71,20 @@ export function UnfinishedUploadNotice({
         canUpload
           ? 'studyNotices.unfinishedSender'
           : 'studyNotices.unfinishedReader',
-      )}>
-      {canUpload && (
-        <NoticeActions>
-          <Button
-            isCompact
-            variant="secondary"
-            label={t('studyNotices.continueUpload')}
-            onPress={() => navigation.navigate('Upload', { caseId })}
-          />
-          {missingFileCount > 0 && withheldFileCount === 0 && (
-            <Button
-              isCompact
-              variant="secondary"
-              label={t('upload.finishWithout', { count: missingFileCount })}
-              isBusy={isPending}
-              onPress={() => void finishUpload()}
-            />
-          )}
-        </NoticeActions>
       )}
-    </Callout>
+      actions={[
+        canUpload && {
+          label: t('studyNotices.continueUpload'),
+          onPress: () => navigation.navigate('Upload', { caseId }),
+        },
+        canUpload &&
+          missingFileCount > 0 &&
+          withheldFileCount === 0 && {
+            label: t('upload.finishWithout', { count: missingFileCount }),
+            isBusy: isPending,
+            onPress: () => void finishUpload(),
+          },
+      ]}
+    />
   );
 }

@@ -8,7 +8,7 @@ import { Button } from '../../../components/Button.tsx';
 import { Dialog } from '../../../components/Dialog.tsx';
 import { FormTextField } from '../../../components/forms/FormFields.tsx';
 import { useSubmit } from '../../../components/forms/useSubmit.ts';
-import { confirmDiscard } from '../../../components/forms/useUnsavedChangesGuard.ts';
+import { useGuardedDismiss } from '../../../components/forms/useUnsavedChangesGuard.ts';
 import { useZodForm } from '../../../components/forms/useZodForm.ts';
 import { Text } from '../../../components/Text.tsx';
 import {
@@ -77,14 +77,10 @@ function ReasonDialog({
     onDismiss();
   });
 
-  async function dismissDialog(): Promise<void> {
-    if (!isDirty || (await confirmDiscard())) onDismiss();
-  }
+  const dismissDialog = useGuardedDismiss(isDirty, onDismiss);
 
   return (
-    <Dialog
-      title={t(`worklist.${action}.title`)}
-      onDismiss={() => void dismissDialog()}>
+    <Dialog title={t(`worklist.${action}.title`)} onDismiss={dismissDialog}>
       <Text variant="bodyStrong">{formatCaseReference(caseSummary)}</Text>
       <Text color="secondary">{t(`worklist.${action}.effect`)}</Text>
       <FormTextField
