@@ -116,7 +116,7 @@ test.for([
   ['STORAGE_DIRECTORY: not set', { STORAGE_DIRECTORY: '' }],
   ['SMTP_URL: expected an smtp', { SMTP_URL: 'localhost:25' }],
   [
-    'SHUTDOWN_TIMEOUT_SECONDS: expected a number',
+    'SHUTDOWN_TIMEOUT_SECONDS: expected an integer',
     { SHUTDOWN_TIMEOUT_SECONDS: '30s' },
   ],
   ['DATABASE_POOL_SIZE: Too small', { DATABASE_POOL_SIZE: '1' }],
