@@ -62,14 +62,17 @@ export function buildAttributeCondition(
   return eb.and(conditions.flatMap((condition) => condition || []));
 }
 
+/** A radiologist who becomes staff stays the assignee of closed cases, but loses access to them. */
+const isRadiologist = sql`(SELECT get_member_role() = 'radiologist')`;
+
 /** False for a case that the caller reads only as a prior or through a grant. */
 export function isOwnCase(userId: string): RawBuilder<boolean> {
-  return sql`(${isMemberLocation('cases.locationId')} OR cases.assignee_id = ${userId})`;
+  return sql`(${isMemberLocation('cases.locationId')} OR (cases.assignee_id = ${userId} AND ${isRadiologist}))`;
 }
 
 /** SQL condition on `locations`. The order holds the planner to the assignee's index. */
 export function hasAssignedCase(userId: string): RawBuilder<boolean> {
-  return sql`(SELECT true FROM cases
+  return sql`(SELECT ${isRadiologist} FROM cases
     WHERE tenant_id = locations.tenant_id AND assignee_id = ${userId} AND location_id = locations.id
     ORDER BY status, closed_at LIMIT 1)`;
 }

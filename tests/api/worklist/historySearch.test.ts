@@ -80,6 +80,25 @@ test.for([
   },
 );
 
+test.for([
+  ['rare', 3],
+  ['common', 20],
+])(
+  'finds a %s name for staff who once read the cases of another centre',
+  async ([, patientCount], { server, tenant }) => {
+    const { staff, otherLocation } = tenant;
+    const fields = { lastName: 'Smith', patientCount, caseCount: 20 };
+    await insertHistory(server, tenant, {
+      ...fields,
+      year: 2024,
+      locationId: otherLocation.id,
+      assigneeId: staff.userId,
+    });
+    const ids = await insertHistory(server, tenant, { ...fields, year: 2023 });
+    expect(await searchAllPages(staff, { query: 'smith' })).toEqual(ids);
+  },
+);
+
 test('finds a common name behind more cases than a search scans', async ({
   server,
   tenant,
