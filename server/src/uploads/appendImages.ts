@@ -20,6 +20,7 @@ import { listPatientIds, StudyRecord } from './StudyRecord.ts';
 
 /** What `addFiles` found for an image that it accepted. The database confirms it at each use. */
 interface Precedent {
+  key: string;
   seriesId: string;
   priorityRank: number;
   filePatientIds: string[];
@@ -33,11 +34,17 @@ const precedents = new LRUCache<string, Precedent>({
 });
 
 /** Equal for the files that `addFiles` treats alike, apart from their UIDs and sizes. */
-function getPrecedentKey(caseId: string, file: ReceivedFile): string {
-  const { header, image } = file;
+function getPrecedentKey(
+  tenantId: string,
+  caseId: string,
+  { header, image }: ReceivedFile,
+): string {
   return JSON.stringify([
+    tenantId,
     caseId,
     header.studyInstanceUid,
+    // The case takes each from the first file that has it.
+    [header.studyDate, header.studyTime, header.studyDescription].map(Boolean),
     header.seriesInstanceUid,
     header.patient,
     image && { ...image, frames: null, pixelLayout: null },
@@ -45,12 +52,12 @@ function getPrecedentKey(caseId: string, file: ReceivedFile): string {
 }
 
 /** Call it once `addFiles` has made `file` an instance. */
-export async function recordPrecedent(
+export async function buildPrecedent(
   context: TenantContext,
   lockedCase: CaseRow,
   file: ReceivedFile,
-): Promise<void> {
-  if (lockedCase.status !== 'uploading') return;
+): Promise<Precedent | null> {
+  if (lockedCase.status !== 'uploading') return null;
   const { db, tenantId } = context;
   const { patient } = file.header;
   const [study, { seriesId }] = await Promise.all([
@@ -61,13 +68,19 @@ export async function recordPrecedent(
       .where((eb) => eb.and({ tenantId, id: file.instanceId }))
       .executeTakeFirstOrThrow(),
   ]);
-  if (!seriesId || study.findMismatchedFields(patient).length > 0) return;
-  precedents.set(getPrecedentKey(lockedCase.id, file), {
+  if (!seriesId || study.findMismatchedFields(patient).length > 0) return null;
+  return {
+    key: getPrecedentKey(tenantId, lockedCase.id, file),
     seriesId,
     priorityRank: lockedCase.priorityRank,
     filePatientIds: listPatientIds([patient]),
     expectedPatients: JSON.stringify(study.loadedPatients),
-  });
+  };
+}
+
+/** Call it after the commit, because `append_images` doesn't repeat the first image's changes to the series and the study. */
+export function recordPrecedent(precedent: Precedent): void {
+  precedents.set(precedent.key, precedent);
 }
 
 const callAppendImages = definePreparedQuery(
@@ -99,7 +112,7 @@ export async function appendImages(
   files: ReceivedFile[],
 ): Promise<boolean> {
   const [key, otherKey] = new Set(
-    files.map((file) => getPrecedentKey(caseId, file)),
+    files.map((file) => getPrecedentKey(sender.tenantId, caseId, file)),
   );
   const uids = new Set(files.map(({ header }) => header.sopInstanceUid));
   const precedent = precedents.get(key!);

@@ -3,7 +3,11 @@ import type { UploadResult } from '@sagitta/core/uploads/schemas.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import type { Services } from '../services.ts';
 import { addFiles } from './addFiles.ts';
-import { appendImages, recordPrecedent } from './appendImages.ts';
+import {
+  appendImages,
+  buildPrecedent,
+  recordPrecedent,
+} from './appendImages.ts';
 import { runWithLockedCase, type Sender } from './caseRules.ts';
 import { isRecodedDuplicate } from './isRecodedDuplicate.ts';
 import type { ReceivedFile } from './receiveFile.ts';
@@ -23,17 +27,20 @@ async function commitBatch(
   if (await appendImages(services, sender, caseId, files)) {
     return files.map(() => ACCEPTED_IMAGE);
   }
-  return services.database.runInTransaction(sender, (context) =>
+  const commit = await services.database.runInTransaction(sender, (context) =>
     runWithLockedCase(context, caseId, async (systemContext, lockedCase) => {
       const results = await addFiles(systemContext, lockedCase, files);
       const acceptedFile = files.findLast((_, index) =>
         isDeepStrictEqual(results[index], ACCEPTED_IMAGE),
       );
-      if (acceptedFile)
-        await recordPrecedent(systemContext, lockedCase, acceptedFile);
-      return results;
+      const precedent =
+        acceptedFile &&
+        (await buildPrecedent(systemContext, lockedCase, acceptedFile));
+      return { results, precedent };
     }),
   );
+  if (commit.precedent) recordPrecedent(commit.precedent);
+  return commit.results;
 }
 
 /**

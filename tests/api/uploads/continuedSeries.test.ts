@@ -1,10 +1,12 @@
 // From its second image on, a series is committed by append_images.
 import { MAX_CASE_FILES } from '@sagitta/core/uploads/limits.ts';
+import { sql } from 'kysely';
 import { expect, vi } from 'vitest';
+import { createUid } from '../../../dev/dicom/uids.ts';
 import { setCaseColumns } from '../../../dev/fixtures/cases.ts';
 import { uploadFile } from '../../../dev/fixtures/studies.ts';
 import { createTestMember } from '../../../dev/fixtures/tenants.ts';
-import { buildSlices } from './testFiles.ts';
+import { buildImage, buildSlices } from './testFiles.ts';
 import { test as uploadTest } from './uploadTest.ts';
 
 const test = uploadTest.extend({
@@ -54,6 +56,46 @@ test('stores one of several simultaneous copies', async ({ upload, files }) => {
     'duplicate',
     'duplicate',
     'stored',
+  ]);
+});
+
+test("takes the study's date and description from a later image if the first lacks them", async ({
+  upload,
+}) => {
+  const SeriesInstanceUID = createUid();
+  await upload.sendFile(buildImage({ SeriesInstanceUID }));
+  await upload.sendFile(
+    buildImage({
+      SeriesInstanceUID,
+      StudyDate: '20260115',
+      StudyDescription: 'Hand',
+    }),
+  );
+  expect(await upload.callRoute('getManifest')).toMatchObject({
+    studyDate: '2026-01-15',
+    studyDescription: 'Hand',
+  });
+});
+
+test('makes a series diagnostic when its first diagnostic image is resent after a failed commit', async ({
+  server,
+  upload,
+}) => {
+  const SeriesInstanceUID = createUid();
+  await upload.sendFile(
+    buildImage({ SeriesInstanceUID, ImageType: ['LOCALIZER'] }),
+  );
+  const file = buildImage({ SeriesInstanceUID });
+  await sql`
+    CREATE CONSTRAINT TRIGGER fail_commit AFTER INSERT ON instances
+    INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION reject_modification()
+  `.execute(server.ownerDb);
+  await expect(upload.sendFile(file)).rejects.toMatchObject({ status: 500 });
+  await sql`DROP TRIGGER fail_commit ON instances`.execute(server.ownerDb);
+
+  await upload.sendFile(file);
+  expect((await upload.callRoute('getManifest')).series).toMatchObject([
+    { kind: 'diagnostic', frameCount: 2 },
   ]);
 });
 
