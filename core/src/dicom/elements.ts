@@ -81,7 +81,15 @@ export function readElementHeader(
   return { tag, vr, headerLength, valueLength };
 }
 
-function isDelimiter({ tag }: ElementHeader): boolean {
+export function checkNestingDepth(depth: number): void {
+  if (depth <= MAX_NESTING_DEPTH) return;
+  throw new DicomError(
+    'dicom_invalid',
+    `sequences and items are nested more than ${MAX_NESTING_DEPTH} deep`,
+  );
+}
+
+export function isDelimiter({ tag }: ElementHeader): boolean {
   return (
     tag === TAGS.ItemDelimitationItem || tag === TAGS.SequenceDelimitationItem
   );
@@ -99,7 +107,7 @@ export interface WalkResult {
   stopHeader: ElementHeader | null;
 }
 
-export const DELIMITER_SEARCH: ElementVisitor = { shouldStop: isDelimiter };
+const DELIMITER_SEARCH: ElementVisitor = { shouldStop: isDelimiter };
 
 /** Visits the complete elements of a data set, or the items of a sequence. */
 export function walkElements(
@@ -126,12 +134,7 @@ function walkLevel(
   startOffset: number,
   depth: number,
 ): WalkResult {
-  if (depth > MAX_NESTING_DEPTH) {
-    throw new DicomError(
-      'dicom_invalid',
-      `sequences and items are nested more than ${MAX_NESTING_DEPTH} deep`,
-    );
-  }
+  checkNestingDepth(depth);
   let offset = startOffset;
   for (;;) {
     const header = readElementHeader(bytes, encoding, offset, view);

@@ -159,10 +159,13 @@ test.each(['implicitLittleEndian', 'explicitLittleEndian'])(
   },
 );
 
-test('refuses sequences that are nested without end', async () => {
+test.each([
+  ['directly', ''],
+  ['between long values', `\x09\0\x00\x10LT\0\x10${'x'.repeat(0x1000)}`],
+])('refuses sequences that are nested without end, %s', async (_, filler) => {
   const nesting =
-    '\x09\0\x01\x10SQ\0\0\xff\xff\xff\xff\xfe\xff\0\xe0\xff\xff\xff\xff'.repeat(
-      10_000,
+    `\x09\0\x01\x10SQ\0\0\xff\xff\xff\xff\xfe\xff\0\xe0\xff\xff\xff\xff${filler}`.repeat(
+      1000,
     );
   const file = replaceBytes(buildImage(), '\x10\0\x10\0PN', nesting);
   await expect(scanBytes(file)).rejects.toMatchObject({

@@ -2,11 +2,11 @@ import { setImmediate } from 'node:timers/promises';
 import type { DataSet } from '@sagitta/core/dicom/DataSet.ts';
 import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import {
-  DELIMITER_SEARCH,
+  checkNestingDepth,
   getItemEncoding,
+  isDelimiter,
   readElementHeader,
   UNDEFINED_LENGTH,
-  walkElements,
   type ElementHeader,
   type Encoding,
 } from '@sagitta/core/dicom/elements.ts';
@@ -16,7 +16,7 @@ import {
   MAX_HEADER_BYTES,
 } from '@sagitta/core/dicom/readDicomHeader.ts';
 import { KNOWN_TAGS, TAGS } from '@sagitta/core/dicom/tags.ts';
-import { ByteQueue } from '@sagitta/core/imaging/ByteQueue.ts';
+import { ByteQueue, createDataView } from '@sagitta/core/imaging/ByteQueue.ts';
 import type { ByteReader } from './ByteReader.ts';
 import { skipValue } from './scanPixelData.ts';
 
@@ -27,6 +27,8 @@ export const PIXEL_DATA_TAGS: number[] = [
 ];
 const MAX_BUFFERED_VALUE_BYTES = 64 * 1024;
 const BYTES_PER_EVENT_LOOP_TURN = 128 * 1024;
+/** A sequence's header, its first item's, and the VR of that item's first element. */
+const LOOKAHEAD_BYTES = 32;
 const DELIMITER_BYTES = 8;
 
 export function createTruncationError(reader: ByteReader): DicomError {
@@ -78,35 +80,33 @@ async function skipElement(
   encoding: Encoding,
   visitChunk: (chunk: Uint8Array) => void,
 ): Promise<void> {
-  async function skipBytes(byteCount: number): Promise<void> {
-    if (await reader.skipBytes(byteCount, visitChunk)) return;
-    throw createTruncationError(reader);
-  }
-  const firstBytes = await reader.peekBytes(32);
-  const header = readElementHeader(firstBytes, encoding);
-  if (!header) throw createTruncationError(reader);
-  const { vr, headerLength, valueLength } = header;
-  await skipBytes(headerLength);
-  if (valueLength !== UNDEFINED_LENGTH) return skipBytes(valueLength);
-
-  const itemEncoding = getItemEncoding(
-    { vr, value: firstBytes },
-    encoding,
-    headerLength,
-  );
-  for (;;) {
-    const bytes = await reader.peekBytes(BYTES_PER_EVENT_LOOP_TURN);
-    const { offset, stopHeader } = walkElements(
-      bytes,
-      itemEncoding,
-      DELIMITER_SEARCH,
-    );
-    if (stopHeader) return skipBytes(offset + DELIMITER_BYTES);
+  // One more for each sequence or item of undefined length that is open.
+  const encodings = [encoding];
+  do {
     await setImmediate();
-    await (offset > 0
-      ? skipBytes(offset)
-      : skipElement(reader, itemEncoding, visitChunk));
-  }
+    const bytes = await reader.peekBytes(
+      BYTES_PER_EVENT_LOOP_TURN + LOOKAHEAD_BYTES,
+    );
+    const view = createDataView(bytes);
+    let offset = 0;
+    do {
+      const innerEncoding = encodings.at(-1)!;
+      const header = readElementHeader(bytes, innerEncoding, offset, view);
+      if (!header) throw createTruncationError(reader);
+      offset += header.headerLength;
+      if (isDelimiter(header)) {
+        encodings.pop();
+      } else if (header.valueLength === UNDEFINED_LENGTH) {
+        checkNestingDepth(encodings.length);
+        const element = { vr: header.vr, value: bytes };
+        encodings.push(getItemEncoding(element, innerEncoding, offset));
+      } else {
+        offset += header.valueLength;
+      }
+    } while (encodings.length > 1 && offset < BYTES_PER_EVENT_LOOP_TURN);
+    if (!(await reader.skipBytes(offset, visitChunk)))
+      throw createTruncationError(reader);
+  } while (encodings.length > 1);
 }
 
 /** Adds the next element, which `header` describes, to `dataSet`. Returns its size. */
