@@ -103,7 +103,7 @@ export const frameInfoSchema = frameReferenceSchema.extend({
   /** `getInstanceOverlays` has its content. */
   hasOverlayPlane: z.boolean(),
   hasDisplayShutter: z.boolean(),
-  /** Empty if the shutter is a bitmap or is invalid. Absent in an instance that version 0.2 or earlier received. */
+  /** Empty if the shutter is a bitmap or is invalid. Absent in what version 0.2 stored. */
   shutters: z.array(shutterSchema).optional(),
   frameTimeMs: z.number().nullable(),
 });

@@ -30,8 +30,8 @@ export function compactFrames(
 /** Consecutive frames share the objects of their unchanged fields. */
 export function expandFrames(
   frames: CompactFrames,
-  precedingFrame = {} as FrameInfo,
+  precedingFrame: Partial<FrameInfo> = {},
 ): FrameInfo[] {
-  let frame = precedingFrame;
+  let frame = precedingFrame as FrameInfo;
   return frames.map((changes) => (frame = { ...frame, ...changes }));
 }

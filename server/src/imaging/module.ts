@@ -7,6 +7,7 @@ import {
 } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule, Services } from '../services.ts';
 import { deleteObjectsHandler } from './deleteObjectsJob.ts';
+import { describeSeriesHandler } from './describeSeriesJob.ts';
 import { getSeriesVersionOfInstance } from './findFrames.ts';
 import { findOpeningSeries, sendFirstFrame } from './firstFrame.ts';
 import { buildManifest, openStudy } from './manifest.ts';
@@ -94,5 +95,10 @@ export const imagingModule: DomainModule = {
       },
     ),
   ],
-  jobs: [transcodeSeriesHandler, expirePacksHandler, deleteObjectsHandler],
+  jobs: [
+    transcodeSeriesHandler,
+    expirePacksHandler,
+    describeSeriesHandler,
+    deleteObjectsHandler,
+  ],
 };

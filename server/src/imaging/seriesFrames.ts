@@ -17,6 +17,8 @@ import type {
 } from './transcoding/OriginalReader.ts';
 
 const BATCH_SIZE = 256;
+/** For the fields that version 0.2 didn't store. In a compact list, a frame without one would inherit its neighbour's. */
+const FRAME_DEFAULTS: Partial<FrameInfo> = { shutters: [] };
 
 export interface SeriesFrame extends FrameSource {
   key: string;
@@ -43,7 +45,7 @@ async function* iterateBatches<Item>(items: Item[]): AsyncGenerator<Item[]> {
   }
 }
 
-function queryInstances(
+export function queryInstances(
   { db, tenantId }: TenantContext,
   seriesIds: string[],
 ): Promise<InstanceRow[]> {
@@ -76,7 +78,7 @@ async function buildSeriesFrames(rows: InstanceRow[]): Promise<SeriesFrames> {
   for await (const batch of iterateBatches(rows)) {
     for (const { frames, ...instance } of batch) {
       instances.set(instance.id, instance);
-      unorderedFrames.push(expandFrames(frames));
+      unorderedFrames.push(expandFrames(frames, FRAME_DEFAULTS));
     }
   }
   const manifestFrames: CompactFrames = [];

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { DataSet } from '@sagitta/core/dicom/DataSet.ts';
 import { DicomError } from '@sagitta/core/dicom/DicomError.ts';
 import type { DicomHeader } from '@sagitta/core/dicom/header.ts';
@@ -9,6 +10,10 @@ import {
   type Lut,
   type VoiWindow,
 } from '@sagitta/core/imaging/frameInfo.ts';
+import {
+  compactFrames,
+  type CompactFrames,
+} from '@sagitta/core/imaging/frameList.ts';
 import {
   readFrameGeometry,
   readUltrasoundRegions,
@@ -28,6 +33,7 @@ type ValueScale = Pick<
   | 'voiLuts'
 >;
 
+const FRAMES_PER_EVENT_LOOP_TURN = 64;
 const MAX_VOI_COUNT = 16;
 /** Summed over the frames whose VOI LUTs differ from the previous frame's. */
 const MAX_LUT_ENTRIES = 2 ** 23;
@@ -128,8 +134,7 @@ function readFrameTime(root: DataSet): number | null {
   return frameTimes.find((time) => time > 0 && time < Infinity) ?? null;
 }
 
-/** Yields the frames of an image in stored order. */
-export function* describeFrames(
+function* iterateFrames(
   instanceId: string,
   header: DicomHeader,
   root: DataSet,
@@ -192,4 +197,21 @@ export function* describeFrames(
         null,
     };
   }
+}
+
+/** Returns the frames of an image in stored order. */
+export async function describeFrames(
+  instanceId: string,
+  header: DicomHeader,
+  root: DataSet,
+  format: PixelFormat,
+): Promise<CompactFrames> {
+  const frames: CompactFrames = [];
+  let precedingFrame: FrameInfo | undefined;
+  for (const frame of iterateFrames(instanceId, header, root, format)) {
+    frames.push(...compactFrames([frame], precedingFrame));
+    precedingFrame = frame;
+    if (frames.length % FRAMES_PER_EVENT_LOOP_TURN === 0) await setImmediate();
+  }
+  return frames;
 }

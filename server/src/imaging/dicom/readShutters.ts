@@ -4,8 +4,9 @@ import type { FrameInfo, Shutter } from '@sagitta/core/imaging/frameInfo.ts';
 import type { PixelFormat } from './pixelFormat.ts';
 
 const MAX_VERTEX_BYTES = 2048;
+const MIN_OPENING_PIXELS = 2;
 
-/** Each returns null for invalid values, which could hide the whole image. */
+/** Each returns null for invalid values. */
 const SHAPE_READERS = new Map<
   string,
   (dataSet: DataSet, format: PixelFormat) => Shutter[] | null
@@ -26,7 +27,7 @@ function readRectangle(
   // Many detectors state a rectangle around the whole image, and some count from 0.
   if (left <= 0 && top <= 0 && right >= columns - 1 && bottom >= rows - 1)
     return [];
-  if (right - left < 2 || bottom - top < 2) return null;
+  if (right <= left || bottom <= top) return null;
   const points: [number, number][] = [
     [left, top],
     [right, top],
@@ -55,11 +56,34 @@ function readPolygon(dataSet: DataSet): Shutter[] | null {
       values[2 * index]! - 0.5,
     ],
   );
+  const doubledArea = points.reduce((sum, [x, y], index) => {
+    const [previousX, previousY] = points.at(index - 1)!;
+    return sum + previousX * y - x * previousY;
+  }, 0);
   const isValid =
     values.every(Number.isFinite) &&
     values.length % 2 === 0 &&
-    new Set(points.map(String)).size >= 3;
+    doubledArea !== 0;
   return isValid ? [{ points }] : null;
+}
+
+/** The length along `axis` that the image and every shutter's bounding box have in common. */
+function measureOpening(
+  shutters: Shutter[],
+  axis: 0 | 1,
+  imageLength: number,
+): number {
+  let start = 0;
+  let end = imageLength;
+  for (const shutter of shutters) {
+    const positions =
+      'points' in shutter
+        ? shutter.points.map((point) => point[axis])
+        : [-1, 1].map((sign) => shutter.center[axis] + sign * shutter.radius);
+    start = Math.max(start, Math.min(...positions));
+    end = Math.min(end, Math.max(...positions));
+  }
+  return end - start;
 }
 
 export function readShutters(
@@ -69,7 +93,15 @@ export function readShutters(
   const results = [...new Set(dataSet.getTexts('ShutterShape'))].map(
     (shape) => SHAPE_READERS.get(shape)?.(dataSet, format) ?? null,
   );
-  if (results.includes(null)) return { hasDisplayShutter: true, shutters: [] };
   const shutters = results.flatMap((result) => result ?? []);
-  return { hasDisplayShutter: shutters.length > 0, shutters };
+  const isInvalid = results.includes(null);
+  // A cropped or reduced copy may keep its source's shutter, which can hide all of it.
+  const isApplicable =
+    !isInvalid &&
+    measureOpening(shutters, 0, format.columns) >= MIN_OPENING_PIXELS &&
+    measureOpening(shutters, 1, format.rows) >= MIN_OPENING_PIXELS;
+  return {
+    hasDisplayShutter: isInvalid || shutters.length > 0,
+    shutters: isApplicable ? shutters : [],
+  };
 }

@@ -16,11 +16,7 @@ import {
   DEFLATED_LITTLE_ENDIAN,
   getCompression,
 } from '@sagitta/core/dicom/transferSyntaxes.ts';
-import type { FrameInfo } from '@sagitta/core/imaging/frameInfo.ts';
-import {
-  compactFrames,
-  type CompactFrames,
-} from '@sagitta/core/imaging/frameList.ts';
+import type { CompactFrames } from '@sagitta/core/imaging/frameList.ts';
 import type { SeriesKind } from '@sagitta/core/imaging/series.ts';
 import type { UndisplayableReason } from '@sagitta/core/uploads/schemas.ts';
 import { ByteReader } from './ByteReader.ts';
@@ -43,8 +39,6 @@ import {
   mayShowIdentifiers,
   requiresPixelData,
 } from './sopClasses.ts';
-
-const FRAMES_PER_EVENT_LOOP_TURN = 64;
 
 /** The value of PixelData or EncapsulatedDocument; empty for other objects. */
 export interface InstanceContent {
@@ -95,17 +89,9 @@ async function scanImage(
   );
   // Checked after the data, so that a size that the data doesn't back is refused.
   const layout = isWithinSizeLimits(format) ? pixelData.layout : null;
-  const frames: CompactFrames = [];
-  if (layout) {
-    let precedingFrame: FrameInfo | undefined;
-    for (const frame of describeFrames(instanceId, header, dataSet, layout)) {
-      frames.push(...compactFrames([frame], precedingFrame));
-      precedingFrame = frame;
-      if (frames.length % FRAMES_PER_EVENT_LOOP_TURN === 0) {
-        await setImmediate();
-      }
-    }
-  }
+  const frames = layout
+    ? await describeFrames(instanceId, header, dataSet, layout)
+    : [];
   const reason = compression
     ? 'unsupported_pixel_format'
     : 'unsupported_transfer_syntax';
