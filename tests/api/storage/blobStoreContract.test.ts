@@ -123,7 +123,7 @@ describe('DiskBlobStore', () => {
     );
   });
 
-  test('refuses writes and fails its health check once its directory has vanished', async () => {
+  test('counts as down, and reports no file as lost, once its directory has vanished', async () => {
     const directory = await mkdtempDisposable(
       path.join(tmpdir(), 'sagitta-store-'),
     );
@@ -132,6 +132,9 @@ describe('DiskBlobStore', () => {
     await expect(store.writeBlob('a/b.v1', [randomBytes(10)])).rejects.toThrow(
       'ENOENT',
     );
+    await expect(
+      Array.fromAsync(store.readBlob('a/b.v1', { start: 0, end: 1 })),
+    ).rejects.toThrow('ENOENT');
     await expect(store.checkHealth()).rejects.toThrow('ENOENT');
   });
 });

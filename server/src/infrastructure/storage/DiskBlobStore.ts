@@ -50,7 +50,11 @@ export class DiskBlobStore implements BlobStore {
     await using file = await open(path.join(this.#rootDirectory, key)).catch(
       ignoreErrorCodes('ENOENT'),
     );
-    if (!file) throw new BlobNotFoundError(key);
+    if (!file) {
+      // Without its directory, the store is down and the file may be intact.
+      await access(this.#rootDirectory);
+      throw new BlobNotFoundError(key);
+    }
     for (let position = range.start; position < range.end;) {
       const buffer = Buffer.allocUnsafe(
         Math.min(READ_CHUNK_BYTES, range.end - position),
