@@ -9,7 +9,8 @@ import { ChangeFeed } from './orthanc/ChangeFeed.ts';
 import { OrthancClient } from './orthanc/OrthancClient.ts';
 import { Poller } from './Poller.ts';
 import { SagittaClient } from './sagitta/SagittaClient.ts';
-import { lockDirectory, StateDirectory } from './state/StateDirectory.ts';
+import { lockDirectory } from './state/lockDirectory.ts';
+import { StateDirectory } from './state/StateDirectory.ts';
 
 const CHANGE_POLL_INTERVAL_MS = 500;
 const MIN_HEARTBEAT_INTERVAL_MS = 1000;

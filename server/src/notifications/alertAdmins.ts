@@ -1,32 +1,14 @@
-import {
-  ADMIN_ALERT_KINDS,
-  type AdminAlertKind,
-} from '@sagitta/core/notifications/kinds.ts';
-import { z } from 'zod';
+import type { AdminAlertKind } from '@sagitta/core/notifications/kinds.ts';
 import {
   runAsSystem,
   type TenantContext,
 } from '../infrastructure/database/contexts.ts';
-import {
-  defineJob,
-  enqueueJobs,
-  implementJob,
-} from '../infrastructure/jobs/defineJob.ts';
-import { buildAlertMail } from './buildAlertMail.ts';
+import { enqueueJobs } from '../infrastructure/jobs/defineJob.ts';
+import { alertMailJob } from './alertMailJob.ts';
 import {
   createNotifications,
   type NotificationSubject,
 } from './createNotifications.ts';
-
-const alertMailJob = defineJob({
-  name: 'send_alert_mail',
-  pool: 'mail',
-  payloadSchema: z.object({
-    notificationId: z.uuid(),
-    kind: z.enum(ADMIN_ALERT_KINDS),
-  }),
-  maxAttempts: 10,
-});
 
 /** Notifies the tenant's active admins, and e-mails them once the transaction commits. */
 export function alertAdmins(
@@ -50,35 +32,3 @@ export function alertAdmins(
     );
   });
 }
-
-export const alertMailHandler = implementJob(
-  alertMailJob,
-  async ({ services, tenantId, payload }) => {
-    const { database, mailer, config } = services;
-    const recipient = await database.runInSystemTransaction(
-      tenantId,
-      ({ db }) =>
-        db
-          .selectFrom('notifications')
-          .innerJoin('tenants', 'tenants.id', 'notifications.tenantId')
-          .innerJoin('users', 'users.id', 'notifications.userId')
-          .innerJoin('memberships', 'memberships.userId', 'users.id')
-          .select([
-            'email',
-            'language',
-            'caseId',
-            'studyReviewId',
-            'tenants.name as tenantName',
-          ])
-          .where('notifications.tenantId', '=', tenantId)
-          .where('notifications.id', '=', payload.notificationId)
-          .where('memberships.tenantId', '=', tenantId)
-          .where('memberships.active', '=', true)
-          .executeTakeFirst(),
-    );
-    if (!recipient) return;
-    await mailer.sendMail(
-      buildAlertMail({ ...recipient, ...payload, tenantId }, config.PUBLIC_URL),
-    );
-  },
-);

@@ -5,7 +5,7 @@ import {
   implementTenantRoute,
 } from '../infrastructure/http/implementRoute.ts';
 import type { DomainModule } from '../services.ts';
-import { alertMailHandler } from './alertAdmins.ts';
+import { alertMailHandler } from './alertMailJob.ts';
 import { listNotifications } from './listNotifications.ts';
 import { listOwnAlerts } from './listUnreadAlerts.ts';
 import { markNotificationsRead } from './markNotificationsRead.ts';

@@ -6,15 +6,12 @@ import type {
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { getLocation, getOnlyLocationId } from '../tenants/locations.ts';
 import { normalizePhoneField } from '../tenants/normalizePhoneField.ts';
+import { addExternalId } from './addExternalId.ts';
+import { checkBirthDate } from './checkBirthDate.ts';
+import { checkMrnIsNotRetired, createMrnError } from './mrnRules.ts';
 import { getPatient, selectPatientListItems } from './patientQueries.ts';
-import {
-  addExternalId,
-  checkBirthDate,
-  checkMrnIsNotRetired,
-  createMrnError,
-  saveNotes,
-} from './patientRules.ts';
 import { recordPatientChange } from './recordPatientChange.ts';
+import { saveNotes } from './saveNotes.ts';
 
 /** A repeated `id` returns the stored patient unchanged. */
 export async function createPatient(

@@ -10,15 +10,12 @@ import {
 import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
 import { getLocation } from '../tenants/locations.ts';
 import { normalizePhoneField } from '../tenants/normalizePhoneField.ts';
+import { addExternalId } from './addExternalId.ts';
+import { checkBirthDate } from './checkBirthDate.ts';
+import { checkMrnIsNotRetired, createMrnError } from './mrnRules.ts';
 import { getPatient, selectPatientListItems } from './patientQueries.ts';
-import {
-  addExternalId,
-  checkBirthDate,
-  checkMrnIsNotRetired,
-  createMrnError,
-  saveNotes,
-} from './patientRules.ts';
 import { recordPatientChange } from './recordPatientChange.ts';
+import { saveNotes } from './saveNotes.ts';
 
 async function lockPatient(
   context: MemberContext,

@@ -16,6 +16,7 @@ export const pdfStyles = {
   title: { fontSize: 20, fontWeight: 600 },
   heading: { fontSize: 12, fontWeight: 600 },
   secondary: { color: PDF_COLORS.secondary },
+  detail: { fontSize: 9, color: PDF_COLORS.secondary },
   overline: {
     fontSize: 8,
     fontWeight: 600,

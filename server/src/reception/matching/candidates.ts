@@ -11,7 +11,7 @@ import type { TenantContext } from '../../infrastructure/database/contexts.ts';
 import {
   findPatientCandidates,
   type PatientCandidate,
-} from '../../uploads/findStudyMatches.ts';
+} from '../../uploads/findPatientCandidates.ts';
 
 export interface Candidates {
   patients: PatientCandidate[];

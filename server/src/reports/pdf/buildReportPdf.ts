@@ -5,7 +5,6 @@ import { parseReportHtml } from '@sagitta/core/reports/document/parseReportHtml.
 import type { SignedReport } from '@sagitta/core/reports/schemas.ts';
 import { formatPhoneNumber } from '@sagitta/core/text/phoneNumbers.ts';
 import {
-  createImage,
   createText,
   createView,
   type PdfDocument,
@@ -15,21 +14,17 @@ import {
 import { PDF_COLORS, pdfStyles } from '../../infrastructure/pdf/pdfStyles.ts';
 import { buildBodyNodes, buildCallout } from './buildBodyNodes.ts';
 import { buildCriticalResultNode } from './buildCriticalResultNode.ts';
+import { buildKeyImageNodes } from './buildKeyImageNodes.ts';
+import { joinDetails } from './joinDetails.ts';
 import type { RenderedKeyImage } from './renderKeyImages.ts';
 import type { ReportExport } from './reportExport.ts';
 import { REPORT_TEXTS, type ReportTexts } from './reportTexts.ts';
-
-const KEY_IMAGES_PER_ROW = 2;
 
 interface StatusMarking {
   label: string;
   color: string;
   watermark?: string;
   notice?: string;
-}
-
-function joinDetails(...parts: (string | null | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 function getStatusMarking(
@@ -73,7 +68,9 @@ function buildPageHeader(
   const buildColumn = (title: string, lines: (string | null)[]): PdfNode =>
     createView({ flex: 1 }, [
       createText(pdfStyles.heading, title),
-      ...lines.flatMap((line) => (line ? createText(styles.detail, line) : [])),
+      ...lines.flatMap((line) =>
+        line ? createText(pdfStyles.detail, line) : [],
+      ),
     ]);
   return createView(styles.pageHeader, [
     createText(
@@ -94,53 +91,6 @@ function buildPageHeader(
       ]),
     ]),
   ]);
-}
-
-function buildKeyImageNodes(
-  images: RenderedKeyImage[],
-  omittedCount: number,
-  texts: ReportTexts,
-): PdfNode[] {
-  const figures = images.map(({ png, label, seriesNumber, imageNumber }) =>
-    createView(styles.figure, [
-      createImage(styles.keyImage, png),
-      createText(
-        styles.detail,
-        joinDetails(
-          label,
-          seriesNumber !== null && `${texts.series} ${seriesNumber}`,
-          `${texts.image} ${imageNumber}`,
-        ),
-      ),
-    ]),
-  );
-  const title = createView({ marginBottom: 6 }, [
-    createText(
-      { ...pdfStyles.heading, color: PDF_COLORS.accentText },
-      texts.keyImages,
-    ),
-    createText(styles.detail, texts.keyImageNotice),
-  ]);
-  const rows = Map.groupBy(figures, (_, index) =>
-    Math.floor(index / KEY_IMAGES_PER_ROW),
-  );
-  return [
-    ...Array.from(rows, ([rowIndex, row]) =>
-      createView(
-        { marginTop: 14 },
-        [rowIndex === 0 && title, createView(styles.row, row)],
-        { wrap: false },
-      ),
-    ),
-    ...(omittedCount > 0
-      ? [
-          createText(
-            { marginTop: 10 },
-            `${texts.omittedKeyImages}: ${omittedCount}`,
-          ),
-        ]
-      : []),
-  ];
 }
 
 export function buildReportPdf(
@@ -165,7 +115,7 @@ export function buildReportPdf(
       style,
       [
         createText({ fontWeight: 600 }, `${texts.signedBy} ${signerName}`),
-        createText(styles.detail, timeFormat.format(new Date(signedAt))),
+        createText(pdfStyles.detail, timeFormat.format(new Date(signedAt))),
       ],
       { wrap: false },
     );
@@ -237,19 +187,12 @@ const styles = {
     borderColor: PDF_COLORS.rule,
   },
   row: { flexDirection: 'row', gap: 18 },
-  detail: { ...pdfStyles.secondary, fontSize: 9 },
+
   notice: { marginTop: 6, fontWeight: 600 },
   signature: {
     marginTop: 14,
     paddingTop: 8,
     borderTopWidth: 0.5,
     borderColor: PDF_COLORS.rule,
-  },
-  figure: { width: 240, gap: 3 },
-  keyImage: {
-    width: 240,
-    height: 240,
-    objectFit: 'contain',
-    backgroundColor: 'black',
   },
 } satisfies Record<string, PdfStyle>;

@@ -1,0 +1,3 @@
+export function joinDetails(...parts: (string | null | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
