@@ -2,8 +2,7 @@ import assert from 'node:assert';
 import type { Config } from '@sagitta/server/config.ts';
 import { createServer } from '@sagitta/server/createServer.ts';
 import {
-  createPool,
-  createQueryBuilder,
+  createOwnerDb,
   type QueryBuilder,
 } from '@sagitta/server/infrastructure/database/createPool.ts';
 import { createWebAppHandler } from '@sagitta/server/infrastructure/http/createWebAppHandler.ts';
@@ -39,14 +38,12 @@ export async function startFixtureServer(
   // With PORT 0, the address is known only now.
   config.PORT = Number(new URL(server.url).port);
   config.PUBLIC_URL = server.url;
-  const ownerPool = createPool(config.DATABASE_URL, adapters.logger, {
-    maxConnections: 2,
-  });
+  const ownerDb = createOwnerDb(config.DATABASE_URL, adapters.logger, 2);
   return {
     url: server.url,
     metricsUrl: server.metricsUrl,
     clock,
-    ownerDb: createQueryBuilder(ownerPool),
+    ownerDb,
     get services() {
       return server.services;
     },
@@ -57,7 +54,7 @@ export async function startFixtureServer(
     },
     async [Symbol.asyncDispose]() {
       await server.close();
-      await ownerPool.end();
+      await ownerDb.destroy();
     },
   };
 }

@@ -2,10 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import type { Environment } from '@sagitta/server/config.ts';
-import {
-  createPool,
-  createQueryBuilder,
-} from '@sagitta/server/infrastructure/database/createPool.ts';
+import { createOwnerDb } from '@sagitta/server/infrastructure/database/createPool.ts';
 import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
 import { createOrdinaryOwner } from '../database/createOrdinaryOwner.ts';
 import { createTemporaryDatabase } from '../database/databases.ts';
@@ -109,10 +106,9 @@ export async function startProductionServer(
   };
   const mainProcess = await startProcess({ PORT: port });
 
-  const ownerPool = createPool(databaseUrl, createLogger('error'), {
-    maxConnections: 2,
-  });
-  resources.defer(() => ownerPool.end());
+  const ownerDb = resources.use(
+    createOwnerDb(databaseUrl, createLogger('error'), 2),
+  );
   return Object.assign(resources.move(), {
     url: mainProcess.url,
     mainProcess,
@@ -122,6 +118,6 @@ export async function startProductionServer(
     environment,
     mailReceiver,
     clock: new AdjustableClock(),
-    ownerDb: createQueryBuilder(ownerPool),
+    ownerDb,
   });
 }

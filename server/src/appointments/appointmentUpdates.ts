@@ -14,12 +14,12 @@ import { lockDoctor } from '../doctors/doctorUpdates.ts';
 import type { MemberContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { getNextRevision } from '../infrastructure/http/getNextRevision.ts';
-import { publishLocationEvent } from '../infrastructure/realtime/publish.ts';
 import { requirePatientAtLocation } from '../patients/patientQueries.ts';
 import { getLocation } from '../tenants/locations.ts';
 import { getAppointment, selectAppointments } from './appointmentQueries.ts';
 import { findNextFreeStart } from './findNextFreeStart.ts';
 import { lockAppointment, requireNoVisit } from './appointmentLocks.ts';
+import { publishAppointmentUpdate } from './publishAppointmentUpdate.ts';
 
 const BOOKING_KEYS = [
   'patientId',
@@ -55,14 +55,7 @@ export async function createAppointment(
     entityId: id,
     patientId: booking.patientId,
   });
-  await publishLocationEvent(
-    context,
-    [booking.locationId],
-    'appointment:updated',
-    {
-      appointmentId: id,
-    },
-  );
+  await publishAppointmentUpdate(context, id, [booking.locationId]);
   return getAppointment(context, id);
 }
 
@@ -108,12 +101,10 @@ export async function updateAppointment(
     patientId: next.patientId,
     details: { status: next.status },
   });
-  await publishLocationEvent(
-    context,
-    [current.locationId, next.locationId],
-    'appointment:updated',
-    { appointmentId: id },
-  );
+  await publishAppointmentUpdate(context, id, [
+    current.locationId,
+    next.locationId,
+  ]);
   return getAppointment(context, id);
 }
 

@@ -1,9 +1,9 @@
 import { isAppointmentActive } from '@sagitta/core/appointments/schemas.ts';
 import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError, createFieldError } from '../infrastructure/http/ApiError.ts';
-import { publishLocationEvent } from '../infrastructure/realtime/publish.ts';
 import { lockAppointment, requireNoVisit } from './appointmentLocks.ts';
 import { getAppointment } from './appointmentQueries.ts';
+import { publishAppointmentUpdate } from './publishAppointmentUpdate.ts';
 
 /** Marks an appointment as arrived and followed by `visit`. */
 export async function linkAppointmentToVisit(
@@ -36,12 +36,5 @@ export async function linkAppointmentToVisit(
     })
     .where((eb) => eb.and({ tenantId, id: appointmentId }))
     .execute();
-  await publishLocationEvent(
-    context,
-    [visit.locationId],
-    'appointment:updated',
-    {
-      appointmentId,
-    },
-  );
+  await publishAppointmentUpdate(context, appointmentId, [visit.locationId]);
 }

@@ -5,7 +5,10 @@ import {
 } from '../infrastructure/http/implementRoute.ts';
 import { sendStream } from '../infrastructure/http/sendStream.ts';
 import type { DomainModule } from '../services.ts';
-import { readUploadRequest } from '../uploads/readUploadRequest.ts';
+import {
+  discardBody,
+  readUploadRequest,
+} from '../uploads/readUploadRequest.ts';
 import { addAttachment } from './addAttachment.ts';
 import {
   listAttachments,
@@ -22,9 +25,12 @@ export const attachmentModule: DomainModule = {
     implementRoute(
       attachmentRoutes.addAttachment,
       ({ services, member, params, request }) =>
-        addAttachment(services, member, params.id, readUploadRequest(request))
-          // A browser reads an early refusal only after it has sent the whole body.
-          .finally(() => request.resume()),
+        addAttachment(
+          services,
+          member,
+          params.id,
+          readUploadRequest(request),
+        ).finally(() => discardBody(request)),
     ),
     implementRoute(
       attachmentRoutes.getAttachmentContent,

@@ -9,6 +9,7 @@ import {
 } from '../infrastructure/database/contexts.ts';
 import type { Database } from '../infrastructure/database/Database.ts';
 import { listOwnMemberships } from '../tenants/memberships.ts';
+import { findUserByEmail } from './findUserByEmail.ts';
 
 /** Writes the event to the audit log of each tenant in which the user is active. */
 export async function recordAccountEvent(
@@ -29,11 +30,7 @@ export async function recordFailedSignIn(
   email: string,
   step: 'password' | 'code',
 ): Promise<void> {
-  const user = await database.db
-    .selectFrom('users')
-    .select('id')
-    .where('email', '=', email)
-    .executeTakeFirst();
+  const user = await findUserByEmail(database.db, email);
   if (!user) return;
   await database.runInAccountTransaction(user.id, (context) =>
     recordAccountEvent(context, 'sign_in_failed', { details: { step } }),

@@ -14,10 +14,10 @@ import { recordAccountEvent } from './accountEvents.ts';
 import { AUTH_LIMITS, listAccountSignInCounters } from './authLimits.ts';
 import { confirmPassword } from './confirmPassword.ts';
 import { consumeChallenge } from './consumeChallenge.ts';
+import { findUserByEmail } from './findUserByEmail.ts';
 import { issueChallenge, type Requester } from './issueChallenge.ts';
 import { hashPassword, rejectCommonPassword } from './passwords.ts';
 import { endAllSessions } from './sessions.ts';
-import { findUserByEmail } from './users.ts';
 
 interface PasswordReplacement {
   userId: string;

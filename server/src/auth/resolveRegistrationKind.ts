@@ -1,7 +1,7 @@
 import type { Services } from '../services.ts';
 import { hasPendingInvitation } from '../tenants/ownInvitations.ts';
 import type { ChallengeKind } from './challengeMails.ts';
-import { findUserByEmail } from './users.ts';
+import { findUserByEmail } from './findUserByEmail.ts';
 
 export const REGISTRATION_KINDS: ChallengeKind[] = [
   'registration',

@@ -16,15 +16,12 @@ import { recordAccountEvent, recordFailedSignIn } from './accountEvents.ts';
 import { AUTH_LIMITS, listAccountSignInCounters } from './authLimits.ts';
 import { consumeChallenge } from './consumeChallenge.ts';
 import type { Device } from './describeDevice.ts';
+import { findUserByEmail } from './findUserByEmail.ts';
 import { issueChallenge, type Requester } from './issueChallenge.ts';
 import { hashPassword, verifyPassword } from './passwords.ts';
 import { createSession } from './sessions.ts';
 import { omitUnblockedCounters } from './unblockLinks.ts';
-import {
-  findUserByEmail,
-  getUnlockedSession,
-  publishAccountUpdate,
-} from './users.ts';
+import { getUnlockedSession, publishAccountUpdate } from './users.ts';
 
 /** Hides the time of writing audit events, which only an existing account has. */
 const REFUSAL_DELAY_MS = 200;

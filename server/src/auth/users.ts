@@ -4,7 +4,6 @@ import type {
   UserProfile,
 } from '@sagitta/core/auth/schemas.ts';
 import type { AccountContext } from '../infrastructure/database/contexts.ts';
-import type { QueryBuilder } from '../infrastructure/database/createPool.ts';
 import { publishEvent } from '../infrastructure/realtime/publish.ts';
 import { rooms } from '../infrastructure/realtime/rooms.ts';
 import { recordAccountEvent } from './accountEvents.ts';
@@ -18,17 +17,6 @@ const PROFILE_COLUMNS = [
   'signatureName',
   'disclaimerAcceptedAt',
 ] as const;
-
-export function findUserByEmail(
-  db: QueryBuilder,
-  email: string,
-): Promise<{ id: string; passwordHash: string } | undefined> {
-  return db
-    .selectFrom('users')
-    .select(['id', 'passwordHash'])
-    .where('email', '=', email)
-    .executeTakeFirst();
-}
 
 export function getProfile({ db, userId }: UserScope): Promise<UserProfile> {
   return db

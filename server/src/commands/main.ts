@@ -2,11 +2,9 @@ import { parseArgs } from 'node:util';
 import { parseConfig } from '../config.ts';
 import { systemClock as clock } from '../infrastructure/clock.ts';
 import { connectToDatabase } from '../infrastructure/database/connectToDatabase.ts';
-import {
-  createPool,
-  createQueryBuilder,
-} from '../infrastructure/database/createPool.ts';
+import { createOwnerDb } from '../infrastructure/database/createPool.ts';
 import { Database } from '../infrastructure/database/Database.ts';
+import { hasTable } from '../infrastructure/database/hasTable.ts';
 import { createLogger } from '../infrastructure/logger.ts';
 import { StartupError } from '../infrastructure/startupErrors.ts';
 import { createBlobStore } from '../infrastructure/storage/createBlobStore.ts';
@@ -38,10 +36,10 @@ function parseOptions(
 /** A command doesn't migrate: it would report success on an empty database that a failed restore left. */
 async function requireMigratedDatabase(databaseUrl: string): Promise<void> {
   const client = await connectToDatabase(databaseUrl);
-  const { rowCount } = await client
-    .query("SELECT WHERE to_regclass('object_directories') IS NOT NULL")
-    .finally(() => client.end());
-  if (rowCount) return;
+  const isMigrated = await hasTable(client, 'object_directories').finally(() =>
+    client.end(),
+  );
+  if (isMigrated) return;
   throw new StartupError(
     'The database at DATABASE_URL is empty, or this version of the server has not been started on it yet.',
   );
@@ -66,11 +64,7 @@ async function runCommand([name = '', ...args]: string[]): Promise<number> {
   );
   const database = new Database(config.DATABASE_URL, clock, logger, 1);
   resources.defer(() => database.close());
-  const ownerPool = createPool(config.DATABASE_URL, logger, {
-    maxConnections: 1,
-  });
-  resources.defer(() => ownerPool.end());
-  const ownerDb = createQueryBuilder(ownerPool);
+  const ownerDb = resources.use(createOwnerDb(config.DATABASE_URL, logger));
   return await command.run(
     { blobStore, clock, config, database, encryptedStore, logger, ownerDb },
     options,

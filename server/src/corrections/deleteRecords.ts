@@ -7,6 +7,7 @@ import {
   requireNoVisit,
 } from '../appointments/appointmentLocks.ts';
 import { getAppointment } from '../appointments/appointmentQueries.ts';
+import { publishAppointmentUpdate } from '../appointments/publishAppointmentUpdate.ts';
 import { recordAuditEvent } from '../audit/recordAuditEvent.ts';
 import { getInvoice } from '../billing/invoiceQueries.ts';
 import { publishInvoiceUpdate } from '../billing/invoiceUpdates.ts';
@@ -17,7 +18,6 @@ import {
   type MemberContext,
 } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
-import { publishLocationEvent } from '../infrastructure/realtime/publish.ts';
 import { markNotificationsRead } from '../notifications/markNotificationsRead.ts';
 import { lockVisit, recordVisitChange } from '../visits/saveVisit.ts';
 
@@ -72,9 +72,7 @@ export async function deleteAppointment(
     patientId,
     details: { doctorId, locationId, status },
   });
-  await publishLocationEvent(context, [locationId], 'appointment:updated', {
-    appointmentId,
-  });
+  await publishAppointmentUpdate(context, appointmentId, [locationId]);
 }
 
 /** Its appointment stays `arrived`, and can have another visit recorded. */
@@ -98,9 +96,7 @@ export async function deleteVisit(
   );
   await recordVisitChange(context, 'visit_deleted', visit);
   if (appointment) {
-    await publishLocationEvent(context, [locationId], 'appointment:updated', {
-      appointmentId: appointment.id,
-    });
+    await publishAppointmentUpdate(context, appointment.id, [locationId]);
   }
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Updateable } from 'kysely';
 import { z } from 'zod';
+import { requireReadableCase } from '../cases/caseQueries.ts';
 import { listCaseRooms, type CaseRow } from '../cases/caseUpdates.ts';
 import {
   runAsSystem,
@@ -30,15 +31,10 @@ async function publishInsightUpdate(
   context: TenantContext,
   caseId: string,
 ): Promise<void> {
-  const { db, tenantId } = context;
-  const caseRow = await db
-    .selectFrom('cases')
-    .select(['id', 'locationId', 'assigneeId'])
-    .where((eb) => eb.and({ tenantId, id: caseId }))
-    .executeTakeFirstOrThrow();
+  const caseRow = await requireReadableCase(context, caseId);
   await publishEvent(
     context,
-    listCaseRooms(tenantId, caseRow),
+    listCaseRooms(context.tenantId, caseRow),
     'insight:updated',
     { caseId },
   );

@@ -1,4 +1,4 @@
-import { enqueueObjectDeletion } from '../imaging/deleteObjectsJob.ts';
+import { discardPacks } from '../imaging/packs/discardPacks.ts';
 import {
   enqueueTranscoding,
   PRIOR_STUDY_PRIORITY,
@@ -12,19 +12,7 @@ export function rebuildPack(
   { tenantId, parentId: seriesId, objectKey }: ObjectReference,
 ): Promise<void> {
   return database.runInSystemTransaction(tenantId, async (context) => {
-    await context.db
-      .updateTable('series')
-      .set((eb) => ({
-        packRevision: eb('packRevision', '+', 1),
-        packedInstanceRevision: 0,
-      }))
-      .where((eb) => eb.and({ tenantId, id: seriesId }))
-      .execute();
-    await context.db
-      .deleteFrom('framePacks')
-      .where((eb) => eb.and({ tenantId, seriesId, objectKey }))
-      .execute();
-    await enqueueObjectDeletion(context, [{ objectKey }]);
+    await discardPacks(context, { id: seriesId }, objectKey);
     await enqueueTranscoding(context, [seriesId], PRIOR_STUDY_PRIORITY);
   });
 }

@@ -1,5 +1,6 @@
 import type { Config } from '../config.ts';
 import { connectToDatabase } from '../infrastructure/database/connectToDatabase.ts';
+import { hasTable } from '../infrastructure/database/hasTable.ts';
 import { SettingsError } from '../infrastructure/startupErrors.ts';
 import {
   BlobNotFoundError,
@@ -12,10 +13,7 @@ const SAMPLE_SIZE = 3;
 async function sampleObjectKeys(databaseUrl: string): Promise<string[]> {
   const client = await connectToDatabase(databaseUrl);
   try {
-    const { rowCount } = await client.query(
-      "SELECT WHERE to_regclass('instances') IS NOT NULL",
-    );
-    if (!rowCount) return [];
+    if (!(await hasTable(client, 'instances'))) return [];
     // Sorted by the expression that `index_object_directory` indexes.
     const selections = ['DESC', 'ASC'].map(
       (direction) => `(SELECT object_key FROM instances

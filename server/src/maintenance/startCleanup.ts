@@ -1,9 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 import { HOUR_MS } from '@sagitta/core/time/durations.ts';
-import {
-  createPool,
-  createQueryBuilder,
-} from '../infrastructure/database/createPool.ts';
+import { createOwnerDb } from '../infrastructure/database/createPool.ts';
 import type { Services } from '../services.ts';
 import { deleteExpiredRecords } from './deleteExpiredRecords.ts';
 import { deleteOrphanedObjects } from './deleteOrphanedObjects.ts';
@@ -15,11 +12,8 @@ async function runCleanup(
   signal: AbortSignal,
 ): Promise<void> {
   const { config, logger } = services;
-  const pool = createPool(config.DATABASE_URL, logger, { maxConnections: 1 });
-  const maintenanceServices = {
-    ...services,
-    ownerDb: createQueryBuilder(pool),
-  };
+  await using ownerDb = createOwnerDb(config.DATABASE_URL, logger);
+  const maintenanceServices = { ...services, ownerDb };
   try {
     await deleteExpiredRecords(maintenanceServices);
     const orphans = await deleteOrphanedObjects(maintenanceServices, {
@@ -28,8 +22,6 @@ async function runCleanup(
     logger.info({ orphans }, 'clean-up finished');
   } catch (error) {
     logger.error({ error }, 'clean-up failed');
-  } finally {
-    await pool.end();
   }
 }
 

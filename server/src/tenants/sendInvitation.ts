@@ -3,7 +3,7 @@ import {
   INVITATION_LIFETIME_DAYS,
   type Invitation,
 } from '@sagitta/core/tenants/schemas.ts';
-import { findUserByEmail } from '../auth/users.ts';
+import { findUserByEmail } from '../auth/findUserByEmail.ts';
 import type {
   Member,
   MemberContext,

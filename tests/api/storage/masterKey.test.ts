@@ -4,10 +4,7 @@ import { listMasterKeys } from '@sagitta/server/infrastructure/storage/MasterKey
 import { openEncryptedStore } from '@sagitta/server/infrastructure/storage/openEncryptedStore.ts';
 import { createTenantKey } from '@sagitta/server/infrastructure/storage/tenantKeys.ts';
 import { Database } from '@sagitta/server/infrastructure/database/Database.ts';
-import {
-  createPool,
-  createQueryBuilder,
-} from '@sagitta/server/infrastructure/database/createPool.ts';
+import { createOwnerDb } from '@sagitta/server/infrastructure/database/createPool.ts';
 import { migrateDatabase } from '@sagitta/server/infrastructure/database/migrateDatabase.ts';
 import { systemClock } from '@sagitta/server/infrastructure/clock.ts';
 import { createLogger } from '@sagitta/server/infrastructure/logger.ts';
@@ -31,9 +28,7 @@ beforeAll(async () => {
   databaseUrl = resources.use(await createTemporaryDatabase(owner.url)).url;
   await migrateDatabase(databaseUrl, logger);
   database = new Database(databaseUrl, systemClock, logger, 2);
-  ownerDb = createQueryBuilder(
-    createPool(databaseUrl, logger, { maxConnections: 2 }),
-  );
+  ownerDb = createOwnerDb(databaseUrl, logger, 2);
   resources.defer(() => Promise.all([database.close(), ownerDb.destroy()]));
 });
 afterAll(() => resources.disposeAsync());

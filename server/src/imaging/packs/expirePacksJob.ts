@@ -8,7 +8,7 @@ import {
   enqueueJob,
   implementJob,
 } from '../../infrastructure/jobs/defineJob.ts';
-import { enqueueObjectDeletion } from '../deleteObjectsJob.ts';
+import { discardPacks } from './discardPacks.ts';
 
 const PACK_LIFETIME_MS = 30 * DAY_MS;
 /** A job's delay is a 32-bit number of milliseconds, which is under 25 days. */
@@ -61,22 +61,7 @@ async function expirePacks(
   if (usedAt === null) return;
   const remainingMs = Date.parse(usedAt) + PACK_LIFETIME_MS - Date.parse(now);
   if (remainingMs > 0) return schedulePackExpiry(context, caseId, remainingMs);
-
-  await db
-    .updateTable('series')
-    .set((eb) => ({
-      packRevision: eb('packRevision', '+', 1),
-      packedInstanceRevision: 0,
-    }))
-    .where((eb) => eb.and({ tenantId, caseId }))
-    .execute();
-  const packs = await db
-    .deleteFrom('framePacks')
-    .where('tenantId', '=', tenantId)
-    .where('seriesId', 'in', seriesIds)
-    .returning('objectKey')
-    .execute();
-  await enqueueObjectDeletion(context, packs);
+  await discardPacks(context, { caseId });
 }
 
 export const expirePacksHandler = implementJob(

@@ -94,3 +94,14 @@ export function createQueryBuilder(pool: PostgresPool): QueryBuilder {
     plugins: [camelCasePlugin],
   });
 }
+
+/** Connects as the database's owner, who sees every tenant's rows. Disposal closes the connections. */
+export function createOwnerDb(
+  databaseUrl: string,
+  logger: Logger,
+  maxConnections = 1,
+): QueryBuilder {
+  return createQueryBuilder(
+    createPool(databaseUrl, logger, { maxConnections }),
+  );
+}

@@ -7,6 +7,7 @@ import type { Logger } from 'pino';
 import { silentWorkerLogger } from '../jobs/silentWorkerLogger.ts';
 import { StartupError } from '../startupErrors.ts';
 import { connectToDatabase } from './connectToDatabase.ts';
+import { hasTable } from './hasTable.ts';
 
 const MIGRATIONS_DIRECTORY = path.join(
   import.meta.dirname,
@@ -26,10 +27,7 @@ async function requireUtf8Encoding(client: pg.Client): Promise<void> {
 
 /** Code that predates a migration could write rows that the newer schema misreads. */
 async function rejectNewerSchema(client: pg.Client): Promise<void> {
-  const { rowCount } = await client.query(
-    "SELECT WHERE to_regclass('public.migrations') IS NOT NULL",
-  );
-  if (!rowCount) return;
+  if (!(await hasTable(client, 'migrations'))) return;
   const fileNames = await readdir(MIGRATIONS_DIRECTORY);
   const { rows } = await client.query<{ name: string }>(
     'SELECT name FROM public.migrations WHERE name <> ALL ($1) ORDER BY id',

@@ -1,6 +1,6 @@
 import type { Config } from '../../config.ts';
 import type { Adapters } from '../../services.ts';
-import { createPool, createQueryBuilder } from '../database/createPool.ts';
+import { createOwnerDb } from '../database/createPool.ts';
 import { requireOwnerAccess } from '../database/requireOwnerAccess.ts';
 import { wrapStoreErrors } from '../outages/wrapStoreErrors.ts';
 import { EncryptedStore } from './EncryptedStore.ts';
@@ -16,9 +16,7 @@ export async function openEncryptedStore(
 ): Promise<EncryptedStore & AsyncDisposable> {
   await using resources = new AsyncDisposableStack();
   // Its own connection, so that the store can be used from inside a transaction.
-  const pool = createPool(config.DATABASE_URL, logger, { maxConnections: 1 });
-  resources.defer(() => pool.end());
-  const ownerDb = createQueryBuilder(pool);
+  const ownerDb = resources.use(createOwnerDb(config.DATABASE_URL, logger));
   await requireOwnerAccess(ownerDb);
   const masterKeys = listMasterKeys(config);
   resources.use(await registerMasterKeys(ownerDb, masterKeys, logger));

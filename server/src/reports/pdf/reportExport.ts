@@ -12,6 +12,7 @@ import {
 } from '../../infrastructure/database/contexts.ts';
 import { findLogoPng } from '../../logos/logos.ts';
 import { getLocation } from '../../tenants/locations.ts';
+import { getTenant } from '../../tenants/tenants.ts';
 import { getSignedReport } from '../signedReports.ts';
 
 interface Letterhead {
@@ -33,11 +34,7 @@ async function getLetterhead(
   locationId: string,
 ): Promise<Letterhead> {
   const location = await getLocation(context, locationId);
-  const tenant = await context.db
-    .selectFrom('tenants')
-    .select('name')
-    .where('id', '=', context.tenantId)
-    .executeTakeFirstOrThrow();
+  const tenant = await getTenant(context);
   const logo = location.logoId
     ? await findLogoPng(context, location.logoId)
     : undefined;
