@@ -18,7 +18,7 @@ import {
 } from './chest/createChestAnatomy.ts';
 import { UNENHANCED } from './chest/organs.ts';
 import type { Anatomy } from './geometry/AxialSlice.ts';
-import { clamp, lerp } from './geometry/polygon.ts';
+import { clampValue, interpolateLinearly } from './geometry/polygon.ts';
 
 export interface ChestRadiographOptions extends PhantomOptions {
   /** Adds a solid nodule to the right upper lobe. */
@@ -87,8 +87,8 @@ function enhanceDetail(projection: Float32Array): Float32Array {
   const background = resizeImage(coarse, coarseSize, VIEW.size);
   return projection.map((thickness, index) => {
     // Scatter lowers the contrast behind the mediastinum and the abdomen.
-    const gain = clamp((310 - background[index]!) / 80, 0.7, 2.3);
-    return lerp(background[index]!, thickness, gain);
+    const gain = clampValue((310 - background[index]!) / 80, 0.7, 2.3);
+    return interpolateLinearly(background[index]!, thickness, gain);
   });
 }
 

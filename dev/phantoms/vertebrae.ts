@@ -90,11 +90,11 @@ export function createVertebra(geometry: VertebraGeometry): Vertebra {
 export function drawVertebrae(slice: AxialSlice, vertebrae: Vertebra[]): void {
   for (const { z, pitch, disc, body, marrow, arch, canal } of vertebrae) {
     if (Math.abs(z - slice.z) > pitch) continue;
-    slice.fill(disc, HU.disc);
-    slice.fill([body, ...arch], HU.corticalBone);
-    slice.fill(arch, HU.cancellousBone, -1.6);
-    slice.fill(marrow, HU.cancellousBone);
-    slice.fill(canal, HU.fluid);
-    slice.fill(canal, HU.greyMatter, -3);
+    slice.fillSolids(disc, HU.disc);
+    slice.fillSolids([body, ...arch], HU.corticalBone);
+    slice.fillSolids(arch, HU.cancellousBone, -1.6);
+    slice.fillSolids(marrow, HU.cancellousBone);
+    slice.fillSolids(canal, HU.fluid);
+    slice.fillSolids(canal, HU.greyMatter, -3);
   }
 }

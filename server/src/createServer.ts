@@ -5,7 +5,7 @@ import { domainModules } from './domainModules.ts';
 import { Transcoder } from './imaging/transcoding/Transcoder.ts';
 import {
   createPool,
-  INACTIVITY_TIMEOUT_MS,
+  CONNECTION_INACTIVITY_TIMEOUT_MS,
 } from './infrastructure/database/createPool.ts';
 import { Database } from './infrastructure/database/Database.ts';
 import { migrateDatabase } from './infrastructure/database/migrateDatabase.ts';
@@ -61,7 +61,7 @@ export async function createServer(
   );
   const monitorPool = createPool(config.DATABASE_URL, logger, {
     maxConnections: 1,
-    inactivityTimeoutMs: INACTIVITY_TIMEOUT_MS,
+    inactivityTimeoutMs: CONNECTION_INACTIVITY_TIMEOUT_MS,
   });
   resources.defer(() => monitorPool.end());
   const services: Services = {

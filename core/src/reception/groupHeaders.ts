@@ -14,7 +14,7 @@ export type ReceivedOrder = Omit<CaseOrder, 'referrerPhone'>;
 const UNKNOWN_BODY_PART = '—';
 
 /** Takes each field from the first patient that states it. */
-export function mergePatients(patients: DicomPatient[]): DicomPatient {
+export function mergeDemographics(patients: DicomPatient[]): DicomPatient {
   return {
     name:
       patients.find(({ name }) => parsePersonNames(name).length > 0)?.name ??
@@ -26,7 +26,7 @@ export function mergePatients(patients: DicomPatient[]): DicomPatient {
 }
 
 export function getGroupPatient(headers: GroupHeaders): DicomPatient {
-  return mergePatients(headers.map(({ patient }) => patient));
+  return mergeDemographics(headers.map(({ patient }) => patient));
 }
 
 /** True unless a field that both state differs. */
@@ -36,8 +36,8 @@ export function isPatientOfGroup(
 ): boolean {
   const groupPatient = getGroupPatient(headers);
   return (
-    getDemographicsKey(mergePatients([groupPatient, patient])) ===
-    getDemographicsKey(mergePatients([patient, groupPatient]))
+    getDemographicsKey(mergeDemographics([groupPatient, patient])) ===
+    getDemographicsKey(mergeDemographics([patient, groupPatient]))
   );
 }
 

@@ -1,7 +1,7 @@
 import type { DicomAttributes } from '../../dicom/buildDicomFile.ts';
 import { SOP_CLASS_UIDS } from '../../dicom/uids.ts';
 import { type Anatomy, AxialSlice } from '../geometry/AxialSlice.ts';
-import { type Bounds, clamp } from '../geometry/polygon.ts';
+import { type Bounds, clampValue } from '../geometry/polygon.ts';
 import type { Vector } from '../geometry/solids.ts';
 import type { NormalizedBox, SeriesDefinition } from '../assembleStudy.ts';
 import { blurImage, quantizeWithNoise, resizeImage } from './filters.ts';
@@ -35,7 +35,7 @@ export interface SliceStack {
 interface CtImage {
   /** The outer corner of the first pixel. */
   corner: Vector;
-  render: () => Float32Array;
+  renderImage: () => Float32Array;
 }
 
 const MATRIX_SIZE = 512;
@@ -76,7 +76,7 @@ function defineSeries(
       WindowCenterWidthExplanation: windows.map(({ name }) => name),
       ...attributes,
     },
-    images: images.map(({ corner: [x, y, z], render }) => ({
+    images: images.map(({ corner: [x, y, z], renderImage }) => ({
       attributes: {
         // ImagePositionPatient is the centre of the first pixel (PS3.3 C.7.6.2.1.1).
         ImagePositionPatient: [x, y, z + scan.tablePosition].map(
@@ -89,7 +89,7 @@ function defineSeries(
       },
       renderPixels: (seed) =>
         quantizeWithNoise(
-          blurImage(render(), MATRIX_SIZE, KERNEL_BLUR_WEIGHTS[kernel]),
+          blurImage(renderImage(), MATRIX_SIZE, KERNEL_BLUR_WEIGHTS[kernel]),
           { intercept: RESCALE_INTERCEPT, noiseDeviation, seed },
         ),
     })),
@@ -107,7 +107,7 @@ export function planSliceStack({
     throw new RangeError(`sliceCount ${sliceCount} is not a positive integer`);
   }
   const spacing = Number((length / sliceCount).toPrecision(2));
-  const lesionIndex = clamp(
+  const lesionIndex = clampValue(
     Math.floor((topZ - lesionZ) / spacing),
     0,
     sliceCount - 1,
@@ -161,7 +161,7 @@ export function defineAxialSeries(
     },
     positions.map((z) => ({
       corner: [corner, corner, z],
-      render: () => slice.render(scan.anatomy, z),
+      renderImage: () => slice.renderImage(scan.anatomy, z),
     })),
   );
 }
@@ -195,7 +195,8 @@ export function defineCoronalSeries(
         slabs.frontY + slabs.thickness / 2 + index * spacing,
         topZ,
       ],
-      render: () => resizeImage(getImages()[index]!, view.size, MATRIX_SIZE),
+      renderImage: () =>
+        resizeImage(getImages()[index]!, view.size, MATRIX_SIZE),
     })),
   );
 }
@@ -227,7 +228,7 @@ export function defineScoutSeries(
           direction === 'frontal'
             ? [-fieldOfView / 2, 0, topZ]
             : [0, -fieldOfView / 2, topZ],
-        render: () =>
+        renderImage: () =>
           resizeImage(
             projectAnatomy(scan.anatomy, view, direction, 96),
             size,

@@ -1,6 +1,6 @@
 import { crc32 } from 'node:zlib';
 import { createRandom } from '../createRandom.ts';
-import { clamp, lerp } from '../geometry/polygon.ts';
+import { clampValue, interpolateLinearly } from '../geometry/polygon.ts';
 
 // Every image here is square, and `size` is its side in pixels.
 
@@ -44,20 +44,28 @@ export function resizeImage(
 ): Float32Array {
   const output = new Float32Array(outputSize ** 2);
   const positions = Float64Array.from({ length: outputSize }, (_, index) =>
-    clamp(((index + 0.5) * size) / outputSize - 0.5, 0, size - 1.001),
+    clampValue(((index + 0.5) * size) / outputSize - 0.5, 0, size - 1.001),
   );
   for (let row = 0; row < outputSize; row++) {
     const y = positions[row]!;
     for (let column = 0; column < outputSize; column++) {
       const x = positions[column]!;
       const index = (y | 0) * size + (x | 0);
-      const upper = lerp(values[index]!, values[index + 1]!, x - (x | 0));
-      const lower = lerp(
+      const upper = interpolateLinearly(
+        values[index]!,
+        values[index + 1]!,
+        x - (x | 0),
+      );
+      const lower = interpolateLinearly(
         values[index + size]!,
         values[index + size + 1]!,
         x - (x | 0),
       );
-      output[row * outputSize + column] = lerp(upper, lower, y - (y | 0));
+      output[row * outputSize + column] = interpolateLinearly(
+        upper,
+        lower,
+        y - (y | 0),
+      );
     }
   }
   return output;
@@ -100,7 +108,7 @@ export function quantizeWithNoise(
   const offset = crc32(seed) & indexMask;
   for (let index = 0; index < values.length; index++) {
     const noise = noiseDeviation * NOISE_TEXTURE[(index + offset) & indexMask]!;
-    samples[index] = clamp(
+    samples[index] = clampValue(
       values[index]! - intercept + noise + 0.5,
       0,
       MAX_STORED_VALUE,

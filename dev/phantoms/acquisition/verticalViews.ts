@@ -46,7 +46,7 @@ export function projectAnatomy(
   );
   const projection = new Float32Array(size * size);
   for (let row = 0; row < size; row++) {
-    const values = slice.render(anatomy, getRowZ(view, row));
+    const values = slice.renderImage(anatomy, getRowZ(view, row));
     for (let ray = 0; ray < size; ray++) {
       let sum = 0;
       for (let sample = 0; sample < sampleCount; sample++) {
@@ -91,7 +91,7 @@ export function reformatCoronal(
     () => new Float32Array(size * size),
   );
   for (let row = 0; row < size; row++) {
-    const values = slice.render(anatomy, getRowZ(view, row));
+    const values = slice.renderImage(anatomy, getRowZ(view, row));
     for (const [index, image] of images.entries()) {
       image.set(values.subarray(index * size, (index + 1) * size), row * size);
     }

@@ -29,8 +29,8 @@ export function createChestAnatomy(
       drawAbdomen(slice, enhancement);
     });
     // A margin of lung keeps vessels from adding to the nodule's measured diameter.
-    slice.fill(nodule, HU.lung, 1.5);
-    slice.fill(nodule, HU.softTissue);
+    slice.fillSolids(nodule, HU.lung, 1.5);
+    slice.fillSolids(nodule, HU.softTissue);
     drawMediastinum(slice, enhancement);
     drawSkeleton(slice);
   };

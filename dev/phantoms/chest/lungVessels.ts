@@ -1,9 +1,9 @@
 import type { AxialSlice } from '../geometry/AxialSlice.ts';
 import { createStroke } from '../geometry/createStroke.ts';
 import {
-  clamp,
+  clampValue,
   getBounds,
-  lerp,
+  interpolateLinearly,
   type Point,
   type Side,
   SIDES,
@@ -32,9 +32,9 @@ function sampleLungPoints(side: Side, random: () => number): Vector[] {
   const points: Vector[] = [];
   while (points.length < TERMINAL_COUNT) {
     const [x, y, z] = [
-      lerp(15, 137, random()),
-      lerp(-92, 92, random()),
-      lerp(-165, 94, random()),
+      interpolateLinearly(15, 137, random()),
+      interpolateLinearly(-92, 92, random()),
+      interpolateLinearly(-165, 94, random()),
     ];
     const { minX, maxX, minY, maxY } = getBounds(LEFT_HEMITHORAX(z));
     const distance = Math.hypot(
@@ -84,9 +84,10 @@ function growTree(
   random: () => number,
 ): Branch[] {
   const centroid = getCentroid(points);
-  const fraction = points.length === 1 ? 1 : lerp(0.2, 0.36, random());
+  const fraction =
+    points.length === 1 ? 1 : interpolateLinearly(0.2, 0.36, random());
   const end = AXES.map((axis) =>
-    lerp(start[axis], centroid[axis], fraction),
+    interpolateLinearly(start[axis], centroid[axis], fraction),
   ) as Vector;
   const branch = {
     start,
@@ -95,7 +96,9 @@ function growTree(
   }; // Murray's law
   if (points.length === 1) return [branch];
   const sorted = sortByDirection(start, points);
-  const splitIndex = Math.round(points.length * lerp(0.3, 0.7, random()));
+  const splitIndex = Math.round(
+    points.length * interpolateLinearly(0.3, 0.7, random()),
+  );
   return [
     branch,
     ...growTree(end, sorted.slice(0, splitIndex), random),
@@ -157,10 +160,10 @@ function drawBranches(
       continue;
     const rise = end[2] - start[2];
     const getPoint = (pointZ: number): Point => {
-      const fraction = clamp((pointZ - start[2]) / rise, 0, 1);
+      const fraction = clampValue((pointZ - start[2]) / rise, 0, 1);
       return {
-        x: lerp(start[0], end[0], fraction),
-        y: lerp(start[1], end[1], fraction),
+        x: interpolateLinearly(start[0], end[0], fraction),
+        y: interpolateLinearly(start[1], end[1], fraction),
       };
     };
     // Partial volume: a branch fills the slice's thickness only if it is wide or steep.

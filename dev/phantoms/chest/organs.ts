@@ -226,12 +226,12 @@ const STOMACH = createEllipsoid([60, -16, -180], [35, 42, 50], 20);
 const GASTRIC_GAS = createEllipsoid([62, -31, -152], [21, 14, 13]);
 
 export function drawAbdomen(slice: AxialSlice, enhancement: Enhancement): void {
-  slice.fill(DIAPHRAGM, HU.muscle);
-  slice.fill(DIAPHRAGM, HU.mediastinalFat, -3);
-  slice.fill(SPLEEN, enhancement.spleen);
-  slice.fill(STOMACH, enhancement.myocardium);
-  slice.fill(STOMACH, HU.fluid, -4);
-  slice.fill(GASTRIC_GAS, HU.air);
+  slice.fillSolids(DIAPHRAGM, HU.muscle);
+  slice.fillSolids(DIAPHRAGM, HU.mediastinalFat, -3);
+  slice.fillSolids(SPLEEN, enhancement.spleen);
+  slice.fillSolids(STOMACH, enhancement.myocardium);
+  slice.fillSolids(STOMACH, HU.fluid, -4);
+  slice.fillSolids(GASTRIC_GAS, HU.air);
 }
 
 export function drawMediastinum(
@@ -239,13 +239,13 @@ export function drawMediastinum(
   enhancement: Enhancement,
 ): void {
   const { artery, vein, myocardium } = enhancement;
-  slice.fill(MEDIASTINUM, HU.mediastinalFat);
-  slice.fill(HEART, HU.mediastinalFat, 2);
-  slice.fill(HEART, myocardium, -1.5);
-  slice.fill(LIVER, enhancement.liver);
-  slice.fill(THYROID, enhancement.spleen);
-  slice.fill(OESOPHAGUS, HU.softTissue);
-  slice.fill(
+  slice.fillSolids(MEDIASTINUM, HU.mediastinalFat);
+  slice.fillSolids(HEART, HU.mediastinalFat, 2);
+  slice.fillSolids(HEART, myocardium, -1.5);
+  slice.fillSolids(LIVER, enhancement.liver);
+  slice.fillSolids(THYROID, enhancement.spleen);
+  slice.fillSolids(OESOPHAGUS, HU.softTissue);
+  slice.fillSolids(
     [
       RIGHT_ATRIUM,
       RIGHT_VENTRICLE,
@@ -255,11 +255,11 @@ export function drawMediastinum(
     ],
     vein,
   );
-  slice.fill(LEFT_VENTRICLE_WALL, myocardium);
-  slice.fill([LEFT_VENTRICLE, ...LEFT_ATRIUM], artery);
-  slice.fill(PAPILLARY_MUSCLES, myocardium);
-  slice.fill(AORTA, HU.softTissue, 1.4);
-  slice.fill([...AORTA, ...ARCH_BRANCHES], artery);
-  slice.fill(AIRWAYS, HU.softTissue, 1.4);
-  slice.fill(AIRWAYS, HU.air);
+  slice.fillSolids(LEFT_VENTRICLE_WALL, myocardium);
+  slice.fillSolids([LEFT_VENTRICLE, ...LEFT_ATRIUM], artery);
+  slice.fillSolids(PAPILLARY_MUSCLES, myocardium);
+  slice.fillSolids(AORTA, HU.softTissue, 1.4);
+  slice.fillSolids([...AORTA, ...ARCH_BRANCHES], artery);
+  slice.fillSolids(AIRWAYS, HU.softTissue, 1.4);
+  slice.fillSolids(AIRWAYS, HU.air);
 }

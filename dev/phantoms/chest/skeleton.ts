@@ -1,5 +1,5 @@
 import type { AxialSlice } from '../geometry/AxialSlice.ts';
-import { lerp, offsetPolygon } from '../geometry/polygon.ts';
+import { interpolateLinearly, offsetPolygon } from '../geometry/polygon.ts';
 import {
   addMirrorImages,
   createEllipsoid,
@@ -53,8 +53,10 @@ function getRibNodes(ribIndex: number): TubeNode[] {
       const z = headZ + 2 - descent * fraction ** 1.15;
       const outline = offsetPolygon(LEFT_HEMITHORAX(Math.min(z - 2, 93)), 5.5);
       const { x, y } =
-        outline[Math.round(lerp(0.53, 0.12, fraction) * outline.length)]!;
-      return [x, y, z, lerp(4.3, 3.2, fraction)];
+        outline[
+          Math.round(interpolateLinearly(0.53, 0.12, fraction) * outline.length)
+        ]!;
+      return [x, y, z, interpolateLinearly(4.3, 3.2, fraction)];
     });
   return [[17, getSpineY(headZ) + 12, headZ - 2, 3.8], ...nodes];
 }
@@ -131,10 +133,10 @@ const OTHER_BONES = [
 ];
 
 export function drawSkeleton(slice: AxialSlice): void {
-  slice.fill(COSTAL_CARTILAGES, HU.cartilage);
-  slice.fill(RIBS, HU.corticalBone);
-  slice.fill(RIB_MARROW, HU.cancellousBone);
-  slice.fill(OTHER_BONES, HU.corticalBone);
-  slice.fill(OTHER_BONES, HU.cancellousBone, -1.6);
+  slice.fillSolids(COSTAL_CARTILAGES, HU.cartilage);
+  slice.fillSolids(RIBS, HU.corticalBone);
+  slice.fillSolids(RIB_MARROW, HU.cancellousBone);
+  slice.fillSolids(OTHER_BONES, HU.corticalBone);
+  slice.fillSolids(OTHER_BONES, HU.cancellousBone, -1.6);
   drawVertebrae(slice, VERTEBRAE);
 }

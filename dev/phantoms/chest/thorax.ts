@@ -123,13 +123,13 @@ const TABLE = createSymmetricLoft([
 ]);
 
 export function drawBodyWall(slice: AxialSlice): void {
-  slice.fill(SKIN, HU.skin);
-  slice.fill(SKIN, HU.fat, -2.2);
-  slice.fill(MUSCLES, HU.muscle);
-  slice.fill(HEMITHORACES, HU.softTissue, 8.5);
+  slice.fillSolids(SKIN, HU.skin);
+  slice.fillSolids(SKIN, HU.fat, -2.2);
+  slice.fillSolids(MUSCLES, HU.muscle);
+  slice.fillSolids(HEMITHORACES, HU.softTissue, 8.5);
 }
 
 export function drawTable(slice: AxialSlice): void {
-  slice.fill(TABLE, HU.tableShell);
-  slice.fill(TABLE, HU.tableFoam, -2);
+  slice.fillSolids(TABLE, HU.tableShell);
+  slice.fillSolids(TABLE, HU.tableFoam, -2);
 }

@@ -1,5 +1,10 @@
 import { HU } from '../tissues.ts';
-import { clamp, getBounds, offsetPolygon, type Polygon } from './polygon.ts';
+import {
+  clampValue,
+  getBounds,
+  offsetPolygon,
+  type Polygon,
+} from './polygon.ts';
 import type { Solid } from './solids.ts';
 
 export interface SliceGrid {
@@ -37,7 +42,7 @@ export class AxialSlice {
   }
 
   /** The next call overwrites the returned array. */
-  render(drawAnatomy: Anatomy, z: number): Float32Array {
+  renderImage(drawAnatomy: Anatomy, z: number): Float32Array {
     this.z = z;
     this.#values.fill(HU.air);
     drawAnatomy(this);
@@ -49,7 +54,7 @@ export class AxialSlice {
   }
 
   /** Fills the cross-section of `solids`, grown by `margin` mm. */
-  fill(solids: Solid | Solid[], hu: number, margin = 0): void {
+  fillSolids(solids: Solid | Solid[], hu: number, margin = 0): void {
     for (const solid of Array.isArray(solids) ? solids : [solids]) {
       const polygon = solid(this.z);
       if (polygon.length > 0)
@@ -89,14 +94,16 @@ export class AxialSlice {
       start = end;
     }
     const { minX, minY, maxX, maxY } = getBounds(polygon);
-    const startColumn = clamp((minX - left) / pixelWidth - 1, 0, columns) | 0;
-    const endColumn = clamp((maxX - left) / pixelWidth + 3, 0, columns) | 0;
-    const endRow = clamp((maxY - top) / pixelHeight + 1, 0, rows) | 0;
+    const startColumn =
+      clampValue((minX - left) / pixelWidth - 1, 0, columns) | 0;
+    const endColumn =
+      clampValue((maxX - left) / pixelWidth + 3, 0, columns) | 0;
+    const endRow = clampValue((maxY - top) / pixelHeight + 1, 0, rows) | 0;
     const deltas = this.#coverageDeltas;
     const mask = this.#clipMask;
     const isClipped = this.#isClipped;
     for (
-      let row = clamp((minY - top) / pixelHeight, 0, rows) | 0;
+      let row = clampValue((minY - top) / pixelHeight, 0, rows) | 0;
       row < endRow;
       row++
     ) {

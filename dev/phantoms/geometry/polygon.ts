@@ -18,11 +18,19 @@ export interface Bounds {
 export type Side = -1 | 1;
 export const SIDES: Side[] = [-1, 1];
 
-export function clamp(value: number, minimum: number, maximum: number): number {
+export function clampValue(
+  value: number,
+  minimum: number,
+  maximum: number,
+): number {
   return value < minimum ? minimum : value > maximum ? maximum : value;
 }
 
-export function lerp(start: number, end: number, fraction: number): number {
+export function interpolateLinearly(
+  start: number,
+  end: number,
+  fraction: number,
+): number {
   return start + (end - start) * fraction;
 }
 

@@ -1,6 +1,6 @@
 import {
-  clamp,
-  lerp,
+  clampValue,
+  interpolateLinearly,
   mirrorToSide,
   type Point,
   type Polygon,
@@ -72,10 +72,10 @@ export function interpolateContours(contours: Contour[], z: number): Point[] {
   // Scales the tangents for uneven spacing of the contours.
   const getCoordinate = (index: number): number =>
     interpolateCatmullRom(
-      lerp(c[index]!, a[index]!, (2 * span) / (c[0] - a[0])),
+      interpolateLinearly(c[index]!, a[index]!, (2 * span) / (c[0] - a[0])),
       b[index]!,
       c[index]!,
-      lerp(b[index]!, d[index]!, (2 * span) / (d[0] - b[0])),
+      interpolateLinearly(b[index]!, d[index]!, (2 * span) / (d[0] - b[0])),
       (z - b[0]) / span,
     );
   const points: Point[] = [];
@@ -130,18 +130,18 @@ function createCapsule(start: TubeNode, end: TubeNode, zScale: number): Solid {
   const stepCount = 8;
   return (z) => {
     if (z <= minZ || z >= maxZ) return [];
-    const first = clamp((z - reach - start[2]) / rise, 0, 1);
-    const last = clamp((z + reach - start[2]) / rise, 0, 1);
+    const first = clampValue((z - reach - start[2]) / rise, 0, 1);
+    const last = clampValue((z + reach - start[2]) / rise, 0, 1);
     const circles: (Point & { radius: number })[] = [];
     for (let step = 0; step <= stepCount; step++) {
-      const t = lerp(first, last, step / stepCount);
+      const t = interpolateLinearly(first, last, step / stepCount);
       const square =
-        lerp(start[3], end[3], t) ** 2 -
-        ((lerp(start[2], end[2], t) - z) / zScale) ** 2;
+        interpolateLinearly(start[3], end[3], t) ** 2 -
+        ((interpolateLinearly(start[2], end[2], t) - z) / zScale) ** 2;
       if (square > 0)
         circles.push({
-          x: lerp(start[0], end[0], t),
-          y: lerp(start[1], end[1], t),
+          x: interpolateLinearly(start[0], end[0], t),
+          y: interpolateLinearly(start[1], end[1], t),
           radius: Math.sqrt(square),
         });
     }

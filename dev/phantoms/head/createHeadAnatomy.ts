@@ -4,7 +4,7 @@ import type { Anatomy, AxialSlice } from '../geometry/AxialSlice.ts';
 import { createStroke } from '../geometry/createStroke.ts';
 import {
   getBounds,
-  lerp,
+  interpolateLinearly,
   mirrorToSide,
   offsetPolygon,
   type Polygon,
@@ -42,7 +42,7 @@ function createMidlineBand(
 ): Polygon {
   const leftEdge = Array.from({ length: 17 }, (_, index) => ({
     x: halfWidth,
-    y: lerp(startY, endY, index / 16),
+    y: interpolateLinearly(startY, endY, index / 16),
   }));
   return [...leftEdge, ...mirrorToSide(leftEdge, -1)];
 }
@@ -66,7 +66,7 @@ function drawBrain(
       y: y + 1.3 * noise(y / 22, x / 16, z / 20),
     }));
   // Sections above and below the plane blur the boundaries that cross the slice obliquely.
-  const fill = (solids: Solid[], hu: number, margin = 0): void => {
+  const fillSolids = (solids: Solid[], hu: number, margin = 0): void => {
     for (const solid of solids) {
       for (const offset of [-0.4, 0.4]) {
         fillPolygon(
@@ -100,9 +100,9 @@ function drawBrain(
     fillPolygon(createStroke(start, end, radius + 3.8), HU.greyMatter, 0.2);
     fillPolygon(createStroke(start, end, radius + 2.4), HU.greyMatter, 0.7);
   }
-  fill(SYLVIAN_FISSURES, HU.greyMatter, 3.6);
-  fill(BASAL_GANGLIA, HU.greyMatter);
-  fill(THALAMI, HU.thalamus);
+  fillSolids(SYLVIAN_FISSURES, HU.greyMatter, 3.6);
+  fillSolids(BASAL_GANGLIA, HU.greyMatter);
+  fillSolids(THALAMI, HU.thalamus);
 
   for (const { start, end, radius } of sulci) {
     const isEffaced = haematomaThicknessMm > 0 && start.x > 12;
@@ -124,10 +124,10 @@ function drawBrain(
     );
     fillPolygon(createMidlineBand(range, 0.55), HU.dura);
   }
-  fill(SYLVIAN_FISSURES, HU.fluid);
+  fillSolids(SYLVIAN_FISSURES, HU.fluid);
 
-  fill([CEREBELLUM], HU.whiteMatter, 1);
-  fill([CEREBELLUM], HU.greyMatter);
+  fillSolids([CEREBELLUM], HU.whiteMatter, 1);
+  fillSolids([CEREBELLUM], HU.greyMatter);
   for (const depth of CEREBELLAR_FISSURE_DEPTHS) {
     const fissure = offsetPolygon(
       CEREBELLUM(z),
@@ -136,10 +136,10 @@ function drawBrain(
     fillPolygon(fissure, HU.whiteMatter, 0.65);
     fillPolygon(offsetPolygon(fissure, -0.9), HU.greyMatter);
   }
-  fill([BASAL_CISTERNS], HU.fluid);
-  fill([BRAINSTEM, ...CEREBELLAR_WHITE_MATTER], HU.brainstem);
-  fill([...VENTRICLES, FOURTH_VENTRICLE], HU.fluid);
-  fill(CALCIFICATIONS, HU.calcification, -0.4);
+  fillSolids([BASAL_CISTERNS], HU.fluid);
+  fillSolids([BRAINSTEM, ...CEREBELLAR_WHITE_MATTER], HU.brainstem);
+  fillSolids([...VENTRICLES, FOURTH_VENTRICLE], HU.fluid);
+  fillSolids(CALCIFICATIONS, HU.calcification, -0.4);
 
   if (fissureRanges.length > 0) {
     const { maxY } = getBounds(cavity);

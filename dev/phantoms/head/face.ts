@@ -133,16 +133,16 @@ const PHARYNX = createTube([
 ]);
 
 export function drawFace(slice: AxialSlice): void {
-  slice.fill(FACIAL_BONES, HU.skull);
-  slice.fill(SINUSES, HU.skull, 0.9);
-  slice.fill(ORBITS, HU.orbitalFat);
-  slice.fill(OPTIC_NERVES, HU.greyMatter);
-  slice.fill(RECTUS_MUSCLES, HU.muscle);
-  slice.fill(GLOBES, HU.dura);
-  slice.fill(GLOBES, HU.fluid, -1.3);
-  slice.fill(LENSES, HU.lens);
-  slice.fill(PHARYNX, HU.softTissue, 9);
-  slice.fill([...SINUSES, ...NASAL_CAVITIES, ...PHARYNX], HU.air);
-  slice.fill(ETHMOID_SEPTA, HU.diploe);
-  slice.fill(TURBINATES, HU.softTissue);
+  slice.fillSolids(FACIAL_BONES, HU.skull);
+  slice.fillSolids(SINUSES, HU.skull, 0.9);
+  slice.fillSolids(ORBITS, HU.orbitalFat);
+  slice.fillSolids(OPTIC_NERVES, HU.greyMatter);
+  slice.fillSolids(RECTUS_MUSCLES, HU.muscle);
+  slice.fillSolids(GLOBES, HU.dura);
+  slice.fillSolids(GLOBES, HU.fluid, -1.3);
+  slice.fillSolids(LENSES, HU.lens);
+  slice.fillSolids(PHARYNX, HU.softTissue, 9);
+  slice.fillSolids([...SINUSES, ...NASAL_CAVITIES, ...PHARYNX], HU.air);
+  slice.fillSolids(ETHMOID_SEPTA, HU.diploe);
+  slice.fillSolids(TURBINATES, HU.softTissue);
 }

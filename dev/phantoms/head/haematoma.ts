@@ -1,6 +1,6 @@
 import {
-  clamp,
-  lerp,
+  clampValue,
+  interpolateLinearly,
   offsetPolygon,
   type Polygon,
 } from '../geometry/polygon.ts';
@@ -41,10 +41,10 @@ export function applyMassEffect(
   thicknessMm: number,
 ): Polygon {
   return polygon.map(({ x, y }) => {
-    const ratio = lerp(
+    const ratio = interpolateLinearly(
       MIDLINE_SHIFT_RATIO,
       x > 0 ? 1 : 0,
-      clamp(Math.abs(x) / HEMISPHERE_WIDTH, 0, 1),
+      clampValue(Math.abs(x) / HEMISPHERE_WIDTH, 0, 1),
     );
     return { x: x - ratio * thicknessMm * getRelativeThickness(y, z), y };
   });

@@ -1,6 +1,10 @@
 import type { NoiseFunction3D } from 'simplex-noise';
 import type { AxialSlice } from '../geometry/AxialSlice.ts';
-import { lerp, offsetPolygon, SIDES } from '../geometry/polygon.ts';
+import {
+  interpolateLinearly,
+  offsetPolygon,
+  SIDES,
+} from '../geometry/polygon.ts';
 import {
   addMirrorImages,
   createEllipsoid,
@@ -185,11 +189,15 @@ const EAR_CANALS = addMirrorImages(
 export function createMastoidCells(random: () => number): Solid[] {
   return SIDES.flatMap((side) =>
     Array.from({ length: 170 }, () => {
-      const x = lerp(45, 60, random());
-      const y = lerp(8, x - 30, random());
+      const x = interpolateLinearly(45, 60, random());
+      const y = interpolateLinearly(8, x - 30, random());
       return createEllipsoid(
-        [side * x, y, lerp(-63, -39, random())],
-        [lerp(0.7, 2, random()), lerp(0.7, 2, random()), 3],
+        [side * x, y, interpolateLinearly(-63, -39, random())],
+        [
+          interpolateLinearly(0.7, 2, random()),
+          interpolateLinearly(0.7, 2, random()),
+          3,
+        ],
         180 * random(),
       );
     }),
@@ -204,12 +212,12 @@ export function drawScalpAndSkull(
   const scalp = offsetPolygon(OUTER_TABLE(z - Math.max(0, z / 20)), 5);
   const outlines = [scalp, FACE_AND_NECK(z)];
   for (const outline of outlines) slice.fillPolygon(outline, HU.muscle);
-  slice.fill([NOSE, ...AURICLES], HU.softTissue);
+  slice.fillSolids([NOSE, ...AURICLES], HU.softTissue);
   for (const outline of outlines)
     slice.fillPolygon(offsetPolygon(outline, -2), HU.fat);
-  slice.fill(FACE_AND_NECK, HU.muscle, -8);
-  slice.fill(TEMPORAL_MUSCLES, HU.muscle);
-  slice.fill([OUTER_TABLE, ...MANDIBLE, ...DENTAL_ARCHES], HU.skull);
+  slice.fillSolids(FACE_AND_NECK, HU.muscle, -8);
+  slice.fillSolids(TEMPORAL_MUSCLES, HU.muscle);
+  slice.fillSolids([OUTER_TABLE, ...MANDIBLE, ...DENTAL_ARCHES], HU.skull);
   slice.fillPolygon(
     offsetPolygon(
       OUTER_TABLE(z),
@@ -217,7 +225,7 @@ export function drawScalpAndSkull(
     ),
     HU.diploe,
   );
-  slice.fill(MANDIBLE, HU.diploe, -1.8);
+  slice.fillSolids(MANDIBLE, HU.diploe, -1.8);
   slice.fillPolygon(
     offsetPolygon(
       CRANIAL_CAVITY(z),
@@ -229,13 +237,13 @@ export function drawScalpAndSkull(
 }
 
 export function drawSkullBase(slice: AxialSlice, mastoidCells: Solid[]): void {
-  slice.fill([...PETROUS_BONES, CLIVUS], HU.skull);
-  slice.fill(CLIVUS, HU.diploe, -1.4);
-  slice.fill(PETROUS_BONES, HU.diploe, -3);
-  slice.fill(OTIC_CAPSULES, HU.skull);
-  slice.fill(EAR_CANALS, HU.air);
+  slice.fillSolids([...PETROUS_BONES, CLIVUS], HU.skull);
+  slice.fillSolids(CLIVUS, HU.diploe, -1.4);
+  slice.fillSolids(PETROUS_BONES, HU.diploe, -3);
+  slice.fillSolids(OTIC_CAPSULES, HU.skull);
+  slice.fillSolids(EAR_CANALS, HU.air);
   const interiors = PETROUS_BONES.map((bone) =>
     offsetPolygon(bone(slice.z), -1.5),
   );
-  slice.drawClipped(interiors, () => slice.fill(mastoidCells, HU.air));
+  slice.drawClipped(interiors, () => slice.fillSolids(mastoidCells, HU.air));
 }

@@ -1,8 +1,8 @@
 import type { NoiseFunction3D } from 'simplex-noise';
 import {
-  clamp,
+  clampValue,
   getBounds,
-  lerp,
+  interpolateLinearly,
   type Point,
   type Polygon,
   SIDES,
@@ -50,7 +50,7 @@ export function getSulci(
     const stepLength =
       (depth * (1 + 0.5 * noise(id, 10, z / 22))) / SEGMENT_COUNT;
     const width =
-      0.55 + 0.6 * noise(id, 20, z / 18) + clamp(z / 130, -0.2, 0.5);
+      0.55 + 0.6 * noise(id, 20, z / 18) + clampValue(z / 130, -0.2, 0.5);
     let start = origin;
     for (let step = 0; step < SEGMENT_COUNT; step++) {
       const angle =
@@ -79,15 +79,15 @@ export function getSulci(
     const a = cavity[Math.floor(position)]!;
     const b = cavity[Math.ceil(position) % cavity.length]!;
     const origin = {
-      x: lerp(a.x, b.x, position % 1),
-      y: lerp(a.y, b.y, position % 1),
+      x: interpolateLinearly(a.x, b.x, position % 1),
+      y: interpolateLinearly(a.y, b.y, position % 1),
     };
     if (Math.abs(origin.x) < 9) continue;
     addSulcus(
       3 * index,
       origin,
       Math.atan2(0.75 * (8 - origin.y), -origin.x),
-      Math.min(17 + clamp(z / 4, 0, 6), 0.45 * maxX),
+      Math.min(17 + clampValue(z / 4, 0, 6), 0.45 * maxX),
     );
   }
 

@@ -114,14 +114,14 @@ export class Backlog extends EventEmitter<{
     }
   }
 
-  #announceTask(study: OpenStudy): void {
+  #emitTask(study: OpenStudy): void {
     this.#updateQueues(study);
     this.emit('task');
   }
 
   #requestReconciliation(study: OpenStudy): void {
     study.isReconciliationDue = true;
-    this.#announceTask(study);
+    this.#emitTask(study);
   }
 
   /** Writes first, so that a failed write is repeated with the step that caused it. */
@@ -148,7 +148,7 @@ export class Backlog extends EventEmitter<{
     study.isDelivered = false;
     study.restoredInstanceIds.delete(instance.id);
     study.queuedInstances.set(instance.id, instance);
-    this.#announceTask(study);
+    this.#emitTask(study);
   }
 
   markStable(studyId: string): void {
@@ -240,7 +240,7 @@ export class Backlog extends EventEmitter<{
     }
     study.activeTasks.delete(task);
     study.failureCount = 0;
-    this.#announceTask(study);
+    this.#emitTask(study);
   }
 
   /** The task goes behind its study's others and the study waits, so a file that always fails blocks nothing else. */
@@ -250,7 +250,7 @@ export class Backlog extends EventEmitter<{
     if (instance) this.#requeueInstance(study, instance);
     else study.isReconciliationDue = true;
     if (!study.retryTimer) this.postponeStudy(study, ++study.failureCount);
-    this.#announceTask(study);
+    this.#emitTask(study);
   }
 
   hasUndeliveredStudy(studyIds: string[]): boolean {

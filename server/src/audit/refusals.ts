@@ -99,10 +99,10 @@ async function findRecords(
 function runAsUser(
   database: Database,
   { tenantId, userId }: Pick<Member, 'tenantId' | 'userId'>,
-  work: (context: TenantContext) => Promise<void>,
+  runQueries: (context: TenantContext) => Promise<void>,
 ): Promise<void> {
   return database.runInSystemTransaction(tenantId, (context) =>
-    work({ ...context, userId }),
+    runQueries({ ...context, userId }),
   );
 }
 

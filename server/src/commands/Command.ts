@@ -4,7 +4,7 @@ import type { MaintenanceServices } from '../maintenance/MaintenanceServices.ts'
 export interface Command {
   options: ParseArgsOptionsConfig;
   /** Returns the exit code. */
-  run: (
+  runCommand: (
     services: MaintenanceServices,
     options: Record<string, unknown>,
     printLine: (line: string) => void,

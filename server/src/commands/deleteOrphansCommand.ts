@@ -3,7 +3,7 @@ import type { Command } from './Command.ts';
 
 export const deleteOrphansCommand: Command = {
   options: { confirm: { type: 'boolean' } },
-  async run(services, { confirm }, printLine) {
+  async runCommand(services, { confirm }, printLine) {
     const { deletedCount, unconfirmedCount } = await deleteOrphanedObjects(
       services,
       { includesUnconfirmed: true, isConfirmed: confirm === true },

@@ -45,7 +45,10 @@ async function requireMigratedDatabase(databaseUrl: string): Promise<void> {
   );
 }
 
-async function runCommand([name = '', ...args]: string[]): Promise<number> {
+async function dispatchCommand([
+  name = '',
+  ...args
+]: string[]): Promise<number> {
   const command = COMMANDS.get(name);
   if (!command) {
     throw new StartupError(
@@ -65,7 +68,7 @@ async function runCommand([name = '', ...args]: string[]): Promise<number> {
   const database = new Database(config.DATABASE_URL, clock, logger, 1);
   resources.defer(() => database.close());
   const ownerDb = resources.use(createOwnerDb(config.DATABASE_URL, logger));
-  return await command.run(
+  return await command.runCommand(
     { blobStore, clock, config, database, encryptedStore, logger, ownerDb },
     options,
     (line) => process.stdout.write(`${line}\n`),
@@ -73,7 +76,7 @@ async function runCommand([name = '', ...args]: string[]): Promise<number> {
 }
 
 try {
-  process.exitCode = await runCommand(process.argv.slice(2));
+  process.exitCode = await dispatchCommand(process.argv.slice(2));
 } catch (error) {
   console.error(error instanceof StartupError ? error.message : error);
   process.exitCode = FAILURE_EXIT_CODE;

@@ -9,7 +9,7 @@ import type { Command } from './Command.ts';
 
 export const rotateKeyCommand: Command = {
   options: {},
-  async run({ config, ownerDb }, _options, printLine) {
+  async runCommand({ config, ownerDb }, _options, printLine) {
     const masterKeys = listMasterKeys(config);
     const [newKey, previousKey = newKey] = masterKeys;
     if (newKey.fingerprint === previousKey.fingerprint) {

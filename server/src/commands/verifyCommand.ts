@@ -14,7 +14,7 @@ const DATE_PREFIX_PATTERN = /^(\d{4}(-(0[1-9]|1[0-2])(-[0-3]\d)?)?)?$/;
 
 export const verifyCommand: Command = {
   options: { date: { type: 'string' } },
-  async run(services, { date = '' }, printLine) {
+  async runCommand(services, { date = '' }, printLine) {
     if (typeof date !== 'string' || !DATE_PREFIX_PATTERN.test(date)) {
       throw new StartupError('--date must be YYYY, YYYY-MM or YYYY-MM-DD');
     }

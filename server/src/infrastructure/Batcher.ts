@@ -23,10 +23,13 @@ export class Batcher {
     return call.promise as Promise<Result>;
   }
 
-  /** Concurrent callers with one `key` share one call of `run`, and its result. */
-  shareCall<Result>(key: string, run: () => Promise<Result>): Promise<Result> {
+  /** Concurrent callers with one `key` share one call of `runCall`, and its result. */
+  shareCall<Result>(
+    key: string,
+    runCall: () => Promise<Result>,
+  ): Promise<Result> {
     return this.addToBatch(key, null, async ({ length }) =>
-      Array<Result>(length).fill(await run()),
+      Array<Result>(length).fill(await runCall()),
     );
   }
 

@@ -13,11 +13,11 @@ import type { PushSender } from './PushSender.ts';
 function createGateway<Name extends keyof Config, Gateway>(
   config: Partial<Config>,
   names: [Name, ...Name[]],
-  create: (settings: Record<Name, string>) => Gateway,
+  buildGateway: (settings: Record<Name, string>) => Gateway,
 ): Gateway | undefined {
   if (names.some((name) => config[name] === undefined)) return undefined;
   try {
-    return create(config as Record<Name, string>);
+    return buildGateway(config as Record<Name, string>);
   } catch {
     throw new SettingsError({
       [names[0]]: 'the key is unreadable or malformed',

@@ -8,7 +8,7 @@ import type { ReceivedFile } from '../uploads/receiveFile.ts';
 import { isActiveGroup, type FileGroup } from './fileGroups.ts';
 import { assignFileGroup } from './matching/assignFileGroup.ts';
 import { openReceivedStudy, type Transfer } from './receivedStudies.ts';
-import { holdReviewFile } from './review/reviewFiles.ts';
+import { addReviewFile } from './review/reviewFiles.ts';
 
 /** A member changed the case or patient while the file was being matched. A retry matches it anew. */
 const CONCURRENT_CHANGE_CODES = [
@@ -84,7 +84,7 @@ async function routeFile(
       return {
         caseId: group.caseId,
         isNeeded:
-          group.caseId !== null || (await holdReviewFile(context, group, file)),
+          group.caseId !== null || (await addReviewFile(context, group, file)),
       };
     })
     .catch(async (error: unknown) => {

@@ -45,9 +45,9 @@ interface TransferCall extends Omit<Transfer, 'transferStatus'> {
 function runTransfer(
   { services, apiKey, request }: TransferCall,
   transferStatus: Transfer['transferStatus'],
-  work: (transfer: Transfer) => Promise<void>,
+  receiveFiles: (transfer: Transfer) => Promise<void>,
 ): Promise<void> {
-  return work({ services, apiKey, transferStatus }).finally(() =>
+  return receiveFiles({ services, apiKey, transferStatus }).finally(() =>
     discardBody(request),
   );
 }

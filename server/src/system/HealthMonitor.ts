@@ -32,15 +32,15 @@ export class HealthMonitor {
   }
 }
 
-/** Concurrent probes share one run of `check`, since anyone can send them. */
+/** Concurrent probes share one run of `checkDependency`, since anyone can send them. */
 function createSharedCheck(
   dependency: string,
   logger: Logger,
-  check: () => Promise<unknown>,
+  checkDependency: () => Promise<unknown>,
 ): () => Promise<unknown> {
   let activeRun: Promise<unknown> | undefined;
   return () =>
-    (activeRun ??= check()
+    (activeRun ??= checkDependency()
       .catch((error: unknown) => {
         logger.error({ error, dependency }, 'health check failed');
         throw new ApiError(

@@ -24,9 +24,9 @@ async function buildDocumentOnThread(): Promise<OpenApiDocument> {
 
 export const systemModule: DomainModule = {
   routes: [
-    ...probes.map(({ route, check }) =>
+    ...probes.map(({ route, runCheck }) =>
       implementRoute(route, async ({ services }) => {
-        await check(services.health);
+        await runCheck(services.health);
         return { status: 'ok' as const };
       }),
     ),

@@ -5,11 +5,11 @@ import type { HealthMonitor } from './HealthMonitor.ts';
 export const probes = [
   {
     route: systemRoutes.getHealth,
-    check: (health: HealthMonitor) => health.checkHealth(),
+    runCheck: (health: HealthMonitor) => health.checkHealth(),
   },
   {
     route: systemRoutes.getReadiness,
-    check: (health: HealthMonitor) => health.checkReadiness(),
+    runCheck: (health: HealthMonitor) => health.checkReadiness(),
   },
-  { route: systemRoutes.getLiveness, check: () => Promise.resolve() },
+  { route: systemRoutes.getLiveness, runCheck: () => Promise.resolve() },
 ];

@@ -75,9 +75,9 @@ export async function startMetricsServer(
       : metrics.registry;
     response.type(registry.contentType).send(await registry.metrics());
   });
-  for (const { route, check } of probes) {
+  for (const { route, runCheck } of probes) {
     app.get(route.path, async (_request, response) => {
-      await check(health);
+      await runCheck(health);
       response.json({ status: 'ok' });
     });
   }

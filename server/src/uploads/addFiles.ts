@@ -14,13 +14,13 @@ import type { TenantContext } from '../infrastructure/database/contexts.ts';
 import { ApiError } from '../infrastructure/http/ApiError.ts';
 import { checkCaseSize, checkSameStudy } from './caseRules.ts';
 import { insertInstances } from './insertInstances.ts';
-import { announceLateImages } from './lateImages.ts';
+import { recordLateImages } from './lateImages.ts';
 import { clearOmissions } from './omittedFiles.ts';
 import type { ReceivedFile } from './receiveFile.ts';
 import { StudyRecord } from './StudyRecord.ts';
 
 /** An instance or a withheld file of the case. */
-interface HeldFile {
+interface ExistingFile {
   sopInstanceUid: string;
   sha256: string;
   /** Null for a withheld file. */
@@ -28,13 +28,13 @@ interface HeldFile {
   undisplayableReason: UndisplayableReason | null;
 }
 
-async function listHeldFiles(
+async function listExistingFiles(
   { db, tenantId }: TenantContext,
   caseId: string,
   files: ReceivedFile[],
-): Promise<HeldFile[]> {
+): Promise<ExistingFile[]> {
   const isOfCase = sql`tenant_id = ${tenantId} AND case_id = ${caseId}`;
-  const { rows } = await sql<HeldFile>`
+  const { rows } = await sql<ExistingFile>`
     SELECT sop_instance_uid, sha256, (content ->> 'checksum')::bigint AS checksum, undisplayable_reason
     FROM instances
     WHERE ${isOfCase} AND sop_instance_uid = ANY (${files.map(({ header }) => header.sopInstanceUid)})
@@ -48,10 +48,10 @@ async function listHeldFiles(
 
 /** Returns the file of which `file` is a duplicate. Throws if its UID is taken by other pixel data. */
 function findOriginal(
-  heldFiles: HeldFile[],
+  existingFiles: ExistingFile[],
   file: ReceivedFile,
-): HeldFile | undefined {
-  const sameUidFiles = heldFiles.filter(
+): ExistingFile | undefined {
+  const sameUidFiles = existingFiles.filter(
     ({ sopInstanceUid }) => sopInstanceUid === file.header.sopInstanceUid,
   );
   const identicalFile = sameUidFiles.find(
@@ -104,9 +104,9 @@ export async function addFiles(
   files: ReceivedFile[],
 ): Promise<(UploadResult | ApiError)[]> {
   const patients = files.map(({ header }) => header.patient);
-  const [study, heldFiles] = await Promise.all([
+  const [study, existingFiles] = await Promise.all([
     StudyRecord.loadRecord(context, lockedCase, patients),
-    listHeldFiles(context, lockedCase.id, files),
+    listExistingFiles(context, lockedCase.id, files),
   ]);
   const acceptedFiles: ReceivedFile[] = [];
   const withheldFiles: ReceivedFile[] = [];
@@ -115,7 +115,7 @@ export async function addFiles(
   const classifyFile = (file: ReceivedFile): UploadResult => {
     const { header, sha256 } = file;
     checkSameStudy(studyInstanceUid, header.studyInstanceUid);
-    const original = findOriginal(heldFiles, file);
+    const original = findOriginal(existingFiles, file);
     if (original) {
       return {
         uploadStatus: 'duplicate',
@@ -132,7 +132,7 @@ export async function addFiles(
     if (!isWithheld) study.acceptHeader(header);
     (isWithheld ? withheldFiles : acceptedFiles).push(file);
     const reason = file.image?.undisplayableReason ?? null;
-    heldFiles.push({
+    existingFiles.push({
       sopInstanceUid: header.sopInstanceUid,
       sha256,
       checksum: isWithheld ? null : file.content.checksum,
@@ -165,7 +165,7 @@ export async function addFiles(
     lockedCase.status !== 'uploading' &&
     acceptedFiles.some(({ image }) => image)
   ) {
-    await announceLateImages(context, lockedCase.id);
+    await recordLateImages(context, lockedCase.id);
   }
   return results;
 }

@@ -19,7 +19,7 @@ import type { ReceivedFile } from './receiveFile.ts';
 import { listPatientIds, StudyRecord } from './StudyRecord.ts';
 
 /** What `addFiles` found for an image that it accepted. The database confirms it at each use. */
-interface Precedent {
+interface AppendTarget {
   key: string;
   seriesId: string;
   priorityRank: number;
@@ -27,14 +27,14 @@ interface Precedent {
   expectedPatients: string;
 }
 
-const precedents = new LRUCache<string, Precedent>({
+const targetCache = new LRUCache<string, AppendTarget>({
   max: 1000,
   ttl: 600_000,
   ttlAutopurge: true,
 });
 
 /** Equal for the files that `addFiles` treats alike, apart from their UIDs and sizes. */
-function getPrecedentKey(
+function getTargetKey(
   tenantId: string,
   caseId: string,
   { header, image }: ReceivedFile,
@@ -52,11 +52,11 @@ function getPrecedentKey(
 }
 
 /** Call it once `addFiles` has made `file` an instance. */
-export async function buildPrecedent(
+export async function buildAppendTarget(
   context: TenantContext,
   lockedCase: CaseRow,
   file: ReceivedFile,
-): Promise<Precedent | null> {
+): Promise<AppendTarget | null> {
   if (lockedCase.status !== 'uploading') return null;
   const { db, tenantId } = context;
   const { patient } = file.header;
@@ -70,7 +70,7 @@ export async function buildPrecedent(
   ]);
   if (!seriesId || study.findMismatchedFields(patient).length > 0) return null;
   return {
-    key: getPrecedentKey(tenantId, lockedCase.id, file),
+    key: getTargetKey(tenantId, lockedCase.id, file),
     seriesId,
     priorityRank: lockedCase.priorityRank,
     filePatientIds: listPatientIds([patient]),
@@ -79,8 +79,8 @@ export async function buildPrecedent(
 }
 
 /** Call it after the commit, because `append_images` doesn't repeat the first image's changes to the series and the study. */
-export function recordPrecedent(precedent: Precedent): void {
-  precedents.set(precedent.key, precedent);
+export function cacheAppendTarget(target: AppendTarget): void {
+  targetCache.set(target.key, target);
 }
 
 const callAppendImages = definePreparedQuery(
@@ -94,7 +94,7 @@ const callAppendImages = definePreparedQuery(
     'expectedPatients',
     'rows',
   ],
-  (values: Sender & Precedent & { caseId: string; rows: string }) =>
+  (values: Sender & AppendTarget & { caseId: string; rows: string }) =>
     sql<{ frameCount: number | null }>`SELECT append_images(
       ${values.databaseRole}, ${values.tenantId}, ${values.userId}, ${values.caseId}, ${values.seriesId},
       ${values.filePatientIds}, ${values.expectedPatients}, ${values.rows},
@@ -112,17 +112,17 @@ export async function appendImages(
   files: ReceivedFile[],
 ): Promise<boolean> {
   const [key, otherKey] = new Set(
-    files.map((file) => getPrecedentKey(sender.tenantId, caseId, file)),
+    files.map((file) => getTargetKey(sender.tenantId, caseId, file)),
   );
   const uids = new Set(files.map(({ header }) => header.sopInstanceUid));
-  const precedent = precedents.get(key!);
-  if (!precedent || otherKey || uids.size < files.length) return false;
+  const target = targetCache.get(key!);
+  if (!target || otherKey || uids.size < files.length) return false;
 
-  const { seriesId, priorityRank } = precedent;
+  const { seriesId, priorityRank } = target;
   const scope = { ...sender, caseId, now: clock.now().toISOString() };
   const [result] = await callAppendImages({
     ...scope,
-    ...precedent,
+    ...target,
     db: database.db,
     rows: JSON.stringify(
       files.map((file) => buildInstanceRow(scope, file, seriesId)),
@@ -130,7 +130,7 @@ export async function appendImages(
   });
   const { frameCount } = result!;
   if (frameCount === null) {
-    precedents.delete(key!);
+    targetCache.delete(key!);
     return false;
   }
   const previousFrameCount = files.reduce(

@@ -41,17 +41,20 @@ export function checkSameStudy(
 }
 
 /**
- * Locks a case that the caller may change, then runs `work` with write access to
+ * Locks a case that the caller may change, then runs `runQueries` with write access to
  * the imaging tables. Every change of a case's files goes through this lock.
  */
 export async function runWithLockedCase<Result>(
   context: TenantContext,
   caseId: string,
-  work: (systemContext: TenantContext, lockedCase: CaseRow) => Promise<Result>,
+  runQueries: (
+    systemContext: TenantContext,
+    lockedCase: CaseRow,
+  ) => Promise<Result>,
 ): Promise<Result> {
   const lockedCase = await lockCase(context, caseId);
   checkCaseAcceptsFiles(lockedCase.status);
   return runAsSystem(context, context.tenantId, (systemContext) =>
-    work(systemContext, lockedCase),
+    runQueries(systemContext, lockedCase),
   );
 }

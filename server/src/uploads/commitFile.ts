@@ -5,8 +5,8 @@ import type { Services } from '../services.ts';
 import { addFiles } from './addFiles.ts';
 import {
   appendImages,
-  buildPrecedent,
-  recordPrecedent,
+  buildAppendTarget,
+  cacheAppendTarget,
 } from './appendImages.ts';
 import { runWithLockedCase, type Sender } from './caseRules.ts';
 import { isRecodedDuplicate } from './isRecodedDuplicate.ts';
@@ -33,13 +33,13 @@ async function commitBatch(
       const acceptedFile = files.findLast((_, index) =>
         isDeepStrictEqual(results[index], ACCEPTED_IMAGE),
       );
-      const precedent =
+      const target =
         acceptedFile &&
-        (await buildPrecedent(systemContext, lockedCase, acceptedFile));
-      return { results, precedent };
+        (await buildAppendTarget(systemContext, lockedCase, acceptedFile));
+      return { results, target };
     }),
   );
-  if (commit.precedent) recordPrecedent(commit.precedent);
+  if (commit.target) cacheAppendTarget(commit.target);
   return commit.results;
 }
 

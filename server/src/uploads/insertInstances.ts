@@ -11,7 +11,7 @@ import type { ReceivedFile } from './receiveFile.ts';
 const FRAMES_PER_ENQUEUE = 32;
 export const TRANSCODE_DELAY_MS = 1000;
 
-interface GrownSeries {
+interface UpdatedSeries {
   id: string;
   seriesUid: string | null;
   frameCount: number;
@@ -21,7 +21,7 @@ interface GrownSeries {
 export function isTranscodingDue({
   frameCount,
   previousFrameCount,
-}: Pick<GrownSeries, 'frameCount' | 'previousFrameCount'>): boolean {
+}: Pick<UpdatedSeries, 'frameCount' | 'previousFrameCount'>): boolean {
   return (
     Math.floor(frameCount / FRAMES_PER_ENQUEUE) >
     Math.floor(previousFrameCount / FRAMES_PER_ENQUEUE)
@@ -33,7 +33,7 @@ async function upsertSeries(
   { db, tenantId }: TenantContext,
   caseId: string,
   files: ReceivedFile[],
-): Promise<GrownSeries> {
+): Promise<UpdatedSeries> {
   const images = files.flatMap(({ image }) => image ?? []);
   const addedCount = images.reduce((sum, { frames }) => sum + frames.length, 0);
   const { header } = files[0]!;
@@ -41,7 +41,7 @@ async function upsertSeries(
   const image =
     images.find(({ seriesKind }) => seriesKind === 'diagnostic') ?? images[0]!;
   const { spacing, windows: [window] = [] } = image.frames[0] ?? {};
-  const { rows } = await sql<GrownSeries>`
+  const { rows } = await sql<UpdatedSeries>`
       INSERT INTO series (
         tenant_id, case_id, series_uid, series_number, description, modality,
         kind, frame_count, pixel_spacing_mm, default_window, default_level)
@@ -98,13 +98,13 @@ export async function insertInstances(
 ): Promise<void> {
   if (files.length === 0) return;
   const filesBySeries = Map.groupBy(files.filter(getSeriesUid), getSeriesUid);
-  const grownSeries = await Promise.all(
+  const updatedSeries = await Promise.all(
     filesBySeries
       .values()
       .map((seriesFiles) => upsertSeries(context, lockedCase.id, seriesFiles)),
   );
   const seriesIds = new Map(
-    grownSeries.map(({ seriesUid, id }) => [seriesUid, id]),
+    updatedSeries.map(({ seriesUid, id }) => [seriesUid, id]),
   );
   const scope = { ...context, caseId: lockedCase.id };
   const rows = files.map((file) =>
@@ -115,7 +115,7 @@ export async function insertInstances(
   `.execute(context.db);
 
   const isLate = lockedCase.status !== 'uploading';
-  const dueSeriesIds = grownSeries
+  const dueSeriesIds = updatedSeries
     .filter((series) => isLate || isTranscodingDue(series))
     .map(({ id }) => id);
   await enqueueTranscoding(
@@ -124,7 +124,10 @@ export async function insertInstances(
     lockedCase.priorityRank,
     TRANSCODE_DELAY_MS,
   );
-  if (isLate || grownSeries.some((series) => series.previousFrameCount === 0)) {
+  if (
+    isLate ||
+    updatedSeries.some((series) => series.previousFrameCount === 0)
+  ) {
     await publishCaseUpdate(context, lockedCase);
   }
 }

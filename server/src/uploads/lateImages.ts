@@ -39,7 +39,7 @@ async function listReadersToAlert(
     .map(({ userId }) => userId);
 }
 
-export async function announceLateImages(
+export async function recordLateImages(
   systemContext: TenantContext,
   caseId: string,
 ): Promise<void> {

@@ -161,7 +161,7 @@ test('alerts the admins once per outage of a gateway, until its key is revoked',
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const getGateway = async () =>
     (await getReception(tenant)).apiKeys[0].gateway;
@@ -181,7 +181,7 @@ test('alerts the admins once per outage of a gateway, until its key is revoked',
   await advanceTime(server, tenant, 61);
   await advanceTime(server, tenant, 600);
   expect(await getGateway()).toMatchObject({ status: 'offline' });
-  expect(await desk.listNotifications(tenant.admin)).toMatchObject([
+  expect(await staffClient.listNotifications(tenant.admin)).toMatchObject([
     {
       kind: 'gateway_offline',
       locationName: tenant.location.name,
@@ -206,7 +206,7 @@ test('alerts the admins to each failure that a gateway has reported for 5 minute
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const listSubjects = () =>
     server.mailer.messages
@@ -227,7 +227,7 @@ test('alerts the admins to each failure that a gateway has reported for 5 minute
   expect((await getReception(tenant)).apiKeys[0].gateway.status).toBe(
     'stalled',
   );
-  expect(await desk.listNotifications(tenant.admin)).toMatchObject([
+  expect(await staffClient.listNotifications(tenant.admin)).toMatchObject([
     { kind: 'gateway_stalled', locationName: tenant.location.name },
   ]);
   await reportFor(61, unreachable);
@@ -243,7 +243,7 @@ test("does not take the server's own downtime for a gateway's outage", async ({
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   await sendHeartbeat(apiKey);
   server.clock.advanceClock(301_000);
@@ -252,11 +252,11 @@ test("does not take the server's own downtime for a gateway's outage", async ({
     startedAt: server.clock.now().toISOString(),
   };
   await runCheckIfDue(services, gatewayOutageCheck);
-  expect(await desk.listNotifications(tenant.admin)).toEqual([]);
+  expect(await staffClient.listNotifications(tenant.admin)).toEqual([]);
 
   server.clock.advanceClock(301_000);
   await runCheckIfDue(services, gatewayOutageCheck);
-  expect(await desk.listNotifications(tenant.admin)).toMatchObject([
+  expect(await staffClient.listNotifications(tenant.admin)).toMatchObject([
     { kind: 'gateway_offline' },
   ]);
 });
@@ -264,7 +264,7 @@ test("does not take the server's own downtime for a gateway's outage", async ({
 test('alerts the admins to a study of which every file was refused', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const completeStudy = ({ studyInstanceUid, files }) =>
     apiKey.api.callRoute(receptionRoutes.completeReceivedStudy, {
@@ -279,10 +279,10 @@ test('alerts the admins to a study of which every file was refused', async ({
   const study = buildStudy();
   await storeFiles(apiKey, study.files);
   await completeStudy(study);
-  expect(await desk.listNotifications(tenant.admin)).toEqual([]);
+  expect(await staffClient.listNotifications(tenant.admin)).toEqual([]);
 
   await completeStudy({ studyInstanceUid: '1.2', files: [] });
-  expect(await desk.listNotifications(tenant.admin)).toMatchObject([
+  expect(await staffClient.listNotifications(tenant.admin)).toMatchObject([
     { kind: 'study_refused', locationName: tenant.location.name },
   ]);
 });

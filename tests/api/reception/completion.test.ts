@@ -59,7 +59,7 @@ test("completes a gateway's study only when no instance is missing, and never on
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const study = buildStudy();
   const [firstFile, secondFile] = study.files;
@@ -74,11 +74,13 @@ test("completes a gateway's study only when no instance is missing, and never on
     missingSopInstanceUids: [],
   });
   await advanceTime(server, tenant, 3600);
-  expect(await desk.listCases()).toMatchObject([{ status: 'uploading' }]);
+  expect(await staffClient.listCases()).toMatchObject([
+    { status: 'uploading' },
+  ]);
 
   await callRoute(receptionRoutes.completeReceivedStudy);
   await callRoute(receptionRoutes.completeReceivedStudy);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { status: 'unassigned', storedFileCount: 2, studyRevision: 1 },
   ]);
 });
@@ -98,7 +100,7 @@ test('tells a key nothing of a study that no key of its location has sent', asyn
 
 test("takes an upload's transport encoding, and refuses a wrong checksum as retryable", async ({
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const [{ bytes }] = buildStudy().files;
   const sendFile = (sha256) =>
@@ -113,14 +115,16 @@ test("takes an upload's transport encoding, and refuses a wrong checksum as retr
   await expect(sendFile('0'.repeat(64))).rejects.toMatchObject({
     code: 'upload_corrupted',
   });
-  expect(await desk.listCases()).toEqual([]);
+  expect(await staffClient.listCases()).toEqual([]);
   await sendFile(hash('sha256', bytes));
-  expect(await desk.listCases()).toMatchObject([{ byteCount: bytes.length }]);
+  expect(await staffClient.listCases()).toMatchObject([
+    { byteCount: bytes.length },
+  ]);
 });
 
 test('lists refused instances on the case until they arrive whole', async ({
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const study = buildStudy({}, { sliceCount: 3 });
   const [truncatedFile, unreadableFile, ...files] = study.files;
@@ -142,7 +146,7 @@ test('lists refused instances on the case until they arrive whole', async ({
       },
     ),
   );
-  const [{ status, problems }] = await desk.listCases();
+  const [{ status, problems }] = await staffClient.listCases();
   expect(status).toBe('unassigned');
   expect(problems.map(({ reason }) => reason).sort()).toEqual([
     'dicom_truncated',
@@ -150,51 +154,53 @@ test('lists refused instances on the case until they arrive whole', async ({
   ]);
 
   await forwardStudy(apiKey, study);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { storedFileCount: 3, missingFileCount: 0 },
   ]);
 });
 
 test('tells staff of a study without images, and completes it when they follow', async ({
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const study = { studyInstanceUid: STUDY_UID, files: [] };
   await forwardFiles(apiKey, [{ bytes: buildPdfObject() }]);
   await forwardStudy(apiKey, study);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { status: 'uploading', modality: 'OT' },
   ]);
-  expect(await desk.listNotifications()).toMatchObject([
+  expect(await staffClient.listNotifications()).toMatchObject([
     { kind: 'study_incomplete', read: false },
   ]);
 
   await forwardStudy(apiKey, { ...study, files: buildSlices(1) });
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { status: 'unassigned', modality: 'CT' },
   ]);
-  expect(await desk.listNotifications()).toMatchObject([{ read: true }]);
+  expect(await staffClient.listNotifications()).toMatchObject([{ read: true }]);
 });
 
 test('completes a STOW-RS study 60 s after its last request, and takes later images as late', async ({
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const { files } = buildStudy({}, { sliceCount: 3 });
   await storeFiles(apiKey, [files[0]]);
   await advanceTime(server, tenant, 35);
   await storeFiles(apiKey, [files[1]]);
   await advanceTime(server, tenant, 35);
-  expect(await desk.listCases()).toMatchObject([{ status: 'uploading' }]);
+  expect(await staffClient.listCases()).toMatchObject([
+    { status: 'uploading' },
+  ]);
   await advanceTime(server, tenant, 26);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { status: 'unassigned', studyRevision: 1 },
   ]);
 
   await storeFiles(apiKey, files);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { storedFileCount: 3, studyRevision: 2 },
   ]);
 });
@@ -203,21 +209,23 @@ test('suspends the timeout while a request is streaming', async ({
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const request = startStalledRequest(
     apiKey,
     buildStudy({}, LARGE_SLICES).files,
   );
   await expect
-    .poll(desk.listCases, POLL_OPTIONS)
+    .poll(staffClient.listCases, POLL_OPTIONS)
     .toMatchObject([{ storedFileCount: 1 }]);
   await advanceTime(server, tenant, 100);
-  expect(await desk.listCases()).toMatchObject([{ status: 'uploading' }]);
+  expect(await staffClient.listCases()).toMatchObject([
+    { status: 'uploading' },
+  ]);
 
   expect((await request.finishRequest()).status).toBe(200);
   await advanceTime(server, tenant, 61);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { status: 'unassigned', storedFileCount: 2, studyRevision: 1 },
   ]);
 });
@@ -226,14 +234,14 @@ test('lists the instance that a lost connection cut short as missing', async ({
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const request = startStalledRequest(
     apiKey,
     buildStudy({}, LARGE_SLICES).files,
   );
   await expect
-    .poll(desk.listCases, POLL_OPTIONS)
+    .poll(staffClient.listCases, POLL_OPTIONS)
     .toMatchObject([{ storedFileCount: 1 }]);
   await request.abortRequest();
   await expect
@@ -243,7 +251,7 @@ test('lists the instance that a lost connection cut short as missing', async ({
     )
     .toEqual([]);
   await advanceTime(server, tenant, 61);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     {
       status: 'unassigned',
       storedFileCount: 1,
@@ -255,27 +263,27 @@ test('lists the instance that a lost connection cut short as missing', async ({
 test('stores nothing more of a request whose key is revoked', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const request = startStalledRequest(
     apiKey,
     buildStudy({}, LARGE_SLICES).files,
   );
   await expect
-    .poll(desk.listCases, POLL_OPTIONS)
+    .poll(staffClient.listCases, POLL_OPTIONS)
     .toMatchObject([{ storedFileCount: 1 }]);
   await tenant.admin.api.callRoute(receptionRoutes.revokeApiKey, {
     params: apiKey,
   });
   expect((await request.finishRequest()).status).toBe(401);
-  expect(await desk.listCases()).toMatchObject([{ storedFileCount: 1 }]);
+  expect(await staffClient.listCases()).toMatchObject([{ storedFileCount: 1 }]);
 });
 
 test('continues the studies that a stopped process began', async ({
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const [forwardedStudy, storedStudy] = [buildStudy(), buildStudy()];
   {
@@ -288,26 +296,30 @@ test('continues the studies that a stopped process began', async ({
     await storeFiles(sender, storedStudy.files);
   }
   await advanceTime(server, tenant, 61);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { status: 'uploading' },
     { status: 'unassigned' },
   ]);
   await forwardStudy(apiKey, forwardedStudy);
   const expected = { status: 'unassigned', storedFileCount: 2 };
-  expect(await desk.listCases()).toMatchObject([expected, expected]);
+  expect(await staffClient.listCases()).toMatchObject([expected, expected]);
 });
 
 test("doesn't count the server's downtime as the sender's inactivity", async ({
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   await storeFiles(apiKey, buildStudy().files);
   server.clock.advanceClock(600_000);
   server.services.startedAt = server.clock.now().toISOString();
   await advanceTime(server, tenant, 10);
-  expect(await desk.listCases()).toMatchObject([{ status: 'uploading' }]);
+  expect(await staffClient.listCases()).toMatchObject([
+    { status: 'uploading' },
+  ]);
   await advanceTime(server, tenant, 51);
-  expect(await desk.listCases()).toMatchObject([{ status: 'unassigned' }]);
+  expect(await staffClient.listCases()).toMatchObject([
+    { status: 'unassigned' },
+  ]);
 });

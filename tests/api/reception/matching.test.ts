@@ -15,7 +15,7 @@ import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import {
   buildStudy,
   cancelCase,
-  createDesk,
+  createStaffClient,
   PATIENT_ID,
   test,
 } from './receptionTest.ts';
@@ -23,7 +23,7 @@ import {
 test('registers an unknown patient, and takes the order from the headers', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   await forwardStudy(
     apiKey,
@@ -36,7 +36,7 @@ test('registers an unknown patient, and takes the order from the headers', async
     }),
   );
 
-  const cases = await desk.listCases();
+  const cases = await staffClient.listCases();
   expect(cases).toMatchObject([
     {
       status: 'unassigned',
@@ -60,7 +60,7 @@ test('registers an unknown patient, and takes the order from the headers', async
 
 test('reads the reason and priority that a scanner copied from its worklist', async ({
   apiKey,
-  desk,
+  staffClient,
 }) => {
   await forwardStudy(
     apiKey,
@@ -74,7 +74,7 @@ test('reads the reason and priority that a scanner copied from its worklist', as
       ],
     }),
   );
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { history: 'Dyspnoea', priority: 'urgent' },
   ]);
 });
@@ -82,7 +82,7 @@ test('reads the reason and priority that a scanner copied from its worklist', as
 test('joins the open order, keeps what staff typed, and remembers the PatientID', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const order = await createTestCase(tenant, {
     accessionNumber: 'NG-42',
@@ -100,7 +100,7 @@ test('joins the open order, keeps what staff typed, and remembers the PatientID'
   );
   await forwardStudy(apiKey, buildStudy());
 
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     {
       id: order.id,
       status: 'unassigned',
@@ -116,7 +116,7 @@ test('joins the open order, keeps what staff typed, and remembers the PatientID'
 test('gives a second study of one order its own case, as urgent as the order', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const { patientId } = await createTestCase(tenant, {
     accessionNumber: 'A-1',
@@ -133,13 +133,13 @@ test('gives a second study of one order its own case, as urgent as the order', a
     status: 'unassigned',
     storedFileCount: 2,
   };
-  expect(await desk.listCases()).toMatchObject([expected, expected]);
+  expect(await staffClient.listCases()).toMatchObject([expected, expected]);
 });
 
 test('takes the modality and priority that only a later series states', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const { studyInstanceUid, files } = buildStudy();
   await forwardFiles(apiKey, files);
@@ -150,18 +150,18 @@ test('takes the modality and priority that only a later series states', async ({
       { studyInstanceUid },
     ),
   );
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { modality: 'PT', priority: 'stat', storedFileCount: 4 },
   ]);
-  expect(await desk.listNotifications(tenant.radiologist)).toMatchObject([
-    { kind: 'urgent' },
-  ]);
+  expect(await staffClient.listNotifications(tenant.radiologist)).toMatchObject(
+    [{ kind: 'urgent' }],
+  );
 });
 
 test('makes one case of a study that several senders send at once', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const otherKey = await createTestApiKey(tenant);
   const study = buildStudy({}, { sliceCount: 12 });
@@ -175,7 +175,7 @@ test('makes one case of a study that several senders send at once', async ({
     { status: 200 },
     { status: 200 },
   ]);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     {
       status: 'unassigned',
       storedFileCount: 12,
@@ -187,7 +187,7 @@ test('makes one case of a study that several senders send at once', async ({
 
 test('registers each patient once when several studies arrive at once', async ({
   apiKey,
-  desk,
+  staffClient,
 }) => {
   await Promise.all(
     ['A', 'A', 'A', 'B', 'C'].map((letter) =>
@@ -197,7 +197,7 @@ test('registers each patient once when several studies arrive at once', async ({
       ),
     ),
   );
-  const cases = await desk.listCases();
+  const cases = await staffClient.listCases();
   expect(cases).toHaveLength(5);
   expect(new Set(cases.map(({ patient }) => patient.mrn)).size).toBe(3);
 });
@@ -205,12 +205,12 @@ test('registers each patient once when several studies arrive at once', async ({
 test('adds to a study that was uploaded by hand, as late images', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const study = buildStudy({}, { sliceCount: 3 });
   const { id } = await uploadTestStudy(tenant, study.files.slice(0, 2));
   await forwardStudy(apiKey, study);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { id, storedFileCount: 3, studyRevision: 2 },
   ]);
 });
@@ -219,7 +219,7 @@ test("never matches another location's patient, order or study", async ({
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const { otherLocation: location, otherStaff: staff } = tenant;
   const otherKey = await createTestApiKey(tenant, { locationId: location.id });
@@ -227,8 +227,8 @@ test("never matches another location's patient, order or study", async ({
   await forwardStudy(otherKey, study);
   await forwardStudy(apiKey, study);
 
-  const [ownCase] = await desk.listCases();
-  const [otherCase] = await createDesk(server, {
+  const [ownCase] = await staffClient.listCases();
+  const [otherCase] = await createStaffClient(server, {
     ...tenant,
     location,
     staff,
@@ -243,7 +243,7 @@ test("never matches another location's patient, order or study", async ({
 test('matches an MRN, and a name without its accents or birth date', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const patient = await createTestPatient(tenant, {
     lastName: 'Żółć-Wałęsa',
@@ -257,7 +257,7 @@ test('matches an MRN, and a name without its accents or birth date', async ({
       PatientBirthDate: '',
     }),
   );
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { patientId: patient.id, status: 'unassigned' },
   ]);
 });
@@ -298,13 +298,13 @@ test.for([
   ],
 ])(
   'holds a study for review: %s',
-  async ([reason, createRecords], { tenant, apiKey, desk }) => {
+  async ([reason, createRecords], { tenant, apiKey, staffClient }) => {
     await createRecords(tenant);
-    const casesBefore = await desk.listCases();
+    const casesBefore = await staffClient.listCases();
     await forwardStudy(apiKey, buildStudy({ AccessionNumber: 'A-1' }));
-    expect(await desk.listReviews()).toMatchObject([
+    expect(await staffClient.listReviews()).toMatchObject([
       { reason, instanceCount: 2, isReceiving: false },
     ]);
-    expect(await desk.listCases()).toEqual(casesBefore);
+    expect(await staffClient.listCases()).toEqual(casesBefore);
   },
 );

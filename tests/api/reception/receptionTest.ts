@@ -13,7 +13,7 @@ export const NO_BIRTH_DATE = { PatientBirthDate: '' };
 export { buildStudy, PATIENT_ID } from './buildStudy.ts';
 
 /** What the first location's staff see and do. */
-export function createDesk(server, { tenantId, location, staff }) {
+export function createStaffClient(server, { tenantId, location, staff }) {
   const { api } = staff;
   const listReviews = async () =>
     (await api.callRoute(receptionRoutes.listStudyReviews)).items;
@@ -63,5 +63,6 @@ export async function advanceTime(server, tenant, seconds) {
 
 export const test = apiTest.extend({
   apiKey: async ({ tenant }, use) => use(await createTestApiKey(tenant)),
-  desk: ({ server, tenant }, use) => use(createDesk(server, tenant)),
+  staffClient: ({ server, tenant }, use) =>
+    use(createStaffClient(server, tenant)),
 });

@@ -38,7 +38,7 @@ test('offers the candidates with the fields that differ, and puts the study on t
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const patient = await createTestPatient(tenant, { externalId: PATIENT_ID });
   const order = await createTestCase(tenant, { patientId: patient.id });
@@ -48,7 +48,7 @@ test('offers the candidates with the fields that differ, and puts the study on t
   );
   await forwardStudy(apiKey, { ...study, files: study.files.slice(0, 2) });
 
-  const review = await desk.getFirstReview();
+  const review = await staffClient.getFirstReview();
   expect(review).toMatchObject({
     status: 'waiting',
     issuer: 'RIS',
@@ -61,7 +61,7 @@ test('offers the candidates with the fields that differ, and puts the study on t
     ],
     orders: [{ order: { id: order.id }, mismatchedFields: ['name'] }],
   });
-  expect(await desk.listNotifications()).toMatchObject([
+  expect(await staffClient.listNotifications()).toMatchObject([
     {
       kind: 'study_needs_review',
       studyReviewId: review.id,
@@ -72,20 +72,23 @@ test('offers the candidates with the fields that differ, and puts the study on t
     },
   ]);
   for (const member of [tenant.otherStaff, tenant.radiologist]) {
-    expect(await desk.listNotifications(member)).toEqual([]);
+    expect(await staffClient.listNotifications(member)).toEqual([]);
   }
 
-  await desk.resolveReview(review, { resolution: 'order', caseId: order.id });
-  expect(await desk.listCases()).toMatchObject([
+  await staffClient.resolveReview(review, {
+    resolution: 'order',
+    caseId: order.id,
+  });
+  expect(await staffClient.listCases()).toMatchObject([
     { status: 'unassigned', storedFileCount: 2, studyRevision: 1 },
   ]);
-  expect(await desk.listNotifications()).toMatchObject([{ read: true }]);
+  expect(await staffClient.listNotifications()).toMatchObject([{ read: true }]);
 
   await forwardStudy(apiKey, study);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { storedFileCount: 3, withheldFileCount: 0, studyRevision: 2 },
   ]);
-  expect(await desk.listReviews()).toEqual([]);
+  expect(await staffClient.listReviews()).toEqual([]);
   expect((await listAuditActions(server, review.id)).sort()).toEqual([
     'study_received',
     'study_review_opened',
@@ -97,7 +100,7 @@ test('lists a reviewed file that exceeds the case limit as case_too_large', asyn
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const order = await createTestCase(tenant);
   await server.ownerDb
@@ -111,22 +114,22 @@ test('lists a reviewed file that exceeds the case limit as case_too_large', asyn
     })
     .execute();
   await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE));
-  await desk.resolveReview(await desk.getFirstReview(), {
+  await staffClient.resolveReview(await staffClient.getFirstReview(), {
     resolution: 'order',
     caseId: order.id,
   });
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { problems: [{ outcome: 'dropped', reason: 'case_too_large' }] },
   ]);
 });
 
 test('loses no instance that arrives while the review is resolved, and waits for the sender', async ({
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const study = buildStudy(NO_BIRTH_DATE, { sliceCount: 20 });
   await forwardFiles(apiKey, study.files.slice(0, 2));
-  const [review] = await desk.listReviews();
+  const [review] = await staffClient.listReviews();
   expect(review).toMatchObject({
     reason: 'incomplete_demographics',
     isReceiving: true,
@@ -134,28 +137,33 @@ test('loses no instance that arrives while the review is resolved, and waits for
 
   await Promise.all([
     forwardFiles(apiKey, study.files),
-    desk.resolveReview(review, NEW_PATIENT),
+    staffClient.resolveReview(review, NEW_PATIENT),
   ]);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { status: 'uploading', storedFileCount: 20, patient: TEST_PATIENT },
   ]);
   await completeStudy(apiKey, study);
-  expect(await desk.listCases()).toMatchObject([{ status: 'unassigned' }]);
+  expect(await staffClient.listCases()).toMatchObject([
+    { status: 'unassigned' },
+  ]);
 });
 
 test('leaves a PatientID with its owner when the study is of a new patient', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const owner = await createTestPatient(tenant, {
     externalId: PATIENT_ID,
     lastName: 'Novak',
   });
   await forwardStudy(apiKey, buildStudy());
-  await desk.resolveReview(await desk.getFirstReview(), NEW_PATIENT);
+  await staffClient.resolveReview(
+    await staffClient.getFirstReview(),
+    NEW_PATIENT,
+  );
   await forwardStudy(apiKey, buildStudy({ PatientName: 'Novak^Ada' }));
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { patient: TEST_PATIENT, status: 'unassigned', storedFileCount: 2 },
     { patientId: owner.id, status: 'unassigned' },
   ]);
@@ -163,18 +171,18 @@ test('leaves a PatientID with its owner when the study is of a new patient', asy
 
 test('accepts a repeated resolution, and refuses a different one', async ({
   apiKey,
-  desk,
+  staffClient,
 }) => {
   await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE));
-  const [review] = await desk.listReviews();
+  const [review] = await staffClient.listReviews();
   const results = await Promise.all(
-    [1, 2].map(() => desk.resolveReview(review, NEW_PATIENT)),
+    [1, 2].map(() => staffClient.resolveReview(review, NEW_PATIENT)),
   );
   expect(results[0]).toEqual(results[1]);
   await expect(
-    desk.resolveReview(review, { resolution: 'discard' }),
+    staffClient.resolveReview(review, { resolution: 'discard' }),
   ).rejects.toMatchObject({ code: 'review_closed' });
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { id: results[0].caseId, storedFileCount: 2 },
   ]);
 });
@@ -182,14 +190,14 @@ test('accepts a repeated resolution, and refuses a different one', async ({
 test("refuses a cancelled order and another location's records, and keeps the study", async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const cancelledCase = await cancelCase(tenant, await createTestCase(tenant));
   const foreignCase = await createTestCase(tenant, {
     locationId: tenant.otherLocation.id,
   });
   await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE));
-  const [{ id }] = await desk.listReviews();
+  const [{ id }] = await staffClient.listReviews();
   for (const [member, body, code] of [
     [
       tenant.staff,
@@ -224,25 +232,30 @@ test("refuses a cancelled order and another location's records, and keeps the st
       }),
     ).rejects.toMatchObject({ code });
   }
-  expect(await desk.listReviews()).toMatchObject([{ id, instanceCount: 2 }]);
+  expect(await staffClient.listReviews()).toMatchObject([
+    { id, instanceCount: 2 },
+  ]);
 });
 
 test('drops the rest of a discarded transfer, but reviews the study anew if it is sent again', async ({
   server,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const study = buildStudy(NO_BIRTH_DATE);
   const [firstFile, secondFile] = study.files;
   await forwardFiles(apiKey, [firstFile, firstFile]);
-  await desk.resolveReview(await desk.getFirstReview(), {
+  await staffClient.resolveReview(await staffClient.getFirstReview(), {
     resolution: 'discard',
   });
   await forwardFiles(apiKey, [secondFile]);
   expect(await completeStudy(apiKey, study)).toEqual({
     missingSopInstanceUids: [],
   });
-  expect([await desk.listReviews(), await desk.listCases()]).toEqual([[], []]);
+  expect([
+    await staffClient.listReviews(),
+    await staffClient.listCases(),
+  ]).toEqual([[], []]);
   await waitForJobs(server);
   expect(await listOrphanedObjects(server)).toEqual([]);
 
@@ -250,7 +263,7 @@ test('drops the rest of a discarded transfer, but reviews the study anew if it i
   expect(await completeStudy(apiKey, study)).toEqual({
     missingSopInstanceUids: [firstFile.sopInstanceUid],
   });
-  expect(await desk.listReviews()).toMatchObject([
+  expect(await staffClient.listReviews()).toMatchObject([
     { instanceCount: 1, isReceiving: true },
   ]);
 });
@@ -269,7 +282,7 @@ test.for([
   ['nobody', () => ({ resolution: 'discard' }), [2]],
 ])(
   "holds a study that states two patients until the second one's files go to %s",
-  async ([, buildResolution, fileCounts], { apiKey, desk }) => {
+  async ([, buildResolution, fileCounts], { apiKey, staffClient }) => {
     const { studyInstanceUid, files } = buildStudy();
     await forwardFiles(apiKey, files);
     await forwardStudy(
@@ -279,17 +292,17 @@ test.for([
         { studyInstanceUid, sliceCount: 3 },
       ),
     );
-    expect(await desk.listCases()).toMatchObject([
+    expect(await staffClient.listCases()).toMatchObject([
       { status: 'uploading', storedFileCount: 2 },
     ]);
-    const review = await desk.getFirstReview();
+    const review = await staffClient.getFirstReview();
     expect(review).toMatchObject({
       reason: 'mixed_patients',
       instanceCount: 3,
     });
 
-    await desk.resolveReview(review, buildResolution(review));
-    expect(await desk.listCases()).toMatchObject(
+    await staffClient.resolveReview(review, buildResolution(review));
+    expect(await staffClient.listCases()).toMatchObject(
       fileCounts.map((storedFileCount) => ({
         status: 'unassigned',
         storedFileCount,
@@ -300,7 +313,7 @@ test.for([
 
 test('makes one review of files that only omit some demographics', async ({
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const { studyInstanceUid, files } = buildStudy({
     ...NO_BIRTH_DATE,
@@ -308,7 +321,7 @@ test('makes one review of files that only omit some demographics', async ({
   });
   await forwardFiles(apiKey, files);
   await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE, { studyInstanceUid }));
-  expect(await desk.listReviews()).toMatchObject([
+  expect(await staffClient.listReviews()).toMatchObject([
     { instanceCount: 4, filePatient: { sex: 'F' } },
   ]);
 });
@@ -316,7 +329,7 @@ test('makes one review of files that only omit some demographics', async ({
 test('extends a confirmation to later files that state less, and not to those that state more', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const patient = await createTestPatient(tenant, {
     externalId: PATIENT_ID,
@@ -325,7 +338,7 @@ test('extends a confirmation to later files that state less, and not to those th
   const study = buildStudy(NO_BIRTH_DATE);
   const options = { studyInstanceUid: study.studyInstanceUid };
   await forwardStudy(apiKey, study);
-  await desk.resolveReview(await desk.getFirstReview(), {
+  await staffClient.resolveReview(await staffClient.getFirstReview(), {
     resolution: 'patient',
     patientId: patient.id,
   });
@@ -338,10 +351,10 @@ test('extends a confirmation to later files that state less, and not to those th
     apiKey,
     buildStudy({ PatientBirthDate: '19990101' }, options),
   );
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { storedFileCount: 4, withheldFileCount: 0 },
   ]);
-  expect(await desk.listReviews()).toMatchObject([
+  expect(await staffClient.listReviews()).toMatchObject([
     { reason: 'mixed_patients', filePatient: { birthDate: '1999-01-01' } },
   ]);
 });
@@ -350,18 +363,21 @@ test('lists as missing what went to a case that was cancelled mid-study', async 
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const { files } = buildStudy({}, { sliceCount: 3 });
   await storeFiles(apiKey, files.slice(0, 1));
-  const { patientId } = await cancelCase(tenant, (await desk.listCases())[0]);
+  const { patientId } = await cancelCase(
+    tenant,
+    (await staffClient.listCases())[0],
+  );
   await storeFiles(apiKey, files.slice(1));
   await advanceTime(server, tenant, 61);
-  const review = await desk.getFirstReview();
+  const review = await staffClient.getFirstReview();
   expect(review.reason).toBe('case_cancelled');
 
-  await desk.resolveReview(review, { resolution: 'patient', patientId });
-  expect(await desk.listCases()).toMatchObject([
+  await staffClient.resolveReview(review, { resolution: 'patient', patientId });
+  expect(await staffClient.listCases()).toMatchObject([
     { status: 'cancelled' },
     { status: 'unassigned', storedFileCount: 2, missingFileCount: 1 },
   ]);

@@ -21,7 +21,7 @@ test('lists a STAT study first, raises an alarm, and escalates it once after 10 
   server,
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const { staff, admin } = tenant;
   await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE));
@@ -29,7 +29,7 @@ test('lists a STAT study first, raises an alarm, and escalates it once after 10 
     apiKey,
     buildStudy({ ...NO_BIRTH_DATE, RequestedProcedurePriority: 'STAT' }),
   );
-  const reviews = await desk.listReviews();
+  const reviews = await staffClient.listReviews();
   expect(reviews).toMatchObject([
     { priority: 'stat' },
     { priority: 'routine' },
@@ -42,10 +42,10 @@ test('lists a STAT study first, raises an alarm, and escalates it once after 10 
   expect(alerts.items.map(isActiveAlarm)).toEqual([true, false]);
 
   await advanceTime(server, tenant, 540);
-  expect(await desk.listNotifications(admin)).toEqual([]);
+  expect(await staffClient.listNotifications(admin)).toEqual([]);
   await advanceTime(server, tenant, 61);
   await advanceTime(server, tenant, 61);
-  expect(await desk.listNotifications(admin)).toMatchObject([
+  expect(await staffClient.listNotifications(admin)).toMatchObject([
     { kind: 'stat_needs_review', studyReviewId: reviews[0].id },
   ]);
   const mails = server.mailer.messages.filter(({ text }) =>
@@ -61,7 +61,7 @@ test.for([
   ['A-2', 'routine'],
 ])(
   'beside the STAT order A-1, a review with accession number %j is %s',
-  async ([AccessionNumber, priority], { tenant, apiKey, desk }) => {
+  async ([AccessionNumber, priority], { tenant, apiKey, staffClient }) => {
     const patient = await createTestPatient(tenant, { externalId: PATIENT_ID });
     await createTestCase(tenant, {
       patientId: patient.id,
@@ -78,7 +78,7 @@ test.for([
       },
     );
     for (const file of files) await forwardFiles(apiKey, [file]);
-    expect(await desk.getFirstReview()).toMatchObject({
+    expect(await staffClient.getFirstReview()).toMatchObject({
       priority,
       history: 'Fall',
     });
@@ -92,11 +92,11 @@ test.for([
 test('notifies the admins of a location without staff', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   await changeMembership(tenant.admin, tenant.staff, { active: false });
   await forwardStudy(apiKey, buildStudy(NO_BIRTH_DATE));
-  expect(await desk.listNotifications(tenant.admin)).toMatchObject([
+  expect(await staffClient.listNotifications(tenant.admin)).toMatchObject([
     { kind: 'study_needs_review' },
   ]);
 });

@@ -40,7 +40,7 @@ function postBody({ api }, rawBody, headers) {
 test('answers 200 with every instance and nothing else, also for duplicates, and stores the exact bytes', async ({
   tenant,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const { files } = buildStudy(
     {},
@@ -55,7 +55,7 @@ test('answers 200 with every instance and nothing else, also for duplicates, and
     [REFERENCED_SOP_SEQUENCE]: { vr: 'SQ', Value: sentFiles.map(buildSuccess) },
   });
 
-  const [{ id }] = await desk.listCases();
+  const [{ id }] = await staffClient.listCases();
   const stored = await tenant.staff.api.callRoute(
     uploadRoutes.listStoredFiles,
     { params: { id } },
@@ -111,7 +111,7 @@ test('answers 409 to other pixels under a stored SOPInstanceUID', async ({
 
 test('takes several studies in one request, unless the URL names one', async ({
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const study = buildStudy();
   const otherStudy = buildStudy(
@@ -137,10 +137,10 @@ test('takes several studies in one request, unless the URL names one', async ({
   expect((await response.json())[FAILED_SOP_SEQUENCE].Value).toEqual(
     otherStudy.files.map((file) => buildFailure(file, 0x0110)),
   );
-  expect(await desk.listCases()).toMatchObject([{ storedFileCount: 2 }]);
+  expect(await staffClient.listCases()).toMatchObject([{ storedFileCount: 2 }]);
 
   expect((await storeFiles(apiKey, files)).status).toBe(200);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { storedFileCount: 2 },
     { storedFileCount: 2 },
   ]);
@@ -196,7 +196,7 @@ test('answers in XML when Accept prefers it', async ({ apiKey }) => {
 
 test('refuses a request that is not STOW-RS, and stores nothing', async ({
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const body = buildMultipartBody(buildStudy({}, { sliceCount: 1 }).files);
   for (const [expectedStatus, rawBody, headers] of [
@@ -225,13 +225,13 @@ test('refuses a request that is not STOW-RS, and stores nothing', async ({
     const response = await postBody(apiKey, rawBody, headers);
     expect(response.status, await response.text()).toBe(expectedStatus);
   }
-  expect(await desk.listCases()).toEqual([]);
+  expect(await staffClient.listCases()).toEqual([]);
 });
 
 test('answers 503 while the store fails, and takes the repeated request', async ({
   server,
   apiKey,
-  desk,
+  staffClient,
 }) => {
   const { files } = buildStudy();
   vi.spyOn(server.services.logger, 'error').mockReturnValueOnce();
@@ -242,7 +242,7 @@ test('answers 503 while the store fails, and takes the repeated request', async 
   expect(response.status).toBe(503);
 
   expect((await storeFiles(apiKey, files)).status).toBe(200);
-  expect(await desk.listCases()).toMatchObject([
+  expect(await staffClient.listCases()).toMatchObject([
     { storedFileCount: 2, missingFileCount: 0 },
   ]);
 });

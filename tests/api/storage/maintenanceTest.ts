@@ -9,7 +9,7 @@ import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
 
 export async function runCommand(server, command, options = {}) {
   const lines = [];
-  const exitCode = await command.run(
+  const exitCode = await command.runCommand(
     { ...server.services, ownerDb: server.ownerDb },
     options,
     (line) => lines.push(line),

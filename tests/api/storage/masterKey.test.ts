@@ -44,7 +44,7 @@ const buildConfig = (key, previousKey) => ({
 const openStore = (...keys) =>
   openEncryptedStore(buildConfig(...keys), { blobStore, logger });
 const rotateKey = (...keys) =>
-  rotateKeyCommand.run(
+  rotateKeyCommand.runCommand(
     { config: buildConfig(...keys), ownerDb },
     {},
     () => null,

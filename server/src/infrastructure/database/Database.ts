@@ -13,7 +13,7 @@ import {
 } from './contexts.ts';
 import {
   createPool,
-  INACTIVITY_TIMEOUT_MS,
+  CONNECTION_INACTIVITY_TIMEOUT_MS,
   type QueryBuilder,
 } from './createPool.ts';
 import { createPreparingQueryBuilder } from './definePreparedQuery.ts';
@@ -41,7 +41,7 @@ export class Database {
       role: 'sagitta_account',
       maxConnections,
       isPipelined: true,
-      inactivityTimeoutMs: INACTIVITY_TIMEOUT_MS,
+      inactivityTimeoutMs: CONNECTION_INACTIVITY_TIMEOUT_MS,
     });
     this.db = createPreparingQueryBuilder((query) => this.pool.query(query));
     this.#clock = clock;
@@ -50,47 +50,47 @@ export class Database {
   /** Sees accounts, sessions and the user's own memberships. */
   runInAccountTransaction<Result>(
     userId: string,
-    work: (context: AccountContext) => Promise<Result>,
+    runQueries: (context: AccountContext) => Promise<Result>,
   ): Promise<Result> {
     return this.runInTransaction(
       { databaseRole: 'sagitta_account', tenantId: null, userId },
-      work,
+      runQueries,
     );
   }
 
   /** Sees what the member's role and locations allow. */
   runInTenantTransaction<Result>(
     member: Member,
-    work: (context: MemberContext) => Promise<Result>,
+    runQueries: (context: MemberContext) => Promise<Result>,
   ): Promise<Result> {
     const { tenantId, userId } = member;
     return this.runInTransaction(
       { databaseRole: 'sagitta_member', tenantId, userId, member },
-      work,
+      runQueries,
     );
   }
 
   /** Sees one whole tenant. For jobs. */
   runInSystemTransaction<Result>(
     tenantId: string,
-    work: (context: TenantContext) => Promise<Result>,
+    runQueries: (context: TenantContext) => Promise<Result>,
   ): Promise<Result> {
     return this.runInTransaction(
       { databaseRole: 'sagitta_system', tenantId, userId: null },
-      work,
+      runQueries,
     );
   }
 
   async runInTransaction<Identity extends DatabaseIdentity, Result>(
     identity: Identity,
-    work: (context: Identity & TransactionContext) => Promise<Result>,
+    runQueries: (context: Identity & TransactionContext) => Promise<Result>,
   ): Promise<Result> {
     const client = await this.pool.connect();
     const transaction = new Transaction(client, identity);
     try {
       const { db, setIdentity } = transaction;
       const now = this.#clock.now().toISOString();
-      const result = await work({ ...identity, db, now, setIdentity });
+      const result = await runQueries({ ...identity, db, now, setIdentity });
       await transaction.commitChanges();
       client.release();
       return result;

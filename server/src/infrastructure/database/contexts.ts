@@ -37,14 +37,14 @@ export interface MemberContext extends TenantContext {
 }
 
 /**
- * Runs `work` inside the current transaction with access to the whole tenant,
- * for a rule that spans locations. `work` must not return rows that the caller
+ * Runs `runQueries` inside the current transaction with access to the whole tenant,
+ * for a rule that spans locations. `runQueries` must not return rows that the caller
  * may not see, and no other query of the transaction may run concurrently.
  */
 export async function runAsSystem<Result>(
   context: TransactionContext,
   tenantId: string,
-  work: (context: TenantContext) => Promise<Result>,
+  runQueries: (context: TenantContext) => Promise<Result>,
 ): Promise<Result> {
   const { db, now, userId, setIdentity } = context;
   const systemContext: TenantContext = {
@@ -57,7 +57,7 @@ export async function runAsSystem<Result>(
   };
   setIdentity(systemContext);
   try {
-    return await work(systemContext);
+    return await runQueries(systemContext);
   } finally {
     setIdentity(context);
   }

@@ -12,7 +12,7 @@ import type { DB } from './schema.generated.ts';
 export type QueryBuilder = Kysely<DB>;
 
 /** Far longer than any query of a request or job. TCP alone would wait 15 minutes for a vanished host. */
-export const INACTIVITY_TIMEOUT_MS = 60_000;
+export const CONNECTION_INACTIVITY_TIMEOUT_MS = 60_000;
 
 const { DATE, INT8, TIMESTAMPTZ } = pg.types.builtins;
 const parseTimestamp = pg.types.getTypeParser(TIMESTAMPTZ) as (

@@ -26,7 +26,7 @@ export function createRequestHandler(
   services: Services,
   handler: RouteHandler,
 ): RequestHandler {
-  const { route, handle } = handler;
+  const { route, handleCall } = handler;
   const { maxBodyBytes = DEFAULT_MAX_BODY_BYTES, rateClass = 'standard' } =
     route;
   const readJsonBody = promisify(
@@ -67,7 +67,7 @@ export function createRequestHandler(
 
     let result: unknown;
     try {
-      result = await handle(call as never);
+      result = await handleCall(call as never);
     } catch (error) {
       const isNotFound =
         error instanceof ApiError && error.code === 'not_found';

@@ -39,7 +39,7 @@ export type RouteCall<Route extends RouteDefinition> = ParsedRouteInput<Route> &
 
 export interface RouteHandler {
   route: RouteDefinition;
-  handle: (call: never) => unknown;
+  handleCall: (call: never) => unknown;
   isSeriesRoute?: boolean;
 }
 
@@ -50,11 +50,11 @@ export interface RouteHandler {
  */
 export function implementRoute<Route extends RouteDefinition>(
   route: Route,
-  handle: (
+  handleCall: (
     call: RouteCall<Route>,
   ) => RouteOutput<Route> | Promise<RouteOutput<Route>>,
 ): RouteHandler {
-  return { route, handle };
+  return { route, handleCall };
 }
 
 /** Binds a handler for the series in the path's `id`, once the member's row policies have shown it. */
@@ -62,7 +62,7 @@ export function implementSeriesRoute<
   Route extends RouteDefinition & { access: Permission },
 >(
   route: Route,
-  handle: (
+  handleCall: (
     series: SeriesVersion,
     call: RouteCall<Route>,
   ) => Promise<RouteOutput<Route>>,
@@ -70,8 +70,8 @@ export function implementSeriesRoute<
   return {
     route,
     isSeriesRoute: true,
-    handle: (call: RouteCall<Route> & Caller) =>
-      handle(requireRow(call.series ?? undefined, 'series'), call),
+    handleCall: (call: RouteCall<Route> & Caller) =>
+      handleCall(requireRow(call.series ?? undefined, 'series'), call),
   };
 }
 
@@ -80,16 +80,16 @@ export function implementTenantRoute<
   Route extends RouteDefinition & { access: Permission },
 >(
   route: Route,
-  handle: (
+  handleCall: (
     context: MemberContext,
     call: RouteCall<Route>,
   ) => Promise<RouteOutput<Route>>,
 ): RouteHandler {
   return {
     route,
-    handle: (call: RouteCall<Route> & { member: Member }) =>
+    handleCall: (call: RouteCall<Route> & { member: Member }) =>
       call.services.database.runInTenantTransaction(call.member, (context) =>
-        handle(context, call),
+        handleCall(context, call),
       ),
   };
 }
@@ -99,17 +99,17 @@ export function implementApiKeyRoute<
   Route extends RouteDefinition & { access: 'apiKey' },
 >(
   route: Route,
-  handle: (
+  handleCall: (
     context: TenantContext,
     call: RouteCall<Route>,
   ) => Promise<RouteOutput<Route>>,
 ): RouteHandler {
   return {
     route,
-    handle: (call: RouteCall<Route> & { apiKey: ApiKeyIdentity }) =>
+    handleCall: (call: RouteCall<Route> & { apiKey: ApiKeyIdentity }) =>
       call.services.database.runInSystemTransaction(
         call.apiKey.tenantId,
-        (context) => handle(context, call),
+        (context) => handleCall(context, call),
       ),
   };
 }
@@ -119,17 +119,17 @@ export function implementAccountRoute<
   Route extends RouteDefinition & { access: 'session' },
 >(
   route: Route,
-  handle: (
+  handleCall: (
     context: AccountContext,
     call: RouteCall<Route>,
   ) => Promise<RouteOutput<Route>>,
 ): RouteHandler {
   return {
     route,
-    handle: (call: RouteCall<Route> & { session: Session }) =>
+    handleCall: (call: RouteCall<Route> & { session: Session }) =>
       call.services.database.runInAccountTransaction(
         call.session.userId,
-        (context) => handle(context, call),
+        (context) => handleCall(context, call),
       ),
   };
 }

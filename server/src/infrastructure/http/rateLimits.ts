@@ -89,14 +89,14 @@ export async function resetCounters(
   }
 }
 
-/** Limits how often `attempt` may reject. It is counted first, so parallel calls gain nothing. */
+/** Limits how often `runAttempt` may reject. It is counted first, so parallel calls gain nothing. */
 export async function limitFailures<Result>(
   database: Database,
   counters: RateCounter[],
-  attempt: () => Promise<Result>,
+  runAttempt: () => Promise<Result>,
 ): Promise<Result> {
   await consumeAttempt(database, counters);
-  const result = await attempt();
+  const result = await runAttempt();
   await refundAttempt(database, counters);
   return result;
 }

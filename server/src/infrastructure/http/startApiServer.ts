@@ -9,7 +9,7 @@ import type { RouteHandler } from './implementRoute.ts';
 import { startListening } from './startListening.ts';
 
 export const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-export const INACTIVITY_TIMEOUT_MS = 120_000;
+export const REQUEST_INACTIVITY_TIMEOUT_MS = 120_000;
 const DRAIN_POLL_INTERVAL_MS = 25;
 
 export interface ApiServer extends AsyncDisposable {
@@ -45,7 +45,7 @@ export async function startApiServer(
         app(request, response);
       },
     )
-    .setTimeout(INACTIVITY_TIMEOUT_MS);
+    .setTimeout(REQUEST_INACTIVITY_TIMEOUT_MS);
 
   async function drainRequests(): Promise<void> {
     const signal = AbortSignal.timeout(config.SHUTDOWN_TIMEOUT_SECONDS * 1000);

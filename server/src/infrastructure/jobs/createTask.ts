@@ -22,7 +22,7 @@ export function createTask(services: Services, handler: JobHandler): Task {
   return async (storedEnvelope, { job, abortSignal, addJob }) => {
     const envelope = envelopeSchema.parse(storedEnvelope);
     try {
-      await handler.run({
+      await handler.runJob({
         ...envelope,
         services,
         signal: abortSignal,

@@ -27,7 +27,7 @@ export interface JobCall<Payload> {
 export interface JobHandler {
   name: string;
   pool: JobPool;
-  run: (call: JobCall<unknown>) => Promise<void>;
+  runJob: (call: JobCall<unknown>) => Promise<void>;
 }
 
 export interface EnqueueOptions {
@@ -44,15 +44,16 @@ export function defineJob<Payload>(
   return job;
 }
 
-/** `run` must be idempotent: a job runs at least once. */
+/** `runJob` must be idempotent: a job runs at least once. */
 export function implementJob<Payload>(
   { name, pool, payloadSchema }: JobDefinition<Payload>,
-  run: (call: JobCall<Payload>) => Promise<void>,
+  runJob: (call: JobCall<Payload>) => Promise<void>,
 ): JobHandler {
   return {
     name,
     pool,
-    run: (call) => run({ ...call, payload: payloadSchema.parse(call.payload) }),
+    runJob: (call) =>
+      runJob({ ...call, payload: payloadSchema.parse(call.payload) }),
   };
 }
 

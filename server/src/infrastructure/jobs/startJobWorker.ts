@@ -1,6 +1,9 @@
 import { setTimeout } from 'node:timers/promises';
 import type { Services } from '../../services.ts';
-import { createPool, INACTIVITY_TIMEOUT_MS } from '../database/createPool.ts';
+import {
+  createPool,
+  CONNECTION_INACTIVITY_TIMEOUT_MS,
+} from '../database/createPool.ts';
 import { createTask } from './createTask.ts';
 import type { JobHandler, JobPool } from './defineJob.ts';
 import { startWorkerPools, type WorkerPools } from './startWorkerPools.ts';
@@ -33,7 +36,7 @@ export async function startJobWorker(
   await using resources = new AsyncDisposableStack();
   const pgPool = createPool(config.DATABASE_URL, logger, {
     maxConnections: pools.length + SHARED_CONNECTION_COUNT,
-    inactivityTimeoutMs: INACTIVITY_TIMEOUT_MS,
+    inactivityTimeoutMs: CONNECTION_INACTIVITY_TIMEOUT_MS,
   });
   resources.defer(() => pgPool.end());
 

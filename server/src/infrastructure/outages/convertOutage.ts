@@ -24,7 +24,7 @@ function isConnectionError(error: unknown): boolean {
   return SOCKET_CALLS.includes(syscall) || DRIVER_MESSAGE_PATTERN.test(message);
 }
 
-/** Returns null unless `error` says that PostgreSQL or the store can't serve the request now. */
+/** Returns null unless `error` says that PostgreSQL or the store can't serve the request. */
 export function convertOutage(error: unknown): ApiError | null {
   if (error instanceof StoreError)
     return new ApiError(error.code, error.message);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { addMilliseconds } from '../../infrastructure/clock.ts';
 import type { TenantContext } from '../../infrastructure/database/contexts.ts';
-import { INACTIVITY_TIMEOUT_MS } from '../../infrastructure/http/startApiServer.ts';
+import { REQUEST_INACTIVITY_TIMEOUT_MS } from '../../infrastructure/http/startApiServer.ts';
 import {
   getInactivityTimeoutMs,
   openReceivedStudy,
@@ -11,7 +11,8 @@ import { enqueueInactivityJob } from './inactivityTimeout.ts';
 
 const RENEWAL_INTERVAL_MS = 30_000;
 /** Outlasts the longest silence of a request that is still open. */
-const LEASE_DURATION_MS = INACTIVITY_TIMEOUT_MS + 2 * RENEWAL_INTERVAL_MS;
+const LEASE_DURATION_MS =
+  REQUEST_INACTIVITY_TIMEOUT_MS + 2 * RENEWAL_INTERVAL_MS;
 /** Jobs are scheduled by the database's clock, and the timeout ends by the server's. */
 const CLOCK_SKEW_MS = 250;
 
@@ -93,9 +94,12 @@ export class TransferLease {
   }
 
   #runInTransaction(
-    work: (context: TenantContext) => Promise<unknown>,
+    runQueries: (context: TenantContext) => Promise<unknown>,
   ): Promise<unknown> {
     const { services, apiKey } = this.#transfer;
-    return services.database.runInSystemTransaction(apiKey.tenantId, work);
+    return services.database.runInSystemTransaction(
+      apiKey.tenantId,
+      runQueries,
+    );
   }
 }

@@ -15,10 +15,10 @@ import { type FileGroup, listFileGroups } from '../fileGroups.ts';
 import { applyOrderFields } from './applyOrderFields.ts';
 import { findCandidates } from './candidates.ts';
 import { claimDestination } from './destinations.ts';
-import { findOwnGroup } from './findFileGroup.ts';
+import { findFileGroup } from './findFileGroup.ts';
 import { matchHeader } from './matchHeader.ts';
 import type { ReceivedStudy } from '../receivedStudies.ts';
-import { announceReview } from '../review/reviewAlerts.ts';
+import { notifyOfReview } from '../review/reviewAlerts.ts';
 
 /** Each distinct patient in a study's files is a review, and is compared with every further file. */
 const MAX_GROUPS_PER_STUDY = 50;
@@ -95,7 +95,7 @@ async function createFileGroup(
       reviewReason: group.reviewReason,
     },
   });
-  if (group.status === 'waiting') await announceReview(context, group);
+  if (group.status === 'waiting') await notifyOfReview(context, group);
   return group;
 }
 
@@ -124,7 +124,7 @@ async function addGroupHeader(
     group.status === 'waiting' &&
     columns.priority !== group.priority
   ) {
-    await announceReview(context, group);
+    await notifyOfReview(context, group);
   }
 }
 
@@ -138,7 +138,7 @@ export async function assignFileGroup(
   const { db, tenantId } = context;
   const groups = await listFileGroups(context, lockedStudy);
   const activeGroups = groups.filter(({ isActive }) => isActive);
-  const group = await findOwnGroup(
+  const group = await findFileGroup(
     context,
     lockedStudy,
     activeGroups,

@@ -1,7 +1,7 @@
 import type { DicomPatient } from '@sagitta/core/dicom/header.ts';
 import {
   isPatientOfGroup,
-  mergePatients,
+  mergeDemographics,
 } from '@sagitta/core/reception/groupHeaders.ts';
 import { getDemographicsKey } from '@sagitta/core/uploads/demographics.ts';
 import { lockCase } from '../../cases/caseUpdates.ts';
@@ -12,7 +12,7 @@ import { lockMatching } from './destinations.ts';
 import type { ReceivedStudy } from '../receivedStudies.ts';
 
 /** Whether the group's case takes `patient` too. A member's confirmation extends to a file that only states less. */
-async function admitPatient(
+async function tryAcceptPatient(
   context: TenantContext,
   { caseId, headers }: FileGroup,
   patient: DicomPatient,
@@ -28,8 +28,8 @@ async function admitPatient(
     record.findMismatchedFields(filePatient).length === 0;
   if (isAccepted(patient)) return true;
   const addsField =
-    getDemographicsKey(mergePatients(groupPatients)) !==
-    getDemographicsKey(mergePatients([...groupPatients, patient]));
+    getDemographicsKey(mergeDemographics(groupPatients)) !==
+    getDemographicsKey(mergeDemographics([...groupPatients, patient]));
   if (addsField || !groupPatients.every(isAccepted)) return false;
   record.setConfirmation(patient, true);
   await record.saveRecord(context);
@@ -37,7 +37,7 @@ async function admitPatient(
 }
 
 /** Holds `lockMatching` if it finds none. */
-export async function findOwnGroup(
+export async function findFileGroup(
   context: TenantContext,
   { locationId }: ReceivedStudy,
   activeGroups: FileGroup[],
@@ -54,7 +54,7 @@ export async function findOwnGroup(
   );
   return group &&
     otherGroups.length === 0 &&
-    (await admitPatient(context, group, patient))
+    (await tryAcceptPatient(context, group, patient))
     ? group
     : undefined;
 }

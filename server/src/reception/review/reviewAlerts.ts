@@ -21,7 +21,7 @@ export function publishReviewUpdate(
   });
 }
 
-export async function announceReview(
+export async function notifyOfReview(
   systemContext: TenantContext,
   review: ReviewIdentity,
 ): Promise<void> {

@@ -14,7 +14,7 @@ import type { FileGroup } from '../fileGroups.ts';
 // These functions run as sagitta_system, under the lock of the group's study.
 
 /** Returns false if the object isn't needed: it is a duplicate, or its group was discarded. */
-export async function holdReviewFile(
+export async function addReviewFile(
   { db, tenantId }: TenantContext,
   group: FileGroup,
   file: ReceivedFile,
