@@ -6,8 +6,8 @@ export interface NormalityPatterns {
   /** "Normal study with", before what may be an abnormality. It captures the next character. */
   normalStudyPrefix: RegExp;
   claims: RegExp[];
-  /** A clause with one of these words may also state an abnormality. */
-  exception: RegExp;
+  /** A clause that matches one may state an abnormality: after a conjunction, or as the absence of something normal. */
+  exceptions: RegExp[];
 }
 
 export const NORMALITY_PATTERNS: Record<Language, NormalityPatterns> = {
@@ -22,7 +22,10 @@ export const NORMALITY_PATTERNS: Record<Language, NormalityPatterns> = {
       /\b(is|are|appears?|looks?|otherwise|study|exam|examination|scan) (an? |essentially |grossly )*(normal|unremarkable|negative)(?![-\w])/i,
       /\bwithin normal limits\b/i,
     ],
-    exception: /\b(but|except|apart from|other than|besides|with(?! no\b))\b/i,
+    exceptions: [
+      /\b(but|except|apart from|other than|besides|with(?! no\b))\b/i,
+      /\bno (\w+ )?(union|healing|flow|perfusion|opacification|regression|resolution|improvement) (of|in|at) /i,
+    ],
   },
   pl: {
     // A full stop after an abbreviation, as in "ok. 8 mm", ends no sentence.
@@ -37,8 +40,10 @@ export const NORMALITY_PATTERNS: Record<Language, NormalityPatterns> = {
       // Another subject may be a lesion, for which "bez zmian" means unchanged.
       /^(poza tym|pozostał\p{L}+|obraz|badanie|wynik|TK|MR|RTG|USG)( \p{L}+){0,4} bez (\p{L}+ ){0,2}(zmian( \p{L}+)?|odchyleń( od normy)?|nieprawidłowości|patologii)[.,;!]?$/iu,
     ],
-    // Polish joins statements with a comma or "z" where English needs a verb.
-    exception:
+    exceptions: [
+      // Polish joins statements with a comma or "z" where English needs a verb.
       /, \S|(^| )(ale|jednak|natomiast|jedynie|oprócz|poza(?! tym)|ze?|niż) |nie (jest|są) /iu,
+      /(bez|brak|nie \p{L}+) (cech )?(zrostu|gojenia|ciągłości|przepływu|perfuzji|zakontrastowania|regresji|poprawy) /iu,
+    ],
   },
 };

@@ -5,7 +5,7 @@ import {
 
 function removeClaims(
   text: string,
-  { clauseBoundary, normalStudyPrefix, claims, exception }: NormalityPatterns,
+  { clauseBoundary, normalStudyPrefix, claims, exceptions }: NormalityPatterns,
 ): string {
   return text
     .split(clauseBoundary)
@@ -16,7 +16,8 @@ function removeClaims(
     )
     .filter(
       (clause) =>
-        exception.test(clause) || !claims.some((claim) => claim.test(clause)),
+        exceptions.some((exception) => exception.test(clause)) ||
+        !claims.some((claim) => claim.test(clause)),
     )
     .join(' ')
     .replace(/[,;]$/, '.');
