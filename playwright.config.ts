@@ -1,6 +1,7 @@
 import './tests/support/configureEnvironment.ts';
 import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './dev/getChromiumOptions.ts';
+import { BROWSER_TIME_ZONE } from './tests/support/ContextPool.ts';
 import workerCount from './tests/support/workerCount.cjs';
 
 const V8_FLAGS = [
@@ -13,6 +14,7 @@ const V8_FLAGS = [
 ];
 
 const launchOptions = getChromiumOptions();
+launchOptions.env = { ...process.env, TZ: BROWSER_TIME_ZONE };
 launchOptions.args?.push(
   `--js-flags=${V8_FLAGS.join(' ')}`,
   '--use-fake-device-for-media-stream',
@@ -37,7 +39,7 @@ export default defineConfig({
     launchOptions,
     actionTimeout: 20_000,
     locale: 'en-GB',
-    timezoneId: 'Europe/London',
+    timezoneId: BROWSER_TIME_ZONE,
     reducedMotion: 'reduce',
     screenshot: 'only-on-failure',
     // page.route can't see what a service worker answers.

@@ -4,10 +4,11 @@ import { ContextPool } from '../support/ContextPool.ts';
 test("reuses a context without the last test's state, unless that can't be undone @desktop", async ({
   browser,
   server,
+  timezoneId,
 }) => {
   await using pool = new ContextPool(browser, server.url);
   const healthUrl = `${server.url}/health`;
-  const firstEntry = await pool.acquireEntry('');
+  const firstEntry = await pool.acquireEntry({ timezoneId });
   const { context, page } = firstEntry;
   await page.goto(healthUrl);
   await page.evaluate(() => {
@@ -18,7 +19,7 @@ test("reuses a context without the last test's state, unless that can't be undon
   await context.setOffline(true);
   await pool.releaseEntry(firstEntry);
 
-  const secondEntry = await pool.acquireEntry('');
+  const secondEntry = await pool.acquireEntry({ timezoneId });
   expect(secondEntry.context).toBe(context);
   await secondEntry.page.goto(healthUrl);
   expect(
@@ -28,6 +29,12 @@ test("reuses a context without the last test's state, unless that can't be undon
       ),
     ),
   ).toEqual([0, 0, 0, 0]);
+  expect(
+    await secondEntry.page.evaluate(() => [
+      navigator.language,
+      Intl.DateTimeFormat().resolvedOptions().timeZone,
+    ]),
+  ).toEqual(['en-GB', 'Europe/London']);
 
   await secondEntry.page.clock.install();
   await pool.releaseEntry(secondEntry);

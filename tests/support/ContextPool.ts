@@ -1,6 +1,17 @@
-import type { Browser, BrowserContext, Page } from '@playwright/test';
+import type {
+  Browser,
+  BrowserContext,
+  BrowserContextOptions,
+  Page,
+} from '@playwright/test';
 
 const MAX_IDLE_CONTEXT_COUNT = 3;
+
+/**
+ * Chromium is launched in this zone. A context in another isn't reused, because a
+ * renderer process stops emulating a zone when its first page closes.
+ */
+export const BROWSER_TIME_ZONE = 'Europe/London';
 
 /** A context is closed after a call to one of these, whose effect `resetEntry` doesn't undo. */
 const IRREVERSIBLE_CONTEXT_METHODS = [
@@ -79,8 +90,9 @@ export class ContextPool {
     this.#origin = origin;
   }
 
-  /** `optionsKey` identifies the running test's context options, which a new context inherits. */
-  async acquireEntry(optionsKey: string): Promise<PoolEntry> {
+  /** `options` are the running test's, which a new context inherits. */
+  async acquireEntry(options: BrowserContextOptions): Promise<PoolEntry> {
+    const optionsKey = JSON.stringify(options);
     const index = this.#idleEntries.findIndex(
       (entry) => entry.optionsKey === optionsKey,
     );
@@ -88,7 +100,8 @@ export class ContextPool {
 
     const context = await this.#browser.newContext();
     const page = await context.newPage();
-    const entry = { optionsKey, context, page, isReusable: true };
+    const isReusable = options.timezoneId === BROWSER_TIME_ZONE;
+    const entry = { optionsKey, context, page, isReusable };
     const preventReuse = () => void (entry.isReusable = false);
     observeCalls(context, IRREVERSIBLE_CONTEXT_METHODS, preventReuse);
     observeCalls(context.clock, IRREVERSIBLE_CLOCK_METHODS, preventReuse);

@@ -68,16 +68,16 @@ export const test = baseTest.extend<
     use,
     testInfo,
   ) => {
-    const optionsKey = JSON.stringify([
-      [bypassCSP, permissions, serviceWorkers],
-      [colorScheme, locale, reducedMotion, timezoneId],
-      [deviceScaleFactor, hasTouch, isMobile, viewport],
-    ]);
+    const options = {
+      ...{ bypassCSP, permissions, serviceWorkers },
+      ...{ colorScheme, locale, reducedMotion, timezoneId },
+      ...{ deviceScaleFactor, hasTouch, isMobile, viewport },
+    };
     const pageErrors = [];
     const recordError = (event) => pageErrors.push(event.error());
     await using resources = new AsyncDisposableStack();
     await use(async () => {
-      const entry = await contextPool.acquireEntry(optionsKey);
+      const entry = await contextPool.acquireEntry(options);
       entry.context.on('weberror', recordError);
       resources.defer(() => {
         entry.context.off('weberror', recordError);

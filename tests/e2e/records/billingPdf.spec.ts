@@ -30,7 +30,9 @@ async function readInkMask(png) {
 test(
   'a PDF draws complex scripts as the browser does',
   { tag: '@desktop' },
-  async ({ page, server }) => {
+  async ({ browser, server }) => {
+    // The `page` fixture may inherit the app's Content-Security-Policy, which blocks these fonts.
+    await using page = await browser.newPage();
     for (const [fontId, subset, name] of NAMES) {
       const font = await readFile(
         new URL(
