@@ -182,3 +182,21 @@ test('requests the first frame before the app or the link page has started @desk
     ).toHaveLength(1);
   }
 });
+
+test('stays unlocked although the page requested its first frame behind the lock @desktop', async ({
+  page,
+  tenant,
+}) => {
+  const { id } = await uploadTestStudy(tenant);
+  await openApp(page, tenant.radiologist, `cases/${id}/viewer`);
+  await waitForLosslessFrame(page);
+  // The tab is closed, and reopened after the idle period.
+  const url = page.url();
+  await page.goto(new URL('/health', url).href);
+  await page.evaluate(() => localStorage.setItem('sagitta.activity', '1'));
+  await tenant.radiologist.api.callRoute(authRoutes.lockSession);
+  await page.goto(url);
+  await unlockThroughUi(page);
+  await waitForLosslessFrame(page);
+  await expect(getField(page, 'Password')).toHaveCount(0);
+});

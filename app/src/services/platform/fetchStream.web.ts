@@ -1,4 +1,5 @@
 import { shallow } from 'zustand/vanilla/shallow';
+import { useSessionStore } from '../../store/sessionStore.ts';
 
 declare global {
   interface Window {
@@ -12,14 +13,24 @@ declare global {
   }
 }
 
+function cancelEarlyRequest(): void {
+  window.firstFrameRequest?.controller.abort();
+  delete window.firstFrameRequest;
+}
+
+// Its 423 would undo the next unlock, and its token and pixels must not outlast a sign-out.
+useSessionStore.subscribe(({ token, isLocked }) => {
+  if (!token || isLocked) cancelEarlyRequest();
+});
+
 /** The first call takes over the page's early request if it is the same, and otherwise cancels it. */
 export function fetchStream(url: string, init: RequestInit): Promise<Response> {
   const started = window.firstFrameRequest;
-  delete window.firstFrameRequest;
   if (started?.url === url && shallow(started.headers, init.headers)) {
+    delete window.firstFrameRequest;
     init.signal?.addEventListener('abort', () => started.controller.abort());
     return started.response;
   }
-  started?.controller.abort();
+  cancelEarlyRequest();
   return fetch(url, init);
 }
