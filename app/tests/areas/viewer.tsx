@@ -5,13 +5,17 @@ import {
   waitFor,
 } from '@testing-library/react-native';
 import { usePanGesture } from 'react-native-gesture-handler';
+import { pressButton, pressText } from '../support/actions.ts';
 import {
   fixtures,
   renderApp,
   requireDevModule,
 } from '../support/renderApp.tsx';
 
-const { getTestPixelValue } = requireDevModule('dicom/buildTestStudy.ts');
+const { addOverlayPlane } = requireDevModule('dicom/addOverlayPlane.ts');
+const { buildTestStudy, getTestPixelValue } = requireDevModule(
+  'dicom/buildTestStudy.ts',
+);
 const { uploadTestStudy } = requireDevModule('fixtures/studies.ts');
 
 function dragFinger(from, to) {
@@ -42,8 +46,8 @@ async function createGlContext() {
   return textures;
 }
 
-test('draws, scrolls and measures a CT, and redraws in a new graphics context', async () => {
-  const { id } = await uploadTestStudy(fixtures.tenant);
+async function openViewer(files?) {
+  const { id } = await uploadTestStudy(fixtures.tenant, files);
   await renderApp(fixtures.tenant.radiologist, `cases/${id}/viewer`);
   const surface = await screen.findByRole('adjustable', {
     name: 'Image number',
@@ -51,6 +55,10 @@ test('draws, scrolls and measures a CT, and redraws in a new graphics context', 
   await fireEvent(surface, 'layout', {
     nativeEvent: { layout: { width: 320, height: 320 } },
   });
+}
+
+test('draws, scrolls and measures a CT, and redraws in a new graphics context', async () => {
+  await openViewer();
   const textures = await createGlContext();
   await waitFor(() =>
     expect(textures.at(-1)?.[3]).toBe(getTestPixelValue(3, 0, 0)),
@@ -77,4 +85,32 @@ test('draws, scrolls and measures a CT, and redraws in a new graphics context', 
   );
   await userEvent.press(await screen.findByText('Series 1 · Image 3'));
   expect(await screen.findByText('Image 3 / 5')).toBeVisible();
+});
+
+test('gives a shutter and an overlay plane the matrix of their rotated image with non-square pixels', async () => {
+  const attributes = {
+    ShutterShape: 'CIRCULAR',
+    CenterOfCircularShutter: [30, 34],
+    RadiusOfCircularShutter: 20,
+  };
+  const { files } = buildTestStudy({
+    series: [{ sliceCount: 1, pixelSpacing: [1, 0.5], attributes }],
+  });
+  await openViewer([addOverlayPlane(files[0].bytes, { bitmap: ['##'] })]);
+  await pressButton('More tools');
+  await pressText('Rotate right');
+
+  // A pixel is 2.5 wide and 5 high before the rotation.
+  const matrix = [0, 2.5, -5, 0, 320, 80].map((value) => expect.closeTo(value));
+  await waitFor(() =>
+    expect(
+      screen.container
+        .queryAll((node) => node.type === 'RNSVGPath' && node.props.matrix)
+        .map(({ props }) => props),
+    ).toMatchObject([
+      { matrix, fillRule: 0, d: expect.stringContaining('a20 10 ') },
+      { matrix, d: 'M0 0h2v1h-2z' },
+      { matrix, d: 'M0 0h2v1h-2z' },
+    ]),
+  );
 });

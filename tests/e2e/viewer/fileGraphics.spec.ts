@@ -67,7 +67,18 @@ test("draws a file's shutters and overlay plane with its turned image, until det
   );
   await expect(getOverlayItem(page, 'overlayPlane')).toHaveCount(0);
 
-  await page.keyboard.press('t');
+  // A dark edge keeps the overlay visible on white, as in an inverted image.
+  const edgePixels = [0.5, 0.55, 0.6].map((offset) => [38, 24 + offset]);
+  expect(Math.min(...(await readScreenValues(page, edgePixels)))).toBeLessThan(
+    GRAY,
+  );
+
+  // The last row of a reduced frame reaches beyond the image.
+  await page.keyboard.type('-'.repeat(11));
+  const cornerPixels = [60, 62, 64, 66, 68].map((y) => [2, y]);
+  expect(await readScreenValues(page, cornerPixels)).toEqual([0, 0, 0, 0, 0]);
+
+  await page.keyboard.type('ft');
   expect(await readScreenValues(page, pixels)).toEqual(pixels.map(() => GRAY));
   await expect(getOverlayItem(page, 'overlayPlane')).toHaveText(
     'Overlay not shown',

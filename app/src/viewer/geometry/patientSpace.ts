@@ -29,7 +29,7 @@ function convertToPatientPoint(
   return addVectors(addVectors(origin, xStep, x), yStep, y);
 }
 
-function convertToImagePoint(plane: ImagePlane, point: Vector3): Point {
+function projectOntoImage(plane: ImagePlane, point: Vector3): Point {
   const offset = addVectors(point, plane.origin, -1);
   const countSteps = (step: Vector3): number =>
     computeDotProduct(offset, step) / computeDotProduct(step, step);
@@ -97,7 +97,7 @@ export function getReferenceLine(
     if (startDistance > 0 === endDistance > 0) return [];
     const fraction = startDistance / (startDistance - endDistance);
     const crossing = addVectors(start, addVectors(end, start, -1), fraction);
-    return [convertToImagePoint(target, crossing)];
+    return [projectOntoImage(target, crossing)];
   });
   return crossings.length === 2 ? crossings : null;
 }

@@ -5,7 +5,7 @@ import { getMagnification } from '../geometry/viewTransform.ts';
 import type { Scene } from '../scene.ts';
 import type { StackFrame } from '../state/study.ts';
 import type { ViewerState } from '../state/viewerState.ts';
-import { OVERLAY_COLORS, type OverlayPath } from './primitives.ts';
+import { addShadow, OVERLAY_COLORS, type OverlayPath } from './primitives.ts';
 
 const pathDataByPlane = new WeakMap<OverlayPlane, string>();
 
@@ -19,12 +19,12 @@ function getPlaneData(plane: OverlayPlane): string {
   return data;
 }
 
-/** The image and a margin of one pixel, with the shutter's opening cut out. */
+/** The image with the shutter's opening cut out. A margin covers the last block of a reduced frame, which can exceed the image. */
 function getShutterData(
   shutter: Shutter,
   { rows, columns, pixelAspectRatio }: StackFrame,
 ): string {
-  const imageData = `M-1 -1H${columns + 1}V${rows + 1}H-1z`;
+  const imageData = `M${-columns} ${-rows}H${2 * columns}V${2 * rows}H${-columns}z`;
   if ('points' in shutter) return `${imageData}M${shutter.points.join('L')}z`;
   const { center, radius } = shutter;
   const arc = `a${radius} ${radius / pixelAspectRatio} 0 0 0`;
@@ -35,7 +35,8 @@ export function describeFileGraphics(
   { overlaysByInstanceId }: ViewerState,
   scene: Scene,
 ): OverlayPath[] {
-  const { image, matrix } = scene;
+  const { image, matrix, size } = scene;
+  const magnification = getMagnification(scene);
   const { shadow, text } = OVERLAY_COLORS;
   const transform = `matrix(${matrix.join(' ')})`;
   const planes = (overlaysByInstanceId[image.instanceId]?.planes ?? []).filter(
@@ -51,14 +52,19 @@ export function describeFileGraphics(
       strokeWidth: 0,
       transform,
     })),
-    ...planes.map((plane, index) => ({
-      key: `overlayPlane-${index}`,
-      data: getPlaneData(plane),
-      color: text,
-      fill: text,
-      // Keeps a line one device pixel wide in a reduced image.
-      strokeWidth: Math.max(0, 1 / getMagnification(scene) - 1),
-      transform,
-    })),
+    ...planes.flatMap((plane, index) =>
+      addShadow(
+        {
+          key: `overlayPlane-${index}`,
+          data: getPlaneData(plane),
+          color: text,
+          fill: text,
+          // Keeps a line one device pixel wide in a reduced image.
+          strokeWidth: Math.max(0, 1 / magnification - 1),
+          transform,
+        },
+        magnification / size.pixelRatio,
+      ),
+    ),
   ];
 }

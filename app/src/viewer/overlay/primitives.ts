@@ -62,14 +62,17 @@ export function createPath(
   return { key, data, color, strokeWidth };
 }
 
-/** Adds a dark edge, which keeps a line visible over bone and contrast. */
-export function addShadow(path: OverlayPath): OverlayPath[] {
+/**
+ * Adds a dark edge, which keeps a line visible over bone and contrast.
+ * `scale` is the layout units per unit of a path that has a `transform`.
+ */
+export function addShadow(path: OverlayPath, scale = 1): OverlayPath[] {
   return [
     {
       ...path,
       key: `${path.key}-shadow`,
       color: OVERLAY_COLORS.backing,
-      strokeWidth: path.strokeWidth + 1.5,
+      strokeWidth: path.strokeWidth + 1.5 / scale,
     },
     path,
   ];
