@@ -1,10 +1,16 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import {
   captureInsertionPoint,
   insertReportText,
 } from '../../src/screens/report/editor/reportInsertion.ts';
+import { usePreferencesStore } from '../../src/store/preferencesStore.ts';
 import { pressButton } from '../support/actions.ts';
 import {
   fixtures,
@@ -85,4 +91,11 @@ test("inserts text only into its own case's editor, once that is open", async ()
     expect.stringMatching(/replaceRange.*"start":6.*" No mass\."/),
   );
   expect(listPageCommands().join()).not.toContain('Other patient.');
+
+  // A new theme or text size reloads the page, which takes no command meanwhile.
+  await act(() => usePreferencesStore.setState({ themeName: 'light' }));
+  void insertReportText(id, { text: 'No effusion.' });
+  await loadPage();
+  await sendPageState({ blocks: [{ text: 'Clear.', isHeading: false }] });
+  expect(listPageCommands().join()).toContain('No effusion.');
 });

@@ -1,6 +1,13 @@
 import { sanitizeReportHtml } from '@sagitta/core/reports/document/sanitizeReportHtml.ts';
 import type { EditorText } from '@sagitta/core/reports/document/textPositions.ts';
-import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useWindowDimensions } from 'react-native';
 import { RichEditor } from 'react-native-pell-rich-editor';
@@ -37,7 +44,16 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
     [theme, cssText],
   );
 
-  useEffect(() => () => detachRef.current?.(), []);
+  // pell reads its style sheet only when it mounts.
+  const pageKey = `${crashCount} ${cssText}`;
+
+  function detachEditor(): void {
+    detachRef.current?.();
+    detachRef.current = undefined;
+  }
+
+  // A page that is loading would drop a command, such as a transcript.
+  useLayoutEffect(() => detachEditor, [pageKey]);
   useEffect(
     () =>
       subscribeToKeyboardDismissal(() =>
@@ -64,11 +80,6 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
         runCommand('insertBlocks', blockIndex, html),
       toggleFormat: (format) => runCommand('toggleFormat', format),
     };
-  }
-
-  function detachEditor(): void {
-    detachRef.current?.();
-    detachRef.current = undefined;
   }
 
   function loadPage(): void {
@@ -104,8 +115,7 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
 
   return (
     <RichEditor
-      // pell reads its style sheet only when it mounts.
-      key={`${crashCount} ${cssText}`}
+      key={pageKey}
       ref={editorRef}
       useContainer={false}
       // Its Done button is the only way to close an iPhone's keyboard.
