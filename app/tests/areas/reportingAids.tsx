@@ -60,6 +60,16 @@ test('posts a recording, and after a failure keeps it only encrypted', async () 
   ]);
 });
 
+test('leaves the recording mode when the recorder fails to start', async () => {
+  getRecorder().prepareToRecordAsync.mockRejectedValueOnce(new Error('busy'));
+  await openEditor();
+  await pressButton('Dictate');
+  await screen.findByText(/^Nothing was recorded/);
+  expect(setAudioModeAsync.mock.lastCall).toMatchObject([
+    { allowsRecording: false },
+  ]);
+});
+
 test('stops a recording in the background, and covers the preview on iOS', async () => {
   const file = await createRecordingFile();
   await openEditor();

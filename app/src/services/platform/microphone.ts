@@ -37,21 +37,30 @@ async function takeRecordingBytes(uri: string | null): Promise<Uint8Array> {
   }
 }
 
+/** A call in progress can refuse the change, which must not cost the recording. */
+function restorePlaybackMode(): void {
+  setAudioMode('playback').catch(() => undefined);
+}
+
 /** Prepares `recorder`, and prompts if needed. Returns null if access is denied. */
 export async function openMicrophone(
   recorder: AudioRecorder,
 ): Promise<Microphone | null> {
   const { granted } = await requestRecordingPermissionsAsync();
   if (!granted) return null;
-  await setAudioMode('recording');
-  // After a failed start, such as during a call, Android refuses to prepare the recorder again.
-  if (recorder.getStatus().canRecord) await recorder.stop();
-  await recorder.prepareToRecordAsync();
+  try {
+    await setAudioMode('recording');
+    // After a failed start, such as during a call, Android refuses to prepare the recorder again.
+    if (recorder.getStatus().canRecord) await recorder.stop();
+    await recorder.prepareToRecordAsync();
+  } catch (error) {
+    restorePlaybackMode();
+    throw error;
+  }
   return {
     async finishRecording() {
       await recorder.stop();
-      // A call in progress can refuse the change, which must not cost the recording.
-      void setAudioMode('playback').catch(() => undefined);
+      restorePlaybackMode();
       return takeRecordingBytes(recorder.uri);
     },
   };
