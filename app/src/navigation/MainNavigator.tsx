@@ -71,7 +71,9 @@ function SectionNavigator(): ReactNode {
               navigation.getState().routes[navigation.getState().index]?.key !==
                 route.key && styles.hidden
             }>
-            <ErrorBoundary Frame={FailedScreen}>{children}</ErrorBoundary>
+            <ErrorBoundary Frame={FailedScreen} resetKey={route.params}>
+              {children}
+            </ErrorBoundary>
           </Column>
         </IsRootScreenContext>
       )}
@@ -104,8 +106,10 @@ export function MainNavigator(): ReactNode {
       <Portal.Host>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
-          screenLayout={({ children }) => (
-            <ErrorBoundary Frame={FailedScreen}>{children}</ErrorBoundary>
+          screenLayout={({ route, children }) => (
+            <ErrorBoundary Frame={FailedScreen} resetKey={route.params}>
+              {children}
+            </ErrorBoundary>
           )}
           layout={({ state: { routes }, children }) => (
             <View style={styles.shell}>

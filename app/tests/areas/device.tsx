@@ -1,8 +1,9 @@
 import { tenantRoutes } from '@sagitta/core/tenants/routes.ts';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
-import { BackHandler, Platform } from 'react-native';
+import { BackHandler, Linking, Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { deleteLeftoverFiles } from '../../src/services/platform/deleteLeftoverFiles';
 import { lockSession } from '../../src/services/session/userActivity.ts';
@@ -84,6 +85,11 @@ test('keeps the app open when a screen fails to render', async () => {
     async () => {
       await openAppointmentInZone('America/Ciudad_Juarez');
       await expectText('Not loaded');
+      // Another record opens in the same route.
+      const url = `sagitta://app/appointments/${randomUUID()}`;
+      for (const [, listener] of Linking.addEventListener.mock.calls)
+        listener({ url });
+      await expectText(/^This record doesn’t exist/);
       await pressButton('Back');
       await pressControl('tab', 'Patients');
       await expectText(/Lindqvist/);

@@ -4,6 +4,8 @@ import { ErrorState } from './ErrorState.tsx';
 interface ErrorBoundaryProps {
   /** Surrounds the error message. */
   Frame: ComponentType<{ children: ReactNode }>;
+  /** A change clears the error. Unlike `key`, it doesn't remount working children. */
+  resetKey?: unknown;
   children: ReactNode;
 }
 
@@ -20,6 +22,14 @@ export class ErrorBoundary extends Component<
 
   static getDerivedStateFromError(error: unknown): ErrorBoundaryState {
     return { error };
+  }
+
+  override componentDidUpdate(
+    { resetKey }: ErrorBoundaryProps,
+    { error }: ErrorBoundaryState,
+  ): void {
+    if (error !== null && resetKey !== this.props.resetKey)
+      this.setState({ error: null });
   }
 
   override render(): ReactNode {
