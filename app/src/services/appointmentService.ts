@@ -7,7 +7,12 @@ import { patientRoutes } from '@sagitta/core/patients/routes.ts';
 import type { QueryMeta } from '@tanstack/react-query';
 import { hasErrorCode } from './api/ApiError.ts';
 import { callApi } from './api/client.ts';
-import { createMutationHook, useApiQuery, type ApiQuery } from './api/hooks.ts';
+import {
+  createMutationHook,
+  useApiQuery,
+  useRecordQuery,
+  type ApiQuery,
+} from './api/hooks.ts';
 import { setRouteData } from './api/queryClient.ts';
 
 type Routes = typeof appointmentRoutes;
@@ -49,11 +54,9 @@ export function cacheAppointment(appointment: Appointment): void {
 export function useAppointmentQuery(
   appointmentId: string | undefined,
 ): ApiQuery<Routes['getAppointment']> {
-  return useApiQuery(
-    appointmentRoutes.getAppointment,
-    { params: { id: appointmentId ?? '' } },
-    { meta, enabled: appointmentId !== undefined },
-  );
+  return useRecordQuery(appointmentRoutes.getAppointment, appointmentId, {
+    meta,
+  });
 }
 
 export function useDayAppointmentsQuery(

@@ -12,6 +12,7 @@ import {
   createMutationHook,
   useApiQuery,
   usePagedQuery,
+  useRecordQuery,
   type ApiQuery,
   type PagedQuery,
 } from './api/hooks.ts';
@@ -62,11 +63,7 @@ export function useOutstandingTotalsQuery(
 export function useInvoiceQuery(
   invoiceId: string | undefined,
 ): ApiQuery<Routes['getInvoice']> {
-  return useApiQuery(
-    billingRoutes.getInvoice,
-    { params: { id: invoiceId ?? '' } },
-    { meta, enabled: invoiceId !== undefined },
-  );
+  return useRecordQuery(billingRoutes.getInvoice, invoiceId, { meta });
 }
 
 /** Idle without `visitId`. Never cached, because a form reads it only once. */

@@ -6,6 +6,7 @@ import {
   createMutationHook,
   useApiQuery,
   usePagedQuery,
+  useRecordQuery,
   type ApiQuery,
   type PagedQuery,
 } from './api/hooks.ts';
@@ -29,11 +30,7 @@ export function useDoctorListQuery(): PagedQuery<Doctor> {
 export function useDoctorQuery(
   doctorId: string | undefined,
 ): ApiQuery<Routes['getDoctor']> {
-  return useApiQuery(
-    doctorRoutes.getDoctor,
-    { params: { id: doctorId ?? '' } },
-    { enabled: doctorId !== undefined, gcTime: 0 },
-  );
+  return useRecordQuery(doctorRoutes.getDoctor, doctorId, { gcTime: 0 });
 }
 
 export function fetchDoctor(id: string): Promise<Doctor> {

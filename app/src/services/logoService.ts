@@ -6,7 +6,7 @@ import {
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { pickFileIntoMemory } from '../upload/files/pickFileIntoMemory.ts';
 import { pickFiles } from '../upload/files/pickFiles';
-import { useApiQuery, type ApiQuery } from './api/hooks.ts';
+import { useRecordQuery, type ApiQuery } from './api/hooks.ts';
 import { postBytes } from './api/postBytes.ts';
 import { setRouteData } from './api/queryClient.ts';
 
@@ -15,11 +15,7 @@ const UPLOAD_TIMEOUT_MS = 60_000;
 export function useLogoQuery(
   id: string | null,
 ): ApiQuery<typeof logoRoutes.getLogo> {
-  return useApiQuery(
-    logoRoutes.getLogo,
-    { params: { id: id ?? '' } },
-    { enabled: id !== null, staleTime: Infinity },
-  );
+  return useRecordQuery(logoRoutes.getLogo, id, { staleTime: Infinity });
 }
 
 /** `mutate` lets the user pick an image, and uploads it. */

@@ -12,6 +12,7 @@ import {
   createMutationHook,
   useApiQuery,
   usePagedQuery,
+  useRecordQuery,
   type ApiQuery,
   type PagedQuery,
 } from './api/hooks.ts';
@@ -45,11 +46,9 @@ export function usePatientsQuery(
 export function usePatientQuery(
   patientId: string | undefined,
 ): ApiQuery<Routes['getPatient']> {
-  return useApiQuery(
-    patientRoutes.getPatient,
-    { params: { id: patientId ?? '' } },
-    { enabled: Boolean(patientId), refetchOnWindowFocus: false },
-  );
+  return useRecordQuery(patientRoutes.getPatient, patientId, {
+    refetchOnWindowFocus: false,
+  });
 }
 
 export function useTimelineQuery(id: string): PagedQuery<RecordEntry> {

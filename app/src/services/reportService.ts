@@ -17,6 +17,7 @@ import {
   createMutationHook,
   useApiQuery,
   usePagedQuery,
+  useRecordQuery,
   type ApiQuery,
   type PagedQuery,
 } from './api/hooks.ts';
@@ -133,11 +134,7 @@ export function useTemplatesQuery(): PagedQuery<ReportTemplate> {
 export function useTemplateQuery(
   id: string | undefined,
 ): ApiQuery<Routes['getTemplate']> {
-  return useApiQuery(
-    reportRoutes.getTemplate,
-    { params: { id: id ?? '' } },
-    { enabled: id !== undefined, gcTime: 0 },
-  );
+  return useRecordQuery(reportRoutes.getTemplate, id, { gcTime: 0 });
 }
 
 export function fetchTemplate(id: string): Promise<ReportTemplate> {

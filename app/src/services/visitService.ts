@@ -9,6 +9,7 @@ import {
   createMutationHook,
   useApiQuery,
   usePagedQuery,
+  useRecordQuery,
   type ApiQuery,
   type PagedQuery,
 } from './api/hooks.ts';
@@ -47,14 +48,9 @@ export function useVisitsQuery(
 export function useVisitQuery(
   visitId: string | undefined,
 ): ApiQuery<Routes['getVisit']> {
-  return useApiQuery(
-    visitRoutes.getVisit,
-    { params: { id: visitId ?? '' } },
-    {
-      enabled: Boolean(visitId),
-      meta: { refetchOn: ['visit:updated', 'patient:updated'] },
-    },
-  );
+  return useRecordQuery(visitRoutes.getVisit, visitId, {
+    meta: { refetchOn: ['visit:updated', 'patient:updated'] },
+  });
 }
 
 export function useVisitCasesQuery(

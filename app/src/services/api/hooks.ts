@@ -53,6 +53,16 @@ export function useApiQuery<Route extends RouteDefinition>(
   return useQuery({ ...buildQueryOptions(route, input, tenantId), ...options });
 }
 
+/** For a route whose only input is the path's `id`. Idle without `id`. */
+export function useRecordQuery<Route extends RouteDefinition>(
+  route: Route,
+  id: string | null | undefined,
+  options?: Omit<UseQueryOptions<RouteOutput<Route>>, 'queryKey' | 'enabled'>,
+): ApiQuery<Route> {
+  const input = { params: { id: id ?? '' } } as RouteInput<Route>;
+  return useApiQuery(route, input, { ...options, enabled: Boolean(id) });
+}
+
 /** Starts the query that a screen is about to make, ahead of that screen's rendering. */
 export function startApiQuery<Route extends RouteDefinition>(
   route: Route,
