@@ -4,22 +4,37 @@ import { catalogues } from './catalogues.ts';
 
 const PLURAL_SUFFIX = /_(one|few|many|other)$/;
 
-function flattenKeys(node, prefix = '') {
+function flattenTexts(node, prefix = '') {
   return Object.entries(node).flatMap(([key, value]) =>
     typeof value === 'string'
-      ? [prefix + key]
-      : flattenKeys(value, `${prefix}${key}.`),
+      ? [[prefix + key, value]]
+      : flattenTexts(value, `${prefix}${key}.`),
   );
 }
 
-const listKeys = (language) =>
-  catalogues.flatMap((catalogue) => flattenKeys(catalogue[language]));
+const listTexts = (language) =>
+  catalogues.flatMap((catalogue) => flattenTexts(catalogue[language]));
+const listKeys = (language) => listTexts(language).map(([key]) => key);
 const listBaseKeys = (language) =>
   new Set(listKeys(language).map((key) => key.replace(PLURAL_SUFFIX, '')));
 
 test('has the same texts in English and Polish', () => {
   const difference = listBaseKeys('en').symmetricDifference(listBaseKeys('pl'));
   expect([...difference]).toEqual([]);
+});
+
+test('has the same placeholders in English and Polish', () => {
+  const [english, polish] = ['en', 'pl'].map(
+    (language) =>
+      new Set(
+        listTexts(language).flatMap(([key, text]) =>
+          (text.match(/\{\{.*?\}\}/g) ?? []).map(
+            (placeholder) => key.replace(PLURAL_SUFFIX, '') + placeholder,
+          ),
+        ),
+      ),
+  );
+  expect([...english.symmetricDifference(polish)]).toEqual([]);
 });
 
 test.each(['en', 'pl'])('defines each key once in %s', (language) => {
