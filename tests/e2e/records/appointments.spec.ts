@@ -43,7 +43,18 @@ test('reschedules across midnight, then leads from the arrival to the visit @des
   await openApp(page, tenant.staff, DAY_PATH);
   await getButton(page, '10:00–10:30').click();
   await getButton(page, 'Reschedule').click();
-  await page.getByLabel('Time', { exact: true }).fill('23:45');
+  const timeField = page.getByLabel('Time', { exact: true });
+  for (const [keys, expected] of [
+    ['930', '09:30'],
+    ['2 pm', '14:00'],
+    ['230 PM', '14:30'],
+    ['1145p', '23:45'],
+  ]) {
+    await timeField.clear();
+    await timeField.pressSequentially(keys);
+    await timeField.blur();
+    await expect(timeField).toHaveValue(expected);
+  }
   await getButton(page, /^Save$/).click();
   const block = getButton(page, /23:45–0?0:15/);
   await expect(block).toBeInViewport();

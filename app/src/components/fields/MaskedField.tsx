@@ -28,10 +28,12 @@ function applyMask(
   const mask: MaskArray = groupLengths
     .flatMap((length) => [separator, ...Array.from({ length }, () => /\d/)])
     .slice(1);
-  // A separator after one digit completes that group: 3/ becomes 03/.
+  // A separator after one digit completes that group: 3/ becomes 03/. After
+  // the last group it is ignored, or the space in "115 pm" would make 11:05.
   const paddedText = text
     .normalize('NFKC')
-    .replace(/\D+/g, separator)
+    .split(/\D+/, groupLengths.length)
+    .join(separator)
     .replace(/\b\d(?=\D)/g, '0$&');
   return formatWithMask({ text: paddedText, mask }).masked;
 }

@@ -14,13 +14,20 @@ import {
   type WallClockFieldProps,
 } from './wallClockParts.ts';
 
+/** The mask turns `930` into `93:0`, `230p` into `23:0p`, and `2 pm` into `02:pm`. */
+function removeMisplacedColon(text: string): string {
+  return text.replace(
+    /^([3-9]\d|(?:1[3-9]|2\d)(?=:\d[ap])|\d\d(?=:[ap])):/i,
+    '$1',
+  );
+}
+
 const TIME_FORMAT: DigitFormat = {
   groupLengths: [2, 2],
   separator: ':',
   formatValue: (time) =>
     parseTypedTime(time) === time ? formatTimeOfDay(time) : time,
-  // The mask turns 930 into 93:0.
-  parseText: (text) => parseTypedTime(text.replace(/^([3-9]\d):/, '$1')),
+  parseText: (text) => parseTypedTime(removeMisplacedColon(text)),
 };
 
 /** A date or a time of day, typed. The browser's own inputs would follow its language instead of the app's. */
