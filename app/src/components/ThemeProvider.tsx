@@ -3,7 +3,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 import { useTheme, type Theme } from '../constants/theme.ts';
 import { applyAppearance } from '../services/platform/applyAppearance';
-import { usePreferencesStore } from '../store/preferencesStore.ts';
+import { useLanguage } from '../store/preferencesStore.ts';
 
 // Paper's Babel plugin can't resolve MD3DarkTheme, whose import would bundle every component.
 function buildPaperTheme(theme: Theme): MD3Theme {
@@ -33,7 +33,7 @@ export function ThemeProvider({
   children: ReactNode;
 }): ReactNode {
   const theme = useTheme();
-  const language = usePreferencesStore((preferences) => preferences.language);
+  const language = useLanguage();
   const paperTheme = useMemo(() => buildPaperTheme(theme), [theme]);
   useEffect(() => applyAppearance(theme, language), [theme, language]);
   return (

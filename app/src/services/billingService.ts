@@ -6,7 +6,7 @@ import type {
 } from '@sagitta/core/billing/schemas.ts';
 import { patientRoutes } from '@sagitta/core/patients/routes.ts';
 import { keepPreviousData, type QueryMeta } from '@tanstack/react-query';
-import { usePreferencesStore } from '../store/preferencesStore.ts';
+import { useLanguage } from '../store/preferencesStore.ts';
 import { callApi } from './api/client.ts';
 import {
   createMutationHook,
@@ -92,7 +92,7 @@ export const useUpdateInvoiceMutation = createMutationHook(
 );
 
 export function useInvoiceCsvDownload(filter: InvoiceFilter): FileDownload {
-  const { language } = usePreferencesStore();
+  const language = useLanguage();
   return useFileDownload(
     billingRoutes.exportInvoices,
     { body: { ...filter, language } },
@@ -104,7 +104,7 @@ export function useInvoicePdfDownload({
   id,
   number,
 }: InvoiceSummary): FileDownload {
-  const { language } = usePreferencesStore();
+  const language = useLanguage();
   return useFileDownload(
     billingRoutes.exportInvoicePdf,
     { params: { id }, query: { language } },

@@ -3,7 +3,7 @@ import { dashboardRoutes } from '@sagitta/core/dashboard/routes.ts';
 import type { StatisticsFilter } from '@sagitta/core/dashboard/schemas.ts';
 import { MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { keepPreviousData } from '@tanstack/react-query';
-import { usePreferencesStore } from '../store/preferencesStore.ts';
+import { useLanguage } from '../store/preferencesStore.ts';
 import { useApiQuery, type ApiQuery } from './api/hooks.ts';
 import { useFileDownload, type FileDownload } from './api/useFileDownload.ts';
 
@@ -41,7 +41,7 @@ export function useStatisticsQuery(
 export function useStatisticsCsvDownload(
   filter: StatisticsFilter,
 ): FileDownload {
-  const { language } = usePreferencesStore();
+  const language = useLanguage();
   return useFileDownload(
     dashboardRoutes.exportStatistics,
     { query: { ...filter, language } },

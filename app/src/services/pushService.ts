@@ -2,7 +2,7 @@ import { pushRoutes } from '@sagitta/core/push/routes.ts';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { useAlertStore } from '../store/alertStore.ts';
-import { usePreferencesStore } from '../store/preferencesStore.ts';
+import { useLanguage, usePreferencesStore } from '../store/preferencesStore.ts';
 import { hasUserChanged, useSessionStore } from '../store/sessionStore.ts';
 import { callApi } from './api/client.ts';
 import { useIsOnline } from './connectivityService.ts';
@@ -50,7 +50,7 @@ export async function requestAlertPermission(): Promise<void> {
 /** Registers again on each return to the app, because the permission or the device's token may have changed. */
 export function usePushRegistration(): void {
   const { token, isLocked } = useSessionStore();
-  const language = usePreferencesStore((preferences) => preferences.language);
+  const language = useLanguage();
   const isOnline = useIsOnline();
   useEffect(() => {
     void enqueuePushChange(registerDevice);

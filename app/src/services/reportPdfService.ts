@@ -1,7 +1,7 @@
 import { reportPdfRoutes } from '@sagitta/core/reports/pdfRoutes.ts';
 import type { SignedReport } from '@sagitta/core/reports/schemas.ts';
 import dayjs from 'dayjs';
-import { usePreferencesStore } from '../store/preferencesStore.ts';
+import { useLanguage } from '../store/preferencesStore.ts';
 import { useFileDownload, type FileDownload } from './api/useFileDownload.ts';
 
 /** The file is named by the time of signing, because a browser's download list outlasts the session. */
@@ -10,7 +10,7 @@ export function useReportPdfDownload({
   signedAt,
   version,
 }: SignedReport): FileDownload {
-  const { language } = usePreferencesStore();
+  const language = useLanguage();
   return useFileDownload(
     reportPdfRoutes.exportReportPdf,
     { params: { id: caseId }, query: { language } },

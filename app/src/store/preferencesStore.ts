@@ -36,6 +36,10 @@ export const usePreferencesStore = create<Preferences>()(
   ),
 );
 
+export function useLanguage(): Language {
+  return usePreferencesStore(({ language }) => language);
+}
+
 subscribeToOtherWindows(
   STORAGE_KEY,
   () => void usePreferencesStore.persist.rehydrate(),

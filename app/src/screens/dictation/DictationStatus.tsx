@@ -36,7 +36,7 @@ function StatusContent({ dictation }: { dictation: Dictation }): ReactNode {
   );
   const duration = formatTimer(durationMs);
 
-  async function confirmDiscard(): Promise<void> {
+  async function discardRecording(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('dictation.discardTitle'),
       message: t('dictation.discardMessage'),
@@ -49,7 +49,7 @@ function StatusContent({ dictation }: { dictation: Dictation }): ReactNode {
     <IconButton
       icon={Trash}
       label={t('dictation.discard')}
-      onPress={() => void confirmDiscard()}
+      onPress={() => void discardRecording()}
     />
   );
 

@@ -6,7 +6,7 @@ import { Callout } from '../../components/Callout.tsx';
 import { Column, Row } from '../../components/Layout.tsx';
 import { Text } from '../../components/Text.tsx';
 import { useUnreadAlerts } from '../../services/notificationService.ts';
-import { usePreferencesStore } from '../../store/preferencesStore.ts';
+import { useLanguage } from '../../store/preferencesStore.ts';
 import { formatTime } from '../../utils/dateFormats.ts';
 
 const MAX_ROW_COUNT = 3;
@@ -14,7 +14,7 @@ const MAX_ROW_COUNT = 3;
 /** Unread STAT and critical alerts, without patient data. */
 export function LockScreenAlarms(): ReactNode {
   const { t } = useTranslation();
-  const language = usePreferencesStore((preferences) => preferences.language);
+  const language = useLanguage();
   const alarms = useUnreadAlerts()?.filter(isActiveAlarm) ?? [];
   if (alarms.length === 0) return null;
   const hiddenCount = alarms.length - MAX_ROW_COUNT;

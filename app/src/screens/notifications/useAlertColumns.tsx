@@ -7,14 +7,14 @@ import { IconTile } from '../../components/IconTile.tsx';
 import { Row } from '../../components/Layout.tsx';
 import type { TableColumn } from '../../components/lists/Table.tsx';
 import { Text } from '../../components/Text.tsx';
-import { usePreferencesStore } from '../../store/preferencesStore.ts';
+import { useLanguage } from '../../store/preferencesStore.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 import { ALERT_ICONS, getAlertTone } from './alertAppearance.ts';
 import { formatAlertSubject } from './formatAlertSubject.ts';
 
 export function useAlertColumns(): TableColumn<CaseNotification>[] {
   const { t } = useTranslation();
-  const language = usePreferencesStore((preferences) => preferences.language);
+  const language = useLanguage();
   return [
     {
       title: t('notifications.alert'),

@@ -19,7 +19,7 @@ import { useUnsavedChangesGuard } from '../../../components/forms/useUnsavedChan
 import { useZodForm } from '../../../components/forms/useZodForm.ts';
 import { useCreateInvitationMutation } from '../../../services/adminService.ts';
 import { useLocationsQuery } from '../../../services/tenantService.ts';
-import { usePreferencesStore } from '../../../store/preferencesStore.ts';
+import { useLanguage } from '../../../store/preferencesStore.ts';
 import { showSuccessToast } from '../../../utils/toasts.ts';
 import { AccessFields, resolveAccess } from './AccessFields.tsx';
 
@@ -44,7 +44,7 @@ export function InvitationFormScreen(): ReactNode {
 function InvitationForm({ locations }: { locations: Location[] }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const language = usePreferencesStore((preferences) => preferences.language);
+  const language = useLanguage();
   const [id] = useState(randomUUID);
   const createMutation = useCreateInvitationMutation();
   const form = useZodForm(formSchema, {

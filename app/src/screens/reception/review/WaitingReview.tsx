@@ -58,7 +58,7 @@ export function WaitingReview({
     closeOverlay();
   }
 
-  async function confirmDiscard(): Promise<void> {
+  async function discardStudy(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('studyReview.discardTitle'),
       message: t('studyReview.discardMessage'),
@@ -131,7 +131,7 @@ export function WaitingReview({
               isDestructive
               icon={Trash}
               label={t('studyReview.discard')}
-              onPress={() => void confirmDiscard().catch(showErrorToast)}
+              onPress={() => void discardStudy().catch(showErrorToast)}
             />
           </SettingsGroup>
         </Column>
