@@ -13,16 +13,15 @@ import type {
 } from '../infrastructure/database/contexts.ts';
 import type { StudyExports } from '../infrastructure/database/schema.generated.ts';
 import { requireRow } from '../infrastructure/http/ApiError.ts';
-import type {
-  EncryptedStore,
-  StoredObject,
-} from '../infrastructure/storage/EncryptedStore.ts';
+import type { StoredObject } from '../infrastructure/storage/EncryptedStore.ts';
 import { generateToken, hashToken } from '../infrastructure/tokens.ts';
 import type { Services } from '../services.ts';
 import { recordSharingEvent } from './recordSharingEvent.ts';
 
 const TOKEN_LIFETIME_MS = MINUTE_MS;
 const CONCURRENT_PROBE_COUNT = 16;
+/** Probing thousands of files in a bucket would outlast the client's request timeout. */
+const MAX_PROBE_DURATION_MS = 5000;
 
 /** Throws `not_found` unless the caller may export the case. */
 async function listOriginals(
@@ -42,12 +41,18 @@ async function listOriginals(
 
 /** Rejects if the store is down or lacks one of them. Once the archive has begun, either could only abort the download. */
 async function probeOriginals(
-  store: EncryptedStore,
+  { encryptedStore, clock }: Services,
   originals: StoredObject[],
 ): Promise<void> {
   const queue = new PQueue({ concurrency: CONCURRENT_PROBE_COUNT });
+  const deadlineMs = clock.now().getTime() + MAX_PROBE_DURATION_MS;
   await queue
-    .addAll(originals.map((original) => () => store.probeObject(original)))
+    .addAll(
+      originals.map((original) => async () => {
+        if (clock.now().getTime() < deadlineMs)
+          await encryptedStore.probeObject(original);
+      }),
+    )
     .finally(() => queue.clear());
 }
 
@@ -72,16 +77,17 @@ async function issueExportToken(
   return { token };
 }
 
-/** Probes every file here, where the app can show the error. The download runs in a browser. */
+/** Probes the files here, where the app can show the error. The download runs in a browser. */
 export async function createStudyExport(
-  { database, encryptedStore }: Services,
+  services: Services,
   member: Member,
   caseId: string,
 ): Promise<{ token: string }> {
+  const { database } = services;
   const originals = await database.runInTenantTransaction(member, (context) =>
     listOriginals(context, caseId),
   );
-  await probeOriginals(encryptedStore, originals);
+  await probeOriginals(services, originals);
   return database.runInTenantTransaction(member, (context) =>
     issueExportToken(context, caseId),
   );
@@ -100,10 +106,11 @@ async function openOriginals(
 
 /** Reads under the policies of the member who asked for `token`, one file at a time. */
 export async function sendStudyExport(
-  { database, encryptedStore, clock }: Services,
+  services: Services,
   response: Response,
   token: string,
 ): Promise<void> {
+  const { database, encryptedStore, clock } = services;
   const now = clock.now();
   const { rows } = await sql<
     Selectable<StudyExports>
@@ -115,7 +122,7 @@ export async function sendStudyExport(
     { databaseRole: 'sagitta_member', tenantId, userId },
     (context) => openOriginals(context, caseId),
   );
-  await probeOriginals(encryptedStore, originals.slice(0, 1));
+  await probeOriginals(services, originals.slice(0, 1));
   // Uploaded names repeat across directories, and may hold a path or the patient's name.
   const entries = originals.map((original, index) => ({
     original,

@@ -1,5 +1,6 @@
 import { sharingRoutes } from '@sagitta/core/sharing/routes.ts';
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipReader } from '@zip.js/zip.js';
+import { vi } from 'vitest';
 import { ApiClient } from '../../../dev/ApiClient.ts';
 import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { waitForJobs } from '../../../dev/fixtures/waitForJobs.ts';
@@ -78,4 +79,20 @@ test('refuses an export before it begins if the store lacks any original', async
       params,
     }),
   ).rejects.toMatchObject(expectedError);
+});
+
+test('issues the token without probing every original of a slow store', async ({
+  server,
+  tenant,
+}) => {
+  const { id } = await uploadTestStudy(tenant, buildSlices(24));
+  await waitForJobs(server);
+  const probeObject = vi
+    .spyOn(server.services.encryptedStore, 'probeObject')
+    .mockImplementation(async () => server.clock.advanceClock(1000));
+  await tenant.staff.api.callRoute(sharingRoutes.createStudyExport, {
+    params: { id },
+  });
+  // The app waits 15 s for a response.
+  expect(probeObject.mock.calls.length).toBeLessThan(15);
 });
