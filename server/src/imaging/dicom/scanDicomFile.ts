@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { DataSet } from '@sagitta/core/dicom/DataSet.ts';
 import {
   UNDEFINED_LENGTH,
