@@ -33,11 +33,15 @@ async function loadPage() {
   await fireEvent(await screen.findByTestId('web-view'), 'load');
 }
 
+function sendPageMessage(type, data) {
+  return fireEvent(screen.getByTestId('web-view'), 'message', {
+    nativeEvent: { data: JSON.stringify({ type, data }) },
+  });
+}
+
 function sendPageState(fields) {
   const data = { blocks: [], selection: null, formats: [], ...fields };
-  return fireEvent(screen.getByTestId('web-view'), 'message', {
-    nativeEvent: { data: JSON.stringify({ type: 'reportState', data }) },
-  });
+  return sendPageMessage('reportState', data);
 }
 
 test('writes a report from a template, survives a WebView crash, and signs', async () => {
@@ -85,6 +89,7 @@ test("inserts text only into its own case's editor, once that is open", async ()
     blocks: [{ text: 'Clear.', isHeading: false }],
     selection: { blockIndex: 0, start: 6, end: 6 },
   });
+  await sendPageMessage('reportFlush');
   expect(await insertion).toBe(true);
   expect(captureInsertionPoint(id)).toMatchObject({ precedingText: 'Clear.' });
   expect(listPageCommands()).toContainEqual(
@@ -98,4 +103,12 @@ test("inserts text only into its own case's editor, once that is open", async ()
   await loadPage();
   await sendPageState({ blocks: [{ text: 'Clear.', isHeading: false }] });
   expect(listPageCommands().join()).toContain('No effusion.');
+
+  // A page that ends before it confirms has lost the text, so the next one gets it.
+  await fireEvent(screen.getByTestId('web-view'), 'contentProcessDidTerminate');
+  await loadPage();
+  await sendPageState({ blocks: [{ text: 'Clear.', isHeading: false }] });
+  expect(listPageCommands().join()).toContain('No effusion.');
+  expect(listPageCommands().join()).not.toContain('No mass.');
+  await sendPageMessage('reportFlush');
 });

@@ -42,6 +42,7 @@ const test = baseTest.extend({
       readText: () => state,
       /** Delivers the queued commands, and returns what the page has reported. */
       async exchangeMessages() {
+        scripts.push(buildPageCommand('flushCommands'));
         const messages = await page.evaluate((queuedScripts) => {
           queuedScripts.forEach((script) => new Function(script)());
           document
@@ -49,6 +50,7 @@ const test = baseTest.extend({
             .dispatchEvent(new Event('blur'));
           return window.messages.splice(0);
         }, scripts.splice(0));
+        expect(messages).toContainEqual({ type: 'reportFlush' });
         for (const { type, data } of messages) {
           if (type === 'reportState') Object.assign(state, data);
           if (type === 'reportWordEnd') state.lastWord = data;

@@ -9,6 +9,8 @@ import { insertAtPoint, type TextInsertion } from './editorCommands.ts';
 interface PendingInsertion {
   caseId: string;
   insertion: TextInsertion;
+  /** The editor that has been sent the text. If it goes before confirming, the next one gets it. */
+  editor?: RichTextHandle;
   resolve: (isInserted: boolean) => void;
 }
 
@@ -21,14 +23,18 @@ subscribeToScopeChange(() => {
   editorsByCaseId.clear();
 });
 
-function applyPendingInsertions(): void {
-  for (const pending of pendingInsertions) {
-    const editor = editorsByCaseId.get(pending.caseId);
-    if (!editor) continue;
+/** One at a time, because each changes the positions of the next. */
+function applyNextInsertion(caseId: string): void {
+  const editor = editorsByCaseId.get(caseId);
+  const pending = [...pendingInsertions].find((item) => item.caseId === caseId);
+  if (!editor || !pending || pending.editor === editor) return;
+  pending.editor = editor;
+  insertAtPoint(editor, pending.insertion);
+  editor.flushCommands(() => {
     pendingInsertions.delete(pending);
-    insertAtPoint(editor, pending.insertion);
     pending.resolve(true);
-  }
+    applyNextInsertion(caseId);
+  });
 }
 
 /** Returns the function that unregisters the editor. */
@@ -37,7 +43,7 @@ export function registerEditor(
   editor: RichTextHandle,
 ): () => void {
   editorsByCaseId.set(caseId, editor);
-  applyPendingInsertions();
+  applyNextInsertion(caseId);
   return () => {
     if (editorsByCaseId.get(caseId) === editor) editorsByCaseId.delete(caseId);
   };
@@ -59,6 +65,6 @@ export function insertReportText(
 ): Promise<boolean> {
   return new Promise((resolve) => {
     pendingInsertions.add({ caseId, insertion, resolve });
-    applyPendingInsertions();
+    applyNextInsertion(caseId);
   });
 }

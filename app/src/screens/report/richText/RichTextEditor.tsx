@@ -30,6 +30,7 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
   const editorRef = useRef<RichEditor>(null);
   const textRef = useRef<EditorText>({ blocks: [], selection: null });
   const detachRef = useRef<() => void>(undefined);
+  const flushCallbacksRef = useRef<(() => void)[]>([]);
   const [crashCount, setCrashCount] = useState(0);
   const { fontScale } = useWindowDimensions();
   const cssText = buildEditorCss(
@@ -50,6 +51,7 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
   function detachEditor(): void {
     detachRef.current?.();
     detachRef.current = undefined;
+    flushCallbacksRef.current = [];
   }
 
   // A page that is loading would drop a command, such as a transcript.
@@ -79,6 +81,10 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
       insertBlocks: (blockIndex, html) =>
         runCommand('insertBlocks', blockIndex, html),
       toggleFormat: (format) => runCommand('toggleFormat', format),
+      flushCommands(onFlush) {
+        flushCallbacksRef.current.push(onFlush);
+        runCommand('flushCommands');
+      },
     };
   }
 
@@ -93,6 +99,7 @@ export function RichTextEditor(props: RichTextEditorProps): ReactNode {
   }
 
   function handleMessage({ type, data }: PageMessage): void {
+    if (type === 'reportFlush') flushCallbacksRef.current.shift()?.();
     if (type === 'reportWordEnd') props.onWordEnd(data);
     if (type === 'reportTab') props.onTab(data);
     if (type !== 'reportState') return;

@@ -22,6 +22,8 @@ export interface RichTextHandle {
   /** Adds sanitized paragraphs after a block, or in the place of an empty paragraph. */
   insertBlocks: (blockIndex: number, html: string) => void;
   toggleFormat: (format: TextFormat) => void;
+  /** Calls back once `onChange` has reported the earlier commands, and never if the editor goes first. */
+  flushCommands: (onFlush: () => void) => void;
 }
 
 /** The editor is uncontrolled: to replace its text, give it a new `key`. */

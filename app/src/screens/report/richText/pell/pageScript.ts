@@ -8,11 +8,17 @@ export type PageMessage =
       /** `html` is set if the text has changed since the last message. */
       data: EditorText & { formats: TextFormat[]; html?: string };
     }
+  | { type: 'reportFlush'; data?: undefined }
   | { type: 'reportWordEnd'; data: string }
   | { type: 'reportTab'; data: 'next' | 'previous' };
 
 export type PageCommandName =
-  'loadHtml' | 'selectRange' | 'replaceRange' | 'insertBlocks' | 'toggleFormat';
+  | 'loadHtml'
+  | 'selectRange'
+  | 'replaceRange'
+  | 'insertBlocks'
+  | 'toggleFormat'
+  | 'flushCommands';
 
 /** Parameters travel as JSON, so text never becomes code. */
 export function buildPageCommand(
@@ -241,6 +247,9 @@ window.reportEditor = {
       document.execCommand(FORMAT_COMMANDS[format]);
     }
     sendState();
+  },
+  flushCommands() {
+    sendMessage('reportFlush');
   },
 };
 

@@ -101,6 +101,7 @@ export function createTipTapHandle(editor: Editor): RichTextHandle {
         element.scrollIntoView({ block: 'nearest' });
       }
     },
+    flushCommands: (onFlush) => onFlush(),
     toggleFormat(format) {
       editor.view.focus();
       if (format === 'heading') {
