@@ -2,19 +2,23 @@ import { expect, test } from 'vitest';
 import { parseReportHtml } from './document/parseReportHtml.ts';
 import { findSigningWarnings } from './signingWarnings.ts';
 
-function findWarnings({
+function buildReport({
+  history = '',
+  technique = 'CT.',
+  comparison = 'None.',
   findings = 'Clear.',
   impression = 'Normal.',
-  bodyPart = 'Chest',
-  history = '',
-  sex = 'F',
-  unopenedSeries = [],
 }) {
-  const html = `<h2>Clinical history</h2><p>${history}</p><h2>Findings</h2><p>${findings}</p><h2>CONCLUSION:</h2><p>${impression}</p>`;
+  return parseReportHtml(
+    `<h2>Clinical history</h2><p>${history}</p><h2>Technique</h2><p>${technique}</p><h2>Comparison</h2><p>${comparison}</p><h2>Findings</h2><p>${findings}</p><h2>CONCLUSION:</h2><p>${impression}</p>`,
+  );
+}
+
+function findWarnings({ bodyPart = 'Chest', sex = 'F', template, ...values }) {
   return findSigningWarnings(
-    parseReportHtml(html),
-    { bodyPart, history, patient: { sex } },
-    unopenedSeries,
+    buildReport(values),
+    { bodyPart, history: values.history ?? '', patient: { sex } },
+    { ...values, templateBlocks: template && buildReport(template) },
   );
 }
 
@@ -52,7 +56,29 @@ test.each([
     'uneditedAiText',
     [],
   ],
-  [{ unopenedSeries: ['Axial bone'] }, 'unopenedSeries', ['Axial bone']],
+  [{ unopenedSeriesNames: ['Axial bone'] }, 'unopenedSeries', ['Axial bone']],
+  [{ template: {}, findings: 'A mass.' }, 'uneditedImpression', ['Normal.']],
+  [
+    { template: {}, findings: 'Clear.</p><h2>Liver</h2><p>A mass.' },
+    'uneditedImpression',
+    ['Normal.'],
+  ],
+  [
+    { template: {}, findings: 'A mass.', impression: 'Normal.</p><p>' },
+    'uneditedImpression',
+    ['Normal.'],
+  ],
+  [
+    { template: {}, hasCriticalResult: true },
+    'uneditedImpression',
+    ['Normal.'],
+  ],
+  [
+    { template: { impression: '' }, findings: 'A mass.', impression: '' },
+    'emptyImpression',
+    [],
+  ],
+  [{ comparablePriorName: 'CT, 2019' }, 'noComparison', ['CT, 2019']],
 ])('warns about %j', (report, kind, items) => {
   expect(findWarnings(report)).toEqual([{ kind, items }]);
 });
@@ -83,6 +109,14 @@ test.each([
   { history: 'Father had prostate cancer.', findings: 'Female pelvis.' },
   { history: 'Cough [per GP].' },
   { sex: 'U', findings: 'Normal prostate.' },
+  { template: {}, history: 'Cough.', technique: 'CT with contrast.' },
+  {
+    template: {},
+    findings: 'A mass.',
+    impression: 'A mass.',
+    hasCriticalResult: true,
+  },
+  { template: {}, comparison: 'CT, 2019.', comparablePriorName: 'CT, 2019' },
 ])('has no warning for %j', (report) => {
   expect(findWarnings(report)).toEqual([]);
 });

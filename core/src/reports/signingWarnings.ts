@@ -1,11 +1,17 @@
 import type { Case } from '../cases/schemas.ts';
 import type { Sex } from '../patients/schemas.ts';
-import { convertToPlainText, type ReportBlock } from './document/blocks.ts';
+import { findComparisonBlock } from './comparison.ts';
+import {
+  convertToPlainText,
+  getBlockText,
+  type ReportBlock,
+} from './document/blocks.ts';
 import {
   getSectionRole,
   hasBodyText,
   joinSections,
   splitSections,
+  type SectionRole,
 } from './document/sections.ts';
 import { listFields } from './document/textPositions.ts';
 import {
@@ -18,17 +24,27 @@ import {
 export interface SigningWarning {
   kind:
     | 'emptyImpression'
+    | 'uneditedImpression'
+    | 'noComparison'
     | 'unfilledFields'
     | 'leftOrdered'
     | 'rightOrdered'
     | 'sexConflict'
     | 'uneditedAiText'
     | 'unopenedSeries';
-  /** The fields, words or series that it concerns. */
+  /** The text, fields, words, study or series that it concerns. */
   items: string[];
 }
 
 type Order = Pick<Case, 'bodyPart' | 'history'> & { patient: { sex: Sex } };
+
+interface ReadingContext {
+  /** The rendered template that the report began as. */
+  templateBlocks?: ReportBlock[];
+  hasCriticalResult?: boolean;
+  comparablePriorName?: string;
+  unopenedSeriesNames?: string[];
+}
 
 const OPPOSITE_SIDES = { left: 'right', right: 'left' } as const;
 
@@ -62,12 +78,32 @@ function findContradictedSide(
     : undefined;
 }
 
+/** The text of the sections with `role`, without whitespace. A heading such as "Liver" counts as findings. */
+function getRoleText(blocks: ReportBlock[], role: SectionRole): string {
+  return convertToPlainText(
+    splitSections(blocks)
+      .filter(({ title }) => (getSectionRole(title) ?? 'findings') === role)
+      .flatMap((section) => section.blocks),
+  ).replace(/\s/g, '');
+}
+
+/** A template's impression is that of a normal study, which edited findings or a critical result may contradict. */
+function isImpressionStale(
+  blocks: ReportBlock[],
+  { templateBlocks = [], hasCriticalResult = false }: ReadingContext,
+): boolean {
+  const isEdited = (role: SectionRole): boolean =>
+    getRoleText(blocks, role) !== getRoleText(templateBlocks, role);
+  return !isEdited('impression') && (hasCriticalResult || isEdited('findings'));
+}
+
 /** Lists what a signer should check. No warning blocks the signature. */
 export function findSigningWarnings(
   blocks: ReportBlock[],
   order: Order,
-  unopenedSeriesNames: string[],
+  context: ReadingContext,
 ): SigningWarning[] {
+  const { comparablePriorName, unopenedSeriesNames = [] } = context;
   const sections = splitSections(blocks);
   const impression = sections
     .filter(({ title }) => getSectionRole(title) === 'impression')
@@ -91,6 +127,12 @@ export function findSigningWarnings(
   const hasAiText = blocks.some(({ runs }) =>
     runs.some(({ marks }) => marks.includes('aiSuggested')),
   );
+  const comparison = findComparisonBlock(
+    blocks.map((block) => ({
+      text: getBlockText(block),
+      isHeading: block.kind === 'heading',
+    })),
+  );
 
   const warnings: SigningWarning[] = [];
   const addWarning = (
@@ -100,6 +142,10 @@ export function findSigningWarnings(
     warnings.push({ kind, items: [...new Set(items)] });
   };
   if (!hasBodyText(impression)) addWarning('emptyImpression');
+  else if (isImpressionStale(blocks, context))
+    addWarning('uneditedImpression', [convertToPlainText(impression).trim()]);
+  if (comparablePriorName && comparison?.namesStudy === false)
+    addWarning('noComparison', [comparablePriorName]);
   if (fields.length > 0) addWarning('unfilledFields', fields);
   if (side) addWarning(`${side}Ordered`);
   if (conflictingWords.length > 0) addWarning('sexConflict', conflictingWords);

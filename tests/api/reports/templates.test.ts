@@ -34,7 +34,8 @@ test.for([
           ? 'Left knee'
           : name;
         const order = { bodyPart, history: 'Pain.', patient: { sex } };
-        return findSigningWarnings(renderTemplate(sections, order), order, []);
+        const templateBlocks = renderTemplate(sections, order);
+        return findSigningWarnings(templateBlocks, order, { templateBlocks });
       });
       // Breast density has no normal value.
       expect(warnings).toEqual([

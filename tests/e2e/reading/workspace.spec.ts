@@ -44,6 +44,22 @@ test('keeps history, report and a prior beside the images @desktop', async ({
   await expect(getReportEditor(page)).toContainText('Now 14 mm.');
   await expect(page).toHaveURL(new RegExp(`/cases/${id}$`));
 
+  const warnings = page.getByRole('dialog').getByRole('alert');
+  await clickButton(page, 'Sign');
+  await expect(warnings).toContainText(/no comparison.*CT Chest, 5 Mar 2019/);
+  await clickButton(page, 'Close');
+  await clickButton(page, 'Compared with CT Chest, 5 Mar 2019');
+  await clickButton(page, 'Compared with CT Chest, 5 Mar 2019');
+  await expect(getReportEditor(page)).toContainText(
+    'ComparisonCT Chest, 5 Mar 2019.Findings',
+  );
+  await clickButton(page, 'Sign');
+  await expect(warnings).toContainText(
+    'still the template’s: “Normal CT of the chest.”',
+  );
+  await expect(warnings).not.toContainText('no comparison');
+  await clickButton(page, 'Close');
+
   const handle = page.getByRole('slider', { name: 'Panel width' });
   const { x } = await handle.boundingBox();
   await dragMouse(page, [x + 5, 400], [x - 95, 400]);

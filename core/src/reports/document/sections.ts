@@ -18,6 +18,7 @@ const SECTION_ROLE_PATTERNS = [
     /impression|conclusion|opinion|summary|assessment|wnios|podsumowani/,
   ],
   ['findings', /finding|opis|wynik/],
+  ['technique', /techni|proto[ck]ol/],
 ] as const;
 
 export type SectionRole = (typeof SECTION_ROLE_PATTERNS)[number][0];

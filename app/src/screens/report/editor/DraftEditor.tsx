@@ -19,7 +19,7 @@ import { DraftHeader } from './DraftHeader.tsx';
 import type { DraftProps } from './DraftProps.ts';
 import { expandMacro, selectAdjacentField } from './editorCommands.ts';
 import { EditorToolbar } from './EditorToolbar.tsx';
-import { MeasurementStrip } from './MeasurementStrip.tsx';
+import { InsertionStrip } from './InsertionStrip.tsx';
 import { registerEditor } from './reportInsertion.ts';
 
 export function DraftEditor({ caseDetail, session }: DraftProps): ReactNode {
@@ -77,7 +77,7 @@ export function DraftEditor({ caseDetail, session }: DraftProps): ReactNode {
         </Column>
       </Column>
       <ActionBar>
-        <MeasurementStrip caseId={caseDetail.id} editor={editor} />
+        <InsertionStrip caseDetail={caseDetail} editor={editor} />
         <EditorToolbar editor={editor} activeFormats={activeFormats} />
         <DictationStatus caseId={caseDetail.id} />
         <DraftActions caseDetail={caseDetail} session={session}>

@@ -1,3 +1,4 @@
+import { findComparisonBlock } from '@sagitta/core/reports/comparison.ts';
 import { createParagraphs } from '@sagitta/core/reports/document/blocks.ts';
 import { serializeBlocks } from '@sagitta/core/reports/document/serializeBlocks.ts';
 import {
@@ -70,6 +71,18 @@ export function insertAtCursor(editor: RichTextHandle, text: string): void {
     selection,
     padInsertedText(block.text, selection, text),
   );
+}
+
+/** Puts `text` under the Comparison heading once, in place of "None". Without that heading, it goes at the cursor. */
+export function insertComparison(editor: RichTextHandle, text: string): void {
+  const block = findComparisonBlock(editor.readText().blocks);
+  if (!block) return insertAtCursor(editor, text);
+  const { blockIndex, namesStudy } = block;
+  const end = block.text.length;
+  const range = { blockIndex, start: namesStudy ? end : 0, end };
+  if (block.text.includes(text)) editor.selectRange(range);
+  else
+    replaceAndSelect(editor, range, padInsertedText(block.text, range, text));
 }
 
 /** Replaces `.shortcut`, typed before the space at the cursor, with the macro's text. */

@@ -13,6 +13,7 @@ import { FilterTabs } from '../../../components/FilterTabs.tsx';
 import { Column, Row } from '../../../components/Layout.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { hasErrorCode } from '../../../services/api/ApiError.ts';
+import { useCriticalResults } from '../../../services/criticalResultService.ts';
 import { useUnopenedSeries } from '../../../services/imagingService.ts';
 import { cacheSignature } from '../../../services/reportService.ts';
 import {
@@ -28,6 +29,8 @@ import {
   findDraftSession,
 } from '../drafts/draftSessions.ts';
 import type { DraftProps } from '../editor/DraftProps.ts';
+import { useTemplateChoices } from '../templates/useTemplateChoices.ts';
+import { useComparablePriorName } from '../useComparablePriorName.ts';
 import { SignatureDialog } from './SignatureDialog.tsx';
 
 const MAX_LISTED_ITEMS = 6;
@@ -117,7 +120,11 @@ export function SignReportDialog({
         />
       )}
       <LateImagesNotice caseDetail={caseDetail} />
-      <SigningWarnings caseDetail={caseDetail} bodyHtml={bodyHtml} />
+      <SigningWarnings
+        caseDetail={caseDetail}
+        session={session}
+        bodyHtml={bodyHtml}
+      />
     </SignatureDialog>
   );
 }
@@ -129,16 +136,21 @@ function formatItems(items: string[]): string {
 
 function SigningWarnings({
   caseDetail,
+  session,
   bodyHtml,
-}: Pick<SignReportDialogProps, 'caseDetail' | 'bodyHtml'>): ReactNode {
+}: Omit<SignReportDialogProps, 'onDismiss'>): ReactNode {
   const { t } = useTranslation();
-  const warnings = findSigningWarnings(
-    parseReportHtml(bodyHtml),
-    caseDetail,
-    useUnopenedSeries(caseDetail).map(
+  const template = useTemplateChoices(caseDetail).choices.find(
+    ({ templateId }) => templateId === session.state.templateId,
+  );
+  const warnings = findSigningWarnings(parseReportHtml(bodyHtml), caseDetail, {
+    templateBlocks: template?.renderBlocks(),
+    hasCriticalResult: useCriticalResults(caseDetail.id).length > 0,
+    comparablePriorName: useComparablePriorName(caseDetail),
+    unopenedSeriesNames: useUnopenedSeries(caseDetail).map(
       (series) => series.description || formatSeriesName(series),
     ),
-  );
+  });
   if (warnings.length === 0) return null;
   return (
     <Callout tone="warning" title={t('report.warnings.title')}>

@@ -1,5 +1,8 @@
+import type { Case } from '@sagitta/core/cases/schemas.ts';
 import i18next from 'i18next';
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import Ruler from 'lucide-react-native/icons/ruler';
+import Star from 'lucide-react-native/icons/star';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -10,7 +13,8 @@ import {
   type MeasurementSummary,
 } from '../../../services/measurementService.ts';
 import type { RichTextHandle } from '../richText/types.ts';
-import { insertAtCursor } from './editorCommands.ts';
+import { useComparablePriorName } from '../useComparablePriorName.ts';
+import { insertAtCursor, insertComparison } from './editorCommands.ts';
 
 function formatResult({ label, text }: MeasurementSummary): string {
   return `${label} ${text}`.trim();
@@ -27,19 +31,20 @@ function formatImageReference({
   });
 }
 
-interface MeasurementStripProps {
-  caseId: string;
+interface InsertionStripProps {
+  caseDetail: Case;
   editor: RichTextHandle | null;
 }
 
-/** One button per measurement or key image, newest first. */
-export function MeasurementStrip({
-  caseId,
+/** One button per measurement or key image, newest first, and one for the comparable prior. */
+export function InsertionStrip({
+  caseDetail,
   editor,
-}: MeasurementStripProps): ReactNode {
+}: InsertionStripProps): ReactNode {
   const { t } = useTranslation();
-  const measurements = useMeasurementSummaries(caseId);
-  if (measurements.length === 0) return null;
+  const measurements = useMeasurementSummaries(caseDetail.id);
+  const priorName = useComparablePriorName(caseDetail);
+  if (measurements.length === 0 && !priorName) return null;
   return (
     <ScrollView
       horizontal
@@ -55,13 +60,22 @@ export function MeasurementStrip({
             key={measurement.id}
             isCompact
             variant="tinted"
-            icon={Ruler}
+            icon={measurement.kind === 'key_image' ? Star : Ruler}
             label={result || reference}
             aria-label={t('report.editor.insertMeasurement', { text })}
             onPress={() => editor && insertAtCursor(editor, text)}
           />
         );
       })}
+      {priorName && (
+        <Button
+          isCompact
+          variant="tinted"
+          icon={Columns2}
+          label={t('report.editor.insertComparison', { study: priorName })}
+          onPress={() => editor && insertComparison(editor, `${priorName}.`)}
+        />
+      )}
     </ScrollView>
   );
 }
