@@ -17,6 +17,7 @@ import {
 import { useTheme } from '../constants/theme.ts';
 import { detectDoubleTap } from '../services/platform/detectDoubleTap';
 import { playHaptic, type HapticEffect } from '../services/platform/haptics.ts';
+import { focusAdjacentRadio } from '../services/platform/focusAdjacentRadio';
 
 export interface TouchableProps extends Omit<
   PressableProps,
@@ -65,6 +66,7 @@ export function Touchable({
         onPress?.();
       }}
       onKeyDown={(event) => {
+        if (props.role === 'radio') focusAdjacentRadio(event);
         // react-native-web answers Space only for the role button.
         const isButton = (props.role ?? 'button') === 'button';
         if (Platform.OS !== 'web' || isButton || event.nativeEvent.key !== ' ')

@@ -71,6 +71,14 @@ test('takes a study from registration to a signed report by keyboard alone @desk
     await typeInField(page, 'Last name', 'Lindqvist');
     await typeInField(page, 'Date of birth', '23041961');
     await activateControl(page.getByRole('radio', { name: 'Female' }), 'Space');
+    await page.keyboard.press('ArrowLeft');
+    await expect(
+      page.getByRole('radio', { name: 'Unknown', checked: false }),
+    ).toBeFocused();
+    await page.keyboard.press('ArrowDown');
+    await expect(
+      page.getByRole('radio', { name: 'Female', checked: true }),
+    ).toBeFocused();
     await activateControl(getButton(page, 'Save'));
   });
 
