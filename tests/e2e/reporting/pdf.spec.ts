@@ -31,6 +31,7 @@ test('staff export a report with the logo from the location’s form @phone', as
   await expect(page.getByLabel('Logo preview')).toBeHidden();
 
   await openApp(page, tenant.staff, `cases/${draft.caseId}`);
+  await expect(getButton(page, 'Export PDF')).toBeInViewport();
   const download = page.waitForEvent('download');
   await getButton(page, 'Export PDF').click();
   const bytes = await readFile(await (await download).path());

@@ -48,7 +48,7 @@ test('signs a normal report without typing, then an addendum', async ({
     status: 'final',
     finalizedAt: expect.any(String),
   });
-  const [, originalText] = (await report.textContent()).split('Version 1');
+  const [, originalText] = (await report.textContent()).split('Export PDF');
 
   await page.getByRole('button', { name: 'Add addendum' }).click();
   await page.getByLabel('Addendum text').fill('A granuloma of <3 mm.');

@@ -69,7 +69,8 @@ export function SignedReportContent({ report }: { report: Report }): ReactNode {
       <VersionCard
         version={report}
         tone={isEnteredInError ? 'neutral' : STATUS_TONES[report.status]}
-        timeZone={timeZone}>
+        timeZone={timeZone}
+        action={<ReportPdfButton report={report} />}>
         {report.status === 'preliminary' && (
           <Text variant="caption" color="warning">
             {t('report.preliminaryNotice')}
@@ -99,7 +100,6 @@ export function SignedReportContent({ report }: { report: Report }): ReactNode {
           timeZone={timeZone}
         />
       ))}
-      <ReportPdfButton report={report} />
       {earlierVersions.length > 0 && (
         <Button
           isCompact
@@ -125,6 +125,8 @@ interface VersionCardProps {
   version: ReportVersion | Report;
   tone: Tone;
   timeZone: string;
+  /** Shown beside the status. */
+  action?: ReactNode;
   /** Shown above the text. */
   children?: ReactNode;
 }
@@ -133,6 +135,7 @@ function VersionCard({
   version,
   tone,
   timeZone,
+  action,
   children,
 }: VersionCardProps): ReactNode {
   const { t } = useTranslation();
@@ -141,10 +144,13 @@ function VersionCard({
   return (
     <Card role="region" aria-label={label}>
       <Row wraps justify="space-between">
-        <Chip tone={tone} label={label} />
-        <Text variant="caption" color="secondary">
-          {t('report.version', { version: version.version })}
-        </Text>
+        <Column gap="xs" align="flex-start" style={styles.status}>
+          <Chip tone={tone} label={label} />
+          <Text variant="caption" color="secondary">
+            {t('report.version', { version: version.version })}
+          </Text>
+        </Column>
+        {action}
       </Row>
       {children}
       <ReportBody bodyHtml={version.bodyHtml} />
@@ -169,5 +175,6 @@ function VersionCard({
 }
 
 const styles = StyleSheet.create({
+  status: { flexShrink: 1 },
   signature: { paddingTop: spacing.md, borderTopWidth: 1 },
 });
