@@ -1,5 +1,6 @@
+import type { AlertMessage } from '@sagitta/core/notifications/alertMessage.ts';
 import i18next from 'i18next';
-import Toast from 'react-native-toast-message';
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { hasErrorCode, isTransientError } from '../services/api/ApiError.ts';
 import { playHaptic } from '../services/platform/haptics.ts';
 import { subscribeToScopeChange } from '../store/sessionStore.ts';
@@ -13,40 +14,48 @@ export interface ToastProps {
 
 subscribeToScopeChange(() => Toast.hide());
 
+let visibleAlert: AlertMessage | undefined;
+
+/** A toast that replaces another doesn't call the other's `onHide`. */
+function showToast(params: ToastShowParams, alert?: AlertMessage): void {
+  visibleAlert = alert;
+  Toast.show({ ...params, onHide: () => (visibleAlert = undefined) });
+}
+
 export function showSuccessToast(message: string): void {
   playHaptic('success');
-  Toast.show({ type: 'success', text1: message });
+  showToast({ type: 'success', text1: message });
 }
 
 export function showInfoToast(message: string): void {
-  Toast.show({ type: 'info', text1: message });
+  showToast({ type: 'info', text1: message });
 }
 
-let isAlarmVisible = false;
-
-export function showAlarmToast(title: string, onOpen: () => void): void {
-  isAlarmVisible = true;
-  Toast.show({
-    type: 'error',
-    text1: title,
-    props: {
-      action: { label: i18next.t('notifications.open'), onPress: onOpen },
+/** Of the alerts, only an alarm replaces an alarm. */
+export function showAlertToast(alert: AlertMessage, onOpen: () => void): void {
+  if (visibleAlert?.isAlarm && !alert.isAlarm) return;
+  showToast(
+    {
+      type: alert.isAlarm ? 'error' : 'info',
+      text1: alert.title,
+      props: {
+        action: { label: i18next.t('notifications.open'), onPress: onOpen },
+      },
+      visibilityTime: ACTION_VISIBILITY_MS,
     },
-    visibilityTime: ACTION_VISIBILITY_MS,
-    onHide: () => (isAlarmVisible = false),
-  });
+    alert,
+  );
 }
 
-export function hideAlarmToast(): void {
-  if (isAlarmVisible) Toast.hide();
-  isAlarmVisible = false;
+export function hideAlertToast(): void {
+  if (visibleAlert) Toast.hide();
 }
 
 export function showErrorToast(error: unknown, onRetry?: () => void): void {
   // The sign-in and lock screens answer these two.
   if (hasErrorCode(error, 'unauthenticated', 'session_locked')) return;
   const text1 = getErrorMessage(error);
-  Toast.show(
+  showToast(
     onRetry && isTransientError(error)
       ? {
           type: 'error',

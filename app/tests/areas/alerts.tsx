@@ -31,7 +31,7 @@ test('asks for permission on request, then alerts locally behind the lock', asyn
   await screen.findByText('Sagitta is locked');
 
   const { id } = await createTestCase(fixtures.tenant, { priority: 'stat' });
-  expect(await screen.findByText('STAT case waiting')).toBeVisible();
+  expect(await screen.findByText('STAT case: images to follow')).toBeVisible();
   await waitFor(() =>
     expect(createAudioPlayer().play).toHaveBeenCalledTimes(1),
   );
@@ -39,7 +39,7 @@ test('asks for permission on request, then alerts locally behind the lock', asyn
     [
       {
         content: {
-          title: 'STAT case waiting',
+          title: 'STAT case: images to follow',
           sound: 'alarm.wav',
           data: { caseId: id },
         },

@@ -96,7 +96,7 @@ const SCENARIOS = {
     await createTestCase(tenant, { priority: 'stat', history: 'Head injury' });
     await openScreen(tenant.radiologist);
     await screen.findByRole('tab', { name: 'Alerts, 1 unread' });
-    await pressText('STAT case waiting');
+    await pressText('STAT case: images to follow');
     await expectText('Head injury');
   },
   async More({ tenant }, openScreen) {

@@ -41,6 +41,10 @@ export function isCaseDeletable(caseState: {
 
 export const OPEN_CASE_STATUSES = CASE_STATUSES.filter(isCaseOpen);
 
+export function isCaseSigned(status: CaseStatus): boolean {
+  return status === 'preliminary' || status === 'final';
+}
+
 /** Whether the case's assignee can change. */
 export function isCaseAssignable(status: CaseStatus): boolean {
   return isCaseOpen(status) && status !== 'uploading';

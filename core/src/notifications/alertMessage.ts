@@ -13,6 +13,7 @@ export const ANDROID_CHANNEL_IDS = { alarm: 'alarms', update: 'updates' };
 interface AlertTexts {
   titles: Record<Exclude<NotificationKind, 'urgent'>, string>;
   waitingTitles: Record<Priority, string>;
+  awaitingImagesTitles: Record<Priority, string>;
   body: string;
   statBody: string;
   bodyWithoutCase: string;
@@ -49,6 +50,11 @@ const TEXTS: Record<Language, AlertTexts> = {
       urgent: 'Urgent case waiting',
       routine: 'Case waiting',
     },
+    awaitingImagesTitles: {
+      stat: 'STAT case: images to follow',
+      urgent: 'Urgent case: images to follow',
+      routine: 'New case: images to follow',
+    },
     body: 'Open Sagitta to see the case.',
     statBody: 'Open Sagitta to see the STAT case.',
     bodyWithoutCase: 'Open Sagitta to see the details.',
@@ -83,6 +89,11 @@ const TEXTS: Record<Language, AlertTexts> = {
       urgent: 'Czeka pilne badanie',
       routine: 'Czeka badanie',
     },
+    awaitingImagesTitles: {
+      stat: 'Badanie CITO: obrazy w drodze',
+      urgent: 'Pilne badanie: obrazy w drodze',
+      routine: 'Nowe badanie: obrazy w drodze',
+    },
     body: 'Otwórz aplikację Sagitta, aby zobaczyć badanie.',
     statBody: 'Otwórz aplikację Sagitta, aby zobaczyć badanie CITO.',
     bodyWithoutCase: 'Otwórz aplikację Sagitta, aby zobaczyć szczegóły.',
@@ -90,11 +101,14 @@ const TEXTS: Record<Language, AlertTexts> = {
 };
 
 export function getAlertTitle(
-  { kind, priority }: AlertSubject,
+  { kind, priority, caseStatus }: AlertSubject,
   language: Language,
 ): string {
-  const { titles, waitingTitles } = TEXTS[language];
-  return kind === 'urgent' ? waitingTitles[priority] : titles[kind];
+  const { titles, waitingTitles, awaitingImagesTitles } = TEXTS[language];
+  if (kind !== 'urgent') return titles[kind];
+  return caseStatus === 'uploading'
+    ? awaitingImagesTitles[priority]
+    : waitingTitles[priority];
 }
 
 /** A system notification, pushed or local. It holds fixed texts and ids only. */

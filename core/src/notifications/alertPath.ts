@@ -6,10 +6,12 @@ export function buildAlertPath({
   caseId,
   studyReviewId,
   notificationId,
+  kind,
 }: AlertTarget): string {
   const ids = { tenantId, caseId, studyReviewId, notificationId };
   const parameters = Object.entries(ids).flatMap(([name, id]) =>
     id ? `${name}=${id}` : [],
   );
+  if (kind === 'message') parameters.push(`kind=${kind}`);
   return `/app/?${parameters.join('&')}`;
 }

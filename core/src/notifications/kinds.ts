@@ -94,6 +94,7 @@ export function isAlertObsolete(alert: ChangedCaseAlert): boolean {
 export interface AlertSubject {
   kind: NotificationKind;
   priority: Priority;
+  caseStatus?: CaseStatus | null;
 }
 
 /** An alarm makes a sound and shows on the lock screen: a critical result, or a STAT case that waits. */

@@ -10,7 +10,8 @@ export const notificationSchema = z.object({
   caseId: idSchema.nullable(),
   studyReviewId: idSchema.nullable(),
   priority: caseSummarySchema.shape.priority,
-  /** These three are null without a case. */
+  /** These four are null without a case. */
+  caseStatus: caseSummarySchema.shape.status.nullable(),
   patient: caseSummarySchema.shape.patient.nullable(),
   modality: caseSummarySchema.shape.modality.nullable(),
   bodyPart: z.string().nullable(),
@@ -29,6 +30,8 @@ export const alertTargetSchema = z.object({
   tenantId: idSchema,
   caseId: idSchema.nullish(),
   studyReviewId: idSchema.nullish(),
+  /** A string, so that an app still opens a kind that a newer server has added. */
+  kind: z.string().optional(),
 });
 export type AlertTarget = z.infer<typeof alertTargetSchema>;
 
@@ -36,6 +39,7 @@ export type AlertTarget = z.infer<typeof alertTargetSchema>;
 export const alertSchema = alertTargetSchema.extend({
   kind: notificationSchema.shape.kind,
   priority: notificationSchema.shape.priority,
+  caseStatus: notificationSchema.shape.caseStatus,
   createdAt: timestampSchema,
   /** The recipient is off duty in that tenant. */
   isSilenced: z.boolean(),
@@ -44,6 +48,5 @@ export type Alert = z.infer<typeof alertSchema>;
 
 export const unreadAlertSchema = alertSchema.extend({
   tenantName: z.string(),
-  caseStatus: caseSummarySchema.shape.status.nullable(),
 });
 export type UnreadAlert = z.infer<typeof unreadAlertSchema>;

@@ -15,6 +15,7 @@ export function listNotifications(
       .where('notifications.userId', '=', context.userId)
       .selectAll('notifications')
       .select([
+        'cases.status as caseStatus',
         'modality',
         'bodyPart',
         sql<

@@ -26,11 +26,9 @@ const target = {
   tenantId: randomUUID(),
   caseId: randomUUID(),
   notificationId: randomUUID(),
+  kind: 'urgent',
 };
-const message = buildAlertMessage(
-  { ...target, kind: 'urgent', priority: 'stat' },
-  'en',
-);
+const message = buildAlertMessage({ ...target, priority: 'stat' }, 'en');
 
 /** Answers with the queued `[status, body, headers]`, then with 200. Status 0 closes the connection. */
 async function startGateway(protocol) {

@@ -48,7 +48,7 @@ test("pushes fixed texts and ids in the device's language", async ({
   const id = expect.stringMatching(/^[\da-f-]{36}$/);
   expect(await collectPushes({ server, tenant }, token)).toEqual([
     {
-      title: 'Czeka badanie CITO',
+      title: 'Badanie CITO: obrazy w drodze',
       body: 'Otwórz aplikację Sagitta, aby zobaczyć badanie CITO.',
       isAlarm: true,
       target: {
@@ -56,13 +56,16 @@ test("pushes fixed texts and ids in the device's language", async ({
         caseId: id,
         studyReviewId: null,
         notificationId: id,
+        kind: 'urgent',
       },
       path: expect.stringMatching(/^\/app\/([?&]\w+Id=[\da-f-]{36}){3}$/),
     },
   ]);
   expect(
     await collectPushes({ server, tenant }, token, 'urgent'),
-  ).toMatchObject([{ title: 'Czeka pilne badanie', isAlarm: false }]);
+  ).toMatchObject([
+    { title: 'Pilne badanie: obrazy w drodze', isAlarm: false },
+  ]);
 });
 
 test.for([

@@ -69,6 +69,15 @@ test('makes a new user the admin of a new tenant, with zero counts', async ({
   await expect(page.getByRole('article')).toHaveText([
     /Ewa Nowak \(you\).*Admin, signs reports/,
   ]);
+
+  await getButton(page, /Ewa Nowak/).click();
+  await page.getByRole('checkbox').click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('article')).not.toContainText('signs reports');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Duty and workload/).click();
+  await getButton(page, 'Invite someone').click();
+  await expect(getButton(page, 'Send invitation')).toBeVisible();
 });
 
 test("picks and switches tenants, and finds nothing for the other's MRN", async ({

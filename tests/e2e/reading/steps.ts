@@ -19,7 +19,7 @@ export async function signInBothUsers(fixtures) {
   await signInThroughUi(readerPage, mailbox, tenant.radiologist.email);
   await openSection(readerPage, 'Worklist');
   await expect(readerPage.getByRole('status')).toHaveText(
-    'No cases yet — upload a study',
+    'No cases yet. They appear here as your centres send them.',
   );
   await page.goto(server.url);
   await signInThroughUi(page, mailbox, tenant.staff.email);

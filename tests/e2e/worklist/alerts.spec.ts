@@ -95,14 +95,14 @@ test('sounds and notifies behind the lock without patient data, and a tap opens 
 
   const statCase = await createTestCase(tenant, { priority: 'stat' });
   await expect(page.getByRole('alert')).toHaveText(
-    /^Needs your attentionSTAT case waiting\d+:\d\d$/,
+    /^Needs your attentionSTAT case: images to follow\d+:\d\d$/,
   );
   await expect.poll(() => getSoundCount(page)).toBe(1);
   await expect
     .poll(() => worker.evaluate(() => self.shownNotifications))
     .toMatchObject([
       {
-        title: 'STAT case waiting',
+        title: 'STAT case: images to follow',
         body: 'Open Sagitta to see the STAT case.',
         requireInteraction: true,
       },
@@ -133,7 +133,9 @@ test("lists another organisation's alert with permission denied, and a tap switc
     page.getByRole('tab', { name: 'Alerts, 1 unread' }),
   ).toBeVisible();
   await page
-    .getByRole('button', { name: /^Urgent case waiting Night Readers/ })
+    .getByRole('button', {
+      name: /^Urgent case: images to follow Night Readers/,
+    })
     .click();
   await expect(page).toHaveURL(new RegExp(`/cases/${id}`));
   await expect(
@@ -225,7 +227,7 @@ test('shows a pushed message while the app is closed @desktop', async ({
   await expect
     .poll(() => worker.evaluate(() => self.shownNotifications))
     .toMatchObject([
-      { title: 'Urgent case waiting', tag: items[0].notificationId },
+      { title: 'Urgent case: images to follow', tag: items[0].notificationId },
     ]);
 });
 

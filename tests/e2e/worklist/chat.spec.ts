@@ -31,7 +31,7 @@ test('carries a conversation and a frame between two browsers @desktop', async (
   const staffPage = await openSecondBrowser();
   await staffPage.setViewportSize({ width: 390, height: 844 });
   await openApp(page, tenant.radiologist, `cases/${id}`);
-  await openApp(staffPage, tenant.staff, `cases/${id}`);
+  await openApp(staffPage, tenant.staff, 'notifications');
   await goToImage(page, 2);
   await page.keyboard.press('3');
   await page.getByRole('tab', { name: 'Chat' }).click();
@@ -43,13 +43,15 @@ test('carries a conversation and a frame between two browsers @desktop', async (
   ]);
   await page.getByRole('tab', { name: 'Details' }).click();
 
-  await getButton(staffPage, 'Chat · 1 unread message').click();
+  await getButton(staffPage, /^New message/).click();
   await sendThroughUi(staffPage, 'Yes, from <b>2019</b>.');
   await getMessages(staffPage).getByRole('button', { name: 'Image 2' }).click();
   await waitForLosslessFrame(staffPage, { imageNumber: 2 });
   await expect(getOverlayItem(staffPage, 'window')).toHaveText(/W 1500 L .600/);
 
-  await page.getByRole('tab', { name: 'Chat (1)' }).click();
+  await expect(page.getByRole('tab', { name: 'Chat (1)' })).toBeVisible();
+  await page.getByRole('tab', { name: 'Alerts' }).click();
+  await getButton(page, /New message/).click();
   await expect(getMessages(page).last()).toContainText(
     'Tom Ellery · Centre staffYes, from <b>2019</b>.',
   );

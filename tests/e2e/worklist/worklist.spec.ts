@@ -17,7 +17,9 @@ test('lists new cases live in priority order, and filters them', async ({
   tenant,
 }) => {
   await openApp(page, tenant.radiologist, 'worklist');
-  await expect(page.getByText('No cases yet — upload a study')).toBeVisible();
+  await expect(
+    page.getByText('No cases yet. They appear here as your centres send them.'),
+  ).toBeVisible();
 
   for (const [priority, modality, bodyPart, lastName] of [
     ['routine', 'MR', 'Knee', 'Żółć'],
@@ -32,6 +34,8 @@ test('lists new cases live in priority order, and filters them', async ({
   await expect(rows.first()).toContainText('A.B.');
   await expect(rows.first()).toContainText('Awaiting images');
   await expect(rows.first()).not.toContainText('Berg');
+  // The later urgent case doesn't replace the alarm.
+  await expect(page.getByRole('alert')).toContainText('STAT case');
 
   await page.getByRole('searchbox').fill('zolc');
   await expect(rows).toHaveText([/MR Knee/]);

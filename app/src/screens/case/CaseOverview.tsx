@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Case } from '@sagitta/core/cases/schemas.ts';
+import { isCaseSigned } from '@sagitta/core/cases/status.ts';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card.tsx';
@@ -54,7 +55,7 @@ export function CaseOverview({ caseDetail }: { caseDetail: Case }): ReactNode {
             </Card>
           )}
           {hasImages && <FlagResultButton caseDetail={caseDetail} />}
-          {(status === 'preliminary' || status === 'final') && (
+          {isCaseSigned(status) && (
             <Section title={t('case.panels.report')}>
               <SignedReport caseId={caseId} />
             </Section>

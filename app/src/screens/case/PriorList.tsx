@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Case, PriorCase } from '@sagitta/core/cases/schemas.ts';
+import { isCaseSigned } from '@sagitta/core/cases/status.ts';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import FileText from 'lucide-react-native/icons/file-text';
 import Layers from 'lucide-react-native/icons/layers';
@@ -97,16 +98,18 @@ function PriorCard({ prior, openLabel, onOpen }: PriorCardProps): ReactNode {
           label={openLabel}
           onPress={onOpen}
         />
-        <Button
-          isCompact
-          variant="secondary"
-          icon={FileText}
-          aria-expanded={showsReport}
-          label={t(
-            showsReport ? 'case.hidePriorReport' : 'case.showPriorReport',
-          )}
-          onPress={() => setShowsReport(!showsReport)}
-        />
+        {isCaseSigned(prior.status) && (
+          <Button
+            isCompact
+            variant="secondary"
+            icon={FileText}
+            aria-expanded={showsReport}
+            label={t(
+              showsReport ? 'case.hidePriorReport' : 'case.showPriorReport',
+            )}
+            onPress={() => setShowsReport(!showsReport)}
+          />
+        )}
       </Row>
       {showsReport && <SignedReport caseId={prior.id} />}
     </Card>

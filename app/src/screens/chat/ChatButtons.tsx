@@ -9,11 +9,14 @@ import { IconButton } from '../../components/IconButton.tsx';
 import { useUnreadMessageCount } from '../../services/messageService.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { attachCurrentFrame } from './attachCurrentFrame.ts';
+import { useChatRequest } from './chatRequests.ts';
 
 export function ChatButton({ caseId }: { caseId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useUnreadMessageCount(caseId);
+  const openChat = (): void => navigation.navigate('Chat', { caseId });
+  useChatRequest(caseId, openChat);
   return (
     <View>
       <IconButton
@@ -22,7 +25,7 @@ export function ChatButton({ caseId }: { caseId: string }): ReactNode {
           t('chat.title'),
           count > 0 && t('chat.unreadCount', { count }),
         )}
-        onPress={() => navigation.navigate('Chat', { caseId })}
+        onPress={openChat}
       />
       {count > 0 && <CountBadge count={count} style={styles.badge} />}
     </View>

@@ -17,6 +17,7 @@ import { clearRequestedTarget, useAlertStore } from '../../store/alertStore.ts';
 import { useMember } from '../../store/memberContext.ts';
 import { useSessionStore } from '../../store/sessionStore.ts';
 import { showInfoToast } from '../../utils/toasts.ts';
+import { requestChat } from '../chat/chatRequests.ts';
 
 async function switchTenant(tenantId: string): Promise<void> {
   if (hasUnsavedChanges() && !(await confirmDiscard())) clearRequestedTarget();
@@ -61,10 +62,13 @@ export function AlertCaseOpener(): ReactNode {
     markNotificationsRead(tenantId, target.notificationId);
     const [name, params] = getTargetRoute(target);
     const route = navigation.getState()?.routes.at(-1);
-    const isOpen =
-      hashKey([route?.name, route?.params]) === hashKey([name, params]);
+    const isOpen = (screenName: keyof StackParamList): boolean =>
+      hashKey([route?.name, route?.params]) === hashKey([screenName, params]);
+    const chatCaseId = target.kind === 'message' && target.caseId;
+    if (chatCaseId && isOpen('Chat')) return;
     // `navigate` would replace the case that the user is working on.
-    if (!isOpen) navigation.dispatch(StackActions.push(name, params));
+    if (!isOpen(name)) navigation.dispatch(StackActions.push(name, params));
+    if (chatCaseId) requestChat(chatCaseId);
   }, [target, tenantId, isLocked, navigation]);
   return null;
 }

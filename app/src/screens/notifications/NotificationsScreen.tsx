@@ -15,7 +15,7 @@ import {
 } from '../../services/notificationService.ts';
 import { openAlert } from '../../store/alertStore.ts';
 import { useMember } from '../../store/memberContext.ts';
-import { hideAlarmToast } from '../../utils/toasts.ts';
+import { hideAlertToast } from '../../utils/toasts.ts';
 import { AlertRow } from './AlertRow.tsx';
 import { formatAlertSubject } from './formatAlertSubject.ts';
 import { OtherTenantAlerts } from './OtherTenantAlerts.tsx';
@@ -28,14 +28,10 @@ export function NotificationsScreen(): ReactNode {
   const notificationsQuery = useNotificationsQuery();
   const unreadAlerts = useUnreadAlerts() ?? [];
   const columns = useAlertColumns();
-  useFocusEffect(hideAlarmToast);
+  useFocusEffect(hideAlertToast);
 
-  function openNotification({
-    id,
-    caseId,
-    studyReviewId,
-  }: CaseNotification): void {
-    openAlert({ tenantId, caseId, studyReviewId, notificationId: id });
+  function openNotification(notification: CaseNotification): void {
+    openAlert({ ...notification, tenantId, notificationId: notification.id });
   }
 
   function markAllRead(): void {

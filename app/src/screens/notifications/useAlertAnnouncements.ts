@@ -11,7 +11,7 @@ import { subscribeToServerEvent } from '../../services/realtimeService.ts';
 import { openAlert, useAlertStore } from '../../store/alertStore.ts';
 import { usePreferencesStore } from '../../store/preferencesStore.ts';
 import { useSessionStore } from '../../store/sessionStore.ts';
-import { showAlarmToast } from '../../utils/toasts.ts';
+import { showAlertToast } from '../../utils/toasts.ts';
 
 /** A notification that is raised again keeps its id. */
 function getAlertKey({ notificationId, createdAt }: Alert): string {
@@ -26,6 +26,11 @@ function hasDialog({ kind, tenantId }: Alert): boolean {
   );
 }
 
+/** A phone hides the Alerts badge while a case is open, so a reader would miss these. */
+function isUrgentWork({ kind, priority }: Alert): boolean {
+  return priority === 'urgent' && (kind === 'urgent' || kind === 'new');
+}
+
 function announceAlert(alert: Alert, announcedKeys: Set<string>): void {
   if (announcedKeys.has(getAlertKey(alert))) return;
   announcedKeys.add(getAlertKey(alert));
@@ -37,8 +42,12 @@ function announceAlert(alert: Alert, announcedKeys: Set<string>): void {
     alert,
     usePreferencesStore.getState().language,
   );
-  if (message.isAlarm && !isLocked && !hasDialog(alert)) {
-    showAlarmToast(message.title, () => openAlert(alert));
+  if (
+    (message.isAlarm || isUrgentWork(alert)) &&
+    !isLocked &&
+    !hasDialog(alert)
+  ) {
+    showAlertToast(message, () => openAlert(alert));
   }
   // The system may refuse either one. The badge and the lock screen still show the alert.
   void Promise.allSettled([
@@ -49,7 +58,7 @@ function announceAlert(alert: Alert, announcedKeys: Set<string>): void {
   ]);
 }
 
-/** Announces each alert from the socket, and each alarm that was raised while it was disconnected. */
+/** Announces each alert from the socket, and each alarm or urgent case that was raised while it was disconnected. */
 export function useAlertAnnouncements(): void {
   const [announcedKeys] = useState(() => new Set<string>());
   const initialKeysRef = useRef<Set<string>>(undefined);
@@ -61,9 +70,12 @@ export function useAlertAnnouncements(): void {
     if (!isOnline) initialKeysRef.current ??= new Set();
     if (!alerts) return;
     initialKeysRef.current ??= new Set(alerts.map(getAlertKey));
-    for (const alarm of alerts.filter(isActiveAlarm)) {
-      if (!initialKeysRef.current.has(getAlertKey(alarm)))
-        announceAlert(alarm, announcedKeys);
+    for (const alert of alerts) {
+      if (
+        (isActiveAlarm(alert) || isUrgentWork(alert)) &&
+        !initialKeysRef.current.has(getAlertKey(alert))
+      )
+        announceAlert(alert, announcedKeys);
     }
   }, [alerts, isOnline, announcedKeys]);
 

@@ -12,12 +12,13 @@ export function WorklistEmptyState(): ReactNode {
   const { t } = useTranslation();
   const uploadAction = useUploadAction();
   const finalCasesQuery = useWorklistQuery({ statuses: ['final'] }, 1);
+  const emptyKey = uploadAction ? 'worklist.empty' : 'worklist.emptyForReader';
   return (
     <QueryContent query={finalCasesQuery} skeleton={null}>
       {({ length }) => (
         <EmptyState
           icon={length > 0 ? CircleCheck : Inbox}
-          message={t(length > 0 ? 'worklist.allRead' : 'worklist.empty')}
+          message={t(length > 0 ? 'worklist.allRead' : emptyKey)}
           action={uploadAction}
         />
       )}

@@ -1,10 +1,12 @@
 import type { Case } from '@sagitta/core/cases/schemas.ts';
+import { isCaseSigned } from '@sagitta/core/cases/status.ts';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '../../../components/Layout.tsx';
 import { spacing } from '../../../constants/tokens.ts';
 import { usePermission } from '../../../store/memberContext.ts';
+import { useChatRequest } from '../../chat/chatRequests.ts';
 import { CaseCriticalResults } from '../../criticalResults/CaseCriticalResults.tsx';
 import { HistorySummary } from './HistorySummary.tsx';
 import { PanelTab } from './PanelTab.tsx';
@@ -20,7 +22,7 @@ export function WorkspacePanels({
   const { status } = caseDetail;
   const startsWithReport = usePermission('reports:write')
     ? status !== 'uploading'
-    : status === 'preliminary' || status === 'final';
+    : isCaseSigned(status);
   // The active panel comes first.
   const [openedNames, setOpenedNames] = useState<PanelName[]>([
     startsWithReport ? 'report' : 'details',
@@ -29,6 +31,7 @@ export function WorkspacePanels({
   const openPanel = (name: PanelName): void =>
     setOpenedNames([...new Set([name, ...openedNames])]);
   const panels = usePanels(caseDetail, openPanel);
+  useChatRequest(caseDetail.id, () => openPanel('chat'));
 
   return (
     <>

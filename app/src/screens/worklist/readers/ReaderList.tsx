@@ -2,6 +2,7 @@ import type { Reader } from '@sagitta/core/allocation/schemas.ts';
 import Users from 'lucide-react-native/icons/users';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ButtonProps } from '../../../components/Button.tsx';
 import { SearchField } from '../../../components/fields/SearchField.tsx';
 import { Column } from '../../../components/Layout.tsx';
 import { ListRow } from '../../../components/ListRow.tsx';
@@ -26,6 +27,8 @@ interface ReaderListProps {
   /** Makes the list a table on a desktop. */
   columns?: TableColumn<Reader>[];
   disabled?: boolean;
+  /** Offered while the tenant has no reader. */
+  emptyAction?: ButtonProps;
   onSelect: (reader: Reader) => void;
 }
 
@@ -34,6 +37,7 @@ export function ReaderList({
   getNote,
   columns,
   disabled,
+  emptyAction,
   onSelect,
 }: ReaderListProps): ReactNode {
   const { t } = useTranslation();
@@ -50,6 +54,7 @@ export function ReaderList({
         <EmptyState
           icon={Users}
           message={t(query ? 'common.noMatches' : 'readers.empty')}
+          action={!query && emptyAction}
         />
       );
     return (
