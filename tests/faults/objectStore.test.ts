@@ -95,6 +95,9 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
     const pdf = buildTextPdf([[PATIENT.lastName]]);
     const attachment = await addTestAttachment(api, storedCase.id, pdf);
     const [{ id, frames }] = await fetchSeries(api, storedCase.id);
+    const studyExport = await api.callRoute(sharingRoutes.createStudyExport, {
+      params: { id: storedCase.id },
+    });
 
     await store.stop();
     try {
@@ -103,11 +106,9 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
         addTestAttachment(api, storedCase.id),
         'storage_unavailable',
       );
-      const studyExport = await api.callRoute(sharingRoutes.createStudyExport, {
-        params: { id: storedCase.id },
-      });
       for (const [route, params, body] of [
         [sharingRoutes.downloadStudyExport, studyExport],
+        [sharingRoutes.createStudyExport, { id: storedCase.id }],
         [imagingRoutes.getFrame, { id, n: 0 }],
         [imagingRoutes.getFrameBatch, { id }, { frames }],
         [imagingRoutes.getSeriesThumbnail, { id }],
