@@ -37,7 +37,7 @@ export function AppBanner({
       <Touchable
         onPress={onPress}
         style={styles.banner}
-        hoverStyle={styles.hovered}>
+        hoverStyle={{ boxShadow: theme.hoverOutline }}>
         <Icon size={20} color={theme.text[color]} />
         <Column grows>
           <Text variant="bodyStrong" color={color}>
@@ -65,5 +65,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     outlineOffset: -2,
   },
-  hovered: { opacity: 0.9 },
 });

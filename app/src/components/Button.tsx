@@ -54,7 +54,13 @@ export function Button({
     destructive: { backgroundColor: theme.destructiveFill },
     text: null,
   }[variant];
-  const isFilled = variant !== 'secondary' && variant !== 'text';
+  const hoverStyle = {
+    primary: styles.primaryHover,
+    secondary: null,
+    tinted: { boxShadow: theme.hoverOutline },
+    destructive: { backgroundColor: theme.destructiveHover },
+    text: null,
+  }[variant];
 
   return (
     <Touchable
@@ -69,7 +75,7 @@ export function Button({
         surfaceStyle,
         style,
       ]}
-      hoverStyle={isFilled ? styles.filledHover : undefined}
+      hoverStyle={hoverStyle}
       {...props}>
       {variant === 'primary' && (
         <LinearGradient
@@ -82,7 +88,7 @@ export function Button({
       {isBusy ? (
         <ActivityIndicator aria-hidden color={theme.text[color]} />
       ) : (
-        Icon && <Icon size={18} color={theme.text[color]} />
+        Icon && <Icon size={18} color={theme.text[color]} style={styles.icon} />
       )}
       <Text
         variant={isCompact ? 'bodyStrong' : 'heading'}
@@ -107,6 +113,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.lg },
   narrow: { paddingHorizontal: spacing.md },
+  icon: { flexShrink: 0 },
   gradient: { zIndex: -1 },
-  filledHover: { opacity: 0.9 },
+  primaryHover: { opacity: 0.9 },
 });

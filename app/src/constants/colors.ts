@@ -28,6 +28,8 @@ export const darkTheme = {
   card: '#191919',
   field: '#191919',
   hover: '#232323',
+  /** For a tinted control, whose text would lose its contrast if it were dimmed. */
+  hoverOutline: 'inset 0 0 0 1px #8D8D8D80',
   skeleton: '#FFFFFF14',
   backdrop: '#000000A6',
   viewport: '#000000',
@@ -39,6 +41,7 @@ export const darkTheme = {
   cardShadow: '0 2px 12px #0000000A',
   floatingShadow: '0 8px 24px #00000033',
   destructiveFill: '#CD1B27',
+  destructiveHover: '#B81823',
   fills: TONE_FILLS,
   tints: buildTints('33'),
   /** Each reaches WCAG AA contrast on every surface, also under its own tint. */

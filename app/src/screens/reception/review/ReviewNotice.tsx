@@ -22,7 +22,7 @@ export function ReviewNotice({ style }: { style?: ViewStyle }): ReactNode {
   return (
     <Touchable
       style={[styles.notice, { backgroundColor: theme.tints[tone] }, style]}
-      hoverStyle={styles.hovered}
+      hoverStyle={{ boxShadow: theme.hoverOutline }}
       onPress={() => navigation.navigate('StudyReviews')}>
       <UserSearch size={20} color={theme.text[tone]} />
       <Column grows>
@@ -48,5 +48,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     borderRadius: radii.md,
   },
-  hovered: { opacity: 0.85 },
 });

@@ -56,7 +56,7 @@ function NoticeStrip({
       <Touchable
         onPress={() => setIsOpen(true)}
         style={[styles.strip, { backgroundColor: theme.tints.warning }]}
-        hoverStyle={styles.hover}>
+        hoverStyle={{ boxShadow: theme.hoverOutline }}>
         <TriangleAlert size={16} color={theme.text.warning} />
         <Text
           aria-live="polite"
@@ -89,5 +89,4 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   summary: { flex: 1 },
-  hover: { opacity: 0.85 },
 });
