@@ -5,14 +5,16 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, {
+  type ToastAnimationConfig,
   type ToastConfig,
   type ToastConfigParams,
 } from 'react-native-toast-message';
 import { useTheme } from '../constants/theme.ts';
-import { radii, spacing } from '../constants/tokens.ts';
+import { radii, spacing, spring } from '../constants/tokens.ts';
 import type { ToastProps } from '../utils/toasts.ts';
-import { useIsDesktop } from '../utils/useLayout.ts';
+import { useIsDesktop, useIsTablet } from '../utils/useLayout.ts';
 import { Button } from './Button.tsx';
+import { useReducedMotion } from './motion/useReducedMotion';
 import {
   measureToastAnchor,
   useToastAnchorBottom,
@@ -31,6 +33,7 @@ function ToastCard({
   hide,
 }: ToastParams): ReactNode {
   const theme = useTheme();
+  const isTablet = useIsTablet();
   if (!isVisible) return null;
   const tone = type as keyof typeof ICONS;
   const Icon = ICONS[tone];
@@ -39,6 +42,7 @@ function ToastCard({
       role="alert"
       style={[
         styles.card,
+        isTablet ? styles.tabletCard : styles.phoneCard,
         {
           backgroundColor: theme.hover,
           borderColor: theme.borderStrong,
@@ -75,16 +79,21 @@ const TOAST_CONFIG: ToastConfig = {
   error: renderToast,
 };
 
+const SPRING_ANIMATION: ToastAnimationConfig = { type: 'spring', ...spring };
+const NO_ANIMATION: ToastAnimationConfig = { type: 'timing', duration: 0 };
+
 /** On a phone, toasts appear below the screen's header, whose title can be the patient's name. */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
   const isDesktop = useIsDesktop();
+  const isMotionReduced = useReducedMotion();
   const headerBottom = useToastAnchorBottom();
   const top = Math.max(insets.top, isDesktop ? 0 : headerBottom - spacing.sm);
   return (
     <View style={[StyleSheet.absoluteFill, styles.layer, { top }]}>
       <Toast
         config={TOAST_CONFIG}
+        animationConfig={isMotionReduced ? NO_ANIMATION : SPRING_ANIMATION}
         topOffset={spacing.sm}
         onShow={measureToastAnchor}
       />
@@ -97,17 +106,18 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: 440,
     minHeight: 48,
     marginHorizontal: spacing.lg,
     borderRadius: radii.lg,
     borderWidth: 1,
     overflow: 'hidden',
   },
+  phoneCard: { alignSelf: 'stretch' },
+  tabletCard: { maxWidth: 440 },
   bar: { width: 4, alignSelf: 'stretch' },
   icon: { marginLeft: spacing.md },
   message: {
-    flexShrink: 1,
+    flexGrow: 1,
     paddingVertical: spacing.md,
     paddingLeft: spacing.sm,
     paddingRight: spacing.lg,

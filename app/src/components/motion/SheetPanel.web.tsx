@@ -35,7 +35,13 @@ export function SheetPanel({
   const translateY = Math.max(0, drag.distance ?? 0);
   return (
     <View style={[styles.layer, { paddingTop: topInset }]}>
-      <View style={[styles.panel, style, { transform: [{ translateY }] }]}>
+      <View
+        style={[
+          styles.panel,
+          style,
+          drag.distance === null && styles.settling,
+          { transform: [{ translateY }] },
+        ]}>
         <Handle />
         <ScrollView keyboardShouldPersistTaps="handled">{children}</ScrollView>
         <div data-testid="sheet-grip" style={GRIP_STYLE} {...drag.handlers} />
@@ -47,4 +53,5 @@ export function SheetPanel({
 const styles = StyleSheet.create({
   layer: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   panel: { flexShrink: 1, ...OPENING_ANIMATION },
+  settling: { transitionProperty: 'transform', transitionDuration: '200ms' },
 });
