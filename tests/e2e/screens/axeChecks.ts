@@ -1,6 +1,24 @@
 // Each check covers the open dialog or else the page, and returns its findings as lines of text.
 import axe from 'axe-core';
 
+/**
+ * axe doesn't judge the contrast of text on a gradient, of text below even a
+ * transparent layer, or of lines that lie above different elements, as a
+ * dialog's do.
+ */
+const UNCOVER_TEXT_CSS = `
+  div:empty:not([style*=background-color], [tabindex]),
+  :has(> [data-testid=toastAnimatedContainer]),
+  body:has([role=dialog]) { visibility: hidden }
+  [role=alert], [role=dialog] { visibility: visible }`;
+
+/** Runs in the page. Unlike a style element, it passes the content security policy. */
+function setAdoptedStyles(css) {
+  const sheet = new CSSStyleSheet();
+  sheet.replaceSync(css);
+  document.adoptedStyleSheets = [sheet];
+}
+
 /** Runs in the page. Groups the texts by their colour, size and backgrounds, and leaves out `checkedKeys`. */
 function groupUncheckedTexts(scope, checkedKeys) {
   const surfaceKeys = new Map([[null, '']]);
@@ -17,18 +35,13 @@ function groupUncheckedTexts(scope, checkedKeys) {
     }
     return surfaceKeys.get(element);
   }
-  function isFadingIn(element) {
-    const toast = element.closest('[data-testid=toastAnimatedContainer]');
-    return toast && getComputedStyle(toast).opacity !== '1';
-  }
   const texts = [
     ...scope.querySelectorAll(':not([aria-hidden=true] *)'),
   ].filter(
     (element) =>
       (element.matches('input, textarea, select') ||
         [...element.childNodes].some((node) => node instanceof Text)) &&
-      element.checkVisibility() &&
-      !isFadingIn(element),
+      element.checkVisibility(),
   );
   const textsByKey = Map.groupBy(texts, (element) => {
     const { color, fontSize } = getComputedStyle(element);
@@ -80,7 +93,10 @@ export async function findContrastViolations(page, checkedKeys: Set<string>) {
   const texts = await textsByKey.evaluateHandle((map) =>
     [...map.values()].flat(),
   );
-  return runAxe(page, texts, { runOnly: ['color-contrast'] });
+  await page.evaluate(setAdoptedStyles, UNCOVER_TEXT_CSS);
+  const violations = await runAxe(page, texts, { runOnly: ['color-contrast'] });
+  await page.evaluate(setAdoptedStyles, '');
+  return violations;
 }
 
 /** Applies axe's other default rules, whatever their impact. */

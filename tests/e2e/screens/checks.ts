@@ -43,12 +43,7 @@ export function findOverflow(page) {
           parent === document.body &&
           property === 'overflowY' &&
           style.overflowY === 'visible';
-        // A toast slides in from beyond its layer.
-        const isToast =
-          parent.dataset.testid === 'toastAnimatedContainer' &&
-          property === 'overflowY';
-        if (isScrollingPage || isToast || /auto|scroll/.test(style[property]))
-          return 0;
+        if (isScrollingPage || /auto|scroll/.test(style[property])) return 0;
         const isBoundary =
           style[property] !== 'visible' ||
           style.backgroundColor !== 'rgba(0, 0, 0, 0)';

@@ -1,3 +1,4 @@
+import { findContrastViolations } from './axeChecks.ts';
 import { catalogue } from './catalogue.ts';
 import { recordConsoleProblems } from './checks.ts';
 import { expectNoDefectsInEitherTheme } from './expectNoDefects.ts';
@@ -23,6 +24,25 @@ for (const userName of Object.keys(catalogue)) {
   });
 }
 
+test('reports low contrast in the app’s own screens and dialogs @phone', async ({
+  page,
+  driver,
+}) => {
+  async function expectLowContrastReport(text) {
+    await page
+      .getByText(text)
+      .first()
+      .evaluate(({ style }) => (style.color = '#444'));
+    expect(await findContrastViolations(page, new Set())).toEqual([
+      expect.stringContaining(text),
+    ]);
+  }
+  await driver.openPath('admin', 'worklist');
+  await expectLowContrastReport('Northgate Imaging');
+  await driver.runAction(['worklist.options', 'worklist.cancel.title']);
+  await expectLowContrastReport('The case leaves the worklist');
+});
+
 test('takes dates and names zones in the app’s language, not the browser’s @phone', async ({
   page,
   driver,
@@ -37,9 +57,10 @@ test('takes dates and names zones in the app’s language, not the browser’s @
     const title = await page.getByRole('heading', { level: 1 }).boundingBox();
     await driver.getControl('common.save').click();
     const toast = page.getByRole('alert').filter({ hasText: 'Zapisano' });
-    await expect
-      .poll(async () => (await toast.boundingBox()).y)
-      .toBeGreaterThan(title.y + title.height);
+    // With reduced motion, it doesn't slide in.
+    expect((await toast.boundingBox()).y).toBeGreaterThan(
+      title.y + title.height,
+    );
   });
 
   await driver.openPath('admin', 'visits/form?visitId=:visitId');
