@@ -11,7 +11,13 @@ const clickDialogButton = (page, name) =>
 
 async function submitReason(page, actionName, reason) {
   await clickDialogButton(page, actionName);
-  await page.getByRole('textbox', { name: 'Reason' }).fill(reason);
+  const field = page.getByRole('textbox', { name: 'Reason' });
+  // The frame shows the focus, although the field took it from another overlay.
+  await expect(field.locator('..')).toHaveCSS(
+    'border-color',
+    'rgb(70, 183, 198)',
+  );
+  await field.fill(reason);
   await clickDialogButton(page, actionName);
 }
 

@@ -1,5 +1,10 @@
 import { createFocusTrap } from 'focus-trap';
-import { useEffect, useEffectEvent, useState, type RefObject } from 'react';
+import {
+  useEffectEvent,
+  useLayoutEffect,
+  useState,
+  type RefObject,
+} from 'react';
 import { useSessionStore } from '../../store/sessionStore.ts';
 import { findFocusTarget } from '../findFocusTarget.web.ts';
 
@@ -21,7 +26,8 @@ export function useOverlayFocus(
   const [openers] = useState(listOpeners);
   const dismissOverlay = useEffectEvent(() => onDismiss?.());
   const isLocked = useSessionStore((session) => session.isLocked);
-  useEffect(() => {
+  // Released before the next overlay's field takes the focus, whose event the trap would stop.
+  useLayoutEffect(() => {
     if (isLocked) return;
     const container = containerRef.current;
     if (!(container instanceof HTMLElement)) return;
