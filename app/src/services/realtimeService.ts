@@ -63,13 +63,14 @@ function admitRefetch(query: Query): boolean {
   return limiter.takeToken(performance.now());
 }
 
+/** The connection that follows an unlock refetches everything. */
+function isBlockedByLock({ meta }: Query): boolean {
+  return useSessionStore.getState().isLocked && !meta?.allowsLockedSession;
+}
+
 function scheduleRefetch(predicate: (query: Query) => boolean): void {
-  // The connection that follows an unlock refetches everything.
-  const { isLocked } = useSessionStore.getState();
   for (const query of queryClient.getQueryCache().findAll({ predicate })) {
-    if (!isLocked || query.meta?.allowsLockedSession) {
-      outdatedQueries.add(query);
-    }
+    if (!isBlockedByLock(query)) outdatedQueries.add(query);
   }
   if (outdatedQueries.size === 0) return;
   refetchTimer ??= setTimeout(() => {
@@ -81,7 +82,7 @@ function scheduleRefetch(predicate: (query: Query) => boolean): void {
         queries.has(query) && !admitRefetch(query) && queries.delete(query),
     );
     void queryClient.invalidateQueries({
-      predicate: (query) => queries.has(query),
+      predicate: (query) => queries.has(query) && !isBlockedByLock(query),
     });
   }, REFETCH_DELAY_MS);
 }
