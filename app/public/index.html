@@ -50,6 +50,9 @@
       * {
         scrollbar-width: thin;
       }
+      input {
+        text-overflow: ellipsis;
+      }
       :focus-visible {
         outline: 2px solid light-dark(#017783, #46b7c6);
         outline-offset: 1px;

@@ -45,5 +45,5 @@ export function DetailList({ details }: { details: Detail[] }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  detail: { width: '47%' },
+  detail: { flexGrow: 1, width: '47%' },
 });

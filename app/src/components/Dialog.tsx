@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
     padding: spacing.xl,
   },
   card: { flexGrow: 0, width: '100%', borderRadius: radii.xl, borderWidth: 1 },
-  content: { gap: spacing.md, padding: 20, paddingTop: spacing.md },
+  content: { gap: spacing.md, padding: 20, paddingTop: spacing.lg },
 });

@@ -36,7 +36,8 @@ export function Sheet({
         style={[
           styles.sheet,
           {
-            marginHorizontal: Math.max(0, (width - contentWidths.form) / 2),
+            // On a phone, the side borders lie outside the screen.
+            marginHorizontal: Math.max(-1, (width - contentWidths.form) / 2),
             backgroundColor: theme.canvas,
             borderColor: theme.borderStrong,
           },
@@ -66,7 +67,8 @@ const styles = StyleSheet.create({
   sheet: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
-    borderTopWidth: 1,
+    borderWidth: 1,
+    borderBottomWidth: 0,
   },
   handle: {
     alignSelf: 'center',

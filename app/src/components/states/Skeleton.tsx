@@ -22,16 +22,22 @@ export function Skeleton({ children }: { children: ReactNode }): ReactNode {
 interface SkeletonBlockProps {
   width?: DimensionValue;
   height?: number;
+  /** For a surface that doesn't follow the theme. */
+  color?: string;
 }
 
 export function SkeletonBlock({
   width,
   height = 14,
+  color,
 }: SkeletonBlockProps): ReactNode {
   const theme = useTheme();
   return (
     <View
-      style={[styles.block, { width, height, backgroundColor: theme.skeleton }]}
+      style={[
+        styles.block,
+        { width, height, backgroundColor: color ?? theme.skeleton },
+      ]}
     />
   );
 }

@@ -12,7 +12,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Languages from 'lucide-react-native/icons/languages';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import Timer from 'lucide-react-native/icons/timer';
-import { useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { Card } from '../../components/Card.tsx';
@@ -41,8 +41,7 @@ import { getLocale } from '../../utils/dateFormats.ts';
 import { showSuccessToast } from '../../utils/toasts.ts';
 import { describeFields } from './fieldLabels.ts';
 
-function listCurrencyOptions(): Option<string>[] {
-  const locale = getLocale();
+function listCurrencyOptions(locale: string): Option<string>[] {
   return CURRENCY_CODES.map((currency) => {
     // Hermes has no Intl.DisplayNames, so the name is cut out of "1 euro".
     const name = new Intl.NumberFormat(locale, {
@@ -87,7 +86,8 @@ export function TenantSettingsScreen(): ReactNode {
 function TenantSettingsForm({ tenant }: { tenant: Tenant }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [currencyOptions] = useState(listCurrencyOptions);
+  const locale = getLocale();
+  const currencyOptions = useMemo(() => listCurrencyOptions(locale), [locale]);
   const updateMutation = useUpdateTenantMutation();
   const form = useZodForm(tenantSettingsSchema, buildFormValues(tenant));
   const { control } = form;

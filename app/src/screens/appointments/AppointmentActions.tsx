@@ -16,10 +16,13 @@ import {
 import { joinLabels } from '../../utils/caseLabels.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 import { showErrorToast } from '../../utils/toasts.ts';
-import { useIsNarrow } from '../../utils/useLayout.ts';
+import { useIsNarrow, useIsTablet } from '../../utils/useLayout.ts';
 import { DeleteRecordDialog } from '../corrections/DeleteRecordDialog.tsx';
 import { OverlapNotice } from './OverlapNotice.tsx';
 import { useAppointmentButtons } from './useAppointmentButtons.ts';
+
+/** On a phone, a button with a longer label takes a row of its own. */
+const MAX_SHORT_LABEL_LENGTH = 16;
 
 interface AppointmentActionsProps {
   appointment: Appointment;
@@ -35,6 +38,9 @@ export function AppointmentActions({
 }: AppointmentActionsProps): ReactNode {
   const { t } = useTranslation();
   const isNarrow = useIsNarrow();
+  const isTablet = useIsTablet();
+  const fitsHalfRow = (label: string): boolean =>
+    !isNarrow && (isTablet || label.length <= MAX_SHORT_LABEL_LENGTH);
   const mutation = useUpdateAppointmentMutation();
   const { id, revision } = appointment;
   const [isDeleting, setIsDeleting] = useState(false);
@@ -76,7 +82,10 @@ export function AppointmentActions({
             key={action.label}
             isCompact
             variant="secondary"
-            style={[styles.button, { flexBasis: isNarrow ? '100%' : '45%' }]}
+            style={[
+              styles.button,
+              { flexBasis: fitsHalfRow(action.label) ? '45%' : '100%' },
+            ]}
             {...action}
           />
         ))}

@@ -18,8 +18,8 @@ import { Screen } from '../../components/screen/Screen.tsx';
 import { useScreenGutter } from '../../components/screen/useScreenGutter.ts';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
-import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import { spacing } from '../../constants/tokens.ts';
+import { SECTION_ICONS } from '../../navigation/sections.ts';
 import type { SectionParamList } from '../../navigation/types.ts';
 import { useLocationsQuery } from '../../services/tenantService.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
@@ -29,6 +29,7 @@ import { describeForeignZone } from '../../utils/zoneLabels.ts';
 import { formatShortDate } from './appointmentLabels.ts';
 import { AppointmentCalendar } from './AppointmentCalendar.tsx';
 import { DaySchedule } from './DaySchedule.tsx';
+import { ScheduleSkeleton } from './ScheduleSkeleton.tsx';
 import { WaitingList } from './WaitingList.tsx';
 
 type Props = BottomTabScreenProps<SectionParamList, 'Appointments'>;
@@ -54,8 +55,11 @@ export function AppointmentsScreen({ route, navigation }: Props): ReactNode {
     );
   }
   return (
-    <Screen title={t('sections.Appointments')} width="full">
-      <QueryContent query={locationsQuery} skeleton={<CardSkeletons />}>
+    <Screen
+      title={t('sections.Appointments')}
+      icon={SECTION_ICONS.Appointments}
+      width="full">
+      <QueryContent query={locationsQuery} skeleton={<ScheduleSkeleton />}>
         {() => (
           <EmptyState icon={Building} message={t('appointments.noLocations')} />
         )}
@@ -92,6 +96,7 @@ function DayScreen({
   return (
     <Screen
       title={t('sections.Appointments')}
+      icon={SECTION_ICONS.Appointments}
       subtitle={joinLabels(
         formatShortDate(date),
         describeForeignZone(timezone, morning),

@@ -13,7 +13,6 @@ import { Column } from '../../components/Layout.tsx';
 import { NoDoctorsState } from '../../components/records/NoDoctorsState.tsx';
 import { Sheet } from '../../components/Sheet.tsx';
 import { QueryContent } from '../../components/states/QueryContent.tsx';
-import { CardSkeletons } from '../../components/states/Skeleton.tsx';
 import {
   cacheAppointment,
   useDayAppointmentsQuery,
@@ -21,6 +20,7 @@ import {
 import { useDoctorsQuery } from '../../services/doctorService.ts';
 import { AppointmentDetails } from './AppointmentDetails.tsx';
 import { DayGrid } from './DayGrid.tsx';
+import { ScheduleSkeleton } from './ScheduleSkeleton.tsx';
 import { TIME_AXIS_WIDTH } from './TimeAxis.tsx';
 
 const MIN_COLUMN_WIDTH = 220;
@@ -103,7 +103,7 @@ export function DaySchedule({
     );
   }
 
-  const skeleton = <CardSkeletons minHeight={52} />;
+  const skeleton = <ScheduleSkeleton />;
   return (
     <Column
       grows

@@ -100,8 +100,8 @@ function SummaryCard({ summary }: { summary: DaySummary }): ReactNode {
           <Text variant="label" color="accent">
             {formatUnambiguousTime(start, locationTimezone)}
           </Text>
-          <Text variant="label">{`  ${formatPatientTitle(patient)}  `}</Text>
-          {doctorName}
+          <Text variant="label">{`  ${formatPatientTitle(patient)}`}</Text>
+          {` · ${doctorName}`}
         </Text>
       ))}
     </Touchable>

@@ -23,6 +23,7 @@ import { OptionSheet } from '../../components/OptionSheet.tsx';
 import { LocationTabs } from '../../components/records/LocationTabs.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
+import { SECTION_ICONS } from '../../navigation/sections.ts';
 import {
   useInvoiceCsvDownload,
   useInvoicesQuery,
@@ -68,6 +69,7 @@ export function BillingScreen(): ReactNode {
   return (
     <Screen
       title={t('sections.Billing')}
+      icon={SECTION_ICONS.Billing}
       subtitle={period === 'all' ? undefined : t(`billing.periods.${period}`)}
       width="full"
       scrolls={false}

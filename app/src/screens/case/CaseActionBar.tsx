@@ -11,21 +11,23 @@ import { spacing } from '../../constants/tokens.ts';
 import { useClaimCaseMutation } from '../../services/caseService.ts';
 import { useIsOffline } from '../../services/offline/useIsOffline.ts';
 import { useMember } from '../../store/memberContext.ts';
+import { useIsTablet } from '../../utils/useLayout.ts';
 
 /** The viewer, and the member's next step towards the report. */
 export function CaseActionBar({ caseDetail }: { caseDetail: Case }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const reportAction = useReportAction(caseDetail);
+  const buttonStyle = useIsTablet() ? styles.tabletButton : styles.phoneButton;
   return (
-    <Row align="stretch">
+    <Row align="stretch" justify="flex-end">
       <Button
         variant={reportAction ? 'secondary' : 'primary'}
         label={t('case.openViewer')}
-        style={styles.button}
+        style={buttonStyle}
         onPress={() => navigation.navigate('Viewer', { caseId: caseDetail.id })}
       />
-      {reportAction && <Button style={styles.button} {...reportAction} />}
+      {reportAction && <Button style={buttonStyle} {...reportAction} />}
     </Row>
   );
 }
@@ -60,5 +62,6 @@ function useReportAction(caseDetail: Case): ButtonProps | null {
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, paddingHorizontal: spacing.sm },
+  phoneButton: { flex: 1, paddingHorizontal: spacing.sm },
+  tabletButton: { minWidth: 240 },
 });

@@ -16,7 +16,7 @@ import { findPrefetchedCase } from '../../store/prefetchStore.ts';
 import { preloadFirstFrame } from '../../store/viewerStore.ts';
 import { useCasePermission } from '../../store/memberContext.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
-import { useIsWorkspace } from '../../utils/useLayout.ts';
+import { useIsTablet, useIsWorkspace } from '../../utils/useLayout.ts';
 import { ChatButton } from '../chat/ChatButtons.tsx';
 import { FlagResultButton } from '../criticalResults/FlagResultButton.tsx';
 import { ShareButton } from '../sharing/ShareButton.tsx';
@@ -34,6 +34,7 @@ export function CaseScreen({
 }: ScreenProps<'Case'>): ReactNode {
   const { t } = useTranslation();
   const { caseId } = route.params;
+  const isTablet = useIsTablet();
   const isWide = useIsWorkspace();
   const caseQuery = useCaseQuery(caseId, {
     placeholderData: isWide
@@ -80,7 +81,9 @@ export function CaseScreen({
         visibleCase &&
         joinLabels(
           formatStudyName(visibleCase),
-          formatPatientCaption(visibleCase.patient),
+          isTablet
+            ? formatPatientCaption(visibleCase.patient)
+            : visibleCase.patient.mrn,
         )
       }
       width={isWorkspace ? 'full' : 'page'}

@@ -24,7 +24,7 @@ export function ChatPanel(props: ChatProps): ReactNode {
 
 export function ChatSkeleton(): ReactNode {
   return (
-    <Column style={styles.skeleton}>
+    <Column grows justify="flex-end" style={styles.skeleton}>
       <Skeleton>
         <SkeletonBlock width="70%" height={56} />
         <Column align="flex-end">

@@ -8,6 +8,7 @@ import { Chip } from '../../components/Chip.tsx';
 import { Row } from '../../components/Layout.tsx';
 import { ListRow } from '../../components/ListRow.tsx';
 import { Text } from '../../components/Text.tsx';
+import { spacing } from '../../constants/tokens.ts';
 import { usePreferencesStore } from '../../store/preferencesStore.ts';
 import { formatDateTime } from '../../utils/dateFormats.ts';
 import { ALERT_ICONS, getAlertTone } from './alertAppearance.ts';
@@ -36,19 +37,21 @@ export function AlertRow({
       title={getAlertTitle(alert, language)}
       caption={caption}
       onPress={onPress}>
-      <Row gap="sm" style={styles.details}>
+      <Row wraps style={styles.details}>
         <Text variant="caption" color="secondary">
           {formatDateTime(alert.createdAt)}
         </Text>
-        {hasPriorityChip && <PriorityChip priority={alert.priority} />}
-        {alert.read === false && (
-          <Chip label={t('notifications.unread')} tone="accent" />
-        )}
+        <Row wraps gap="xs">
+          {hasPriorityChip && <PriorityChip priority={alert.priority} />}
+          {alert.read === false && (
+            <Chip label={t('notifications.unread')} tone="accent" />
+          )}
+        </Row>
       </Row>
     </ListRow>
   );
 }
 
 const styles = StyleSheet.create({
-  details: { flexWrap: 'wrap' },
+  details: { rowGap: spacing.xs },
 });

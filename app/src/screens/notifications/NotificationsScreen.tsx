@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton.tsx';
 import { PagedList } from '../../components/lists/PagedList.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
+import { SECTION_ICONS } from '../../navigation/sections.ts';
 import {
   markNotificationsRead,
   useNotificationsQuery,
@@ -43,6 +44,7 @@ export function NotificationsScreen(): ReactNode {
   return (
     <Screen
       title={t('sections.Notifications')}
+      icon={SECTION_ICONS.Notifications}
       width="full"
       scrolls={false}
       actions={

@@ -12,6 +12,7 @@ import { PatientRow } from '../../components/patients/PatientRow.tsx';
 import { LocationTabs } from '../../components/records/LocationTabs.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
+import { SECTION_ICONS } from '../../navigation/sections.ts';
 import type { SectionParamList } from '../../navigation/types.ts';
 import { usePatientsQuery } from '../../services/patientService.ts';
 import { usePermission } from '../../store/memberContext.ts';
@@ -55,6 +56,7 @@ export function PatientsScreen({
     <Row grows gap={undefined} align="stretch">
       <Screen
         title={t('sections.Patients')}
+        icon={SECTION_ICONS.Patients}
         width="full"
         scrolls={false}
         primaryAction={addAction}

@@ -13,6 +13,7 @@ import { ListRow } from '../../components/ListRow.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { SettingsGroup, SettingsRow } from '../../components/SettingsGroup.tsx';
 import { Text } from '../../components/Text.tsx';
+import { SECTION_ICONS } from '../../navigation/sections.ts';
 import { signOut } from '../../services/authService.ts';
 import {
   canChangeServer,
@@ -46,7 +47,10 @@ export function SettingsScreen(): ReactNode {
   }
 
   return (
-    <Screen title={t('sections.Settings')} width="wide">
+    <Screen
+      title={t('sections.Settings')}
+      icon={SECTION_ICONS.Settings}
+      width="wide">
       <ColumnPair>
         <>
           <ListRow

@@ -81,7 +81,7 @@ export function ReportOverview({
     <>
       <PanelScrollView>{content}</PanelScrollView>
       {(isWritable || canClaim) && (
-        <ActionBar>
+        <ActionBar hasDivider>
           <Button
             icon={FilePenLine}
             label={t(canClaim ? 'report.claimAndStart' : 'report.start')}

@@ -3,6 +3,7 @@ import type {
   GrantRecipient,
 } from '@sagitta/core/sharing/schemas.ts';
 import UserPlus from 'lucide-react-native/icons/user-plus';
+import UserRound from 'lucide-react-native/icons/user-round';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -94,6 +95,7 @@ function RecipientPicker({
           options={recipients.map(({ userId, displayName, role, email }) => ({
             value: userId,
             label: displayName,
+            icon: UserRound,
             caption: joinLabels(t(`roles.${role}`), email),
           }))}
           onSelect={(recipientId) =>

@@ -13,6 +13,7 @@ import { PagedList } from '../../components/lists/PagedList.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
 import { Text } from '../../components/Text.tsx';
+import { SECTION_ICONS } from '../../navigation/sections.ts';
 import { useReceivedGrantsQuery } from '../../services/sharingService.ts';
 import { formatCaseReference } from '../../utils/caseLabels.ts';
 import { formatGrantOrigin } from './formatGrantOrigin.ts';
@@ -22,7 +23,11 @@ export function SharedCasesScreen(): ReactNode {
   const navigation = useNavigation();
   const grantsQuery = useReceivedGrantsQuery();
   return (
-    <Screen title={t('sections.SharedCases')} width="full" scrolls={false}>
+    <Screen
+      title={t('sections.SharedCases')}
+      icon={SECTION_ICONS.SharedCases}
+      width="full"
+      scrolls={false}>
       <PagedList
         label={t('sections.SharedCases')}
         query={grantsQuery}

@@ -12,6 +12,7 @@ import { LocationTabs } from '../../components/records/LocationTabs.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { EmptyState } from '../../components/states/EmptyState.tsx';
 import { Text } from '../../components/Text.tsx';
+import { SECTION_ICONS } from '../../navigation/sections.ts';
 import { useVisitsQuery } from '../../services/visitService.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import { joinLabels } from '../../utils/caseLabels.ts';
@@ -65,6 +66,7 @@ export function VisitsScreen(): ReactNode {
   return (
     <Screen
       title={t('sections.Visits')}
+      icon={SECTION_ICONS.Visits}
       width="full"
       scrolls={false}
       actions={<HeaderSearchButton />}

@@ -5,9 +5,10 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Button } from '../../../components/Button.tsx';
+import { Button, type ButtonProps } from '../../../components/Button.tsx';
 import { IconButton } from '../../../components/IconButton.tsx';
 import { PagedList } from '../../../components/lists/PagedList.tsx';
+import { FooterButton } from '../../../components/screen/FooterButton.tsx';
 import { Screen } from '../../../components/screen/Screen.tsx';
 import { Sheet } from '../../../components/Sheet.tsx';
 import { EmptyState } from '../../../components/states/EmptyState.tsx';
@@ -47,17 +48,15 @@ export function AuditLogScreen(): ReactNode {
     label: t('common.clearFilters'),
     onPress: () => setValues({}),
   };
-  const exportButton = (
-    <Button
-      isCompact
-      variant="secondary"
-      icon={Download}
-      label={t('audit.export')}
-      disabled={hasInvalidDate(values)}
-      isBusy={exportMutation.isPending}
-      onPress={() => exportMutation.mutate()}
-    />
-  );
+  const exportAction: ButtonProps = {
+    isCompact: true,
+    variant: 'secondary',
+    icon: Download,
+    label: t('audit.export'),
+    disabled: hasInvalidDate(values),
+    isBusy: exportMutation.isPending,
+    onPress: () => exportMutation.mutate(),
+  };
 
   return (
     <Screen
@@ -70,7 +69,7 @@ export function AuditLogScreen(): ReactNode {
         isDesktop ? (
           <>
             {isFiltered && <Button isCompact variant="text" {...clearAction} />}
-            {exportButton}
+            <Button {...exportAction} />
           </>
         ) : (
           <IconButton
@@ -84,7 +83,7 @@ export function AuditLogScreen(): ReactNode {
       toolbar={
         isDesktop && <AuditFilterFields values={values} onChange={setValues} />
       }
-      footer={!isDesktop && exportButton}>
+      footer={!isDesktop && <FooterButton {...exportAction} />}>
       <PagedList
         label={t('audit.title')}
         query={eventsQuery}

@@ -127,7 +127,7 @@ export function AddendumPanel({
         )}
         {children}
       </PanelScrollView>
-      <ActionBar>
+      <ActionBar hasDivider>
         {isWriting ? (
           <Row>
             <Button

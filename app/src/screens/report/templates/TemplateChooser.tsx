@@ -64,7 +64,7 @@ export function TemplateChooser({
           }
         </QueryContent>
       </PanelScrollView>
-      <ActionBar>
+      <ActionBar hasDivider>
         <Row align="stretch">
           <Button
             isCompact

@@ -1,10 +1,11 @@
 import type { PriorCase } from '@sagitta/core/cases/schemas.ts';
+import Columns2 from 'lucide-react-native/icons/columns-2';
 import { useDeferredValue, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/Button.tsx';
-import { Column } from '../../../components/Layout.tsx';
+import { Column, Row } from '../../../components/Layout.tsx';
 import { Sheet } from '../../../components/Sheet.tsx';
 import { Text } from '../../../components/Text.tsx';
 import { Touchable } from '../../../components/Touchable.tsx';
@@ -131,12 +132,17 @@ function PriorButton({
       haptic="selection"
       style={[styles.prior, { backgroundColor: theme.tints.warning }]}
       onPress={onPress}>
-      <Text variant="label" color="warning">
-        {date}
-      </Text>
-      <Text variant="small" numberOfLines={2}>
-        {study}
-      </Text>
+      <Row gap="xs">
+        <Column grows>
+          <Text variant="label" color="warning">
+            {date}
+          </Text>
+          <Text variant="small" numberOfLines={2}>
+            {study}
+          </Text>
+        </Column>
+        <Columns2 size={16} color={theme.text.warning} />
+      </Row>
     </Touchable>
   );
 }

@@ -8,14 +8,16 @@ import {
 import { darkTheme } from '../../../constants/theme.ts';
 import { spacing } from '../../../constants/tokens.ts';
 
+const CAPTION_LINE = { height: 10, color: darkTheme.skeleton };
+
 export function ViewportSkeleton(): ReactNode {
   return (
     <View style={styles.viewport}>
       <Skeleton>
         {[120, 88].map((width) => (
           <Row key={width} justify="space-between">
-            <SkeletonBlock width={width} height={10} />
-            <SkeletonBlock width={width} height={10} />
+            <SkeletonBlock width={width} {...CAPTION_LINE} />
+            <SkeletonBlock width={width} {...CAPTION_LINE} />
           </Row>
         ))}
       </Skeleton>
