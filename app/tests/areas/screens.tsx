@@ -116,6 +116,7 @@ const SCENARIOS = {
   async Case({ tenant }, openScreen) {
     const { id: priorId, patientId } = await uploadTestStudy(tenant);
     await signTestReport(tenant.radiologist, priorId);
+    await uploadTestStudy(tenant, undefined, { patientId });
     const { id } = await uploadTestStudy(tenant, undefined, {
       patientId,
       history: 'Nodule follow-up',
@@ -125,6 +126,8 @@ const SCENARIOS = {
     expect(
       await screen.findAllByRole('button', { name: /Axial/ }),
     ).toHaveLength(3);
+    expect(await screen.findAllByText('Compare')).toHaveLength(2);
+    expect(screen.getAllByText('Show report')).toHaveLength(1);
     await pressText('Show report');
     await expectText(/igned by Amara Okafor/);
     await pressButton('Claim and report');

@@ -33,6 +33,7 @@ test('keeps history, report and a prior beside the images @desktop', async ({
   await typeInSection(page, 'Findings', ' Now 14 mm.');
   await expect(page.getByRole('note')).toContainText('Nodule follow-up');
 
+  await clickButton(page, 'Mark key image');
   await page.getByRole('tab', { name: 'Priors (1)' }).click();
   await expect(page.getByRole('article')).toContainText('5 Mar 2019');
   await clickButton(page, 'Show report');
@@ -53,6 +54,8 @@ test('keeps history, report and a prior beside the images @desktop', async ({
   await expect(getReportEditor(page)).toContainText(
     'ComparisonCT Chest, 5 Mar 2019.Findings',
   );
+  await clickButton(page, /^Insert \(series/);
+  await expect(getReportEditor(page)).toContainText('Now 14 mm. (series');
   await clickButton(page, 'Sign');
   await expect(warnings).toContainText(
     'still the template’s: “Normal CT of the chest.”',

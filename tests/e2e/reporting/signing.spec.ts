@@ -8,7 +8,6 @@ import {
 import { uploadFiles, uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { TEST_PASSWORD } from '../../../dev/fixtures/users.ts';
 import {
-  chooseBestTemplate,
   getReportEditor,
   getSignedReport,
   openSigningDialog,
@@ -29,7 +28,12 @@ test('signs a normal report without typing, then an addendum', async ({
   const getCase = () =>
     tenant.staff.api.callRoute(caseRoutes.getCase, { params });
   await openApp(page, tenant.radiologist, `cases/${params.id}/report`);
-  await chooseBestTemplate(page);
+  await page.getByRole('button', { name: 'Blank report' }).click();
+  await expect(getReportEditor(page)).toHaveText(
+    'Clinical historyCough for <2 weeks.FindingsImpression',
+  );
+  await page.getByRole('button', { name: 'Change template' }).click();
+  await page.getByRole('button', { name: 'CT chest' }).first().click();
   expect(await getCase()).toMatchObject({ status: 'in_progress' });
 
   const dialog = await openSigningDialog(page);

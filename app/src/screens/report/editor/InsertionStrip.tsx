@@ -12,6 +12,7 @@ import {
   useMeasurementSummaries,
   type MeasurementSummary,
 } from '../../../services/measurementService.ts';
+import { showSuccessToast } from '../../../utils/toasts.ts';
 import type { RichTextHandle } from '../richText/types.ts';
 import { useComparablePriorName } from '../useComparablePriorName.ts';
 import { insertAtCursor, insertComparison } from './editorCommands.ts';
@@ -73,7 +74,11 @@ export function InsertionStrip({
           variant="tinted"
           icon={Columns2}
           label={t('report.editor.insertComparison', { study: priorName })}
-          onPress={() => editor && insertComparison(editor, `${priorName}.`)}
+          onPress={() => {
+            if (!editor) return;
+            insertComparison(editor, `${priorName}.`);
+            showSuccessToast(t('report.editor.comparisonInserted'));
+          }}
         />
       )}
     </ScrollView>

@@ -73,16 +73,18 @@ export function insertAtCursor(editor: RichTextHandle, text: string): void {
   );
 }
 
-/** Puts `text` under the Comparison heading once, in place of "None". Without that heading, it goes at the cursor. */
+/**
+ * Puts `text` under the Comparison heading once, in place of "None", or else at the cursor.
+ * The cursor doesn't follow, so that the next dictation stays out of that section.
+ */
 export function insertComparison(editor: RichTextHandle, text: string): void {
   const block = findComparisonBlock(editor.readText().blocks);
   if (!block) return insertAtCursor(editor, text);
   const { blockIndex, namesStudy } = block;
   const end = block.text.length;
   const range = { blockIndex, start: namesStudy ? end : 0, end };
-  if (block.text.includes(text)) editor.selectRange(range);
-  else
-    replaceAndSelect(editor, range, padInsertedText(block.text, range, text));
+  if (!block.text.includes(text))
+    editor.replaceRange(range, padInsertedText(block.text, range, text));
 }
 
 /** Replaces `.shortcut`, typed before the space at the cursor, with the macro's text. */

@@ -39,10 +39,14 @@ export function useTemplateChoices(caseDetail: Case): {
       renderBlocks: () => renderTemplate(template.sections, caseDetail),
     }),
   );
+  const historySections = caseDetail.history
+    ? [{ title: t('caseFields.history'), defaultText: '{history}' }]
+    : [];
   const blankChoice = {
     templateId: null,
     label: t('report.templates.blank'),
-    renderBlocks: () => renderTemplate(buildBlankSections(), caseDetail),
+    renderBlocks: () =>
+      renderTemplate([...historySections, ...buildBlankSections()], caseDetail),
   };
   return { query, choices: [...choices, blankChoice], blankChoice };
 }
