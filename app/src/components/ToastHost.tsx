@@ -33,7 +33,8 @@ function ToastCard({
   hide,
 }: ToastParams): ReactNode {
   const theme = useTheme();
-  const isTablet = useIsTablet();
+  // A toast with an action stays longer, so it leaves the controls beside it uncovered.
+  const isFullWidth = !useIsTablet() && !props.action;
   if (!isVisible) return null;
   const tone = type as keyof typeof ICONS;
   const Icon = ICONS[tone];
@@ -42,7 +43,7 @@ function ToastCard({
       role="alert"
       style={[
         styles.card,
-        isTablet ? styles.tabletCard : styles.phoneCard,
+        isFullWidth ? styles.fullWidth : styles.contentWidth,
         {
           backgroundColor: theme.hover,
           borderColor: theme.borderStrong,
@@ -112,8 +113,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
-  phoneCard: { alignSelf: 'stretch' },
-  tabletCard: { maxWidth: 440 },
+  fullWidth: { alignSelf: 'stretch' },
+  contentWidth: { maxWidth: 440 },
   bar: { width: 4, alignSelf: 'stretch' },
   icon: { marginLeft: spacing.md },
   message: {
