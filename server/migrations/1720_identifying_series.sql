@@ -18,6 +18,18 @@ CREATE TRIGGER flag_series AFTER INSERT ON instances FOR EACH ROW
   WHEN (NEW.may_show_identifiers AND NEW.series_id IS NOT NULL)
   EXECUTE FUNCTION flag_identifying_series();
 
+DROP FUNCTION get_series_version;
+CREATE FUNCTION get_series_version(given_series_id uuid)
+RETURNS TABLE (
+  "tenantId" uuid, id uuid, "caseId" uuid, "instanceRevision" int, "packRevision" int, "mayShowIdentifiers" boolean)
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN QUERY
+  SELECT s.tenant_id, s.id, s.case_id, s.instance_revision, s.pack_revision, s.may_show_identifiers
+  FROM series s WHERE s.tenant_id = get_current_tenant_id() AND s.id = given_series_id;
+END
+$$;
+
 ALTER TABLE share_links ADD include_identifying_series boolean NOT NULL DEFAULT false;
 
 CREATE FUNCTION includes_identifying_series() RETURNS boolean

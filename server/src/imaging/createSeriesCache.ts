@@ -9,8 +9,8 @@ const MAX_CACHED_FRAMES = 60_000;
 interface SeriesCacheOptions<Row, Value> {
   revisionName: 'instanceRevision' | 'packRevision';
   queryRows: (context: TenantContext, seriesIds: string[]) => Promise<Row[]>;
-  /** Receives the rows of one series. */
-  buildValue: (rows: Row[]) => Value | Promise<Value>;
+  /** Receives the rows of `series`, which may be newer than its revision. */
+  buildValue: (rows: Row[], series: SeriesVersion) => Value | Promise<Value>;
   countFrames: (value: NoInfer<Value>) => number;
 }
 
@@ -32,21 +32,23 @@ export function createSeriesCache<
 ) => Promise<Value> {
   function loadValue(
     database: Database,
-    { tenantId, caseId, id }: SeriesVersion,
+    series: SeriesVersion,
   ): Promise<Value> {
+    const { tenantId, caseId } = series;
     const batchKey = `${revisionName}:${tenantId}:${caseId}`;
-    return database.batcher.addToBatch<string, Value>(
+    return database.batcher.addToBatch<SeriesVersion, Value>(
       batchKey,
-      id,
-      async (seriesIds) => {
+      series,
+      async (seriesList) => {
+        const seriesIds = seriesList.map(({ id }) => id);
         const rows = await database.runInSystemTransaction(
           tenantId,
           (context) => queryRows(context, seriesIds),
         );
         const rowsBySeries = Map.groupBy(rows, ({ seriesId }) => seriesId);
-        return Array.fromAsync(seriesIds, async (seriesId) => {
+        return Array.fromAsync(seriesList, async (item) => {
           await setImmediate();
-          return buildValue(rowsBySeries.get(seriesId) ?? []);
+          return buildValue(rowsBySeries.get(item.id) ?? [], item);
         });
       },
     );

@@ -35,6 +35,7 @@ export interface SeriesFrames {
 interface InstanceRow extends ImageInstance {
   seriesId: string;
   frames: CompactFrames;
+  mayShowIdentifiers: boolean;
 }
 
 /** Lets the event loop run between batches. */
@@ -60,6 +61,7 @@ export function queryInstances(
         'content',
         'pixelLayout',
         'frames',
+        'mayShowIdentifiers',
       ])
       .where('tenantId', '=', tenantId)
       .where('seriesId', 'in', seriesIds)
@@ -72,11 +74,16 @@ export function queryInstances(
   );
 }
 
-async function buildSeriesFrames(rows: InstanceRow[]): Promise<SeriesFrames> {
+async function buildSeriesFrames(
+  rows: InstanceRow[],
+  series: SeriesVersion,
+): Promise<SeriesFrames> {
   const instances = new Map<string, ImageInstance>();
   const unorderedFrames: FrameInfo[][] = [];
   for await (const batch of iterateBatches(rows)) {
-    for (const { frames, ...instance } of batch) {
+    for (const { frames, mayShowIdentifiers, ...instance } of batch) {
+      // It was committed after the access check, which a link would now fail.
+      if (mayShowIdentifiers && !series.mayShowIdentifiers) continue;
       instances.set(instance.id, instance);
       unorderedFrames.push(expandFrames(frames, FRAME_DEFAULTS));
     }

@@ -14,6 +14,7 @@ export interface SeriesVersion {
   caseId: string;
   instanceRevision: number;
   packRevision: number;
+  mayShowIdentifiers: boolean;
 }
 
 export function selectSeriesVersions({
@@ -22,7 +23,14 @@ export function selectSeriesVersions({
 }: TenantContext): SelectQueryBuilder<DB, 'series', SeriesVersion> {
   return db
     .selectFrom('series')
-    .select(['tenantId', 'id', 'caseId', 'instanceRevision', 'packRevision'])
+    .select([
+      'tenantId',
+      'id',
+      'caseId',
+      'instanceRevision',
+      'packRevision',
+      'mayShowIdentifiers',
+    ])
     .where('tenantId', '=', tenantId);
 }
 

@@ -4,6 +4,8 @@ import { linkRoutes } from '@sagitta/core/sharing/linkRoutes.ts';
 import { sharingRoutes } from '@sagitta/core/sharing/routes.ts';
 import { HOUR_MS, MINUTE_MS } from '@sagitta/core/time/durations.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
+import { getSeriesFrames } from '@sagitta/server/imaging/seriesFrames.ts';
+import { getSeriesVersion } from '@sagitta/server/imaging/seriesVersions.ts';
 import { authenticateLink } from '@sagitta/server/sharing/linkAccess.ts';
 import { sql } from 'kysely';
 import { ApiClient } from '../../../dev/ApiClient.ts';
@@ -307,6 +309,7 @@ test('withholds series that may show the name, unless the sender includes them o
 });
 
 test('withholds a series once a late image of it may show the name', async ({
+  server,
   tenant,
 }) => {
   const { id } = await uploadTestStudy(tenant, buildSlices(1));
@@ -314,8 +317,27 @@ test('withholds a series once a late image of it may show the name', async ({
   const link = await createTestLink(tenant.staff, id);
   expect(await listPixelStatuses(link, series)).toEqual([200]);
 
-  const capture = buildImage({ SeriesInstanceUID: series.seriesUid });
-  await uploadFile(tenant.staff.api, id, capture);
+  const addImage = (BurnedInAnnotation) =>
+    uploadFile(
+      tenant.staff.api,
+      id,
+      buildImage({
+        SOPClassUID: SOP_CLASS_UIDS.ultrasound,
+        SeriesInstanceUID: series.seriesUid,
+        BurnedInAnnotation,
+      }),
+    );
+  await addImage('NO');
+  const { database } = server.services;
+  const checkedVersion = await database.runInSystemTransaction(
+    tenant.tenantId,
+    (context) => getSeriesVersion(context, series.id),
+  );
+  await addImage('YES');
+  // As for a request that passed its check just before.
+  expect((await getSeriesFrames(database, checkedVersion)).frames).toHaveLength(
+    2,
+  );
   expect(await listPixelStatuses(link, series)).toEqual([404]);
   expect(
     await fetchBytes(link.api, linkRoutes.getLinkedFirstFrame),
