@@ -33,7 +33,7 @@ function ToastCard({
   hide,
 }: ToastParams): ReactNode {
   const theme = useTheme();
-  // A toast with an action stays longer, so it leaves the controls beside it uncovered.
+  // A toast with an action stays longer, so it covers no more than its text needs.
   const isFullWidth = !useIsTablet() && !props.action;
   if (!isVisible) return null;
   const tone = type as keyof typeof ICONS;

@@ -39,7 +39,8 @@ test('lists new cases live in priority order, and filters them', async ({
 
   await page.getByRole('searchbox').fill('zolc');
   await expect(rows).toHaveText([/MR Knee/]);
-  await page.getByRole('button', { name: 'Filters' }).click();
+  // On a phone, a click would wait for the alarm's toast to leave.
+  await page.getByRole('button', { name: 'Filters' }).press('Enter');
   await page.getByRole('button', { name: 'Modality' }).click();
   await page.getByRole('button', { name: 'CT – Computed tomography' }).click();
   await page.getByRole('button', { name: 'Show cases' }).click();
