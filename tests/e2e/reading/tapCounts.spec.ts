@@ -72,7 +72,8 @@ for (const status of ['unassigned', 'assigned']) {
     });
     expect(openingTapCount).toBe(isMobile ? 2 : 1);
 
-    if (isMobile) await tapButton(page, 'Back');
+    // On a phone, one starts from the viewer and the other from the case's page.
+    if (isMobile && status === 'assigned') await tapButton(page, 'Back');
     const signingTapCount = await countTaps(page, async () => {
       await tapButton(
         page,

@@ -100,4 +100,14 @@ test('registers, books, marks arrived, records, orders, uploads, invoices and ma
       await clickButton(page, 'Back');
     }
   });
+
+  await test.step('open the visit from its case', async () => {
+    await clickButton(
+      page.getByRole('group', { name: 'Timeline' }),
+      /^CT Chest/,
+    );
+    await clickButton(page, 'Case actions');
+    await clickButton(page, 'Open the visit');
+    await expect(page).toHaveURL(/\/visits\//);
+  });
 });

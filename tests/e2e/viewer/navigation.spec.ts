@@ -64,7 +64,7 @@ test('scrolls, zooms, windows, pans and scrubs by touch @phone', async ({
   await dragPointer(page, [x, y], [x, y + 60]);
   await expect(getOverlayItem(page, 'window')).toHaveText('W 200 L 40');
 
-  await page.getByRole('button', { name: 'Report', exact: true }).click();
+  await page.getByRole('button', { name: /^(Claim and )?report$/i }).click();
   await expect(getViewport(page)).toBeHidden();
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(getViewport(page)).toContainText(/Image 4 \/ 8.*W 200 L 40/);

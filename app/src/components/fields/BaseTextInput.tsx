@@ -4,7 +4,7 @@ import {
   type ComponentPropsWithRef,
   type ReactNode,
 } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
 import { recordUserActivity } from '../../services/session/userActivity.ts';
 import { applyBrowserFontScale } from '../applyBrowserFontScale.ts';
@@ -30,6 +30,8 @@ export function BaseTextInput({
       cursorColor={theme.fills.accent}
       keyboardAppearance={theme.isDark ? 'dark' : 'light'}
       autoComplete="off"
+      // On a phone the blur closes the keyboard; in a browser it would only lose the focus.
+      blurOnSubmit={Platform.OS === 'web' ? false : undefined}
       onChangeText={(text) => {
         recordUserActivity();
         onChangeText?.(text);

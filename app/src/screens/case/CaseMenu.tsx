@@ -9,6 +9,7 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +31,7 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
   const canManage = usePermission('cases:manage');
   const [openSheet, setOpenSheet] = useState<'menu' | 'move' | 'delete'>();
   const closeSheet = (): void => setOpenSheet(undefined);
-  const { id: caseId, status } = caseDetail;
+  const { id: caseId, status, visitId } = caseDetail;
   const openSection = useOpenSection();
   const goBack = useGoBack();
   const caseActions = useCaseActions({
@@ -49,6 +50,13 @@ export function CaseMenu({ caseDetail }: { caseDetail: Case }): ReactNode {
       label: t('case.addImages'),
       icon: ImagePlus,
       onPress: () => navigation.navigate('Upload', { caseId }),
+    },
+    {
+      isAvailable: canWrite && visitId !== null,
+      label: t('appointments.openVisit'),
+      icon: Stethoscope,
+      onPress: () =>
+        navigation.navigate('Visit', { visitId: visitId! }, { pop: true }),
     },
     {
       isAvailable: canManage && isCaseMovable(status),

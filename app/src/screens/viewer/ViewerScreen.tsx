@@ -1,11 +1,9 @@
 import { formatPatientTitle } from '@sagitta/core/patients/names.ts';
-import FileText from 'lucide-react-native/icons/file-text';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { IconButton } from '../../components/IconButton.tsx';
 import { Column } from '../../components/Layout.tsx';
 import { Screen } from '../../components/screen/Screen.tsx';
 import { BackButton } from '../../components/screen/ScreenHeader.tsx';
@@ -16,14 +14,12 @@ import { useManifestQuery } from '../../services/imagingService.ts';
 import { preloadFirstFrame, showSeries } from '../../store/viewerStore.ts';
 import { formatStudyName, joinLabels } from '../../utils/caseLabels.ts';
 import { DiscussFrameButton } from '../chat/ChatButtons.tsx';
+import { ReportButton } from './ReportButton.tsx';
 import { StudyViewer } from './StudyViewer.tsx';
 import { useViewerLayout } from './useViewerLayout.ts';
 import { ViewportSkeleton } from './viewports/ViewportSkeleton.tsx';
 
-export function ViewerScreen({
-  navigation,
-  route,
-}: ScreenProps<'Viewer'>): ReactNode {
+export function ViewerScreen({ route }: ScreenProps<'Viewer'>): ReactNode {
   const { t } = useTranslation();
   const { caseId, seriesId } = route.params;
   const caseQuery = useCaseQuery(caseId);
@@ -37,11 +33,7 @@ export function ViewerScreen({
   const actions = (
     <>
       <DiscussFrameButton caseId={caseId} />
-      <IconButton
-        icon={FileText}
-        label={t('viewer.report')}
-        onPress={() => navigation.navigate('Report', { caseId }, { pop: true })}
-      />
+      <ReportButton caseId={caseId} />
     </>
   );
   const content = (
