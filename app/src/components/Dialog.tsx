@@ -12,12 +12,14 @@ import {
 
 export interface DialogProps extends OverlayHeaderProps {
   maxWidth?: number;
+  borderRadius?: number;
   children: ReactNode;
 }
 
 /** A centred modal card. It is open while it is mounted. */
 export function Dialog({
   maxWidth = 400,
+  borderRadius = radii.xl,
   children,
   ...header
 }: DialogProps): ReactNode {
@@ -33,6 +35,7 @@ export function Dialog({
               styles.card,
               {
                 maxWidth,
+                borderRadius,
                 backgroundColor: theme.canvas,
                 borderColor: theme.borderStrong,
               },
@@ -54,6 +57,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: spacing.xl,
   },
-  card: { flexGrow: 0, width: '100%', borderRadius: radii.xl, borderWidth: 1 },
+  card: { flexGrow: 0, width: '100%', borderWidth: 1 },
   content: { gap: spacing.md, padding: 20, paddingTop: spacing.lg },
 });

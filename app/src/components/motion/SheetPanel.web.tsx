@@ -7,8 +7,9 @@ const CLOSING_DISTANCE = 64;
 
 const OPENING_ANIMATION = {
   animationKeyframes: { from: { transform: 'translateY(100%)' } },
-  animationDuration: '200ms',
-  animationTimingFunction: 'ease-out',
+  // Samples of the `spring` token, until it would overshoot.
+  animationDuration: '155ms',
+  animationTimingFunction: 'linear(0, 0.08, 0.28, 0.5, 0.72, 0.89, 1)',
 };
 
 /** Larger than the handle, and clear of the header's close button. */
