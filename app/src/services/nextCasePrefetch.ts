@@ -28,6 +28,12 @@ interface Prefetch {
 }
 
 let prefetch: Prefetch | null = null;
+let isMetered = true;
+
+/** Starts, resumes or pauses the download of the frames. */
+function updateDownload(): void {
+  frameLoader.setUpcomingStack(isMetered ? null : (prefetch?.stack ?? null));
+}
 
 /** The frames of a case that the reader has opened meanwhile stay in the cache. */
 function dropPrefetch(): void {
@@ -36,7 +42,7 @@ function dropPrefetch(): void {
   prefetch = null;
   controller.abort();
   prefetchStore.setState(null);
-  frameLoader.setUpcomingStack(null);
+  updateDownload();
   if (stack && caseDetail.id !== activeCaseIdStore.getState()) {
     frameLoader.deleteFrames(stack);
   }
@@ -60,7 +66,7 @@ async function startPrefetch(caseDetail: Case): Promise<void> {
     caseId: caseDetail.id,
     frames: buildStackFrames(series),
   };
-  frameLoader.setUpcomingStack(started.stack);
+  updateDownload();
 }
 
 function updatePrefetch(nextCase: Case | null): void {
@@ -74,12 +80,13 @@ function updatePrefetch(nextCase: Case | null): void {
       (state) => state && { ...state, caseDetail: nextCase },
     );
     // Resumes a download that has failed.
-    frameLoader.setUpcomingStack(prefetch.stack ?? null);
+    updateDownload();
     return;
   }
   dropPrefetch();
   // A hidden tab would take the link from the visible one.
-  if (nextCase && focusManager.isFocused()) void startPrefetch(nextCase);
+  if (nextCase && !isMetered && focusManager.isFocused())
+    void startPrefetch(nextCase);
 }
 
 /** Returns a function that stops following. */
@@ -102,7 +109,7 @@ function followNextCase(): () => void {
 
 /** Keeps the first series of the reader's next case loaded, until the returned function is called. */
 export function prefetchNextCase(): () => void {
-  let isMetered = true;
+  isMetered = true;
   let startTimer: ReturnType<typeof setTimeout> | undefined;
   let stopFollowing: (() => void) | undefined;
 
@@ -117,7 +124,9 @@ export function prefetchNextCase(): () => void {
   }
 
   function restartPrefetch(): void {
-    if (isMetered || useSessionStore.getState().isLocked) return stopPrefetch();
+    // What arrived over Wi-Fi stays, so it isn't downloaded again over mobile data.
+    if ((isMetered && !prefetch) || useSessionStore.getState().isLocked)
+      return stopPrefetch();
     pausePrefetch();
     startTimer = setTimeout(
       () => (stopFollowing = followNextCase()),
@@ -135,6 +144,7 @@ export function prefetchNextCase(): () => void {
     NetInfo.addEventListener((state) => {
       if (isMetered === isConnectionMetered(state)) return;
       isMetered = !isMetered;
+      updateDownload();
       restartPrefetch();
     }),
   ];

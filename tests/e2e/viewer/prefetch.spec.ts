@@ -137,16 +137,20 @@ test('drops a prefetch for late images, lost access, a lock and a tenant switch 
   await waitForFrames(4);
 });
 
-test('prefetches nothing on a metered connection @desktop', async ({
+test('prefetches nothing on a metered connection, and keeps what arrived before it @desktop', async ({
   page,
   context,
   tenant,
 }) => {
   await uploadTestStudy(tenant);
   const session = await context.newCDPSession(page);
-  await session.send('Emulation.setDataSaverOverride', {
-    dataSaverEnabled: true,
-  });
+  async function setDataSaver(dataSaverEnabled) {
+    await session.send('Emulation.setDataSaverOverride', { dataSaverEnabled });
+    await page.evaluate(() =>
+      navigator.connection.dispatchEvent(new Event('change')),
+    );
+  }
+  await setDataSaver(true);
   const urls = [];
   page.on('request', (request) => urls.push(request.url()));
   await openApp(page, tenant.radiologist, 'worklist');
@@ -156,6 +160,16 @@ test('prefetches nothing on a metered connection @desktop', async ({
   expect(
     urls.filter((url) => /cases\/next|manifest|frame-batch/.test(url)),
   ).toEqual([]);
+
+  const waitForFrames = watchFrames(page);
+  await setDataSaver(false);
+  await waitForFrames(5);
+  const nextCaseResponse = page.waitForResponse(/cases\/next/);
+  await setDataSaver(true);
+  await nextCaseResponse;
+  await page.route(FRAME_URL, (route) => route.abort());
+  await page.getByText('CT Chest').click();
+  await waitForLosslessFrame(page);
 });
 
 test('requests the first frame before the app or the link page has started @desktop', async ({
