@@ -35,12 +35,18 @@ export interface Frame extends FrameHeader {
   exactValues: Float64Array | null;
 }
 
-export function allocateFrame(header: FrameHeader): Frame {
+/** `pixelBuffer`, if given, must have the size of `pixels`. */
+export function allocateFrame(
+  header: FrameHeader,
+  pixelBuffer?: ArrayBuffer,
+): Frame {
   const { ArrayType, channelCount } = PIXEL_LAYOUTS[header.pixelType];
   const pixelCount = header.rows * header.columns;
   return {
     ...header,
-    pixels: new ArrayType(pixelCount * channelCount),
+    pixels: pixelBuffer
+      ? new ArrayType(pixelBuffer)
+      : new ArrayType(pixelCount * channelCount),
     exactValues:
       header.pixelType === 'quantized' ? new Float64Array(pixelCount) : null,
   };

@@ -114,14 +114,14 @@ export class RowDecoder {
   readonly #decodeRow: (start: number) => void;
   #nextRow = 0;
 
-  constructor(bytes: Uint8Array) {
+  constructor(bytes: Uint8Array, pixelBuffer?: ArrayBuffer) {
     const expectedLength = readEncodedLength(bytes);
     if (bytes.length !== expectedLength) {
       throw new Error(
         `frame has ${bytes.length} bytes, expected ${expectedLength}`,
       );
     }
-    const frame = allocateFrame(readFrameHeader(bytes));
+    const frame = allocateFrame(readFrameHeader(bytes), pixelBuffer);
     const body = bytes.subarray(HEADER_BYTES);
     this.frame = frame;
     this.#decodeRow =
