@@ -1,50 +1,17 @@
 import type { Frame } from '@sagitta/core/imaging/frame.ts';
-import type { LookupTable } from '@sagitta/core/imaging/lookupTable.ts';
 import { reduceFrame } from '@sagitta/core/imaging/reduceFrame.ts';
-import { getBounds, type Bounds } from '../geometry/points.ts';
+import { getBounds } from '../geometry/points.ts';
 import {
   invertMatrix,
   transformPoint,
   type Matrix,
 } from '../geometry/viewTransform.ts';
+import { applyLookupTable } from './applyLookupTable.ts';
 import {
   getMinification,
   scaleMatrixInput,
   type ImageLayer,
 } from './imageLayer.ts';
-
-/** RGBA as one little-endian word. */
-const OPAQUE = 0xff << 24;
-
-function applyLookupTable(
-  { pixels, columns, pixelType }: Frame,
-  table: LookupTable,
-  { left, top, right, bottom }: Bounds,
-  output: Int32Array,
-): void {
-  const { values } = table;
-  // V8 stores these fields as doubles. `| 0` spares a conversion per pixel, a third of the time.
-  const firstValue = table.firstValue | 0;
-  let outputIndex = 0;
-  for (let y = top; y < bottom; y++) {
-    const start = (y * columns + left) | 0;
-    const end = (y * columns + right) | 0;
-    if (pixelType === 'rgb8') {
-      for (let index = start * 3; index < end * 3; index += 3) {
-        output[outputIndex++] =
-          OPAQUE |
-          values[pixels[index]! - firstValue]! |
-          (values[pixels[index + 1]! - firstValue]! << 8) |
-          (values[pixels[index + 2]! - firstValue]! << 16);
-      }
-    } else {
-      for (let index = start; index < end; index++) {
-        output[outputIndex++] =
-          OPAQUE | (values[pixels[index]! - firstValue]! * 0x010101);
-      }
-    }
-  }
-}
 
 /**
  * Draws without a GPU. The canvas holds only the visible part of the frame, reduced
