@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createLazyDecoder } from './createLazyDecoder.ts';
+import { createLazyDecoder } from './createLazyDecoder.web.ts';
 import { allocateFrame } from './frame.ts';
 import { FrameSplitter } from './FrameSplitter.ts';
 import {

@@ -1,4 +1,4 @@
-import { createLazyDecoder } from '@sagitta/core/imaging/createLazyDecoder.ts';
+import { createLazyDecoder } from '@sagitta/core/imaging/createLazyDecoder.web.ts';
 import type { FrameDecoder } from '@sagitta/core/imaging/createSlicedDecoder.ts';
 
 export const hasDesktopMemory: boolean =
