@@ -30,6 +30,24 @@ test('uses every connection at once on a fast link', async () => {
   expect(await startTransfers(50)).toHaveLength(2);
 });
 
+test('reports an underused link only once it has proved fast, and while few transfers run', async () => {
+  using now = vi.spyOn(performance, 'now').mockReturnValue(0);
+  const scheduler = new ConnectionScheduler(2);
+  const runUntil = (endTime) =>
+    scheduler.runTransfer(
+      () => Promise.resolve(now.mockReturnValue(endTime)),
+      vi.fn(),
+    );
+  expect(scheduler.isLinkUnderused).toBe(false);
+  await runUntil(800);
+  expect(scheduler.isLinkUnderused).toBe(false);
+  await runUntil(850);
+  expect(scheduler.isLinkUnderused).toBe(true);
+  void scheduler.runTransfer(() => new Promise(vi.fn()), vi.fn());
+  await setImmediate();
+  expect(scheduler.isLinkUnderused).toBe(false);
+});
+
 test.for(['onProgress', 'reject'])(
   'starts the next transfer on a slow link after %s',
   async (event) => {

@@ -12,16 +12,27 @@ const PROGRESS_INTERVAL_MS = 100;
  * Progress events set the spacing, because a hidden tab's timers are throttled.
  */
 export class ConnectionScheduler {
+  readonly #connectionCount: number;
   readonly #runWithConnection: ReturnType<typeof createLimit>;
   /** Staggering shorter transfers would leave connections unused. */
   readonly #minSlowTransferMs: number;
   /** Resolves once the latest transfer has reported progress or settled. */
   #latestStart = Promise.resolve();
-  #isLinkSlow = false;
+  /** Null until a transfer has ended. */
+  #isLinkSlow: boolean | null = null;
 
   constructor(connectionCount: number) {
+    this.#connectionCount = connectionCount;
     this.#runWithConnection = createLimit(connectionCount);
     this.#minSlowTransferMs = connectionCount * PROGRESS_INTERVAL_MS;
+  }
+
+  /** True while a fast link has too few transfers to cover their round trips. */
+  get isLinkUnderused(): boolean {
+    const { activeCount } = this.#runWithConnection;
+    return (
+      this.#isLinkSlow === false && activeCount < this.#connectionCount / 2
+    );
   }
 
   runTransfer<Result>(

@@ -15,6 +15,8 @@ import { sendBody } from './sendBody.ts';
 const LIST_TIMEOUT_MS = 120_000;
 /** Leaves room in the request's size limit for the longest names. */
 const OMISSION_BATCH_SIZE = MAX_OMITTED_FILES_PER_REQUEST / 4;
+/** A link that waits for the encoder gets files of up to this size uncompressed. A larger one could delay it more. */
+const MAX_PLAIN_BYTES = 1024 * 1024;
 
 /** A browser opens six HTTP/1.1 connections to a host. One stays free for the rest of the app. */
 const scheduler = new ConnectionScheduler(5);
@@ -35,14 +37,16 @@ export function createCaseTransport({
     },
 
     async sendFile(file, { storedHashes, ...options }) {
-      // A file whose UID the case holds is almost always a duplicate, and only needs hashing.
-      const encoding =
-        storedHashes.length > 0
+      const body = await limitPreparations(() => {
+        // A file whose UID the case holds is almost always a duplicate, and only needs hashing.
+        const isPlain =
+          storedHashes.length > 0 ||
+          (scheduler.isLinkUnderused && file.byteCount <= MAX_PLAIN_BYTES);
+        const encoding = isPlain
           ? 'identity'
           : chooseTransportEncoding(file.header);
-      const body = await limitPreparations(() =>
-        prepareBody(file, encoding, options.signal),
-      );
+        return prepareBody(file, encoding, options.signal);
+      });
       try {
         return storedHashes.includes(body.sha256)
           ? { uploadStatus: 'duplicate', reason: null, isWithheld: false }
