@@ -27,6 +27,7 @@ import {
   requestDeviceCredentials,
   saveDeviceCredentials,
 } from './platform/deviceUnlock';
+import { removeSharedSession } from './session/sessionPersistence.ts';
 import { resetIdlePeriod } from './session/userActivity.ts';
 
 /** How long a sign-out waits for open work to be saved, and then for the server. */
@@ -134,6 +135,8 @@ export async function signOut(): Promise<void> {
         .finally(() => clearTimeout(timer));
     });
   }
+  // Otherwise another window could get a 401 first, and store the session again as expired.
+  await removeSharedSession();
   await callApi(
     authRoutes.signOut,
     {},

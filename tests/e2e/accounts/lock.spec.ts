@@ -118,10 +118,20 @@ test('shares activity, lock, unlock and sign-out between windows in different te
   await expect(otherWindow.getByText('Harbour Radiology')).toBeVisible();
   await expect.poll(() => readStorageKey(otherWindow)).not.toBeNull();
 
+  let sessionAtSignOut;
+  await page.route(`**${authRoutes.signOut.path}`, async (route) => {
+    sessionAtSignOut = await page.evaluate(() =>
+      localStorage.getItem('sagitta.session'),
+    );
+    await route.continue();
+  });
   await getButton(page, 'Sign out').click();
   await getButton(page.getByRole('dialog'), 'Sign out').click();
-  await expect(getField(otherWindow, 'E-mail')).toHaveValue('');
+  for (const signedOutWindow of [otherWindow, page])
+    await expect(getField(signedOutWindow, 'E-mail')).toHaveValue('');
   await expect(otherWindow.getByText('Harbour Radiology')).toHaveCount(0);
+  await expect.poll(() => getSessionStatus(staff)).toBe(401);
+  expect(sessionAtSignOut).toBeNull();
 });
 
 test('locks without a connection, and says that unlocking needs one @phone', async ({

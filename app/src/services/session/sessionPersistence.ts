@@ -115,6 +115,11 @@ async function followOtherWindow(): Promise<void> {
   applyStoredSession(changes);
 }
 
+/** Signs out the other windows, and leaves this one's state as it is. */
+export async function removeSharedSession(): Promise<void> {
+  await sharedRecord.write(null);
+}
+
 /** Reads the stored session. From then on, changes are stored and follow between windows. */
 export async function restoreSession(): Promise<void> {
   await restoreServerUrl();
