@@ -37,6 +37,8 @@ const { createProxyMiddleware } = process
   .createRequire(__filename)('http-proxy-middleware');
 
 const EMPTY_WORKLIST = 'No cases yet — upload a study';
+/** Read at import, because mocks are cleared before each test. */
+const [netInfoConfiguration] = NetInfo.configure.mock.lastCall;
 
 /** A second address, which records its requests and answers through `handleRequest`. */
 let otherServer;
@@ -107,6 +109,10 @@ test('asks for the server on the first start, and saves only an address where Sa
   expect(await screen.findByText(fixtures.server.url)).toBeVisible();
   await restoreServerUrl();
   expect(getServerUrl()).toBe(fixtures.server.url);
+});
+
+test("disables NetInfo's probe, which goes to a third party by default", () => {
+  expect(netInfoConfiguration.reachabilityShouldRun()).toBe(false);
 });
 
 test('is online when its server answers, even on a network without internet access', async () => {
