@@ -8,8 +8,10 @@ import {
 } from '@sagitta/core/imaging/lookupTable.ts';
 import sharp from 'sharp';
 import type { Services } from '../services.ts';
+import { buildGraphicsSvg } from './buildGraphicsSvg.ts';
 import { findFrame, type FrameSelector } from './findFrames.ts';
 import { readFrame } from './readFrames.ts';
+import { readOverlays } from './readOverlays.ts';
 import { getSeriesFrames } from './seriesFrames.ts';
 import type { SeriesVersion } from './seriesVersions.ts';
 import { inflateFrame } from './transcoding/deflatedFrames.ts';
@@ -22,6 +24,8 @@ export interface RenderOptions {
   window?: { center: number; width: number };
   /** Limits the longer side, and makes the pixels square. */
   maxSize?: number;
+  /** A plane can name the patient, so only an output that does so itself may have them. */
+  drawsOverlayPlanes?: boolean;
 }
 
 function computeOutputSize(
@@ -38,12 +42,12 @@ function computeOutputSize(
   };
 }
 
-/** Returns an 8-bit grayscale or RGB PNG. Call it outside a transaction. */
+/** Returns an 8-bit grayscale or RGB PNG with the frame's shutters applied. Call it outside a transaction. */
 export async function renderFrame(
   services: Services,
   series: SeriesVersion,
   selector: FrameSelector,
-  { window, maxSize }: RenderOptions = {},
+  { window, maxSize, drawsOverlayPlanes }: RenderOptions = {},
 ): Promise<Buffer> {
   const source = await findFrame(services, series, selector);
   const { info } = source;
@@ -82,8 +86,15 @@ export async function renderFrame(
       output[index] = values[pixels[index]! - firstValue]!;
     }
   }
+  const planes =
+    drawsOverlayPlanes && info.hasOverlayPlane
+      ? (await readOverlays(services, series, info.instanceId)).planes
+      : [];
+  const svg = buildGraphicsSvg(info, planes, size);
   return sharp(output, { raw: { width: columns, height: rows, channels } })
     .resize({ ...size, fit: 'fill' })
+    .composite(svg ? [{ input: Buffer.from(svg) }] : [])
+    .removeAlpha()
     .toColourspace(info.isColor ? 'srgb' : 'b-w')
     .png()
     .toBuffer();

@@ -39,6 +39,7 @@ export async function renderKeyImages(
       png: await renderFrame(services, stack.series, keyImage, {
         window: keyImage.window ?? undefined,
         maxSize: MAX_SIZE,
+        drawsOverlayPlanes: true,
       }),
       label: keyImage.label,
       seriesNumber: stack.series.seriesNumber,
