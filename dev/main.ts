@@ -58,7 +58,7 @@ await runProcess(async (resources) => {
   webHandler.get(`${LINK_PAGE_FILES_PATH}/:fileName`, sendLinkPageScript);
   if (expo) webHandler.use(expo.proxyHandler);
   const server = await createServer(config, adapters, webHandler);
-  resources.defer(server.close);
+  resources.defer(server.closeServer);
   if (expo && server.httpServer) {
     console.log('Bundling the web app…');
     expo.proxyUpgrades(server.httpServer);

@@ -48,12 +48,12 @@ export async function startFixtureServer(
       return server.services;
     },
     async restartServer(whileStopped) {
-      await server.close();
+      await server.closeServer();
       await whileStopped?.();
       server = await startServer();
     },
     async [Symbol.asyncDispose]() {
-      await server.close();
+      await server.closeServer();
       await ownerDb.destroy();
     },
   };

@@ -27,9 +27,9 @@ export interface ObjectStore extends AsyncDisposable {
   /** Returns the settings for a further, empty bucket. */
   createBucket: () => Promise<BucketSettings>;
   /** Kills the process and keeps its data. */
-  stop: () => Promise<void>;
+  stopProcess: () => Promise<void>;
   /** Starts it again on the same ports. Resolves once it stores objects. */
-  start: () => Promise<void>;
+  startProcess: () => Promise<void>;
 }
 
 export const isObjectStoreInstalled =
@@ -101,7 +101,7 @@ export async function startObjectStore(): Promise<ObjectStore> {
   }
 
   async function startProcess(): Promise<void> {
-    await weed.start();
+    await weed.startProcess();
     // It listens before a volume is writable.
     await pWaitFor(
       () =>
@@ -133,8 +133,8 @@ export async function startObjectStore(): Promise<ObjectStore> {
     settings,
     client,
     createBucket,
-    stop: async () => void (await weed.stop('SIGKILL')),
-    start: startProcess,
+    stopProcess: async () => void (await weed.stopProcess('SIGKILL')),
+    startProcess,
     [Symbol.asyncDispose]: () => ownedResources.disposeAsync(),
   };
 }

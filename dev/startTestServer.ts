@@ -19,7 +19,7 @@ export interface TestServer extends FixtureServer {
   mailer: MemoryMailer;
   pushSender: MemoryPushSender;
   blobStore: MemoryBlobStore;
-  close: () => Promise<void>;
+  closeServer: () => Promise<void>;
 }
 
 export interface TestServerOptions {
@@ -64,9 +64,9 @@ export async function startTestServer({
   resources.use(server);
 
   const ownedResources = resources.move();
-  const close = (): Promise<void> => ownedResources.disposeAsync();
+  const closeServer = (): Promise<void> => ownedResources.disposeAsync();
   return Object.assign(server, standIns, {
-    close,
-    [Symbol.asyncDispose]: close,
+    closeServer,
+    [Symbol.asyncDispose]: closeServer,
   });
 }

@@ -72,8 +72,8 @@ export async function startOrthanc({
     environment: process.env,
     startPattern: /Orthanc has started/,
   });
-  resources.defer(async () => void (await orthanc.stop('SIGKILL')));
-  await orthanc.start();
+  resources.defer(async () => void (await orthanc.stopProcess('SIGKILL')));
+  await orthanc.startProcess();
   const ownedResources = resources.move();
   return Object.assign(orthanc, {
     url: `http://127.0.0.1:${httpPort}`,

@@ -101,7 +101,7 @@ export async function startProductionServer(
       onLogLine,
     );
     processes.push(processResources.use(serverProcess));
-    await serverProcess.start();
+    await serverProcess.startProcess();
     return serverProcess;
   };
   const mainProcess = await startProcess({ PORT: port });

@@ -45,7 +45,7 @@ export class ManagedProcess implements AsyncDisposable {
   }
 
   /** Resolves once a log line matches `startPattern`. */
-  async start(): Promise<void> {
+  async startProcess(): Promise<void> {
     const { commandLine, startPattern, onLogLine } = this.#options;
     const firstLineIndex = this.logLines.length;
     const [program, ...args] = commandLine;
@@ -74,18 +74,20 @@ export class ManagedProcess implements AsyncDisposable {
   }
 
   /** Returns the exit code, or null if the signal ended the process. */
-  async stop(signal: NodeJS.Signals = 'SIGTERM'): Promise<number | null> {
+  async stopProcess(
+    signal: NodeJS.Signals = 'SIGTERM',
+  ): Promise<number | null> {
     this.#child?.kill(signal);
     await this.#closed;
     return this.#child?.exitCode ?? null;
   }
 
-  async restart(signal?: NodeJS.Signals): Promise<void> {
-    await this.stop(signal);
-    await this.start();
+  async restartProcess(signal?: NodeJS.Signals): Promise<void> {
+    await this.stopProcess(signal);
+    await this.startProcess();
   }
 
   async [Symbol.asyncDispose](): Promise<void> {
-    await this.stop('SIGKILL');
+    await this.stopProcess('SIGKILL');
   }
 }

@@ -32,7 +32,7 @@ export interface RunningServer extends Partial<
   metricsUrl?: string;
   services: Services;
   /** Fails the readiness probe, then waits for the requests and jobs in flight. */
-  close: () => Promise<void>;
+  closeServer: () => Promise<void>;
 }
 
 /**
@@ -55,7 +55,7 @@ export async function createServer(
     logger,
     config.DATABASE_POOL_SIZE,
   );
-  resources.defer(() => database.close());
+  resources.defer(() => database.closePool());
   const encryptedStore = resources.use(
     await openEncryptedStore(config, adapters),
   );
@@ -124,6 +124,6 @@ export async function createServer(
     httpServer: apiServer?.httpServer,
     metricsUrl: metricsServer?.url,
     services,
-    close: () => ownedResources.disposeAsync(),
+    closeServer: () => ownedResources.disposeAsync(),
   };
 }

@@ -51,7 +51,7 @@ await runProcess(async (resources) => {
       );
       process.exit(1);
     }, timeoutSeconds * 1000);
-    await server.close();
+    await server.closeServer();
     logger.info('server stopped');
   });
   const { url, metricsUrl } = server;

@@ -109,7 +109,7 @@ test.skipIf(!isInitdbInstalled)(
 
     await uploadTestStudy(cases[0].tenant);
     await waitForJobs(original);
-    await original.mainProcess.stop();
+    await original.mainProcess.stopProcess();
 
     await using newCluster = await startDatabaseCluster();
     await runMaintenanceStatement(newCluster.superuserUrl, 'DROP ROLE sagitta');
@@ -179,7 +179,7 @@ test('rotates the key under a running server, and then refuses the old key', asy
     stderr: expect.stringContaining(`pid ${mainProcess.processId}`),
   });
 
-  await mainProcess.restart();
+  await mainProcess.restartProcess();
   await runCommand('rotate-key');
   const laterTenant = await createTestTenant(server);
   await uploadTestStudy(laterTenant);
@@ -188,7 +188,7 @@ test('rotates the key under a running server, and then refuses the old key', asy
   );
 
   delete mainProcess.environment.STORAGE_PREVIOUS_ENCRYPTION_KEY;
-  await mainProcess.restart();
+  await mainProcess.restartProcess();
   expect(await readCaseContent(tenant.admin.api, id)).toEqual(content);
   const { objectKey } = await server.ownerDb
     .selectFrom('attachments')

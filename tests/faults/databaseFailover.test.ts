@@ -25,7 +25,7 @@ test.skipIf(!isInitdbInstalled)(
       { databaseServerUrl: href },
     );
     const { api } = deployment.tenant.radiologist;
-    const trackedCase = await TrackedCase.create(deployment);
+    const trackedCase = await TrackedCase.createCase(deployment);
     const { socket } = await connectSocket(api);
     await trackedCase.uploadFiles();
 

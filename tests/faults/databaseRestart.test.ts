@@ -35,9 +35,9 @@ test.skipIf(!isInitdbInstalled).for([
     const { tenant, mainProcess } = deployment;
     const { api } = tenant.radiologist;
     await installWriteBarriers(deployment);
-    const signedCase = await TrackedCase.create(deployment);
-    const draftCase = await TrackedCase.create(deployment);
-    const uploadingCase = await TrackedCase.create(deployment);
+    const signedCase = await TrackedCase.createCase(deployment);
+    const draftCase = await TrackedCase.createCase(deployment);
+    const uploadingCase = await TrackedCase.createCase(deployment);
 
     await using jobBarrier = await blockFramePacks(deployment);
     for (const trackedCase of [signedCase, draftCase]) {
@@ -62,7 +62,7 @@ test.skipIf(!isInitdbInstalled).for([
       await barrier.waitForWriter();
     await makeCaseOverdue(deployment, draftCase.id);
 
-    await cluster.stop(stopMode);
+    await cluster.stopProcess(stopMode);
     try {
       await refusals;
       await expectOutage(draftCase.saveDraft(), 'service_unavailable');
@@ -86,7 +86,7 @@ test.skipIf(!isInitdbInstalled).for([
         )
         .toBeGreaterThan(1);
     } finally {
-      await cluster.start();
+      await cluster.startProcess();
     }
 
     const { events } = await vi.waitFor(() => connectSocket(api), {

@@ -30,8 +30,8 @@ test.skipIf(!isInitdbInstalled)(
       `${directory}/pg_hba.conf`,
       'hostssl all all 127.0.0.1/32 scram-sha-256\n',
     );
-    await cluster.stop('fast');
-    await cluster.start();
+    await cluster.stopProcess('fast');
+    await cluster.startProcess();
 
     // The server adds this parameter by itself for any host but loopback.
     await using server = await startProductionServer(

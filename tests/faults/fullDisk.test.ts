@@ -30,8 +30,8 @@ test('refuses files while the disk is full, keeps reading and signing, and recov
     STORAGE_DIRECTORY: storageDirectory,
     PROCESS_ROLE: 'api',
   });
-  const storedCase = await TrackedCase.create(deployment);
-  const uploadingCase = await TrackedCase.create(deployment);
+  const storedCase = await TrackedCase.createCase(deployment);
+  const uploadingCase = await TrackedCase.createCase(deployment);
   await storedCase.completeUpload();
 
   const [firstFile, secondFile] = uploadingCase.files;

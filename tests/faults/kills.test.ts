@@ -109,9 +109,9 @@ class ProcessKiller {
     // A worker takes its first job just before it logs its start.
     await this.#restarts.get(serverProcess);
     expect(serverProcess.isRunning).toBe(true);
-    await serverProcess.stop('SIGKILL');
+    await serverProcess.stopProcess('SIGKILL');
     this.killCount++;
-    this.#restarts.set(serverProcess, serverProcess.start());
+    this.#restarts.set(serverProcess, serverProcess.startProcess());
   }
 }
 
@@ -144,7 +144,7 @@ test(`keeps every acknowledged file, draft and signature through 50 SIGKILLs (FA
   {
     await using killer = new ProcessKiller(deployment);
     for (let index = 0; index < CASE_COUNT; index++) {
-      const trackedCase = await TrackedCase.create(deployment, SLICE_COUNT);
+      const trackedCase = await TrackedCase.createCase(deployment, SLICE_COUNT);
       cases.push(trackedCase);
       await interruptFileTransfer(killer, trackedCase);
       if (index % 3 === 2) {

@@ -28,7 +28,7 @@ test('keeps working while SMTP is down, and then sends the alert that was due', 
     api.callRoute(authRoutes.signIn, {
       body: { email, password: TEST_PASSWORD },
     });
-  const trackedCase = await TrackedCase.create(deployment);
+  const trackedCase = await TrackedCase.createCase(deployment);
   await trackedCase.completeUpload();
   await makeCaseOverdue(deployment, trackedCase.id);
 

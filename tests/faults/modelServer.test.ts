@@ -40,7 +40,7 @@ test('reads and signs while the model server is down, and uses it again afterwar
         rawBody: TEST_RECORDING,
       },
     );
-  const trackedCase = await TrackedCase.create(deployment, 2);
+  const trackedCase = await TrackedCase.createCase(deployment, 2);
   await trackedCase.completeUpload();
   await waitForInsight(trackedCase, { status: 'failed' });
   await expect(transcribeRecording()).rejects.toMatchObject({
@@ -65,11 +65,11 @@ test('repeats an analysis after a SIGKILL, and reports it as failed after three'
   await using deployment = await startDeployment({
     IMAGE_ANALYZER_URL: modelServer.url,
   });
-  const trackedCase = await TrackedCase.create(deployment, 2);
+  const trackedCase = await TrackedCase.createCase(deployment, 2);
   await trackedCase.completeUpload();
   for (const requestCount of [1, 2, 3]) {
     await expect.poll(() => modelServer.requests.length).toBe(requestCount);
-    await deployment.mainProcess.restart('SIGKILL');
+    await deployment.mainProcess.restartProcess('SIGKILL');
   }
   await waitForInsight(trackedCase, { status: 'failed' });
 

@@ -53,8 +53,8 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
 
     // With both workers, then with each alone.
     for (const stoppedWorker of [null, ...workers]) {
-      await stoppedWorker?.stop('SIGKILL');
-      const trackedCase = await TrackedCase.create(deployment);
+      await stoppedWorker?.stopProcess('SIGKILL');
+      const trackedCase = await TrackedCase.createCase(deployment);
       const caseId = trackedCase.id;
       const countReaderEvents = () =>
         readerSocket.events.filter(
@@ -75,7 +75,7 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
           expect.objectContaining({ kind: 'final_signed', caseId }),
         ]);
       await trackedCase.expectIntact(deployment);
-      await stoppedWorker?.start();
+      await stoppedWorker?.startProcess();
     }
     await assertNoLeaks(deployment, readBucketObjects(store));
   });
@@ -88,8 +88,8 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
       PROCESS_ROLE: 'api',
     });
     const { api } = deployment.tenant.admin;
-    const storedCase = await TrackedCase.create(deployment);
-    const uploadingCase = await TrackedCase.create(deployment);
+    const storedCase = await TrackedCase.createCase(deployment);
+    const uploadingCase = await TrackedCase.createCase(deployment);
     await storedCase.completeUpload();
     await uploadingCase.uploadFiles(uploadingCase.files.slice(0, 3));
     const pdf = buildTextPdf([[PATIENT.lastName]]);
@@ -99,7 +99,7 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
       params: { id: storedCase.id },
     });
 
-    await store.stop();
+    await store.stopProcess();
     try {
       await expectOutage(uploadingCase.uploadFiles(), 'storage_unavailable');
       await expectOutage(
@@ -125,7 +125,7 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
       await deployment.startProcess({ PROCESS_ROLE: 'worker' });
       await waitForJobFailure(deployment, 'transcode_series');
     } finally {
-      await store.start();
+      await store.startProcess();
     }
 
     await uploadingCase.completeUpload();
@@ -148,7 +148,7 @@ describe.skipIf(!isObjectStoreInstalled)('with SeaweedFS', () => {
       S3_ENDPOINT: `http://${proxy.host}`,
       S3_TIMEOUT_SECONDS: '3',
     });
-    const trackedCase = await TrackedCase.create(deployment, 2);
+    const trackedCase = await TrackedCase.createCase(deployment, 2);
     await proxy.stallConnections();
     await expectOutage(trackedCase.uploadFiles(), 'storage_unavailable');
 

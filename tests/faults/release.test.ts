@@ -117,7 +117,7 @@ test('serves the app, images and reports without dev/, tests/, bench/ and develo
     { onLogLine: () => undefined },
   );
   server.mainProcess.workingDirectory = directory.path;
-  await server.mainProcess.restart();
+  await server.mainProcess.restartProcess();
 
   expect(await (await fetch(server.url)).text()).toContain('<title>Sagitta');
   expect((await fetch(`${server.url}/dev/mailbox`)).status).toBe(404);
@@ -144,7 +144,7 @@ test('serves the app, images and reports without dev/, tests/, bench/ and develo
     params: { id },
   });
   expect(await pdf.text()).toMatch(/^%PDF/);
-  expect(await server.mainProcess.stop()).toBe(0);
+  expect(await server.mainProcess.stopProcess()).toBe(0);
 
   await rm(path.join(directory.path, 'app'), { recursive: true });
   Object.assign(server.mainProcess.environment, {
@@ -152,7 +152,7 @@ test('serves the app, images and reports without dev/, tests/, bench/ and develo
     TLS_KEY_FILE: '',
     SMTP_URL: '',
   });
-  await expect(server.mainProcess.start()).rejects.toThrow(
+  await expect(server.mainProcess.startProcess()).rejects.toThrow(
     /exited with 1.*\nInvalid settings\.\n {2}SMTP_URL: not set\n {2}TLS_CERTIFICATE_FILE: .*TRUSTED_PROXIES\n.*npm run build`$/,
   );
 });

@@ -75,13 +75,13 @@ describe.skipIf(!hasOrthanc())('the gateway', () => {
     await storeFiles(orthanc, newFiles);
     await expectCompleteCase(server, tenant, newFiles);
 
-    await gateway.stop();
+    await gateway.stopProcess();
     const count = gateway.listLogEntries('study completed').length + 2;
     await startGateway(gateway, { FORWARD_SINCE: '2020-01-01' });
     await gateway.waitForLog('study completed', { count });
     await expectStoredFiles(server, tenant, [...oldFiles, ...newFiles]);
 
-    await gateway.stop();
+    await gateway.stopProcess();
     proxy.requests = [];
     await startGateway(gateway);
     await storeFiles(orthanc, lastFiles);
@@ -248,9 +248,9 @@ describe.skipIf(!hasOrthanc())('the gateway', () => {
       await tenant.staff.api.callRoute(uploadRoutes.getCaseFiles, { params }),
     ).toMatchObject({ missingFileCount: 1, problems: [{ reason }] });
 
-    await gateway.stop();
-    await orthanc.stop('SIGKILL');
-    await gateway.start();
+    await gateway.stopProcess();
+    await orthanc.stopProcess('SIGKILL');
+    await gateway.startProcess();
     await expectHeartbeat(tenant, {
       status: 'orthanc_unreachable',
       refusedInstanceCount: 1,
@@ -331,7 +331,7 @@ describe.skipIf(!hasOrthanc())('the gateway', () => {
     ]) {
       await gateway.waitForLog(message);
     }
-    await gateway.stop();
+    await gateway.stopProcess();
 
     const directory = path.join(gateway.directory.path, 'state');
     const names = await readdir(directory, { recursive: true });

@@ -45,13 +45,13 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
       { orthanc, proxy, gateway },
       { ORTHANC_STABLE_AGE_SECONDS: '1' },
     );
-    await orthanc.stop('SIGKILL');
+    await orthanc.stopProcess('SIGKILL');
     release();
     await expectHeartbeat(tenant, { status: 'orthanc_unreachable' });
     await expectStoredFiles(server, tenant, files.slice(0, -1));
     expect(await listCaseStatuses(tenant)).toEqual(['uploading']);
 
-    await orthanc.start();
+    await orthanc.startProcess();
     await expectCompleteCase(server, tenant, files);
     await expectHeartbeat(tenant, {
       status: 'online',
@@ -68,11 +68,11 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
     using orthancProxy = await startFaultProxy(orthanc.url);
     orthancProxy.intercept = (_, response) => response.writeHead(401).end();
     gateway.environment.ORTHANC_URL = orthancProxy.url;
-    await gateway.start();
+    await gateway.startProcess();
     await gateway.waitForLog('Orthanc is unavailable', { count: 3 });
     const { files } = buildStudy(2);
     await storeFiles(orthanc, files);
-    await gateway.stop();
+    await gateway.stopProcess();
 
     await startGateway(gateway, { ORTHANC_URL: orthanc.url });
     await expectCompleteCase(server, tenant, files);
@@ -92,9 +92,9 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
     const { files } = buildStudy(4);
     const [{ ParentStudy }] = await storeFiles(orthanc, files.slice(0, 2));
     await expectStoredFiles(server, tenant, files.slice(0, 2));
-    await gateway.stop();
-    await orthanc.stop('SIGKILL');
-    await orthanc.start();
+    await gateway.stopProcess();
+    await orthanc.stopProcess('SIGKILL');
+    await orthanc.startProcess();
     expect(await callOrthanc(orthanc, `/studies/${ParentStudy}`)).toMatchObject(
       { IsStable: true },
     );
@@ -106,9 +106,9 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
     await expectStoredFiles(server, tenant, files);
     expect(listPaths()).not.toContain('/gateway/complete-study');
 
-    await gateway.stop();
-    await orthanc.stop('SIGKILL');
-    await orthanc.start();
+    await gateway.stopProcess();
+    await orthanc.stopProcess('SIGKILL');
+    await orthanc.startProcess();
     await startGateway(gateway, { ORTHANC_STABLE_AGE_SECONDS: '1' });
     await expectCompleteCase(server, tenant, files);
   });
@@ -123,10 +123,10 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
       const oldFiles = buildStudy(5).files;
       await storeFiles(orthanc, oldFiles);
       await expectCompleteCase(server, tenant, oldFiles);
-      await gateway.stop();
-      await orthanc.stop('SIGKILL');
+      await gateway.stopProcess();
+      await orthanc.stopProcess('SIGKILL');
       await rm(orthanc.storageDirectory, { recursive: true });
-      await orthanc.start();
+      await orthanc.startProcess();
       const newFiles = buildStudy(sliceCount).files;
       await storeFiles(orthanc, newFiles);
 
@@ -146,7 +146,7 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
     const [oldFiles, newFiles] = [2, 2].map((count) => buildStudy(count).files);
     const [{ ParentStudy }] = await storeFiles(orthanc, oldFiles);
     await expectCompleteCase(server, tenant, oldFiles);
-    await gateway.stop();
+    await gateway.stopProcess();
     await deleteResource(orthanc, `/studies/${ParentStudy}`);
 
     await startGateway(gateway);
@@ -188,7 +188,7 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
       proxy,
       gateway,
     });
-    await gateway.stop();
+    await gateway.stopProcess();
     await deleteResource(orthanc, `/instances/${queuedInstance.ID}`);
     release();
 
@@ -216,7 +216,7 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
     alteredBytes[alteredBytes.length - 2] ^= 1;
     const [{ ID }] = await storeFiles(orthanc, [alteredBytes]);
     await expect.poll(proxy.listUploads).toHaveLength(2);
-    await gateway.stop();
+    await gateway.stopProcess();
     proxy.intercept = undefined;
 
     await startGateway(gateway);
@@ -266,8 +266,8 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
     );
     await rename(filePath, `${filePath}.moved`);
     // Empties Orthanc's cache of files.
-    await orthanc.stop('SIGKILL');
-    await orthanc.start();
+    await orthanc.stopProcess('SIGKILL');
+    await orthanc.startProcess();
 
     await startGateway(gateway, {
       FORWARD_SINCE: '2020-01-01',
@@ -313,11 +313,11 @@ describe.skipIf(!hasOrthanc())('the gateway, when Orthanc fails', () => {
       RegisteredUsers: { gateway: password },
     });
     gateway.environment.ORTHANC_URL = orthanc.url;
-    await gateway.start();
+    await gateway.startProcess();
     await gateway.waitForLog('Orthanc is unavailable');
     expect(gateway.logLines.join()).toContain('ORTHANC_PASSWORD');
 
-    await gateway.stop();
+    await gateway.stopProcess();
     await startGateway(gateway, {
       ORTHANC_USERNAME: 'gateway',
       ORTHANC_PASSWORD: password,

@@ -43,7 +43,7 @@ async function interruptStudy({ orthanc, proxy, gateway }, interrupt) {
     return uploadIndex >= FILE_COUNT / 2 && interruption.promise;
   };
   gateway.environment.FORWARD_SINCE = '2020-01-01';
-  await gateway.start();
+  await gateway.startProcess();
   await interruption.promise;
   return files;
 }
@@ -76,13 +76,13 @@ describe.skipIf(!hasOrthanc())('the gateway and a production server', () => {
       const files = await interruptStudy(
         { orthanc, proxy, gateway },
         async () => {
-          expect(await gateway.stop(signal)).toBe(expectedExitCode);
+          expect(await gateway.stopProcess(signal)).toBe(expectedExitCode);
         },
       );
       await expectPartialStudy(server, tenant);
       expect(await listCaseStatuses(tenant)).toEqual(['uploading']);
 
-      await gateway.start();
+      await gateway.startProcess();
       await expectResumedStudy({ server, tenant, proxy }, files);
     },
   );
@@ -95,12 +95,12 @@ describe.skipIf(!hasOrthanc())('the gateway and a production server', () => {
     gateway,
   }) => {
     const files = await interruptStudy({ orthanc, proxy, gateway }, () =>
-      server.mainProcess.stop('SIGKILL'),
+      server.mainProcess.stopProcess('SIGKILL'),
     );
     await gateway.waitForLog('Sagitta is unavailable');
     await expectPartialStudy(server, tenant);
 
-    await server.mainProcess.start();
+    await server.mainProcess.startProcess();
     await expectResumedStudy({ server, tenant, proxy }, files);
   });
 
@@ -120,7 +120,7 @@ describe.skipIf(!hasOrthanc())('the gateway and a production server', () => {
     expect(gateway.logLines.join()).toContain('DEPTH_ZERO_SELF_SIGNED_CERT');
     expect(await listCases(tenant)).toEqual([]);
 
-    await gateway.stop();
+    await gateway.stopProcess();
     await startGateway(gateway, {
       CA_FILE: server.environment.NODE_EXTRA_CA_CERTS,
     });
@@ -143,7 +143,7 @@ describe.skipIf(!hasOrthanc())('the gateway and a production server', () => {
     });
     const proxyHost = await listenOnLoopback(tunnelProxy);
     await using resources = new AsyncDisposableStack();
-    resources.defer(() => gateway.stop());
+    resources.defer(() => gateway.stopProcess());
     await startGateway(gateway, {
       SAGITTA_URL: server.url,
       CA_FILE: server.environment.NODE_EXTRA_CA_CERTS,
@@ -168,7 +168,7 @@ describe.skipIf(!hasOrthanc())('the gateway and a production server', () => {
       ORTHANC_URL: orthanc.url,
       STATE_DIRECTORY: path.join(gateway.directory.path, 'state'),
     });
-    await expect(secondGateway.start()).rejects.toThrow(
+    await expect(secondGateway.startProcess()).rejects.toThrow(
       'Another gateway is using STATE_DIRECTORY',
     );
 
@@ -181,19 +181,21 @@ describe.skipIf(!hasOrthanc())('the gateway and a production server', () => {
     gateway,
   }) => {
     await startGateway(gateway);
-    await gateway.stop();
+    await gateway.stopProcess();
     const cursorPath = path.join(gateway.directory.path, 'state/cursor.json');
     await writeFile(cursorPath, '');
-    await expect(gateway.start()).rejects.toThrow(`Cannot read ${cursorPath}`);
+    await expect(gateway.startProcess()).rejects.toThrow(
+      `Cannot read ${cursorPath}`,
+    );
 
     gateway.environment.FORWARD_SINCE = 'yesterday';
-    await expect(gateway.start()).rejects.toThrow(
+    await expect(gateway.startProcess()).rejects.toThrow(
       /exited with 1 .*\nInvalid settings. FORWARD_SINCE/,
     );
 
     const settingsPath = path.join(gateway.directory.path, 'gateway.env');
     await rename(settingsPath, `${settingsPath}.txt`);
-    await expect(gateway.start()).rejects.toThrow(
+    await expect(gateway.startProcess()).rejects.toThrow(
       /Cannot read the settings file: .*gateway\.env/,
     );
   });

@@ -132,7 +132,7 @@ describe.skipIf(!hasOrthanc())('the gateway, when the server fails', () => {
       'SAGITTA_API_KEY is wrong or revoked',
     );
 
-    await gateway.stop();
+    await gateway.stopProcess();
     const { secret } = await createTestApiKey(tenant);
     await startGateway(gateway, { SAGITTA_API_KEY: secret });
     await expectCompleteCase(server, tenant, files);

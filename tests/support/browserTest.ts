@@ -36,7 +36,7 @@ export const test = baseTest.extend<
       const mailer = new SmtpMailer(mailbox.smtpUrl, 'no-reply@sagitta.test');
       const server = await startTestServer({ adapters: { mailer } });
       await use(server);
-      await server.close();
+      await server.closeServer();
     },
     { scope: 'worker' },
   ],

@@ -36,7 +36,7 @@ function closePage(code: ClosureCode): void {
   isClosed = true;
   studyPage?.unmountPage();
   studyPage = undefined;
-  loader.clear();
+  loader.clearFrames();
   showBrandedPage(
     createElement('h1', {}, t(`linkPage.titles.${code}`)),
     createElement(

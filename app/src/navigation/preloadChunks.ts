@@ -21,7 +21,7 @@ export function preloadChunks(): () => void {
       (chunk.isForReading || !frameLoader.hasViewports) &&
       !frameLoader.isLoadingVisibleFrame &&
       queryClient.isFetching() === 0;
-    if (isIdle && onlineManager.isOnline()) await chunk.load();
+    if (isIdle && onlineManager.isOnline()) await chunk.loadExports();
     if (isStopped) return;
     timer = setTimeout(
       () => void loadNextChunk(),

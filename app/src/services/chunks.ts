@@ -12,7 +12,7 @@ interface ChunkState<Exports> {
 export interface Chunk<Exports> {
   store: StoreApi<ChunkState<Exports>>;
   /** Never rejects: the outcome is in `store`. */
-  load: () => Promise<void>;
+  loadExports: () => Promise<void>;
   /** It is preloaded first, and also while images are on screen. */
   isForReading: boolean;
 }
@@ -28,7 +28,7 @@ export function createChunk<Exports>(
     exports: null,
     hasFailed: false,
   }));
-  async function load(): Promise<void> {
+  async function loadExports(): Promise<void> {
     if (store.getState().exports) return;
     try {
       store.setState({ exports: await importModule(), hasFailed: false });
@@ -37,7 +37,7 @@ export function createChunk<Exports>(
       store.setState({ hasFailed: true });
     }
   }
-  const chunk = { store, load, isForReading };
+  const chunk = { store, loadExports, isForReading };
   chunks.splice(isForReading ? 0 : chunks.length, 0, chunk);
   return chunk;
 }
@@ -46,9 +46,9 @@ export function findMissingChunk(): Chunk<unknown> | undefined {
   return chunks.find(({ store }) => !store.getState().exports);
 }
 
-export function retryChunk({ store, load }: Chunk<unknown>): void {
+export function retryChunk({ store, loadExports }: Chunk<unknown>): void {
   if (store.getState().hasFailed) store.setState({ hasFailed: false });
-  void load();
+  void loadExports();
 }
 
 /** Loads `chunk` if `isNeeded`, and again when the connection returns. */

@@ -73,7 +73,7 @@ function sendOpenedSeries(): void {
 }
 
 subscribeToScopeChange(() => {
-  frameLoader.clear();
+  frameLoader.clearFrames();
   unsentSeriesIds.clear();
   useShownSeriesStore.setState({}, true);
 });

@@ -64,7 +64,7 @@ export class ViewportController {
     this.scheduleRender();
   }
 
-  dispose(): void {
+  disposeResources(): void {
     this.gestures.cancelGesture();
     this.#unsubscribe();
     this.#viewer.loader.removeTarget(this.scheduleRender);
@@ -83,7 +83,7 @@ export class ViewportController {
       const isPlaying = this.#advanceCine(time);
       this.#animationFrameId = null;
       // Most animation frames of a cine fall between two images.
-      if (this.#needsRender) this.#render();
+      if (this.#needsRender) this.#renderScene();
       if (isPlaying) this.#requestAnimationFrame();
     });
   }
@@ -94,7 +94,7 @@ export class ViewportController {
     this.#viewer.store.setState(({ viewportSizes }) => ({
       viewportSizes: { ...viewportSizes, [this.#index]: size },
     }));
-    this.#render();
+    this.#renderScene();
   }
 
   pressPointer(id: number, start: PointerStart): void {
@@ -175,7 +175,7 @@ export class ViewportController {
     return true;
   }
 
-  #render(): void {
+  #renderScene(): void {
     this.#needsRender = false;
     const viewer = this.#viewer;
     const scene = buildScene(viewer, this.#index);

@@ -59,7 +59,7 @@ afterEach(async () => {
   expect(consoleMessages.splice(0)).toEqual([]);
 });
 
-afterAll(() => fixtures.server.close());
+afterAll(() => fixtures.server.closeServer());
 
 /** Renders the whole app as `user`, or signed out, opened by a deep link to `path`. */
 export function renderApp(user, path = '') {

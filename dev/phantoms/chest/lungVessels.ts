@@ -28,13 +28,13 @@ const ZONE_COUNT = 5;
 const TERMINAL_RADIUS = 0.6;
 const AXES = [0, 1, 2] as const;
 
-function sampleLungPoints(side: Side, random: () => number): Vector[] {
+function sampleLungPoints(side: Side, getRandomNumber: () => number): Vector[] {
   const points: Vector[] = [];
   while (points.length < TERMINAL_COUNT) {
     const [x, y, z] = [
-      interpolateLinearly(15, 137, random()),
-      interpolateLinearly(-92, 92, random()),
-      interpolateLinearly(-165, 94, random()),
+      interpolateLinearly(15, 137, getRandomNumber()),
+      interpolateLinearly(-92, 92, getRandomNumber()),
+      interpolateLinearly(-165, 94, getRandomNumber()),
     ];
     const { minX, maxX, minY, maxY } = getBounds(LEFT_HEMITHORAX(z));
     const distance = Math.hypot(
@@ -81,11 +81,11 @@ function sortByDirection(origin: Vector, points: Vector[]): Vector[] {
 function growTree(
   start: Vector,
   points: Vector[],
-  random: () => number,
+  getRandomNumber: () => number,
 ): Branch[] {
   const centroid = getCentroid(points);
   const fraction =
-    points.length === 1 ? 1 : interpolateLinearly(0.2, 0.36, random());
+    points.length === 1 ? 1 : interpolateLinearly(0.2, 0.36, getRandomNumber());
   const end = AXES.map((axis) =>
     interpolateLinearly(start[axis], centroid[axis], fraction),
   ) as Vector;
@@ -97,18 +97,18 @@ function growTree(
   if (points.length === 1) return [branch];
   const sorted = sortByDirection(start, points);
   const splitIndex = Math.round(
-    points.length * interpolateLinearly(0.3, 0.7, random()),
+    points.length * interpolateLinearly(0.3, 0.7, getRandomNumber()),
   );
   return [
     branch,
-    ...growTree(end, sorted.slice(0, splitIndex), random),
-    ...growTree(end, sorted.slice(splitIndex), random),
+    ...growTree(end, sorted.slice(0, splitIndex), getRandomNumber),
+    ...growTree(end, sorted.slice(splitIndex), getRandomNumber),
   ];
 }
 
 /** One tree from `hilum` into each zone of the lung, from base to apex. */
-function growFromHilum(hilum: Vector, random: () => number): Branch[] {
-  const points = sampleLungPoints(hilum[0] > 0 ? 1 : -1, random).sort(
+function growFromHilum(hilum: Vector, getRandomNumber: () => number): Branch[] {
+  const points = sampleLungPoints(hilum[0] > 0 ? 1 : -1, getRandomNumber).sort(
     (a, b) => a[2] - b[2],
   );
   const zoneSize = TERMINAL_COUNT / ZONE_COUNT;
@@ -116,18 +116,18 @@ function growFromHilum(hilum: Vector, random: () => number): Branch[] {
     growTree(
       hilum,
       points.slice(zone * zoneSize, (zone + 1) * zoneSize),
-      random,
+      getRandomNumber,
     ),
   ).flat();
 }
 
-export function growLungTrees(random: () => number): LungTrees {
+export function growLungTrees(getRandomNumber: () => number): LungTrees {
   const arteries = [
-    ...growFromHilum([48, 19, -12], random),
-    ...growFromHilum([-48, 6, -21], random),
+    ...growFromHilum([48, 19, -12], getRandomNumber),
+    ...growFromHilum([-48, 6, -21], getRandomNumber),
   ];
   const veins = SIDES.flatMap((side) =>
-    growFromHilum([side * 42, 11, -50], random),
+    growFromHilum([side * 42, 11, -50], getRandomNumber),
   );
   const translatePoint = ([x, y, z]: Vector): Vector => [
     x - 3 * Math.sign(x),

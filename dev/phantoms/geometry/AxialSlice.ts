@@ -50,7 +50,8 @@ export class AxialSlice {
   }
 
   fillPolygon(polygon: Polygon, hu: number, opacity = 1): void {
-    if (polygon.length > 0) this.#rasterize(polygon, this.#values, hu, opacity);
+    if (polygon.length > 0)
+      this.#rasterizePolygon(polygon, this.#values, hu, opacity);
   }
 
   /** Fills the cross-section of `solids`, grown by `margin` mm. */
@@ -66,16 +67,16 @@ export class AxialSlice {
   }
 
   /** Restricts what `draw` fills to the inside of `polygons`. Calls can't be nested. */
-  drawClipped(polygons: Polygon[], draw: () => void): void {
+  drawClipped(polygons: Polygon[], drawShape: () => void): void {
     this.#clipMask.fill(0);
     for (const polygon of polygons)
-      this.#rasterize(polygon, this.#clipMask, 1, 1);
+      this.#rasterizePolygon(polygon, this.#clipMask, 1, 1);
     this.#isClipped = true;
-    draw();
+    drawShape();
     this.#isClipped = false;
   }
 
-  #rasterize(
+  #rasterizePolygon(
     polygon: Polygon,
     target: Float32Array,
     value: number,

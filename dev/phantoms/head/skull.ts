@@ -186,19 +186,19 @@ const EAR_CANALS = addMirrorImages(
   ]),
 );
 
-export function createMastoidCells(random: () => number): Solid[] {
+export function createMastoidCells(getRandomNumber: () => number): Solid[] {
   return SIDES.flatMap((side) =>
     Array.from({ length: 170 }, () => {
-      const x = interpolateLinearly(45, 60, random());
-      const y = interpolateLinearly(8, x - 30, random());
+      const x = interpolateLinearly(45, 60, getRandomNumber());
+      const y = interpolateLinearly(8, x - 30, getRandomNumber());
       return createEllipsoid(
-        [side * x, y, interpolateLinearly(-63, -39, random())],
+        [side * x, y, interpolateLinearly(-63, -39, getRandomNumber())],
         [
-          interpolateLinearly(0.7, 2, random()),
-          interpolateLinearly(0.7, 2, random()),
+          interpolateLinearly(0.7, 2, getRandomNumber()),
+          interpolateLinearly(0.7, 2, getRandomNumber()),
           3,
         ],
-        180 * random(),
+        180 * getRandomNumber(),
       );
     }),
   );

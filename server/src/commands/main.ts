@@ -66,7 +66,7 @@ async function dispatchCommand([
     await openEncryptedStore(config, { blobStore, logger }),
   );
   const database = new Database(config.DATABASE_URL, clock, logger, 1);
-  resources.defer(() => database.close());
+  resources.defer(() => database.closePool());
   const ownerDb = resources.use(createOwnerDb(config.DATABASE_URL, logger));
   return await command.runCommand(
     { blobStore, clock, config, database, encryptedStore, logger, ownerDb },

@@ -23,7 +23,7 @@ beforeEach(async () => {
   user = await createTestUser(server);
   await server.ownerDb.deleteFrom('rateLimits').execute();
 });
-afterAll(() => server.close());
+afterAll(() => server.closeServer());
 
 function signInFrom(clientAddress, email, password = 'not the password') {
   return callAnonymously(

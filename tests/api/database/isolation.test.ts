@@ -137,7 +137,7 @@ for (const { title, getDatabaseUrl, isSkipped } of URL_USERS) {
         clock,
         logger,
       );
-      return () => database.close();
+      return () => database.closePool();
     });
 
     const selectAsMember = ({ userId }, { tenantId } = tenant) =>

@@ -26,7 +26,7 @@ const server = await startTestServer({
   settings: { DATABASE_URL: recorder.url, PROCESS_ROLE: 'api' },
 });
 afterAll(async () => {
-  await server.close();
+  await server.closeServer();
   recorder[Symbol.dispose]();
 });
 

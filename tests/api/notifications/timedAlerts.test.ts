@@ -88,7 +88,7 @@ test('raises each timed alert exactly once with two workers and a restart', asyn
     server.services,
     (_request, _response, next) => next(),
   );
-  resources.defer(secondServer.close);
+  resources.defer(secondServer.closeServer);
   const checks = domainModules.flatMap((module) => module.checks ?? []);
   async function runBothWorkers() {
     server.clock.advanceClock(5 * 60 * MINUTE_MS);

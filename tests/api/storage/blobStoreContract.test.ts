@@ -186,10 +186,10 @@ describe.skipIf(!isObjectStoreInstalled)('S3BlobStore', () => {
     const readBytes = () =>
       buffer(store.readBlob('outage/a.v1', { start: 0, end: bytes.length }));
     await store.writeBlob('outage/a.v1', [bytes]);
-    await objectStore.stop();
+    await objectStore.stopProcess();
     await expect(readBytes()).rejects.toMatchObject({ code: 'ECONNREFUSED' });
     await expect(store.checkHealth()).rejects.toThrow();
-    await objectStore.start();
+    await objectStore.startProcess();
     expect(await readBytes()).toEqual(bytes);
   });
 

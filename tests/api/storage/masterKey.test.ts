@@ -29,7 +29,7 @@ beforeAll(async () => {
   await migrateDatabase(databaseUrl, logger);
   database = new Database(databaseUrl, systemClock, logger, 2);
   ownerDb = createOwnerDb(databaseUrl, logger, 2);
-  resources.defer(() => Promise.all([database.close(), ownerDb.destroy()]));
+  resources.defer(() => Promise.all([database.closePool(), ownerDb.destroy()]));
 });
 afterAll(() => resources.disposeAsync());
 beforeEach(async () => void (await ownerDb.deleteFrom('tenantKeys').execute()));

@@ -11,7 +11,7 @@ let server;
 beforeAll(async () => {
   server = await startTestServer();
   await uploadTestStudy(await createTestTenant(server));
-  return server.close;
+  return server.closeServer;
 });
 
 const checkStore = (blobStore, overrides) =>

@@ -13,7 +13,7 @@ beforeAll(async () => {
   study = await storeEveryObjectKind(server, tenant);
   ({ blobs } = server.blobStore);
   intactBlobs = new Map(blobs);
-  return server.close;
+  return server.closeServer;
 });
 
 afterEach(() => {

@@ -55,7 +55,7 @@ test('leaves jobs to a worker, which serves metrics and probes but no API', asyn
     { ...server.services.config, PROCESS_ROLE: 'worker' },
     server.services,
   );
-  resources.defer(worker.close);
+  resources.defer(worker.closeServer);
   expect(worker.url).toBeUndefined();
   await waitForJobs(server);
   expect(await scrapeMetrics(worker)).toMatchObject({
@@ -181,7 +181,10 @@ test('aborts a request that outlasts SHUTDOWN_TIMEOUT_SECONDS', async () => {
     settings: { SHUTDOWN_TIMEOUT_SECONDS: '1', LOG_LEVEL: 'error' },
   });
   const { request } = await startUpload(server, await createTestTenant(server));
-  const [[error]] = await Promise.all([once(request, 'error'), server.close()]);
+  const [[error]] = await Promise.all([
+    once(request, 'error'),
+    server.closeServer(),
+  ]);
   expect(error.code).toBe('ECONNRESET');
 });
 

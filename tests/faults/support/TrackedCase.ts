@@ -57,7 +57,7 @@ export class TrackedCase {
   #pendingSignature;
   #signatures = [];
 
-  static async create({ tenant, patient }, sliceCount = 8) {
+  static async createCase({ tenant, patient }, sliceCount = 8) {
     const { id } = await createTestCase(tenant, { patientId: patient.id });
     return new TrackedCase(tenant, id, sliceCount);
   }

@@ -40,7 +40,9 @@ export async function assertNoLeaks(
   { processes, environment, mailReceiver },
   storedFiles = readDirectoryFiles(environment.STORAGE_DIRECTORY),
 ) {
-  const exitCodes = await Promise.all(processes.map((child) => child.stop()));
+  const exitCodes = await Promise.all(
+    processes.map((child) => child.stopProcess()),
+  );
   assert.deepEqual(new Set(exitCodes), new Set([0]));
   const secrets = [
     ...Object.values(PATIENT),

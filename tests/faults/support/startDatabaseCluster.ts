@@ -35,13 +35,13 @@ export async function startDatabaseCluster() {
     );
   const port = await findFreePort();
   let isRunning = false;
-  async function start() {
+  async function startProcess() {
     const options = `--options=-h 127.0.0.1 -p ${port} -k '${directory}'`;
     await runProgram('pg_ctl', '--log=log', options, 'start');
     isRunning = true;
   }
   /** `mode` is `fast`, or `immediate` for a crash. */
-  async function stop(mode) {
+  async function stopProcess(mode) {
     if (isRunning) await runProgram('pg_ctl', `--mode=${mode}`, 'stop');
     isRunning = false;
   }
@@ -54,8 +54,8 @@ export async function startDatabaseCluster() {
     '--encoding=UTF8',
     '--no-sync',
   );
-  await start();
-  resources.defer(() => stop('immediate'));
+  await startProcess();
+  resources.defer(() => stopProcess('immediate'));
   const password = randomUUID();
   const client = new pg.Client({
     host: directory,
@@ -71,7 +71,7 @@ export async function startDatabaseCluster() {
   return Object.assign(resources.move(), {
     url: `postgresql://sagitta:${password}@127.0.0.1:${port}/postgres`,
     superuserUrl: `postgresql:///postgres?user=postgres&host=${directory}&port=${port}`,
-    start,
-    stop,
+    startProcess,
+    stopProcess,
   });
 }

@@ -49,7 +49,7 @@ export async function startGateway(gateway, settings = {}) {
   const message = 'connected to Orthanc';
   const count = gateway.listLogEntries(message).length + 1;
   Object.assign(gateway.environment, settings);
-  await gateway.start();
+  await gateway.startProcess();
   await gateway.waitForLog(message, { count });
 }
 

@@ -21,12 +21,12 @@ export function Swipeable({
     setIsOpen(computeRevealedWidth(distance) > actionWidth / 2),
   );
   const revealedWidth = computeRevealedWidth(drag.distance ?? 0);
-  const close = (): void => setIsOpen(false);
+  const closeRow = (): void => setIsOpen(false);
   return (
     <div style={ROW_STYLE} {...drag.handlers}>
       {revealedWidth > 0 && (
         <View style={[styles.action, { width: actionWidth }]}>
-          {renderAction(close)}
+          {renderAction(closeRow)}
         </View>
       )}
       <View
@@ -35,7 +35,7 @@ export function Swipeable({
           { transform: [{ translateX: -revealedWidth }] },
         ]}>
         {children}
-        {isOpen && <div style={COVER_STYLE} onClick={close} />}
+        {isOpen && <div style={COVER_STYLE} onClick={closeRow} />}
       </View>
     </div>
   );

@@ -16,6 +16,6 @@ export interface SheetPanelProps {
 export interface SwipeableProps {
   actionWidth: number;
   /** Called only while the action shows, so the keyboard and screen readers skip it. */
-  renderAction: (close: () => void) => ReactNode;
+  renderAction: (closeRow: () => void) => ReactNode;
   children: ReactNode;
 }

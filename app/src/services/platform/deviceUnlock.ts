@@ -32,11 +32,11 @@ export function getPhoneDescription(): { name: string } | undefined {
 export async function saveDeviceCredentials(
   credentials: DeviceCredentials,
 ): Promise<void> {
-  await credentialsRecord.write(credentials);
+  await credentialsRecord.writeRecord(credentials);
 }
 
 export async function removeDeviceCredentials(): Promise<void> {
-  await credentialsRecord.write(null);
+  await credentialsRecord.writeRecord(null);
 }
 
 /** Whether the phone has credentials, and a passcode or biometrics to guard them. */
@@ -44,7 +44,7 @@ export async function isDeviceUnlockAvailable(): Promise<boolean> {
   const level = await LocalAuthentication.getEnrolledLevelAsync();
   return (
     level !== LocalAuthentication.SecurityLevel.NONE &&
-    (await credentialsRecord.read()) !== null
+    (await credentialsRecord.readRecord()) !== null
   );
 }
 
@@ -53,5 +53,5 @@ export async function requestDeviceCredentials(
   texts: PromptTexts,
 ): Promise<DeviceCredentials | null> {
   const { success } = await LocalAuthentication.authenticateAsync(texts);
-  return success ? credentialsRecord.read() : null;
+  return success ? credentialsRecord.readRecord() : null;
 }

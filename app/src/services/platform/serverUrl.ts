@@ -33,9 +33,9 @@ function getBuildUrl(): string | null {
 /** Has to finish before any session or draft is read. */
 export async function restoreServerUrl(): Promise<void> {
   const buildUrl = getBuildUrl();
-  const stored = await settingRecord.read();
+  const stored = await settingRecord.readRecord();
   const setting = stored ?? { chosenUrl: null, originalUrl: buildUrl };
-  if (!stored) await settingRecord.write(setting);
+  if (!stored) await settingRecord.writeRecord(setting);
   useServerStore.setState({
     url: setting.chosenUrl ?? buildUrl,
     originalUrl: setting.originalUrl,
@@ -45,7 +45,7 @@ export async function restoreServerUrl(): Promise<void> {
 /** The caller ends the session first. */
 export async function saveServerUrl(url: string): Promise<void> {
   useServerStore.setState({ url });
-  await settingRecord.write({
+  await settingRecord.writeRecord({
     chosenUrl: url === getBuildUrl() ? null : url,
     originalUrl: useServerStore.getState().originalUrl,
   });

@@ -4,9 +4,9 @@ import type { StateStorage } from 'zustand/middleware';
 
 /** Null stands for an absent record. */
 export interface StoredRecord<Value> {
-  read: () => Promise<Value | null>;
-  write: (value: Value | null) => Promise<unknown>;
-  update: (
+  readRecord: () => Promise<Value | null>;
+  writeRecord: (value: Value | null) => Promise<unknown>;
+  updateRecord: (
     getValue: (stored: Value | null) => Value | null,
   ) => Promise<unknown>;
 }
@@ -43,9 +43,9 @@ export function createStoredRecord<Value>(
   }
 
   return {
-    read: () => enqueueOperation(readValue),
-    write: (value) => enqueueOperation(() => writeValue(value)),
-    update: (getValue) =>
+    readRecord: () => enqueueOperation(readValue),
+    writeRecord: (value) => enqueueOperation(() => writeValue(value)),
+    updateRecord: (getValue) =>
       enqueueOperation(async () => writeValue(getValue(await readValue()))),
   };
 }

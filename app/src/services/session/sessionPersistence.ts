@@ -63,13 +63,15 @@ function saveSharedRecord(session: SessionState, previous: SessionState): void {
   );
   if (isApplyingStoredSession || changedFields.length === 0) return;
   if (changedFields.includes('token')) {
-    void sharedRecord.write(session.token ? sharedSchema.parse(session) : null);
+    void sharedRecord.writeRecord(
+      session.token ? sharedSchema.parse(session) : null,
+    );
     return;
   }
   const changes = Object.fromEntries(
     changedFields.map((key) => [key, session[key]]),
   );
-  void sharedRecord.update((stored) =>
+  void sharedRecord.updateRecord((stored) =>
     stored?.token === session.token ? { ...stored, ...changes } : stored,
   );
 }
@@ -82,7 +84,7 @@ function saveWindowRecord(session: SessionState, previous: SessionState): void {
   if (windowUserId && (!isSameUser || hasLeftTenant)) resetLocation();
   if (!isSameUser) windowUserId = null;
   if (profile && storageKey) windowUserId = profile.userId;
-  void windowRecord.write(
+  void windowRecord.writeRecord(
     windowUserId ? { userId: windowUserId, tenantId, storageKey } : null,
   );
 }
@@ -109,7 +111,7 @@ function applyStoredSession(changes: Partial<SessionState> | null): void {
 }
 
 async function followOtherWindow(): Promise<void> {
-  const shared = await sharedRecord.read();
+  const shared = await sharedRecord.readRecord();
   if (!shared) return applyStoredSession(null);
   const { tenantId: _otherTenantId, ...changes } = shared;
   applyStoredSession(changes);
@@ -117,15 +119,15 @@ async function followOtherWindow(): Promise<void> {
 
 /** Signs out the other windows, and leaves this one's state as it is. */
 export async function removeSharedSession(): Promise<void> {
-  await sharedRecord.write(null);
+  await sharedRecord.writeRecord(null);
 }
 
 /** Reads the stored session. From then on, changes are stored and follow between windows. */
 export async function restoreSession(): Promise<void> {
   await restoreServerUrl();
   const [shared, stored, isIdle] = await Promise.all([
-    sharedRecord.read(),
-    windowRecord.read(),
+    sharedRecord.readRecord(),
+    windowRecord.readRecord(),
     isIdleInEveryWindow(),
   ]);
   const own = stored?.userId === shared?.profile?.userId ? stored : null;

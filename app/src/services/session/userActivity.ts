@@ -42,7 +42,7 @@ function isIdleInThisWindow(): boolean {
 
 export async function isIdleInEveryWindow(): Promise<boolean> {
   if (!isIdleInThisWindow()) return false;
-  const sharedInputTime = await activityRecord.read();
+  const sharedInputTime = await activityRecord.readRecord();
   // Without any record of input, only the server can tell.
   if (isIdleInThisWindow())
     lastInputTime = sharedInputTime ?? (lastInputTime || Date.now());
@@ -52,7 +52,7 @@ export async function isIdleInEveryWindow(): Promise<boolean> {
 /** Starts a new idle period, as the server does at a sign-in or an unlock. */
 export function resetIdlePeriod(): void {
   lastInputTime = Date.now();
-  void activityRecord.write(lastInputTime);
+  void activityRecord.writeRecord(lastInputTime);
 }
 
 function reportLock(): void {
@@ -79,7 +79,7 @@ function reportInputIfDue(): void {
   }
   hasUnreportedInput = false;
   lastReportTime = Date.now();
-  void activityRecord.write(lastInputTime);
+  void activityRecord.writeRecord(lastInputTime);
   const body = { idleMs: Math.round(getElapsedMs(lastInputTime)) };
   callApi(authRoutes.reportActivity, { body }).catch(() => {
     hasUnreportedInput = true;

@@ -222,14 +222,14 @@ export class CaseUpload {
   }
 
   async #runStep(
-    step: (isCurrent: () => boolean) => Promise<void>,
+    runStep: (isCurrent: () => boolean) => Promise<void>,
   ): Promise<void> {
     const revision = this.#revision;
     const isCurrent = (): boolean =>
       revision === this.#revision && !this.#controller.signal.aborted;
     this.#isStepRunning = true;
     try {
-      await step(isCurrent);
+      await runStep(isCurrent);
     } catch (error) {
       if (!isCurrent()) return;
       if (isTransientError(error)) this.#backoff.startWaiting();

@@ -36,7 +36,7 @@ export class ConnectionScheduler {
   }
 
   runTransfer<Result>(
-    transfer: (onProgress: ProgressListener) => Promise<Result>,
+    runTransfer: (onProgress: ProgressListener) => Promise<Result>,
     onProgress: ProgressListener,
   ): Promise<Result> {
     return this.#runWithConnection(async () => {
@@ -46,7 +46,7 @@ export class ConnectionScheduler {
       if (this.#isLinkSlow) await previousStart;
       const startTime = performance.now();
       try {
-        return await transfer((fraction) => {
+        return await runTransfer((fraction) => {
           markStarted();
           onProgress(fraction);
         });

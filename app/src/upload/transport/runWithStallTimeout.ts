@@ -9,7 +9,7 @@ const RESPONSE_TIMEOUT_MS = 60_000;
 
 /** Aborts a transfer that makes no progress, however long it takes in total. Rejects with ApiError. */
 export async function runWithStallTimeout<Result>(
-  transfer: (options: TransferOptions) => Promise<Result>,
+  runTransfer: (options: TransferOptions) => Promise<Result>,
   { onProgress, signal }: Partial<TransferOptions>,
 ): Promise<Result> {
   if (signal?.aborted) throw new ApiError('timeout');
@@ -19,7 +19,7 @@ export async function runWithStallTimeout<Result>(
   let isSettled = false;
   signal?.addEventListener('abort', abortTransfer);
   try {
-    return await transfer({
+    return await runTransfer({
       signal: controller.signal,
       onProgress(fraction) {
         if (isSettled) return;

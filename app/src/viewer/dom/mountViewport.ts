@@ -126,6 +126,6 @@ export function mountViewport(
     resizeObserver.disconnect();
     // First, because the crosshair's blur schedules a render.
     host.remove();
-    controller.dispose();
+    controller.disposeResources();
   };
 }

@@ -16,9 +16,9 @@ export interface GestureStart extends Omit<PointerStart, 'source'> {
 
 export interface Drag {
   /** For two fingers, `point` is their midpoint and `scale` their span over its initial value. */
-  move: (point: Point, scale: number) => void;
-  finish?: () => void;
-  cancel?: () => void;
+  onMove: (point: Point, scale: number) => void;
+  onFinish?: () => void;
+  onCancel?: () => void;
 }
 
 interface GestureHandlers {
@@ -88,7 +88,7 @@ export class GestureRecognizer {
           : first.start,
       );
     }
-    this.#drag?.move(point, span / startSpan);
+    this.#drag?.onMove(point, span / startSpan);
   }
 
   releasePointer(id: number): void {
@@ -97,14 +97,14 @@ export class GestureRecognizer {
     this.flushMoves();
     if (!this.#isClassified && this.#pointers.size === 1)
       this.#handlers.handleTap(pointer.start);
-    this.#drag?.finish?.();
+    this.#drag?.onFinish?.();
     this.#drag = null;
     this.#isClassified = true;
     this.#pointers.delete(id);
   }
 
   cancelGesture(): void {
-    this.#drag?.cancel?.();
+    this.#drag?.onCancel?.();
     this.#drag = null;
     this.#pointers.clear();
   }

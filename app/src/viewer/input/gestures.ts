@@ -56,7 +56,7 @@ function startNavigation(
     MAX_DRAG_PER_FRAME,
   );
   let scrolledCount = 0;
-  const moveHandlers: Record<Navigation, Drag['move']> = {
+  const moveHandlers: Record<Navigation, Drag['onMove']> = {
     scroll([, y]) {
       const frameCount = Math.round((y - start[1]) / dragPerFrame);
       scrollByFrames(store, viewportIndex, frameCount - scrolledCount);
@@ -84,7 +84,7 @@ function startNavigation(
     pinch: (point, scale) =>
       applyChanges({ view: zoomView(scene, scale, start, point) }),
   };
-  return { move: moveHandlers[navigation] };
+  return { onMove: moveHandlers[navigation] };
 }
 
 function scrubToPoint({ store }: Viewer, scene: Scene, point: Point): void {
@@ -117,7 +117,7 @@ export function startDrag(
   );
   if (isScrubbing || isMeasuring || tool === 'scroll') pauseCine(viewer, scene);
   if (isScrubbing)
-    return { move: (point) => scrubToPoint(viewer, scene, point) };
+    return { onMove: (point) => scrubToPoint(viewer, scene, point) };
 
   const isLossless = getLosslessFrame(scene) !== null;
   const hit =

@@ -106,7 +106,7 @@ function dragPoints(
   store.setState({ draft: measurement });
   // Escape, another tool or another frame clears the draft, which ends the drag.
   const applyToDraft = (
-    apply: (scene: Scene, draft: Measurement) => void,
+    applyDraft: (scene: Scene, draft: Measurement) => void,
   ): void => {
     const { draft } = store.getState();
     const scene = buildScene(viewer, startScene.viewportIndex);
@@ -114,10 +114,10 @@ function dragPoints(
       draft?.id === measurement.id &&
       scene?.image.key === startScene.image.key
     )
-      apply(scene, draft);
+      applyDraft(scene, draft);
   };
   return {
-    move: (point) =>
+    onMove: (point) =>
       applyToDraft((scene, draft) =>
         store.setState({
           draft: setPoints(
@@ -128,11 +128,11 @@ function dragPoints(
           ),
         }),
       ),
-    finish: () =>
+    onFinish: () =>
       applyToDraft((scene, draft) =>
         commitPoints(viewer, scene, draft, draft.points),
       ),
-    cancel: () => store.setState({ draft: null }),
+    onCancel: () => store.setState({ draft: null }),
   };
 }
 

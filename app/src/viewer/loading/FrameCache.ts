@@ -56,7 +56,7 @@ export class FrameCache {
     this.#partitions.full.delete(key);
   }
 
-  clear(): void {
+  clearFrames(): void {
     this.#partitions.preview.clear();
     this.#partitions.full.clear();
   }

@@ -247,7 +247,7 @@ test('keeps no frame that arrives after it was cleared', async () => {
   const { loader, showFrame } = createLoader();
   showFrame(buildTestStack([0, 1]), 0);
   await vi.advanceTimersByTimeAsync(60);
-  loader.clear();
+  loader.clearFrames();
   await vi.runAllTimersAsync();
   expect(loader.cache.byteCount).toBe(0);
 });

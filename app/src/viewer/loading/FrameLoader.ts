@@ -130,7 +130,7 @@ export class FrameLoader {
   }
 
   /** Drops every frame and request, when the user or the tenant changes. */
-  clear(): void {
+  clearFrames(): void {
     clearTimeout(this.#prefetchTimer);
     this.#prefetchTimer = undefined;
     this.#targets.clear();
@@ -139,7 +139,7 @@ export class FrameLoader {
     this.#backgroundStacks = [];
     this.#upcomingStack = null;
     this.#lastPreloadKey = undefined;
-    this.cache.clear();
+    this.cache.clearFrames();
     this.retryFrames();
   }
 

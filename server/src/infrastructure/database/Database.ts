@@ -121,7 +121,7 @@ export class Database {
     });
   }
 
-  close(): Promise<void> {
+  closePool(): Promise<void> {
     return this.pool.end();
   }
 }

@@ -53,7 +53,7 @@ export class RequestLimiter {
     rateClass: RateClass,
     client: { ip: string | undefined },
     credential: unknown,
-    authenticate: () => Promise<Caller>,
+    authenticateCaller: () => Promise<Caller>,
     getCallerId: (caller: Caller) => string | undefined,
   ): Promise<Caller> {
     const key =
@@ -63,7 +63,7 @@ export class RequestLimiter {
       knownCallerId || !key ? rateClass : 'standard',
       knownCallerId ?? getClientNetwork(client),
     );
-    const caller = await authenticate();
+    const caller = await authenticateCaller();
     if (key && !knownCallerId) this.#callerIds.set(key, getCallerId(caller));
     return caller;
   }

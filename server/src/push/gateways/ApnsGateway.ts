@@ -71,7 +71,7 @@ export class ApnsGateway implements Disposable {
     if (status === 200) return 'sent';
     const { reason } = JSON.parse(responseText) as { reason: string };
     if (status === 410 || reason === 'BadDeviceToken') return 'unregistered';
-    if (reason === 'ExpiredProviderToken') this.#tokenCache.clear();
+    if (reason === 'ExpiredProviderToken') this.#tokenCache.clearToken();
     throw new PushGatewayError('APNs', status, reason);
   }
 

@@ -97,7 +97,7 @@ export class FcmGateway {
       .safeParse(responseBody)
       .data?.error.details.find((detail) => detail.errorCode)?.errorCode;
     if (errorCode === 'UNREGISTERED') return 'unregistered';
-    if (response.status === 401) this.#tokenCache.clear();
+    if (response.status === 401) this.#tokenCache.clearToken();
     throw new PushGatewayError('FCM', response.status, errorCode);
   }
 }

@@ -6,7 +6,7 @@ const TOKEN_TTL_MS = 40 * MINUTE_MS;
 
 export interface TokenCache {
   getToken: () => Promise<string>;
-  clear: () => void;
+  clearToken: () => void;
 }
 
 /** Concurrent callers share one call of `createToken`, and a failure isn't cached. */
@@ -20,6 +20,6 @@ export function createTokenCache(
   });
   return {
     getToken: () => cache.forceFetch('token'),
-    clear: () => cache.clear(),
+    clearToken: () => cache.clear(),
   };
 }

@@ -40,7 +40,7 @@ export function ViewportSurface({
     controller.setSize(size);
     controllerRef.current = controller;
     return () => {
-      controller.dispose();
+      controller.disposeResources();
       controllerRef.current = null;
     };
   }, [viewer, viewportIndex, isFocused, size]);
