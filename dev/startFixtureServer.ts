@@ -29,11 +29,13 @@ export interface FixtureServer extends FixtureTarget, AsyncDisposable {
 export async function startFixtureServer(
   config: Config,
   adapters: Omit<Adapters, 'clock'>,
+  clock = new AdjustableClock(),
 ): Promise<FixtureServer> {
-  const clock = new AdjustableClock();
   const startServer = (): ReturnType<typeof createServer> =>
     createServer(config, { ...adapters, clock }, createWebAppHandler());
   let server = await startServer();
+  // It has read the clock, so it would delete a session made after the clock is set back.
+  await server.firstCleanup;
   assert(server.url, 'PROCESS_ROLE must be all or api');
   // With PORT 0, the address is known only now.
   config.PORT = Number(new URL(server.url).port);

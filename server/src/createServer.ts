@@ -18,7 +18,7 @@ import { startScheduler } from './infrastructure/jobs/scheduler.ts';
 import { startJobWorker } from './infrastructure/jobs/startJobWorker.ts';
 import { PdfRenderer } from './infrastructure/pdf/PdfRenderer.ts';
 import { openEncryptedStore } from './infrastructure/storage/openEncryptedStore.ts';
-import { startCleanup } from './maintenance/startCleanup.ts';
+import { startCleanup, type Cleanup } from './maintenance/startCleanup.ts';
 import type { Adapters, Services } from './services.ts';
 import { HealthMonitor } from './system/HealthMonitor.ts';
 import { Metrics } from './system/Metrics.ts';
@@ -31,6 +31,8 @@ export interface RunningServer extends Partial<
 > {
   metricsUrl?: string;
   services: Services;
+  /** Resolves when the clean-up that a worker begins with has ended. */
+  firstCleanup?: Promise<void>;
   /** Fails the readiness probe, then waits for the requests and jobs in flight. */
   closeServer: () => Promise<void>;
 }
@@ -100,11 +102,13 @@ export async function createServer(
       workSources.map(async (source) => source[Symbol.asyncDispose]()),
     );
   });
+  let cleanup: Cleanup | undefined;
   if (config.PROCESS_ROLE !== 'api') {
     const checks = domainModules.flatMap((module) => module.checks ?? []);
     workSources.push(await startJobWorker(services, jobs));
     workSources.push(startScheduler(services, checks));
-    workSources.push(startCleanup(services));
+    cleanup = startCleanup(services);
+    workSources.push(cleanup);
   }
   let apiServer: ApiServer | undefined;
   if (config.PROCESS_ROLE !== 'worker') {
@@ -124,6 +128,7 @@ export async function createServer(
     httpServer: apiServer?.httpServer,
     metricsUrl: metricsServer?.url,
     services,
+    firstCleanup: cleanup?.firstRun,
     closeServer: () => ownedResources.disposeAsync(),
   };
 }

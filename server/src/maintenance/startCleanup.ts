@@ -25,18 +25,23 @@ async function runCleanup(
   }
 }
 
+export interface Cleanup extends AsyncDisposable {
+  firstRun: Promise<void>;
+}
+
 /** Runs now and then hourly. Each step is idempotent, so processes don't coordinate. */
-export function startCleanup(services: Services): AsyncDisposable {
+export function startCleanup(services: Services): Cleanup {
   const abortController = new AbortController();
   const { signal } = abortController;
-  async function runUntilAborted(): Promise<void> {
-    while (!signal.aborted) {
-      await runCleanup(services, signal);
-      await setTimeout(CLEANUP_INTERVAL_MS, null, { signal }).catch(() => null);
-    }
+  async function repeatUntilAborted(): Promise<void> {
+    const waitForInterval = (): Promise<boolean> =>
+      setTimeout(CLEANUP_INTERVAL_MS, true, { signal }).catch(() => false);
+    while (await waitForInterval()) await runCleanup(services, signal);
   }
-  const stopped = runUntilAborted();
+  const firstRun = runCleanup(services, signal);
+  const stopped = firstRun.then(repeatUntilAborted);
   return {
+    firstRun,
     async [Symbol.asyncDispose]() {
       abortController.abort();
       await stopped;

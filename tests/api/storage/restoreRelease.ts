@@ -10,6 +10,7 @@ import { runner } from 'node-pg-migrate';
 import { parseDevConfig, PROJECT_DIRECTORY } from '../../../dev/config.ts';
 import { createOrdinaryOwner } from '../../../dev/database/createOrdinaryOwner.ts';
 import { createTemporaryDatabase } from '../../../dev/database/databases.ts';
+import { AdjustableClock } from '../../../dev/standIns/AdjustableClock.ts';
 import { MemoryBlobStore } from '../../../dev/standIns/MemoryBlobStore.ts';
 import { MemoryMailer } from '../../../dev/standIns/MemoryMailer.ts';
 import { MemoryPushSender } from '../../../dev/standIns/MemoryPushSender.ts';
@@ -65,7 +66,7 @@ async function selectRowsByTable(client) {
   return Object.fromEntries(entries);
 }
 
-/** Restores a database and a store as `version` left them. `startServer` migrates them. */
+/** Restores a database and a store as `version` left them. `startServer` migrates them, with the clock at that moment. */
 export async function restoreRelease(version) {
   await using resources = new AsyncDisposableStack();
   const owner = resources.use(await createOrdinaryOwner());
@@ -81,6 +82,10 @@ export async function restoreRelease(version) {
   for (const [key, base64] of Object.entries(objects)) {
     await blobStore.writeBlob(key, [Buffer.from(base64, 'base64')]);
   }
+  // At today's date, links and frame packs would have expired.
+  const clock = new AdjustableClock();
+  const { rows } = await client.query('SELECT max(at) FROM audit_events');
+  clock.setTime(rows[0].max);
   const startServer = (STORAGE_ENCRYPTION_KEY = content.encryptionKey) =>
     startFixtureServer(
       parseDevConfig({
@@ -98,6 +103,7 @@ export async function restoreRelease(version) {
         imageAnalyzer: null,
         logger: createLogger('warn'),
       },
+      clock,
     );
   return Object.assign(resources.move(), content, {
     client,
