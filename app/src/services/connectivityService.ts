@@ -1,31 +1,20 @@
 import NetInfo from '@react-native-community/netinfo';
-import { systemRoutes } from '@sagitta/core/system/routes.ts';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import axios from 'axios';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-import { REQUEST_TIMEOUT_MS } from './api/client.ts';
-import { getServerUrl, observeServerUrl } from './platform/serverUrl';
+import { probeServer } from './api/probeServer.ts';
+import { observeServerUrl } from './platform/serverUrl';
 
 const OFFLINE_PROBE_INTERVAL_MS = 5000;
 
 let latestProbe: Promise<boolean> | undefined;
 let probeTimer: ReturnType<typeof setTimeout> | undefined;
 
-/** Readiness ignores the file store, without which the worklist and reports still work. */
-async function probeServer(): Promise<boolean> {
-  const route = systemRoutes.getReadiness;
-  const response = await axios
-    .get(getServerUrl() + route.path, { timeout: REQUEST_TIMEOUT_MS })
-    .catch(() => null);
-  // A captive portal answers 200 too.
-  return route.response.safeParse(response?.data).success;
-}
-
 /** Keeps the current state until the probe ends, and repeats the probe while it fails. */
 export function recheckConnectivity(): void {
   clearTimeout(probeTimer);
-  const probe = (latestProbe = probeServer());
+  // Readiness ignores the file store, without which the worklist and reports still work.
+  const probe = (latestProbe = probeServer('getReadiness'));
   void probe.then((isReachable) => {
     if (probe !== latestProbe) return;
     if (!isReachable)

@@ -1,10 +1,10 @@
-import { systemRoutes } from '@sagitta/core/system/routes.ts';
 import { MAX_OMITTED_FILES_PER_REQUEST } from '@sagitta/core/uploads/limits.ts';
 import { uploadRoutes } from '@sagitta/core/uploads/routes.ts';
 import { chooseTransportEncoding } from '@sagitta/core/uploads/transport.ts';
 import createLimit from 'p-limit';
 import { ApiError } from '../../services/api/ApiError.ts';
 import { callApi } from '../../services/api/client.ts';
+import { probeServer } from '../../services/api/probeServer.ts';
 import { useSessionStore } from '../../store/sessionStore.ts';
 import type { CaseTransport, UploadTarget } from '../queue/types.ts';
 import { ConnectionScheduler } from './ConnectionScheduler.ts';
@@ -90,12 +90,7 @@ export function createCaseTransport({
       if (id !== params.id) throw new ApiError('service_unavailable');
     },
 
-    async isServerReady() {
-      if (useSessionStore.getState().isExpired) return false;
-      const health = await callApi(systemRoutes.getHealth, {}).catch(
-        () => null,
-      );
-      return systemRoutes.getHealth.response.safeParse(health).success;
-    },
+    isServerReady: async () =>
+      !useSessionStore.getState().isExpired && probeServer('getHealth'),
   };
 }
