@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useTheme } from '../constants/theme.ts';
 import { radii, spacing } from '../constants/tokens.ts';
 import { useKeyboardHeight } from '../services/platform/keyboard';
+import { AnimatedView } from './motion/AnimatedView';
 import { Overlay } from './overlay/Overlay.tsx';
 import {
   OverlayHeader,
@@ -27,7 +28,9 @@ export function Dialog({
   const keyboardHeight = useKeyboardHeight();
   return (
     <Overlay label={header.title} onDismiss={header.onDismiss}>
-      <View style={[styles.layer, { paddingBottom: keyboardHeight }]}>
+      <AnimatedView
+        animation="entrance"
+        style={[styles.layer, { paddingBottom: keyboardHeight }]}>
         <SafeAreaView style={[styles.layer, styles.centered]}>
           <ScrollView
             keyboardShouldPersistTaps="handled"
@@ -45,7 +48,7 @@ export function Dialog({
             {children}
           </ScrollView>
         </SafeAreaView>
-      </View>
+      </AnimatedView>
     </Overlay>
   );
 }

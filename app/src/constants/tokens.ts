@@ -56,12 +56,18 @@ export const typography = {
 
 export const spring = { damping: 20, stiffness: 300, mass: 1 };
 
-export const pulse = {
-  keyframes: { to: { opacity: 0.5 } },
-  timing: {
-    animationDuration: '800ms',
-    animationDirection: 'alternate',
-    animationIterationCount: 'infinite',
+export const animations = {
+  pulse: {
+    keyframes: { to: { opacity: 0.5 } },
+    timing: {
+      animationDuration: '800ms',
+      animationDirection: 'alternate',
+      animationIterationCount: 'infinite',
+    },
+  },
+  entrance: {
+    keyframes: { from: { opacity: 0, transform: 'scale(0.96)' } },
+    timing: { animationDuration: '200ms', animationTimingFunction: 'ease-out' },
   },
 } as const;
 

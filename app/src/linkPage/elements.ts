@@ -1,4 +1,3 @@
-import { t } from 'i18next';
 import { createElement as createSvg, type IconNode } from 'lucide';
 import mark from '../assets/mark.json';
 import { darkTheme } from '../constants/colors.ts';
@@ -58,23 +57,5 @@ export function createBrandMark(size: number): SVGElement {
       'stroke-width': mark.strokeWidth,
       'aria-hidden': 'true',
     },
-  );
-}
-
-/** Replaces the page with a centred column under the mark and wordmark. */
-export function showBrandedPage(...children: Child[]): void {
-  document.body.replaceChildren(
-    createElement(
-      'main',
-      { class: 'branded' },
-      createElement(
-        'div',
-        { class: 'brand' },
-        createBrandMark(99),
-        createElement('p', { class: 'wordmark' }, t('auth.wordmark')),
-        createElement('p', { class: 'tagline' }, t('auth.tagline')),
-      ),
-      ...children,
-    ),
   );
 }

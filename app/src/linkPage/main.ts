@@ -10,12 +10,13 @@ import {
 import { createFrameCache } from '../viewer/loading/createFrameCache.ts';
 import { FrameLoader } from '../viewer/loading/FrameLoader.ts';
 import { createLinkViewer } from './createLinkViewer.ts';
-import { createButton, createElement, showBrandedPage } from './elements.ts';
+import { createButton, createElement } from './elements.ts';
 import { isClosureCode, LinkClient, type ClosureCode } from './LinkClient.ts';
 import { initializeLocalization } from './localization.ts';
 import { mountStudyPage, type StudyPage } from './mountStudyPage.ts';
+import { showBrandedPage } from './showBrandedPage.ts';
 import { showPinForm } from './showPinForm.ts';
-import { PAGE_CSS } from './styles.ts';
+import { applyTheme } from './theme.ts';
 
 const POLL_INTERVAL_MS = 5000;
 
@@ -96,7 +97,7 @@ function openCase(): void {
 }
 
 initializeLocalization();
-document.head.append(createElement('style', {}, PAGE_CSS));
+applyTheme();
 const { errorCode } = document.body.dataset;
 if (isClosureCode(errorCode)) {
   closePage(errorCode);

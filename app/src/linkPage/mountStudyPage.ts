@@ -13,6 +13,7 @@ import { createViewerControls } from './createViewerControls.ts';
 import { createBrandMark, createButton, createElement } from './elements.ts';
 import type { LinkClient } from './LinkClient.ts';
 import { formatDate, formatTimestamp } from './localization.ts';
+import { createThemeToggle } from './theme.ts';
 
 export interface StudyPage {
   /** A later call keeps the open tab, the image and the measurements. */
@@ -121,6 +122,7 @@ export function mountStudyPage(client: LinkClient, viewer: Viewer): StudyPage {
       createBrandMark(36),
       createElement('p', { class: 'wordmark' }, t('auth.wordmark')),
       createElement('div', { class: 'heading' }, title, subtitle),
+      createThemeToggle(),
       tabBar,
     ),
     imagePanel,

@@ -1,7 +1,8 @@
 import { PIN_LENGTH } from '@sagitta/core/sharing/rules.ts';
 import { t } from 'i18next';
-import { createElement, showBrandedPage } from './elements.ts';
+import { createElement } from './elements.ts';
 import { RefusalError, type LinkClient } from './LinkClient.ts';
+import { showBrandedPage } from './showBrandedPage.ts';
 
 export function showPinForm(
   client: LinkClient,

@@ -1,9 +1,10 @@
-import { darkTheme as theme } from '../constants/colors.ts';
+import type { Theme } from '../constants/colors.ts';
 import { breakpoints, MIN_TOUCH_SIZE, radii } from '../constants/tokens.ts';
 
-const { text } = theme;
-
-export const PAGE_CSS = `
+export function buildPageCss(theme: Theme): string {
+  const { text } = theme;
+  return `
+:root { color-scheme: ${theme.isDark ? 'dark' : 'light'} }
 * { box-sizing: border-box; margin: 0 }
 [hidden] { display: none !important }
 :focus-visible { outline: 2px solid ${text.accent}; outline-offset: -2px }
@@ -19,6 +20,8 @@ button[aria-pressed=true] { background: ${theme.tints.accent}; color: ${text.acc
 .primary { min-height: 55px; padding: 0 24px; border: 0; border-radius: ${radii.lg}px; font-size: 1.0625rem; font-weight: 600;
   color: ${text.onAccent}; background: linear-gradient(90deg, ${theme.accentGradient.join()}); box-shadow: ${theme.accentGlow} }
 .icon { display: grid; place-items: center; flex: 1 0 ${MIN_TOUCH_SIZE}px; min-width: ${MIN_TOUCH_SIZE}px; padding: 0 }
+.theme-toggle { flex: none }
+.branded .theme-toggle { position: absolute; top: 8px; right: 12px }
 .secondary { color: ${text.secondary} }
 .caption { font-size: 0.8125rem; color: ${text.secondary} }
 .error { color: ${text.error} }
@@ -37,13 +40,13 @@ input { min-height: 55px; border-color: ${theme.fieldBorder}; border-radius: ${r
 header { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 12px; padding: 8px 12px; border-bottom: 1px solid ${theme.border} }
 header h1 { font-size: 1.0625rem; font-weight: 600 }
 header .wordmark { display: none; padding-right: 12px; font-size: 17px; font-weight: 300; letter-spacing: 5px }
-.heading { flex: 1 1 200px }
+.heading { flex: 1 1 160px }
 .tabs { display: flex; flex: 1 0 100%; gap: 8px }
 .tabs button { flex: 1; font-weight: 600 }
 .panel { display: flex; flex: 1; flex-direction: column; min-height: 0; overflow: auto }
 .viewport { position: relative; flex: 1; min-height: 160px; background: ${theme.viewport} }
 .failure { position: absolute; z-index: 1; inset: 0; display: grid; gap: 12px; width: 280px; height: fit-content;
-  margin: auto; padding: 12px; text-align: center; border-radius: ${radii.lg}px; background: ${theme.backdrop} }
+  margin: auto; padding: 12px; text-align: center; border-radius: ${radii.lg}px; background: ${theme.canvas} }
 .controls { display: flex; flex-wrap: wrap; align-items: center; gap: 8px; padding: 8px 12px; border-top: 1px solid ${theme.border} }
 .controls select { flex: 1 1 130px; min-width: 0; font-size: 1rem; text-overflow: ellipsis }
 .controls .caption { flex: 1 0 100%; text-align: center }
@@ -60,6 +63,7 @@ header .wordmark { display: none; padding-right: 12px; font-size: 17px; font-wei
 
 @media (min-width: ${breakpoints.desktop}px), (orientation: landscape) {
   header .wordmark { display: block }
+  .theme-toggle { order: 1 }
   .tabs, .controls select { flex: 0 1 auto }
   .tabs button { flex: none; min-width: 104px }
   [role=toolbar] { flex: 0 1 auto }
@@ -67,3 +71,4 @@ header .wordmark { display: none; padding-right: 12px; font-size: 17px; font-wei
 }
 @media (max-height: 480px) { .controls .caption { display: none } }
 `;
+}

@@ -32,6 +32,29 @@ test('shows "MRN already exists" and saves nothing, then offers a free MRN', asy
   expect(await listPatients(tenant.admin)).toHaveLength(2);
 });
 
+test('moves to the next text field on Enter, and saves nothing @desktop', async ({
+  page,
+  tenant,
+}) => {
+  await openApp(page, tenant.staff, 'patients/form');
+  await page.getByRole('radio', { name: 'Female' }).click();
+  await getTextbox(page, 'First name').focus();
+  for (const [text, nextName] of [
+    ['Zoë', 'Last name'],
+    ['Wójcik', 'Date of birth'],
+    ['01011970', 'MRN'],
+  ]) {
+    await page.keyboard.type(`${text}\n`);
+    await expect(getTextbox(page, nextName)).toBeFocused();
+  }
+  await expect(getTextbox(page, 'Date of birth')).toHaveValue('01/01/1970');
+
+  await getTextbox(page, 'E-mail').focus();
+  await page.keyboard.type('\nOne\nTwo');
+  await expect(getTextbox(page, 'Notes')).toHaveValue('One\nTwo');
+  expect(await listPatients(tenant.staff)).toEqual([]);
+});
+
 test(
   'masks dates and phone numbers, warns of a duplicate and asks before discarding',
   { tag: '@phone' },

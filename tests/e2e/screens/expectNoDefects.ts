@@ -22,14 +22,28 @@ export async function expectNoDefects(
     .toEqual([]);
 }
 
+/** A share link's page starts dark whatever the app's preferences, and is left so. */
+async function expectNoDefectsInLightLinkPage(driver, screenName) {
+  const { page, language } = driver;
+  await driver.pressControl('auth.useLightTheme');
+  await expect(page.locator('body')).toHaveCSS(
+    'background-color',
+    'rgb(255, 255, 255)',
+  );
+  await expectNoDefects({ page, language, themeName: 'light' }, screenName, {
+    checksMarkup: false,
+  });
+  await driver.pressControl('auth.useDarkTheme');
+}
+
 /** Leaves the app in the other theme and language, in which the next screen then opens. */
 export async function expectNoDefectsInEitherTheme(
   driver: ScreenDriver,
   screenName,
 ) {
   await expectNoDefects(driver, screenName);
-  // The share link's page has one theme.
-  if (driver.page.url().includes('/s/')) return;
+  if (driver.page.url().includes('/s/'))
+    return expectNoDefectsInLightLinkPage(driver, screenName);
   await driver.togglePreferences();
   await expectNoDefects(driver, screenName, { checksMarkup: false });
 }

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import { useState, type ReactNode } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
@@ -9,6 +9,7 @@ import { spacing } from '../../constants/tokens.ts';
 import { IconButton, type IconButtonProps } from '../IconButton.tsx';
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput.tsx';
 import { Field, useFieldFrameStyle, type FieldProps } from './Field.tsx';
+import { useFieldGroup, type InputElement } from './FieldGroup.tsx';
 
 export interface TextFieldProps extends FieldProps, BaseTextInputProps {
   icon?: LucideIcon;
@@ -30,12 +31,16 @@ export function TextField({
   onFocus,
   onBlur,
   style,
+  ref,
   ...props
 }: TextFieldProps): ReactNode {
   const { t } = useTranslation();
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const inputRef = useRef<InputElement>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+  const advancingProps = useFieldGroup(inputRef);
   const frameStyle = useFieldFrameStyle(Boolean(error), isFocused);
   const endButton = isPassword
     ? {
@@ -56,8 +61,10 @@ export function TextField({
           />
         )}
         <BaseTextInput
+          ref={inputRef}
           aria-label={label}
           aria-invalid={Boolean(error)}
+          {...(!props.multiline && !props.onSubmitEditing && advancingProps)}
           {...(isPassword && {
             secureTextEntry: !isRevealed,
             autoCapitalize: 'none',

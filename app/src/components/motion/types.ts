@@ -1,7 +1,13 @@
 // On a phone, the components of this directory use Reanimated and Gesture
 // Handler. A browser animates without them, which saves 1.1 MB of script.
 import type { FC, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { StyleProp, ViewProps, ViewStyle } from 'react-native';
+import type { animations } from '../../constants/tokens.ts';
+
+export interface AnimatedViewProps extends ViewProps {
+  /** It starts when the view mounts, unless motion is reduced. */
+  animation: keyof typeof animations;
+}
 
 export interface SheetPanelProps {
   /** Called when the user has dragged the panel down. */

@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useTheme } from '../../constants/theme.ts';
 import { dismissKeyboard } from '../../services/platform/keyboard';
+import { FieldGroup } from '../fields/FieldGroup.tsx';
 import { useOverlayFocus } from './useOverlayFocus';
 
 interface OverlayProps {
@@ -50,7 +51,7 @@ function OverlayLayer({ label, onDismiss, children }: OverlayProps): ReactNode {
           { backgroundColor: theme.backdrop },
         ]}
       />
-      {children}
+      <FieldGroup>{children}</FieldGroup>
     </View>
   );
 }

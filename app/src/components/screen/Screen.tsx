@@ -11,6 +11,7 @@ import { useTheme } from '../../constants/theme.ts';
 import { contentWidths, spacing } from '../../constants/tokens.ts';
 import { useIsDesktop, useIsTablet } from '../../utils/useLayout.ts';
 import { Button } from '../Button.tsx';
+import { FieldGroup } from '../fields/FieldGroup.tsx';
 import { Column } from '../Layout.tsx';
 import { OfflineBanner } from '../states/OfflineBanner.tsx';
 import {
@@ -101,7 +102,7 @@ export function Screen({
                 styles.scrollContent,
                 floatingAction && styles.floatingButtonInset,
               ]}>
-              {children}
+              <FieldGroup>{children}</FieldGroup>
             </ScrollView>
           ) : (
             <Column grows style={widthStyle}>

@@ -4,18 +4,19 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
 import { radii, spacing } from '../../constants/tokens.ts';
 import { Card } from '../Card.tsx';
-import { PulsingView } from '../motion/PulsingView';
+import { AnimatedView } from '../motion/AnimatedView';
 
 /** A pulsing group of placeholders, announced as loading. */
 export function Skeleton({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation();
   return (
-    <PulsingView
+    <AnimatedView
+      animation="pulse"
       role="progressbar"
       aria-label={t('common.loading')}
       style={styles.group}>
       {children}
-    </PulsingView>
+    </AnimatedView>
   );
 }
 
