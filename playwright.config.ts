@@ -13,6 +13,11 @@ const V8_FLAGS = [
   '--min-semi-space-size=32',
 ];
 
+const TOUCH_OPTIONS = { hasTouch: true, isMobile: true };
+const PHONE = { viewport: { width: 390, height: 844 }, ...TOUCH_OPTIONS };
+const TABLET = { viewport: { width: 820, height: 1180 }, ...TOUCH_OPTIONS };
+export const DESKTOP = { viewport: { width: 1440, height: 900 } };
+
 const launchOptions = getChromiumOptions();
 launchOptions.env = { ...process.env, TZ: BROWSER_TIME_ZONE };
 launchOptions.args?.push(
@@ -30,7 +35,8 @@ export default defineConfig({
     ),
   },
   fullyParallel: true,
-  workers: workerCount,
+  // On two cores, a third worker runs while the others wait for timers.
+  workers: Math.max(workerCount, 3),
   forbidOnly: Boolean(process.env.CI),
   timeout: 180_000,
   expect: { timeout: 20_000 },
@@ -45,21 +51,33 @@ export default defineConfig({
     // page.route can't see what a service worker answers.
     serviceWorkers: 'block',
   },
-  // A test runs at both sizes unless it has the tag @phone or @desktop.
+  // A test runs at both sizes unless it has the tag @phone or @desktop. `npm test` runs
+  // the first two projects, which leave out the second size and the tag @extended.
   projects: [
-    {
-      name: 'phone',
-      grepInvert: /@desktop/,
-      use: {
-        viewport: { width: 390, height: 844 },
-        hasTouch: true,
-        isMobile: true,
-      },
-    },
+    { name: 'phone', use: PHONE, grepInvert: /@desktop|@extended/ },
     {
       name: 'desktop',
+      use: DESKTOP,
+      grep: /@desktop/,
+      grepInvert: /@extended/,
+    },
+    {
+      name: 'extended-phone',
+      use: PHONE,
+      grep: /@extended/,
+      grepInvert: /@desktop/,
+    },
+    {
+      name: 'extended-tablet',
+      use: TABLET,
+      testMatch: 'screens.spec.ts',
+      grepInvert: /@phone|@desktop/,
+    },
+    {
+      name: 'extended-desktop',
+      use: DESKTOP,
+      grep: [/@extended/, /^(?!.*@desktop)/],
       grepInvert: /@phone/,
-      use: { viewport: { width: 1440, height: 900 } },
     },
   ],
 });

@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import baseConfig from '../../playwright.config.ts';
+import baseConfig, { DESKTOP } from '../../playwright.config.ts';
 
 export default defineConfig({
   ...baseConfig,
@@ -8,5 +8,5 @@ export default defineConfig({
   outputDir: '../../test-results/faults',
   timeout: 600_000,
   use: { ...baseConfig.use, serviceWorkers: 'allow' },
-  projects: baseConfig.projects.filter(({ name }) => name === 'desktop'),
+  projects: [{ name: 'desktop', use: DESKTOP }],
 });

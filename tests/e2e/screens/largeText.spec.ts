@@ -42,7 +42,7 @@ test('follows the browser’s font size @desktop', async ({ page, driver }) => {
 });
 
 for (const [userName, entryPattern] of Object.entries(WORKFLOW_ENTRIES)) {
-  test(`keeps the workflow of ${userName} usable at 200% zoom @desktop`, async ({
+  test(`keeps the workflow of ${userName} usable at 200% zoom @desktop @extended`, async ({
     page,
     driver,
   }) => {
@@ -66,7 +66,7 @@ for (const [userName, entryPattern] of Object.entries(WORKFLOW_ENTRIES)) {
 }
 
 for (const userName of Object.keys(catalogue)) {
-  test(`keeps the screens of ${userName} usable at 200% font size @phone`, async ({
+  test(`keeps the screens of ${userName} usable at 200% font size @phone @extended`, async ({
     page,
     driver,
   }) => {
