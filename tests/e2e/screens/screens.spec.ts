@@ -6,26 +6,22 @@ import { expect, test } from './screenTest.ts';
 
 for (const userName of Object.keys(catalogue)) {
   // Theme and language change together, so each run shows two of their four pairs.
-  for (const [language, tag] of [
-    ['en', []],
-    ['pl', '@extended'],
-  ]) {
-    test(
-      `finds no defect in the screens of ${userName}, starting in ${language}`,
-      { tag },
-      async ({ page, driver }) => {
-        test.slow();
-        await driver.setPreferences({ language });
-        const takeConsoleProblems = recordConsoleProblems(page, {
-          // The server answers a draft conflict with 409.
-          allowsFailedRequests: userName === 'otherRadiologist',
-        });
-        await driver.visitScreens(userName, async (screenName) => {
-          await expectNoDefectsInEitherTheme(driver, screenName);
-          expect.soft(takeConsoleProblems(), screenName).toEqual([]);
-        });
-      },
-    );
+  for (const language of ['en', 'pl']) {
+    test(`finds no defect in the screens of ${userName}, starting in ${language} @extended`, async ({
+      page,
+      driver,
+    }) => {
+      test.slow();
+      await driver.setPreferences({ language });
+      const takeConsoleProblems = recordConsoleProblems(page, {
+        // The server answers a draft conflict with 409.
+        allowsFailedRequests: userName === 'otherRadiologist',
+      });
+      await driver.visitScreens(userName, async (screenName) => {
+        await expectNoDefectsInEitherTheme(driver, screenName);
+        expect.soft(takeConsoleProblems(), screenName).toEqual([]);
+      });
+    });
   }
 }
 

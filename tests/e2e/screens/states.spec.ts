@@ -34,7 +34,7 @@ const OFFLINE_SCREENS = ['Worklist', 'Patient', 'Case', 'Report'];
 const getPreferences = (isMobile) =>
   isMobile ? { themeName: 'light', language: 'pl' } : {};
 
-test('shows a skeleton while a screen loads, and a retry when it fails', async ({
+test('shows a skeleton while a screen loads, and a retry when it fails @extended', async ({
   page,
   driver,
   isMobile,
