@@ -41,7 +41,7 @@ header { display: flex; flex-wrap: wrap; align-items: center; gap: 8px 12px; pad
 header h1 { font-size: 1.0625rem; font-weight: 600 }
 header .wordmark { display: none; padding-right: 12px; font-size: 17px; font-weight: 300; letter-spacing: 5px }
 .heading { flex: 1 1 160px }
-.tabs { display: flex; flex: 1 0 100%; gap: 8px }
+.tabs { order: 1; display: flex; flex: 1 0 100%; gap: 8px }
 .tabs button { flex: 1; font-weight: 600 }
 .panel { display: flex; flex: 1; flex-direction: column; min-height: 0; overflow: auto }
 .viewport { position: relative; flex: 1; min-height: 160px; background: ${theme.viewport} }
@@ -63,7 +63,7 @@ header .wordmark { display: none; padding-right: 12px; font-size: 17px; font-wei
 
 @media (min-width: ${breakpoints.desktop}px), (orientation: landscape) {
   header .wordmark { display: block }
-  .theme-toggle { order: 1 }
+  .tabs { order: 0 }
   .tabs, .controls select { flex: 0 1 auto }
   .tabs button { flex: none; min-width: 104px }
   [role=toolbar] { flex: 0 1 auto }

@@ -3,7 +3,13 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
-import { BackHandler, Linking, Platform } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Linking,
+  Platform,
+  TextInput,
+} from 'react-native';
 import { WebView } from 'react-native-webview';
 import { deleteLeftoverFiles } from '../../src/services/platform/deleteLeftoverFiles';
 import { lockSession } from '../../src/services/session/userActivity.ts';
@@ -142,3 +148,29 @@ if (Platform.OS === 'android') {
     expect(new Set(preventScreenCaptureAsync.mock.calls.flat()).size).toBe(2);
   });
 }
+
+test("moves to the next field on the keyboard's Next key, with its line selected", async () => {
+  await renderApp(fixtures.tenant.staff, 'patients/form');
+  await screen.findByDisplayValue('NG-000001');
+  await fillField('Notes', 'Pacemaker');
+  const labels = screen
+    .getAllByDisplayValue(/.*/)
+    .map(({ props }) => props['aria-label']);
+  const getIndex = ({ props }) => labels.indexOf(props['aria-label']);
+  const selections = [];
+  // The preset's TextInput lacks these methods of the native element.
+  Object.assign(TextInput.prototype, {
+    compareDocumentPosition(other) {
+      return getIndex(other) > getIndex(this) ? 4 : 2;
+    },
+    setSelection(...range) {
+      selections.push([this.props['aria-label'], ...range]);
+    },
+  });
+  for (const label of ['Date of birth', 'E-mail'])
+    await fireEvent(screen.getByLabelText(label), 'submitEditing');
+  expect(selections).toEqual([
+    ['MRN', 0, 9],
+    ['Notes', 9, 9],
+  ]);
+});

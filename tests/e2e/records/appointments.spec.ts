@@ -35,6 +35,23 @@ test('refuses 10:15 for 20 minutes after 10:00 to 10:30, and offers the next fre
   ).toBeInViewport();
 });
 
+test('focuses the first empty picker, and replaces the time after Enter in the date @desktop', async ({
+  page,
+  tenant,
+}) => {
+  await createTestDoctor(tenant);
+  await openApp(page, tenant.staff, 'appointments/form');
+  await expect(getButton(page, 'Doctor: Dr Priya Raman')).toBeVisible();
+  await getButton(page, 'Book appointment').click();
+  await expect(getButton(page, /^Patient:/)).toBeFocused();
+
+  const timeField = page.getByLabel('Time', { exact: true });
+  await timeField.fill('23:30');
+  await page.getByRole('textbox', { name: 'Date' }).press('Enter');
+  await page.keyboard.type('0930');
+  await expect(timeField).toHaveValue('09:30');
+});
+
 test('reschedules across midnight, then leads from the arrival to the visit @desktop', async ({
   page,
   tenant,

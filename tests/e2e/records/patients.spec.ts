@@ -32,11 +32,12 @@ test('shows "MRN already exists" and saves nothing, then offers a free MRN', asy
   expect(await listPatients(tenant.admin)).toHaveLength(2);
 });
 
-test('moves to the next text field on Enter, and saves nothing @desktop', async ({
+test('moves to the next text field on Enter, replaces a line or continues a text, and saves nothing @desktop', async ({
   page,
   tenant,
 }) => {
   await openApp(page, tenant.staff, 'patients/form');
+  await expect(getTextbox(page, 'MRN')).toHaveValue('NG-000001');
   await page.getByRole('radio', { name: 'Female' }).click();
   await getTextbox(page, 'First name').focus();
   for (const [text, nextName] of [
@@ -48,9 +49,12 @@ test('moves to the next text field on Enter, and saves nothing @desktop', async 
     await expect(getTextbox(page, nextName)).toBeFocused();
   }
   await expect(getTextbox(page, 'Date of birth')).toHaveValue('01/01/1970');
+  await page.keyboard.type('X-77');
+  await expect(getTextbox(page, 'MRN')).toHaveValue('X-77');
 
+  await getTextbox(page, 'Notes').fill('One');
   await getTextbox(page, 'E-mail').focus();
-  await page.keyboard.type('\nOne\nTwo');
+  await page.keyboard.type('\n\nTwo');
   await expect(getTextbox(page, 'Notes')).toHaveValue('One\nTwo');
   expect(await listPatients(tenant.staff)).toEqual([]);
 });

@@ -30,6 +30,7 @@ export function FormDoctorField<Values extends FieldValues, Output>({
 }: DoctorFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const { field, error } = useFormField({ control: form.control, name });
+  const { ref } = field;
   const doctorsQuery = useDoctorsQuery();
   const doctors = doctorsQuery.data?.items ?? [];
   const selectedName = doctors.find(({ id }) => id === field.value)?.name;
@@ -44,6 +45,7 @@ export function FormDoctorField<Values extends FieldValues, Output>({
   const label = t('doctors.doctor');
   return (
     <PickerField
+      ref={ref}
       label={label}
       icon={Stethoscope}
       error={error}

@@ -23,6 +23,7 @@ export function FormLocationField<Values extends FieldValues, Output>({
 }: LocationFieldProps<Values, Output>): ReactNode {
   const { t } = useTranslation();
   const { field, error } = useFormField({ control: form.control, name });
+  const { ref } = field;
   const locationsQuery = useLocationsQuery();
   const options = (locationsQuery.data?.items ?? [])
     .filter(({ id }) => locationIds?.includes(id) ?? true)
@@ -34,6 +35,7 @@ export function FormLocationField<Values extends FieldValues, Output>({
     <QueryContent query={locationsQuery} skeleton={null}>
       {() => (
         <SelectField
+          ref={ref}
           label={t('caseFields.location')}
           icon={Building}
           options={options}

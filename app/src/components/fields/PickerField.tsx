@@ -2,13 +2,15 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
 import { Text } from '../Text.tsx';
-import { Touchable } from '../Touchable.tsx';
+import { Touchable, type TouchableProps } from '../Touchable.tsx';
 import { Field, useFieldFrameStyle, type FieldProps } from './Field.tsx';
 
 export interface PickerFieldProps extends FieldProps {
+  /** Lets a failed validation focus the field in a browser. A phone can focus only text fields. */
+  ref?: TouchableProps['ref'];
   icon?: LucideIcon;
   placeholder?: string;
   disabled?: boolean;
@@ -19,6 +21,7 @@ export interface PickerFieldProps extends FieldProps {
 
 /** A field that opens a sheet to change its value. */
 export function PickerField({
+  ref,
   icon: Icon,
   placeholder,
   disabled,
@@ -34,6 +37,7 @@ export function PickerField({
   return (
     <Field {...field}>
       <Touchable
+        ref={Platform.OS === 'web' ? ref : undefined}
         aria-label={`${field.label}: ${shownText}`}
         aria-expanded={isOpen}
         disabled={disabled}

@@ -46,8 +46,10 @@ export function FormCountryField<Values extends Region, Output>({
     }
   }
 
+  const { ref } = field;
   return (
     <PickerField
+      ref={ref}
       label={t('admin.fields.country')}
       icon={Globe}
       error={error}
@@ -79,8 +81,10 @@ export function FormTimezoneField<Values extends Region, Output>({
     compute: (values: Values) => values.country,
   });
   const timezone: string = field.value;
+  const { ref } = field;
   return (
     <PickerField
+      ref={ref}
       label={t('admin.fields.timezone')}
       icon={Clock}
       error={error}

@@ -9,7 +9,8 @@ import { spacing } from '../../constants/tokens.ts';
 import { IconButton, type IconButtonProps } from '../IconButton.tsx';
 import { BaseTextInput, type BaseTextInputProps } from './BaseTextInput.tsx';
 import { Field, useFieldFrameStyle, type FieldProps } from './Field.tsx';
-import { useFieldGroup, type InputElement } from './FieldGroup.tsx';
+import { useFieldGroup } from './FieldGroup.tsx';
+import type { InputElement } from './types.ts';
 
 export interface TextFieldProps extends FieldProps, BaseTextInputProps {
   icon?: LucideIcon;
@@ -40,7 +41,10 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
   const inputRef = useRef<InputElement>(null);
   useImperativeHandle(ref, () => inputRef.current!, []);
-  const advancingProps = useFieldGroup(inputRef);
+  const advancingProps = useFieldGroup(inputRef, {
+    isMultiline: Boolean(props.multiline),
+    textLength: props.value?.length ?? 0,
+  });
   const frameStyle = useFieldFrameStyle(Boolean(error), isFocused);
   const endButton = isPassword
     ? {
@@ -64,7 +68,7 @@ export function TextField({
           ref={inputRef}
           aria-label={label}
           aria-invalid={Boolean(error)}
-          {...(!props.multiline && !props.onSubmitEditing && advancingProps)}
+          {...(!props.onSubmitEditing && advancingProps)}
           {...(isPassword && {
             secureTextEntry: !isRevealed,
             autoCapitalize: 'none',

@@ -56,8 +56,10 @@ export function FormSelectField<Values extends FieldValues, Output>({
 }: FormFieldProps<Values, Output> &
   Unbound<SelectFieldProps<unknown>>): ReactNode {
   const { field, error } = useFormField({ control, name });
+  const { ref } = field;
   return (
     <SelectField
+      ref={ref}
       value={field.value}
       onChange={field.onChange}
       error={error}

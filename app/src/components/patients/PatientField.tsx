@@ -8,7 +8,7 @@ import { usePatientQuery } from '../../services/patientService.ts';
 import { usePermission } from '../../store/memberContext.ts';
 import { Button } from '../Button.tsx';
 import type { FieldProps } from '../fields/Field.tsx';
-import { PickerField } from '../fields/PickerField.tsx';
+import { PickerField, type PickerFieldProps } from '../fields/PickerField.tsx';
 import { useFormField, type FormFieldProps } from '../forms/useFormField.ts';
 import { Sheet } from '../Sheet.tsx';
 import { formatPatientLabel } from './patientLabels.ts';
@@ -16,6 +16,7 @@ import { PatientOptions, type PatientOptionsProps } from './PatientOptions.tsx';
 import { RegistrationDialog } from './RegistrationDialog.tsx';
 
 interface PatientFieldProps extends PatientOptionsProps, Partial<FieldProps> {
+  ref?: PickerFieldProps['ref'];
   value: PatientSummary | undefined;
   placeholder?: string;
   disabled?: boolean;
@@ -89,11 +90,13 @@ export function FormPatientField<Values extends FieldValues, Output>({
 }: FormFieldProps<Values, Output> &
   Partial<Omit<PatientFieldProps, 'value'>>): ReactNode {
   const { field, error } = useFormField({ control, name });
+  const { ref } = field;
   const [pickedPatient, setPickedPatient] = useState<PatientSummary>();
   const isPicked = pickedPatient?.id === field.value;
   const patientQuery = usePatientQuery(isPicked ? undefined : field.value);
   return (
     <PatientField
+      ref={ref}
       value={isPicked ? pickedPatient : patientQuery.data}
       error={error}
       onChange={(patient) => {
