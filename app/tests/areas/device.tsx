@@ -3,13 +3,7 @@ import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { File, Paths } from 'expo-file-system';
 import { preventScreenCaptureAsync } from 'expo-screen-capture';
-import {
-  BackHandler,
-  Keyboard,
-  Linking,
-  Platform,
-  TextInput,
-} from 'react-native';
+import { BackHandler, Linking, Platform, TextInput } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { deleteLeftoverFiles } from '../../src/services/platform/deleteLeftoverFiles';
 import { lockSession } from '../../src/services/session/userActivity.ts';
