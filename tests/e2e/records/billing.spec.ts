@@ -37,7 +37,18 @@ test('totals 2 x 50 and 1 x 30 at 10% as 143.00, then issues, pays and locks it'
   await pressButton(page, 'Add line');
   await getLineField(page, 2, 'Description').fill('Report');
   await getLineField(page, 2, 'Unit price').fill('30');
-  await page.getByLabel('Tax (%)').fill('10');
+  await test.step('a key that arrives before the timers of the focus stays', async () => {
+    const taxField = page.getByLabel('Tax (%)');
+    await taxField.fill('7');
+    await taxField.blur();
+    await taxField.evaluate(async (input) => {
+      input.focus();
+      document.execCommand('insertText', false, '1');
+      await new Promise((resolve) => setTimeout(resolve, 10));
+    });
+    await page.keyboard.type('0');
+    await expect(taxField).toHaveValue('10');
+  });
   await expect(page.getByRole('status', { name: 'Total' })).toContainText(
     '143.00',
   );

@@ -8,6 +8,7 @@ import { Platform, StyleSheet, TextInput } from 'react-native';
 import { useTheme } from '../../constants/theme.ts';
 import { recordUserActivity } from '../../services/session/userActivity.ts';
 import { applyBrowserFontScale } from '../applyBrowserFontScale.ts';
+import { buildSelectionProps } from './inputFocus';
 import { SheetTextInput } from './SheetTextInput';
 
 export const IsInSheetContext = createContext(false);
@@ -42,6 +43,7 @@ export function BaseTextInput({
         style,
       ])}
       {...props}
+      {...buildSelectionProps(props)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import { dismissKeyboard } from '../../services/platform/keyboard';
-import type { InputElement, InputState } from './types.ts';
+import type { InputElement, InputState, SelectionProps } from './types.ts';
 
 /** Typing then replaces a single line, as after Tab, and continues a multi-line text. */
 export function focusInput(
@@ -12,3 +12,10 @@ export function focusInput(
 
 export const closeOnScreenKeyboard: (input: InputElement) => void =
   dismissKeyboard;
+
+export function buildSelectionProps({
+  selectTextOnFocus,
+  onFocus,
+}: SelectionProps): SelectionProps {
+  return { selectTextOnFocus, onFocus };
+}

@@ -1,4 +1,4 @@
-import type { InputElement } from './types.ts';
+import type { InputElement, SelectionProps } from './types.ts';
 
 export function focusInput(input: InputElement): void {
   input.focus();
@@ -10,4 +10,22 @@ export function focusInput(input: InputElement): void {
 /** With a mouse there is none, and a blur would only lose the focus. */
 export function closeOnScreenKeyboard(input: InputElement): void {
   if (matchMedia('(pointer: coarse)').matches) input.blur();
+}
+
+/**
+ * react-native-web selects in a timer. On a busy page that fires after the
+ * first keys, which the next key then replaces.
+ */
+export function buildSelectionProps({
+  selectTextOnFocus,
+  onFocus,
+}: SelectionProps): SelectionProps {
+  return {
+    selectTextOnFocus: false,
+    onFocus(event) {
+      if (selectTextOnFocus && event.target instanceof HTMLInputElement)
+        event.target.select();
+      onFocus?.(event);
+    },
+  };
 }

@@ -1,5 +1,5 @@
 import type { ComponentRef } from 'react';
-import type { TextInput } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 
 export type InputElement = ComponentRef<typeof TextInput>;
 
@@ -7,3 +7,8 @@ export interface InputState {
   isMultiline: boolean;
   textLength: number;
 }
+
+export type SelectionProps = Pick<
+  TextInputProps,
+  'selectTextOnFocus' | 'onFocus'
+>;
