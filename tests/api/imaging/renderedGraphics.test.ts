@@ -3,40 +3,17 @@ import { renderKeyImages } from '@sagitta/server/reports/pdf/renderKeyImages.ts'
 import { openReportExport } from '@sagitta/server/reports/pdf/reportExport.ts';
 import sharp from 'sharp';
 import { expect } from 'vitest';
-import { addOverlayPlane } from '../../../dev/dicom/addOverlayPlane.ts';
-import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
 import { createTestMeasurement } from '../../../dev/fixtures/measurements.ts';
 import { signTestReport } from '../../../dev/fixtures/reports.ts';
+import {
+  buildShutteredSlice,
+  GRAY,
+  SHUTTER_PIXELS,
+} from '../../support/buildShutteredSlice.ts';
 import { fetchPng, fetchRenderedFrame, uploadSeries } from './frameRequests.ts';
 import { test } from './sharedTenantTest.ts';
 
-/** The display value of 40 HU in the default window. */
-const GRAY = 128;
-
-/** Either side of the rectangle's edge, and of the circle's. */
-const SHUTTER_PIXELS = [
-  [19, 29],
-  [20, 29],
-  [33, 50],
-  [33, 48],
-];
 const OVERLAY_PIXEL = [38, 24];
-
-/** One image of 64 by 64 pixels. */
-function uploadImageWithGraphics(tenant) {
-  const attributes = {
-    ShutterShape: ['RECTANGULAR', 'CIRCULAR'],
-    ShutterLeftVerticalEdge: 21,
-    CenterOfCircularShutter: [30, 34],
-    RadiusOfCircularShutter: 20,
-  };
-  const { files } = buildTestStudy({
-    series: [{ sliceCount: 1, getPixelValue: () => 40, attributes }],
-  });
-  return uploadSeries(tenant, [
-    addOverlayPlane(files[0].bytes, { bitmap: ['###'], origin: [25, 37] }),
-  ]);
-}
 
 const readValues = ({ samples, width }, pixels) =>
   pixels.map(([x, y]) => samples[y * width + x]);
@@ -45,7 +22,7 @@ test('applies shutters to a PNG of any size, and leaves out the overlay plane', 
   tenant,
   api,
 }) => {
-  const { id } = await uploadImageWithGraphics(tenant);
+  const { id } = await uploadSeries(tenant, [buildShutteredSlice(['###'])]);
   for (const png of [
     await fetchRenderedFrame(api, id, 0),
     await fetchPng(api, imagingRoutes.getSeriesThumbnail, { params: { id } }),
@@ -71,7 +48,9 @@ test("prints a report's key image with its shutters and overlay plane", async ({
   tenant,
   api,
 }) => {
-  const { caseId, frames } = await uploadImageWithGraphics(tenant);
+  const { caseId, frames } = await uploadSeries(tenant, [
+    buildShutteredSlice(['###']),
+  ]);
   await createTestMeasurement(api, caseId, {
     instanceId: frames[0].instanceId,
     frameNumber: 1,

@@ -1,13 +1,14 @@
 import sharp from 'sharp';
-import { addOverlayPlane } from '../../../dev/dicom/addOverlayPlane.ts';
-import { buildTestStudy } from '../../../dev/dicom/buildTestStudy.ts';
 import { uploadTestStudy } from '../../../dev/fixtures/studies.ts';
 import { expect, test } from '../../support/browserTest.ts';
+import {
+  buildShutteredSlice,
+  GRAY,
+  SHUTTER_PIXELS,
+} from '../../support/buildShutteredSlice.ts';
 import { getOverlayItem, locateImagePixel } from '../../support/viewer.ts';
 import { openViewer } from '../../support/viewerStudies.ts';
 
-/** The display value of 40 HU in the default window. */
-const GRAY = 128;
 const OVERLAY = 0xe6;
 
 async function readScreenValues(page, pixels) {
@@ -27,33 +28,14 @@ test("draws a file's shutters and overlay plane with its turned image, until det
   page,
   tenant,
 }) => {
-  const attributes = {
-    ShutterShape: ['RECTANGULAR', 'CIRCULAR'],
-    ShutterLeftVerticalEdge: 21,
-    CenterOfCircularShutter: [30, 34],
-    RadiusOfCircularShutter: 20,
-  };
-  const { files } = buildTestStudy({
-    series: [{ sliceCount: 1, getPixelValue: () => 40, attributes }],
-  });
   const { id } = await uploadTestStudy(tenant, [
-    addOverlayPlane(files[0].bytes, {
-      bitmap: ['###', '#..'],
-      origin: [25, 37],
-    }),
+    buildShutteredSlice(['###', '#..']),
   ]);
   await openViewer(page, tenant.radiologist, id);
   await getOverlayItem(page, 'overlayPlane-0').waitFor();
   await page.keyboard.press('r');
-  // Either side of the rectangle's edge, of the circle's and of the overlay's.
-  const pixels = [
-    [19, 29],
-    [20, 29],
-    [33, 50],
-    [33, 48],
-    [38, 24],
-    [38, 25],
-  ];
+  // The last two are either side of the overlay's edge.
+  const pixels = [...SHUTTER_PIXELS, [38, 24], [38, 25]];
   expect(await readScreenValues(page, pixels)).toEqual([
     0,
     GRAY,
